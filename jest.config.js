@@ -1,0 +1,46 @@
+const path = require('node:path');
+
+const alias = { '^@/(.*)$': path.join(__dirname, 'apps/mobile/src/$1') };
+
+// Packages that ship only ES modules, or React Native's untranspiled source.
+const esmOnly = ['@noble'];
+const nativeSource = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@sentry',
+  '@gorhom',
+  '@shopify',
+  '@speechmatics',
+  'gifted-charts-core',
+];
+const allExcept = (packages) => [`/node_modules/(?!${packages.join('|')})`];
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: 'apps/mobile',
+  testMatch: ['**/*.phone.test.{ts,tsx}'],
+  moduleNameMapper: alias,
+  resolver: '<rootDir>/src/testing/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  transformIgnorePatterns: allExcept([...esmOnly, ...nativeSource]),
+});
+
+module.exports = {
+  testTimeout: 30_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
+      moduleNameMapper: alias,
+      transform: { '\\.[cm]?[jt]s$': '@swc/jest' },
+      transformIgnorePatterns: allExcept(esmOnly),
+    },
+    phone('android'),
+    phone('ios'),
+  ],
+};
