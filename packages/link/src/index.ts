@@ -1,0 +1,9 @@
+// Importing a value from here loads Socket.IO. Screens take `errors`, `invitation` and `fileNames`
+// from their own files, which are small.
+export { LinkError, sentenceFor, type FileErrorCode, type LinkErrorCode } from './errors';
+export type { Invitation } from './invitation';
+export type { LiveEvent, LivePayload } from './liveEvents';
+export type { Observable } from './observable';
+export type * from './ports';
+export type * from './session/types';
+export type * from './transfer/types';

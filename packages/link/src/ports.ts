@@ -1,0 +1,141 @@
+/** What the link needs from the platform it runs on. */
+
+export type Unsubscribe = () => void;
+
+/** One TCP connection. */
+export interface RawSocket {
+  /** Sends the pieces end to end. Does nothing once closed. */
+  write(pieces: readonly Uint8Array[]): void;
+  /** Called once, as soon as the socket is handed over. `onData` may keep the bytes it is given. */
+  read(onData: (bytes: Uint8Array) => void, onClose: () => void): void;
+  /** Closes at once; unsent bytes may be lost. */
+  close(): void;
+}
+
+export interface Endpoint {
+  address: string;
+  port: number;
+}
+
+export interface Listener {
+  port: number;
+  close(): void;
+}
+
+export interface Network {
+  /** Port 0 picks a free one. `onLost` is called if the system takes the port away. */
+  listen(
+    port: number,
+    onSocket: (socket: RawSocket) => void,
+    onLost: () => void,
+  ): Promise<Listener>;
+  dial(endpoint: Endpoint, timeoutMs: number): Promise<RawSocket>;
+  /** This device's IPv4 addresses, Wi-Fi and hotspot first. */
+  addresses(): Promise<string[]>;
+}
+
+/** What a host announces to everyone on the network. Nothing in it derives from the code. */
+export interface Advert {
+  id: string;
+  name: string;
+  port: number;
+}
+
+export interface FoundHost extends Advert {
+  addresses: string[];
+}
+
+/** Best effort: a network may block it, so neither call reports failure. */
+export interface Discovery {
+  advertise(advert: Advert): Unsubscribe;
+  /** Calls back with the whole list each time it changes. */
+  browse(onHosts: (hosts: FoundHost[]) => void): Unsubscribe;
+}
+
+export interface Sealed {
+  ciphertext: Uint8Array;
+  /** 16 bytes. */
+  tag: Uint8Array;
+}
+
+/** AES-256-GCM under one key. */
+export interface CipherKey {
+  /** Seals the pieces, joined end to end. It has read them by the time it returns. */
+  seal(nonce: Uint8Array, associated: Uint8Array, plain: readonly Uint8Array[]): Promise<Sealed>;
+  /** Rejects if anything was altered. */
+  open(nonce: Uint8Array, associated: Uint8Array, sealed: Sealed): Promise<Uint8Array>;
+}
+
+/** Native code: a JavaScript loop over every byte would cost Hermes 200 ms a MiB. */
+export interface Cipher {
+  randomBytes(length: number): Uint8Array;
+  sha256(bytes: Uint8Array): Promise<Uint8Array>;
+  importKey(key: Uint8Array): Promise<CipherKey>;
+}
+
+export interface Clock {
+  /** Milliseconds that never run backwards. */
+  now(): number;
+  after(ms: number, run: () => void): Unsubscribe;
+}
+
+export interface LinkPlatform {
+  network: Network;
+  discovery: Discovery;
+  cipher: Cipher;
+}
+
+export interface FileStamp {
+  size: number;
+  /** Milliseconds since 1970, or null where the system does not say. */
+  modifiedAt: number | null;
+}
+
+/** A file to send. */
+export interface FileSource extends FileStamp {
+  /** Its name, after its folders if it was picked as part of one: `Trip/Day 1/beach.jpg`. */
+  path: string;
+  /** At most 1 MiB is asked for at once. */
+  read(offset: number, length: number): Promise<Uint8Array>;
+  /** How the file stands now, to catch a change half-way. Null, or a rejection, if it is gone. */
+  stat(): Promise<FileStamp | null>;
+}
+
+/** An unfinished file. Its key is made of lower-case letters, digits and hyphens. */
+export interface Part {
+  key: string;
+  size: number;
+  /** When it was last written, in milliseconds since 1970. */
+  modifiedAt: number;
+}
+
+export interface InboxEntry {
+  name: string;
+  isFolder: boolean;
+}
+
+/** Where a finished file goes. Every name in it is already safe. */
+export interface Destination {
+  folders: readonly string[];
+  name: string;
+  modifiedAt: number | null;
+}
+
+/** Where received files are kept. The link picks the names, and finishes one file at a time. */
+export interface Inbox {
+  /** In bytes. */
+  freeSpace(): Promise<number>;
+  listParts(): Promise<Part[]>;
+  readPart(key: string, offset: number, length: number): Promise<Uint8Array>;
+  /** Creates the part if need be, also for no bytes. */
+  writePart(key: string, offset: number, bytes: Uint8Array): Promise<void>;
+  /** Does nothing if there is no such part. */
+  removePart(key: string): Promise<void>;
+  /** What a folder of finished files holds; nothing if it does not exist yet. */
+  list(folders: readonly string[]): Promise<InboxEntry[]>;
+  /**
+   * Moves a part to its destination, creating the folders, and returns where the file now is, in
+   * any form the caller likes. If the name is taken, it changes nothing and returns null.
+   */
+  finish(key: string, destination: Destination): Promise<string | null>;
+}

@@ -1,0 +1,88 @@
+import type { LinkError } from '../errors';
+import type { Invitation } from '../invitation';
+import type { LiveEvent, LivePayload } from '../liveEvents';
+import type { Observable } from '../observable';
+import type { Clock, FoundHost, Inbox, LinkPlatform, Unsubscribe } from '../ports';
+import type { Transfers } from '../transfer/types';
+
+/** `connecting` after 4 s of silence and `closed` after 10 s. A closed peer may still return. */
+export type PeerState = 'connected' | 'connecting' | 'closed';
+
+export interface PeerStatus {
+  readonly id: string;
+  readonly name: string;
+  readonly state: PeerState;
+}
+
+/** The paired device at the other end. The object lasts through reconnections. */
+export interface Peer {
+  readonly id: string;
+  readonly status: Observable<PeerStatus>;
+  /**
+   * Sends at once, ahead of every chunk that waits for the window, with up to 1 MiB of bytes, which
+   * the caller may reuse afterwards. Returns false, and keeps nothing, while not connected.
+   */
+  send<E extends LiveEvent>(event: E, payload: LivePayload<E>, bytes?: Uint8Array): boolean;
+  /** `bytes` is empty if none were sent. */
+  on<E extends LiveEvent>(
+    event: E,
+    listener: (payload: LivePayload<E>, bytes: Uint8Array) => void,
+  ): Unsubscribe;
+  /** Says that audio or video is live: until released, files to this peer go in small slices. */
+  holdLive(): Unsubscribe;
+  /** Live bytes sent that the peer has not confirmed. Up to 4 KiB may wait for a heartbeat. */
+  backlog(): number;
+}
+
+export type SessionState = 'idle' | 'advertising' | 'connecting' | 'connected' | 'closed';
+
+export interface Session {
+  readonly role: 'host' | 'guest' | null;
+  /** A host is `advertising` while no guest is in, and goes on admitting guests afterwards. */
+  readonly state: SessionState;
+  /** What a host shows. It changes when the code is replaced or the addresses change. */
+  readonly invitation: Invitation | null;
+  /** Too many wrong codes: nobody new gets in until `resumePairing`. */
+  readonly pairingPaused: boolean;
+  /** A host's guests, or a guest's one host. Those who left or were removed are not listed. */
+  readonly peers: readonly PeerStatus[];
+  /** A guest is looking for its lost host, which it does for two minutes, also once `closed`. */
+  readonly redialling: boolean;
+  /** Why the session is `closed`. */
+  readonly error: LinkError | null;
+}
+
+export interface LinkOptions {
+  platform: LinkPlatform;
+  inbox: Inbox;
+  /** Read at each pairing, so that a new name needs no restart. */
+  deviceName: () => string;
+  /** Accept every offer without asking. */
+  acceptAll?: boolean;
+  clock?: Clock;
+}
+
+/** One for the life of the app. Hosting or joining ends the session before it. */
+export interface Link {
+  readonly session: Observable<Session>;
+  readonly transfers: Transfers;
+  /** Rejects with a LinkError, which `session` shows too. */
+  host(options?: { port?: number }): Promise<Invitation>;
+  /** Rejects with a LinkError, which `session` shows too; with `abandoned` after `leave`. */
+  join(invitation: Invitation): Promise<Peer>;
+  /** Tells the peers, stops hosting or joining, and goes back to `idle`. */
+  leave(): Promise<void>;
+  /** Lists the hosts on the network, for a typed code, until unsubscribed. */
+  findHosts(onHosts: (hosts: FoundHost[]) => void): Unsubscribe;
+  /** Also replaces the code, which that guest knows. */
+  removeGuest(peerId: string): void;
+  resumePairing(): void;
+  /** Has a guest look for its lost host again, with no new code. */
+  reconnect(): void;
+  peer(id: string): Peer | undefined;
+  /** Hears an event from any peer, present or future. */
+  on<E extends LiveEvent>(
+    event: E,
+    listener: (payload: LivePayload<E>, bytes: Uint8Array, peer: Peer) => void,
+  ): Unsubscribe;
+}

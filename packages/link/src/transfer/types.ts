@@ -1,0 +1,86 @@
+import type { FileErrorCode } from '../errors';
+import type { Observable } from '../observable';
+import type { FileSource, Inbox, Unsubscribe } from '../ports';
+
+/** `offered` waits for the receiver's answer. Cancelled and declined files are `failed`. */
+export type TransferState = 'offered' | 'queued' | 'sending' | 'done' | 'failed';
+
+export interface Transfer {
+  /** Unique across launches, and kept by a retry. */
+  readonly id: string;
+  readonly peerId: string;
+  readonly peerName: string;
+  readonly direction: 'outgoing' | 'incoming';
+  readonly purpose: string | null;
+  /** With its folders. Once `done`, it is the name the receiver saved it under, at both ends. */
+  readonly fileName: string;
+  readonly bytes: number;
+  readonly sent: number;
+  readonly state: TransferState;
+  /** 0 until there is enough to go by. */
+  readonly bytesPerSecond: number;
+  /** `sentenceFor` gives the words to show. */
+  readonly error: FileErrorCode | null;
+  /** SHA-256 over the SHA-256 of each 1 MiB chunk, in hex, once `done`. */
+  readonly checksum: string | null;
+  /** What the inbox's `finish` returned, for a received file. */
+  readonly location: string | null;
+}
+
+/** Files that a peer wants to send. */
+export interface Offer {
+  readonly id: string;
+  readonly peerId: string;
+  readonly peerName: string;
+  readonly purpose: string | null;
+  readonly bytes: number;
+  readonly transferIds: readonly string[];
+}
+
+export interface TransferSummary {
+  /** Counts of files by state; `active` are queued or sending. */
+  readonly offered: number;
+  readonly active: number;
+  readonly done: number;
+  readonly failed: number;
+  /** Progress over the files accepted since nothing was last active. */
+  readonly bytes: number;
+  readonly sent: number;
+  readonly bytesPerSecond: number;
+}
+
+export interface Route {
+  inbox: Inbox;
+  /** Decides in the user's place. */
+  accepts(offer: Offer): boolean;
+}
+
+export interface Transfers {
+  /** Oldest first. It changes only when files are added or forgotten. */
+  readonly ids: Observable<readonly string[]>;
+  /** Changes ten times a second at most, and at once when work starts or ends. */
+  readonly summary: Observable<TransferSummary>;
+  /** Offers that wait for this user's answer. */
+  readonly offers: Observable<readonly Offer[]>;
+  get(id: string): Transfer | undefined;
+  /** Follows one file: each change of state, and its progress ten times a second at most. */
+  watch(id: string, listener: () => void): Unsubscribe;
+  /** Hears of each file as it becomes `done` or `failed`. */
+  onSettled(listener: (transfer: Transfer) => void): Unsubscribe;
+  /** Offers the files, and returns their ids in order. Throws `peer-left` for an unknown peer. */
+  send(peerId: string, files: readonly FileSource[], options?: { purpose?: string }): string[];
+  /** With `always`, this peer's other and later offers are accepted too, for this session. */
+  accept(offerId: string, options?: { always?: boolean }): void;
+  decline(offerId: string): void;
+  cancel(ids: readonly string[]): void;
+  /** False once the session has ended, and at the receiver for a file that its sender cancelled. */
+  canRetry(id: string): boolean;
+  /** Works at either end, and carries on from what the receiver has stored. */
+  retry(ids: readonly string[]): void;
+  /** Retries every failed file that nobody cancelled or declined. */
+  retryAll(): void;
+  /** Drops settled files from the list. */
+  forget(ids: readonly string[]): void;
+  /** Sends offers with this purpose to another inbox. A purpose with no route is declined. */
+  route(purpose: string, route: Route): Unsubscribe;
+}
