@@ -1,0 +1,16 @@
+/** A failure whose message is written for the user: what happened, and what to do. Never reported. */
+export class UserError extends Error {
+  override name = 'UserError';
+}
+
+const DISK_FULL = /ENOSPC|No space left|QuotaExceeded|enough space|out of space/i;
+
+export function isDiskFull(error: unknown): boolean {
+  return error instanceof Error && DISK_FULL.test(`${error.name} ${error.message}`);
+}
+
+export function messageOf(error: unknown): string {
+  if (error instanceof UserError) return error.message;
+  if (isDiskFull(error)) return 'Storage is full. Free some space and try again.';
+  return error instanceof Error ? error.message : String(error);
+}

@@ -1,0 +1,21 @@
+import * as Brightness from 'expo-brightness';
+import { Platform } from 'react-native';
+import { report } from '../report';
+
+let steps = Promise.resolve();
+const inTurn = (step: () => Promise<void>): void => void (steps = steps.then(step).catch(report));
+
+/** Sets the screen's brightness, from 0 to 1, until the returned function is called. */
+export function holdBrightness(level: number): () => void {
+  let before: number | undefined;
+  inTurn(async () => {
+    before = await Brightness.getBrightnessAsync();
+    await Brightness.setBrightnessAsync(level);
+  });
+  return () =>
+    inTurn(async () => {
+      // Android overrides only this window; iOS changes the system's own value.
+      if (Platform.OS === 'android') await Brightness.restoreSystemBrightnessAsync();
+      else if (before !== undefined) await Brightness.setBrightnessAsync(before);
+    });
+}

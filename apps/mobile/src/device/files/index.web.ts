@@ -1,0 +1,71 @@
+import { lastPart, toBytes } from './names';
+import type { FileStore } from './types';
+import { blobSource } from './web/blobSource';
+import type { Operations, Reply, Request } from './web/operations';
+
+const COPY_STEP = 4 * 2 ** 20;
+const waiting: ((reply: Reply) => void)[] = [];
+let worker: Worker | undefined;
+
+function startWorker(): Worker {
+  const started = new Worker(new URL('./web/worker', window.location.href));
+  started.onmessage = ({ data }: MessageEvent<Reply>) => waiting.shift()?.(data);
+  started.onerror = () => {
+    worker = undefined;
+    const error = { name: 'Error', message: 'Storage could not be opened. Reload the page.' };
+    for (const answer of waiting.splice(0)) answer({ error });
+  };
+  return started;
+}
+
+function call<Name extends keyof Operations>(
+  name: Name,
+  ...args: Parameters<Operations[Name]>
+): ReturnType<Operations[Name]> {
+  return new Promise<unknown>((resolve, reject) => {
+    (worker ??= startWorker()).postMessage({ name, args } satisfies Request);
+    waiting.push((reply) =>
+      'error' in reply ? reject(Object.assign(new Error(), reply.error)) : resolve(reply.value),
+    );
+  }) as ReturnType<Operations[Name]>;
+}
+
+/** Posting a view would copy the whole buffer behind it. */
+function tight(content: Uint8Array | string): Uint8Array {
+  const bytes = toBytes(content);
+  return bytes.byteLength * 2 < bytes.buffer.byteLength ? bytes.slice() : bytes;
+}
+
+export const files: FileStore = {
+  write: (path, content) => call('write', path, tight(content)),
+  writeAt: (path, offset, bytes) => call('writeAt', path, offset, tight(bytes)),
+  append: (path, content) => call('writeAt', path, 'end', tight(content)),
+  read: (path, offset = 0, length = Infinity) => call('read', path, offset, length),
+  readText: async (path) => new TextDecoder().decode(await files.read(path)),
+  size: async (path) => (await call('file', path))?.size ?? null,
+  async open(path, name = lastPart(path)) {
+    const file = await call('file', path);
+    if (!file) throw new Error('The file is missing.');
+    return blobSource(file, name);
+  },
+  async copyIn(source, path) {
+    const draft = `tmp/draft-${crypto.randomUUID()}`;
+    try {
+      for (let offset = 0; offset === 0 || offset < source.size; offset += COPY_STEP) {
+        await files.writeAt(draft, offset, await source.read(offset, COPY_STEP));
+      }
+      await files.move(draft, path);
+    } catch (error) {
+      await files.remove(draft);
+      throw error;
+    }
+  },
+  move: (from, to) => call('move', from, to),
+  remove: (path) => call('remove', path),
+  list: (folder) => call('list', folder),
+  async freeBytes() {
+    const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+  usedBytes: async () => (await navigator.storage.estimate()).usage ?? 0,
+};

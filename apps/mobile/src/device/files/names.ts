@@ -1,0 +1,13 @@
+import mime from 'mime';
+
+export function mimeTypeOf(name: string): string {
+  return mime.getType(name) ?? 'application/octet-stream';
+}
+
+export function lastPart(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+export function toBytes(content: Uint8Array | string): Uint8Array {
+  return typeof content === 'string' ? new TextEncoder().encode(content) : content;
+}

@@ -1,0 +1,30 @@
+import { mimeTypeOf } from '../names';
+import type { FileSource } from '../types';
+
+const urls = new FinalizationRegistry<string>((url) => {
+  // An image or a download may still be starting from it.
+  setTimeout(() => URL.revokeObjectURL(url), 60_000);
+});
+
+/** A source for a browser's Blob or File. Its URL works for as long as the source is kept. */
+export function blobSource(blob: Blob, name: string, folders?: string[]): FileSource {
+  const mimeType = mimeTypeOf(name);
+  let url: string | undefined;
+  const source: FileSource = {
+    name,
+    mimeType,
+    folders,
+    size: blob.size,
+    modifiedAt: blob instanceof File ? blob.lastModified : undefined,
+    read: async (offset, length) =>
+      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+    uri() {
+      if (!url) {
+        url = URL.createObjectURL(blob.slice(0, blob.size, mimeType));
+        urls.register(source, url);
+      }
+      return url;
+    },
+  };
+  return source;
+}

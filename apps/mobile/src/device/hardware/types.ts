@@ -1,0 +1,59 @@
+export type RawSensor = 'temperature' | 'humidity' | 'stepCounter';
+export type RangedSensor = 'accelerometer' | 'gyroscope' | 'magnetometer' | 'light';
+
+export interface HardwareFeatures {
+  camera: boolean;
+  torch: boolean;
+  microphone: boolean;
+  location: boolean;
+  infrared: boolean;
+  thermometer: boolean;
+  hygrometer: boolean;
+}
+
+export interface NetworkAddress {
+  /** The interface's name, such as `wlan0`, `ap0`, `en0` or `bridge100`. */
+  name: string;
+  /** IPv4, dotted. */
+  address: string;
+}
+
+export interface RawSensorEvent {
+  sensor: RawSensor;
+  /** °C, percent, or steps since the phone started. */
+  value: number;
+  /** Seconds since the phone started. */
+  timestamp: number;
+}
+
+/** The native functions of `modules/hardware`, name for name. */
+export interface HardwareModule {
+  features: () => HardwareFeatures;
+  /** Every interface that is up, but for loopback. */
+  networkAddresses: () => NetworkAddress[];
+  /** The largest value that a sensor reports, in m/s², rad/s, µT or lx. Null where the OS does not say. */
+  sensorRange: (sensor: RangedSensor) => number | null;
+  startSensor: (sensor: RawSensor) => void;
+  stopSensor: (sensor: RawSensor) => void;
+  addListener: (
+    event: 'onSensor',
+    listener: (event: RawSensorEvent) => void,
+  ) => { remove: () => void };
+  /** `pattern` alternates on and off, in microseconds. */
+  transmitInfrared: (carrierHz: number, pattern: number[]) => Promise<void>;
+  /** Physical pixels an inch along the screen's width and height in portrait. Null where unknown. */
+  screenDensity: () => { x: number; y: number } | null;
+  setTorch: (on: boolean) => Promise<void>;
+  canScheduleExactAlarms: () => boolean;
+  /** Writes speech as a WAV file with an offline voice. `rate` is 1 at normal speed. */
+  speakToFile: (
+    text: string,
+    voiceId: string | null,
+    rate: number,
+    fileUri: string,
+  ) => Promise<void>;
+  /** Keeps a file or folder out of iOS backups. Android backs nothing up. */
+  excludeFromBackup: (fileUri: string) => void;
+  /** False where the OS does not allow it. */
+  setModifiedTime: (fileUri: string, epochMs: number) => boolean;
+}

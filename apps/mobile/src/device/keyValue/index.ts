@@ -1,0 +1,39 @@
+import { MMKVLoader, type MMKVInstance } from 'react-native-mmkv-storage';
+import { UserError } from '@/core/errors';
+import type { KeyValueStore } from './types';
+
+// The library keeps a marker of its own among an instance's keys.
+const PREFIX = 'r:';
+const instances = new Map<string, MMKVInstance>();
+
+function instanceFor(kind: string): MMKVInstance {
+  const instance =
+    instances.get(kind) ??
+    // Its index is rewritten whole at each new key, so saving would slow as records grow.
+    new MMKVLoader().withInstanceID(`records.${kind}`).disableIndexing().initialize();
+  instances.set(kind, instance);
+  return instance;
+}
+
+export const keyValue: KeyValueStore = {
+  async entries(kind) {
+    const instance = instanceFor(kind);
+    const keys = (await instance.indexer.getKeys()) ?? [];
+    return keys
+      .filter((key) => key.startsWith(PREFIX))
+      .map((key) => [key.slice(PREFIX.length), instance.getString(key) ?? '']);
+  },
+  async put(kind, entries) {
+    const instance = instanceFor(kind);
+    for (const [id, text] of entries) {
+      instance.setString(PREFIX + id, text);
+      // The native side answers true even when MMKV could not grow its file.
+      if (instance.getString(PREFIX + id) !== text) {
+        throw new UserError('It could not be saved. Free some storage and try again.');
+      }
+    }
+  },
+  async remove(kind, ids) {
+    for (const id of ids) instanceFor(kind).removeItem(PREFIX + id);
+  },
+};

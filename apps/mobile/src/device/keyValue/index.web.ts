@@ -1,0 +1,34 @@
+import { openDB, type IDBPDatabase } from 'idb';
+import type { KeyValueStore } from './types';
+
+type Schema = {
+  records: { key: [string, string]; value: { kind: string; id: string; text: string } };
+};
+
+let opened: Promise<IDBPDatabase<Schema>> | undefined;
+
+function database(): Promise<IDBPDatabase<Schema>> {
+  opened ??= openDB<Schema>('toolkit', 1, {
+    upgrade(created) {
+      created.createObjectStore('records', { keyPath: ['kind', 'id'] });
+      // Asks the browser not to evict the user's data when the disk runs low.
+      void navigator.storage.persist();
+    },
+  });
+  return opened;
+}
+
+export const keyValue: KeyValueStore = {
+  async entries(kind) {
+    const rows = await (await database()).getAll('records', IDBKeyRange.bound([kind], [kind, []]));
+    return rows.map(({ id, text }) => [id, text]);
+  },
+  async put(kind, entries) {
+    const { store, done } = (await database()).transaction('records', 'readwrite');
+    await Promise.all([...entries.map(([id, text]) => store.put({ kind, id, text })), done]);
+  },
+  async remove(kind, ids) {
+    const { store, done } = (await database()).transaction('records', 'readwrite');
+    await Promise.all([...ids.map((id) => store.delete([kind, id])), done]);
+  },
+};

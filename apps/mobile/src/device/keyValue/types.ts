@@ -1,0 +1,6 @@
+/** Text by kind and id. A write resolves once it is stored, and rejects when it is not. */
+export interface KeyValueStore {
+  entries: (kind: string) => Promise<[id: string, text: string][]>;
+  put: (kind: string, entries: [id: string, text: string][]) => Promise<void>;
+  remove: (kind: string, ids: string[]) => Promise<void>;
+}

@@ -1,0 +1,9 @@
+import { getLocales } from 'expo-localization';
+
+export function decimalMark(): '.' | ',' {
+  return getLocales()[0].decimalSeparator === ',' ? ',' : '.';
+}
+
+export function prefersImperial(): boolean {
+  return getLocales()[0].regionCode === 'US';
+}
