@@ -1,0 +1,77 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { counted } from '@/core/numbers/format';
+import { Hairline } from './layout';
+import { Hint, Loading } from './states';
+import { radius, useColors } from './theme';
+
+interface Props<T> {
+  records: readonly T[];
+  /** As `useRecords` gives them, so that its result can be spread here. */
+  status?: 'loading' | 'ready' | 'failed';
+  damaged?: number;
+  /** Rows are recycled: keep no state inside them. */
+  row: (record: T) => ReactElement;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  empty: ReactElement;
+}
+
+/** An inset group of rows that stays smooth at any length. Its screen sets `scroll={false}`. */
+export function List<T extends { id: string }>({
+  records,
+  status = 'ready',
+  damaged = 0,
+  row,
+  header,
+  empty,
+}: Props<T>): ReactElement {
+  const { card } = useColors();
+  const last = records.length - 1;
+  return (
+    <FlashList
+      data={records}
+      keyExtractor={({ id }) => id}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <View style={[styles.header, (Boolean(header) || damaged > 0) && styles.spaced]}>
+          {header}
+          {damaged > 0 && (
+            <Hint tone="caution">
+              {counted(damaged, 'saved item')} could not be read. Nothing was deleted.
+            </Hint>
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        {
+          ready: empty,
+          loading: <Loading />,
+          failed: <Hint tone="danger">Storage could not be read. Open this tool again.</Hint>,
+        }[status]
+      }
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            { backgroundColor: card },
+            index === 0 && styles.first,
+            index === last && styles.last,
+          ]}
+        >
+          {index > 0 && <Hairline />}
+          {row(item)}
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 12 },
+  spaced: { paddingBottom: 12 },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+});

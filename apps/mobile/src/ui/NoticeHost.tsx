@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import type { NoticeAction } from './notices';
+import { Text } from './Text';
+import { GUTTER, radius, useColors } from './theme';
+
+function NoticeCard({
+  text1,
+  props,
+  hide,
+  isVisible,
+}: ToastConfigParams<{ action?: NoticeAction; failed?: boolean }>): ReactElement | null {
+  const colors = useColors();
+  const { action, failed } = props;
+  if (!isVisible) return null;
+  return (
+    <View
+      role={failed ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.card, { backgroundColor: colors.field, borderColor: colors.faint }]}
+    >
+      {failed && <Icon name="alert-circle" tone="danger" />}
+      <Text variant="strong" style={styles.message}>
+        {text1}
+      </Text>
+      {action && (
+        <Button
+          small
+          label={action.label}
+          onPress={() => {
+            hide();
+            return action.run();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const config = {
+  notice: (params: Parameters<typeof NoticeCard>[0]) => <NoticeCard {...params} />,
+};
+
+/** Clears the main actions at the bottom of a screen. */
+const ABOVE_ACTIONS = 96;
+
+export function NoticeHost(): ReactElement {
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + ABOVE_ACTIONS}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 48,
+    maxWidth: 520,
+    marginHorizontal: GUTTER,
+    paddingHorizontal: 16,
+    paddingVertical: 4,
+    borderRadius: radius.button,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
+  message: { flexShrink: 1, paddingVertical: 8 },
+});

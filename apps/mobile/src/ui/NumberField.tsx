@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { parseNumber, type NumberRules } from '@/core/numbers/parseNumber';
+import { decimalMark } from '@/device/locale';
+import { TextField, type TextFieldProps } from './TextField';
+
+export interface NumberInput {
+  text: string;
+  /** Null while the text is empty or wrong. */
+  value: number | null;
+  /** The exact value, for decimal arithmetic. */
+  decimal: string | null;
+  error?: string;
+  rules: NumberRules;
+  setText: (text: string) => void;
+  /** Fills the field, or empties it, and hides any error. */
+  reset: (value?: number | string) => void;
+  /** For a submit: shows what is wrong even if the field is empty, and returns the value. */
+  check: () => number | null;
+}
+
+const typed = (value?: number | string): string => String(value ?? '').replace('.', decimalMark());
+
+/** The state of one number field. The text stays as typed, whatever it holds. */
+export function useNumberInput(rules: NumberRules = {}, initial?: number | string): NumberInput {
+  const [text, setText] = useState(() => typed(initial));
+  const [checked, setChecked] = useState(false);
+  const parsed = parseNumber(text, decimalMark(), rules);
+  const value = parsed.ok ? parsed.value : null;
+  return {
+    text,
+    value,
+    rules,
+    setText,
+    decimal: parsed.ok ? parsed.decimal : null,
+    error: !parsed.ok && (checked || text.trim() !== '') ? parsed.message : undefined,
+    reset(next) {
+      setText(typed(next));
+      setChecked(false);
+    },
+    check() {
+      setChecked(true);
+      return value;
+    },
+  };
+}
+
+interface Props extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'> {
+  input: NumberInput;
+}
+
+export function NumberField({ input, ...rest }: Props): ReactElement {
+  const { min, above, integer, unit } = input.rules;
+  const signed = (min ?? above ?? -1) < 0;
+  // The number pads of iOS have no minus key.
+  const signedPad = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+  return (
+    <TextField
+      value={input.text}
+      onChangeText={input.setText}
+      error={input.error}
+      suffix={unit}
+      keyboardType={signed ? signedPad : integer ? 'number-pad' : 'decimal-pad'}
+      autoCorrect={false}
+      {...rest}
+    />
+  );
+}

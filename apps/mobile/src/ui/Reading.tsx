@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from './Icon';
+import { Card } from './layout';
+import type { Tone } from './palette';
+import { Tap } from './Tap';
+import { Text } from './Text';
+import { TARGET, typeScale, useColors } from './theme';
+
+interface ReadingProps {
+  value: string;
+  unit?: string;
+  tone?: Tone;
+  /** Makes the unit a button. */
+  onPressUnit?: () => unknown;
+}
+
+const DIGIT_WIDTH = 0.62;
+const UNIT_LETTER_WIDTH = 13;
+
+/** The large number of a screen. It shrinks to fit. Tests find its digits by the id `reading`. */
+export function Reading({ value, unit, tone, onPressUnit }: ReadingProps): ReactElement {
+  const room = useWindowDimensions().width - 64 - (unit?.length ?? 0) * UNIT_LETTER_WIDTH;
+  const fontSize = Math.min(typeScale.reading.fontSize, room / (value.length * DIGIT_WIDTH));
+  const unitText = (
+    <Text variant="title" tone="accent" allowFontScaling={false} style={styles.unitText}>
+      {unit}
+    </Text>
+  );
+  return (
+    <View style={styles.reading}>
+      <Text
+        testID="reading"
+        variant="reading"
+        tone={tone}
+        tabular
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={{ fontSize }}
+      >
+        {value}
+      </Text>
+      {onPressUnit ? (
+        <Tap
+          aria-label={`Unit: ${unit ?? ''}`}
+          onPress={onPressUnit}
+          style={[styles.unit, styles.unitButton]}
+        >
+          {unitText}
+          <Icon name="chevron-expand" size={16} tone="accent" />
+        </Tap>
+      ) : unit ? (
+        <View style={styles.unit}>{unitText}</View>
+      ) : null}
+    </View>
+  );
+}
+
+export interface Stat {
+  label: string;
+  value: string;
+}
+
+/** A few labelled figures side by side. Tests find each value by the id `stat-<label>`. */
+export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
+  const { hairline } = useColors();
+  return (
+    <Card style={styles.strip}>
+      {stats.map(({ label, value }, index) => (
+        <View
+          key={label}
+          accessible
+          style={[styles.stat, index > 0 && { borderLeftWidth: 1, borderLeftColor: hairline }]}
+        >
+          <Text variant="helper" tone="faint" center maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
+          <Text
+            testID={`stat-${label}`}
+            variant="heading"
+            center
+            tabular
+            maxFontSizeMultiplier={1.3}
+          >
+            {value}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: { flexDirection: 'row', justifyContent: 'center', alignItems: 'flex-end', gap: 6 },
+  unit: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: TARGET, marginBottom: 1 },
+  unitButton: { minWidth: TARGET },
+  unitText: { fontWeight: '600' },
+  strip: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: 8 },
+  stat: { flex: 1, paddingHorizontal: 2 },
+});
