@@ -1,0 +1,81 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'org.phonetoolkit.app';
+
+const reasons = {
+  camera: 'The camera scans codes and documents, measures, and takes the photos you ask for.',
+  microphone: 'The microphone records, measures sound, and carries your voice to a paired phone.',
+  readPhotos: 'You choose photos to scan, send or move into the vault.',
+  addPhotos: 'Photos that you take, draw or receive are saved to your library.',
+  location: 'Your position gives speed, altitude and coordinates. It stays on this phone.',
+  motion: 'Motion data counts your steps and gives the air pressure.',
+  faceId: 'Face ID unlocks the vault.',
+  localNetwork: 'The local network connects this phone to another on the same Wi-Fi.',
+};
+
+const config: ExpoConfig = {
+  name: 'Toolkit',
+  slug: 'phone-toolkit',
+  scheme: 'phonetoolkit',
+  version: '1.0.0',
+  platforms: ['android', 'ios', 'web'],
+  userInterfaceStyle: 'automatic',
+  orientation: 'default',
+  experiments: { reactCompiler: true },
+  web: { bundler: 'metro', output: 'single' },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSCameraUsageDescription: reasons.camera,
+      NSLocalNetworkUsageDescription: reasons.localNetwork,
+      // Received files show in the Files app.
+      UIFileSharingEnabled: true,
+      LSSupportsOpeningDocumentsInPlace: true,
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    permissions: [
+      'android.permission.CAMERA',
+      'android.permission.CHANGE_WIFI_MULTICAST_STATE',
+      'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+
+    [
+      'expo-image-picker',
+      {
+        photosPermission: reasons.readPhotos,
+        cameraPermission: reasons.camera,
+        microphonePermission: reasons.microphone,
+      },
+    ],
+    [
+      'expo-media-library',
+      {
+        photosPermission: reasons.readPhotos,
+        savePhotosPermission: reasons.addPhotos,
+        granularPermissions: ['photo', 'video'],
+      },
+    ],
+
+    ['expo-sensors', { motionPermission: reasons.motion }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: reasons.location,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+
+    ['expo-secure-store', { faceIDPermission: reasons.faceId, configureAndroidBackup: false }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,1 @@
+export { ToolGate as default } from '@/frame/ToolGate';

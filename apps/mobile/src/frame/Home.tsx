@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { usePreferenceValue } from '@/records/preferences';
+import { lastTool, pinnedTools } from '@/records/settings';
+import { TOOL_GROUPS } from '@/runtime/descriptor';
+import { openSettings, openTool } from '@/runtime/navigation';
+import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
+import { Section } from '@/ui/layout';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/states';
+import { SearchField } from '@/ui/TextField';
+import { toolById, tools } from './catalogue';
+import { searchTools } from './search';
+import { ToolGrid } from './ToolTile';
+
+function Shortcuts(): ReactElement {
+  const last = toolById(usePreferenceValue(lastTool));
+  const pinned = usePreferenceValue(pinnedTools).flatMap((id) => toolById(id) ?? []);
+  return (
+    <>
+      {last && (
+        <Section>
+          <Row
+            icon={last.icon}
+            title={last.title}
+            value="Last used"
+            onPress={() => openTool(last.id)}
+          />
+        </Section>
+      )}
+      <ToolGrid title="Pinned" tools={pinned} />
+    </>
+  );
+}
+
+export function Home(): ReactElement {
+  const [query, setQuery] = useState('');
+  const found = query.trim() ? searchTools(tools, query) : undefined;
+  return (
+    <Screen
+      root
+      wide
+      title="Toolkit"
+      actions={
+        <IconButton icon="settings-outline" label="Settings" onPress={() => openSettings()} />
+      }
+    >
+      <SearchField
+        label={`Search ${tools.length} tools`}
+        value={query}
+        onChangeText={setQuery}
+        onSubmitEditing={() => found?.[0] && openTool(found[0].id)}
+      />
+      {found ? (
+        <ToolGrid tools={found} />
+      ) : (
+        <>
+          <Shortcuts />
+          {TOOL_GROUPS.map((group) => (
+            <ToolGrid
+              key={group}
+              title={group}
+              tools={tools.filter((tool) => tool.group === group)}
+            />
+          ))}
+        </>
+      )}
+      {found?.length === 0 && (
+        <EmptyState
+          icon="search"
+          title="No tool matches"
+          message="Try what it measures or makes, such as “lux” or “PDF”."
+        >
+          <Button label="Show all tools" onPress={() => setQuery('')} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { Provider } from 'jotai';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Appearance, Platform, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { store } from '@/core/store';
+import { usePreferenceValue } from '@/records/preferences';
+import { appearance } from '@/records/settings';
+import { DialogHost } from '@/ui/DialogHost';
+import { NoticeHost } from '@/ui/NoticeHost';
+import { palettes } from '@/ui/palette';
+import { SchemeContext, useColors } from '@/ui/theme';
+import { ActivityBars } from './ActivityBars';
+import { finishLaunch, prepareLaunch } from './launch';
+
+void SplashScreen.preventAutoHideAsync();
+
+function Surroundings({ children }: { children: ReactNode }): ReactElement {
+  const chosen = usePreferenceValue(appearance);
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = chosen === 'system' ? system : chosen;
+
+  // So that the system's own pickers and sheets follow the override too.
+  useEffect(() => {
+    if (Platform.OS !== 'web')
+      Appearance.setColorScheme(chosen === 'system' ? 'unspecified' : chosen);
+  }, [chosen]);
+
+  return (
+    <Provider store={store}>
+      <SchemeContext value={scheme}>
+        <GestureHandlerRootView style={{ flex: 1, backgroundColor: palettes[scheme].page }}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <BottomSheetModalProvider>
+            {children}
+            <DialogHost />
+          </BottomSheetModalProvider>
+          <NoticeHost />
+        </GestureHandlerRootView>
+      </SchemeContext>
+    </Provider>
+  );
+}
+
+function Screens(): ReactElement {
+  const { page } = useColors();
+  useEffect(() => {
+    SplashScreen.hide();
+    finishLaunch();
+  }, []);
+  return (
+    <ActivityBars>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
+    </ActivityBars>
+  );
+}
+
+export function Root(): ReactElement | null {
+  const [ready, setReady] = useState(false);
+  useEffect(() => void prepareLaunch().then(() => setReady(true)), []);
+  return ready ? (
+    <Surroundings>
+      <Screens />
+    </Surroundings>
+  ) : null;
+}

@@ -1,0 +1,71 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { report } from '@/device/report';
+import { lastTool } from '@/records/settings';
+import { canRun, NOT_AVAILABLE, useCapabilities } from '@/runtime/capabilities';
+import { ToolContext, type ToolDescriptor } from '@/runtime/descriptor';
+import { openTool } from '@/runtime/navigation';
+import { PermissionGate } from '@/runtime/PermissionGate';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/states';
+import { toolById } from './catalogue';
+import { FaultBoundary } from './FaultBoundary';
+import { LazyScreen } from './LazyScreen';
+import { NotFound } from './NotFound';
+
+function MainScreen({ tool, item }: { tool: ToolDescriptor; item?: string }): ReactElement {
+  const runs = canRun(tool, useCapabilities());
+  const offers = Object.entries(tool.views ?? {}).flatMap(([view, { offer }]) =>
+    offer ? <Button key={view} label={offer} onPress={() => openTool(tool.id, { view })} /> : [],
+  );
+
+  if (runs === undefined) return <ToolScreen />;
+  if (!runs) {
+    return (
+      <ToolScreen>
+        <EmptyState
+          icon={tool.icon}
+          title={NOT_AVAILABLE}
+          message="It lacks the hardware that this tool needs."
+        >
+          {offers}
+        </EmptyState>
+      </ToolScreen>
+    );
+  }
+  return (
+    <PermissionGate
+      kinds={tool.permissions ?? []}
+      offers={offers}
+      around={(message) => <ToolScreen>{message}</ToolScreen>}
+    >
+      <LazyScreen title={tool.title} load={tool.screen} item={item} />
+    </PermissionGate>
+  );
+}
+
+/** In front of every tool: hardware, then permission, then a boundary for its faults. */
+export function ToolGate(): ReactElement {
+  const { id, view, item } = useLocalSearchParams<{ id: string; view?: string; item?: string }>();
+  const tool = toolById(id);
+  const viewScreen = view ? tool?.views?.[view]?.screen : undefined;
+
+  useEffect(() => {
+    if (tool) lastTool.set(tool.id).catch(report);
+  }, [tool]);
+
+  if (!tool || (view && !viewScreen)) return <NotFound />;
+  return (
+    <ToolContext value={tool}>
+      <Stack.Screen options={{ gestureEnabled: !tool.ownsEdges }} />
+      <FaultBoundary key={`${id}/${view ?? ''}`} title={tool.title}>
+        {viewScreen ? (
+          <LazyScreen title={tool.title} load={viewScreen} item={item} />
+        ) : (
+          <MainScreen tool={tool} item={item} />
+        )}
+      </FaultBoundary>
+    </ToolContext>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ToolDescriptor } from '@/runtime/descriptor';
+import { descriptors } from './descriptors';
+
+/** The order that Home shows the tools in. */
+const ORDER = [
+  'file-transfer',
+  'music-group',
+  'cctv',
+  'control-device',
+  'walkie-talkie',
+  'wifi-call',
+  'internet-speed',
+  'ir-remote',
+  'g-meter',
+  'light-meter',
+  'compass',
+  'leveler',
+  'pendulum',
+  'speedometer',
+  'altitude',
+  'my-location',
+  'temperature',
+  'humidity',
+  'pressure',
+  'sound-level',
+  'vibrometer',
+  'rpm-meter',
+  'emf-detector',
+  'metal-detector',
+  'steps',
+  'ruler',
+  'torch',
+  'code-scanner',
+  'text-recognition',
+  'document-scanner',
+  'color-detector',
+  'magnifier',
+  'motion-cam',
+  'night-cam',
+  'front-flash-cam',
+  'blank-cam',
+  'heart-rate',
+  'height',
+  'distance',
+  'scribbler',
+  'paint',
+  'stop-motion',
+  'code-generator',
+  'screen-recorder',
+  'recorder',
+  'music-player',
+  'mic-mode',
+  'tone-generator',
+  'text-to-speech',
+  'speech-to-text',
+  'morse',
+  'notes',
+  'reminders',
+  'billing',
+  'vault',
+  'days-counter',
+  'unit-converter',
+  'bmi',
+  'speed-calculator',
+];
+
+export const tools: ToolDescriptor[] = ORDER.flatMap(
+  (id) => descriptors.find((tool) => tool.id === id) ?? [],
+);
+
+export function toolById(id: string): ToolDescriptor | undefined {
+  return tools.find((tool) => tool.id === id);
+}

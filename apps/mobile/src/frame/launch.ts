@@ -1,0 +1,18 @@
+import { files } from '@/device/files';
+import { report, startReporting } from '@/device/report';
+import { storedPreferences } from '@/records/preferences';
+import { probeCapabilities } from '@/runtime/capabilities';
+import { tools } from './catalogue';
+
+/** What the first screen waits for. It never rejects: the app opens on its defaults instead. */
+export async function prepareLaunch(): Promise<void> {
+  startReporting();
+  // First in the store's queue, so that nothing made from here on is swept.
+  files.remove('tmp').catch(report);
+  void probeCapabilities();
+  await storedPreferences.load().catch(report);
+}
+
+export function finishLaunch(): void {
+  for (const tool of tools) tool.atLaunch?.().catch(report);
+}

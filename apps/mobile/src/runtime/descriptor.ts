@@ -1,0 +1,43 @@
+import { createContext, type ComponentType } from 'react';
+import type { Capability } from '@/device/capabilities/types';
+import type { PermissionKind } from '@/device/permissions/types';
+import type { IconName } from '@/ui/Icon';
+
+export const TOOL_GROUPS = ['Connect', 'Sensors', 'Camera', 'Create', 'Audio', 'Office'] as const;
+
+export interface ToolScreenProps {
+  /** The id of the record to show, when the route names one. */
+  item?: string;
+}
+
+export type ScreenLoader = () => Promise<{ default: ComponentType<ToolScreenProps> }>;
+
+export interface ToolView {
+  screen: ScreenLoader;
+  /** The label under which the gate offers this view when the tool itself cannot run. */
+  offer?: string;
+}
+
+export interface ToolDescriptor {
+  id: string;
+  title: string;
+  group: (typeof TOOL_GROUPS)[number];
+  icon: IconName;
+  /** What else people call it. */
+  words: string[];
+  /** Short paragraphs. The first says what the tool can and cannot do. */
+  help: string[];
+  /** All of these; of a nested list, any one. */
+  needs?: (Capability | Capability[])[];
+  /** Asked for as the tool opens. What only some actions use is asked for there instead. */
+  permissions?: PermissionKind[];
+  screen: ScreenLoader;
+  /** Further screens, at `/tool/<id>/<view>`. They are not held behind hardware or permission. */
+  views?: Record<string, ToolView>;
+  /** Turns off the swipe back, for a tool that draws or drags up to the screen's edge. */
+  ownsEdges?: boolean;
+  /** Runs once after Home shows, for work that must not wait until the tool is opened. */
+  atLaunch?: () => Promise<void>;
+}
+
+export const ToolContext = createContext<ToolDescriptor | null>(null);

@@ -1,0 +1,66 @@
+import { safeFileName } from '@toolkit/link/fileNames';
+import { atom } from 'jotai';
+import { store } from '@/core/store';
+import { files } from '@/device/files';
+import type { FileSource } from '@/device/files/types';
+import { newId } from '@/device/ids';
+import { sharing } from '@/device/sharing';
+import { showMenu, type MenuItem } from '@/ui/dialogs';
+import { notify } from '@/ui/notices';
+import { ensurePermission } from './permissions';
+
+/** Set by the connection while another phone is connected. */
+export const sendToPhoneAtom = atom<{ send: (files: FileSource[]) => Promise<void> } | null>(null);
+
+export function isGalleryFile({ mimeType }: FileSource): boolean {
+  return /^(image\/(jpeg|png|gif|webp|hei[cf])|video\/(mp4|quicktime))$/.test(mimeType);
+}
+
+/** A fresh path that is swept at the next launch. Its name keeps only the extension. */
+export function temporaryPath(name: string): string {
+  return `tmp/${newId()}${/\.[a-z0-9]{1,8}$/i.exec(name)?.[0] ?? ''}`;
+}
+
+/** Puts content in a temporary file. Build a large one with `files.append` on a `temporaryPath`. */
+export async function temporaryFile(
+  name: string,
+  content: Uint8Array | string,
+): Promise<FileSource> {
+  const path = temporaryPath(name);
+  await files.write(path, content);
+  return files.open(path, safeFileName(name));
+}
+
+/** To the gallery on a phone, and a download in a browser. False if permission was denied. */
+export async function saveToGallery(file: FileSource): Promise<boolean> {
+  if (!(await ensurePermission('addPhotos'))) return false;
+  await sharing.saveToGallery(file);
+  return true;
+}
+
+/** The one way out for every export. It asks only when there is more than one place to go. */
+export async function shareFile(source: FileSource): Promise<void> {
+  const file = { ...source, name: safeFileName(source.name) };
+  const phone = store.get(sendToPhoneAtom);
+  const { hasShareSheet } = sharing;
+  const ways: MenuItem[] = [
+    {
+      label: hasShareSheet ? 'Share or save…' : 'Download',
+      icon: hasShareSheet ? 'share-outline' : 'download-outline',
+      run: () => sharing.share(file),
+    },
+  ];
+  if (hasShareSheet && isGalleryFile(file)) {
+    const run = async (): Promise<unknown> =>
+      (await saveToGallery(file)) && notify('Saved to photos');
+    ways.push({ label: 'Save to photos', icon: 'images-outline', run });
+  }
+  if (phone) {
+    ways.push({
+      label: 'Send to connected phone',
+      icon: 'phone-portrait-outline',
+      run: () => phone.send([file]),
+    });
+  }
+  await (ways.length > 1 ? showMenu(file.name, ways) : sharing.share(file));
+}
