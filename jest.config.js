@@ -2,6 +2,14 @@ const path = require('node:path');
 
 const alias = { '^@/(.*)$': path.join(__dirname, 'apps/mobile/src/$1') };
 
+// Outside the phone presets, these adapters are replaced by their stand-ins in memory.
+const inMemory = {
+  '^@/device/(keyValue|files|ids|report|locale)$': path.join(
+    __dirname,
+    'apps/mobile/src/testing/memory/$1',
+  ),
+};
+
 // Packages that ship only ES modules, or React Native's untranspiled source.
 const esmOnly = ['@noble'];
 const nativeSource = [
@@ -36,7 +44,7 @@ module.exports = {
     {
       displayName: 'logic',
       testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
-      moduleNameMapper: alias,
+      moduleNameMapper: { ...inMemory, ...alias },
       transform: { '\\.[cm]?[jt]s$': '@swc/jest' },
       transformIgnorePatterns: allExcept(esmOnly),
     },

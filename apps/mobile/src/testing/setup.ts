@@ -1,1 +1,33 @@
 import 'react-native-gesture-handler/jestSetup';
+
+// Each stand-in sits at the native boundary, so the libraries' own JavaScript runs.
+jest.mock('@/device/hardware', () => ({ hardware: () => require('./hardware').fakeHardware }));
+jest.mock('@/device/ids', () => require('./memory/ids'));
+jest.mock('@/frame/descriptors', () => require('./descriptors'));
+require('react-native-mmkv-storage/jest/dist/jest/memoryStore').mock();
+jest.mock(
+  'expo-sensors/build/ExponentAccelerometer',
+  () => require('./sensors').nativeSensors.accelerometer,
+);
+jest.mock('expo-sensors/build/ExponentGyroscope', () => require('./sensors').nativeSensors.gyroscope);
+jest.mock(
+  'expo-sensors/build/ExponentMagnetometer',
+  () => require('./sensors').nativeSensors.magnetometer,
+);
+jest.mock(
+  'expo-sensors/build/ExponentMagnetometerUncalibrated',
+  () => require('./sensors').nativeSensors.magnetometerUncalibrated,
+);
+jest.mock('expo-sensors/build/ExpoBarometer', () => require('./sensors').nativeSensors.barometer);
+jest.mock('expo-sensors/build/ExpoLightSensor', () => require('./sensors').nativeSensors.light);
+
+// These need a layout pass, which no test renderer makes.
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));

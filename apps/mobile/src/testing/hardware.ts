@@ -1,0 +1,34 @@
+import { Platform } from 'react-native';
+
+const android = Platform.OS === 'android';
+const listeners = new Set<(event) => void>();
+
+/** Stands in for `modules/hardware`: a well-equipped Android phone, or an iPhone. */
+export const fakeHardware = {
+  features: jest.fn(() => ({
+    camera: true,
+    torch: true,
+    microphone: true,
+    location: true,
+    infrared: android,
+    thermometer: android,
+    hygrometer: android,
+  })),
+  networkAddresses: jest.fn(() => [{ name: android ? 'wlan0' : 'en0', address: '127.0.0.1' }]),
+  sensorRange: jest.fn(() => null),
+  startSensor: jest.fn(),
+  stopSensor: jest.fn(),
+  addListener: (_event, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  },
+  transmitInfrared: jest.fn(async () => undefined),
+  screenDensity: jest.fn(() => null),
+  setTorch: jest.fn(async () => undefined),
+  canScheduleExactAlarms: jest.fn(() => true),
+  speakToFile: jest.fn(async () => undefined),
+  excludeFromBackup: jest.fn(),
+  setModifiedTime: jest.fn(() => true),
+};
+
+export const emitHardwareSensor = (event) => listeners.forEach((listener) => listener(event));

@@ -1,0 +1,2 @@
+export const decimalMark = () => '.';
+export const prefersImperial = () => false;

@@ -1,0 +1,2 @@
+export const report = jest.fn();
+export const startReporting = jest.fn();

@@ -1,0 +1,24 @@
+import { button, field, shoot, text } from './support/actions';
+import { expect, test } from './support/test';
+
+test('search finds a tool, and Home remembers it and its pin', async ({ page }) => {
+  await page.goto('/');
+  await field(page, /Search/).fill('body mas');
+  await button(page, 'BMI').click();
+  await field(page, 'Height').fill('180');
+  await field(page, 'Weight').fill('81');
+  await button(page, 'Save result').click();
+  await shoot(page, 'bmi');
+  await button(page, 'About BMI').click();
+  await page.getByRole('switch', { name: 'Pin to Home' }).click();
+  await shoot(page, 'help');
+  await button(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await button(page, 'Delete').click();
+  await shoot(page, 'undo');
+  await button(page, 'Undo').click();
+  await page.goto('/');
+  await expect(text(page, 'Last used')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Pinned' })).toBeVisible();
+  await shoot(page, 'home');
+});

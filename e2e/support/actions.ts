@@ -1,0 +1,43 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+export const field = (page: Page, name: string | RegExp) =>
+  page.getByRole('textbox', { name, exact: true });
+/** Screens lower in the stack stay in the page, so these look only at what is visible. */
+export const text = (page: Page, words: string | RegExp) =>
+  page.getByText(words).filter({ visible: true });
+export const reading = (page: Page) => page.getByTestId('reading').filter({ visible: true });
+export const stat = (page: Page, label: string) =>
+  page.getByTestId(`stat-${label}`).filter({ visible: true });
+
+export async function downloadFrom(page: Page, action: () => Promise<unknown>) {
+  const [download] = await Promise.all([page.waitForEvent('download'), action()]);
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}
+
+export async function pickWith(page: Page, action: () => Promise<unknown>, files) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), action()]);
+  await chooser.setFiles(files);
+}
+
+/** With SHOTS set to a folder, saves the screen there in light, in dark and at 320 wide. */
+export async function shoot(page: Page, name: string) {
+  const folder = process.env.SHOTS;
+  if (!folder) return;
+  const viewport = page.viewportSize();
+  const looks = [
+    ['light', 'light', viewport],
+    ['dark', 'dark', viewport],
+    ['320', 'light', { width: 320, height: 640 }],
+  ] as const;
+  for (const [suffix, colorScheme, size] of looks) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(size);
+    await page.waitForTimeout(200);
+    await page.screenshot({ path: path.join(folder, `${name}-${suffix}.png`) });
+  }
+  await page.setViewportSize(viewport);
+}

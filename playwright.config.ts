@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, PHONE } from './e2e/support/browser';
+
+const { reducedMotion, ...phone } = PHONE;
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    ...phone,
+    contextOptions: { reducedMotion },
+    launchOptions: launchOptions(),
+    actionTimeout: 10_000,
+    screenshot: 'only-on-failure',
+  },
+});

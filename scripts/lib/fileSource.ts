@@ -1,0 +1,23 @@
+import { openAsBlob } from 'node:fs';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { mimeTypeOf } from '@/device/files/names';
+import type { FileSource } from '@/device/files/types';
+import { ROOT } from './run';
+
+export const dataPath = (...parts: string[]): string => path.join(ROOT, '../shared/data', ...parts);
+
+/** A file on this computer, as the app's importers take it. */
+export async function openFileSource(filePath: string): Promise<FileSource> {
+  const blob = await openAsBlob(filePath).catch(() => {
+    throw new Error(`Cannot open ${filePath}`);
+  });
+  return {
+    name: path.basename(filePath),
+    size: blob.size,
+    mimeType: mimeTypeOf(filePath),
+    read: async (offset, length) =>
+      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+    uri: () => pathToFileURL(filePath).href,
+  };
+}

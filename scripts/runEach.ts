@@ -1,0 +1,19 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { ROOT, run } from './lib/run';
+
+// Usage: runEach FOLDER SUFFIX [NAME...]. Runs each `<name>.<suffix>.ts` in turn, or those named.
+const [folder = '', suffix = '', ...names] = process.argv.slice(2);
+const ending = `.${suffix}.ts`;
+const known = readdirSync(path.join(ROOT, folder))
+  .filter((file) => file.endsWith(ending))
+  .map((file) => file.slice(0, -ending.length));
+
+for (const name of names.length > 0 ? names : known) {
+  if (!known.includes(name)) {
+    console.error(`There is no "${name}". Choose from: ${known.join(', ')}`);
+    process.exit(2);
+  }
+  console.log(`\n== ${name}`);
+  run('npx', ['tsx', path.join(folder, name + ending)]);
+}
