@@ -1,5 +1,6 @@
 // Importing a value from here loads Socket.IO. Screens take `errors`, `invitation` and `fileNames`
 // from their own files, which are small.
+export { createLink } from './createLink';
 export { LinkError, sentenceFor, type FileErrorCode, type LinkErrorCode } from './errors';
 export type { Invitation } from './invitation';
 export type { LiveEvent, LivePayload } from './liveEvents';

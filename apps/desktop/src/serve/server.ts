@@ -1,8 +1,13 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import { createServer, type IncomingMessage, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import compression from '@polka/compression';
+import type { Network } from '@toolkit/link';
+import { LENDER_PATH } from '@toolkit/link/lender';
 import sirv from 'sirv';
+import { nodePlatform } from '../platform';
+import { LOOPBACK } from '../platform/network';
+import { Lender } from './lender';
 
 export interface ServerOptions {
   /** The folder of the exported web app. */
@@ -11,6 +16,8 @@ export interface ServerOptions {
   port: number;
   /** Whether the pages may host and join on the local network, not only on loopback. */
   lan: boolean;
+  /** The network to lend in place of this computer's, such as one that a test can cut. */
+  network?: Network;
 }
 
 export interface RunningServer {
@@ -20,25 +27,39 @@ export interface RunningServer {
 }
 
 const originOf = (server: Server): string =>
-  `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`;
 
-export async function startServer({ appDir, port }: ServerOptions): Promise<RunningServer> {
+/** Any other name means that a stranger's domain has been pointed at this computer. */
+const isAddressedToUs = ({ headers, socket }: IncomingMessage): boolean =>
+  [LOOPBACK, 'localhost'].some((name) => headers.host === `${name}:${socket.localPort}`);
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { appDir, port, lan, network } = options;
+  const platform = await nodePlatform(lan);
+  const lender = new Lender({ ...platform, network: network ?? platform.network });
   const compress = compression();
   // `dev` looks at the disk on each request, so a rebuild needs no restart.
   const files = sirv(appDir, { single: true, dev: true, etag: true });
   const create = (): Server =>
     createServer((request, response) => {
-      compress(request, response, () => files(request, response));
+      if (!isAddressedToUs(request)) response.writeHead(403).end();
+      else if (request.url === `${LENDER_PATH}info`) void lender.describe(response);
+      else compress(request, response, () => files(request, response));
+    }).on('upgrade', (request, socket, head) => {
+      socket.on('error', () => socket.destroy());
+      if (isAddressedToUs(request)) lender.upgrade(request, socket, head);
+      else socket.destroy();
     });
   const servers = [create(), create()] as const;
   const close = async (): Promise<void> => {
+    lender.close();
     await Promise.all(
       servers.map((server) => new Promise((done) => server.close(done).closeAllConnections())),
     );
   };
   try {
     for (const [index, server] of servers.entries()) {
-      await once(server.listen(port && port + index, '127.0.0.1'), 'listening');
+      await once(server.listen(port && port + index, LOOPBACK), 'listening');
     }
   } catch (error) {
     await close();

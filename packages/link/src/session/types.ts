@@ -54,7 +54,8 @@ export interface Session {
 
 export interface LinkOptions {
   platform: LinkPlatform;
-  inbox: Inbox;
+  /** Without one, every offer is declined. */
+  inbox?: Inbox;
   /** Read at each pairing, so that a new name needs no restart. */
   deviceName: () => string;
   /** Accept every offer without asking. */

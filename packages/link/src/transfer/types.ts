@@ -21,7 +21,7 @@ export interface Transfer {
   readonly bytesPerSecond: number;
   /** `sentenceFor` gives the words to show. */
   readonly error: FileErrorCode | null;
-  /** SHA-256 over the SHA-256 of each 1 MiB chunk, in hex, once `done`. */
+  /** Once `done`: the SHA-256, in hex, of the hex SHA-256s of its 1 MiB chunks, joined. */
   readonly checksum: string | null;
   /** What the inbox's `finish` returned, for a received file. */
   readonly location: string | null;

@@ -1,0 +1,27 @@
+// Bundles the command into one file with no dependencies. An argument names another folder for it.
+const { join } = require('node:path');
+const { shimFor } = require('@toolkit/link/shims');
+const { build } = require('esbuild');
+
+const socketIoShims = {
+  name: 'socket.io shims',
+  setup(bundler) {
+    bundler.onResolve({ filter: /./ }, ({ importer, path }) => {
+      const shim = shimFor(importer, path);
+      return shim ? { path: shim } : undefined;
+    });
+  },
+};
+
+build({
+  entryPoints: [join(__dirname, 'src/main.ts')],
+  outfile: join(process.argv[2] ?? join(__dirname, 'dist'), 'phone-toolkit.js'),
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  minify: true,
+  external: ['bufferutil', 'utf-8-validate'],
+  plugins: [socketIoShims],
+}).catch(() => {
+  process.exitCode = 1;
+});

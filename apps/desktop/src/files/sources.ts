@@ -1,0 +1,43 @@
+import { readdirSync, statSync, type Stats } from 'node:fs';
+import { basename, join, resolve } from 'node:path';
+import type { FileSource, FileStamp } from '@toolkit/link';
+import { readAt } from './io';
+
+const stampOf = ({ size, mtimeMs }: Stats): FileStamp => ({ size, modifiedAt: mtimeMs });
+
+const sourceAt = (file: string, path: string, stats: Stats): FileSource => ({
+  path,
+  ...stampOf(stats),
+  read: (offset, length) => readAt(file, offset, length),
+  stat: async () => stampOf(statSync(file)),
+});
+
+export interface Selection {
+  sources: FileSource[];
+  /** Paths inside folders that are not plain files. */
+  skipped: string[];
+}
+
+/** Inside a folder, symbolic links are not followed: they may loop, or lead to private files. */
+export function selectFiles(paths: readonly string[]): Selection {
+  const selection: Selection = { sources: [], skipped: [] };
+  const walk = (folder: string, prefix: string): void => {
+    const entries = readdirSync(folder, { withFileTypes: true });
+    for (const entry of entries.sort((a, b) => (a.name < b.name ? -1 : 1))) {
+      const file = join(folder, entry.name);
+      const path = prefix + entry.name;
+      if (entry.isDirectory()) walk(file, `${path}/`);
+      else if (entry.isFile()) selection.sources.push(sourceAt(file, path, statSync(file)));
+      else selection.skipped.push(file);
+    }
+  };
+  for (const given of paths) {
+    const file = resolve(given);
+    const stats = statSync(file, { throwIfNoEntry: false });
+    if (!stats) throw new Error(`There is no file or folder at ${given}.`);
+    if (stats.isDirectory()) walk(file, `${basename(file) || 'Files'}/`);
+    else if (stats.isFile()) selection.sources.push(sourceAt(file, basename(file), stats));
+    else throw new Error(`${given} is neither a file nor a folder.`);
+  }
+  return selection;
+}

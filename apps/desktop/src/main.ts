@@ -1,0 +1,44 @@
+import { UsageError } from './commands/arguments';
+import { flushLines, printable, printLine } from './commands/terminal';
+
+const USAGE = `Usage:
+  phone-toolkit serve [--port N] [--lan]
+      Serve the app to a browser, as two separate devices.
+  phone-toolkit host --inbox DIR [--port N] [--lan] [--json]
+      Show a code and a QR, and save whatever paired guests send, until stopped.
+  phone-toolkit send --to ADDRESS:PORT --code CODE [--lan] PATH...
+      Send files and folders. Exits 0 only when the receiver has verified them all.
+
+Without --lan, nothing leaves this computer.`;
+
+// Each command is evaluated only when it is run, which keeps start-up short.
+const commands = new Map<string, () => Promise<{ run(args: string[]): Promise<number> }>>([
+  ['serve', () => import('./commands/serve')],
+  ['host', () => import('./commands/host')],
+  ['send', () => import('./commands/send')],
+]);
+
+async function main([name = '', ...args]: string[]): Promise<number> {
+  if (name === 'help' || [name, ...args].some((word) => word === '--help' || word === '-h')) {
+    printLine(USAGE);
+    return 0;
+  }
+  try {
+    const load = commands.get(name);
+    if (!load) throw new UsageError(name ? `There is no command “${name}”.` : 'Name a command.');
+    return await (await load()).run(args);
+  } catch (error) {
+    console.error(printable(error instanceof Error ? error.message : String(error)));
+    if (!(error instanceof UsageError)) return 1;
+    console.error(`\n${USAGE}`);
+    return 2;
+  }
+}
+
+// A reader that has gone, as after `| head -1`, is no reason to stop receiving files.
+process.stdout.on('error', () => {});
+
+void main(process.argv.slice(2)).then((status) => {
+  flushLines();
+  process.stdout.write('', () => process.exit(status));
+});

@@ -1,0 +1,3 @@
+const silent = () => {};
+
+module.exports = () => silent;

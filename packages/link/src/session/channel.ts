@@ -1,0 +1,155 @@
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+import * as v from 'valibot';
+import type { Cipher, CipherKey } from '../ports';
+import { parseMessage, tagSchema } from '../wire/messages';
+import type { Message, Payload, SealedEvent } from '../wire/messages';
+import type { Envelope, Wire } from '../wire/wire';
+
+export const NO_BYTES = new Uint8Array(0);
+const MAX_UNREAD_BYTES = 64 * 2 ** 20;
+const MESSAGE_OVERHEAD_BYTES = 1024;
+
+const encoder = new TextEncoder();
+const decoder = new TextDecoder();
+
+/** Unsigned and big-endian, filling the last bytes. */
+function numberAsBytes(value: number, length: number): Uint8Array {
+  const bytes = new Uint8Array(length);
+  for (let rest = value, at = length - 1; rest > 0; rest = Math.floor(rest / 256)) {
+    bytes[at--] = rest % 256;
+  }
+  return bytes;
+}
+
+/** The bytes come first, so that samples in them stay aligned; then the JSON, and its length. */
+function unpack(event: string, plain: Uint8Array): Message {
+  const jsonEnd = plain.length - 4;
+  const jsonStart = jsonEnd - new DataView(plain.buffer, plain.byteOffset).getUint32(jsonEnd);
+  if (jsonStart < 0) throw new Error('Impossible length');
+  const json = decoder.decode(plain.subarray(jsonStart, jsonEnd));
+  return parseMessage(event, json, plain.subarray(0, jsonStart));
+}
+
+export interface ChannelReader {
+  onMessage(message: Message): void;
+  /** The peer itself sealed something malformed, which no reconnection would mend. */
+  onViolation(): void;
+  /** The socket closed, or bytes were damaged on the way. */
+  onClose(): void;
+}
+
+/** One connection's encryption. The cipher is asynchronous, but messages keep their order. */
+export class Channel {
+  sentCount = 0;
+  heardCount = 0;
+  private openedCount = 0;
+  private unreadBytes = 0;
+  private isClosed = false;
+  private reader: ChannelReader | null = null;
+  private outbound: Promise<unknown> = Promise.resolve();
+  private inbound: Promise<unknown> = Promise.resolve();
+
+  private constructor(
+    private readonly wire: Wire,
+    private readonly sendKey: CipherKey,
+    private readonly receiveKey: CipherKey,
+  ) {}
+
+  static async over(
+    wire: Wire,
+    cipher: Cipher,
+    keys: { send: Uint8Array; receive: Uint8Array },
+  ): Promise<Channel> {
+    const [send, receive] = await Promise.all([
+      cipher.importKey(keys.send),
+      cipher.importKey(keys.receive),
+    ]);
+    return new Channel(wire, send, receive);
+  }
+
+  send<E extends SealedEvent>(
+    event: E,
+    payload: Payload<E>,
+    bytes: Uint8Array = NO_BYTES,
+    order = 0,
+  ): void {
+    if (this.isClosed) return;
+    const json = encoder.encode(JSON.stringify([order, payload]));
+    const plain = [bytes, json, numberAsBytes(json.length, 4)];
+    const nonce = numberAsBytes(this.sentCount++, 12);
+    const sealing = this.sendKey.seal(nonce, encoder.encode(event), plain).catch(() => null);
+    this.outbound = this.outbound.then(async () => {
+      const sealed = await sealing;
+      if (sealed) this.wire.line.emit(event, bytesToHex(sealed.tag), sealed.ciphertext);
+      else this.wire.close();
+    });
+  }
+
+  /** The next message, for the handshake. Rejects if the connection fails first. */
+  async next(): Promise<Message> {
+    const envelope = await this.wire.next();
+    if (!envelope) throw new Error('Closed');
+    const plain = await this.open(envelope);
+    this.heardCount++;
+    return unpack(envelope.event, plain);
+  }
+
+  /** A later reader takes the place of an earlier one. */
+  read(reader: ChannelReader): void {
+    this.reader = reader;
+    this.wire.read(
+      (envelope) => this.receive(envelope),
+      // What arrived before the close, such as a `bye`, is still read.
+      () => void this.inbound.then(() => this.fail()),
+    );
+  }
+
+  /** Resolves once everything that has arrived so far has been read. */
+  caughtUp(): Promise<unknown> {
+    return this.inbound;
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.wire.close();
+  }
+
+  private async open({ event, payload, bytes }: Envelope): Promise<Uint8Array> {
+    const nonce = numberAsBytes(this.openedCount++, 12);
+    if (!(bytes instanceof Uint8Array)) throw new Error('Not sealed');
+    const tag = hexToBytes(v.parse(tagSchema, payload));
+    return this.receiveKey.open(nonce, encoder.encode(event), { ciphertext: bytes, tag });
+  }
+
+  private receive(envelope: Envelope): void {
+    const { bytes } = envelope;
+    const cost = MESSAGE_OVERHEAD_BYTES + (bytes instanceof Uint8Array ? bytes.length : 0);
+    this.unreadBytes += cost;
+    if (this.unreadBytes > MAX_UNREAD_BYTES) return this.fail();
+    const opening = this.open(envelope).catch(() => null);
+    this.inbound = this.inbound.then(async () => {
+      const plain = await opening;
+      this.unreadBytes -= cost;
+      if (plain) this.deliver(envelope.event, plain);
+      else this.fail();
+    });
+  }
+
+  private deliver(event: string, plain: Uint8Array): void {
+    if (this.isClosed) return;
+    this.heardCount++;
+    let message: Message;
+    try {
+      message = unpack(event, plain);
+    } catch {
+      return this.reader?.onViolation();
+    }
+    this.reader?.onMessage(message);
+  }
+
+  private fail(): void {
+    if (this.isClosed) return;
+    this.close();
+    this.reader?.onClose();
+  }
+}

@@ -1,0 +1,29 @@
+import type { Clock, LinkPlatform } from '../ports';
+import type { Carrier } from '../wire/wire';
+import type { PairedPeer } from './pairedPeer';
+import type { Session } from './types';
+
+export interface RoleContext extends LinkPlatform {
+  carrier: Carrier;
+  clock: Clock;
+  deviceName: () => string;
+  /** Called with a new peer before its first message is read. */
+  onPeer: (peer: PairedPeer) => void;
+  onChange: () => void;
+}
+
+/** This device's side of one session. */
+export interface Role {
+  describe(): Session;
+  stop(): Promise<void>;
+}
+
+export const IDLE: Session = {
+  role: null,
+  state: 'idle',
+  invitation: null,
+  pairingPaused: false,
+  peers: [],
+  redialling: false,
+  error: null,
+};

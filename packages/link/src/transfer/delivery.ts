@@ -1,0 +1,228 @@
+import type { FileErrorCode } from '../errors';
+import { CHUNK_BYTES, type Payload } from '../wire/messages';
+import { checksumOfChunks, chunkCount, readChecksums } from './chunks';
+import { causeOfWriteFailure, Intake, type Arrival } from './intake';
+import type { Shelf } from './shelf';
+import { tellFailure, type SideContext } from './side';
+import { SpeedMeter } from './speedMeter';
+
+const VERDICTS_PER_MESSAGE = 50;
+const PART_IS_USELESS: readonly FileErrorCode[] = ['cancelled', 'source-changed', 'damaged'];
+
+/** A file as one offer described it. */
+export interface Incoming {
+  readonly id: string;
+  readonly transferId: number;
+  readonly offerId: number;
+  /** Its safe path. Empty if there is none. */
+  readonly names: readonly string[];
+  readonly size: number;
+  readonly modifiedAt: number | null;
+  resumeKey?: string;
+  arrival?: Arrival;
+  /** The part that a failure left, to carry on from. */
+  keptPart?: { shelf: Shelf; key: string };
+  /** The user has said yes to it, so another attempt needs no new question. */
+  isAgreed: boolean;
+  /** The user retried it here, and the sender's new offer is awaited. */
+  isAskedFor?: boolean;
+  /** Its sender cancelled it. */
+  isWithdrawn?: boolean;
+  isVerified?: boolean;
+}
+
+export interface Proposal {
+  offerId: number;
+  shelf: Shelf;
+  files: Incoming[];
+}
+
+/** Takes one peer's accepted files from a part on the shelf to their final names. */
+export class Delivery {
+  /** Files that are neither verified nor failed. */
+  readonly open = new Set<Incoming>();
+  readonly intake: Intake;
+  private readonly meter: SpeedMeter;
+  private verdicts: Payload<'file-done'>['files'] = [];
+
+  constructor(
+    private readonly context: SideContext,
+    private readonly onFailures: () => void,
+  ) {
+    this.intake = new Intake(context);
+    this.meter = new SpeedMeter(context.clock);
+  }
+
+  stillIn({ offerId, files }: Proposal): Incoming[] {
+    return files.filter(
+      (file) => this.open.has(file) && !file.isAskedFor && file.offerId === offerId,
+    );
+  }
+
+  /** Fails the whole offer unless it fits. Otherwise returns the sizes of the stored parts. */
+  async checkRoom(proposal: Proposal): Promise<Map<string, number> | null> {
+    let cause: FileErrorCode = 'no-space';
+    try {
+      const parts = await proposal.shelf.survey();
+      const needed = this.stillIn(proposal).reduce(
+        (sum, { size, resumeKey = '' }) => sum + Math.max(0, size - (parts.get(resumeKey) ?? 0)),
+        0,
+      );
+      if (await proposal.shelf.hasRoomFor(needed)) return parts;
+    } catch {
+      cause = 'write-failed';
+    }
+    this.fail(this.stillIn(proposal), cause);
+    return null;
+  }
+
+  async accept(proposal: Proposal): Promise<void> {
+    const { offerId, shelf } = proposal;
+    for (const file of this.stillIn(proposal)) {
+      file.isAgreed = true;
+      this.context.list.update(file.id, { state: 'queued', sent: 0 });
+    }
+    // An earlier attempt must have let go of its part first.
+    await this.intake.afterWrites(() => {});
+    await this.claimParts(proposal);
+    const parts = await this.checkRoom(proposal);
+    if (!parts) return;
+    for (const { arrival } of this.stillIn(proposal)) {
+      if (!arrival) continue;
+      arrival.owed = Math.max(0, arrival.size - (parts.get(arrival.key) ?? 0));
+      shelf.promised += arrival.owed;
+    }
+    for (const file of this.stillIn(proposal)) {
+      const stored = parts.get(file.arrival?.key ?? '');
+      if (stored && file.arrival) await this.reportStored(file, file.arrival, stored);
+    }
+    this.context.peer.post('file-accept', { offerId });
+  }
+
+  /** Ends the files and tells the sender why. */
+  fail(files: readonly Incoming[], cause: FileErrorCode): void {
+    const open = files.filter((file) => this.open.has(file));
+    tellFailure(this.context.peer, 'receiver', open, cause);
+    this.close(open, cause);
+  }
+
+  close(files: readonly Incoming[], error: FileErrorCode): void {
+    const open = files.filter((file) => this.open.delete(file));
+    for (const file of open) {
+      const { arrival } = file;
+      file.isAskedFor = false;
+      if (error === 'cancelled' || error === 'declined') file.isAgreed = false;
+      if (arrival) this.abandon(file, arrival, error);
+      this.context.list.update(file.id, { state: 'failed', error, bytesPerSecond: 0 });
+    }
+    if (open.length > 0) this.onFailures();
+  }
+
+  private async claimParts(proposal: Proposal): Promise<void> {
+    const { peer, list } = this.context;
+    const { shelf } = proposal;
+    for (const file of this.stillIn(proposal)) {
+      const key = await shelf.claim(file.resumeKey ?? file.id, {
+        yieldPart: () => {
+          if (peer.state === 'connected' && this.open.has(file)) return undefined;
+          this.fail([file], 'link-lost');
+          return this.intake.afterWrites(() => {});
+        },
+      });
+      if (!this.open.has(file)) {
+        shelf.release(key);
+        continue;
+      }
+      const arrival: Arrival = {
+        shelf,
+        key,
+        size: file.size,
+        checksums: [],
+        nextIndex: 0,
+        owed: 0,
+        isOver: false,
+        onProgress: (sent, moved) => list.progress(file.id, sent, moved, this.meter),
+        onVerified: (checksum) => void (arrival.isOver || this.finish(file, arrival, checksum)),
+        onFailure: (cause) => void (arrival.isOver || this.fail([file], cause)),
+      };
+      file.arrival = arrival;
+    }
+  }
+
+  /** Tells the sender what an earlier attempt left. At least the last chunk is always sent. */
+  private async reportStored(file: Incoming, arrival: Arrival, size: number): Promise<void> {
+    const { peer, cipher } = this.context;
+    const { inbox } = arrival.shelf;
+    const count = Math.min(Math.floor(size / CHUNK_BYTES), chunkCount(file.size) - 1);
+    const read = (offset: number, length: number) => inbox.readPart(arrival.key, offset, length);
+    const checksums = await readChecksums(cipher, count, read, () => !arrival.isOver).catch(
+      () => [],
+    );
+    if (arrival.isOver) return;
+    if (checksums.length === 0) return inbox.removePart(arrival.key).catch(() => {});
+    for (const checksum of checksums) arrival.checksums.push(checksum);
+    arrival.nextIndex = count;
+    peer.post('file-stored', {
+      offerId: file.offerId,
+      transferId: file.transferId,
+      sent: count * CHUNK_BYTES,
+      checksum: await checksumOfChunks(cipher, checksums),
+    });
+  }
+
+  private detach(file: Incoming, arrival: Arrival): void {
+    arrival.isOver = true;
+    arrival.shelf.promised -= arrival.owed;
+    arrival.owed = 0;
+    file.arrival = undefined;
+  }
+
+  private abandon(file: Incoming, arrival: Arrival, cause: FileErrorCode): void {
+    const { shelf, key } = arrival;
+    this.detach(file, arrival);
+    const isKept = file.resumeKey !== undefined && !PART_IS_USELESS.includes(cause);
+    file.keptPart = isKept ? { shelf, key } : undefined;
+    const mayExist =
+      file.resumeKey !== undefined || arrival.nextIndex + arrival.checksums.length > 0;
+    void this.intake.afterWrites(async () => {
+      if (!isKept && mayExist) await shelf.inbox.removePart(key).catch(() => {});
+      shelf.release(key);
+    });
+  }
+
+  /** Runs beside further writes, since moving a large file may mean copying it. */
+  private async finish(file: Incoming, arrival: Arrival, checksum: string): Promise<void> {
+    const { list } = this.context;
+    const { shelf, key } = arrival;
+    this.open.delete(file);
+    file.isVerified = true;
+    try {
+      const { savedAs, location } = await shelf.finish(key, file.names, file.modifiedAt);
+      this.detach(file, arrival);
+      shelf.release(key);
+      this.sendVerdict({ transferId: file.transferId, savedAs });
+      list.update(file.id, {
+        state: 'done',
+        sent: file.size,
+        fileName: savedAs,
+        checksum,
+        location,
+      });
+    } catch (error) {
+      const cause = await causeOfWriteFailure(error, arrival);
+      file.isVerified = false;
+      this.open.add(file);
+      this.fail([file], cause);
+    }
+  }
+
+  private sendVerdict(verdict: Payload<'file-done'>['files'][number]): void {
+    const flush = (): void => {
+      const files = this.verdicts.splice(0);
+      if (files.length > 0) this.context.peer.post('file-done', { files });
+    };
+    const count = this.verdicts.push(verdict);
+    if (count >= VERDICTS_PER_MESSAGE) flush();
+    else if (count === 1) this.intake.whenCaughtUp(flush);
+  }
+}

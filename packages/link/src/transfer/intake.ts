@@ -1,0 +1,154 @@
+import type { FileErrorCode } from '../errors';
+import { CHUNK_BYTES, type Payload } from '../wire/messages';
+import { checksumOf, checksumOfChunks, chunkCount, chunkLength } from './chunks';
+import { MAX_WINDOW_BYTES, SLICE_OVERHEAD_BYTES } from './flowWindow';
+import type { Shelf } from './shelf';
+import type { SideContext } from './side';
+
+// An honest sender has one window in flight, and one more after a resend or a reconnection.
+const MAX_UNWRITTEN_BYTES = 5 * MAX_WINDOW_BYTES;
+const ACK_EVERY_BYTES = 64 * 1024;
+
+/** One attempt at receiving one accepted file. */
+export interface Arrival {
+  readonly shelf: Shelf;
+  readonly key: string;
+  readonly size: number;
+  /** Of the chunks written so far. */
+  readonly checksums: string[];
+  /** The chunk to come next. */
+  nextIndex: number;
+  /** This file's share of the shelf's promised bytes. */
+  owed: number;
+  isOver: boolean;
+  onProgress(sent: number, moved: number): void;
+  /** Every chunk is written, and the file's checksum matches. */
+  onVerified(checksum: string): void;
+  onFailure(cause: FileErrorCode): void;
+}
+
+/** Inboxes report a full disk in many ways, so ask how much room is left as well. */
+export async function causeOfWriteFailure(
+  error: unknown,
+  arrival: Arrival,
+): Promise<FileErrorCode> {
+  if (/ENOSPC|EDQUOT|quota|no space|enough space/i.test(String(error))) return 'no-space';
+  const free = await arrival.shelf.inbox.freeSpace().catch(() => Infinity);
+  return free < Math.min(arrival.size, CHUNK_BYTES) ? 'no-space' : 'write-failed';
+}
+
+/** Joins one peer's slices into chunks, then checks, writes and confirms them in order. */
+export class Intake {
+  private queue: Promise<unknown> = Promise.resolve();
+  private assembly: { arrival: Arrival; bytes: Uint8Array; filled: number } | null = null;
+  private unwrittenBytes = 0;
+  private unconfirmed: Payload<'chunk-ack'> | null = null;
+  private unconfirmedBytes = 0;
+
+  constructor(private readonly context: SideContext) {}
+
+  /** Runs the step after every write that is already waiting. */
+  afterWrites(step: () => unknown): Promise<unknown> {
+    return (this.queue = this.queue.then(step));
+  }
+
+  resume(arrival: Arrival, sent: number): void {
+    if (this.isWhole(arrival)) return;
+    const index = sent / CHUNK_BYTES;
+    if (!Number.isInteger(index) || index > arrival.nextIndex) return arrival.onFailure('damaged');
+    arrival.nextIndex = index;
+    void this.afterWrites(() => !arrival.isOver && arrival.onProgress(sent, 0));
+  }
+
+  /** A slice of a file that is over, or whole already, is only confirmed. */
+  take(arrival: Arrival | undefined, head: Payload<'chunk'>, slice: Uint8Array): void {
+    const cost = slice.length + SLICE_OVERHEAD_BYTES;
+    this.unwrittenBytes += cost;
+    if (this.unwrittenBytes > MAX_UNWRITTEN_BYTES)
+      return void this.context.peer.dismiss('protocol');
+    const isWanted = arrival && !this.isWhole(arrival);
+    const chunk = isWanted ? this.assemble(arrival, head, slice) : null;
+    // Hashing starts now, and runs beside the writing of earlier chunks.
+    const checksum = chunk && checksumOf(this.context.cipher, chunk).catch(() => '');
+    void this.afterWrites(async () => {
+      if (isWanted && !arrival.isOver) {
+        if (chunk) await this.write(arrival, head, chunk, await checksum);
+        const sent = head.index * CHUNK_BYTES + head.at + slice.length;
+        if (!arrival.isOver) arrival.onProgress(sent, slice.length);
+      }
+      this.unwrittenBytes -= cost;
+      this.confirm(head, cost);
+    });
+  }
+
+  private isWhole(arrival: Arrival): boolean {
+    return arrival.nextIndex >= chunkCount(arrival.size);
+  }
+
+  /** Returns the chunk that this slice completes, if it does. */
+  private assemble(arrival: Arrival, head: Payload<'chunk'>, slice: Uint8Array): Uint8Array | null {
+    const length = chunkLength(arrival.size, head.index);
+    const filled = head.at > 0 && this.assembly?.arrival === arrival ? this.assembly.filled : 0;
+    // The sender may go back, even if its `resume` was lost with a connection, but never skip.
+    if (head.index > arrival.nextIndex || head.at !== filled || filled + slice.length > length) {
+      arrival.onFailure('damaged');
+      return null;
+    }
+    arrival.nextIndex = head.index;
+    let chunk = slice;
+    if (slice.length < length) {
+      chunk = filled > 0 && this.assembly ? this.assembly.bytes : new Uint8Array(length);
+      chunk.set(slice, filled);
+      this.assembly = { arrival, bytes: chunk, filled: filled + slice.length };
+      if (this.assembly.filled < length) return null;
+    }
+    this.assembly = null;
+    arrival.nextIndex++;
+    return chunk;
+  }
+
+  private async write(
+    arrival: Arrival,
+    { index, checksum, fileChecksum }: Payload<'chunk'>,
+    chunk: Uint8Array,
+    actual: string | null,
+  ): Promise<void> {
+    if (!checksum || actual !== checksum) return arrival.onFailure('damaged');
+    const { shelf, key, size, checksums } = arrival;
+    try {
+      // The sender started again, so what was stored is another file's.
+      if (index === 0 && checksums.length > 0) await shelf.inbox.removePart(key);
+      await shelf.inbox.writePart(key, index * CHUNK_BYTES, chunk);
+      checksums.length = index;
+      checksums.push(checksum);
+      const paid = Math.min(arrival.owed, chunk.length);
+      arrival.owed -= paid;
+      shelf.promised -= paid;
+      if (checksums.length < chunkCount(size)) return;
+      const whole = await checksumOfChunks(this.context.cipher, checksums);
+      if (whole === fileChecksum) arrival.onVerified(whole);
+      else arrival.onFailure('damaged');
+    } catch (error) {
+      arrival.onFailure(await causeOfWriteFailure(error, arrival));
+    }
+  }
+
+  /** Small slices that arrived together share one confirmation. */
+  private confirm({ transferId, index, serial }: Payload<'chunk'>, cost: number): void {
+    const isFirst = this.unconfirmed === null;
+    this.unconfirmed = { transferId, index, serial };
+    this.unconfirmedBytes += cost;
+    if (this.unconfirmedBytes >= ACK_EVERY_BYTES) this.sendConfirmation();
+    else if (isFirst) this.whenCaughtUp(() => this.sendConfirmation());
+  }
+
+  whenCaughtUp(step: () => void): void {
+    void this.context.peer.caughtUp().then(() => this.afterWrites(step));
+  }
+
+  private sendConfirmation(): void {
+    if (this.unconfirmed) this.context.peer.post('chunk-ack', this.unconfirmed);
+    this.unconfirmed = null;
+    this.unconfirmedBytes = 0;
+  }
+}

@@ -1,0 +1,146 @@
+import { Derived, Signal } from '../observable';
+import type { Clock, Unsubscribe } from '../ports';
+import { SpeedMeter } from './speedMeter';
+import type { Transfer, TransferState, TransferSummary } from './types';
+
+const NOTICE_MS = 100;
+
+const TALLY = {
+  offered: 'offered',
+  queued: 'active',
+  sending: 'active',
+  done: 'done',
+  failed: 'failed',
+} as const satisfies Record<TransferState, keyof TransferSummary>;
+
+type NewTransfer = Pick<
+  Transfer,
+  'peerId' | 'peerName' | 'direction' | 'purpose' | 'fileName' | 'bytes'
+>;
+
+/** What screens observe. A change to one file costs the same however many there are. */
+export class TransferList {
+  readonly settled = new Signal<[Transfer]>();
+  readonly ids = new Derived<readonly string[]>(() => [...this.entries.keys()]);
+  readonly summary = new Derived<TransferSummary>(() => ({
+    ...this.totals,
+    bytesPerSecond: this.totals.active > 0 ? this.meter.bytesPerSecond : 0,
+  }));
+
+  private readonly entries = new Map<string, { transfer: Transfer; noticedAt: number }>();
+  private readonly watchers = new Map<string, { signal: Signal; count: number }>();
+  private readonly totals = { offered: 0, active: 0, done: 0, failed: 0, bytes: 0, sent: 0 };
+  private readonly meter: SpeedMeter;
+  private added = 0;
+  private summaryAt = -Infinity;
+  private cancelSummary: Unsubscribe | null = null;
+
+  constructor(
+    private readonly prefix: string,
+    private readonly clock: Clock,
+  ) {
+    this.meter = new SpeedMeter(clock);
+  }
+
+  get(id: string): Transfer | undefined {
+    return this.entries.get(id)?.transfer;
+  }
+
+  watch(id: string, listener: () => void): Unsubscribe {
+    const watched = this.watchers.get(id) ?? { signal: new Signal(), count: 0 };
+    this.watchers.set(id, watched);
+    watched.count++;
+    const unsubscribe = watched.signal.subscribe(listener);
+    return () => {
+      unsubscribe();
+      if (--watched.count === 0) this.watchers.delete(id);
+    };
+  }
+
+  /** Call `announce` after adding or removing a batch. */
+  add(fields: NewTransfer): string {
+    const id = `${this.prefix}-${this.added++}`;
+    const transfer: Transfer = {
+      ...fields,
+      id,
+      state: 'offered',
+      sent: 0,
+      bytesPerSecond: 0,
+      error: null,
+      checksum: null,
+      location: null,
+    };
+    this.entries.set(id, { transfer, noticedAt: 0 });
+    this.totals.offered++;
+    return id;
+  }
+
+  remove(id: string): void {
+    const transfer = this.get(id);
+    if (!transfer) return;
+    this.totals[TALLY[transfer.state]]--;
+    this.entries.delete(id);
+    this.watchers.get(id)?.signal.emit();
+  }
+
+  announce(): void {
+    this.ids.changed();
+    this.summarise(true);
+  }
+
+  /** `moved` is how many bytes crossed the link for this, which a resumed offset did not. */
+  progress(id: string, sent: number, moved: number, meter: SpeedMeter): void {
+    meter.add(moved);
+    this.meter.add(moved);
+    this.update(id, { state: 'sending', sent, bytesPerSecond: meter.bytesPerSecond });
+  }
+
+  update(id: string, change: Partial<Transfer>): void {
+    const entry = this.entries.get(id);
+    if (!entry) return;
+    const before = entry.transfer;
+    const after = (entry.transfer = { ...before, ...change });
+    const phase = this.phase();
+    this.count(before, after);
+    const now = this.clock.now();
+    const hasMoved = after.state !== before.state;
+    if (hasMoved || after.error !== before.error || now - entry.noticedAt >= NOTICE_MS) {
+      entry.noticedAt = now;
+      this.watchers.get(id)?.signal.emit();
+    }
+    if (hasMoved && (after.state === 'done' || after.state === 'failed')) this.settled.emit(after);
+    this.summarise(phase !== this.phase());
+  }
+
+  private phase(): 'working' | 'asking' | 'idle' {
+    return this.totals.active > 0 ? 'working' : this.totals.offered > 0 ? 'asking' : 'idle';
+  }
+
+  private count(before: Transfer, after: Transfer): void {
+    const { totals } = this;
+    const [from, to] = [TALLY[before.state], TALLY[after.state]];
+    if (to === 'active' && totals.active === 0) totals.bytes = totals.sent = 0;
+    if (from === 'active') {
+      totals.bytes -= before.bytes;
+      totals.sent -= before.sent;
+    }
+    if (to === 'active' || (from === 'active' && to === 'done')) {
+      totals.bytes += after.bytes;
+      totals.sent += after.sent;
+    }
+    totals[from]--;
+    totals[to]++;
+  }
+
+  private summarise(atOnce: boolean): void {
+    const wait = this.summaryAt + NOTICE_MS - this.clock.now();
+    if (!atOnce && wait > 0) {
+      this.cancelSummary ??= this.clock.after(wait, () => this.summarise(true));
+      return;
+    }
+    this.cancelSummary?.();
+    this.cancelSummary = null;
+    this.summaryAt = this.clock.now();
+    this.summary.changed();
+  }
+}

@@ -1,0 +1,110 @@
+/** Every message of the protocol, with its schema. Examples are in `contracts/wire/v1`. */
+import * as v from 'valibot';
+import { fileErrorCodes } from '../errors';
+import { liveEvents } from '../liveEvents';
+
+export const PROTOCOL_VERSION = 1;
+export const CHUNK_BYTES = 2 ** 20;
+export const MAX_NAME_LENGTH = 80;
+
+const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const hex = (bytes: number) => v.pipe(v.string(), v.regex(new RegExp(`^[0-9a-f]{${bytes * 2}}$`)));
+const digest = hex(32);
+const id = hex(16);
+
+/** Read before the rest of `hello`, whose shape another version may change. */
+export const versioned = v.object({ version: v.number() });
+
+/** The handshake, which is all that travels in the clear. */
+export const clearEvents = {
+  hello: v.union([
+    v.object({ version: count, nonce: id, share: digest }),
+    v.object({ version: count, nonce: id, peerId: id }),
+  ]),
+  challenge: v.object({ nonce: id, share: v.optional(digest) }),
+  join: v.object({ proof: digest }),
+  joined: v.object({ proof: digest }),
+  refused: v.object({ reason: v.picklist(['wrong-code', 'version', 'full', 'paused', 'removed']) }),
+};
+
+/** Kept until confirmed and sent again after a reconnection, so each arrives once and in order. */
+export const durableEvents = {
+  'file-meta': v.object({
+    offerId: count,
+    purpose: v.nullable(v.pipe(v.string(), v.maxLength(200))),
+    /** A long offer takes several messages. */
+    more: v.boolean(),
+    files: v.array(
+      v.object({
+        transferId: count,
+        path: v.string(),
+        bytes: count,
+        modifiedAt: v.nullable(v.pipe(v.number(), v.finite())),
+      }),
+    ),
+  }),
+  'file-stored': v.object({ offerId: count, transferId: count, sent: count, checksum: digest }),
+  'file-accept': v.object({ offerId: count }),
+  'file-done': v.object({ files: v.array(v.object({ transferId: count, savedAs: v.string() })) }),
+  'file-failed': v.object({
+    /** Each direction numbers its own offers and files. */
+    by: v.picklist(['sender', 'receiver']),
+    offerId: count,
+    transferIds: v.array(count),
+    cause: v.picklist(fileErrorCodes),
+  }),
+  'file-retry': v.object({ transferIds: v.array(count) }),
+};
+
+export const sealedEvents = {
+  ...liveEvents,
+  ...durableEvents,
+  /** Each end's first sealed message. A host's `hostId` is the one it advertises. */
+  profile: v.object({
+    peerName: v.pipe(v.string(), v.maxLength(MAX_NAME_LENGTH)),
+    hostId: v.optional(id),
+  }),
+  /** `heard` counts this connection's messages, and `kept` the session's durable ones. */
+  heartbeat: v.object({ heard: count, kept: count, answer: v.boolean() }),
+  bye: v.object({ reason: v.picklist(['left', 'removed', 'full', 'protocol']) }),
+  /** A chunk, or its slice from `at` on. The slice that ends it carries the checksums. */
+  chunk: v.object({
+    transferId: count,
+    index: count,
+    at: count,
+    serial: count,
+    checksum: v.optional(digest),
+    fileChecksum: v.optional(digest),
+  }),
+  /** Confirms every slice up to `serial`, and that each whole chunk among them is written. */
+  'chunk-ack': v.object({ transferId: count, index: count, serial: count }),
+  resume: v.object({ transferId: count, sent: count }),
+};
+
+export type ClearEvent = keyof typeof clearEvents;
+export type ClearPayload<E extends ClearEvent> = v.InferOutput<(typeof clearEvents)[E]>;
+export type SealedEvent = keyof typeof sealedEvents;
+export type Payload<E extends SealedEvent> = v.InferOutput<(typeof sealedEvents)[E]>;
+
+export type Message = {
+  [E in SealedEvent]: {
+    event: E;
+    payload: Payload<E>;
+    bytes: Uint8Array;
+    /** A durable message's number in the session, from 1. Otherwise 0. */
+    order: number;
+  };
+}[SealedEvent];
+
+const body = v.tuple([count, v.unknown()]);
+export const tagSchema = id;
+
+const isSealedEvent = (event: string): event is SealedEvent => Object.hasOwn(sealedEvents, event);
+
+/** Throws unless the event is known and its payload fits its schema. */
+export function parseMessage(event: string, json: string, bytes: Uint8Array): Message {
+  if (!isSealedEvent(event)) throw new Error(`Unknown event ${event}`);
+  const [order, payload] = v.parse(body, JSON.parse(json), { abortEarly: true });
+  const parsed = v.parse(sealedEvents[event], payload, { abortEarly: true });
+  return { event, payload: parsed, bytes, order } as Message;
+}

@@ -1,0 +1,110 @@
+import type { RawSocket } from '../ports';
+import { FrameReader, frameHeader, Opcode } from './frames';
+import { CHUNK_BYTES } from './messages';
+import { acceptsUpgrade, upgradeResponse } from './upgrade';
+
+export const MAX_FRAME_BYTES = 2 * CHUNK_BYTES;
+const MAX_UNPAIRED_BYTES = 4096;
+const MAX_UNPAIRED_FRAMES = 32;
+const HEAD_END = '\r\n\r\n';
+
+const encoder = new TextEncoder();
+const decoder = new TextDecoder();
+
+/** One end of a WebSocket over a raw socket. Any fault closes it. */
+export class RawWebSocket {
+  onOpen = (): void => {};
+  onMessage: (data: string | Uint8Array) => void = () => {};
+  onClose = (): void => {};
+
+  private head: string | null = '';
+  private framesLeft = MAX_UNPAIRED_FRAMES;
+  private unsent: Uint8Array[] = [];
+  private isClosed = false;
+  private readonly reader = new FrameReader(MAX_UNPAIRED_BYTES, (opcode, payload) =>
+    this.onFrame(opcode, payload),
+  );
+
+  /** A client passes the request to open with; a server passes none. */
+  constructor(
+    private readonly socket: RawSocket,
+    private readonly request?: string,
+  ) {
+    if (request) this.write(encoder.encode(request));
+    socket.read(
+      (bytes) => this.onData(bytes),
+      () => this.close(),
+    );
+  }
+
+  trust(): void {
+    this.reader.maxPayload = MAX_FRAME_BYTES;
+    this.framesLeft = Infinity;
+  }
+
+  send(data: string | Uint8Array): void {
+    if (typeof data === 'string') this.sendFrame(Opcode.text, encoder.encode(data));
+    else this.sendFrame(Opcode.binary, data);
+  }
+
+  close(): void {
+    if (this.isClosed) return;
+    this.isClosed = true;
+    this.socket.close();
+    this.onClose();
+  }
+
+  private sendFrame(opcode: number, payload: Uint8Array): void {
+    this.write(frameHeader(opcode, payload.length, this.request !== undefined));
+    this.write(payload);
+  }
+
+  /** An event is two frames, and each write is a native call: gather what is sent together. */
+  private write(piece: Uint8Array): void {
+    if (this.unsent.push(piece) > 1) return;
+    void Promise.resolve().then(() => {
+      const pieces = this.unsent;
+      this.unsent = [];
+      if (!this.isClosed) this.socket.write(pieces);
+    });
+  }
+
+  private onData(bytes: Uint8Array): void {
+    if (this.isClosed) return;
+    try {
+      this.reader.push(this.head === null ? bytes : this.readHead(this.head, bytes));
+    } catch {
+      this.close();
+    }
+  }
+
+  /** Returns what follows the HTTP head. */
+  private readHead(before: string, bytes: Uint8Array): Uint8Array {
+    const text = before + String.fromCharCode(...bytes.subarray(0, MAX_UNPAIRED_BYTES));
+    const end = text.indexOf(HEAD_END);
+    if (end < 0) {
+      if (text.length >= MAX_UNPAIRED_BYTES) throw new Error('Oversized head');
+      this.head = text;
+      return new Uint8Array(0);
+    }
+    const head = text.slice(0, end + HEAD_END.length);
+    if (this.request) {
+      if (!acceptsUpgrade(this.request, head)) throw new Error('Not a host');
+    } else {
+      const response = upgradeResponse(head);
+      if (!response) throw new Error('Not a guest');
+      this.write(encoder.encode(response));
+    }
+    this.head = null;
+    this.onOpen();
+    return bytes.subarray(head.length - before.length);
+  }
+
+  private onFrame(opcode: number, payload: Uint8Array): void {
+    if (this.isClosed || --this.framesLeft < 0) throw new Error('Too many frames');
+    if (opcode === Opcode.binary) this.onMessage(payload);
+    else if (opcode === Opcode.text && payload.length <= MAX_UNPAIRED_BYTES) {
+      this.onMessage(decoder.decode(payload));
+    } else throw new Error('Closed, or a frame that Socket.IO never sends');
+  }
+}
