@@ -1,19 +1,10 @@
+import { createSensor } from '../sensors/web/genericSensor';
 import type { CapabilityProbes } from './types';
-
-interface GenericSensor {
-  onactivate: (() => void) | null;
-  onerror: ((event: { error: DOMException }) => void) | null;
-  start(): void;
-  stop(): void;
-}
 
 /** A browser has the class whether or not the sensor exists: only starting it tells. */
 function hasSensor(className: string): Promise<boolean> | false {
-  const Sensor = (window as unknown as Record<string, (new () => GenericSensor) | undefined>)[
-    className
-  ];
-  if (!Sensor) return false;
-  const sensor = new Sensor();
+  const sensor = createSensor(className);
+  if (!sensor) return false;
   return new Promise<boolean>((resolve) => {
     sensor.onactivate = () => resolve(true);
     sensor.onerror = () => resolve(false);
