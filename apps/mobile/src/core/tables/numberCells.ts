@@ -1,0 +1,64 @@
+import { parseNumber } from '../numbers/parseNumber';
+
+export type DecimalMark = '.' | ',';
+
+/** What is wrong with one cell. The reader adds its line and column. */
+export class CellError extends Error {}
+
+const MISSING = /^(|-+|—|nan|n\/?a|null|none|#n\/a|gap)$/i;
+const NUMBER = /^[+\-−]?(\d[\d.,\s'’]*|[.,]\d+)(e[+-]?\d+)?$/i;
+const EITHER = /^[+\-−]?[1-9]\d{0,2}[.,]\d{3}$/;
+
+export const isMissing = (cell: string): boolean => MISSING.test(cell.trim());
+export const looksLikeNumber = (cell: string): boolean => NUMBER.test(cell.trim());
+
+function markShownBy(cell: string): DecimalMark | undefined {
+  if (!looksLikeNumber(cell) || EITHER.test(cell.trim())) return undefined;
+  const marks = cell.match(/[.,]/g);
+  if (!marks) return undefined;
+  const last = marks.at(-1) === ',' ? ',' : '.';
+  if (marks.indexOf(last) === marks.length - 1) return last;
+  return last === ',' ? '.' : ',';
+}
+
+/** The decimal mark that these cells prove. "1,234" proves none. */
+export function decimalMarkOf(cells: readonly string[]): DecimalMark | undefined {
+  for (const cell of cells) {
+    const mark = markShownBy(cell);
+    if (mark) return mark;
+  }
+  return undefined;
+}
+
+/** Reads one column's cells as numbers, and a missing value as NaN. */
+export function numberReader(known: DecimalMark | undefined): (cell: string) => number {
+  let mark = known;
+
+  function readUnusual(cell: string): number {
+    if (isMissing(cell)) return NaN;
+    const text = cell.trim();
+    const shown = markShownBy(text);
+    if (mark && shown && shown !== mark) {
+      throw new CellError(`has another decimal mark than the "${mark}" of the rows around it`);
+    }
+    mark ??= shown;
+    if (!mark && EITHER.test(text)) {
+      throw new CellError(
+        `could be ${text.replace(/[.,]/, '')} or ${text.replace(',', '.')}. Save the numbers without thousands separators, or with another count of decimals`,
+      );
+    }
+    const grouping = mark === ',' ? '.' : ',';
+    const parsed = parseNumber(EITHER.test(text) ? text.replace(grouping, '') : text, mark ?? '.');
+    if (!parsed.ok) throw new CellError('is not a number');
+    return parsed.value;
+  }
+
+  return (cell) => {
+    let value = NaN;
+    if (mark === '.') value = +cell;
+    else if (!cell.includes('.')) value = +(mark ? cell.replace(',', '.') : cell);
+    // To JavaScript a blank is 0 and "Infinity" is a number.
+    const plain = value === 0 ? cell.includes('0') : value - value === 0;
+    return plain ? value : readUnusual(cell);
+  };
+}

@@ -1,0 +1,180 @@
+import { UserError } from '../errors';
+import { formatBytes } from '../numbers/format';
+import { layoutOf, type Heading } from './layout';
+import { eachChunkOfLines, endsInQuote, splitCells, splitLines, type TableSource } from './lines';
+import { CellError, decimalMarkOf, numberReader, type DecimalMark } from './numberCells';
+
+/** A day of three axes at 400 samples a second is about 1.4 GB of CSV. */
+export const LARGEST_TABLE_BYTES = 4e9;
+
+const OPENING_BYTES = 2 ** 17;
+const LONGEST_QUOTE_LINES = 100;
+const NOT_DATA = /^[\s",;|=_*-]*$|^\s*"?#(?!n\/a)|^[\s",;|]*(grand )?(total|sum|mean|average)s?\b/i;
+
+export interface Column extends Heading {
+  index: number;
+  /** Its cells in the file's opening rows. */
+  sample: string[];
+  mark: DecimalMark | undefined;
+}
+
+export interface Table {
+  source: TableSource;
+  separator: string;
+  hasHeader: boolean;
+  /** How many lines come before the first row of data. */
+  skip: number;
+  /** Every column that has a heading or a value. */
+  columns: Column[];
+  width: number;
+}
+
+/** How one number of each row is read from its cells. */
+export interface Field {
+  column: Column;
+  read: (cell: string, cells: readonly string[]) => number;
+}
+
+/** Takes some rows, field after field, and the share of the file read. The array is its to keep. */
+export type RowSink = (rows: Float64Array<ArrayBuffer>, fraction: number) => Promise<void> | void;
+
+async function openingLines(source: TableSource): Promise<string[]> {
+  if (source.size === 0) throw new UserError('This file is empty.');
+  if (source.size > LARGEST_TABLE_BYTES) {
+    throw new UserError(
+      `This file is ${formatBytes(source.size)}, and the limit is ${formatBytes(LARGEST_TABLE_BYTES)}. Split it into parts.`,
+    );
+  }
+  const text = new TextDecoder().decode(await source.read(0, OPENING_BYTES));
+  if (text.startsWith('PK\u0003')) {
+    throw new UserError('This is a zip file or a workbook. Unpack it, or save it as CSV.');
+  }
+  if (text.slice(0, 16).includes('\0')) {
+    throw new UserError('This file is not UTF-8 text. Save it as "CSV UTF-8".');
+  }
+  const lines = splitLines(text);
+  return source.size > OPENING_BYTES ? lines.slice(0, -1) : lines;
+}
+
+/** Looks at the start of a table as people save it. Its rows are then read with `readRows`. */
+export async function openTable(source: TableSource): Promise<Table> {
+  const lines = await openingLines(source);
+  const { separator, headings, hasHeader, skip } = layoutOf(lines);
+  const rows = lines
+    .slice(skip)
+    .filter((line) => !NOT_DATA.test(line))
+    .map((line) => splitCells(line, separator));
+  // A comma between cells leaves the point for decimals, and only where commas are is it in doubt.
+  const usual = decimalMarkOf(rows.flat()) ?? (separator === ';' ? undefined : '.');
+  const columns = headings
+    .map((heading, index) => {
+      const sample = rows.map((cells) => cells[index]?.trim() ?? '');
+      return { ...heading, index, sample, mark: decimalMarkOf(sample) ?? usual };
+    })
+    .filter(({ name, sample }) => name !== '' || sample.some(Boolean));
+  return { source, separator, hasHeader, skip, columns, width: headings.length };
+}
+
+/** The first column whose name fits, trying each pattern in turn. */
+export function findColumn(table: Table, ...patterns: RegExp[]): Column | undefined {
+  for (const pattern of patterns) {
+    const found = table.columns.find(({ name }) => pattern.test(name));
+    if (found) return found;
+  }
+  return undefined;
+}
+
+/** For a message: what the table does have. */
+export function listColumns({ columns, hasHeader }: Table): string {
+  if (!hasHeader) return `It has no header, and ${columns.length} columns.`;
+  const labels = columns.slice(0, 8).map(({ label }) => `"${label.slice(0, 40)}"`);
+  return `Its columns are ${labels.join(', ')}${columns.length > 8 ? ' and more' : ''}.`;
+}
+
+/** A column of numbers, times `scale`. A missing value is NaN. */
+export function numberField(column: Column, scale = 1): Field {
+  const read = numberReader(column.mark);
+  return { column, read: scale === 1 ? read : (cell) => read(cell) * scale };
+}
+
+/** The numbers in a column's opening rows, less any that are missing or wrong. */
+export function sampleNumbers(column: Column): number[] {
+  const read = numberReader(column.mark);
+  return column.sample.flatMap((cell) => {
+    try {
+      const value = read(cell);
+      return Number.isNaN(value) ? [] : value;
+    } catch {
+      return [];
+    }
+  });
+}
+
+/** Streams the fields of every row, in flat memory. A wrong cell stops it, naming line and cause. */
+export async function readRows(
+  table: Table,
+  fields: readonly Field[],
+  sink: RowSink,
+): Promise<void> {
+  const { separator, skip, width } = table;
+  const isHeaderAgain = (cells: string[]): boolean =>
+    fields.every(({ column }) => cells[column.index]?.trim() === column.label);
+  let lineNumber = 0;
+  let quoted: string[] = [];
+
+  function readLine(line: string, rows: Float64Array, start: number): boolean {
+    const cells = splitCells(line, separator);
+    if (cells.length > width && cells.slice(width).join('').trim() && !NOT_DATA.test(line)) {
+      throw new UserError(
+        `Line ${lineNumber} has ${cells.length} cells, but the table has ${width} columns. If commas mark decimals, save it with semicolons between cells.`,
+      );
+    }
+    let at = start;
+    let known = false;
+    try {
+      for (; at < start + fields.length; at++) {
+        const { column, read } = fields[at - start] as Field;
+        const value = read(cells[column.index] ?? '', cells);
+        rows[at] = value;
+        known ||= value === value;
+      }
+    } catch (error) {
+      if (!(error instanceof CellError)) throw error;
+      if (NOT_DATA.test(line) || isHeaderAgain(cells)) return false;
+      const { index, label } = (fields[at - start] as Field).column;
+      const cell = cells[index]?.trim().slice(0, 40) ?? '';
+      throw new UserError(`Line ${lineNumber}, ${label}: "${cell}" ${error.message}.`);
+    }
+    return known || !NOT_DATA.test(line);
+  }
+
+  const unclosed = (): UserError =>
+    new UserError(`Line ${lineNumber - quoted.length + 1} opens a quote that is never closed.`);
+
+  await eachChunkOfLines(table.source, async (lines, fraction) => {
+    const rows = new Float64Array(lines.length * fields.length);
+    let filled = 0;
+    for (let line of lines) {
+      if (++lineNumber <= skip) continue;
+      if (quoted.length > 0 || line.includes('"')) {
+        quoted.push(line);
+        line = quoted.join(' ');
+        if (quoted.length > LONGEST_QUOTE_LINES) throw unclosed();
+        if (endsInQuote(line, separator)) continue;
+        quoted = [];
+      }
+      if (line !== '' && readLine(line, rows, filled)) filled += fields.length;
+    }
+    if (filled > 0) await sink(rows.subarray(0, filled), fraction);
+  });
+  if (quoted.length > 0) throw unclosed();
+}
+
+/** Whole columns in memory, for tables known to be small. A missing value is NaN. */
+export async function readColumns(table: Table, fields: readonly Field[]): Promise<number[][]> {
+  const columns = fields.map((): number[] => []);
+  await readRows(table, fields, (rows) => {
+    rows.forEach((value, at) => columns[at % fields.length]?.push(value));
+  });
+  return columns;
+}
