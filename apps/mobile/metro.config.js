@@ -1,9 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { resolveLinkAlias } = require('./metro/linkAliases');
 
 const config = getDefaultConfig(__dirname);
 
 // jotai's ES module build uses import.meta, which a Metro bundle cannot run in a browser.
 config.resolver.resolveRequest = (context, name, platform) =>
+  resolveLinkAlias(context, name) ??
   context.resolveRequest(
     /^jotai($|\/)/.test(name) ? { ...context, isESMImport: false } : context,
     name,

@@ -8,7 +8,7 @@ export const LENDER_PATH = '/lender/';
 
 const port = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(65535));
 const text = v.pipe(v.string(), v.maxLength(200));
-const advert = v.object({ id: text, name: text, port });
+const advert = v.object({ id: text, name: text, port, addresses: v.array(text) });
 
 /** The reply to `GET /lender/info`, which only a page of the same origin can read. */
 export const lenderInfo = v.object({ token: v.string(), addresses: v.array(v.string()) });
@@ -29,7 +29,7 @@ export const loanNotice = v.variant('notice', [
   v.object({ notice: v.literal('connected') }),
   v.object({
     notice: v.literal('hosts'),
-    hosts: v.array(v.object({ ...advert.entries, addresses: v.array(text) })),
+    hosts: v.array(advert),
   }),
 ]);
 

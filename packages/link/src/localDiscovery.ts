@@ -1,13 +1,12 @@
 import { Signal } from './observable';
-import type { Advert, Discovery, FoundHost } from './ports';
+import type { Discovery, FoundHost } from './ports';
 
 /** Discovery within one process: a list, with no multicast. */
-export function createLocalDiscovery(addressesOf: (advert: Advert) => string[]): Discovery {
+export function createLocalDiscovery(): Discovery {
   const hosts = new Set<FoundHost>();
   const changes = new Signal<[FoundHost[]]>();
   return {
-    advertise(advert) {
-      const host = { ...advert, addresses: addressesOf(advert) };
+    advertise(host) {
       hosts.add(host);
       changes.emit([...hosts]);
       return () => {

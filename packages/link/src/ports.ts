@@ -35,19 +35,16 @@ export interface Network {
 }
 
 /** What a host announces to everyone on the network. Nothing in it derives from the code. */
-export interface Advert {
+export interface FoundHost {
   id: string;
   name: string;
   port: number;
-}
-
-export interface FoundHost extends Advert {
   addresses: string[];
 }
 
 /** Best effort: a network may block it, so neither call reports failure. */
 export interface Discovery {
-  advertise(advert: Advert): Unsubscribe;
+  advertise(host: FoundHost): Unsubscribe;
   /** Calls back with the whole list each time it changes. */
   browse(onHosts: (hosts: FoundHost[]) => void): Unsubscribe;
 }

@@ -1,10 +1,10 @@
 import type { LinkPlatform } from '@toolkit/link';
 import { createLocalDiscovery } from '@toolkit/link/localDiscovery';
 import { nodeCipher } from './cipher';
-import { LOOPBACK, nodeNetwork } from './network';
+import { nodeNetwork } from './network';
 
 /** Without `lan`, nothing leaves this computer, multicast included. */
 export async function nodePlatform(lan: boolean): Promise<LinkPlatform> {
-  const discovery = lan ? (await import('./mdns')).mdns : createLocalDiscovery(() => [LOOPBACK]);
+  const discovery = lan ? (await import('./mdns')).mdns : createLocalDiscovery();
   return { network: nodeNetwork(lan), discovery, cipher: nodeCipher };
 }

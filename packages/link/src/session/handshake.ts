@@ -7,7 +7,7 @@ import { hexToBytes } from '@noble/hashes/utils.js';
 import * as v from 'valibot';
 import { LinkError } from '../errors';
 import type { Cipher } from '../ports';
-import { clearEvents, MAX_NAME_LENGTH, PROTOCOL_VERSION, versioned } from '../wire/messages';
+import { clearEvents, PROTOCOL_VERSION, shortName, versioned } from '../wire/messages';
 import type { ClearEvent, ClearPayload, Payload } from '../wire/messages';
 import type { Wire } from '../wire/wire';
 import { Channel } from './channel';
@@ -39,15 +39,13 @@ async function hear(wire: Wire, expected: ClearEvent): Promise<unknown> {
 }
 
 function introduce(channel: Channel, profile: Profile): void {
-  channel.send('profile', { ...profile, peerName: profile.peerName.slice(0, MAX_NAME_LENGTH) });
+  channel.send('profile', { ...profile, peerName: shortName(profile.peerName) });
 }
 
 async function hearProfile(channel: Channel): Promise<Profile> {
   const message = await channel.next();
   if (message.event !== 'profile') throw new LinkError('protocol');
-  // A terminal would act on control characters.
-  const peerName = message.payload.peerName.replace(/\p{Cc}/gu, ' ').trim() || 'Unnamed device';
-  return { ...message.payload, peerName };
+  return message.payload;
 }
 
 /** Joins with a code, or with the pairing that an earlier join gave. */

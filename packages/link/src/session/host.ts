@@ -1,6 +1,7 @@
 import { LinkError } from '../errors';
 import { dialableAddresses, type Invitation } from '../invitation';
 import type { Listener, Unsubscribe } from '../ports';
+import { shortName } from '../wire/messages';
 import type { Wire } from '../wire/wire';
 import { CodeKeeper } from './codeKeeper';
 import { greetGuest, type Door } from './handshake';
@@ -110,8 +111,9 @@ export class Host implements Role {
     if (port === this.port && addresses.join() === this.addresses.join()) return;
     this.port = port;
     this.addresses = addresses;
+    const name = shortName(deviceName());
     this.withdrawAdvert();
-    this.withdrawAdvert = discovery.advertise({ id: this.id, name: deviceName(), port });
+    this.withdrawAdvert = discovery.advertise({ id: this.id, name, port, addresses });
     onChange();
   }
 

@@ -5,7 +5,12 @@ import { liveEvents } from '../liveEvents';
 
 export const PROTOCOL_VERSION = 1;
 export const CHUNK_BYTES = 2 ** 20;
-export const MAX_NAME_LENGTH = 80;
+const MAX_NAME_CHARACTERS = 40;
+
+/** A device's name as others see it. A terminal would act on control characters. */
+export const shortName = (name: string): string =>
+  [...name.replace(/[\p{Cc}\p{Cs}]/gu, ' ').trim()].slice(0, MAX_NAME_CHARACTERS).join('') ||
+  'Unnamed device';
 
 const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const hex = (bytes: number) => v.pipe(v.string(), v.regex(new RegExp(`^[0-9a-f]{${bytes * 2}}$`)));
@@ -61,7 +66,7 @@ export const sealedEvents = {
   ...durableEvents,
   /** Each end's first sealed message. A host's `hostId` is the one it advertises. */
   profile: v.object({
-    peerName: v.pipe(v.string(), v.maxLength(MAX_NAME_LENGTH)),
+    peerName: v.pipe(v.string(), v.maxLength(200), v.transform(shortName)),
     hostId: v.optional(id),
   }),
   /** `heard` counts this connection's messages, and `kept` the session's durable ones. */
