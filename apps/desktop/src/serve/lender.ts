@@ -1,6 +1,7 @@
 import { randomBytes, timingSafeEqual } from 'node:crypto';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { Duplex } from 'node:stream';
+import { setTimeout } from 'node:timers';
 import type { LinkPlatform, RawSocket } from '@toolkit/link';
 import { LENDER_PATH, loanRequest, type LoanNotice, type LoanRequest } from '@toolkit/link/lender';
 import { acceptsUpgrade, isOwnUpgradeRequest } from '@toolkit/link/wire/upgrade';
