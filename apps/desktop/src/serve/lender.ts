@@ -1,7 +1,6 @@
 import { randomBytes, timingSafeEqual } from 'node:crypto';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { Duplex } from 'node:stream';
-import { setTimeout } from 'node:timers';
 import type { LinkPlatform, RawSocket } from '@toolkit/link';
 import { LENDER_PATH, loanRequest, type LoanNotice, type LoanRequest } from '@toolkit/link/lender';
 import { acceptsUpgrade, isOwnUpgradeRequest } from '@toolkit/link/wire/upgrade';
@@ -136,7 +135,10 @@ export class Lender {
     if (this.unclaimed.size >= MAX_UNCLAIMED) return socket.close();
     const socketId = newToken();
     this.unclaimed.set(socketId, socket);
-    setTimeout(() => this.unclaimed.delete(socketId) && socket.close(), CLAIM_TIMEOUT_MS).unref();
+    // This timer does not keep the process alive.
+    AbortSignal.timeout(CLAIM_TIMEOUT_MS).addEventListener('abort', () => {
+      if (this.unclaimed.delete(socketId)) socket.close();
+    });
     tell(page, { notice: 'incoming', socketId });
   }
 }

@@ -1,5 +1,6 @@
 /** The stock Socket.IO client, with a transport over a raw socket. */
-import { Manager, WebSocket as StockTransport } from 'socket.io-client';
+import { WebSocket as StockTransport } from 'engine.io-client';
+import { Manager } from 'socket.io-client';
 import type { Cipher, Clock, Endpoint, Network } from '../ports';
 import { upgradeRequest } from './upgrade';
 import { RawWebSocket } from './webSocket';
