@@ -18,12 +18,14 @@ export const fakeHardware = {
   sensorRange: jest.fn(() => null),
   startSensor: jest.fn(),
   stopSensor: jest.fn(),
+  currentBoot: jest.fn(() => ({ boot: 1, bootedAt: 0 })),
+  keepStepLog: jest.fn(async () => ''),
   addListener: (_event, listener) => {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
   },
   transmitInfrared: jest.fn(async () => undefined),
-  screenDensity: jest.fn(() => null),
+  pointsPerInch: jest.fn(async () => null),
   setTorch: jest.fn(async () => undefined),
   canScheduleExactAlarms: jest.fn(() => true),
   speakToFile: jest.fn(async () => undefined),

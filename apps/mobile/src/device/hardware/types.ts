@@ -35,14 +35,21 @@ export interface HardwareModule {
   sensorRange: (sensor: RangedSensor) => number | null;
   startSensor: (sensor: RawSensor) => void;
   stopSensor: (sensor: RawSensor) => void;
+  /** Android only: how many times the phone has started, and when it last did, in epoch ms. */
+  currentBoot: () => { boot: number; bootedAt: number };
+  /**
+   * Android only: sees that the step counter is noted every quarter of an hour, even with the app
+   * closed, and gives the notes so far as lines of `boot,bootedAt,at,count`, oldest first.
+   */
+  keepStepLog: () => Promise<string>;
   addListener: (
     event: 'onSensor',
     listener: (event: RawSensorEvent) => void,
   ) => { remove: () => void };
   /** `pattern` alternates on and off, in microseconds. */
   transmitInfrared: (carrierHz: number, pattern: number[]) => Promise<void>;
-  /** Physical pixels an inch along the screen's width and height in portrait. Null where unknown. */
-  screenDensity: () => { x: number; y: number } | null;
+  /** Layout points in one inch of the screen, as the system claims. Null where unknown. */
+  pointsPerInch: () => Promise<number | null>;
   setTorch: (on: boolean) => Promise<void>;
   canScheduleExactAlarms: () => boolean;
   /** Writes speech as a WAV file with an offline voice. `rate` is 1 at normal speed. */
