@@ -6,7 +6,7 @@ export class RunningStats {
   min = NaN;
   max = NaN;
   mean = NaN;
-  private weight = 0;
+  weight = 0;
   private squaredSpread = 0;
 
   /** A value of weight 0 counts for the minimum and maximum, and for the mean only while alone. */

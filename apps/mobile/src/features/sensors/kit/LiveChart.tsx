@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
+import { Card } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { useColors } from '@/ui/theme';
+import { Trace } from './trace';
+
+interface Props {
+  /** Such as "Last 10 s". */
+  caption: string;
+  /** From a `Trace`. */
+  points: readonly number[];
+  /** The least span of the axis, so that noise in a steady reading does not fill it. */
+  leastSpan?: number;
+}
+
+const HEIGHT = 44;
+/** The library draws this far below the top of its box. */
+const HEADROOM = 10;
+/** It builds a label for each point of `data`, so the signal goes in `data2`. */
+const UNSEEN = [{ value: 0 }, { value: 0 }];
+
+export function LiveChart({ caption, points, leastSpan = 0 }: Props): ReactElement {
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+  const [low, high] = [Math.min(...points), Math.max(...points)];
+  const span = 1.1 * Math.max(high - low, leastSpan, 1e-9);
+  const line = points.map((value) => ({ value: 0.5 + (value - (low + high) / 2) / span }));
+  return (
+    <Card style={styles.card}>
+      <Text variant="helper" tone="faint" tabular>
+        {caption}
+      </Text>
+      <View
+        aria-hidden
+        style={styles.plot}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        <View style={[styles.rule, { backgroundColor: colors.hairline }]} />
+        {width > 0 && line.length > 1 && (
+          <View style={styles.chart}>
+            <LineChart
+              data={UNSEEN}
+              data2={line}
+              color1="transparent"
+              color2={colors.accent}
+              thickness2={1.5}
+              width={width}
+              height={HEIGHT}
+              maxValue={1}
+              spacing={width / (Trace.STEPS - 1)}
+              initialSpacing={0}
+              endSpacing={0}
+              yAxisLabelWidth={0}
+              yAxisThickness={0}
+              yAxisExtraHeight={0}
+              xAxisThickness={0}
+              hideAxesAndRules
+              hideDataPoints
+              disableScroll
+            />
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 4, paddingVertical: 8 },
+  plot: { height: HEIGHT, overflow: 'hidden', pointerEvents: 'none' },
+  rule: { position: 'absolute', top: HEIGHT / 2, left: 0, right: 0, height: 1 },
+  chart: { position: 'absolute', top: -HEADROOM, left: 0, right: 0 },
+});

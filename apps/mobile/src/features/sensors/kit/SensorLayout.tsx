@@ -1,0 +1,96 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Across } from '@/ui/layout';
+import { EstimateLabel } from '@/ui/states';
+import { useAwake } from '@/ui/useActive';
+
+interface Props {
+  /** Round buttons at the end of the bar. */
+  actions?: ReactNode;
+  /** Above everything, such as a choice of view. */
+  header?: ReactNode;
+  reading: ReactNode;
+  /** Beneath the reading; in landscape, beside the rest. Size it with `useDialSize`. */
+  dial?: ReactNode;
+  /** Hold, Calibrate and the like, under the thumb. */
+  controls: ReactNode;
+  children?: ReactNode;
+}
+
+/** What the bar takes in landscape, and what all but the dial takes in portrait. */
+const BAR_HEIGHT = 88;
+const AROUND_DIAL = 540;
+
+function useLandscape(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width > height && width >= 560;
+}
+
+/** The side of the largest square dial that leaves the rest of the screen in view. */
+export function useDialSize(): number {
+  const { width, height } = useWindowDimensions();
+  return useLandscape()
+    ? Math.min(width * 0.42, height - BAR_HEIGHT)
+    : Math.min(width - 32, 440, Math.max(220, height - AROUND_DIAL));
+}
+
+/** The frame of every sensor tool. It keeps the screen awake. */
+export function SensorLayout({
+  actions,
+  header,
+  reading,
+  dial,
+  controls,
+  children,
+}: Props): ReactElement {
+  useAwake();
+  const landscape = useLandscape();
+  const footer = (
+    <>
+      <Across>{controls}</Across>
+      <EstimateLabel />
+    </>
+  );
+  if (!landscape) {
+    return (
+      <ToolScreen actions={actions} footer={footer}>
+        {header}
+        <View style={[styles.centred, !dial && styles.roomy]}>{reading}</View>
+        {dial ? <View style={styles.dial}>{dial}</View> : null}
+        {children}
+      </ToolScreen>
+    );
+  }
+  return (
+    <ToolScreen actions={actions} scroll={false} wide>
+      <View style={styles.columns}>
+        <View style={[styles.centred, styles.left]}>
+          {dial ? <View style={styles.dial}>{dial}</View> : reading}
+        </View>
+        <View style={styles.right}>
+          <ScrollView
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.stack}
+          >
+            {header}
+            {dial ? <View style={styles.centred}>{reading}</View> : null}
+            {children}
+          </ScrollView>
+          {footer}
+        </View>
+      </View>
+    </ToolScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { justifyContent: 'center', gap: 4 },
+  roomy: { flexGrow: 1, paddingVertical: 8 },
+  dial: { alignItems: 'center' },
+  columns: { flex: 1, flexDirection: 'row', gap: 16 },
+  left: { flex: 4 },
+  right: { flex: 5, gap: 8 },
+  stack: { gap: 8 },
+});

@@ -1,0 +1,143 @@
+import type { ReactElement, ReactNode } from 'react';
+import { formatSpan } from '@/core/numbers/format';
+import type { ScalarSample, SensorSource } from '@/core/signal/source';
+import { useTool } from '@/runtime/ToolScreen';
+import type { MenuItem } from '@/ui/dialogs';
+import { StatStrip } from '@/ui/Reading';
+import { calibrateAgainst, type ReferenceCalibration } from './calibrateAgainst';
+import { CalibrateButton, HoldButton, ResetStatsButton } from './controls';
+import { LiveChart } from './LiveChart';
+import { LiveReading } from './LiveReading';
+import { wrapped, type MeterRules } from './meter';
+import { SensorLayout } from './SensorLayout';
+import { formatIn, type ShownUnit, type UnitTable } from './shownUnit';
+import { offerCalibration, saveCalibration, useCalibration } from './useCalibration';
+import { useMeter, type LiveMeter } from './useMeter';
+import { useUnit } from './useUnit';
+
+export interface Live<S extends ScalarSample> extends LiveMeter<S> {
+  unit: ShownUnit;
+}
+
+type Slot<S extends ScalarSample> = ReactNode | ((live: Live<S>) => ReactNode);
+
+export interface SensorScreenProps<S extends ScalarSample> extends MeterRules {
+  /**
+   * In base units; NaN means "no reading now". Samples may carry more fields for the slots. Keep it
+   * in a module or in state: a new source starts afresh. Null waits.
+   */
+  source: SensorSource<S> | null;
+  units: UnitTable;
+  /** The key of the stored calibration. The tool's id unless given. */
+  sensor?: string;
+  /**
+   * An offset against a reference unless given. A tool with ways of its own lists them, and stores
+   * each result with `saveCalibration`; the screen applies its offset and factor, and offers Reset.
+   */
+  calibration?: ReferenceCalibration | ((live: Live<S>) => MenuItem[]);
+  /** A calibrated value is kept within these, such as 0 and 100 for humidity. */
+  bounds?: readonly [number, number];
+  /** The least span of the chart, in base units. */
+  leastSpan?: number;
+  /** In place of "Waiting for the sensor". */
+  waiting?: string;
+  /** Sees every calibrated sample. */
+  onSample?: (sample: S) => void;
+  drawHz?: number;
+  actions?: ReactNode;
+  header?: ReactNode;
+  /** Beneath the reading, such as a `Hint`. */
+  status?: Slot<S>;
+  dial?: Slot<S>;
+  /** Rows beneath the chart. */
+  children?: Slot<S>;
+}
+
+/** The whole screen of a plain sensor tool. */
+export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>): ReactElement {
+  const { source, units, wrap, bounds, calibration = { by: 'offset' } } = props;
+  const tool = useTool();
+  const sensor = props.sensor ?? tool.id;
+  const stored = useCalibration(sensor);
+  const [unit, nextUnit] = useUnit(units);
+
+  function adjust(sample: S): S {
+    if (!stored) return sample;
+    let value = sample.value * (stored.factor ?? 1) + stored.offset;
+    if (wrap) value = wrapped(value, wrap);
+    if (bounds) value = Math.min(bounds[1], Math.max(bounds[0], value));
+    return { ...sample, value };
+  }
+
+  const meter = useMeter(stored === undefined ? null : source, {
+    windowS: props.windowS,
+    staleAfterS: props.staleAfterS,
+    drawHz: props.drawHz,
+    onSample: props.onSample,
+    restartOn: stored?.at,
+    wrap,
+    adjust,
+  });
+  const live = { ...meter, unit };
+  const fill = (slot: Slot<S>): ReactNode => (typeof slot === 'function' ? slot(live) : slot);
+
+  /** An angle that rounds up to a whole turn reads 0. */
+  function digitsOf(value: number): string {
+    const digits = formatIn(unit, value);
+    return wrap && value < wrap && digits === formatIn(unit, wrap) ? formatIn(unit, 0) : digits;
+  }
+
+  function ways(): MenuItem[] {
+    if (typeof calibration === 'function') return calibration(live);
+    const run = async (): Promise<void> => {
+      const correction = await calibrateAgainst(calibration, unit, () => meter.rawNow()?.value);
+      if (correction) await saveCalibration(sensor, correction);
+    };
+    return [{ label: 'Calibrate again', icon: 'locate-outline', run }];
+  }
+
+  return (
+    <SensorLayout
+      header={props.header}
+      actions={
+        <>
+          {props.actions}
+          <ResetStatsButton onPress={meter.resetStats} />
+        </>
+      }
+      reading={
+        <>
+          <LiveReading
+            value={meter.sample && digitsOf(meter.sample.value)}
+            unit={unit.symbol}
+            onPressUnit={nextUnit}
+            waiting={props.waiting}
+            error={meter.error}
+          />
+          {fill(props.status)}
+        </>
+      }
+      dial={fill(props.dial)}
+      controls={
+        <>
+          <HoldButton held={meter.held} onChange={meter.setHeld} />
+          <CalibrateButton onPress={() => offerCalibration(sensor, ways())} />
+        </>
+      }
+    >
+      <StatStrip
+        stats={[
+          { label: 'Min', value: digitsOf(meter.min) },
+          { label: 'Mean', value: digitsOf(meter.mean) },
+          { label: 'Max', value: digitsOf(meter.max) },
+        ]}
+      />
+      <LiveChart
+        caption={`Last ${formatSpan(meter.windowS)}${stored ? ' · calibrated' : ''}`}
+        points={meter.points}
+        leastSpan={props.leastSpan}
+      />
+      {fill(props.children)}
+    </SensorLayout>
+  );
+}

@@ -1,0 +1,56 @@
+import { UserError } from '@/core/errors';
+import { parseNumber } from '@/core/numbers/parseNumber';
+import { decimalMark } from '@/device/locale';
+import { askForText, askToConfirm } from '@/ui/dialogs';
+import { formatIn, type ShownUnit } from './shownUnit';
+import type { Correction } from './useCalibration';
+
+export interface ReferenceCalibration {
+  /** `offset` and `factor` ask for the true value. `zero` takes the present reading as 0. */
+  by: 'offset' | 'factor' | 'zero';
+  /** Tells the user what to compare with, or how to place the phone. */
+  message?: string;
+  /** The true values that are believed, in base units. */
+  min?: number;
+  max?: number;
+}
+
+/** Asks what the reading should be. Undefined if the user backs out. */
+export async function calibrateAgainst(
+  { by, message, min, max }: ReferenceCalibration,
+  unit: ShownUnit,
+  rawNow: () => number | undefined,
+): Promise<Correction | undefined> {
+  function reading(): number {
+    const raw = rawNow();
+    if (raw === undefined) throw new UserError('Wait for a reading, then calibrate.');
+    if (by === 'factor' && raw <= 0) throw new UserError('Calibrate while the reading is above 0.');
+    return raw;
+  }
+  reading();
+
+  if (by === 'zero') {
+    const agreed = await askToConfirm({ title: 'Calibrate', message, confirm: 'Set to zero' });
+    return agreed ? { offset: -reading() } : undefined;
+  }
+
+  const limit = (base?: number): number | undefined =>
+    base === undefined ? undefined : Number(formatIn(unit, base));
+  const rules = { min: limit(min), max: limit(max), above: by === 'factor' ? 0 : undefined };
+  const parse = (text: string): ReturnType<typeof parseNumber> =>
+    parseNumber(text, decimalMark(), { ...rules, unit: unit.symbol });
+  const answer = await askForText({
+    title: 'Calibrate',
+    message: message ?? 'Enter what a meter that you trust reads here and now.',
+    label: `True value in ${unit.symbol}`,
+    confirm: 'Save',
+    check(text) {
+      const parsed = parse(text);
+      return parsed.ok ? undefined : parsed.message;
+    },
+  });
+  const parsed = parse(answer ?? '');
+  if (!parsed.ok) return undefined;
+  const truth = unit.toBase(parsed.value);
+  return by === 'factor' ? { factor: truth / reading() } : { offset: truth - reading() };
+}
