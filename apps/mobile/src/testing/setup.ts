@@ -9,7 +9,10 @@ jest.mock(
   'expo-sensors/build/ExponentAccelerometer',
   () => require('./sensors').nativeSensors.accelerometer,
 );
-jest.mock('expo-sensors/build/ExponentGyroscope', () => require('./sensors').nativeSensors.gyroscope);
+jest.mock(
+  'expo-sensors/build/ExponentGyroscope',
+  () => require('./sensors').nativeSensors.gyroscope,
+);
 jest.mock(
   'expo-sensors/build/ExponentMagnetometer',
   () => require('./sensors').nativeSensors.magnetometer,
@@ -20,6 +23,13 @@ jest.mock(
 );
 jest.mock('expo-sensors/build/ExpoBarometer', () => require('./sensors').nativeSensors.barometer);
 jest.mock('expo-sensors/build/ExpoLightSensor', () => require('./sensors').nativeSensors.light);
+jest.mock('react-native-vision-camera', () => require('./camera').visionCamera);
+jest.mock('react-native-vision-camera-worklets', () => require('./camera').visionCameraWorklets);
+jest.mock(
+  'react-native-worklets/src/memory/synchronizable.ts',
+  () => require('./camera').synchronizable,
+);
+jest.mock('react-native-quick-base64', () => require('base64-js'));
 
 // These need a layout pass, which no test renderer makes.
 jest.mock(

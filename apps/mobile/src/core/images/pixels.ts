@@ -1,0 +1,48 @@
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Red, green, blue and alpha bytes, row by row with no padding. */
+export interface Pixels extends Size {
+  data: Uint8Array | Uint8ClampedArray;
+}
+
+export interface Rgb {
+  red: number;
+  green: number;
+  blue: number;
+}
+
+/** The size whose longer edge is at most `side`. Nothing is enlarged. */
+export function fitWithin({ width, height }: Size, side: number): Size {
+  const scale = Math.min(1, side / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
+export function greyOf(red: number, green: number, blue: number): number {
+  return 0.299 * red + 0.587 * green + 0.114 * blue;
+}
+
+export function meanColor({ data }: Pixels): Rgb {
+  let [red, green, blue] = [0, 0, 0];
+  for (let at = 0; at < data.length; at += 4) {
+    red += data[at]!;
+    green += data[at + 1]!;
+    blue += data[at + 2]!;
+  }
+  const count = data.length / 4;
+  return { red: red / count, green: green / count, blue: blue / count };
+}
+
+/** One byte a pixel. */
+export function greyLevels({ data }: Pixels): Uint8ClampedArray {
+  const levels = new Uint8ClampedArray(data.length / 4);
+  for (let pixel = 0, at = 0; pixel < levels.length; pixel++, at += 4) {
+    levels[pixel] = greyOf(data[at]!, data[at + 1]!, data[at + 2]!);
+  }
+  return levels;
+}

@@ -1,0 +1,18 @@
+import { fileStamp } from '@/core/dates';
+import { UserError } from '@/core/errors';
+import type { Size } from '@/core/images/pixels';
+
+export const photoName = (): string => `Photo ${fileStamp(Date.now())}.jpg`;
+
+export const cameraClosed = (): UserError => new UserError('The camera was closed.');
+
+export const cameraBusy = (): UserError =>
+  new UserError('The camera is not available. Close other apps that use it, then try again.');
+
+/** The part of a frame that a `PixelsOrder` asks for. */
+export function regionOf(frame: Size, middle?: number): Size & { x: number; y: number } {
+  const { width, height } = frame;
+  if (!middle) return { x: 0, y: 0, width, height };
+  const edge = Math.max(1, Math.round(Math.min(width, height) * middle));
+  return { x: (width - edge) >> 1, y: (height - edge) >> 1, width: edge, height: edge };
+}

@@ -1,0 +1,159 @@
+import { File } from 'expo-file-system';
+import { Platform, StyleSheet } from 'react-native';
+import {
+  CommonResolutions,
+  NativePreviewView,
+  VisionCamera,
+  type CameraController,
+  type CameraFrameOutput,
+  type CameraOutput,
+  type CameraPhotoOutput,
+  type OrientationSource,
+} from 'react-native-vision-camera';
+import { clamp } from '@/core/numbers/format';
+import { files } from '../files';
+import { nativeFile } from '../files/native';
+import { newId } from '../ids';
+import { cameraBusy, photoName } from './common';
+import { tapFrames } from './frames';
+import type { Exposure, OpenCamera, Photo } from './types';
+
+/** Beyond this a phone only enlarges pixels. */
+const USEFUL_ZOOM = 10;
+const NEAR_LIMIT = 1.05;
+
+function createFrameOutput(side: number, besidePhotos: boolean): CameraFrameOutput {
+  const height = Math.max(side, 640);
+  return VisionCamera.createFrameOutput({
+    targetResolution: { width: (height * 3) / 4, height },
+    pixelFormat: 'yuv',
+    enablePhysicalBufferRotation: true,
+    // On iOS, frames would otherwise come at the photos' size.
+    enablePreviewSizedOutputBuffers: besidePhotos,
+    enableCameraMatrixDelivery: false,
+    allowDeferredStart: false,
+    dropFramesWhileBusy: true,
+  });
+}
+
+function keepUpright(output: CameraOutput, source: OrientationSource): () => void {
+  const manager = VisionCamera.createOrientationManager(source);
+  output.outputOrientation = manager.currentOrientation ?? 'up';
+  manager.startOrientationUpdates((orientation) => (output.outputOrientation = orientation));
+  return () => manager.stopOrientationUpdates();
+}
+
+async function takePhoto(output: CameraPhotoOutput): Promise<Photo> {
+  const { filePath } = await output.capturePhotoToFile({ flashMode: 'off' }, {});
+  const path = `tmp/${newId()}.jpg`;
+  new File(`file://${filePath}`).moveSync(nativeFile(path));
+  return { ...(await files.open(path, photoName())), discard: () => files.remove(path) };
+}
+
+function exposureOf(controller: CameraController): Exposure | null {
+  const { iso, exposureDuration: seconds } = controller;
+  if (Platform.OS !== 'ios' || !(iso > 0 && seconds > 0)) return null;
+  const atLimit =
+    iso * NEAR_LIMIT >= controller.maxISO ||
+    (iso <= controller.minISO * NEAR_LIMIT &&
+      seconds <= controller.minExposureDuration * NEAR_LIMIT);
+  return { iso, seconds, aperture: controller.device.lensAperture, atLimit };
+}
+
+const notAskedFor = (): Promise<never> =>
+  Promise.reject(new Error('The camera was not opened for this.'));
+
+export const openCamera: OpenCamera = async (setup, onFault) => {
+  const devices = await VisionCamera.createDeviceFactory();
+  const asked = devices.getDefaultCamera(setup.facing);
+  const other = devices.getDefaultCamera(setup.facing === 'back' ? 'front' : 'back');
+  const device = asked ?? other ?? devices.cameraDevices[0];
+  if (!device) throw cameraBusy();
+
+  const preview = setup.preview ? VisionCamera.createPreviewOutput() : undefined;
+  const frameOutput = setup.frameSide
+    ? createFrameOutput(setup.frameSide, setup.photos)
+    : undefined;
+  const photoOutput = setup.photos
+    ? VisionCamera.createPhotoOutput({
+        targetResolution: CommonResolutions.UHD_4_3,
+        containerFormat: 'jpeg',
+        quality: 0.92,
+        qualityPrioritization: 'balanced',
+      })
+    : undefined;
+  const outputs = [photoOutput, frameOutput, preview].filter((output) => output !== undefined);
+
+  const session = await VisionCamera.createCameraSession(false);
+  const frames = frameOutput && tapFrames(frameOutput);
+  const listeners = [
+    session.addOnErrorListener(() => onFault(cameraBusy())),
+    session.addOnInterruptionStartedListener((reason) => {
+      if (reason !== 'video-device-not-available-in-background') onFault(cameraBusy());
+    }),
+  ];
+  const stops = [
+    frames?.stop,
+    // Frames match the preview; photos match the way the phone is held, even with rotation locked.
+    frameOutput && keepUpright(frameOutput, 'interface'),
+    photoOutput && keepUpright(photoOutput, 'device'),
+  ];
+
+  async function close(): Promise<void> {
+    for (const listener of listeners) listener.remove();
+    for (const stop of stops) stop?.();
+    await session.stop();
+    await session.configure([]);
+  }
+
+  try {
+    const [controller] = await session.configure([
+      {
+        input: device,
+        outputs: outputs.map((output) => ({
+          output,
+          mirrorMode: output === preview ? 'auto' : 'off',
+        })),
+        constraints: outputs.map((output) => ({ resolutionBias: output })),
+      },
+    ]);
+    if (!controller) throw cameraBusy();
+    await session.start();
+    const abilities = {
+      torch: device.hasTorch,
+      maxZoom: clamp(controller.maxZoom, 1, USEFUL_ZOOM),
+      otherFacing: Boolean(asked && other),
+      lowLight: device.supportsLowLightBoost,
+    };
+    return {
+      facing: device.position === 'front' ? 'front' : 'back',
+      abilities,
+      Preview: ({ fit }) => (
+        <NativePreviewView
+          style={StyleSheet.absoluteFill}
+          previewOutput={preview}
+          resizeMode={fit}
+          // Android's faster surface ignores rounded corners and transforms.
+          implementationMode="compatible"
+        />
+      ),
+      async setTorch(on) {
+        if (abilities.torch) await controller.setTorchMode(on ? 'on' : 'off');
+      },
+      async setZoom(zoom) {
+        if (abilities.maxZoom > 1) await controller.setZoom(clamp(zoom, 1, abilities.maxZoom));
+      },
+      async setLowLight(on) {
+        if (abilities.lowLight) await controller.configure({ enableLowLightBoost: on });
+      },
+      takePhoto: photoOutput ? () => takePhoto(photoOutput) : notAskedFor,
+      grabPixels: frames?.grabPixels ?? notAskedFor,
+      grabJpeg: frames?.grabJpeg ?? notAskedFor,
+      exposure: () => exposureOf(controller),
+      close,
+    };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+};

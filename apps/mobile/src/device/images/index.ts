@@ -1,0 +1,57 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
+import { fromByteArray } from 'react-native-quick-base64';
+import { fitWithin } from '@/core/images/pixels';
+import type { Bytes, FileSource } from '../files/types';
+import { unreadableImage, type Images, type JpegOrder } from './types';
+
+const OPAQUE = /^image\/(jpeg|hei[cf])$/;
+const WHITE = { r: 1, g: 1, b: 1, a: 1 };
+
+/** The library applies the EXIF rotation as it loads. */
+async function shrink(
+  photo: FileSource,
+  { side, quality }: JpegOrder,
+  format: SaveFormat,
+): Promise<ImageResult> {
+  const context = ImageManipulator.manipulate(photo.uri());
+  const held: { release: () => void }[] = [context];
+  try {
+    const whole = await context.renderAsync().catch(() => {
+      throw unreadableImage(photo);
+    });
+    held.push(whole);
+    const fitted = await context.resize(fitWithin(whole, side)).renderAsync();
+    held.push(fitted);
+    return await fitted.saveAsync({ format, compress: quality });
+  } finally {
+    for (const each of held) each.release();
+  }
+}
+
+/** Android's JPEG encoder turns clear pixels black, which would hide black print. */
+async function onWhite({ uri, width, height }: ImageResult, quality: number): Promise<Bytes> {
+  const { Images: nitro } =
+    require('react-native-nitro-image') as typeof import('react-native-nitro-image');
+  const paper = nitro.createBlankImage(width, height, true, WHITE);
+  const print = await nitro.loadFromFileAsync(decodeURIComponent(uri.replace('file://', '')));
+  const page = await paper.renderIntoAsync(print, 0, 0, width, height);
+  const { buffer } = await page.toEncodedImageDataAsync('jpg', quality * 100);
+  for (const image of [paper, print, page]) image.dispose();
+  return new Uint8Array(buffer);
+}
+
+export const images: Images = {
+  async uprightJpeg(photo, order) {
+    const opaque = OPAQUE.test(photo.mimeType);
+    const saved = await shrink(photo, order, opaque ? SaveFormat.JPEG : SaveFormat.PNG);
+    const file = new File(saved.uri);
+    try {
+      const bytes = await (opaque ? file.bytes() : onWhite(saved, order.quality));
+      return { bytes, width: saved.width, height: saved.height };
+    } finally {
+      file.delete();
+    }
+  },
+  jpegUri: (bytes) => `data:image/jpeg;base64,${fromByteArray(bytes)}`,
+};

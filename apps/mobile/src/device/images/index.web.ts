@@ -1,0 +1,22 @@
+import { fromByteArray } from 'base64-js';
+import { fitWithin } from '@/core/images/pixels';
+import { blankCanvas, encodeJpeg } from './dom/canvas';
+import { unreadableImage, type Images } from './types';
+
+export const images: Images = {
+  async uprightJpeg(photo, { side, quality }) {
+    const blob = await (await fetch(photo.uri())).blob();
+    const bitmap = await createImageBitmap(blob).catch(() => {
+      throw unreadableImage(photo);
+    });
+    const size = fitWithin(bitmap, side);
+    const context = blankCanvas(size);
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, size.width, size.height);
+    context.imageSmoothingQuality = 'high';
+    context.drawImage(bitmap, 0, 0, size.width, size.height);
+    bitmap.close();
+    return encodeJpeg(context, quality);
+  },
+  jpegUri: (bytes) => `data:image/jpeg;base64,${fromByteArray(bytes)}`,
+};

@@ -1,0 +1,25 @@
+import { UserError } from '@/core/errors';
+import type { Size } from '@/core/images/pixels';
+import type { Bytes, FileSource } from '../files/types';
+
+export interface Jpeg extends Size {
+  bytes: Bytes;
+}
+
+export interface JpegOrder {
+  /** The longer edge at most, in pixels. */
+  side: number;
+  /** From 0 to 1. */
+  quality: number;
+}
+
+export interface Images {
+  /** Any photo that the system can read, with its EXIF rotation applied and clear parts white. */
+  uprightJpeg: (photo: FileSource, order: JpegOrder) => Promise<Jpeg>;
+  /** A `data:` URI, for an `Image`. */
+  jpegUri: (bytes: Bytes) => string;
+}
+
+export function unreadableImage({ name }: FileSource): UserError {
+  return new UserError(`“${name}” could not be read as an image. Try a JPEG or PNG.`);
+}

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { PreviewProps } from '@/device/camera/types';
+import { Button } from './Button';
+import { Hint } from './states';
+import { radius, useColors } from './theme';
+import type { CameraState } from './useCamera';
+
+interface Props extends CameraState, Partial<PreviewProps> {
+  /** Enlarges the picture on screen only. */
+  scale?: number;
+  style?: StyleProp<ViewStyle>;
+  /** Laid over the picture, centred. */
+  children?: ReactNode;
+}
+
+/** The picture of `useCamera`, whose result is spread here. It takes the spare height. */
+export function CameraView({
+  camera,
+  fault,
+  retry,
+  fit = 'cover',
+  scale = 1,
+  style,
+  children,
+}: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={[styles.frame, { backgroundColor: camera ? '#000000' : colors.card }, style]}>
+      {camera ? (
+        <>
+          <View
+            accessible
+            role="img"
+            aria-label="Camera picture"
+            style={[StyleSheet.absoluteFill, { transform: [{ scale }] }]}
+          >
+            <camera.Preview fit={fit} />
+          </View>
+          {children}
+        </>
+      ) : fault ? (
+        <View style={styles.fault}>
+          <Hint tone="danger">{fault}</Hint>
+          <Button small label="Try again" onPress={retry} />
+        </View>
+      ) : (
+        <ActivityIndicator aria-label="Starting the camera" color={colors.accent} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexGrow: 1,
+    minHeight: 180,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sheet,
+    overflow: 'hidden',
+  },
+  fault: { alignItems: 'center', gap: 8, padding: 16 },
+});
