@@ -3,6 +3,9 @@ const { resolveLinkAlias } = require('./metro/linkAliases');
 
 const config = getDefaultConfig(__dirname);
 
+// The code reader's and text recogniser's engines and language data ship inside the app.
+config.resolver.assetExts.push('wasm', 'gz');
+
 // jotai's ES module build uses import.meta, which a Metro bundle cannot run in a browser.
 config.resolver.resolveRequest = (context, name, platform) =>
   resolveLinkAlias(context, name) ??

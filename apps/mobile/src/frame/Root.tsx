@@ -7,6 +7,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { store } from '@/core/store';
+import { HiddenPages } from '@/device/hiddenPage/HiddenPages';
 import { usePreferenceValue } from '@/records/preferences';
 import { appearance } from '@/records/settings';
 import { DialogHost } from '@/ui/DialogHost';
@@ -39,6 +40,7 @@ function Surroundings({ children }: { children: ReactNode }): ReactElement {
             <DialogHost />
           </BottomSheetModalProvider>
           <NoticeHost />
+          <HiddenPages />
         </GestureHandlerRootView>
       </SchemeContext>
     </Provider>
