@@ -1,6 +1,10 @@
 const path = require('node:path');
 
-const alias = { '^@/(.*)$': path.join(__dirname, 'apps/mobile/src/$1') };
+const alias = {
+  '^@/(.*)$': path.join(__dirname, 'apps/mobile/src/$1'),
+  // The generic build is an ES module only; Node's has the same encoders.
+  '^bwip-js/generic$': require.resolve('bwip-js'),
+};
 
 // Outside the phone presets, these adapters are replaced by their stand-ins in memory.
 const inMemory = {

@@ -1,0 +1,4 @@
+import { serveJobs } from '../../hiddenPage/dom/serveJobs';
+import { jobs } from './jobs';
+
+serveJobs(jobs);
