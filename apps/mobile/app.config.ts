@@ -74,6 +74,26 @@ const config: ExpoConfig = {
       },
     ],
 
+    [
+      'react-native-audio-api',
+      {
+        iosMicrophonePermission: reasons.microphone,
+        // Music, recordings and calls go on with the screen off.
+        iosBackgroundMode: true,
+        androidFSTypes: ['mediaPlayback', 'microphone'],
+        androidPermissions: [
+          'android.permission.RECORD_AUDIO',
+          'android.permission.MODIFY_AUDIO_SETTINGS',
+          'android.permission.FOREGROUND_SERVICE',
+          'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+          'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+        ],
+        // Its own decoder reads MP3 and WAV, so the build need not download these.
+        disableFFmpeg: true,
+        disableStaticExternalLibs: true,
+      },
+    ],
+
     ['expo-secure-store', { faceIDPermission: reasons.faceId, configureAndroidBackup: false }],
   ],
 };

@@ -30,6 +30,8 @@ jest.mock(
   () => require('./camera').synchronizable,
 );
 jest.mock('react-native-quick-base64', () => require('base64-js'));
+jest.mock('react-native-audio-api', () => require('./audio').audioApi);
+jest.mock('expo-audio', () => require('./audio').expoAudio);
 
 // These need a layout pass, which no test renderer makes.
 jest.mock(

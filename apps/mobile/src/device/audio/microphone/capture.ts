@@ -1,0 +1,43 @@
+import { Platform } from 'react-native';
+import { RecordingNotificationManager, type AudioRecorder } from 'react-native-audio-api';
+import { UserError } from '@/core/errors';
+import type { AudioLoss, Defer } from '../session';
+import { MICROPHONE_BUSY } from './types';
+
+let lastCapture: Promise<void> = Promise.resolve();
+
+/** Starts a phone's recorder whose outputs are already set. */
+export async function startCapture(
+  recorder: AudioRecorder,
+  defer: Defer,
+  lose: (reason: AudioLoss) => void,
+): Promise<void> {
+  // iOS has one input for the app: a recorder that stopped late would take it from the next.
+  const previous = lastCapture;
+  lastCapture = new Promise((stopped) => defer(stopped));
+  await previous;
+  recorder.onError(() => lose('failed'));
+  defer(() => recorder.clearOnError());
+  const started = await recorder.start();
+  if (started.status === 'error') throw new UserError(MICROPHONE_BUSY, { cause: started.message });
+  defer(() => recorder.stop());
+}
+
+/** Android gives an app in the background only silence, unless a notification says it is listening. */
+export async function listenInBackground(
+  title: string,
+  defer: Defer,
+  lose: (reason: AudioLoss) => void,
+): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  const pausing = RecordingNotificationManager.addEventListener('recordingNotificationPause', () =>
+    lose('paused'),
+  );
+  defer(() => pausing.remove());
+  await RecordingNotificationManager.show({
+    title,
+    contentText: 'The microphone is on.',
+    paused: false,
+  });
+  defer(() => RecordingNotificationManager.hide());
+}

@@ -1,0 +1,17 @@
+import { AudioRecorder } from 'react-native-audio-api';
+import { holdAudio } from '../session';
+import { listenInBackground, startCapture } from './capture';
+import { BLOCK_SECONDS, type OpenMicrophone } from './types';
+
+export const openMicrophone: OpenMicrophone = ({ purpose, sampleRate, onSamples, onLost }) =>
+  holdAudio(purpose, onLost, async (defer, lose) => {
+    const recorder = new AudioRecorder();
+    const bufferLength = Math.round(sampleRate * BLOCK_SECONDS);
+    recorder.onAudioReady({ sampleRate, bufferLength, channelCount: 1 }, ({ buffer }) =>
+      onSamples(buffer.getChannelData(0)),
+    );
+    defer(() => recorder.clearOnAudioReady());
+    await startCapture(recorder, defer, lose);
+    if (purpose === 'record') await listenInBackground('Recording', defer, lose);
+    return {};
+  });

@@ -1,0 +1,31 @@
+import type { AudioLoss } from '../session';
+
+export const VOICE_RATE = 16_000;
+/** Samples in each frame from the microphone: 20 ms. */
+export const VOICE_FRAME = 320;
+
+export interface VoiceOptions {
+  /** Mono frames of `VOICE_FRAME` samples, while the microphone is on. The listener may keep them. */
+  onFrame: (samples: Int16Array<ArrayBuffer>) => void;
+  /** Past this much waiting output, the oldest is dropped. */
+  maxQueuedMs: number;
+  /** The loudspeaker, or else the earpiece. A headset is preferred to the earpiece. */
+  speaker: boolean;
+  /** The line is already closed by then. */
+  onLost: (reason: AudioLoss) => void;
+}
+
+export interface VoiceLine {
+  /** It starts off. Once this resolves to off, no frame arrives. The caller asks for the permission. */
+  setMicrophone: (on: boolean) => Promise<void>;
+  /** Queues samples of any length. The output is silent whenever the queue runs dry. */
+  play: (samples: Int16Array<ArrayBuffer>) => void;
+  /** How much of what was given to `play` is still waiting. */
+  queuedMs: () => number;
+  /** Null in a browser, which has one output. */
+  setSpeaker: ((on: boolean) => void) | null;
+  close: () => Promise<void>;
+}
+
+/** Full-duplex 16 kHz sound, with the platform's echo cancellation. */
+export type OpenVoice = (options: VoiceOptions) => Promise<VoiceLine>;
