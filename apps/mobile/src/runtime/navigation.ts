@@ -23,3 +23,9 @@ export function openConnect(role?: 'host' | 'join'): void {
 export function openSettings(page?: 'privacy' | 'licences'): void {
   router.push(page ? `/settings/${page}` : '/settings');
 }
+
+/** Goes back; a view opened by a link has nothing behind it, and goes to `target` instead. */
+export function backToTool(id: string, target: ToolTarget = {}): void {
+  if (router.canGoBack()) router.back();
+  else openTool(id, { ...target, replace: true });
+}

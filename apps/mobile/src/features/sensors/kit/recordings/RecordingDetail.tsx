@@ -1,0 +1,218 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { messageOf } from '@/core/errors';
+import type { Unit } from '@/core/units';
+import { report } from '@/device/report';
+import { useRecord } from '@/records/useRecords';
+import { backToTool } from '@/runtime/navigation';
+import type { Envelope } from '@/runtime/recordings/envelope';
+import { recordingCsv } from '@/runtime/recordings/exportCsv';
+import { deleteRecording } from '@/runtime/recordings/library';
+import { traceRecording, wholeSpan } from '@/runtime/recordings/open';
+import { recordings, type Recording } from '@/runtime/recordings/recording.records';
+import { recoverAbandoned } from '@/runtime/recordings/running';
+import { shareFile } from '@/runtime/share';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Button } from '@/ui/Button';
+import { askForText, askToConfirm, showMenu } from '@/ui/dialogs';
+import { IconButton } from '@/ui/IconButton';
+import { Across } from '@/ui/layout';
+import { attempt } from '@/ui/notices';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Segments } from '@/ui/Segments';
+import { EmptyState, EstimateLabel, Hint, Loading } from '@/ui/states';
+import { spanAround } from './chartScale';
+import type { RecordingKind, Trace } from './kind';
+import { RecordingChart } from './RecordingChart';
+import { runBreathing, useLongWork } from './useLongWork';
+
+export interface OpenedRecording<Result> {
+  recording: Recording;
+  /** What the kind's analyser gave. */
+  result: Result;
+  /** Zooms the chart to these seconds, and scrolls up to it. */
+  show: (fromS: number, toS: number) => void;
+}
+
+interface Props<Result> {
+  kind: RecordingKind<Result>;
+  /** The route's item. */
+  item?: string;
+  /** The unit of the chart's axis. */
+  unit: Unit;
+  /** A value in the stored unit, as the user reads it, with its unit. */
+  format: (value: number) => string;
+  /** The tool's own summary and events, under the chart. */
+  children: (opened: OpenedRecording<Result>) => ReactNode;
+  /** The tool's own buttons, beside Export CSV. */
+  buttons?: (opened: OpenedRecording<Result>) => ReactNode;
+  /** When this changes, the analyser runs again: give it whatever setting the analyser reads. */
+  settings?: string | number;
+}
+
+interface Scanned<Result> {
+  trace: Trace;
+  overview: Envelope;
+  result: Result;
+}
+
+const SCALES = [
+  { value: true, label: 'Logarithmic' },
+  { value: false, label: 'Linear' },
+];
+
+async function rename(recording: Recording): Promise<void> {
+  const name = await askForText({ title: 'Rename', label: 'Name', initial: recording.name });
+  if (name) await recordings.put({ ...recording, name });
+}
+
+async function askToDelete(recording: Recording): Promise<void> {
+  const title = `Delete “${recording.name}”?`;
+  const message = 'This cannot be undone.';
+  if (!(await askToConfirm({ title, message, confirm: 'Delete', danger: true }))) return;
+  await deleteRecording(recording);
+  backToTool(recording.tool, { view: 'recordings' });
+}
+
+/** A tool's `recording` view. It needs no sensor. */
+export function RecordingDetail<Result>(props: Props<Result>): ReactElement {
+  const recording = useRecord(recordings, props.item ?? '');
+  useEffect(() => attempt(recoverAbandoned), []);
+  if (recording && recording.state !== 'growing') {
+    return <OpenRecording key={recording.id} {...props} recording={recording} />;
+  }
+  return (
+    <ToolScreen title="Recording">
+      {recording === null ? (
+        <EmptyState icon="time-outline" title="This recording is gone" message="It was deleted." />
+      ) : (
+        <Loading />
+      )}
+    </ToolScreen>
+  );
+}
+
+function OpenRecording<Result>({
+  kind,
+  recording,
+  unit,
+  format,
+  children,
+  buttons,
+  settings,
+}: Props<Result> & { recording: Recording }): ReactElement {
+  const [traceIndex, setTraceIndex] = useState(0);
+  const [logarithmic, setLogarithmic] = useState(kind.logarithmic ?? false);
+  const [span, setSpan] = useState(wholeSpan(recording));
+  const [scanned, setScanned] = useState<Scanned<Result>>();
+  const [fraction, setFraction] = useState<number>();
+  const [failure, setFailure] = useState<string>();
+  const [jumps, setJumps] = useState(0);
+  const scroller = useRef<ScrollView>(null);
+  const work = useLongWork();
+
+  const scan = useEffectEvent(async (signal: AbortSignal) => {
+    const trace = kind.traces[traceIndex] ?? kind.traces[0];
+    const analyser = kind.analyser(recording);
+    const overview = await runBreathing(
+      (progress) => traceRecording(recording, trace.value, { analyser, progress }),
+      signal,
+      setFraction,
+    );
+    if (!overview) return;
+    setScanned({ trace, overview, result: analyser.result() });
+    setFraction(undefined);
+  });
+  useEffect(() => {
+    const scanning = new AbortController();
+    scan(scanning.signal).catch((error: unknown) => {
+      report(error);
+      setFailure(messageOf(error));
+    });
+    return () => scanning.abort();
+  }, [traceIndex, settings]);
+  useEffect(() => scroller.current?.scrollTo({ y: 0 }), [jumps]);
+
+  function show(fromS: number, toS: number): void {
+    setSpan(spanAround(wholeSpan(recording), (fromS + toS) / 2, toS - fromS));
+    setJumps(jumps + 1);
+  }
+
+  async function exportCsv(): Promise<void> {
+    const file = await work.run('Writing CSV', (progress) => recordingCsv(recording, progress));
+    if (file) await shareFile(file);
+  }
+
+  const more = (): Promise<void> =>
+    showMenu(recording.name, [
+      { label: 'Rename', icon: 'pencil-outline', run: () => rename(recording) },
+      { label: 'Delete', icon: 'trash-outline', danger: true, run: () => askToDelete(recording) },
+    ]);
+  const opened = scanned && { recording, result: scanned.result, show };
+
+  return (
+    <ToolScreen
+      title={recording.name}
+      scroll={false}
+      actions={<IconButton icon="ellipsis-horizontal" label="More" onPress={more} />}
+      footer={
+        work.card ?? (
+          <Across>
+            <Button grow icon="share-outline" label="Export CSV" onPress={exportCsv} />
+            {opened && buttons?.(opened)}
+          </Across>
+        )
+      }
+    >
+      {fraction !== undefined && <ProgressBar label="Opening" fraction={fraction} />}
+      {failure ? <Hint tone="danger">{failure}</Hint> : null}
+      {!scanned && !failure && <Loading />}
+      {scanned && opened && (
+        <ScrollView
+          ref={scroller}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={styles.content}
+        >
+          {kind.traces.length > 1 && (
+            <Segments
+              label="Trace"
+              options={kind.traces.map(({ label }, value) => ({ label, value }))}
+              value={traceIndex}
+              onChange={setTraceIndex}
+            />
+          )}
+          {kind.logarithmic && (
+            <Segments
+              label="Scale"
+              options={SCALES}
+              value={logarithmic}
+              onChange={setLogarithmic}
+            />
+          )}
+          <RecordingChart
+            recording={recording}
+            value={scanned.trace.value}
+            overview={scanned.overview}
+            span={span}
+            onSpan={setSpan}
+            unit={unit}
+            format={format}
+            logarithmic={logarithmic}
+          />
+          {children(opened)}
+          <EstimateLabel />
+        </ScrollView>
+      )}
+    </ToolScreen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 12, paddingBottom: 8 } });

@@ -1,0 +1,22 @@
+import type { TraceValue } from '@/runtime/recordings/envelope';
+import type { TableImporter } from '@/runtime/recordings/library';
+import type { RowAnalyser } from '@/runtime/recordings/open';
+import type { Recording, RecordingFormat } from '@/runtime/recordings/recording.records';
+
+export interface Trace {
+  label: string;
+  value: TraceValue;
+}
+
+/**
+ * What a tool says about its recordings. Its descriptor names two views: `recordings`, which shows
+ * `RecordingList`, and `recording`, which shows `RecordingDetail`.
+ */
+export interface RecordingKind<Result> extends RecordingFormat {
+  /** What the chart can show. It opens on the first. */
+  traces: [Trace, ...Trace[]];
+  /** The chart opens on a logarithmic scale, and offers a linear one. */
+  logarithmic?: boolean;
+  importer: TableImporter;
+  analyser: (recording: Recording) => RowAnalyser<Result>;
+}

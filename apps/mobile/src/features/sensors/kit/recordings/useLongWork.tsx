@@ -1,0 +1,68 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { Progress } from '@/runtime/recordings/library';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/layout';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Text } from '@/ui/Text';
+
+const BREATH_MS = 80;
+
+class Cancelled extends Error {}
+
+/**
+ * Runs work that reports its progress, and lets the screen draw now and then: on phones a read is
+ * synchronous, so nothing else would. Gives undefined if `signal` ends it.
+ */
+export async function runBreathing<T>(
+  work: (progress: Progress) => Promise<T>,
+  signal: AbortSignal,
+  onProgress?: (fraction: number) => void,
+): Promise<T | undefined> {
+  let breathedAt = Date.now();
+  try {
+    const result = await work(async (fraction) => {
+      if (Date.now() - breathedAt > BREATH_MS) {
+        onProgress?.(fraction);
+        await new Promise((resolve) => setTimeout(resolve, 0));
+        breathedAt = Date.now();
+      }
+      if (signal.aborted) throw new Cancelled();
+    });
+    return signal.aborted ? undefined : result;
+  } catch (error) {
+    if (signal.aborted) return undefined;
+    throw error;
+  }
+}
+
+interface LongWork {
+  /** Undefined if the user cancels, or leaves the screen. */
+  run: <T>(label: string, work: (progress: Progress) => Promise<T>) => Promise<T | undefined>;
+  /** A card with a bar and Cancel, while something runs. */
+  card: ReactElement | null;
+}
+
+export function useLongWork(): LongWork {
+  const [shown, setShown] = useState<{ label: string; fraction: number } | null>(null);
+  const current = useRef<AbortController>(undefined);
+  useEffect(() => () => current.current?.abort(), []);
+
+  return {
+    run(label, work) {
+      const { signal } = (current.current = new AbortController());
+      setShown({ label, fraction: 0 });
+      return runBreathing(work, signal, (fraction) => setShown({ label, fraction })).finally(() =>
+        setShown(null),
+      );
+    },
+    card: shown && (
+      <Card>
+        <Text variant="strong" numberOfLines={1}>
+          {shown.label}
+        </Text>
+        <ProgressBar {...shown} />
+        <Button small label="Cancel" onPress={() => current.current?.abort()} />
+      </Card>
+    ),
+  };
+}

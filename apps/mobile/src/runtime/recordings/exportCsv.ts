@@ -1,0 +1,52 @@
+import { csvFile } from '@/core/tables/writeCsv';
+import { files } from '@/device/files';
+import type { FileSource } from '@/device/files/types';
+import { newId } from '@/device/ids';
+import type { Progress } from './library';
+import type { Recording } from './recording.records';
+import { scanRows, strideOf, type Rows } from './rows';
+import { isoMoment } from './wallClock';
+
+const rounded = (value: number): number => Math.round(value * 1e6) / 1e6;
+
+/** Only numbers and fixed words go in these lines, so they need no quoting. */
+function linesOf(recording: Recording, rows: Rows, opensFile: boolean): string {
+  const { start, holds, durationS } = recording;
+  const stride = strideOf(recording);
+  const lines: string[] = [];
+  for (let row = 0; row < rows.length; row += stride) {
+    const seconds = rows[row] as number;
+    const isGap = Number.isNaN(rows[row + 1]);
+    let line = String(rounded(seconds));
+    for (let at = row + 1; at < row + stride; at++) {
+      line += isGap ? ',' : `,${rounded(rows[at] as number)}`;
+    }
+    // A date on each of hundreds of rows a second would double the file.
+    if (start) line += holds || (opensFile && row === 0) ? `,${isoMoment(start, seconds)}` : ',';
+    lines.push(isGap ? `${line},${seconds < durationS ? 'gap' : 'end'}\r\n` : `${line},\r\n`);
+  }
+  return lines.join('');
+}
+
+/** The recording as a temporary CSV file, built in flat memory. */
+export async function recordingCsv(recording: Recording, progress?: Progress): Promise<FileSource> {
+  const { channels, start, name } = recording;
+  const path = `tmp/${newId()}.csv`;
+  const headings = channels.map((channel) => `${channel.name} (${channel.unit})`);
+  let opensFile = true;
+  try {
+    await files.write(
+      path,
+      csvFile([['Time (s)', ...headings, ...(start ? ['Date'] : []), 'Mark']]),
+    );
+    await scanRows(recording, async (rows, fraction) => {
+      await files.append(path, linesOf(recording, rows, opensFile));
+      opensFile = false;
+      await progress?.(fraction);
+    });
+  } catch (error) {
+    await files.remove(path);
+    throw error;
+  }
+  return files.open(path, `${name}.csv`);
+}

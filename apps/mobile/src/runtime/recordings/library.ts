@@ -1,0 +1,69 @@
+import type { SeriesFacts } from '@/core/tables/series';
+import { openTable, type RowSink, type Table } from '@/core/tables/table';
+import { files } from '@/device/files';
+import type { FileSource } from '@/device/files/types';
+import { newId } from '@/device/ids';
+import { recordings, type Recording, type RecordingFormat } from './recording.records';
+import { bytesOf, countRows, readRowsAt, rowsPath } from './rows';
+
+/** A tool's rules for a table: which columns, in what units. It gives rows in the stored units. */
+export type TableImporter = (
+  table: Table,
+  sink: RowSink,
+) => Promise<SeriesFacts & { notes?: Recording['notes'] }>;
+
+/** Told how far long work has come. It stops the work by throwing. */
+export type Progress = (fraction: number) => Promise<void> | void;
+
+/** Nothing is kept unless the whole file is read. */
+export async function importRecording(
+  { tool, channels, holds }: RecordingFormat,
+  importer: TableImporter,
+  source: FileSource,
+  progress?: Progress,
+): Promise<Recording> {
+  const id = newId();
+  const draft = `tmp/${id}`;
+  try {
+    const facts = await importer(await openTable(source), async (rows, fraction) => {
+      await files.append(draft, bytesOf(rows));
+      await progress?.(fraction);
+    });
+    const recording: Recording = {
+      id,
+      tool,
+      channels,
+      holds,
+      name: source.name.replace(/\.\w{1,4}$/, ''),
+      createdAt: Date.now(),
+      start: facts.start,
+      durationS: facts.durationS,
+      state: 'imported',
+      notes: facts.notes ?? {},
+    };
+    await files.move(draft, rowsPath(id));
+    await recordings.put(recording);
+    return recording;
+  } catch (error) {
+    await Promise.all([files.remove(draft), files.remove(rowsPath(id))]);
+    throw error;
+  }
+}
+
+export async function deleteRecording({ id }: Recording): Promise<void> {
+  await recordings.remove(id);
+  await files.remove(rowsPath(id));
+}
+
+/** Closes the recordings that a crash or a full disk left growing, where their files end. */
+export async function recoverRecordings(isRunning: (id: string) => boolean): Promise<void> {
+  for (const recording of await recordings.all()) {
+    if (recording.state !== 'growing' || isRunning(recording.id)) continue;
+    const count = (await files.size(rowsPath(recording.id))) && (await countRows(recording));
+    if (!count) await deleteRecording(recording);
+    else {
+      const [durationS = 0] = await readRowsAt(recording, count - 1, 1);
+      await recordings.put({ ...recording, durationS, state: 'recovered' });
+    }
+  }
+}

@@ -1,0 +1,131 @@
+import { formatMoment } from '@/core/dates';
+import { secondsNow } from '@/core/signal/source';
+import { files } from '@/device/files';
+import { newId } from '@/device/ids';
+import { recordings, type Recording, type RecordingFormat } from './recording.records';
+import { bytesOf, rowsPath, strideOf } from './rows';
+
+export interface WriterSettings extends RecordingFormat {
+  notes?: Recording['notes'];
+  /** The source reports only changes, so its last value stands for as long as it is listened to. */
+  onChange?: boolean;
+}
+
+const BUFFER_ROWS = 2048;
+/** A source that should report steadily, and has not for this long, has left a gap. */
+const SILENCE_S = 3;
+
+/** Writes one recording as it grows. Its first sample creates it. */
+export class RecordingWriter {
+  readonly id = newId();
+  private readonly stride: number;
+  private readonly buffer: Float64Array;
+  private filled = 0;
+  private writtenBytes = 0;
+  private startedAt: number | undefined;
+  private lastS = 0;
+  /** What turns a sample's time, and `secondsNow`, into the recording's. Null during a gap. */
+  private offsets: { sample: number; now: number } | null = null;
+  private writing = Promise.resolve();
+  private failed = false;
+
+  /** `onFailure` is called once, when a write fails. Nothing is written after it. */
+  constructor(
+    private readonly settings: WriterSettings,
+    private readonly onFailure: (error: unknown) => void,
+  ) {
+    this.stride = strideOf(settings);
+    this.buffer = new Float64Array((BUFFER_ROWS + 1) * this.stride);
+  }
+
+  /** Seconds from the first sample, gaps included. */
+  get durationS(): number {
+    const standing = this.offsets && this.settings.onChange;
+    return Math.max(this.lastS, standing ? secondsNow() + (this.offsets?.now ?? 0) : 0);
+  }
+
+  add(t: number, values: readonly number[]): void {
+    const silent = this.offsets && t + this.offsets.sample - this.lastS > SILENCE_S;
+    if (silent && !this.settings.onChange) this.push(this.lastS);
+    this.offsets ??= this.beginStretch(t);
+    this.push(Math.max(this.lastS, Math.round((t + this.offsets.sample) * 1e6) / 1e6), values);
+  }
+
+  /** Nothing is known from now until the next sample. */
+  markGap(): void {
+    if (this.offsets) this.push(this.durationS);
+    this.offsets = null;
+    this.flush();
+  }
+
+  flush(): void {
+    const rowBytes = this.filled * 8;
+    let length = this.filled;
+    // Says how long the last value has stood, should the app die. The next write replaces it.
+    if (this.offsets && this.settings.onChange) {
+      this.buffer.fill(NaN, length, length + this.stride)[length] = this.durationS;
+      length += this.stride;
+    }
+    if (length === 0) return;
+    const [offset, bytes] = [this.writtenBytes, bytesOf(this.buffer.slice(0, length))];
+    this.writtenBytes += rowBytes;
+    this.filled = 0;
+    this.inTurn(() => files.writeAt(rowsPath(this.id), offset, bytes));
+  }
+
+  /** Null if no sample came or a write failed. What a failure left is recovered like a crash. */
+  async finish(): Promise<Recording | null> {
+    if (this.settings.onChange) this.markGap();
+    else this.flush();
+    await this.writing;
+    const growing = await recordings.get(this.id);
+    if (!growing || this.failed) return null;
+    const saved: Recording = { ...growing, durationS: this.lastS, state: 'saved' };
+    await recordings.put(saved);
+    return saved;
+  }
+
+  /** The wall clock spans a gap, since the sensor's own may restart or stand still in sleep. */
+  private beginStretch(t: number): { sample: number; now: number } {
+    const now = Date.now();
+    if (this.startedAt === undefined) this.create(now);
+    this.startedAt ??= now;
+    const elapsed = Math.max(this.lastS, (now - this.startedAt) / 1000);
+    return { sample: elapsed - t, now: elapsed - secondsNow() };
+  }
+
+  private create(now: number): void {
+    const { tool, channels, holds, notes = {} } = this.settings;
+    this.inTurn(() =>
+      recordings.put({
+        id: this.id,
+        tool,
+        channels,
+        holds,
+        notes,
+        name: formatMoment(now),
+        createdAt: now,
+        start: { epochMs: now, written: false },
+        durationS: 0,
+        state: 'growing',
+      }),
+    );
+  }
+
+  private push(seconds: number, values: readonly number[] = []): void {
+    this.buffer[this.filled++] = this.lastS = seconds;
+    for (let channel = 0; channel < this.stride - 1; channel++) {
+      this.buffer[this.filled++] = values[channel] ?? NaN;
+    }
+    if (this.filled === BUFFER_ROWS * this.stride) this.flush();
+  }
+
+  private inTurn(write: () => Promise<void>): void {
+    this.writing = this.writing
+      .then(() => (this.failed ? undefined : write()))
+      .catch((error: unknown) => {
+        this.failed = true;
+        this.onFailure(error);
+      });
+  }
+}
