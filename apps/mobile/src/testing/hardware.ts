@@ -30,6 +30,8 @@ export const fakeHardware = {
   canScheduleExactAlarms: jest.fn(() => true),
   speakToFile: jest.fn(async () => undefined),
   excludeFromBackup: jest.fn(),
+  listDocuments: jest.fn(async () => []),
+  saveDocument: jest.fn(async (folderUri, name) => `${folderUri}/${encodeURIComponent(name)}`),
   setModifiedTime: jest.fn(() => true),
 };
 

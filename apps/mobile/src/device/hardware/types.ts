@@ -1,3 +1,5 @@
+import type { FileEntry } from '../files/types';
+
 export type RawSensor = 'temperature' | 'humidity' | 'stepCounter';
 export type RangedSensor = 'accelerometer' | 'gyroscope' | 'magnetometer' | 'light';
 
@@ -61,6 +63,10 @@ export interface HardwareModule {
   ) => Promise<void>;
   /** Keeps a file or folder out of iOS backups. Android backs nothing up. */
   excludeFromBackup: (fileUri: string) => void;
+  /** Android only: what a picked folder, or a folder inside one, holds. */
+  listDocuments: (folderUri: string) => Promise<(FileEntry & { uri: string })[]>;
+  /** Android only: copies a file into such a folder, naming it once whole. Resolves to its URI. */
+  saveDocument: (folderUri: string, name: string, fileUri: string) => Promise<string>;
   /** False where the OS does not allow it. */
   setModifiedTime: (fileUri: string, epochMs: number) => boolean;
 }
