@@ -1,0 +1,40 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import { holdBrightness } from '@/device/brightness';
+import { palettes } from '@/ui/palette';
+import { Text } from '@/ui/Text';
+import { useActive, useAwake } from '@/ui/useActive';
+
+/** The whole screen white at full brightness, which is given back on closing or leaving the app. */
+export function ScreenLight({ onClose }: { onClose: () => void }): ReactElement {
+  const active = useActive();
+  useAwake();
+  useEffect(() => (active ? holdBrightness(1) : undefined), [active]);
+  return (
+    <Modal
+      aria-label="Screen light"
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <StatusBar hidden />
+      <Pressable
+        role="button"
+        aria-label="Turn off the screen light"
+        onPress={onClose}
+        style={styles.white}
+      >
+        <Text variant="helper" center style={styles.hint}>
+          Tap anywhere to turn off
+        </Text>
+      </Pressable>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  white: { flex: 1, justifyContent: 'flex-end', paddingBottom: 64, backgroundColor: '#FFFFFF' },
+  hint: { color: palettes.light.faint },
+});
