@@ -45,7 +45,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // Plain HTTP is for a speed test server on the local network, which has no certificate.
+    ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: true } }],
 
     [
       'expo-image-picker',

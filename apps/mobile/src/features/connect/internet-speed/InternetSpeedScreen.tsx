@@ -1,0 +1,130 @@
+import type { ReactElement } from 'react';
+import { formatMoment } from '@/core/dates';
+import { speedTestServer } from '@/records/settings';
+import { useRecords } from '@/records/useRecords';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { usePreference } from '@/runtime/usePreference';
+import { Button } from '@/ui/Button';
+import { askForText } from '@/ui/dialogs';
+import { IconButton } from '@/ui/IconButton';
+import { Section, SectionTitle } from '@/ui/layout';
+import { List } from '@/ui/List';
+import { attempt, offerUndo } from '@/ui/notices';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Reading, StatStrip } from '@/ui/Reading';
+import { Row } from '@/ui/Row';
+import { EmptyState, Hint } from '@/ui/states';
+import type { Speeds } from './measureSpeed';
+import { parseServerAddress, serverAddressProblem, serverInUse } from './serverAddress';
+import { speedTestResults, type SpeedTestResult } from './speedTest.records';
+import { useSpeedTest } from './useSpeedTest';
+
+function digits(mbps?: number): string {
+  return mbps?.toFixed(mbps < 9.995 ? 2 : mbps < 99.95 ? 1 : 0) ?? '–';
+}
+
+const withUnit = (mbps?: number): string => (mbps === undefined ? '–' : `${digits(mbps)} Mbit/s`);
+
+async function deleteResult(result: SpeedTestResult): Promise<void> {
+  await speedTestResults.remove(result.id);
+  offerUndo('Result deleted', () => speedTestResults.put(result));
+}
+
+function ResultRow({ result }: { result: SpeedTestResult }): ReactElement {
+  const { downMbps, upMbps, pingMs, at, server } = result;
+  return (
+    <Row
+      title={`${digits(downMbps)} down · ${digits(upMbps)} up · ${pingMs} ms`}
+      subtitle={`${formatMoment(at)}\n${server}`}
+      trailing={
+        <IconButton
+          look="bare"
+          icon="trash-outline"
+          label="Delete"
+          onPress={() => deleteResult(result)}
+        />
+      }
+    />
+  );
+}
+
+export default function InternetSpeedScreen(): ReactElement {
+  const history = useRecords(speedTestResults);
+  const [chosen, setChosen] = usePreference(speedTestServer);
+  const server = serverInUse(chosen);
+  const [test, start, cancel] = useSpeedTest(server);
+  const speeds: Partial<Speeds> = 'pingMs' in test ? test : {};
+  const uploading = test.state === 'running' && test.stage === 'Upload';
+
+  async function chooseServer(): Promise<void> {
+    const typed = await askForText({
+      title: 'Test server',
+      message: 'Leave it empty to use the address that the app was built with.',
+      label: 'Server address',
+      initial: chosen,
+      confirm: 'Save',
+      check: serverAddressProblem,
+    });
+    if (typed === undefined) return;
+    cancel();
+    setChosen(parseServerAddress(typed) ?? '');
+  }
+
+  function mainAction(): ReactElement {
+    if (test.state === 'running') return <Button label="Cancel" onPress={cancel} />;
+    if (!server && test.state === 'idle') {
+      return <Button kind="primary" label="Set a server" onPress={chooseServer} />;
+    }
+    const label = test.state === 'failed' ? 'Retry' : 'Start';
+    return <Button kind="primary" label={label} onPress={() => attempt(start)} />;
+  }
+
+  return (
+    <ToolScreen scroll={false} footer={mainAction()}>
+      <List
+        {...history}
+        header={
+          <>
+            <Reading
+              value={digits(uploading ? speeds.upMbps : speeds.downMbps)}
+              unit="Mbit/s"
+              tone={speeds.downMbps === undefined ? 'faint' : 'main'}
+            />
+            {test.state === 'running' && (
+              <>
+                <Hint icon="hourglass-outline">Measuring {test.stage.toLowerCase()}</Hint>
+                <ProgressBar label="Speed test" fraction={test.fraction} />
+              </>
+            )}
+            {test.state === 'failed' && <Hint tone="danger">{test.message}</Hint>}
+            {!server && <Hint tone="caution">No test server is set</Hint>}
+            <StatStrip
+              stats={[
+                { label: 'Download', value: withUnit(speeds.downMbps) },
+                { label: 'Upload', value: withUnit(speeds.upMbps) },
+                { label: 'Ping', value: speeds.pingMs === undefined ? '–' : `${speeds.pingMs} ms` },
+              ]}
+            />
+            <Section>
+              <Row
+                title="Server"
+                icon="server-outline"
+                subtitle={server ?? 'Not set'}
+                onPress={chooseServer}
+              />
+            </Section>
+            <SectionTitle>History</SectionTitle>
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="cloud-download-outline"
+            title="No results yet"
+            message="Each finished test is kept here."
+          />
+        }
+        row={(result) => <ResultRow result={result} />}
+      />
+    </ToolScreen>
+  );
+}
