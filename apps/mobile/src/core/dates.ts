@@ -11,3 +11,15 @@ export function fileStamp(epochMs: number): string {
   const local = new Date(epochMs - new Date(epochMs).getTimezoneOffset() * 60_000);
   return local.toISOString().slice(0, 19).replace('T', ' ').replace(/:/g, '.');
 }
+
+let days: Intl.DateTimeFormat | undefined;
+
+/** The local day of a moment. The formatter is in UTC, so it outlives a change of time zone. */
+export function formatDay(date: Date): string {
+  days ??= new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeZone: 'UTC' });
+  return days.format(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
+}
+
+export function formatTimeOfDay(date: Date): string {
+  return date.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+}

@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 export function decimalMark(): '.' | ',' {
   return getLocales()[0].decimalSeparator === ',' ? ',' : '.';
@@ -6,4 +6,10 @@ export function decimalMark(): '.' | ',' {
 
 export function prefersImperial(): boolean {
   return getLocales()[0].regionCode === 'US';
+}
+
+export function calendarHabits(): { hours24: boolean; mondayFirst: boolean } {
+  const [{ uses24hourClock, firstWeekday }] = getCalendars();
+  // Weekdays count from Sunday as 1. A browser gives neither answer.
+  return { hours24: uses24hourClock ?? true, mondayFirst: Number(firstWeekday) !== 1 };
 }

@@ -4,6 +4,11 @@ export function formatFixed(value: number, digits: number): string {
   return Number(text) === 0 ? text.replace('-', '') : text;
 }
 
+/** Rounded to so many significant digits, with no trailing zeros. */
+export function formatSignificant(value: number, digits: number): string {
+  return String(Number(value.toPrecision(digits)));
+}
+
 const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
 
 /** In powers of 1,000, as phones show storage. */

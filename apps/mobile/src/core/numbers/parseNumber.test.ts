@@ -39,6 +39,8 @@ test('says which range is allowed', () => {
   });
   expect(parseNumber('0', '.', { above: 0 })).toEqual({ ok: false, message: 'Enter more than 0' });
   expect(parseNumber('1.5', '.', { integer: true }).ok).toBe(false);
+  expect(parseNumber('1.005', '.', { places: 2 }).ok).toBe(false);
+  expect(parseNumber('1.100', '.', { places: 2 }).ok).toBe(true);
 });
 
 test('reads back amounts as their locale prints them', () => {

@@ -8,6 +8,8 @@ export interface NumberRules {
   /** The value must be greater than this. */
   above?: number;
   integer?: boolean;
+  /** The most decimal places allowed. */
+  places?: number;
   /** Shown after the limits in a message. */
   unit?: string;
 }
@@ -27,11 +29,15 @@ function westernDigit(digit: string): string {
   return zero === undefined ? digit : String(code - zero);
 }
 
-function checked(decimal: string, { min, max, above, integer, unit }: NumberRules): ParsedNumber {
+function checked(decimal: string, rules: NumberRules): ParsedNumber {
+  const { min, max, above, integer, places, unit } = rules;
   const value = Number(decimal);
   const suffix = unit ? ` ${unit}` : '';
   if (!Number.isFinite(value)) return refuse('That number is too large');
   if (integer && !Number.isInteger(value)) return refuse('Enter a whole number');
+  if (places !== undefined && Number(value.toFixed(places)) !== value) {
+    return refuse(`Use at most ${places} decimal places`);
+  }
   if (above !== undefined && value <= above) return refuse(`Enter more than ${above}${suffix}`);
   if (value < (min ?? -Infinity) || value > (max ?? Infinity)) {
     if (min === undefined) return refuse(`Enter at most ${String(max)}${suffix}`);
