@@ -19,10 +19,11 @@ const config: ExpoConfig = {
   scheme: 'phonetoolkit',
   version: '1.0.0',
   platforms: ['android', 'ios', 'web'],
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   orientation: 'default',
   experiments: { reactCompiler: true },
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -36,6 +37,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#4C3FCB',
+    },
     allowBackup: false,
     permissions: [
       'android.permission.CAMERA',
@@ -45,6 +51,16 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 128,
+        backgroundColor: '#DDE7F0',
+        dark: { backgroundColor: '#000000' },
+      },
+    ],
+    './plugins/withLinkService',
     // Plain HTTP is for a speed test server on the local network, which has no certificate.
     ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: true } }],
 

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { chromium, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
+import type { Network } from '@toolkit/link';
 import { startServer } from '../../apps/desktop/src/serve/server';
 import { findBrowser } from '../../scripts/lib/findBrowser';
 import { APP } from '../../scripts/lib/run';
@@ -12,7 +13,8 @@ export interface Feeds {
   args?: string[];
 }
 
-export const serveApp = () => startServer({ appDir: path.join(APP, 'dist'), port: 0, lan: false });
+export const serveApp = (network?: Network) =>
+  startServer({ appDir: path.join(APP, 'dist'), port: 0, lan: false, network });
 
 export function launchOptions({ camera, microphone, args = [] }: Feeds = {}) {
   return {

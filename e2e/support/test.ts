@@ -1,4 +1,5 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { createSwitchableNetwork } from '../../apps/desktop/src/testing/outage';
 import { launchBrowser, openPhone, serveApp, type Feeds } from './browser';
 
 export { expect };
@@ -19,12 +20,14 @@ function watch(page: Page, faults: string[]) {
 
 export const test = base.extend<
   { faults: string[]; newDevice: (options?: DeviceOptions) => Promise<Page> },
-  { server: Awaited<ReturnType<typeof serveApp>> }
+  { wifi: ReturnType<typeof createSwitchableNetwork>; server: Awaited<ReturnType<typeof serveApp>> }
 >({
+  /** The network between the devices, which a test can cut. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures from this pattern
+  wifi: [({}, provide) => provide(createSwitchableNetwork()), { scope: 'worker' }],
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures from this pattern
-    async ({}, provide) => {
-      const server = await serveApp();
+    async ({ wifi }, provide) => {
+      const server = await serveApp(wifi.network);
       await provide(server);
       await server.close();
     },

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { ConnectCard } from '@/features/connect/kit/ConnectCard';
 import { usePreferenceValue } from '@/records/preferences';
 import { lastTool, pinnedTools } from '@/records/settings';
 import { TOOL_GROUPS } from '@/runtime/descriptor';
@@ -56,6 +57,7 @@ export function Home(): ReactElement {
         <ToolGrid tools={found} />
       ) : (
         <>
+          <ConnectCard />
           <Shortcuts />
           {TOOL_GROUPS.map((group) => (
             <ToolGrid

@@ -34,6 +34,8 @@ export interface ToolDescriptor {
   screen: ScreenLoader;
   /** Further screens, at `/tool/<id>/<view>`. They are not held behind hardware or permission. */
   views?: Record<string, ToolView>;
+  /** Listed in the Connect hub, as something to do with a paired phone. */
+  usesLink?: boolean;
   /** Turns off the swipe back, for a tool that draws or drags up to the screen's edge. */
   ownsEdges?: boolean;
   /** Runs once after Home shows, for work that must not wait until the tool is opened. */

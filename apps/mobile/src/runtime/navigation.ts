@@ -16,8 +16,14 @@ export function openTool(id: string, target: ToolTarget = {}): void {
   else router.push(toolUrl(id, target));
 }
 
-export function openConnect(role?: 'host' | 'join'): void {
-  router.push(role ? `/${role}` : '/connect');
+export function openConnect({ replace }: Pick<ToolTarget, 'replace'> = {}): void {
+  if (replace) router.replace('/connect');
+  else router.push('/connect');
+}
+
+/** Once joined, it shows the Connect hub, or with `thenBack` the screen that it was opened from. */
+export function openJoin({ thenBack = false } = {}): void {
+  router.push(thenBack ? '/join?then=back' : '/join');
 }
 
 export function openSettings(page?: 'privacy' | 'licences'): void {

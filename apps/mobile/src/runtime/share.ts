@@ -2,6 +2,7 @@ import { safeFileName } from '@toolkit/link/fileNames';
 import { atom } from 'jotai';
 import { store } from '@/core/store';
 import { files } from '@/device/files';
+import { isGalleryType } from '@/device/files/names';
 import type { FileSource } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import { sharing } from '@/device/sharing';
@@ -11,10 +12,6 @@ import { ensurePermission } from './permissions';
 
 /** Set by the connection while another phone is connected. */
 export const sendToPhoneAtom = atom<{ send: (files: FileSource[]) => Promise<void> } | null>(null);
-
-export function isGalleryFile({ mimeType }: FileSource): boolean {
-  return /^(image\/(jpeg|png|gif|webp|hei[cf])|video\/(mp4|quicktime))$/.test(mimeType);
-}
 
 /** A fresh path that is swept at the next launch. Its name keeps only the extension. */
 export function temporaryPath(name: string): string {
@@ -50,7 +47,7 @@ export async function shareFile(source: FileSource): Promise<void> {
       run: () => sharing.share(file),
     },
   ];
-  if (hasShareSheet && isGalleryFile(file)) {
+  if (hasShareSheet && isGalleryType(file.mimeType)) {
     const run = async (): Promise<unknown> =>
       (await saveToGallery(file)) && notify('Saved to photos');
     ways.push({ label: 'Save to photos', icon: 'images-outline', run });

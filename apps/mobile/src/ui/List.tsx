@@ -15,7 +15,7 @@ interface Props<T> {
   row: (record: T) => ReactElement;
   /** Scrolls with the rows. */
   header?: ReactNode;
-  empty: ReactElement;
+  empty?: ReactElement;
 }
 
 /** An inset group of rows that stays smooth at any length. Its screen sets `scroll={false}`. */

@@ -11,3 +11,8 @@ export function lastPart(path: string): string {
 export function toBytes(content: Uint8Array | string): Uint8Array {
   return typeof content === 'string' ? new TextEncoder().encode(content) : content;
 }
+
+/** Whether the galleries of both Android and iOS take this type. */
+export function isGalleryType(mimeType: string): boolean {
+  return /^(image\/(jpeg|png|gif|webp|hei[cf])|video\/(mp4|quicktime))$/.test(mimeType);
+}

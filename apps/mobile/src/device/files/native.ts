@@ -56,6 +56,7 @@ export function sourceAt(uri: string, known: Partial<FileSource> = {}): FileSour
     modifiedAt: known.modifiedAt ?? file.lastModified ?? undefined,
     folders: known.folders,
     read: async (offset, length) => readRange(file, offset, length),
+    stamp: async () => (file.exists ? { size: file.size, modifiedAt: file.lastModified } : null),
     uri: () => uri,
   };
 }

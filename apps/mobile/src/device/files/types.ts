@@ -11,6 +11,8 @@ export interface FileSource {
   folders?: string[];
   /** Fewer bytes than asked come back only at the end of the file. */
   read: (offset: number, length: number) => Promise<Bytes>;
+  /** The file as it is now, to catch a change since it was picked. Null if it is gone. */
+  stamp?: () => Promise<{ size: number; modifiedAt: number | null } | null>;
   /** For images, players and native modules: `file:` or `content:` on phones, `blob:` in a browser. */
   uri: () => string;
 }

@@ -1,4 +1,4 @@
-import { Directory, type File } from 'expo-file-system';
+import { Directory } from 'expo-file-system';
 
 /** Null when the user cancels, which the library reports as an error. */
 export async function pickDirectory(): Promise<Directory | null> {
@@ -10,9 +10,9 @@ export async function pickDirectory(): Promise<Directory | null> {
   }
 }
 
-/** An Android document's URI ends in its id, such as `primary:Download/Trip/a.jpg`. */
-export function displayName({ uri, name }: File | Directory): string {
+/** An Android folder's URI ends in its id, such as `primary:Download/Trip`. */
+export function folderName({ uri, name }: Directory): string {
   if (!uri.startsWith('content:')) return name;
   const id = decodeURIComponent(uri.replace(/\/$/, '').replace(/.*\//, ''));
-  return id.includes('/') ? id.replace(/.*\//, '') : id.replace(/^[^:]*:/, '');
+  return id.replace(id.includes('/') ? /.*\// : /^[^:]*:/, '') || 'Folder';
 }

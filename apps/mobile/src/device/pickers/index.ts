@@ -6,18 +6,33 @@ import {
 } from 'expo-image-picker';
 import { sourceAt } from '../files/native';
 import type { FileSource } from '../files/types';
-import { displayName, pickDirectory } from './directories';
+import { hardware } from '../hardware';
+import { folderName, pickDirectory } from './directories';
 import type { Pickers } from './types';
 
-function filesUnder(folder: Directory, above: string[]): FileSource[] {
-  const folders = [...above, displayName(folder)];
+function filesUnder(folder: Directory, folders: string[]): FileSource[] {
   return folder
     .list()
     .flatMap((entry) =>
       entry instanceof Directory
-        ? filesUnder(entry, folders)
-        : sourceAt(entry.uri, { name: displayName(entry), folders }),
+        ? filesUnder(entry, [...folders, entry.name])
+        : sourceAt(entry.uri, { folders }),
     );
+}
+
+/** On Android the library gives no names, and asks the provider once for each fact of each file. */
+async function documentsUnder(folderUri: string, folders: string[]): Promise<FileSource[]> {
+  const found: FileSource[][] = [];
+  for (const { uri, name, isFolder, size, modifiedAt } of await hardware().listDocuments(
+    folderUri,
+  )) {
+    found.push(
+      isFolder
+        ? await documentsUnder(uri, [...folders, name])
+        : [sourceAt(uri, { name, size, modifiedAt, folders })],
+    );
+  }
+  return found.flat();
 }
 
 export const pick: Pickers = {
@@ -45,6 +60,10 @@ export const pick: Pickers = {
   },
   async folder() {
     const folder = await pickDirectory();
-    return folder ? filesUnder(folder, []) : [];
+    if (!folder) return [];
+    const folders = [folderName(folder)];
+    return folder.uri.startsWith('content:')
+      ? documentsUnder(folder.uri, folders)
+      : filesUnder(folder, folders);
   },
 };

@@ -1,0 +1,37 @@
+import BackgroundService from 'react-native-background-actions';
+import { report } from './report';
+
+const OPTIONS = {
+  taskName: 'link',
+  taskTitle: 'Connected to another phone',
+  taskDesc: 'Toolkit keeps working with the screen off.',
+  taskIcon: { name: 'ic_launcher', type: 'mipmap' },
+  foregroundServiceType: ['connectedDevice' as const],
+};
+
+/** Android kills an app whose service is stopped before it has shown its notification. */
+const SHORTEST_RUN_MS = 2000;
+
+let holds = 0;
+let steps = Promise.resolve();
+
+async function matchHolds(): Promise<void> {
+  if (holds > 0 === BackgroundService.isRunning()) return;
+  if (holds === 0) return BackgroundService.stop();
+  await BackgroundService.start(() => new Promise<void>(() => undefined), OPTIONS);
+  await new Promise((resolve) => setTimeout(resolve, SHORTEST_RUN_MS));
+}
+
+function change(by: number): void {
+  holds += by;
+  steps = steps.then(matchHolds).catch(report);
+}
+
+/**
+ * Keeps the link running with the screen off until the returned function is called: by a foreground
+ * service on Android, and for the half minute or so that iOS grants.
+ */
+export function keepRunning(): () => void {
+  change(1);
+  return () => change(-1);
+}

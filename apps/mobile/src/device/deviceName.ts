@@ -1,0 +1,5 @@
+import { deviceName, modelName } from 'expo-device';
+
+export function systemDeviceName(): string {
+  return deviceName ?? modelName ?? 'Phone';
+}

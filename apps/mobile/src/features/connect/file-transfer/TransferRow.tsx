@@ -1,0 +1,108 @@
+import type { Transfer, Transfers } from '@toolkit/link';
+import { sentenceFor } from '@toolkit/link/errors';
+import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { formatBytes } from '@/core/numbers/format';
+import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
+import { Icon } from '@/ui/Icon';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { fileIcon } from './fileIcon';
+import { showFileMenu } from './fileMenu';
+import { paceOf } from './pace';
+
+function statusOf(transfer: Transfer): ReactNode {
+  const { state, bytes, sent, error, direction, peerName } = transfer;
+  const size = formatBytes(bytes);
+  const party = `${direction === 'incoming' ? 'from' : 'to'} ${peerName}`;
+  switch (state) {
+    case 'offered':
+      return direction === 'incoming'
+        ? `Offered · ${size}`
+        : `Waiting for ${peerName} to accept · ${size}`;
+    case 'queued':
+      return `Queued · ${size} ${party}`;
+    case 'sending':
+      return [`${formatBytes(sent)} of ${size}`, ...paceOf(transfer)].join(' · ');
+    case 'done':
+      return (
+        <>
+          <Text variant="helper" tone="good">
+            Verified
+          </Text>{' '}
+          · {size} {party}
+        </>
+      );
+    case 'failed':
+      return (
+        <>
+          <Text variant="helper" tone="danger">
+            Failed
+          </Text>
+          {error && ` · ${sentenceFor(error)}`}
+        </>
+      );
+  }
+}
+
+export function TransferRow({
+  transfers,
+  id,
+}: {
+  transfers: Transfers;
+  id: string;
+}): ReactElement | null {
+  const transfer = useSyncExternalStore(
+    (listener) => transfers.watch(id, listener),
+    () => transfers.get(id),
+  );
+  if (!transfer) return null;
+  const { fileName, state, checksum, location, sent, bytes } = transfer;
+  const row = { icon: fileIcon(fileName), title: fileName, subtitle: statusOf(transfer) };
+
+  if (checksum !== null) {
+    const mark = <Icon name="checkmark-circle" tone="good" size={24} />;
+    return (
+      <Row
+        {...row}
+        trailing={mark}
+        onPress={() => showFileMenu({ fileName, checksum, location })}
+      />
+    );
+  }
+  if (state === 'failed') {
+    return (
+      <Row
+        {...row}
+        trailing={
+          transfers.canRetry(id) && (
+            <Button
+              small
+              label="Retry"
+              aria-label={`Retry ${fileName}`}
+              onPress={() => transfers.retry([id])}
+            />
+          )
+        }
+      />
+    );
+  }
+  return (
+    <Row
+      {...row}
+      trailing={
+        <IconButton
+          look="bare"
+          icon="close"
+          label={`Cancel ${fileName}`}
+          onPress={() => transfers.cancel([id])}
+        />
+      }
+    >
+      {state === 'sending' && (
+        <ProgressBar label={fileName} fraction={bytes > 0 ? sent / bytes : 0} />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ToolDescriptor } from '@/runtime/descriptor';
+
+export default {
+  id: 'file-transfer',
+  title: 'File transfer',
+  group: 'Connect',
+  icon: 'swap-horizontal-outline',
+  words: ['send', 'receive', 'share', 'photos', 'folder', 'airdrop', 'wifi'],
+  help: [
+    'Sends files, photos and folders of any type and size to a paired phone, encrypted, over your own Wi-Fi or hotspot. It cannot reach a phone on another network.',
+    'If the connection drops, the transfer carries on from where it stopped. A file is marked Verified only once its checksum matches at the other end.',
+    'Photos and videos go to the gallery. Other files go to a folder that you choose once on Android, and to Files on an iPhone. In a browser they wait in the history until you download them.',
+  ],
+  usesLink: true,
+  screen: () => import('./TransferScreen'),
+  views: { history: { screen: () => import('./HistoryScreen') } },
+} satisfies ToolDescriptor;

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSession } from '@/runtime/connection/state';
+import { openConnect, openJoin } from '@/runtime/navigation';
+import { Button } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
+import { Across, Card } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { useColors } from '@/ui/theme';
+import { SessionRow } from './SessionRow';
+import { sessionWords } from './sessionWords';
+import { startHosting } from './startHosting';
+
+async function host(): Promise<void> {
+  await startHosting();
+  openConnect();
+}
+
+const ROOM_FOR_ICON = 380;
+
+export function ConnectCard(): ReactElement {
+  const session = useSession();
+  const { field } = useColors();
+  const { width } = useWindowDimensions();
+  if (session.state !== 'idle') return <SessionRow onPress={() => openConnect()} />;
+  const { title, detail } = sessionWords(session);
+  return (
+    <Card style={styles.card}>
+      {width >= ROOM_FOR_ICON && (
+        <View style={[styles.well, { backgroundColor: field }]}>
+          <Icon name="phone-portrait-outline" size={20} tone="accent" />
+        </View>
+      )}
+      <View style={styles.words}>
+        <Text variant="strong">{title}</Text>
+        <Text variant="helper" tone="faint">
+          {detail}
+        </Text>
+      </View>
+      <Across style={styles.buttons}>
+        <Button small label="Join" onPress={() => openJoin()} />
+        <Button small kind="primary" label="Host" onPress={host} />
+      </Across>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 10 },
+  well: { width: 36, height: 36, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
+  words: { flex: 1 },
+  buttons: { gap: 6 },
+});

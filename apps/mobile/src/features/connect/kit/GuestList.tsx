@@ -1,0 +1,39 @@
+import type { PeerStatus } from '@toolkit/link';
+import type { ReactElement } from 'react';
+import { useLink } from '@/runtime/connection/state';
+import { Button } from '@/ui/Button';
+import { askToConfirm } from '@/ui/dialogs';
+import { Section } from '@/ui/layout';
+import { Row } from '@/ui/Row';
+import { PEER_STATES } from './sessionWords';
+
+export function GuestList({ guests }: { guests: readonly PeerStatus[] }): ReactElement {
+  const link = useLink();
+
+  async function remove({ id, name }: PeerStatus): Promise<void> {
+    const message = 'Its transfers stop, and the code changes so that it cannot come back.';
+    if (await askToConfirm({ title: `Remove ${name}?`, message, confirm: 'Remove', danger: true }))
+      link?.removeGuest(id);
+  }
+
+  return (
+    <Section title="Guests">
+      {guests.map((guest) => (
+        <Row
+          key={guest.id}
+          icon="phone-portrait-outline"
+          title={guest.name}
+          subtitle={PEER_STATES[guest.state]}
+          trailing={
+            <Button
+              small
+              label="Remove"
+              aria-label={`Remove ${guest.name}`}
+              onPress={() => remove(guest)}
+            />
+          }
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useSession } from '@/runtime/connection/state';
+import { Section } from '@/ui/layout';
+import { Row } from '@/ui/Row';
+import { sessionWords } from './sessionWords';
+
+const LOOKS = {
+  idle: { icon: 'phone-portrait-outline' },
+  advertising: { icon: 'radio-outline' },
+  connecting: { icon: 'sync', iconTone: 'caution' },
+  connected: { icon: 'lock-closed', iconTone: 'good' },
+  closed: { icon: 'unlink-outline', iconTone: 'danger' },
+} as const;
+
+export function SessionRow({ onPress }: { onPress?: () => void }): ReactElement {
+  const session = useSession();
+  const { title, detail } = sessionWords(session);
+  return (
+    <Section>
+      <Row {...LOOKS[session.state]} title={title} subtitle={detail} onPress={onPress} />
+    </Section>
+  );
+}

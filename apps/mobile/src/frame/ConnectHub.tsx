@@ -1,0 +1,51 @@
+import type { Link } from '@toolkit/link';
+import type { ReactElement } from 'react';
+import { counted } from '@/core/numbers/format';
+import { GuestList } from '@/features/connect/kit/GuestList';
+import { InvitationCard } from '@/features/connect/kit/InvitationCard';
+import { PairingButtons } from '@/features/connect/kit/Pairing';
+import { SessionRow } from '@/features/connect/kit/SessionRow';
+import { useLink, useSession } from '@/runtime/connection/state';
+import { Button } from '@/ui/Button';
+import { askToConfirm } from '@/ui/dialogs';
+import { Screen } from '@/ui/Screen';
+import { tools } from './catalogue';
+import { ToolGrid } from './ToolTile';
+
+async function leave(link: Link): Promise<void> {
+  const { active } = link.transfers.summary.get();
+  const sure =
+    active === 0 ||
+    (await askToConfirm({
+      title: 'Disconnect?',
+      message: `${counted(active, 'file')} will not finish.`,
+      confirm: 'Disconnect',
+      danger: true,
+    }));
+  if (sure) await link.leave();
+}
+
+export default function ConnectHub(): ReactElement {
+  const link = useLink();
+  const { role, state, peers, invitation } = useSession();
+  const modes = <ToolGrid title="Together" tools={tools.filter((tool) => tool.usesLink)} />;
+  const leaving = role === 'host' && invitation ? 'Stop hosting' : 'Disconnect';
+  return (
+    <Screen
+      title="Connect"
+      footer={
+        <>
+          <PairingButtons />
+          {link && state !== 'idle' && (
+            <Button kind="danger" label={leaving} onPress={() => leave(link)} />
+          )}
+        </>
+      }
+    >
+      <SessionRow />
+      {(peers.length > 0 || !invitation) && modes}
+      {role === 'host' && peers.length > 0 && <GuestList guests={peers} />}
+      {invitation && <InvitationCard invitation={invitation} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import type { ScreenLoader } from '@/runtime/descriptor';
+import { FaultBoundary } from './FaultBoundary';
+import { LazyScreen } from './LazyScreen';
+
+function lazyRoute(title: string, load: ScreenLoader): () => ReactElement {
+  return function Route() {
+    return (
+      <FaultBoundary title={title}>
+        <LazyScreen title={title} load={load} />
+      </FaultBoundary>
+    );
+  };
+}
+
+export const ConnectRoute = lazyRoute('Connect', () => import('./ConnectHub'));
+export const JoinRoute = lazyRoute('Join', () => import('@/features/connect/kit/join/JoinScreen'));
+export const SettingsRoute = lazyRoute('Settings', () => import('./settings/SettingsScreen'));
+export const PrivacyRoute = lazyRoute('Privacy', () => import('./settings/PrivacyScreen'));
+export const LicencesRoute = lazyRoute('Licences', () => import('./settings/LicencesScreen'));

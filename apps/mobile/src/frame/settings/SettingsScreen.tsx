@@ -1,0 +1,106 @@
+import Constants from 'expo-constants';
+import { useEffect, useState, type ReactElement } from 'react';
+import { formatBytes } from '@/core/numbers/format';
+import { systemDeviceName } from '@/device/deviceName';
+import { files } from '@/device/files';
+import { receivedFiles } from '@/device/received';
+import { usePreferenceValue } from '@/records/preferences';
+import { appearance, chosenDeviceName, unitSystem } from '@/records/settings';
+import { receivingFolder } from '@/records/transfers.records';
+import { chooseReceivingFolder } from '@/runtime/connection/receiving';
+import { openSettings } from '@/runtime/navigation';
+import { usePreference } from '@/runtime/usePreference';
+import { ChoiceRow } from '@/ui/ChoiceRow';
+import { askForText } from '@/ui/dialogs';
+import { Section } from '@/ui/layout';
+import { attempt } from '@/ui/notices';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+
+const LONGEST_NAME = 40;
+
+const UNITS = [
+  { value: 'metric', label: 'Metric' },
+  { value: 'imperial', label: 'Imperial' },
+] as const;
+
+const APPEARANCES = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+async function rename(initial: string): Promise<void> {
+  const name = await askForText({
+    title: 'Device name',
+    message: 'Phones on the same Wi-Fi see this name while you host.',
+    label: 'Name',
+    initial,
+    check: (text) =>
+      text.length > LONGEST_NAME ? `Use at most ${LONGEST_NAME} characters` : undefined,
+  });
+  if (name !== undefined) await chosenDeviceName.set(name);
+}
+
+function useStorageUsed(): string {
+  const [used, setUsed] = useState('…');
+  useEffect(() => attempt(async () => setUsed(formatBytes(await files.usedBytes()))), []);
+  return used;
+}
+
+export default function SettingsScreen(): ReactElement {
+  const [units, setUnits] = usePreference(unitSystem);
+  const [look, setLook] = usePreference(appearance);
+  const name = usePreferenceValue(chosenDeviceName) || systemDeviceName();
+  const folder = usePreferenceValue(receivingFolder);
+  const used = useStorageUsed();
+  return (
+    <Screen title="Settings">
+      <Section title="General">
+        <ChoiceRow
+          icon="resize-outline"
+          title="Units"
+          options={UNITS}
+          value={units}
+          onChange={setUnits}
+        />
+        <ChoiceRow
+          icon="contrast-outline"
+          title="Appearance"
+          options={APPEARANCES}
+          value={look}
+          onChange={setLook}
+        />
+      </Section>
+      <Section title="Connect">
+        <Row
+          icon="phone-portrait-outline"
+          title="Device name"
+          value={name}
+          onPress={() => rename(name)}
+        />
+        {receivedFiles.chooseFolder && (
+          <Row
+            icon="folder-outline"
+            title="Received files"
+            value={folder?.name ?? 'Not chosen'}
+            onPress={chooseReceivingFolder}
+          />
+        )}
+      </Section>
+      <Section title="About" note={`Toolkit ${Constants.expoConfig?.version ?? ''}`}>
+        <Row icon="server-outline" title="Storage used" value={used} />
+        <Row
+          icon="shield-checkmark-outline"
+          title="Privacy"
+          onPress={() => openSettings('privacy')}
+        />
+        <Row
+          icon="document-text-outline"
+          title="Licences"
+          onPress={() => openSettings('licences')}
+        />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import type { Inbox } from '@toolkit/link';
+import { files } from '@/device/files';
+import type { Shelf } from '@/device/received/types';
+
+/** Parts grow in a private folder, under keys, and reach the shelf and their names only when whole. */
+export function createInbox(partsFolder: string, shelf: () => Shelf): Inbox {
+  const pathOf = (key: string): string => `${partsFolder}/${key}`;
+  return {
+    freeSpace: () => files.freeBytes(),
+    listParts: async () =>
+      (await files.list(partsFolder)).map(({ name, size, modifiedAt }) => ({
+        key: name,
+        size,
+        modifiedAt,
+      })),
+    readPart: (key, offset, length) => files.read(pathOf(key), offset, length),
+    writePart: (key, offset, bytes) => files.writeAt(pathOf(key), offset, bytes),
+    removePart: (key) => files.remove(pathOf(key)),
+    list: (folders) => shelf().list(folders),
+    finish: (key, destination) => shelf().place(pathOf(key), destination),
+  };
+}

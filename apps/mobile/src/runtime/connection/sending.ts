@@ -1,0 +1,45 @@
+import type { FileSource as LinkSource, Link } from '@toolkit/link';
+import { UserError } from '@/core/errors';
+import type { FileSource } from '@/device/files/types';
+import { askToChoose } from '@/ui/dialogs';
+
+export function toLinkSource({
+  name,
+  folders = [],
+  size,
+  modifiedAt,
+  read,
+  stamp,
+}: FileSource): LinkSource {
+  const asPicked = { size, modifiedAt: modifiedAt ?? null };
+  return {
+    ...asPicked,
+    path: [...folders, name].join('/'),
+    read,
+    // A browser's file has no stamp: its reads fail by themselves once it has changed.
+    stat: stamp ?? (async () => asPicked),
+  };
+}
+
+/** With several guests, asks who gets the files. False if the user closes that question. */
+export async function sendFiles(link: Link, sources: FileSource[]): Promise<boolean> {
+  if (sources.length === 0) return false;
+  const peers = link.session.get().peers.filter(({ state }) => state !== 'closed');
+  if (peers.length === 0) throw new UserError('The other phone is no longer connected.');
+  const receivers =
+    peers.length === 1
+      ? peers
+      : await askToChoose({
+          title: 'Send to',
+          options: [
+            ...peers.map((peer) => ({
+              value: [peer],
+              label: peer.name,
+              icon: 'phone-portrait-outline' as const,
+            })),
+            { value: peers, label: 'Everyone', icon: 'people-outline' },
+          ],
+        });
+  for (const { id } of receivers ?? []) link.transfers.send(id, sources.map(toLinkSource));
+  return receivers !== undefined;
+}

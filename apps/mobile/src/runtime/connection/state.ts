@@ -1,0 +1,32 @@
+import type { Link, Observable, Session } from '@toolkit/link';
+import { atom, useAtomValue } from 'jotai';
+import { useSyncExternalStore } from 'react';
+
+/** Null until the user first hosts or joins, so that Home loads none of the link. */
+export const linkAtom = atom<Link | null>(null);
+
+/** The files that users sent each other since launch: the newest batch first, each in its own order. */
+export const listedTransfersAtom = atom<readonly { id: string }[]>([]);
+
+const IDLE: Session = {
+  role: null,
+  state: 'idle',
+  invitation: null,
+  pairingPaused: false,
+  peers: [],
+  redialling: false,
+  error: null,
+};
+const neverStarted: Observable<Session> = { get: () => IDLE, subscribe: () => () => undefined };
+
+export function useObserved<T>({ subscribe, get }: Observable<T>): T {
+  return useSyncExternalStore(subscribe, get);
+}
+
+export function useLink(): Link | null {
+  return useAtomValue(linkAtom);
+}
+
+export function useSession(): Session {
+  return useObserved(useLink()?.session ?? neverStarted);
+}

@@ -1,0 +1,7 @@
+import { systemDeviceName } from '@/device/deviceName';
+import { chosenDeviceName } from '@/records/settings';
+
+/** What other phones see. */
+export function deviceName(): string {
+  return chosenDeviceName.get() || systemDeviceName();
+}
