@@ -1,0 +1,44 @@
+import {
+  CELL_GAP,
+  LINE_HEIGHT,
+  PAGE,
+  paginate,
+  TEXT_WIDTH,
+  type Band,
+  type Measure,
+} from './pages';
+import type { TextDocument } from './types';
+
+/** The web view wraps the text in its own font, so this only has to err on the wide side. */
+const roughWidth: Measure = (text, { size }) =>
+  size * (0.6 * text.length + 0.45 * (text.match(/[^\u0020-\u1fff]/g)?.length ?? 0));
+/** WebKit prints a point a little larger than it is. */
+const PAGE_SHARE = 0.9;
+
+const escaped = (text: string): string =>
+  text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+
+function bandHtml({ cells, size, bold, padding, ruled }: Band): string {
+  const boxes = cells.map(({ text, width, align }) => {
+    const gap = `padding-${align === 'left' ? 'right' : 'left'}:${CELL_GAP}pt`;
+    const share = ((100 * width) / TEXT_WIDTH).toFixed(2);
+    return `<div dir="auto" style="width:${share}%;text-align:${align};${gap}">${escaped(text) || '<br>'}</div>`;
+  });
+  const style = `font-size:${size}pt;font-weight:${bold ? 700 : 400};padding:${padding}pt 0`;
+  return `<div class="band${ruled ? ' ruled' : ''}" style="${style}">${boxes.join('')}</div>`;
+}
+
+/** We break the pages ourselves, since WebKit does not repeat a table's header. */
+export function documentHtml(document: TextDocument, margin: number): string {
+  const pages = paginate(document, roughWidth, (PAGE.height - 2 * PAGE.margin) * PAGE_SHARE);
+  return `<!DOCTYPE html><html><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<title>${escaped(document.title)}</title><style>
+@page{margin:${margin}pt}
+body{margin:0;color:#111;font-family:-apple-system,system-ui,sans-serif;line-height:${LINE_HEIGHT};-webkit-text-size-adjust:none}
+section+section{page-break-before:always}
+.band{display:flex;page-break-inside:avoid}
+.band div{box-sizing:border-box;white-space:pre-line;overflow-wrap:anywhere}
+.ruled{border-bottom:.5pt solid #bbb}
+</style></head><body>${pages.map((bands) => `<section>${bands.map(bandHtml).join('')}</section>`).join('')}</body></html>`;
+}

@@ -1,0 +1,40 @@
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
+import { Platform } from 'react-native';
+import { files } from '../files';
+import { sourceAt } from '../files/native';
+import { newId } from '../ids';
+import { documentHtml } from './html';
+import { PAGE } from './pages';
+import type { Pdf, TextDocument } from './types';
+
+/** Android takes its margins from the page's CSS, and iOS from the options. */
+function printOptions(document: TextDocument): FilePrintOptions {
+  const { width, height, margin } = PAGE;
+  return Platform.OS === 'ios'
+    ? {
+        width,
+        height,
+        html: documentHtml(document, 0),
+        margins: { top: margin, right: margin, bottom: margin, left: margin },
+      }
+    : { width, height, html: documentHtml(document, margin), textZoom: 100 };
+}
+
+const wasDismissed = (error: unknown): boolean =>
+  error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+
+export const pdf: Pdf = {
+  async make(document, name) {
+    const { uri } = await printToFileAsync(printOptions(document));
+    // The library leaves its file in a cache that nothing sweeps.
+    const path = `tmp/${newId()}.pdf`;
+    await files.copyIn(sourceAt(uri), path).finally(() => new File(uri).delete());
+    return files.open(path, name);
+  },
+  async print(document) {
+    await printAsync(printOptions(document)).catch((error: unknown) => {
+      if (!wasDismissed(error)) throw error;
+    });
+  },
+};

@@ -1,0 +1,125 @@
+import type { DocumentColumn, TextDocument } from './types';
+
+/** A4, in points. */
+export const PAGE = { width: 595, height: 842, margin: 48 };
+export const TEXT_WIDTH = PAGE.width - 2 * PAGE.margin;
+export const LINE_HEIGHT = 1.4;
+export const CELL_GAP = 8;
+
+export interface Face {
+  size: number;
+  bold?: boolean;
+}
+
+export type Measure = (text: string, face: Face) => number;
+
+export interface Cell {
+  text: string;
+  /** The text as it wraps, by the measure given. */
+  lines: string[];
+  width: number;
+  align: 'left' | 'right';
+}
+
+/** A band across the page: a title, a line of text, or a row of the table. */
+export interface Band extends Face {
+  cells: Cell[];
+  /** Above and below its text. */
+  padding: number;
+  ruled?: boolean;
+}
+
+type Style = Omit<Band, 'cells'>;
+
+const TITLE: Style = { size: 20, bold: true, padding: 4 };
+const TEXT: Style = { size: 10.5, padding: 0 };
+const ROW: Style = { size: 10.5, padding: 4, ruled: true };
+const TOTAL: Style = { size: 10.5, padding: 2 };
+const NOTE: Style = { size: 8.5, padding: 1 };
+const WHOLE: DocumentColumn[] = [{ heading: '' }];
+const TOTAL_COLUMNS: DocumentColumn[] = [
+  { heading: '', width: 3, align: 'right' },
+  { heading: '', align: 'right' },
+];
+/** A taller row goes on in another band, which may start another page. */
+const MOST_LINES = 20;
+
+const linesIn = (cells: Cell[]): number => Math.max(1, ...cells.map(({ lines }) => lines.length));
+
+export const heightOf = ({ cells, size, padding }: Band): number =>
+  linesIn(cells) * size * LINE_HEIGHT + 2 * padding;
+
+function wrap(text: string, fits: (line: string) => boolean): string[] {
+  return text.split(/\r\n?|\n/).flatMap((paragraph) => {
+    const words = paragraph.split(/\s+/).filter(Boolean);
+    if (fits(words.join(' '))) return words.join(' ');
+    const lines: string[] = [];
+    let line = '';
+    for (const word of words) {
+      // A word too long for a line of its own breaks between letters.
+      (fits(word) ? [word] : [...word]).forEach((piece, index) => {
+        const longer = line && index === 0 ? `${line} ${piece}` : line + piece;
+        if (line && !fits(longer)) lines.push(line);
+        line = line && !fits(longer) ? piece : longer;
+      });
+    }
+    return [...lines, line];
+  });
+}
+
+/** Lays a document out in pages of `height`, repeating the table's header on each. */
+export function paginate(document: TextDocument, measure: Measure, height: number): Band[][] {
+  const { title, lines = [], table, totals = [], notes = [] } = document;
+
+  function bands(texts: string[], style: Style, columns = WHOLE): Band[] {
+    const shares = columns.reduce((sum, { width = 1 }) => sum + width, 0);
+    const cells = columns.map(({ width: share = 1, align = 'left' }, index): Cell => {
+      const [text, width] = [texts[index] ?? '', (TEXT_WIDTH * share) / shares];
+      const fits = (line: string): boolean => measure(line, style) <= width - CELL_GAP;
+      return { text, width, align, lines: wrap(text, fits) };
+    });
+    const count = Math.ceil(linesIn(cells) / MOST_LINES);
+    if (count === 1) return [{ ...style, cells }];
+    return Array.from({ length: count }, (_, part) => ({
+      ...style,
+      cells: cells.map((cell) => {
+        const some = cell.lines.slice(part * MOST_LINES, (part + 1) * MOST_LINES);
+        return { ...cell, lines: some, text: some.join('\n') };
+      }),
+    }));
+  }
+
+  const pages: Band[][] = [];
+  let room = 0;
+  const total = (group: Band[]): number => group.reduce((sum, band) => sum + heightOf(band), 0);
+  /** Keeps a group on one page, opening a new one with `header` if need be. */
+  function place(group: Band[], header: Band[] = []): void {
+    const fresh = total(group) > room;
+    if (fresh) [room, pages[pages.length]] = [height, []];
+    const placed = fresh ? [...header, ...group] : group;
+    pages.at(-1)?.push(...placed);
+    room -= total(placed);
+  }
+
+  const space = bands([], TEXT);
+  const opening = [...bands([title], TITLE), ...lines.flatMap((line) => bands([line], TEXT))];
+  for (const band of [...opening, ...space]) place([band]);
+  if (table) {
+    const headings = table.columns.map(({ heading }) => heading);
+    const header = bands(headings, { ...ROW, bold: true }, table.columns);
+    const rows = table.rows.flatMap((row) => bands(row, ROW, table.columns));
+    place([...header, ...rows.slice(0, 1)]);
+    for (const row of rows.slice(1)) place([row], header);
+  }
+  const sums = totals.flatMap(({ label, value, strong }) =>
+    bands([label, value], strong ? { ...TOTAL, size: 12, bold: true } : TOTAL, TOTAL_COLUMNS),
+  );
+  if (sums.length > 0) {
+    const keptTogether = total(sums) < height / 2;
+    for (const group of keptTogether ? [[...space, ...sums]] : sums.map((sum) => [sum]))
+      place(group);
+  }
+  const smallPrint = notes.flatMap((note) => bands([note], NOTE));
+  if (smallPrint.length > 0) for (const band of [...space, ...smallPrint]) place([band]);
+  return pages;
+}

@@ -1,0 +1,27 @@
+import type { FileSource } from '../files/types';
+
+export interface DocumentColumn {
+  heading: string;
+  /** Its share of the page's width, against the other columns'. 1 unless given. */
+  width?: number;
+  align?: 'left' | 'right';
+}
+
+/** A bill or a report. All of it is plain text, in any script. */
+export interface TextDocument {
+  title: string;
+  /** Under the title. An empty one leaves a space. */
+  lines?: string[];
+  /** Runs over as many pages as it needs, with its header on each. */
+  table?: { columns: DocumentColumn[]; rows: string[][] };
+  totals?: { label: string; value: string; strong?: boolean }[];
+  /** Small print at the end. */
+  notes?: string[];
+}
+
+export interface Pdf {
+  /** A temporary file on A4 pages. `name` ends in ".pdf". */
+  make: (document: TextDocument, name: string) => Promise<FileSource>;
+  /** Opens the system's print dialog. Closing it without printing is no error. */
+  print: (document: TextDocument) => Promise<void>;
+}

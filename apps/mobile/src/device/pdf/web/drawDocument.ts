@@ -1,0 +1,97 @@
+import * as fontkit from '@cantoo/fontkit';
+import type { PDFDocument, PDFFont, PDFPage } from '@cantoo/pdf-lib';
+import { Asset } from 'expo-asset';
+import { loadPdfLibrary } from '../library';
+import { heightOf, LINE_HEIGHT, PAGE, paginate, type Face, type Measure } from '../pages';
+import type { TextDocument } from '../types';
+
+/** From Hebrew to Tibetan and beyond, scripts need shaping or run right to left. */
+const NEEDS_SHAPING = /[\u0590-\u1cff]/;
+const PIXELS_A_POINT = 4;
+/** Where the baseline lies under the top of a line, in font sizes. */
+const BASELINE = 1.05;
+
+async function embed(pdf: PDFDocument, asset: number): Promise<PDFFont> {
+  const response = await fetch(Asset.fromModule(asset).uri);
+  if (!response.ok) throw new Error('The font for PDFs could not be loaded. Reload the page.');
+  return pdf.embedFont(await response.arrayBuffer(), { subset: true, features: { liga: false } });
+}
+
+function browserPen(
+  { size, bold }: Face,
+  canvas: OffscreenCanvas,
+): OffscreenCanvasRenderingContext2D {
+  const pen = canvas.getContext('2d');
+  if (!pen) throw new Error('This browser cannot draw the text of a PDF.');
+  pen.font = `${bold ? 700 : 400} ${size * PIXELS_A_POINT}px system-ui, sans-serif`;
+  return pen;
+}
+
+/** A line in the browser's own fonts, as a picture. */
+async function pictureOf(text: string, face: Face, width: number): Promise<ArrayBuffer> {
+  const pixels = (points: number): number => Math.max(1, Math.ceil(points * PIXELS_A_POINT));
+  const canvas = new OffscreenCanvas(pixels(width), pixels(face.size * LINE_HEIGHT));
+  browserPen(face, canvas).fillText(text, 0, pixels(face.size * BASELINE));
+  return (await canvas.convertToBlob()).arrayBuffer();
+}
+
+/** Latin, Greek, Cyrillic and currency signs are set as text; a line with anything else is drawn. */
+export async function drawDocument(text: TextDocument): Promise<Uint8Array> {
+  const { PDFDocument, grayscale } = await loadPdfLibrary();
+  const pdf = await PDFDocument.create();
+  pdf.registerFontkit(fontkit);
+  pdf.setTitle(text.title);
+  const [regular, bold] = await Promise.all([
+    embed(
+      pdf,
+      require('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf') as number,
+    ),
+    embed(pdf, require('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf') as number),
+  ]);
+  const covered = new Set(regular.getCharacterSet());
+  const canSet = (line: string): boolean =>
+    !NEEDS_SHAPING.test(line) &&
+    [...line].every((letter) => covered.has(letter.codePointAt(0) ?? 0));
+  const fontOf = (face: Face): PDFFont => (face.bold ? bold : regular);
+  const scratch = new OffscreenCanvas(1, 1);
+  const measure: Measure = (line, face) =>
+    canSet(line)
+      ? fontOf(face).widthOfTextAtSize(line, face.size)
+      : browserPen(face, scratch).measureText(line).width / PIXELS_A_POINT;
+
+  async function drawLine(
+    page: PDFPage,
+    line: string,
+    face: Face,
+    x: number,
+    top: number,
+  ): Promise<void> {
+    const { size } = face;
+    if (canSet(line))
+      return page.drawText(line, { x, y: top - size * BASELINE, size, font: fontOf(face) });
+    const [width, height] = [measure(line, face), size * LINE_HEIGHT];
+    const picture = await pdf.embedPng(await pictureOf(line, face, width));
+    page.drawImage(picture, { x, y: top - height, width, height });
+  }
+
+  for (const bands of paginate(text, measure, PAGE.height - 2 * PAGE.margin)) {
+    const page = pdf.addPage([PAGE.width, PAGE.height]);
+    let y = PAGE.height - PAGE.margin;
+    for (const band of bands) {
+      let left = PAGE.margin;
+      for (const { lines, width, align } of band.cells) {
+        for (const [index, line] of lines.entries()) {
+          const x = align === 'left' ? left : left + width - measure(line, band);
+          await drawLine(page, line, band, x, y - band.padding - index * band.size * LINE_HEIGHT);
+        }
+        left += width;
+      }
+      y -= heightOf(band);
+      if (band.ruled) {
+        const rule = { start: { x: PAGE.margin, y }, end: { x: left, y } };
+        page.drawLine({ ...rule, thickness: 0.5, color: grayscale(0.73) });
+      }
+    }
+  }
+  return pdf.save();
+}
