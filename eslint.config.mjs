@@ -45,7 +45,7 @@ const toolZones = foldersIn(`${src}/features`).flatMap((group) =>
   foldersIn(`${src}/features/${group}`).map((tool) => ({
     target: `${src}/features/${group}/${tool}`,
     from: `${src}/features`,
-    except: [`./${group}/${tool}`, `./${group}/kit`],
+    except: [...new Set([`./${group}/${tool}`, `./${group}/kit`])],
     message: "A tool imports its group's kit and the floors below, never another tool.",
   })),
 );
