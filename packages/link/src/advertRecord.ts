@@ -10,7 +10,11 @@ const MAX_VALUE_LENGTH = 240;
 const record = v.object({
   port: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(65535)),
   addresses: v.optional(v.array(v.string()), []),
-  txt: v.object({ id: v.pipe(v.string(), v.maxLength(64)), name: v.string(), at: v.optional(v.string(), '') }),
+  txt: v.object({
+    id: v.pipe(v.string(), v.maxLength(64)),
+    name: v.string(),
+    at: v.optional(v.string(), ''),
+  }),
 });
 
 /** iOS reads TXT values as ASCII. */

@@ -6,11 +6,14 @@ import { upgradeRequest } from './upgrade';
 import { RawWebSocket } from './webSocket';
 import { Wire } from './wire';
 
-const transportOver = (webSocket: RawWebSocket): typeof StockTransport =>
+const transportOver = (webSocket: RawWebSocket, onClose: () => void): typeof StockTransport =>
   class extends StockTransport {
     override createSocket(): RawWebSocket {
       webSocket.onOpen = () => this.onOpen();
-      webSocket.onClose = () => this.onClose();
+      webSocket.onClose = () => {
+        this.onClose();
+        onClose();
+      };
       webSocket.onMessage = (data) => {
         // The parser would copy bytes in Node, and lose a view's bounds elsewhere.
         if (typeof data === 'string') this.onData(data);
@@ -27,30 +30,37 @@ export async function dialHost(
 ): Promise<Wire> {
   const request = upgradeRequest(cipher.randomBytes(16));
   const webSocket = new RawWebSocket(await network.dial(endpoint, timeoutMs), request);
-  // Under any other name, the client hangs up when a browser says that the internet is gone.
-  const manager = new Manager('ws://localhost', {
-    transports: [transportOver(webSocket)],
-    reconnection: false,
-    timeout: 2 * timeoutMs,
-  });
-  const socket = manager.socket('/');
-  const wire = new Wire({
-    // Unconnected, the client would buffer this and keep it.
-    emit: (event, ...data) => socket.connected && socket.emit(event, ...data),
-    trust: () => webSocket.trust(),
-    close: () => webSocket.close(),
-  });
-  socket.onAny((event, payload: unknown, bytes: unknown) =>
-    wire.receive({ event: String(event), payload, bytes }),
-  );
-  const cancelExpiry = clock.after(timeoutMs, () => wire.close());
-  return new Promise<Wire>((resolve, reject) => {
-    const fail = (): void => {
+  return new Promise((resolve, reject) => {
+    const cancelExpiry = clock.after(timeoutMs, () => wire.close());
+    const transport = transportOver(webSocket, () => {
+      cancelExpiry();
       wire.close();
       reject(new Error('No host answered'));
-    };
-    socket.on('connect', () => resolve(wire)).on('connect_error', fail);
-    socket.on('disconnect', fail);
-    manager.on('close', fail);
-  }).finally(cancelExpiry);
+    });
+    // Under any other name, the client hangs up when a browser says that the internet is gone.
+    const socket = new Manager('ws://localhost', {
+      transports: [transport],
+      reconnection: false,
+      autoConnect: false,
+    })
+      .timeout(false)
+      .socket('/');
+    const wire = new Wire({
+      // Unconnected, the client would buffer this and keep it.
+      emit: (event, ...data) => socket.connected && socket.emit(event, ...data),
+      trust: () => webSocket.trust(),
+      close: () => webSocket.close(),
+    });
+    socket
+      .onAny((event, payload: unknown, bytes: unknown) =>
+        wire.receive({ event: String(event), payload, bytes }),
+      )
+      .on('connect_error', () => wire.close())
+      .on('disconnect', () => wire.close())
+      .on('connect', () => {
+        cancelExpiry();
+        resolve(wire);
+      })
+      .connect();
+  });
 }

@@ -48,8 +48,7 @@ function rawSocket(webSocket: WebSocket): RawSocket {
       if (webSocket.readyState === webSocket.OPEN) webSocket.send(concatBytes(...pieces));
     },
     read(onData, onClose) {
-      webSocket.onmessage = ({ data }) =>
-        data instanceof ArrayBuffer && onData(new Uint8Array(data));
+      webSocket.onmessage = ({ data }: MessageEvent<ArrayBuffer>) => onData(new Uint8Array(data));
       webSocket.onclose = onClose;
     },
     close: () => webSocket.close(),

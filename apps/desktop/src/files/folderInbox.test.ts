@@ -1,0 +1,49 @@
+import * as fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Shelf } from '@toolkit/link/transfer/shelf';
+import { FolderInbox } from './folderInbox';
+
+let root: string;
+let inbox: FolderInbox;
+beforeEach(() => {
+  root = fs.mkdtempSync(join(tmpdir(), 'inbox-'));
+  inbox = new FolderInbox(join(root, 'inbox'));
+});
+afterEach(() => fs.rmSync(root, { recursive: true }));
+
+async function save(shelf: Shelf, path: string) {
+  await inbox.writePart('key', 0, Buffer.from('theirs'));
+  return (await shelf.finish('key', path.split('/'), null)).savedAs;
+}
+
+test('a file that appeared after the folder was listed is not overwritten', async () => {
+  const shelf = new Shelf(inbox);
+  await save(shelf, 'first');
+  fs.writeFileSync(join(root, 'inbox/a.txt'), 'mine');
+  expect(await save(shelf, 'a.txt')).toBe('a (1).txt');
+  expect(fs.readFileSync(join(root, 'inbox/a.txt'), 'utf8')).toBe('mine');
+});
+
+test('nothing is written through a symbolic link, or among the parts', async () => {
+  fs.symlinkSync(root, join(root, 'inbox/out'));
+  const shelf = new Shelf(inbox);
+  expect(await save(shelf, 'out/x')).toBe('out (1)/x');
+  expect(await save(shelf, '.Phone-Toolkit-Parts/x')).toBe('.Phone-Toolkit-Parts (1)/x');
+  expect(fs.readdirSync(root)).toEqual(['inbox']);
+});
+
+test('offsets past 2³² land where they should', async () => {
+  await inbox.writePart('key', 0, Buffer.from('start'));
+  fs.truncateSync(join(root, 'inbox/.phone-toolkit-parts/key'), 2 ** 32);
+  await inbox.writePart('key', 2 ** 32, Buffer.from('end'));
+  expect(await inbox.listParts()).toMatchObject([{ key: 'key', size: 2 ** 32 + 3 }]);
+  expect(String(await inbox.readPart('key', 2 ** 32, 9))).toBe('end');
+  expect(String(await inbox.readPart('key', 0, 5))).toBe('start');
+});
+
+test('a part that was deleted half-way is not carried on with a hole', async () => {
+  await inbox.writePart('key', 0, Buffer.from('abc'));
+  await inbox.removePart('key');
+  await expect(inbox.writePart('key', 3, Buffer.from('def'))).rejects.toThrow();
+});

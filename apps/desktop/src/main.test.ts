@@ -1,0 +1,152 @@
+import { randomBytes } from 'node:crypto';
+import * as fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createLink } from '@toolkit/link';
+import { fileOf, MIB } from '@toolkit/link/testing/files';
+import { io } from 'socket.io-client';
+import { progressBar } from './commands/send';
+import { nodePlatform } from './platform';
+import { buildCommand } from './testing/command';
+
+const root = fs.mkdtempSync(join(tmpdir(), 'phone-toolkit-'));
+let command: ReturnType<typeof buildCommand>;
+let inbox: string;
+
+beforeAll(() => {
+  command = buildCommand(join(root, 'apps/desktop/dist'));
+});
+beforeEach(() => {
+  inbox = fs.mkdtempSync(join(root, 'inbox-'));
+});
+afterEach(() => command.killAll());
+afterAll(() => fs.rmSync(root, { recursive: true }));
+
+function write(path: string, content: Uint8Array | string) {
+  const file = join(root, path);
+  fs.mkdirSync(join(file, '..'), { recursive: true });
+  fs.writeFileSync(file, content);
+  return file;
+}
+
+test('send delivers files and folders to host, and exits 0', async () => {
+  const large = randomBytes(3 * MIB + 1);
+  const photo = write('Trip/Day 1/old.jpg', large);
+  fs.utimesSync(photo, new Date(), new Date('2004-06-01T00:00:00Z'));
+  write('Trip/empty', '');
+  fs.symlinkSync(root, join(root, 'Trip/loop'));
+  const host = await command.host(inbox);
+  expect(await host.line('')).toMatch(
+    /^{"event":"advertising","code":"\d{6}","address":"127.0.0.1","port":\d+}$/,
+  );
+
+  const sent = await host.send(join(root, 'Trip'), write('Act1:Scene2.txt', 'Enter')).exited;
+  expect(sent).toMatchObject({ status: 0, errors: expect.stringContaining('loop') });
+  expect(sent.lines).toEqual([
+    'Saved Act1:Scene2.txt as Act1_Scene2.txt',
+    expect.stringContaining('3 of 3 files'),
+  ]);
+  const saved = join(inbox, 'Trip/Day 1/old.jpg');
+  expect(fs.readFileSync(saved).equals(large)).toBe(true);
+  expect(fs.statSync(saved).mtime.getUTCFullYear()).toBe(2004);
+  expect(JSON.parse(await host.line('old.jpg'))).toMatchObject({ event: 'received', path: saved });
+
+  host.child.kill('SIGTERM');
+  expect((await host.exited).status).toBe(0);
+  expect(fs.readdirSync(inbox).sort()).toEqual(['Act1_Scene2.txt', 'Trip']);
+});
+
+test('wrong codes fail, and the fifth has the host print a new one', async () => {
+  const { code, port, line } = await command.host(inbox);
+  const wrong = code === '000000' ? '111111' : '000000';
+  const guess = () =>
+    command.start('send', '--to', `localhost:${port}`, '--code', wrong, write('a', '')).exited;
+  const guesses = await Promise.all(Array.from({ length: 5 }, guess));
+  expect(guesses).toEqual(Array(5).fill({ status: 1, lines: [], errors: 'Code not recognised\n' }));
+  expect(JSON.parse(await line('advertising', 2)).code).not.toBe(code);
+});
+
+test('a killed host leaves only a part, and the next one carries on from it', async () => {
+  const file = fileOf('film.mp4', 8 * MIB);
+  const { read } = file;
+  const link = createLink({ platform: await nodePlatform(false), deviceName: () => 'Test' });
+  const until = (holds: () => unknown) =>
+    new Promise<void>((resolve) => link.transfers.summary.subscribe(() => holds() && resolve()));
+  const sendTo = async ({ code, address, port }) =>
+    link.transfers.send((await link.join({ code, port, addresses: [address] })).id, [file]);
+
+  const first = await command.host(inbox);
+  file.read = (offset, length) => (offset < 4 * MIB ? read(offset, length) : new Promise(() => {}));
+  await sendTo(first);
+  await until(() => link.transfers.summary.get().sent === 4 * MIB);
+  first.child.kill('SIGKILL');
+  await first.exited;
+  expect(fs.readdirSync(inbox)).toEqual(['.phone-toolkit-parts']);
+
+  file.read = read;
+  const [id] = await sendTo(await command.host(inbox));
+  const starts: number[] = [];
+  link.transfers.watch(id!, () => starts.push(link.transfers.get(id!)!.sent));
+  await until(() => link.transfers.summary.get().done);
+  await link.leave();
+  expect(starts.find((sent) => sent > 0)).toBeGreaterThanOrEqual(4 * MIB);
+  expect(fs.readFileSync(join(inbox, 'film.mp4')).equals(file.content!)).toBe(true);
+});
+
+test('send exits 1 when the receiver cannot save a file', async () => {
+  fs.writeFileSync(join(inbox, '.phone-toolkit-parts'), 'in the way');
+  const sent = await (await command.host(inbox)).send(write('a', 'a')).exited;
+  expect(sent).toMatchObject({ status: 1, errors: expect.stringContaining('could not save') });
+});
+
+test('the stock Socket.IO client can talk to a host', async () => {
+  const { port } = await command.host(inbox);
+  const socket = io(`ws://127.0.0.1:${port}`, {
+    path: '/phone-toolkit',
+    transports: ['websocket'],
+  });
+  const refusal = new Promise((resolve) => socket.on('refused', resolve));
+  socket.emit('hello', { version: 0 });
+  expect(await refusal.finally(() => socket.close())).toEqual({ reason: 'version' });
+});
+
+test('serve prints two addresses that both serve the app', async () => {
+  expect((await command.start('serve').exited).errors).toContain('npm run build');
+  write('apps/mobile/dist/index.html', 'the app');
+  const { line } = command.start('serve', '--port', '0');
+  const addresses = [await line('http', 1), await line('http', 2)].map((text) =>
+    text.split(' ').at(-1),
+  );
+  const pages = addresses.map(async (address) => (await fetch(`${address}/tool/torch`)).text());
+  expect([new Set(addresses).size, ...(await Promise.all(pages))]).toEqual([
+    2,
+    'the app',
+    'the app',
+  ]);
+});
+
+test.each([
+  [['fly'], 2, 'no command'],
+  [['host'], 2, '--inbox'],
+  [['serve', '--port', 'x'], 2, '--port'],
+  [['send', '--to', '127.0.0.1:1', '--code', '12', 'a'], 2, 'six digits'],
+  [['send', '--to', '127.0.0.1:1', '--code', '123456', join(root, 'absent')], 1, 'no file'],
+])('%j is refused', async (args, status, words) => {
+  const ended = await command.start(...args).exited;
+  expect(ended).toMatchObject({ status, errors: expect.stringContaining(words) });
+});
+
+test('the progress bar shows share, speed and time left', () => {
+  const summary = {
+    offered: 0,
+    active: 1,
+    done: 0,
+    failed: 0,
+    bytes: 2e8,
+    sent: 5e7,
+    bytesPerSecond: 3e7,
+  };
+  expect(progressBar(summary)).toBe(
+    `${'█'.repeat(6)}${'░'.repeat(18)} 25% of 200.0 MB, 30.0 MB/s, 5 s left`,
+  );
+});

@@ -1,0 +1,4 @@
+import { createLink } from '@toolkit/link';
+import { linkPlatform } from '..';
+
+Object.assign(globalThis, { createLink, linkPlatform });

@@ -1,0 +1,3 @@
+import { describeLinkContract } from './testing/contract';
+
+describeLinkContract('in Node');

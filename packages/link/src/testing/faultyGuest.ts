@@ -1,0 +1,33 @@
+import type { Invitation } from '../invitation';
+import { greetHost } from '../session/handshake';
+import { dialHost } from '../wire/client';
+import { testCipher as cipher } from './cipher';
+import type { World } from './world';
+
+/** A Socket.IO connection to the host, on which a test may say what it likes. */
+export async function openWire(world: World, { addresses, port }: Invitation) {
+  const { network } = world.wifi.addDevice();
+  const { clock } = world;
+  return clock.settle(dialHost({ network, cipher, clock }, { address: addresses[0]!, port }, 2000));
+}
+
+/** A guest that pairs properly, and then seals whatever a test tells it to. */
+export async function faultyGuest(world: World, invitation: Invitation) {
+  const wire = await openWire(world, invitation);
+  const { channel } = await world.clock.settle(
+    greetHost(wire, invitation.code, { cipher, profile: { peerName: 'Faulty' } }),
+  );
+  const guest = {
+    heard: [] as any[],
+    isClosed: false,
+    wire,
+    send: (event: string, payload: unknown, bytes?: Uint8Array) =>
+      channel.send(event as any, payload, bytes),
+  };
+  channel.read({
+    onMessage: (message) => guest.heard.push(message),
+    onViolation: () => {},
+    onClose: () => (guest.isClosed = true),
+  });
+  return guest;
+}
