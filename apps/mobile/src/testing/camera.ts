@@ -139,6 +139,7 @@ export const visionCameraWorklets = {
   },
 };
 
+/** Worklets' plain JavaScript runtime lacks this one part. */
 export const synchronizable = {
   createSynchronizable: (value) => ({
     getBlocking: () => value,

@@ -25,10 +25,10 @@ jest.mock('expo-sensors/build/ExpoBarometer', () => require('./sensors').nativeS
 jest.mock('expo-sensors/build/ExpoLightSensor', () => require('./sensors').nativeSensors.light);
 jest.mock('react-native-vision-camera', () => require('./camera').visionCamera);
 jest.mock('react-native-vision-camera-worklets', () => require('./camera').visionCameraWorklets);
-jest.mock(
-  'react-native-worklets/src/memory/synchronizable.ts',
-  () => require('./camera').synchronizable,
-);
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  ...require('./camera').synchronizable,
+}));
 jest.mock('react-native-quick-base64', () => require('base64-js'));
 jest.mock('react-native-audio-api', () => require('./audio').audioApi);
 jest.mock('expo-audio', () => require('./audio').expoAudio);
