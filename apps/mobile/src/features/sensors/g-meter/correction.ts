@@ -1,0 +1,39 @@
+import { UserError } from '@/core/errors';
+import { magnitude, ZERO, type Vector } from '@/core/signal/vector';
+
+/** Each axis reads `(raw - bias) * gain`, in g. */
+export interface AxisCorrection {
+  bias: Vector;
+  gain: Vector;
+}
+
+export const UNCORRECTED: AxisCorrection = { bias: ZERO, gain: { x: 1, y: 1, z: 1 } };
+
+/** No working sensor is further from 1 g at rest. */
+export const LARGEST_ERROR = 0.2;
+
+export function correctionOf(stored: Partial<AxisCorrection> | null | undefined): AxisCorrection {
+  return stored?.bias && stored.gain ? { bias: stored.bias, gain: stored.gain } : UNCORRECTED;
+}
+
+export function corrected({ x, y, z }: Vector, { bias, gain }: AxisCorrection): Vector {
+  return { x: (x - bias.x) * gain.x, y: (y - bias.y) * gain.y, z: (z - bias.z) * gain.z };
+}
+
+/**
+ * Makes one resting pose read 1 g. A single pose cannot tell bias from gain, so it moves the bias,
+ * which is the larger error in phones, and keeps the gain of any six-face calibration.
+ */
+export function correctedAtRest(rawMean: Vector, current: AxisCorrection): AxisCorrection {
+  const { bias, gain } = current;
+  const seen = corrected(rawMean, current);
+  const size = magnitude(seen);
+  if (Math.abs(size - 1) > LARGEST_ERROR) {
+    throw new UserError(
+      `The phone reads ${size.toFixed(2)} g, so it is not at rest. Lay it on a table and try again.`,
+    );
+  }
+  const excess = 1 - 1 / size;
+  const moved = (axis: keyof Vector): number => bias[axis] + (seen[axis] * excess) / gain[axis];
+  return { bias: { x: moved('x'), y: moved('y'), z: moved('z') }, gain };
+}

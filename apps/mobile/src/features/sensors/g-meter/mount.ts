@@ -1,0 +1,116 @@
+import * as v from 'valibot';
+import { UserError } from '@/core/errors';
+import { VectorLowPass } from '@/core/signal/lowPass';
+import type { VectorSample } from '@/core/signal/source';
+import {
+  across,
+  add,
+  cross,
+  degreesBetween,
+  direction,
+  dot,
+  magnitude,
+  scale,
+  ZERO,
+  type Vector,
+} from '@/core/signal/vector';
+import { STANDARD_GRAVITY } from '@/core/units';
+import { VectorSchema } from '../kit/calibration.records';
+import { LARGEST_ERROR } from './correction';
+import { IN_A_VEHICLE, Steadiness } from './steadiness';
+
+/** The vehicle's directions as unit vectors on the phone's axes. Flight needs only `up`. */
+export const MountSchema = v.object({ up: VectorSchema, forward: v.nullable(VectorSchema) });
+export type Mount = v.InferOutput<typeof MountSchema>;
+
+export interface Edge {
+  label: string;
+  points: Vector;
+}
+
+export const EDGES: readonly Edge[] = [
+  { label: 'Back of the phone', points: { x: 0, y: 0, z: -1 } },
+  { label: 'Top edge', points: { x: 0, y: 1, z: 0 } },
+  { label: 'Bottom edge', points: { x: 0, y: -1, z: 0 } },
+  { label: 'Left edge', points: { x: -1, y: 0, z: 0 } },
+  { label: 'Right edge', points: { x: 1, y: 0, z: 0 } },
+  { label: 'Screen', points: { x: 0, y: 0, z: 1 } },
+];
+
+/** An edge within 30° of the vertical says too little about forward. */
+const LEAST_LEVEL_SHARE = 0.5;
+
+export function canPointForward(edge: Edge, up: Vector): boolean {
+  return magnitude(across(edge.points, up)) >= LEAST_LEVEL_SHARE;
+}
+
+export function forwardFromEdge(edge: Edge, up: Vector): Vector {
+  const forward = canPointForward(edge, up) && direction(across(edge.points, up));
+  if (!forward) throw new UserError(`${edge.label} points up or down. Choose another side.`);
+  return forward;
+}
+
+/** Finds "up" from the first steady spell. */
+export class Leveller {
+  readonly steadiness = new Steadiness(IN_A_VEHICLE);
+
+  add(sample: VectorSample): Vector | null {
+    const mean = this.steadiness.add(sample);
+    return mean && Math.abs(magnitude(mean) - 1) < LARGEST_ERROR ? direction(mean) : null;
+  }
+}
+
+const LAUNCH = { cornerHz: 1, leastG: 0.05, speedGain: 3, leastStraightness: 0.97, pauseS: 0.5 };
+
+/** Finds "forward" from the first unbroken, straight push that gains about 11 km/h. */
+export class LaunchFinder {
+  private readonly filter = new VectorLowPass(LAUNCH.cornerHz);
+  private velocity = ZERO;
+  private effort = 0;
+  private last = NaN;
+
+  constructor(private readonly up: Vector) {}
+
+  get progress(): number {
+    return Math.min(1, this.effort / LAUNCH.speedGain);
+  }
+
+  add(sample: VectorSample): Vector | null {
+    const felt = this.filter.next(sample.t, sample);
+    const push = across(felt, this.up);
+    const step = sample.t - this.last;
+    this.last = sample.t;
+    const pushing = step < LAUNCH.pauseS && magnitude(push) >= LAUNCH.leastG && isUpright(dot(felt, this.up));
+    if (pushing) {
+      this.velocity = add(this.velocity, scale(push, step * STANDARD_GRAVITY));
+      this.effort += magnitude(push) * step * STANDARD_GRAVITY;
+      if (this.effort < LAUNCH.speedGain) return null;
+    }
+    const straight = pushing && magnitude(this.velocity) >= LAUNCH.leastStraightness * this.effort;
+    const forward = straight ? direction(this.velocity) : null;
+    this.velocity = ZERO;
+    this.effort = 0;
+    return forward;
+  }
+}
+
+/** A vertical load far from 1 g means that the phone was picked up, or the wheels left the road. */
+export const isUpright = (verticalG: number): boolean => Math.abs(verticalG - 1) < 0.25;
+
+/** Forward is positive when speeding up, and right in a right turn. */
+export interface RoadAxes {
+  forward: Vector;
+  right: Vector;
+  up: Vector;
+}
+
+export function roadAxesOf(mount: Mount | null | undefined): RoadAxes | null {
+  return mount?.forward
+    ? { forward: mount.forward, right: cross(mount.forward, mount.up), up: mount.up }
+    : null;
+}
+
+/** A steady 1 g from another direction is a tilt: a corner that far off "up" would weigh more. */
+export function hasLeftMount(steadyMean: Vector, up: Vector): boolean {
+  return degreesBetween(steadyMean, up) > 20 && Math.abs(magnitude(steadyMean) - 1) < 0.04;
+}
