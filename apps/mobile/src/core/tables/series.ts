@@ -120,6 +120,13 @@ function clocksOf(table: Table): [Clock, ...Clock[]] {
   throw new UserError(`No column of time was found: head one "Time (s)". ${listColumns(table)}`);
 }
 
+/** False where the times are bare numbers, which are taken for seconds. */
+export function statesTimeUnit(table: Table): boolean {
+  const [{ field, dating }] = clocksOf(table);
+  const { column } = field;
+  return Boolean(dating ?? statedSeconds(column) ?? looksLikeMoment(firstCell(column)));
+}
+
 /** The columns that hold numbers and are not the time, in the file's order. */
 export function valueColumns(table: Table): Column[] {
   const times = clocksOf(table).flatMap(({ columns }) => columns);

@@ -1,31 +1,26 @@
-import * as v from 'valibot';
 import { LowPass } from '@/core/signal/lowPass';
 import { clipLevel } from './clipping';
 import { isUpright, roadAxesOf, type Mount, type RoadAxes } from './mount';
 
-const KINDS = ['free-fall', 'impact', 'high-g', 'braking', 'acceleration', 'cornering'] as const;
-
-export const EventSchema = v.object({
-  kind: v.picklist(KINDS),
-  atS: v.number(),
-  durationS: v.number(),
+export interface GEvent {
+  kind: 'free-fall' | 'impact' | 'high-g' | 'braking' | 'acceleration' | 'cornering';
+  atS: number;
+  durationS: number;
   /** The largest magnitude; for driving, along that direction; for free fall, 0. */
-  peakG: v.number(),
-  clipped: v.boolean(),
-});
-export type GEvent = v.InferOutput<typeof EventSchema>;
+  peakG: number;
+  clipped: boolean;
+}
 
-export const AnalysisSchema = v.object({
-  samples: v.number(),
-  durationS: v.number(),
-  rateHz: v.number(),
+export interface Analysis {
+  samples: number;
+  durationS: number;
+  rateHz: number;
   /** Unfiltered, with gravity. */
-  peakG: v.number(),
-  rmsG: v.number(),
-  clipped: v.boolean(),
-  events: v.array(EventSchema),
-});
-export type Analysis = v.InferOutput<typeof AnalysisSchema>;
+  peakG: number;
+  rmsG: number;
+  clipped: boolean;
+  events: GEvent[];
+}
 
 interface SpellRule {
   kind: GEvent['kind'];
@@ -97,7 +92,7 @@ class Spells {
 }
 
 export interface Circumstances {
-  /** Without one that has a forward direction, no driving events are found. */
+  /** Without one, no driving events are found. */
   mount?: Mount | null;
   /** The sensor's range in g, where it is known. */
   range?: number | null;
@@ -133,13 +128,18 @@ export class Analyser {
   }
 
   /** Rows of seconds, x, y and z in g. NaN values mark a gap. */
-  addRows(rows: ArrayLike<number>): void {
+  add(rows: ArrayLike<number>): void {
     for (let at = 0; at < rows.length; at += 4) {
-      this.add(rows[at] as number, rows[at + 1] as number, rows[at + 2] as number, rows[at + 3] as number);
+      this.addSample(
+        rows[at] as number,
+        rows[at + 1] as number,
+        rows[at + 2] as number,
+        rows[at + 3] as number,
+      );
     }
   }
 
-  finish(): Analysis {
+  result(): Analysis {
     this.breakOff();
     const level = clipLevel(this.largestAxis, this.range);
     return {
@@ -155,7 +155,7 @@ export class Analyser {
     };
   }
 
-  private add(t: number, x: number, y: number, z: number): void {
+  private addSample(t: number, x: number, y: number, z: number): void {
     const square = x * x + y * y + z * z;
     if (square !== square) return this.breakOff();
     const step = t - this.last;

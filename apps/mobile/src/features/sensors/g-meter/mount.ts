@@ -1,5 +1,3 @@
-import * as v from 'valibot';
-import { UserError } from '@/core/errors';
 import { VectorLowPass } from '@/core/signal/lowPass';
 import type { VectorSample } from '@/core/signal/source';
 import {
@@ -15,13 +13,14 @@ import {
   type Vector,
 } from '@/core/signal/vector';
 import { STANDARD_GRAVITY } from '@/core/units';
-import { VectorSchema } from '../kit/calibration.records';
 import { LARGEST_ERROR } from './correction';
 import { IN_A_VEHICLE, Steadiness } from './steadiness';
 
-/** The vehicle's directions as unit vectors on the phone's axes. Flight needs only `up`. */
-export const MountSchema = v.object({ up: VectorSchema, forward: v.nullable(VectorSchema) });
-export type Mount = v.InferOutput<typeof MountSchema>;
+/** The vehicle's directions as unit vectors on the phone's axes. */
+export interface Mount {
+  up: Vector;
+  forward: Vector;
+}
 
 export interface Edge {
   label: string;
@@ -40,14 +39,10 @@ export const EDGES: readonly Edge[] = [
 /** An edge within 30° of the vertical says too little about forward. */
 const LEAST_LEVEL_SHARE = 0.5;
 
-export function canPointForward(edge: Edge, up: Vector): boolean {
-  return magnitude(across(edge.points, up)) >= LEAST_LEVEL_SHARE;
-}
-
-export function forwardFromEdge(edge: Edge, up: Vector): Vector {
-  const forward = canPointForward(edge, up) && direction(across(edge.points, up));
-  if (!forward) throw new UserError(`${edge.label} points up or down. Choose another side.`);
-  return forward;
+/** Null for an edge that points up or down. */
+export function forwardFromEdge(edge: Edge, up: Vector): Vector | null {
+  const level = across(edge.points, up);
+  return magnitude(level) >= LEAST_LEVEL_SHARE ? direction(level) : null;
 }
 
 /** Finds "up" from the first steady spell. */
@@ -80,7 +75,8 @@ export class LaunchFinder {
     const push = across(felt, this.up);
     const step = sample.t - this.last;
     this.last = sample.t;
-    const pushing = step < LAUNCH.pauseS && magnitude(push) >= LAUNCH.leastG && isUpright(dot(felt, this.up));
+    const pushing =
+      step < LAUNCH.pauseS && magnitude(push) >= LAUNCH.leastG && isUpright(dot(felt, this.up));
     if (pushing) {
       this.velocity = add(this.velocity, scale(push, step * STANDARD_GRAVITY));
       this.effort += magnitude(push) * step * STANDARD_GRAVITY;
@@ -98,16 +94,12 @@ export class LaunchFinder {
 export const isUpright = (verticalG: number): boolean => Math.abs(verticalG - 1) < 0.25;
 
 /** Forward is positive when speeding up, and right in a right turn. */
-export interface RoadAxes {
-  forward: Vector;
+export interface RoadAxes extends Mount {
   right: Vector;
-  up: Vector;
 }
 
 export function roadAxesOf(mount: Mount | null | undefined): RoadAxes | null {
-  return mount?.forward
-    ? { forward: mount.forward, right: cross(mount.forward, mount.up), up: mount.up }
-    : null;
+  return mount ? { ...mount, right: cross(mount.forward, mount.up) } : null;
 }
 
 /** A steady 1 g from another direction is a tilt: a corner that far off "up" would weigh more. */

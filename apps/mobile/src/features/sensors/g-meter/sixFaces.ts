@@ -93,7 +93,8 @@ export class PoseCollector {
     if (!mean || Math.abs(magnitude(mean) - 1) > LARGEST_ERROR) return false;
     // A long wait on one face must not outweigh the others.
     const face = faceOf(mean);
-    if (this.means.filter((other) => faceOf(other) === face).length >= this.mostOnAFace) return false;
+    if (this.means.filter((other) => faceOf(other) === face).length >= this.mostOnAFace)
+      return false;
     this.means.push(mean);
     return true;
   }

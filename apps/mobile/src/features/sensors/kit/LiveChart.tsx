@@ -16,8 +16,6 @@ interface Props {
 }
 
 const HEIGHT = 44;
-/** The library draws this far below the top of its box. */
-const HEADROOM = 10;
 /** It builds a label for each point of `data`, so the signal goes in `data2`. */
 const UNSEEN = [{ value: 0 }, { value: 0 }];
 
@@ -71,5 +69,5 @@ const styles = StyleSheet.create({
   card: { gap: 4, paddingVertical: 8 },
   plot: { height: HEIGHT, overflow: 'hidden', pointerEvents: 'none' },
   rule: { position: 'absolute', top: HEIGHT / 2, left: 0, right: 0, height: 1 },
-  chart: { position: 'absolute', top: -HEADROOM, left: 0, right: 0 },
+  chart: { position: 'absolute', top: 1, left: 0, right: 0 },
 });

@@ -1,0 +1,107 @@
+import { openTable } from '@/core/tables/table';
+import { readAcceleration } from './readAcceleration';
+
+const G = 9.80665;
+
+async function read(text) {
+  const bytes = new TextEncoder().encode(text);
+  const source = {
+    size: bytes.length,
+    read: async (at, length) => bytes.subarray(at, at + length),
+  };
+  const rows = [];
+  const facts = await readAcceleration(await openTable(source), (some) => {
+    for (const value of some) rows.push(Number(value.toFixed(4)));
+  });
+  return { ...facts, rows };
+}
+
+/** Two seconds at 50 Hz. `row` is given the time and a tilted pose in g. */
+const table = (header, row) =>
+  [header, ...Array.from({ length: 101 }, (_, index) => row(index / 50, 0.28, -0.96, 0.01))].join(
+    '\n',
+  );
+const inUnit = (factor) => (t, x, y, z) => [t, x * factor, y * factor, z * factor].join(',');
+
+test.each([
+  ['our own export', table('Time (s),x (g),y (g),z (g),Date,Mark', (...row) => `${row},,`)],
+  [
+    'phyphox',
+    table(
+      '"Time (s)";"Acceleration x (m/s^2)";"Acceleration y (m/s^2)";"Acceleration z (m/s^2)";"Absolute acceleration (m/s^2)"',
+      (t, x, y, z) =>
+        [t, x * G, y * G, z * G, G].map((n) => n.toExponential(9).replace('.', ',')).join(';'),
+    ),
+  ],
+  [
+    'Sensor Logger',
+    table('time,seconds_elapsed,z,y,x', (t, x, y, z) =>
+      [`${17e11 + Math.round(t * 1000)}000000`, t, z * G, y * G, x * G].join(),
+    ),
+  ],
+  ['no header, in g', table('', inUnit(1))],
+  ['no header, in m/s²', table('', inUnit(G))],
+  ['no units, in ft/s²', table('t,ax,ay,az', inUnit(G / 0.3048))],
+  ['milli-g in the names', table('TIME,ACC_X_MG,ACC_Y_MG,ACC_Z_MG', inUnit(1000))],
+  ['axes with other names', table('t,forward,right,down', inUnit(G))],
+  [
+    'a title, other sensors and another order',
+    table('\uFEFFRide 3\n\ngyroX\tgyroY\tgyroZ\tAccZ\tAccY\tAccX\ttime (ms)', (t, x, y, z) =>
+      [1, 0, 0, z, y, x, Math.round(t * 1000)].join('\t'),
+    ),
+  ],
+  [
+    'linear acceleration beside the whole',
+    table('t,linear x,linear y,linear z,gFx,gFy,gFz', (t, ...pose) => [t, 0, 0, 0, ...pose].join()),
+  ],
+  [
+    'rows of another sensor in between',
+    table('t,light,x,y,z', (t, ...pose) => `${t - 0.01},5,,,\n${t},,${pose}`),
+  ],
+])('reads %s', async (_, text) => {
+  const { samples, durationS, rows } = await read(text);
+  expect([samples, rows.length]).toEqual([101, 404]);
+  expect(durationS).toBeCloseTo(2);
+  expect(rows.slice(0, 5)).toEqual([0, 0.28, -0.96, 0.01, 0.02]);
+});
+
+test('a marked gap stays one', async () => {
+  const { rows } = await read('Time (s),x (g),y (g),z (g),Mark\n0,0,0,1,\n0.1,,,,gap\n9,0,0,1,');
+  expect(rows).toEqual([0, 0, 0, 1, 0.1, NaN, NaN, NaN, 9, 0, 0, 1]);
+});
+
+test('strong vibration does not hide gravity', async () => {
+  const { rows } = await read(table('', (t) => [t, 0, 0, G + 15 * Math.sin(t * 75.4)].join()));
+  expect(rows[3]).toBe(1);
+});
+
+const shaken = (t) => [t, 9 * Math.sin(t * 12.6), 0.1, 0].join();
+
+test.each([
+  [
+    'named as linear',
+    table('t,Linear Acceleration x,Linear Acceleration y,Linear Acceleration z', inUnit(G)),
+    /Gravity has been removed.*phyphox/,
+  ],
+  ['still, without gravity', table('t,x,y,z', inUnit(0.02)), /Gravity has been removed/],
+  [
+    'shaken, without gravity',
+    table('t,x (m/s²),y (m/s²),z (m/s²)', shaken),
+    /Gravity has been removed/,
+  ],
+  [
+    'of a lift without gravity',
+    table('t,x,y,z', (t) => [t, 0, 0, t < 0.7 ? 1 : 0].join()),
+    /Gravity has been removed/,
+  ],
+  ['in counts', table('t,x,y,z', inUnit(2048)), /unit cannot be told/],
+  ['of a gyroscope', table('t,x (rad/s),y (rad/s),z (rad/s)', inUnit(1)), /No x, y and z/],
+  ['of one axis', table('t,x', (t) => `${t},9.8`), /No x, y and z.*"t", "x"/],
+  [
+    'timed in bare milliseconds',
+    table('t,x,y,z', (t) => `${Math.round(t * 1000)},0,0,1`),
+    /about 20 apart/,
+  ],
+])('refuses a file %s', async (_, text, message) => {
+  await expect(read(text)).rejects.toThrow(message);
+});
