@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToolScreen } from '@/runtime/ToolScreen';
 import { Across } from '@/ui/layout';
 import { EstimateLabel } from '@/ui/states';
@@ -15,12 +16,14 @@ interface Props {
   dial?: ReactNode;
   /** Hold, Calibrate and the like, under the thumb. */
   controls: ReactNode;
+  /** Such as the bar of a running recording. */
+  aboveControls?: ReactNode;
   children?: ReactNode;
 }
 
 /** What the bar takes in landscape, and what all but the dial takes in portrait. */
 const BAR_HEIGHT = 88;
-const AROUND_DIAL = 540;
+const AROUND_DIAL = 560;
 
 function useLandscape(): boolean {
   const { width, height } = useWindowDimensions();
@@ -30,9 +33,11 @@ function useLandscape(): boolean {
 /** The side of the largest square dial that leaves the rest of the screen in view. */
 export function useDialSize(): number {
   const { width, height } = useWindowDimensions();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const free = height - Math.max(0, top - 8) - Math.max(0, bottom - 12);
   return useLandscape()
-    ? Math.min(width * 0.42, height - BAR_HEIGHT)
-    : Math.min(width - 32, 440, Math.max(220, height - AROUND_DIAL));
+    ? Math.min((width - left - right - 48) * 0.44, free - BAR_HEIGHT)
+    : Math.min(width - 32, 440, Math.max(220, free - AROUND_DIAL));
 }
 
 /** The frame of every sensor tool. It keeps the screen awake. */
@@ -42,12 +47,14 @@ export function SensorLayout({
   reading,
   dial,
   controls,
+  aboveControls,
   children,
 }: Props): ReactElement {
   useAwake();
   const landscape = useLandscape();
   const footer = (
     <>
+      {aboveControls}
       <Across>{controls}</Across>
       <EstimateLabel />
     </>

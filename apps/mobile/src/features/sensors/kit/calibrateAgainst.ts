@@ -1,7 +1,6 @@
 import { UserError } from '@/core/errors';
-import { parseNumber } from '@/core/numbers/parseNumber';
-import { decimalMark } from '@/device/locale';
-import { askForText, askToConfirm } from '@/ui/dialogs';
+import { askToConfirm } from '@/ui/dialogs';
+import { askForNumber } from './askForNumber';
 import { formatIn, type ShownUnit } from './shownUnit';
 import type { Correction } from './useCalibration';
 
@@ -37,20 +36,15 @@ export async function calibrateAgainst(
   const limit = (base?: number): number | undefined =>
     base === undefined ? undefined : Number(formatIn(unit, base));
   const rules = { min: limit(min), max: limit(max), above: by === 'factor' ? 0 : undefined };
-  const parse = (text: string): ReturnType<typeof parseNumber> =>
-    parseNumber(text, decimalMark(), { ...rules, unit: unit.symbol });
-  const answer = await askForText({
-    title: 'Calibrate',
-    message: message ?? 'Enter what a meter that you trust reads here and now.',
-    label: `True value in ${unit.symbol}`,
-    confirm: 'Save',
-    check(text) {
-      const parsed = parse(text);
-      return parsed.ok ? undefined : parsed.message;
+  const answer = await askForNumber(
+    {
+      title: 'Calibrate',
+      message: message ?? 'Enter what a meter that you trust reads here and now.',
+      label: `True value in ${unit.symbol}`,
     },
-  });
-  const parsed = parse(answer ?? '');
-  if (!parsed.ok) return undefined;
-  const truth = unit.toBase(parsed.value);
+    { ...rules, unit: unit.symbol },
+  );
+  if (answer === undefined) return undefined;
+  const truth = unit.toBase(answer);
   return by === 'factor' ? { factor: truth / reading() } : { offset: truth - reading() };
 }

@@ -15,10 +15,11 @@ export interface MeterRules {
 export interface MeterView<S extends ScalarSample = ScalarSample> {
   /** Null while waiting: before a first value, and while the last is stale or not a number. */
   sample: S | null;
-  /** These three are NaN until there is a value. The mean is weighted by time. */
+  /** These four are NaN until there is a value. The mean is weighted by time. */
   min: number;
   mean: number;
   max: number;
+  rms: number;
   rateHz: number;
   points: readonly number[];
   windowS: number;
@@ -98,6 +99,7 @@ export class Meter<S extends ScalarSample = ScalarSample> {
       min: fullTurn ? 0 : shown(stats.min),
       mean: shown(mean),
       max: fullTurn ? wrap : shown(stats.max),
+      rms: stats.rms,
       rateHz: this.rate.hz,
       points: this.trace.pointsUntil(until),
       windowS: this.trace.windowS,

@@ -2,7 +2,7 @@ import { FILE_UNITS } from './axisColumns';
 
 /** Averaging over this long takes out vibration, and leaves gravity if it is there. */
 const BLOCK_S = 0.25;
-const NEAR = 0.08;
+const NEAR = 0.12;
 const CALM = 0.1;
 const WEIGHTLESS_G = 0.3;
 
@@ -59,9 +59,10 @@ export class GravityEvidence {
     return fitting.length === 1 ? fitting[0]?.size : undefined;
   }
 
-  /** For rows in g: they never rest at 1 g, and average to little. */
+  /** For rows in g: they never rest at 1 g, seldom pass through it, and average to little. */
   get lacksGravity(): boolean {
-    return (this.tallies[0]?.calm ?? 0) < 0.02 * this.blocks && this.meanSize < 0.5;
+    const { calm = 0, near = 0 } = this.tallies[0] ?? {};
+    return calm < 0.02 * this.blocks && near < 0.15 * this.blocks && this.meanSize < 0.5;
   }
 
   /** For rows in an unknown unit: they are mostly near 0, or point no way more than another. */

@@ -75,6 +75,11 @@ test('strong vibration does not hide gravity', async () => {
   expect(rows[3]).toBe(1);
 });
 
+test('a phone that is turned over and never rests still has gravity', async () => {
+  const turning = (t) => [t, Math.sin(Math.PI * t), 0.3 * Math.sin(40 * t), Math.cos(Math.PI * t)];
+  expect((await read(table('t,x (g),y (g),z (g)', turning))).samples).toBe(101);
+});
+
 const shaken = (t) => [t, 9 * Math.sin(t * 12.6), 0.1, 0].join();
 
 test.each([

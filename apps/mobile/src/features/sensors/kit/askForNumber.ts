@@ -1,0 +1,22 @@
+import { parseNumber, type NumberRules, type ParsedNumber } from '@/core/numbers/parseNumber';
+import { decimalMark } from '@/device/locale';
+import { askForText, type TextQuestion } from '@/ui/dialogs';
+
+/** Undefined when the user closes the sheet. */
+export async function askForNumber(
+  question: Omit<TextQuestion, 'check'>,
+  rules: NumberRules,
+): Promise<number | undefined> {
+  const parse = (text = ''): ParsedNumber => parseNumber(text, decimalMark(), rules);
+  const answer = parse(
+    await askForText({
+      confirm: 'Save',
+      ...question,
+      check(text) {
+        const parsed = parse(text);
+        return parsed.ok ? undefined : parsed.message;
+      },
+    }),
+  );
+  return answer.ok ? answer.value : undefined;
+}
