@@ -1,5 +1,6 @@
 import { UserError } from '@/core/errors';
 import { magnitude, ZERO, type Vector } from '@/core/signal/vector';
+import { mayBeClipped } from './clipping';
 
 /** Each axis reads `(raw - bias) * gain`, in g. */
 export interface AxisCorrection {
@@ -36,4 +37,18 @@ export function correctedAtRest(rawMean: Vector, current: AxisCorrection): AxisC
   const excess = 1 - 1 / size;
   const moved = (axis: keyof Vector): number => bias[axis] + (seen[axis] * excess) / gain[axis];
   return { bias: { x: moved('x'), y: moved('y'), z: moved('z') }, gain };
+}
+
+/** For a recording. An axis at the sensor's limit stays as it came, so that it still shows as clipped. */
+export function storedAxes(
+  raw: Vector,
+  correction: AxisCorrection,
+  range: number | null,
+): number[] {
+  const { x, y, z } = corrected(raw, correction);
+  return [
+    mayBeClipped(raw.x, range) ? raw.x : x,
+    mayBeClipped(raw.y, range) ? raw.y : y,
+    mayBeClipped(raw.z, range) ? raw.z : z,
+  ];
 }

@@ -47,7 +47,11 @@ export function forwardFromEdge(edge: Edge, up: Vector): Vector | null {
 
 /** Finds "up" from the first steady spell. */
 export class Leveller {
-  readonly steadiness = new Steadiness(IN_A_VEHICLE);
+  private readonly steadiness = new Steadiness(IN_A_VEHICLE);
+
+  get progress(): number {
+    return this.steadiness.progress;
+  }
 
   add(sample: VectorSample): Vector | null {
     const mean = this.steadiness.add(sample);
@@ -64,7 +68,7 @@ export class LaunchFinder {
   private effort = 0;
   private last = NaN;
 
-  constructor(private readonly up: Vector) {}
+  constructor(readonly up: Vector) {}
 
   get progress(): number {
     return Math.min(1, this.effort / LAUNCH.speedGain);

@@ -1,0 +1,76 @@
+import { VectorLowPass } from '@/core/signal/lowPass';
+import type { Vector } from '@/core/signal/vector';
+import { Meter, type MeterView } from '../kit/meter';
+import { clipLevel } from './clipping';
+
+/** One calibrated sample, as every gauge takes it. */
+export interface Felt {
+  t: number;
+  /** When it arrived, on the screen's clock. */
+  now: number;
+  g: Vector;
+  /** The largest axis before calibration, which is what the sensor's limit applies to. */
+  rawAxis: number;
+}
+
+export interface ChannelSetup {
+  /** Infinity for no filter. */
+  cornerHz: number;
+  /** The sensor's range in g, where the platform states it. */
+  range: number | null;
+}
+
+export interface ChannelView extends MeterView {
+  /** An axis is at the sensor's limit, so the reading is a lower bound. */
+  clipping: boolean;
+  /** One has been since the last reset, so the peaks are lower bounds. */
+  clipped: boolean;
+}
+
+/** What each gauge has: a filter, a meter for its main reading, and a watch for clipping. */
+export class Channel {
+  readonly meter = new Meter();
+  private readonly lowPass: VectorLowPass;
+  /** The largest ever, which gives away the range, and the largest since the last reset. */
+  private largest = 0;
+  private largestLately = 0;
+  private level = Infinity;
+  private clippedAt = -Infinity;
+  private t = 0;
+
+  constructor(private readonly setup: ChannelSetup) {
+    this.lowPass = new VectorLowPass(setup.cornerHz);
+  }
+
+  filter({ t, g, rawAxis }: Felt): Vector {
+    if (rawAxis > this.largest) {
+      this.largest = rawAxis;
+      this.level = clipLevel(rawAxis, this.setup.range);
+    }
+    this.largestLately = Math.max(this.largestLately, rawAxis);
+    if (rawAxis >= this.level) this.clippedAt = t;
+    this.t = t;
+    return this.lowPass.next(t, g);
+  }
+
+  /** Returns the value, for the alarm. */
+  measure({ t, now }: Felt, value: number): number {
+    this.meter.add({ t, value }, now);
+    return value;
+  }
+
+  reset(now: number): void {
+    this.meter.resetStats(now);
+    this.largestLately = 0;
+  }
+
+  view(now: number): ChannelView {
+    // A filter remembers a clipped sample for about one period.
+    const clipping = this.t - this.clippedAt <= 1 / this.setup.cornerHz;
+    return {
+      ...this.meter.view(now),
+      clipping,
+      clipped: clipping || this.largestLately >= this.level,
+    };
+  }
+}

@@ -1,0 +1,31 @@
+import type { ChannelView } from './channel';
+import type { DriveView } from './driveGauge';
+
+/** A figure in g, and whether clipping makes it only a bound. */
+export type Figure = [label: string, g: number, isBound: boolean];
+
+export function totalFigures({ min, mean, rms, max, clipped }: ChannelView): Figure[] {
+  return [
+    ['Min', min, false],
+    ['Mean', mean, false],
+    ['RMS', rms, false],
+    ['Peak', max, clipped],
+  ];
+}
+
+export function driveFigures({ peaks, clipped }: DriveView): Figure[] {
+  return [
+    ['Brake', peaks.braking, clipped],
+    ['Accel.', peaks.accelerating, clipped],
+    ['Left', peaks.left, clipped],
+    ['Right', peaks.right, clipped],
+  ];
+}
+
+export function flightFigures({ min, mean, max, clipped }: ChannelView): Figure[] {
+  return [
+    ['Min', min, clipped && min < 0],
+    ['Mean', mean, false],
+    ['Max', max, clipped && max > 0],
+  ];
+}

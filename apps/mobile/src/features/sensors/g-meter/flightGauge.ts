@@ -1,0 +1,43 @@
+import { dot, type Vector } from '@/core/signal/vector';
+import { Channel, type ChannelSetup, type ChannelView, type Felt } from './channel';
+
+export interface LoadLimits {
+  positive: number;
+  negative: number;
+}
+
+export const CATEGORIES = [
+  { name: 'Normal', positive: 3.8, negative: -1.52 },
+  { name: 'Utility', positive: 4.4, negative: -1.76 },
+  { name: 'Aerobatic', positive: 6, negative: -3 },
+] as const;
+
+export const limitsText = ({ positive, negative }: LoadLimits): string =>
+  `+${positive}/−${Math.abs(negative)}`;
+
+export const isBeyond = (load: number, { positive, negative }: LoadLimits): boolean =>
+  load >= positive || load <= negative;
+
+/** The signed load along "up". Its minimum and maximum are the tell-tales. */
+export class FlightGauge {
+  readonly channel: Channel;
+
+  constructor(
+    setup: ChannelSetup,
+    private readonly up: Vector | null,
+  ) {
+    this.channel = new Channel(setup);
+  }
+
+  add(felt: Felt): number {
+    return this.up ? this.channel.measure(felt, dot(this.channel.filter(felt), this.up)) : NaN;
+  }
+
+  reset(now: number): void {
+    this.channel.reset(now);
+  }
+
+  view(now: number): ChannelView {
+    return this.channel.view(now);
+  }
+}

@@ -1,0 +1,48 @@
+import type { Vector } from '@/core/signal/vector';
+import type { TraceValue } from '@/runtime/recordings/envelope';
+import type { Recording } from '@/runtime/recordings/recording.records';
+import { readAcceleration } from '../kit/acceleration/readAcceleration';
+import type { RecordingKind } from '../kit/recordings/kind';
+import { Analyser, type Analysis, type Circumstances } from './events';
+
+type Notes = Recording['notes'];
+
+export function notesOf({ mount, range }: Circumstances): Notes {
+  const listed = ({ x, y, z }: Vector): number[] => [x, y, z];
+  return {
+    ...(range ? { range } : null),
+    ...(mount && { up: listed(mount.up), forward: listed(mount.forward) }),
+  };
+}
+
+export function circumstancesOf({ range, up, forward }: Notes): Circumstances {
+  const vector = ([x = 0, y = 0, z = 0]: number[]): Vector => ({ x, y, z });
+  return {
+    range: typeof range === 'number' ? range : null,
+    mount:
+      Array.isArray(up) && Array.isArray(forward)
+        ? { up: vector(up), forward: vector(forward) }
+        : null,
+  };
+}
+
+export const totalAt: TraceValue = (rows, row) => {
+  const x = rows[row + 1] as number;
+  const y = rows[row + 2] as number;
+  const z = rows[row + 3] as number;
+  return Math.sqrt(x * x + y * y + z * z);
+};
+
+export const gRecordings: RecordingKind<Analysis> = {
+  tool: 'g-meter',
+  channels: ['x', 'y', 'z'].map((axis) => ({ name: `Acceleration ${axis}`, unit: 'g' })),
+  holds: false,
+  traces: [
+    { label: 'Total', value: totalAt },
+    { label: 'X', value: (rows, row) => rows[row + 1] as number },
+    { label: 'Y', value: (rows, row) => rows[row + 2] as number },
+    { label: 'Z', value: (rows, row) => rows[row + 3] as number },
+  ],
+  importer: readAcceleration,
+  analyser: ({ notes }) => new Analyser(circumstancesOf(notes)),
+};
