@@ -44,6 +44,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
+jest.mock('expo-location/build/ExpoLocation', () => require('./places').nativeLocation);
+jest.mock('expo-sensors/build/ExponentPedometer', () => require('./places').nativePedometer);
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );

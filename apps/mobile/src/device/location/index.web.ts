@@ -1,0 +1,17 @@
+import { UserError } from '@/core/errors';
+import { secondsNow, sharedSource } from '@/core/signal/source';
+import type { Positions } from './types';
+
+export const positions: Positions = sharedSource((onFix, onError) => {
+  const watch = navigator.geolocation.watchPosition(
+    ({ coords: { latitude, longitude, accuracy, speed, altitude, altitudeAccuracy } }) =>
+      onFix({ t: secondsNow(), latitude, longitude, accuracy, speed, altitude, altitudeAccuracy }),
+    (error) => {
+      // After any other error the watch goes on, and the silence shows as waiting.
+      if (error.code === error.PERMISSION_DENIED)
+        onError?.(new UserError('Location access is off.'));
+    },
+    { enableHighAccuracy: true, maximumAge: 0 },
+  );
+  return () => navigator.geolocation.clearWatch(watch);
+});
