@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import type { ScalarSample, SensorSource } from '@/core/signal/source';
+import { magnitude, type Vector } from '@/core/signal/vector';
+import { scaledUnit } from '@/core/units';
+import { Hint } from '@/ui/states';
+import { DEGREE } from '../kit/angles';
+import { ambientField } from '../kit/magnetic/field';
+import { MagneticScreen } from '../kit/magnetic/MagneticScreen';
+import { PortraitOnly } from '../kit/PortraitOnly';
+import type { UnitTable } from '../kit/shownUnit';
+import { upward } from '../kit/upward';
+import { CompassRose } from './CompassRose';
+import { compassPoint, DisturbanceWatch, headingOf } from './heading';
+
+const UNITS: UnitTable = [
+  { ...DEGREE, digits: 0 },
+  { ...scaledUnit('mil', 'NATO mil', 360 / 6400), digits: 0 },
+];
+
+// The two vectors are smoothed, never the angle, so nothing jumps between 359° and 0°.
+const headings: SensorSource<ScalarSample & { disturbed: boolean }> = {
+  subscribe(onSample, onError) {
+    const watch = new DisturbanceWatch();
+    let up: Vector | undefined;
+    const stops = [
+      upward.subscribe((sample) => (up = sample), onError),
+      ambientField.subscribe(({ t, ...field }) => {
+        const disturbed = watch.isDisturbed(t, magnitude(field));
+        if (up) onSample({ t, value: headingOf(up, field), disturbed });
+      }, onError),
+    ];
+    return () => stops.forEach((stop) => stop());
+  },
+};
+
+export default function CompassScreen(): ReactElement {
+  return (
+    <>
+      <PortraitOnly />
+      <MagneticScreen
+        source={headings}
+        units={UNITS}
+        wrap={360}
+        leastSpan={20}
+        status={({ sample }) =>
+          sample?.disturbed ? (
+            <Hint tone="caution">The field is disturbed. Move from metal, or calibrate.</Hint>
+          ) : (
+            sample && <Hint icon="navigate">{compassPoint(sample.value)} · magnetic</Hint>
+          )
+        }
+        dial={({ sample }) => <CompassRose heading={sample?.value} />}
+      />
+    </>
+  );
+}

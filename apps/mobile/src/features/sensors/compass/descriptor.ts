@@ -1,0 +1,15 @@
+import type { ToolDescriptor } from '@/runtime/descriptor';
+
+export default {
+  id: 'compass',
+  title: 'Compass',
+  group: 'Sensors',
+  icon: 'compass-outline',
+  words: ['north', 'heading', 'bearing', 'direction', 'azimuth'],
+  help: [
+    'Shows where the top of the phone points, from magnetic north, even when the phone is tilted. True north can differ by many degrees, and nearby magnets or steel turn the needle.',
+    'Held upright, it shows where the back of the phone faces. If it seems wrong, calibrate it away from metal.',
+  ],
+  needs: ['magnetometer', 'accelerometer'],
+  screen: () => import('./CompassScreen'),
+} satisfies ToolDescriptor;

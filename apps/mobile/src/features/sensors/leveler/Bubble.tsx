@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { Circle, Path, Rect } from 'react-native-svg';
+import { useColors } from '@/ui/theme';
+import { DialBox } from '../kit/dials/DialBox';
+import { DialFace, DialLayer } from '../kit/dials/DialFace';
+import { steps } from '../kit/dials/geometry';
+import { Sliding, Turning } from '../kit/dials/motion';
+import { useDialSize } from '../kit/SensorLayout';
+import { LEVEL_WITHIN, type Level } from './level';
+
+const MINOR = steps(72, 5);
+const MAJOR = steps(8, 45);
+const BUBBLE = 15;
+const TRAVEL = 70;
+const HALF_WAY_DEGREES = 5;
+
+export function Bubble({ level }: { level: Level | null }): ReactElement {
+  const colors = useColors();
+  const size = useDialSize();
+  const tilt = level?.value ?? NaN;
+  const color = tilt < LEVEL_WITHIN ? colors.good : colors.accent;
+  // As in a curved vial, the bubble moves most near the middle, and never leaves the glass.
+  const reach = ((size / 202) * TRAVEL) / (tilt + HALF_WAY_DEGREES);
+  const guide = { fill: 'none', stroke: colors.hairline, strokeWidth: 0.8 };
+  const target = { fill: 'none', stroke: colors.soft, strokeWidth: 1.2 };
+  const bubble = (
+    <DialLayer size={size}>
+      <Circle r={BUBBLE} fill={color} fillOpacity={0.3} stroke={color} strokeWidth={1.5} />
+      <Circle r={3} fill={color} />
+    </DialLayer>
+  );
+  return (
+    <DialBox size={size}>
+      <DialFace size={size} minor={MINOR} major={MAJOR} labels={[]} />
+      {level?.pose === 'edge' ? (
+        <Turning degrees={level.quarter * 90} endless>
+          <DialLayer size={size}>
+            <Rect x={-82} y={-19} width={164} height={38} rx={19} {...guide} fill={colors.field} />
+            <Path d="M-18 -19V19M18 -19V19" {...target} />
+          </DialLayer>
+          <Sliding x={level.lean * reach} y={0}>
+            {bubble}
+          </Sliding>
+        </Turning>
+      ) : (
+        <>
+          <DialLayer size={size}>
+            <Path d="M-84 0H84M0 -84V84" {...guide} />
+            <Circle r={42} {...guide} />
+            <Circle r={65} {...guide} />
+            <Circle r={BUBBLE + 3} {...target} />
+          </DialLayer>
+          {level && (
+            <Sliding x={level.x * reach} y={-level.y * reach}>
+              {bubble}
+            </Sliding>
+          )}
+        </>
+      )}
+    </DialBox>
+  );
+}

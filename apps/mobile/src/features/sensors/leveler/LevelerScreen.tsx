@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { derivedSource, type Timed } from '@/core/signal/source';
+import type { Vector } from '@/core/signal/vector';
+import { askToConfirm } from '@/ui/dialogs';
+import { Hint } from '@/ui/states';
+import { DEGREE } from '../kit/angles';
+import { calibrations } from '../kit/calibration.records';
+import { PortraitOnly } from '../kit/PortraitOnly';
+import { SensorScreen, type Live } from '../kit/SensorScreen';
+import { formatIn, type UnitTable } from '../kit/shownUnit';
+import { upward } from '../kit/upward';
+import { saveCalibration } from '../kit/useCalibration';
+import { Bubble } from './Bubble';
+import { degreesOf, LEVEL_WITHIN, levelOf, percentOf, zeroedAt, type Level } from './level';
+
+const SENSOR = 'leveler';
+
+const UNITS: UnitTable = [
+  { ...DEGREE, digits: 1 },
+  { symbol: '%', name: 'Percent slope', fromBase: percentOf, toBase: degreesOf, digits: 1 },
+];
+
+const storedZero = (): Vector | undefined => calibrations.peek(SENSOR)?.bias;
+
+const levels = derivedSource(upward, () => (up) => {
+  const level = levelOf(up, storedZero());
+  return level && { t: up.t, ...level };
+});
+
+async function calibrate(now: () => Level | null): Promise<void> {
+  const agreed = await askToConfirm({
+    title: 'Calibrate',
+    message: 'Rest the phone, flat or on an edge, on a surface that you know to be level.',
+    confirm: 'Set to zero',
+  });
+  if (agreed) await saveCalibration(SENSOR, { bias: zeroedAt(now(), storedZero()) });
+}
+
+function status({ sample, unit }: Live<Level & Timed>): ReactElement | null {
+  if (!sample) return null;
+  if (sample.value < LEVEL_WITHIN) return <Hint tone="good">Level</Hint>;
+  const shown = (degrees: number): string => formatIn(unit, degrees) + unit.symbol;
+  return sample.pose === 'flat' ? (
+    <Hint icon="move">{`Flat · across ${shown(sample.x)} · along ${shown(sample.y)}`}</Hint>
+  ) : (
+    <Hint icon="swap-horizontal">{`On edge · ${sample.lean > 0 ? 'right' : 'left'} end is high`}</Hint>
+  );
+}
+
+export default function LevelerScreen(): ReactElement {
+  return (
+    <>
+      <PortraitOnly />
+      <SensorScreen
+        source={levels}
+        sensor={SENSOR}
+        units={UNITS}
+        leastSpan={2}
+        calibration={({ rawNow }) => [
+          { label: 'Calibrate again', icon: 'locate-outline', run: () => calibrate(rawNow) },
+        ]}
+        status={status}
+        dial={({ sample }) => <Bubble level={sample} />}
+      />
+    </>
+  );
+}

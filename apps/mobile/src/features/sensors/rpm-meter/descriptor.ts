@@ -1,0 +1,15 @@
+import type { ToolDescriptor } from '@/runtime/descriptor';
+
+export default {
+  id: 'rpm-meter',
+  title: 'RPM meter',
+  group: 'Sensors',
+  icon: 'sync-outline',
+  words: ['tachometer', 'revolutions', 'rotation', 'turntable', 'spin', 'rev counter'],
+  help: [
+    'Measures how fast something turns, in one of two ways. Each shows its range; beyond it, the reading is wrong.',
+    'Gyroscope: fix the phone firmly to a slow part, such as a turntable. Magnet: fix one magnet to the part, and hold the phone still near its path.',
+  ],
+  needs: [['gyroscope', 'magnetometer']],
+  screen: () => import('./RpmMeterScreen'),
+} satisfies ToolDescriptor;

@@ -1,0 +1,44 @@
+import { sampled } from '@/testing/physics';
+import { gyroTachometer, magnetTachometer } from './rotation';
+
+const lastOf = (next, samples) => samples.map(next).findLast(Boolean);
+const spin = (rpm) => (rpm * Math.PI) / 30;
+const sampling = { rateHz: 100, seconds: 10, jitter: 0.3 };
+
+/** A dipole passing once a turn: one lobe, between two of the other sign. */
+const magnet = (rpm, sharpness) => (t) => {
+  const off = sharpness * Math.sin((spin(rpm) * t) / 2);
+  return { x: 20, y: 400 - (80 * (1 - 2 * off ** 2)) / (1 + off ** 2) ** 2.5, z: -30 };
+};
+
+test('the gyroscope reads 33⅓ rpm at any angle, and nothing once it saturates', () => {
+  const at = (rpm) =>
+    sampled(() => ({ x: 0.6 * spin(rpm), y: 0, z: -0.8 * spin(rpm) }), {
+      ...sampling,
+      noise: 0.02,
+    });
+  expect(lastOf(gyroTachometer(null), at(100 / 3))).toMatchObject({
+    value: expect.closeTo(33.33, 1),
+    highest: expect.closeTo(333.3, 1),
+  });
+  expect(lastOf(gyroTachometer(spin(80)), at(100)).value).toBeNaN();
+});
+
+test.each([
+  [20.5, 8],
+  [100 / 3, 8],
+  [300, 3],
+  [1150, 1],
+])('a magnet at %f rpm counts once a turn', (rpm, sharpness) => {
+  const samples = sampled(magnet(rpm, sharpness), { ...sampling, noise: 1 });
+  const { value, highest } = lastOf(magnetTachometer(), samples);
+  expect(Math.abs(value / rpm - 1)).toBeLessThan(0.003);
+  expect(highest).toBeCloseTo(1200, -1);
+});
+
+test.each([
+  ['no magnet', () => ({ x: 20, y: 0, z: -30 })],
+  ['a magnet that has stopped', (t) => magnet(120, 4)(Math.min(t, 7.2))],
+])('%s gives no reading', (_name, field) => {
+  expect(lastOf(magnetTachometer(), sampled(field, { ...sampling, noise: 1.5 })).value).toBeNaN();
+});

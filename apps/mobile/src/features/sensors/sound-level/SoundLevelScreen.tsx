@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { UserError } from '@/core/errors';
+import type { SensorSource } from '@/core/signal/source';
+import { scaledUnit } from '@/core/units';
+import { openMicrophone } from '@/device/audio/microphone';
+import { LOSS_MESSAGES } from '@/device/audio/session';
+import { Button } from '@/ui/Button';
+import { Hint } from '@/ui/states';
+import { LiveGauge } from '../kit/dials/Gauge';
+import { SensorScreen, type Live } from '../kit/SensorScreen';
+import type { UnitTable } from '../kit/shownUnit';
+import { useCalibration } from '../kit/useCalibration';
+import { useUnit } from '../kit/useUnit';
+import { SAMPLE_RATE, soundLevels, type SoundSample } from './soundLevel';
+import type { Weighting } from './weighting';
+
+const SENSOR = 'microphone';
+
+// The unit toggle chooses the weighting.
+const UNITS: UnitTable = [
+  { ...scaledUnit('dB(A)', 'A-weighted decibel', 1), digits: 1 },
+  { ...scaledUnit('dB(Z)', 'Flat decibel', 1), digits: 1 },
+];
+
+function listening(weighting: Weighting): SensorSource<SoundSample> {
+  return {
+    subscribe(onSample, onError) {
+      const levelOf = soundLevels(weighting);
+      const stopper = new AbortController();
+      const fail = (error: unknown): void => void (stopper.signal.aborted || onError?.(error));
+      const opening = openMicrophone({
+        purpose: 'measure',
+        sampleRate: SAMPLE_RATE,
+        onSamples: (block) => stopper.signal.aborted || onSample(levelOf(block)),
+        onLost: (reason) => fail(new UserError(LOSS_MESSAGES[reason])),
+      }).catch(fail);
+      return () => {
+        stopper.abort();
+        void opening.then((microphone) => microphone?.close());
+      };
+    },
+  };
+}
+
+const newSources = (): Record<Weighting, SensorSource<SoundSample>> => ({
+  A: listening('A'),
+  flat: listening('flat'),
+});
+
+export default function SoundLevelScreen(): ReactElement {
+  const [sources, setSources] = useState(newSources);
+  const [unit] = useUnit(UNITS);
+  const calibrated = Boolean(useCalibration(SENSOR));
+  const weighting = unit === UNITS[0] ? 'A' : 'flat';
+
+  function status({ sample, error }: Live<SoundSample>): ReactElement | null {
+    if (error) return <Button label="Try again" onPress={() => setSources(newSources())} />;
+    if (!sample) return null;
+    if (sample.clipped) return <Hint tone="caution">Too loud for this microphone</Hint>;
+    const name = weighting === 'A' ? 'A-weighted' : 'Flat';
+    return <Hint>{calibrated ? name : `${name} · not calibrated`}</Hint>;
+  }
+
+  return (
+    <SensorScreen
+      source={sources[weighting]}
+      sensor={SENSOR}
+      units={UNITS}
+      leastSpan={20}
+      waiting="Waiting for sound"
+      calibration={{
+        by: 'offset',
+        message: 'In a steady sound, enter what a sound level meter beside the phone reads.',
+        min: 20,
+        max: 140,
+      }}
+      status={status}
+      dial={(live) => <LiveGauge live={live} high={120} />}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { readVectors, sampled, seededNoise, vibrating } from '@/testing/physics';
+import { dataPath, describeWithData } from '@/testing/sharedData';
+import { RecordingVibration } from './recordingVibration';
+import { vibrationOf } from './vibration';
+
+function summaryOf(samples) {
+  const recording = new RecordingVibration();
+  for (const sample of samples) recording.add(sample);
+  return recording.summary();
+}
+
+const near = (hz, velocityMmS) => ({
+  hz: expect.closeTo(hz, 1),
+  velocityMmS: expect.closeTo(velocityMmS, -Math.log10(0.1 * velocityMmS)),
+});
+
+describe.each([
+  ['even', {}],
+  ['uneven', { jitter: 0.45, dropped: 0.1 }],
+  ['coarsely timed', { rateHz: 198, tick: 0.001 }],
+])('%s samples', (_name, sampling) => {
+  test.each([3, 12.3, 50, 80])('at %f Hz read within 5 percent', (hz) => {
+    const samples = sampled(vibrating([hz, 4]), { noise: 0.004, ...sampling });
+    expect(vibrationOf(samples)).toMatchObject(near(hz, 4));
+  });
+});
+
+test('tones add as RMS, and the one with most velocity is dominant', () => {
+  const found = vibrationOf(sampled(vibrating([10, 4], [60, 3]), { jitter: 0.3 }));
+  expect(found).toMatchObject({ ...near(10, 5), highestHz: expect.closeTo(100, -1) });
+});
+
+test('slow handling is left out', () => {
+  expect(vibrationOf(sampled(vibrating([0.9, 40], [25, 2])))).toMatchObject(near(25, 2));
+});
+
+test('vibration with no clear tone is still measured', () => {
+  const random = seededNoise(3);
+  const tones = Array.from({ length: 100 }, () => [25 + 20 * random(), 0.5] as [number, number]);
+  const { velocityMmS } = summaryOf(sampled(vibrating(...tones), { seconds: 30 }));
+  expect(velocityMmS / 5).toBeCloseTo(1, 0.8);
+});
+
+test.each([1, 2.5, 20])('a recording of %f s is summed up', (seconds) => {
+  expect(summaryOf(sampled(vibrating([30, 2]), { seconds }))).toEqual(near(30, 2));
+});
+
+test('a pause in a recording changes nothing', () => {
+  const part = sampled(vibrating([30, 2]), { seconds: 6 });
+  const later = part.map((sample) => ({ ...sample, t: sample.t + 60 }));
+  expect(summaryOf([...part, ...later])).toEqual(near(30, 2));
+});
+
+test('under 0.3 mm/s there is no figure, and too few samples are refused', () => {
+  expect(summaryOf(sampled(vibrating([30, 0.27])))).toEqual({ hz: null, velocityMmS: null });
+  expect(summaryOf(sampled(vibrating([30, 0.33])))).toEqual(near(30, 0.33));
+  expect(() => summaryOf(sampled(vibrating([30, 2]), { seconds: 0.3 }))).toThrow(
+    'a second or more',
+  );
+});
+
+describeWithData('a real phone', () => {
+  test('at rest shows no vibration', () => {
+    const file = dataPath('accel-rest-phones/still_Nexus5_d1_accelerometer.txt');
+    const inG = readVectors(file).map(({ t, x, y, z }) => ({
+      t,
+      x: x / 9.8,
+      y: y / 9.8,
+      z: z / 9.8,
+    }));
+    expect(summaryOf(inG)).toEqual({ hz: null, velocityMmS: null });
+  });
+});
