@@ -1,0 +1,36 @@
+import NetInfo from '@react-native-community/netinfo';
+import { screen } from '@testing-library/react-native';
+import { answer, pass, press, shown } from '@/testing/driving';
+import { renderApp } from '@/testing/renderApp';
+import { speedTestResults } from './speedTest.records';
+
+// Fixed timings: a 20 ms round trip, and four lanes that share 40 Mbit/s down and 8 up.
+jest.mock('./client', () => {
+  const after = (ms) => new Promise((done) => setTimeout(done, 20 + ms));
+  const at = (mbps) => (bytes) => after((4 * 8 * bytes) / mbps / 1000);
+  return {
+    speedClient: jest.fn(() => ({ ping: () => after(0), download: at(40), upload: at(8) })),
+  };
+});
+
+test('it needs a server, asks NetInfo first, then shows and keeps the result', async () => {
+  await renderApp('/tool/internet-speed');
+  expect(await screen.findByText('No test server is set')).toBeTruthy();
+  expect(jest.mocked(NetInfo.configure).mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+  await press('Set a server');
+  await answer('Server address', 'http://127.0.0.1:8790/');
+
+  jest.mocked(NetInfo.refresh).mockResolvedValueOnce({ isConnected: false } as any);
+  await press('Start');
+  expect(screen.getByText('No internet connection')).toBeTruthy();
+  expect(require('./client').speedClient).not.toHaveBeenCalled();
+
+  await press('Retry');
+  await pass(15_000);
+  expect(['Download', 'Upload', 'Ping'].map((name) => shown(`stat-${name}`))).toEqual([
+    '40.0 Mbit/s',
+    '8.00 Mbit/s',
+    '20 ms',
+  ]);
+  expect(await speedTestResults.all()).toMatchObject([{ server: 'http://127.0.0.1:8790' }]);
+});
