@@ -97,7 +97,7 @@ test('Drive finds a leaning mount from a launch, and holds a long corner', async
   await feel(car(0, 0.6));
   await expectNear(stat(page, 'Right'), 0.6, 0.05);
   await expectNear(stat(page, 'Left'), 0);
-  await expect(text(page, /2 Hz filter/)).toBeVisible();
+  await expect(text(page, 'Horizontal · 2 Hz filter')).toBeVisible();
   await expectNear(reading(page), 0.6);
   if (process.env.SHOTS) {
     await feel((t) => car(0.55 * Math.sin(t * 1.3) - 0.1, 0.7 * Math.cos(t * 1.3)));

@@ -4,6 +4,7 @@ import { clamp } from '@/core/numbers/format';
 import { Across, Card } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
+import { useDialSize } from '../kit/SensorLayout';
 import type { ShownUnit } from '../kit/shownUnit';
 import { largestAxis } from './clipping';
 import type { TotalView } from './totalGauge';
@@ -56,10 +57,11 @@ function Bar({ label, towards, text, percent }: BarProps): ReactElement {
 }
 
 export function AxisBars({ feed, unit }: { feed: Feed<TotalView>; unit: ShownUnit }): ReactElement {
-  const { axes, sample, clipping } = useFeed(feed, 12);
+  const { axes, sample, clipping } = useFeed(feed, 10);
+  const minHeight = useDialSize();
   const largest = largestAxis(axes);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { minHeight }]}>
       {AXES.map(({ axis, ...names }) => (
         <Bar
           key={axis}
@@ -78,9 +80,9 @@ export function AxisBars({ feed, unit }: { feed: Feed<TotalView>; unit: ShownUni
 
 const styles = StyleSheet.create({
   card: { alignSelf: 'stretch', gap: 4 },
-  row: { minHeight: 52 },
+  row: { flexGrow: 1, minHeight: 52 },
   name: { width: 44 },
-  track: { flex: 1, height: 12, borderRadius: 6, overflow: 'hidden' },
+  track: { flex: 1, height: 16, borderRadius: 8, overflow: 'hidden' },
   fill: { position: 'absolute', left: '50%', right: 0, top: 0, bottom: 0, transformOrigin: 'left' },
   zero: { position: 'absolute', left: '50%', top: 0, bottom: 0, width: 1 },
   value: { minWidth: 84, textAlign: 'right', fontWeight: '600' },

@@ -118,7 +118,7 @@ function Trail({ feed, size, reach }: Scale & { feed: Feed<DriveView> }): ReactE
 
 export function FrictionCircle({ feed }: { feed: Feed<DriveView> }): ReactElement {
   const size = useDialSize();
-  const { envelope, max } = useFeed(feed, 3);
+  const { envelope, max } = useFeed(feed, 2);
   const reach = 3 * (RING_STEPS.find((step) => !(max > 3 * step)) ?? 12);
   return (
     <View

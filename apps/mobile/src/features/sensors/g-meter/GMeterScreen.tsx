@@ -50,12 +50,12 @@ export default function GMeterScreen(): ReactElement {
 
   const views: Record<settings.ViewName, ViewParts> = {
     total: {
-      caption: withGravity ? 'All three axes, with gravity' : 'All three axes, without gravity',
+      caption: withGravity ? 'With gravity' : 'Without gravity',
       dial: <AxisBars feed={gauges.total} unit={unit} />,
       peaks: <Peaks key={view} feed={gauges.total} unit={unit} figures={totalFigures} />,
     },
     drive: {
-      caption: 'Braking, accelerating and cornering together',
+      caption: 'Horizontal',
       dial: <FrictionCircle feed={gauges.drive} />,
       peaks: <Peaks key={view} feed={gauges.drive} unit={unit} figures={driveFigures} />,
       setUp: !mount && (
@@ -69,7 +69,7 @@ export default function GMeterScreen(): ReactElement {
       ),
     },
     flight: {
-      caption: `Vertical load · ${limits.name} limits ${limitsText(limits)} g`,
+      caption: `${limits.name} limits ${limitsText(limits)} g`,
       dial: <LoadDial feed={gauges.flight} limits={limits} />,
       peaks: <Peaks key={view} feed={gauges.flight} unit={unit} figures={flightFigures} />,
       setUp: !up && (
@@ -121,7 +121,7 @@ export default function GMeterScreen(): ReactElement {
               gauges={gauges}
               unit={unit}
               onPressUnit={nextUnit}
-              caption={caption}
+              caption={`${caption} · ${settings.filterName(corner)}`}
               warning={
                 typeof alarm === 'number'
                   ? `Over ${formatIn(unit, alarm)} ${unit.symbol}`

@@ -59,34 +59,37 @@ export class Leveller {
   }
 }
 
-const LAUNCH = { cornerHz: 1, leastG: 0.05, speedGain: 3, leastStraightness: 0.97, pauseS: 0.5 };
+const LAUNCH = { cornerHz: 1, leastG: 0.05, speedGain: 5, leastStraightness: 0.97 };
+/** A change of gear is shorter than this. */
+const LONGEST_LULL_S = 1.5;
 
-/** Finds "forward" from the first unbroken, straight push that gains about 11 km/h. */
+/** Finds "forward" from the first straight push that gains about 18 km/h. */
 export class LaunchFinder {
   private readonly filter = new VectorLowPass(LAUNCH.cornerHz);
   private velocity = ZERO;
   private effort = 0;
   private last = NaN;
+  private pushedAt = NaN;
 
   constructor(readonly up: Vector) {}
 
   get progress(): number {
-    return Math.min(1, this.effort / LAUNCH.speedGain);
+    return this.effort / LAUNCH.speedGain;
   }
 
   add(sample: VectorSample): Vector | null {
     const felt = this.filter.next(sample.t, sample);
     const push = across(felt, this.up);
-    const step = sample.t - this.last;
+    const gain = (sample.t - this.last) * STANDARD_GRAVITY;
     this.last = sample.t;
-    const pushing =
-      step < LAUNCH.pauseS && magnitude(push) >= LAUNCH.leastG && isUpright(dot(felt, this.up));
-    if (pushing) {
-      this.velocity = add(this.velocity, scale(push, step * STANDARD_GRAVITY));
-      this.effort += magnitude(push) * step * STANDARD_GRAVITY;
-      if (this.effort < LAUNCH.speedGain) return null;
+    const unbroken = sample.t - this.pushedAt < LONGEST_LULL_S && isUpright(dot(felt, this.up));
+    if (magnitude(push) >= LAUNCH.leastG) {
+      this.pushedAt = sample.t;
+      this.velocity = add(this.velocity, scale(push, gain));
+      this.effort += magnitude(push) * gain;
     }
-    const straight = pushing && magnitude(this.velocity) >= LAUNCH.leastStraightness * this.effort;
+    if (unbroken && this.effort < LAUNCH.speedGain) return null;
+    const straight = unbroken && magnitude(this.velocity) >= LAUNCH.leastStraightness * this.effort;
     const forward = straight ? direction(this.velocity) : null;
     this.velocity = ZERO;
     this.effort = 0;

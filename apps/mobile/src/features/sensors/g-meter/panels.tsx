@@ -13,9 +13,8 @@ import { filterName } from './settings';
 import { formatLoad } from './units';
 import { useFeed, type Feed, type Gauges } from './useGauges';
 
-// These paces share no factor, so that their work seldom falls in one frame.
-const READING_HZ = 7;
-const PEAKS_HZ = 4;
+const READING_HZ = 8;
+const PEAKS_HZ = 3;
 const CHART_HZ = 5;
 
 interface HeadlineProps {
@@ -37,8 +36,12 @@ export function Headline({
   caption,
   warning,
 }: HeadlineProps): ReactElement {
-  const { sample, clipping, moved } = useFeed(feed, READING_HZ);
-  const alarming = usePolled(READING_HZ, gauges.isAlarming);
+  // The alarm shows during Hold too.
+  const { view, alarming } = usePolled(READING_HZ, () => ({
+    view: feed.read(),
+    alarming: gauges.isAlarming(),
+  }));
+  const { sample, clipping, moved } = feed.held ?? view;
   return (
     <>
       <LiveReading

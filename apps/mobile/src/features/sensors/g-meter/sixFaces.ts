@@ -1,7 +1,7 @@
 import { UserError } from '@/core/errors';
 import type { VectorSample } from '@/core/signal/source';
 import { statsOf } from '@/core/signal/stats';
-import { dot, magnitude, type Vector } from '@/core/signal/vector';
+import { degreesBetween, dot, magnitude, type Vector } from '@/core/signal/vector';
 import { corrected, LARGEST_ERROR, UNCORRECTED, type AxisCorrection } from './correction';
 import { POSE, Steadiness } from './steadiness';
 
@@ -21,10 +21,12 @@ export const FACES: readonly Face[] = [
 ];
 
 const AXES = ['x', 'y', 'z'] as const;
-/** A pose may lean 25° from its face, since only the size of gravity is fitted. */
-const LEAST_ALIGNMENT = Math.cos((25 * Math.PI) / 180);
+/** A pose may lean 40° from its face, since only the size of gravity is fitted. */
+const LEAST_ALIGNMENT = Math.cos((40 * Math.PI) / 180);
 const SPELLS_A_FACE = 2;
-const ROUNDS = 40;
+const ONE_POSE = { degrees: 5, mostSpells: 8 };
+const MOST_ROUNDS = 500;
+const SETTLED = 1e-7;
 const LARGEST_RESIDUAL = 0.01;
 
 export function faceOf(mean: Vector): Face | undefined {
@@ -48,7 +50,7 @@ export function fitSixFaces(means: readonly Vector[]): AxisCorrection {
   if (missing.length > 0) throw new UserError(`Still missing: ${missing.join(', ')}.`);
 
   const fit = { bias: { ...UNCORRECTED.bias }, gain: { ...UNCORRECTED.gain } };
-  function step(part: Vector, axis: keyof Vector, slopeOf: (raw: number) => number): void {
+  function step(part: Vector, axis: keyof Vector, slopeOf: (raw: number) => number): number {
     let [pull, stiffness] = [0, 0];
     for (const mean of means) {
       const seen = corrected(mean, fit);
@@ -58,11 +60,13 @@ export function fitSixFaces(means: readonly Vector[]): AxisCorrection {
       stiffness += slope * slope;
     }
     part[axis] += pull / stiffness;
+    return Math.abs(pull / stiffness);
   }
-  for (let round = 0; round < ROUNDS; round++) {
+  for (let round = 0, moved = 1; round < MOST_ROUNDS && moved > SETTLED; round++) {
+    moved = 0;
     for (const axis of AXES) {
-      step(fit.bias, axis, () => -fit.gain[axis]);
-      step(fit.gain, axis, (raw) => raw - fit.bias[axis]);
+      moved += step(fit.bias, axis, () => -fit.gain[axis]);
+      moved += step(fit.gain, axis, (raw) => raw - fit.bias[axis]);
     }
   }
 
@@ -84,17 +88,14 @@ export class PoseCollector {
   facing: Face | undefined;
   private readonly steadiness = new Steadiness(POSE);
 
-  constructor(private readonly mostOnAFace = 12) {}
-
   /** True when the sample completes a still spell that was kept. */
   add(sample: VectorSample): boolean {
     this.facing = faceOf(sample);
     const mean = this.steadiness.add(sample);
     if (!mean || Math.abs(magnitude(mean) - 1) > LARGEST_ERROR) return false;
-    // A long wait on one face must not outweigh the others.
-    const face = faceOf(mean);
-    if (this.means.filter((other) => faceOf(other) === face).length >= this.mostOnAFace)
-      return false;
+    // A long wait in one pose must not outweigh the others.
+    const alike = this.means.filter((other) => degreesBetween(other, mean) < ONE_POSE.degrees);
+    if (alike.length >= ONE_POSE.mostSpells) return false;
     this.means.push(mean);
     return true;
   }

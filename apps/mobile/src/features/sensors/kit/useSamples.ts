@@ -3,6 +3,7 @@ import { messageOf } from '@/core/errors';
 import type { SensorSource, Timed } from '@/core/signal/source';
 import { report } from '@/device/report';
 import { useActive } from '@/ui/useActive';
+import { everyTurn } from './turns';
 
 /**
  * Hands over every sample while the screen is in view, and renders nothing for it. Keep `source`
@@ -42,9 +43,7 @@ export function useTick(hz: number, tick: () => void): void {
   const active = useActive();
   const run = useEffectEvent(tick);
   useEffect(() => {
-    if (!active || hz === 0) return;
-    const timer = setInterval(() => run(), 1000 / hz);
-    return () => clearInterval(timer);
+    return active && hz > 0 ? everyTurn(hz, () => run()) : undefined;
   }, [active, hz]);
 }
 
