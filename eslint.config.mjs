@@ -11,7 +11,7 @@ import ts from 'typescript-eslint';
 const root = import.meta.dirname;
 const src = `${root}/apps/mobile/src`;
 const unitTests = ['**/*.test.{ts,tsx}', '**/testing/**'];
-const tests = [...unitTests, '**/*.spec.ts', 'e2e/**', 'playwright.config.ts'];
+const tests = [...unitTests, '**/*.spec.ts', 'e2e/**', 'bench/**', 'playwright.config.ts'];
 
 const foldersIn = (path) =>
   existsSync(path)
