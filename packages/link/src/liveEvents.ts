@@ -7,17 +7,64 @@ import * as v from 'valibot';
 const milliseconds = v.pipe(v.number(), v.finite());
 const sequence = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
+const name = v.pipe(v.string(), v.maxLength(300));
+
+/** A mode, and the part that the sender plays in it. */
+const seat = {
+  mode: v.picklist(['music-group', 'cctv', 'control-device', 'walkie-talkie', 'wifi-call']),
+  part: v.picklist(['camera', 'viewer', 'member']),
+};
+
+/** The track is `ms` in when the host's clock reads `at`. */
+const moment = { ms: milliseconds, at: milliseconds };
+
 export const liveEvents = {
-  play: v.object({ ms: milliseconds }),
-  pause: v.object({ ms: milliseconds }),
-  seek: v.object({ ms: milliseconds }),
-  frame: v.object({ sequence }),
+  /** With `reply`, it accepts the other end's invitation, and asks nothing of its owner. */
+  invite: v.object({ ...seat, reply: v.boolean() }),
+  hangup: v.object({
+    ...seat,
+    reason: v.picklist([
+      'left',
+      'declined',
+      'busy',
+      'no-answer',
+      'no-permission',
+      'no-hardware',
+      'interrupted',
+      'failed',
+      'lost',
+    ]),
+  }),
+
+  'clock-probe': v.object({ sentAt: milliseconds }),
+  'clock-reply': v.object({ sentAt: milliseconds, hostAt: milliseconds }),
+  /** The file follows as a transfer named `fileName`. */
+  track: v.object({ fileName: name, title: name }),
+  'track-state': v.object({
+    fileName: name,
+    state: v.picklist(['loading', 'ready', 'unplayable', 'not-received', 'silenced']),
+  }),
+  play: v.object(moment),
+  pause: v.object(moment),
+  seek: v.object({ ...moment, playing: v.boolean() }),
+
+  frame: v.object({ sequence, width: sequence, height: sequence }),
+  'frame-ack': v.object({ sequence }),
+  'camera-state': v.object({
+    ready: v.boolean(),
+    facing: v.picklist(['back', 'front']),
+    torch: v.boolean(),
+    hasTorch: v.boolean(),
+    canSwitch: v.boolean(),
+  }),
+  'camera-fault': v.object({ fault: v.picklist(['no-torch', 'photo-failed']) }),
   snapshot: v.object({}),
   control: v.object({ action: v.picklist(['shutter', 'switch', 'torch']) }),
-  'ptt-audio': v.object({ sequence }),
-  'call-audio': v.object({ sequence }),
+
+  /** 16 kHz, 16-bit little-endian mono samples. `last` ends the talker's turn. */
+  'ptt-audio': v.object({ talker: name, last: v.boolean() }),
+  'call-audio': v.object({}),
   mute: v.object({ muted: v.boolean() }),
-  hangup: v.object({}),
 };
 
 export type LiveEvent = keyof typeof liveEvents;

@@ -150,7 +150,7 @@ describe('live messages', () => {
     world = new World({ bytesPerSecond: 200_000 });
     const { guest } = await world.pair();
     for (const sequence of [0, 1, 2]) {
-      guest.peer().send('frame', { sequence }, new Uint8Array(20_000));
+      guest.peer().send('frame', { sequence, width: 640, height: 480 }, new Uint8Array(20_000));
       await world.clock.pass(1);
     }
     expect(guest.peer().backlog()).toBe(60_000);
@@ -165,11 +165,11 @@ describe('live messages', () => {
     const { host, guest } = await world.pair();
     const { clock } = world;
     const delays: number[] = [];
-    host.peer().on('seek', ({ ms }) => delays.push(clock.now() - ms));
+    host.peer().on('clock-probe', ({ sentAt: ms }) => delays.push(clock.now() - ms));
     guest.peer().holdLive();
     guest.send(fileOf('film.mp4', 12 * MIB));
     for (let turn = 0; turn < 100; turn++) {
-      guest.peer().send('seek', { ms: clock.now() });
+      guest.peer().send('clock-probe', { sentAt: clock.now() });
       await clock.pass(20);
     }
     // Virtual time, so these figures depend on the window alone.
@@ -238,8 +238,11 @@ describe('bad input drops only its own connection', () => {
     ['a payload against its schema', ({ send }) => send('chunk', { ...slice, index: -1 })],
     ['an unknown event', ({ send }) => send('constructor', {})],
     ['an unsealed event', ({ wire }) => wire.line.emit('hangup', {})],
-    ['an oversized frame', ({ send }) => send('frame', { sequence: 0 }, new Uint8Array(3 * MIB))],
-    ['a flood', ({ send }) => Array.from({ length: 6000 }, () => send('hangup', {}))],
+    [
+      'an oversized frame',
+      ({ send }) => send('frame', { sequence: 0, width: 1, height: 1 }, new Uint8Array(3 * MIB)),
+    ],
+    ['a flood', ({ send }) => Array.from({ length: 6000 }, () => send('snapshot', {}))],
   ])('from a paired guest: %s', async (_, misbehave) => {
     const faulty = await faultyGuest(world, host.session().invitation!);
     misbehave(faulty);

@@ -76,11 +76,11 @@ export function describeLinkContract(name: string, makeLink?: LinkFactory) {
     test('live events carry their payload and bytes, in order', async () => {
       const { host, guest } = await world.pair();
       const heard: number[][] = [];
-      host.link.on('call-audio', ({ sequence }, bytes) => heard.push([sequence, ...bytes]));
+      host.link.on('frame-ack', ({ sequence }, bytes) => heard.push([sequence, ...bytes]));
       const samples = Uint8Array.of(9, 0, 0, 9);
       for (const sequence of [0, 1, 2]) {
         samples[1] = sequence;
-        guest.peer().send('call-audio', { sequence }, samples.subarray(1, 3));
+        guest.peer().send('frame-ack', { sequence }, samples.subarray(1, 3));
       }
       await world.clock.until(() => heard.length === 3);
       expect(heard).toEqual([
