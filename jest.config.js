@@ -15,7 +15,7 @@ const inMemory = {
 };
 
 // Packages that ship only ES modules, or React Native's untranspiled source.
-const esmOnly = ['@noble'];
+const esmOnly = ['clipper2-ts', '@noble'];
 const nativeSource = [
   '(jest-)?react-native',
   '@react-native',

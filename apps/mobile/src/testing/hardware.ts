@@ -27,6 +27,7 @@ export const fakeHardware = {
   transmitInfrared: jest.fn(async () => undefined),
   pointsPerInch: jest.fn(async () => null),
   setTorch: jest.fn(async () => undefined),
+  claimEdges: jest.fn(async () => undefined),
   canScheduleExactAlarms: jest.fn(() => true),
   speakToFile: jest.fn(async () => undefined),
   excludeFromBackup: jest.fn(),

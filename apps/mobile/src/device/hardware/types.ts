@@ -53,6 +53,8 @@ export interface HardwareModule {
   /** Layout points in one inch of the screen, as the system claims. Null where unknown. */
   pointsPerInch: () => Promise<number | null>;
   setTorch: (on: boolean) => Promise<void>;
+  /** Android only: takes the screen's sides from the system's back gesture, or gives them back. */
+  claimEdges: (claimed: boolean) => Promise<void>;
   canScheduleExactAlarms: () => boolean;
   /** Writes speech as a WAV file with an offline voice. `rate` is 1 at normal speed. */
   speakToFile: (

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ToolScreen, useTool } from '@/runtime/ToolScreen';
+import { showMenu, type MenuItem } from '@/ui/dialogs';
+import { IconButton } from '@/ui/IconButton';
+import { HistoryButtons } from './controls/HistoryButtons';
+import { libraryItems } from './controls/menu';
+import { SaveWarning } from './controls/SaveWarning';
+import type { Easel } from './easel/Easel';
+import type { Box } from './ink/geometry';
+import type { Mark } from './ink/mark';
+import { Page } from './view/Page';
+
+interface Props {
+  easel: Easel;
+  page: Box;
+  ghost?: readonly Mark[];
+  /** Called as the menu opens. */
+  menu: () => (MenuItem | false)[];
+  /** The controls: beneath the page, or beside it on a screen turned sideways. */
+  children: ReactNode;
+}
+
+export function PageScreen({ easel, page, ghost, menu, children }: Props): ReactElement {
+  const { id } = useTool();
+  const { width, height } = useWindowDimensions();
+  const sideways = width > height;
+  const more = (): Promise<void> =>
+    showMenu(easel.drawing.record().name, [...libraryItems(id, easel), ...menu()]);
+  return (
+    <ToolScreen
+      scroll={false}
+      wide
+      actions={
+        <>
+          <HistoryButtons easel={easel} />
+          <IconButton icon="ellipsis-horizontal" label="More" onPress={more} />
+        </>
+      }
+    >
+      <SaveWarning drawing={easel.drawing} />
+      <View style={[styles.body, sideways && styles.sideways]}>
+        <Page easel={easel} page={page} ghost={ghost} />
+        <View style={[styles.controls, sideways && styles.beside]}>{children}</View>
+      </View>
+    </ToolScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: 8 },
+  sideways: { flexDirection: 'row' },
+  controls: { gap: 4, justifyContent: 'center' },
+  beside: { width: 440, maxWidth: '60%' },
+});

@@ -1,0 +1,192 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { haptic } from '@/device/haptics';
+import type { Preference } from '@/records/preferences';
+import { usePreference } from '@/runtime/usePreference';
+import { Floating } from '@/ui/Floating';
+import { IconButton } from '@/ui/IconButton';
+import { Across } from '@/ui/layout';
+import { Segments } from '@/ui/Segments';
+import { GUTTER, radius, TARGET, useColors } from '@/ui/theme';
+import { useCell } from '../cell';
+import type { Easel } from '../easel/Easel';
+import { recolorSelection } from '../easel/selecting';
+import { HIGHLIGHT_OPACITY } from '../ink/mark';
+import { inkOn } from '../sketch/paper';
+import { colorOf, remembering, toolOf, TOOLS, withColor, type Brush, type ToolName } from './brush';
+import { BrushSheet } from './BrushSheet';
+import { SizeSlider } from './SizeSlider';
+import { Swatch } from './Swatch';
+
+const DOCK_WIDTH = 440;
+const PADDING = 8;
+const SLIDER_WIDTH = 84;
+const ERASERS = [
+  { value: false, label: 'Partial' },
+  { value: true, label: 'Whole stroke' },
+];
+
+/** Paper can be any shade, the controls' own among them, so what floats over it has a shadow. */
+export const LIFT = '0 1px 6px #10203038';
+
+export const dockFace: ViewStyle = {
+  width: '100%',
+  maxWidth: DOCK_WIDTH,
+  alignSelf: 'center',
+  padding: PADDING,
+  gap: 2,
+  borderRadius: radius.sheet,
+  boxShadow: LIFT,
+};
+
+interface Props {
+  easel: Easel;
+  preference: Preference<Brush>;
+  tools: readonly ToolName[];
+  /** Adds smoothing, the whole-stroke eraser, and shapes from a pause. */
+  full?: boolean;
+  /** More buttons, after the tools. */
+  children?: ReactNode;
+}
+
+function SizePreview({ easel, brush }: { easel: Easel; brush: Brush }): ReactElement | null {
+  const { zoom } = useCell(easel.restingCamera);
+  const { paper } = useCell(easel.sketch.content).setup;
+  const { faint } = useColors();
+  const tool = toolOf(brush);
+  if (tool.kind === 'lasso') return null;
+  const side = tool.kind === 'eraser' ? tool.size : tool.size * zoom;
+  const look =
+    tool.kind === 'eraser'
+      ? { borderWidth: 1, borderColor: faint, backgroundColor: '#8888882E' }
+      : {
+          backgroundColor: inkOn(paper, tool.color),
+          opacity: tool.highlight ? HIGHLIGHT_OPACITY : 1,
+        };
+  return (
+    <View
+      testID="size-preview"
+      style={[styles.preview, { width: side, height: side, borderRadius: side / 2 }, look]}
+    />
+  );
+}
+
+/** The tools, colours and size. It puts the chosen tool in the easel's hand. */
+export function Dock({ easel, preference, tools, full, children }: Props): ReactElement {
+  const [brush, setBrush] = usePreference(preference);
+  const { paper } = useCell(easel.sketch.content).setup;
+  const [tuning, setTuning] = useState<{ colorBefore: string }>();
+  const [sizing, setSizing] = useState(false);
+  const room = Math.min(useWindowDimensions().width - 2 * GUTTER, DOCK_WIDTH) - 2 * PADDING;
+  const swatches = brush.recent.slice(0, Math.floor((room - SLIDER_WIDTH) / TARGET) - 1);
+  const color = colorOf(brush);
+  const tune = (): void => setTuning({ colorBefore: color });
+
+  useEffect(
+    () => easel.pickUp(toolOf(brush, full ? () => haptic('choose') : undefined)),
+    [easel, brush, full],
+  );
+
+  function pick(tool: ToolName): void {
+    haptic('choose');
+    if (tool === brush.tool) tune();
+    else setBrush({ ...brush, tool });
+  }
+
+  function dip(chosen: string): void {
+    const tool = brush.tool === 'eraser' ? tools[0]! : brush.tool;
+    setBrush(withColor({ ...brush, tool }, chosen));
+    recolorSelection(easel, chosen);
+  }
+
+  function closeSheet(): void {
+    setTuning(undefined);
+    if (color === tuning?.colorBefore) return;
+    setBrush(remembering(brush, color));
+    recolorSelection(easel, color);
+  }
+
+  return (
+    <View style={styles.place}>
+      {sizing && <SizePreview easel={easel} brush={brush} />}
+      <Floating style={dockFace}>
+        <View style={styles.tools}>
+          {tools.map((tool) => (
+            <IconButton
+              key={tool}
+              icon={TOOLS[tool].icon}
+              label={TOOLS[tool].label}
+              role="radio"
+              aria-checked={tool === brush.tool}
+              look={tool === brush.tool ? 'filled' : 'bare'}
+              size={Math.min(TARGET, room / 6)}
+              onPress={() => pick(tool)}
+            />
+          ))}
+          {children}
+        </View>
+        <Across style={styles.settings}>
+          {full && brush.tool === 'eraser' ? (
+            <Segments
+              label="Eraser"
+              options={ERASERS}
+              value={brush.wholeStrokes}
+              onChange={(wholeStrokes) => setBrush({ ...brush, wholeStrokes })}
+            />
+          ) : (
+            <>
+              {swatches.map((each) => (
+                <Swatch
+                  key={each}
+                  color={each}
+                  paper={paper}
+                  chosen={each === color}
+                  onPress={dip}
+                />
+              ))}
+              <IconButton
+                icon="color-palette-outline"
+                label="Colour and size"
+                look="bare"
+                onPress={tune}
+              />
+            </>
+          )}
+          <SizeSlider
+            hideLabel
+            brush={brush}
+            style={styles.slider}
+            onChange={(next) => {
+              setSizing(true);
+              setBrush(next);
+            }}
+            onDone={() => setSizing(false)}
+          />
+        </Across>
+      </Floating>
+      {tuning && (
+        <BrushSheet
+          brush={brush}
+          paper={paper}
+          full={full}
+          onChange={setBrush}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { pointerEvents: 'box-none' },
+  tools: { flexDirection: 'row', justifyContent: 'space-between' },
+  settings: { gap: 0 },
+  slider: { flex: 1, paddingHorizontal: 6 },
+  preview: {
+    position: 'absolute',
+    bottom: '100%',
+    alignSelf: 'center',
+    marginBottom: 24,
+    pointerEvents: 'none',
+  },
+});

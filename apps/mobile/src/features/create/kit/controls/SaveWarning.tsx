@@ -1,0 +1,38 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { messageOf } from '@/core/errors';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/layout';
+import { notify } from '@/ui/notices';
+import { Hint } from '@/ui/states';
+import { useCell } from '../cell';
+import type { OpenDrawing } from '../sketch/OpenDrawing';
+
+async function saveOrSay(drawing: OpenDrawing): Promise<void> {
+  await drawing.save();
+  if (drawing.isSaved()) return;
+  notify(`“${drawing.record().name}” is not saved.`, {
+    label: 'Retry',
+    run: () => saveOrSay(drawing),
+  });
+}
+
+/** Shows a failed save until it succeeds, and once more as a notice if the user leaves. */
+export function SaveWarning({ drawing }: { drawing: OpenDrawing }): ReactElement | null {
+  const failure = useCell(drawing.failure);
+  useEffect(() => () => void saveOrSay(drawing), [drawing]);
+  if (!failure) return null;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.message}>
+        <Hint tone="danger">Not saved. {messageOf(failure)}</Hint>
+      </View>
+      <Button small label="Retry" onPress={() => drawing.save()} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4 },
+  message: { flex: 1 },
+});

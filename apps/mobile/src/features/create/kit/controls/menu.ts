@@ -1,0 +1,38 @@
+import { askForText, type MenuItem } from '@/ui/dialogs';
+import { openTool } from '@/runtime/navigation';
+import type { Easel } from '../easel/Easel';
+import { drawings, type Drawing } from '../sketch/drawings.records';
+import { KINDS } from '../sketch/kinds';
+import { startDrawing } from '../sketch/library';
+
+const LONGEST_NAME = 80;
+
+export async function renameDrawing(drawing: Drawing): Promise<void> {
+  const name = await askForText({
+    title: 'Rename',
+    label: 'Name',
+    initial: drawing.name,
+    check: (text) =>
+      text && text.length <= LONGEST_NAME ? undefined : `Use 1 to ${LONGEST_NAME} characters`,
+  });
+  if (name) await drawings.put({ ...(drawings.peek(drawing.id) ?? drawing), name });
+}
+
+/** What every canvas's menu starts with. */
+export function libraryItems(toolId: string, easel: Easel): MenuItem[] {
+  const { kind } = easel.drawing.record();
+  return [
+    { label: 'Gallery', icon: 'albums-outline', run: () => openTool(toolId, { view: 'gallery' }) },
+    { label: `New ${KINDS[kind].noun}`, icon: 'add', run: () => startDrawing(kind) },
+  ];
+}
+
+export function clearItem(easel: Easel, label = 'Clear'): MenuItem | false {
+  const item = {
+    label,
+    detail: 'Undo brings it back',
+    icon: 'trash-outline',
+    danger: true,
+  } as const;
+  return easel.marks().length > 0 && { ...item, run: () => easel.clear() };
+}

@@ -1,0 +1,169 @@
+import fc from 'fast-check';
+import { sizeOf, UNIT } from '../ink/geometry';
+import { journalEntry, readJournal } from '../sketch/journal';
+import { Sketch } from '../sketch/Sketch';
+import { curve, desk, line, MARKER, PEN, through } from '../testing/desk';
+import { deleteSelection, duplicateSelection, recolorSelection } from './selecting';
+
+const eraser = (wholeStrokes) => ({ kind: 'eraser', size: 20, wholeStrokes }) as const;
+
+test('any run of edits, undone, gives the start; redone or reloaded, the end', () => {
+  const place = fc.integer({ min: 100, max: 300 });
+  const path = fc.array(fc.record({ x: place, y: place }), { minLength: 1, maxLength: 5 });
+  const tools = [
+    PEN,
+    { ...MARKER, highlight: true },
+    { ...PEN, kind: 'ellipse' },
+    eraser(true),
+    eraser(false),
+    { kind: 'lasso' },
+  ];
+  const commands = [
+    (easel) => easel.clear(),
+    (easel) => easel.undo(),
+    (easel) => easel.redo(),
+    (easel) => easel.selection.set(easel.marks()),
+    (easel) => deleteSelection(easel),
+    (easel) => duplicateSelection(easel, UNIT),
+    (easel) => recolorSelection(easel, '#ff0000'),
+    (easel) => easel.sketch.arrange({ paper: 'dark' }),
+    (easel) => easel.symmetry.set({ centre: { x: 0, y: 0 }, spokes: 3, mirror: false }),
+  ];
+  const step = fc.oneof(fc.tuple(fc.constantFrom(...tools), path), fc.constantFrom(...commands));
+  fc.assert(
+    fc.property(fc.array(step, { maxLength: 16, size: 'max' }), (steps) => {
+      const { easel, draw } = desk();
+      const { sketch } = easel;
+      const start = sketch.content.get();
+      let journal = '';
+      Object.assign(sketch, { onChange: (edit) => (journal += journalEntry(edit)) });
+      for (const each of steps) {
+        if (typeof each === 'function') each(easel);
+        else {
+          easel.pickUp(each[0] as never);
+          draw(each[1]);
+        }
+      }
+      const end = JSON.stringify(sketch.content.get());
+      let undone = 0;
+      for (; sketch.canUndo.get(); undone++) easel.undo();
+      expect(sketch.content.get()).toEqual(start);
+      while (undone-- > 0) easel.redo();
+      expect(JSON.stringify(sketch.content.get())).toBe(end);
+      expect(JSON.stringify(readJournal(journal, start.setup).content)).toBe(end);
+    }),
+    { seed: 5, numRuns: 60 },
+  );
+});
+
+test('undo goes 1,000 deep', () => {
+  const sketch = new Sketch(desk().easel.sketch.content.get());
+  for (let fps = 1; fps <= 1200; fps++) sketch.arrange({ fps });
+  while (sketch.canUndo.get()) sketch.undo();
+  expect(sketch.content.get().setup.fps).toBe(200);
+});
+
+test('two fingers tap to undo and three to redo, but a long hold does neither', () => {
+  const { draw, send, marks } = desk();
+  const tap = (ids, holdMs = 8) => {
+    for (const id of ids) send('down', { id, x: id * 60, y: 300 });
+    for (const id of ids) send('up', { id, x: id * 60 + 2, y: 300 }, holdMs);
+    return marks().length;
+  };
+  draw(line(50, 50, 150, 50));
+  expect([tap([1, 2], 600), tap([1, 2]), tap([1, 2, 3])]).toEqual([1, 0, 1]);
+});
+
+test('the partial eraser leaves pieces of their own, and the other takes whole strokes', () => {
+  const { easel, draw, marks, inkAt } = desk();
+  draw(line(50, 100, 350, 100));
+  draw(line(50, 50, 350, 350));
+  easel.pickUp(eraser(false));
+  draw(line(250, 60, 250, 140, 1));
+  expect([marks().length, inkAt(239, 100), inkAt(241, 100), inkAt(261, 100)]).toEqual([
+    3,
+    true,
+    false,
+    true,
+  ]);
+  easel.pickUp(eraser(true));
+  draw([{ x: 300, y: 108 }]);
+  expect([marks().length, inkAt(200, 100), inkAt(345, 100), inkAt(300, 300)]).toEqual([
+    2,
+    true,
+    false,
+    true,
+  ]);
+});
+
+test('the lasso selects, moves, resizes, recolours, duplicates and deletes', () => {
+  const { easel, draw, marks, inkAt } = desk();
+  easel.pickUp(MARKER);
+  draw(line(60, 60, 140, 60));
+  draw(line(130, 90, 350, 90));
+  easel.pickUp({ kind: 'lasso' });
+  draw(through([30, 30], [170, 30], [170, 120], [30, 120]));
+  expect(easel.selection.get()).toEqual([marks()[0]]);
+  draw(line(100, 60, 100, 210));
+  expect([inkAt(100, 60), inkAt(100, 210)]).toEqual([false, true]);
+  draw(line(160, 230, 260, 250));
+  expect(sizeOf(marks()[0].box)).toEqual({ width: 200 * UNIT, height: 40 * UNIT });
+  duplicateSelection(easel, UNIT);
+  recolorSelection(easel, '#ff0000');
+  expect(marks().map(({ color }) => color)).toEqual([PEN.color, PEN.color, '#ff0000']);
+  deleteSelection(easel);
+  draw([{ x: 300, y: 95 }]);
+  expect([marks().length, easel.selection.get()]).toEqual([2, [marks()[1]]]);
+});
+
+test('symmetry draws every copy as one action', () => {
+  const { easel, draw, marks, inkAt } = desk();
+  const centre = { x: 0, y: 0 };
+  easel.symmetry.set({ centre, spokes: 1, mirror: true });
+  draw(line(100, 50, 150, 50));
+  expect([inkAt(290, 50), inkAt(290, 350)]).toEqual([true, false]);
+  for (let spokes = 2; spokes <= 12; spokes++) {
+    easel.undo();
+    easel.symmetry.set({ centre, spokes, mirror: false });
+    draw([{ x: 300, y: 200 }]);
+    const angle = (2 * Math.PI) / spokes;
+    expect(marks()).toHaveLength(spokes);
+    expect(inkAt(200 + 100 * Math.cos(angle), 200 + 100 * Math.sin(angle))).toBe(true);
+  }
+});
+
+test('a pause snaps a stroke to its shape, and drawing on frees it again', () => {
+  jest.useFakeTimers();
+  const { easel, press, send, marks } = desk();
+  const onSnap = jest.fn();
+  easel.pickUp({ ...PEN, onSnap });
+  const wobbly = curve(30, (share) => ({ x: 50 + 200 * share, y: 100 + 4 * Math.sin(share * 12) }));
+  for (const [pauseMs, end] of [
+    [100, wobbly[30]],
+    [700, wobbly[30]],
+    [700, { x: 250, y: 200 }],
+  ]) {
+    press(wobbly);
+    jest.advanceTimersByTime(pauseMs);
+    send('up', end);
+  }
+  expect(jest.getTimerCount()).toBe(0);
+  jest.useRealTimers();
+  expect(marks().map(({ spine }) => spine.length === 2)).toEqual([false, true, false]);
+  expect(onSnap).toHaveBeenCalledTimes(2);
+});
+
+test('only the tip of a long stroke is rebuilt as it grows', () => {
+  const { easel, press, send } = desk();
+  const spiral = curve(3000, (share) => ({
+    x: 200 + 90 * Math.cos(share * 150),
+    y: 200 + 90 * Math.sin(share * 140),
+  }));
+  press(spiral.slice(0, 300));
+  const [firstPiece] = easel.wet.get().laid;
+  for (const point of spiral.slice(300)) {
+    send('move', point);
+    expect(easel.wet.get().tip.d.length).toBeLessThan(2000);
+  }
+  expect(easel.wet.get().laid[0]).toBe(firstPiece);
+});

@@ -1,0 +1,173 @@
+import type { Size } from '@/core/images/pixels';
+import { Cell } from '../cell';
+import { boxAround, overlap, UNIT, type Box, type Point } from '../ink/geometry';
+import type { Mark } from '../ink/mark';
+import type { Sample } from '../ink/Nib';
+import { Touches, type Action } from '../input/Touches';
+import { KINDS } from '../sketch/kinds';
+import type { OpenDrawing } from '../sketch/OpenDrawing';
+import type { Edit } from '../sketch/Sketch';
+import { dragged, fitted, inView, OVERSCAN, toPaper, type Camera } from './camera';
+import { erase, type EraserTool } from './erasing';
+import { drawFigure, drawStroke, type FigureTool, type PenTool } from './inking';
+import { lasso } from './selecting';
+import { Stage } from './stage';
+
+export type Tool = PenTool | FigureTool | EraserTool | { kind: 'lasso' };
+
+const NO_ACTION: Action = { move() {}, finish() {}, withdraw() {} };
+const REST_MS = 150;
+/** A drawing of more marks is redrawn only when the paper comes to rest. */
+const QUICK_TO_DRAW = 600;
+/** The points that the floating controls take from the canvas. */
+const CONTROLS: Size = { width: 48, height: 300 };
+const FIT_ZOOM = 3;
+
+/** A drawing on screen: turns touches into edits, and holds the camera. */
+export class Easel extends Stage {
+  /** Follows the fingers. */
+  readonly camera: Cell<Camera>;
+  /** What the ink was last drawn for. In between, that picture is only moved and stretched. */
+  readonly restingCamera: Cell<Camera>;
+  /** Shown in place of the drawing, which then takes no edits. */
+  readonly playing = new Cell<readonly Mark[] | null>(null);
+  readonly page?: Box;
+  readonly touches = new Touches({
+    begin: (sample) => this.begin(sample),
+    drag: (from, to, factor) => this.drag(from, to, factor),
+    release: () => this.rest(),
+    tap: (fingers) => {
+      if (fingers === 2) this.undo();
+      if (fingers === 3) this.redo();
+    },
+  });
+  private tool?: Tool;
+  private restTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(readonly drawing: OpenDrawing) {
+    super(drawing.sketch);
+    const { kind, camera = { x: 0, y: 0, zoom: 1 } } = drawing.record();
+    this.page = KINDS[kind].page;
+    this.camera = new Cell({ ...camera, width: 0, height: 0 });
+    this.restingCamera = new Cell(this.camera.get());
+  }
+
+  /** The paper units in a point of the screen. */
+  pixel(): number {
+    return UNIT / this.camera.get().zoom;
+  }
+
+  pickUp(tool: Tool): void {
+    this.tool = tool;
+    if (tool.kind !== 'lasso') this.selection.set([]);
+  }
+
+  /** The middle of the view stays where it is, as when the phone is turned. */
+  resize({ width, height }: Size): void {
+    const before = this.camera.get();
+    if (!width || !height || (width === before.width && height === before.height)) return;
+    this.touches.interrupt();
+    const camera = { ...before, width, height };
+    this.look(this.page ? fitted(camera, this.page) : camera);
+    const view = inView(camera);
+    const lost = !before.width && !this.marks().some(({ box }) => overlap(view, box));
+    if (lost && this.marks().length > 0) this.fit();
+  }
+
+  fit(): void {
+    if (this.page) return;
+    const camera = this.camera.get();
+    const { marks, setup } = this.sketch.content.get();
+    const things = setup.photo ? [...marks, setup.photo] : marks;
+    const room = {
+      width: camera.width - CONTROLS.width,
+      height: Math.max(camera.height - CONTROLS.height, camera.height / 2),
+    };
+    const home = { ...camera, x: 0, y: 0, zoom: 1 };
+    this.look(things.length > 0 ? fitted(camera, boxAround(things), room, FIT_ZOOM) : home);
+  }
+
+  actualSize(): void {
+    this.look({ ...this.camera.get(), zoom: 1 });
+  }
+
+  drag(from: Point, to: Point, factor: number): void {
+    if (this.page) return;
+    const camera = dragged(this.camera.get(), from, to, factor);
+    this.camera.set(camera);
+    const [drawn, seen] = [inView(this.restingCamera.get(), OVERSCAN), inView(camera)];
+    const bare =
+      seen.left < drawn.left ||
+      seen.top < drawn.top ||
+      seen.right > drawn.right ||
+      seen.bottom > drawn.bottom;
+    if (bare && this.sketch.content.get().marks.length <= QUICK_TO_DRAW) return this.rest();
+    clearTimeout(this.restTimer);
+    this.restTimer = setTimeout(() => this.rest(), REST_MS);
+  }
+
+  undo(): void {
+    this.step(() => this.sketch.undo());
+  }
+
+  redo(): void {
+    this.step(() => this.sketch.redo());
+  }
+
+  clear(): void {
+    this.step(() => void this.sketch.edit({ remove: this.marks() }));
+  }
+
+  /** Keeps any stroke in progress, and stops the timers. */
+  putDown(): void {
+    this.touches.interrupt();
+    this.rest();
+  }
+
+  private step(change: () => Edit | undefined): void {
+    if (this.playing.get()) return;
+    this.touches.interrupt();
+    this.selection.set([]);
+    const place = this.sketch.content.get().setup.frames.indexOf(this.frame.get());
+    const edit = change();
+    // Turns to the frame that changed, so that no undo goes unseen.
+    const { frames } = this.sketch.content.get().setup;
+    const wanted = (edit?.add?.[0] ?? edit?.remove?.[0])?.frame ?? this.frame.get();
+    this.frame.set(
+      frames.includes(wanted) ? wanted : (frames[Math.max(0, place - 1)] ?? frames[0]!),
+    );
+  }
+
+  private look(camera: Camera): void {
+    this.camera.set(camera);
+    this.rest();
+  }
+
+  private rest(): void {
+    clearTimeout(this.restTimer);
+    this.restingCamera.set(this.camera.get());
+    this.drawing.noteCamera(this.camera.get());
+  }
+
+  private begin(sample: Sample): Action {
+    this.rest();
+    const onPaper = (at: Sample): Sample => ({ ...at, ...toPaper(this.camera.get(), at) });
+    const action = this.actionFrom(onPaper(sample));
+    return { ...action, move: (at) => action.move(onPaper(at)) };
+  }
+
+  private actionFrom(first: Sample): Action {
+    const { tool } = this;
+    if (!tool || this.playing.get()) return NO_ACTION;
+    switch (tool.kind) {
+      case 'pen':
+        return drawStroke(this, tool, first, this.pixel());
+      case 'eraser':
+        return erase(this, tool, first, this.pixel());
+      case 'lasso':
+        return lasso(this, first, this.pixel());
+      default:
+        return drawFigure(this, tool, first);
+    }
+  }
+}

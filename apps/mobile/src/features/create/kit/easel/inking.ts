@@ -1,0 +1,147 @@
+import {
+  boxOf,
+  cornersOf,
+  distance,
+  ellipseIn,
+  lengthOf,
+  UNIT,
+  whole,
+  type Point,
+} from '../ink/geometry';
+import { areaOf, makeMark, mapSpine, type Ink, type InkPoint } from '../ink/mark';
+import { Nib, type Sample } from '../ink/Nib';
+import { outline, pathOf } from '../ink/outline';
+import { recognise } from '../ink/shapes';
+import { copiesUnder } from '../ink/symmetry';
+import type { Action } from '../input/Touches';
+import type { Stage, WetPiece } from './stage';
+
+export interface PenTool extends Ink {
+  kind: 'pen';
+  /** The line's width, in points. */
+  size: number;
+  varies: boolean;
+  smoothing: number;
+  /** Called when a pause turns the stroke into a shape. Without it, none does. */
+  onSnap?: () => void;
+}
+
+export interface FigureTool extends Ink {
+  kind: 'line' | 'rectangle' | 'ellipse';
+  size: number;
+}
+
+/** A stroke in progress is drawn in pieces this long, so that a long one costs no more to extend. */
+const PIECE_POINTS = 32;
+export const PAUSE_MS = 550;
+// In points of the screen.
+const STILL = 5;
+const RESUME = 16;
+const SMALLEST_SHAPE = 36;
+
+function evenSpine(path: readonly Point[], r: number, durationMs: number): InkPoint[] {
+  const pace = durationMs / (lengthOf(path) || 1);
+  let covered = 0;
+  return path.map((point, index) => {
+    covered += distance(path[index - 1] ?? point, point);
+    return { x: whole(point.x), y: whole(point.y), r: whole(r), t: whole(covered * pace) };
+  });
+}
+
+/** `pixel` is the paper units in a point of the screen. */
+export function drawStroke(stage: Stage, tool: PenTool, first: Sample, pixel: number): Action {
+  const { color, highlight, varies, smoothing, onSnap } = tool;
+  const radius = (tool.size * UNIT) / 2;
+  const nib = new Nib(first, { radius, varies, smoothing, pixel });
+  const copies = copiesUnder(stage.symmetry.get());
+  let laid: WetPiece[] = [];
+  let laidTo = 0;
+  let restedAt: Point = first;
+  let pause: ReturnType<typeof setTimeout> | undefined;
+  let snapped: InkPoint[] | undefined;
+
+  function pieceOf(points: InkPoint[]): WetPiece {
+    const spines = copies.map((copy) => mapSpine(points, copy));
+    return { d: pathOf(spines.map(outline)), box: boxOf(spines.flat()) };
+  }
+
+  function show(): void {
+    if (nib.spine.length - laidTo > PIECE_POINTS) {
+      laid = [...laid, pieceOf(nib.spine.slice(laidTo))];
+      laidTo = nib.spine.length - 1;
+    }
+    const tip = pieceOf(snapped ?? [...nib.spine.slice(laidTo), ...nib.tip()]);
+    stage.wet.set({ color, highlight, laid: snapped ? [] : laid, tip });
+  }
+
+  function snap(): void {
+    const stroke = [...nib.spine, ...nib.tip()];
+    const shape = recognise(stroke, SMALLEST_SHAPE * pixel);
+    if (!shape) return;
+    snapped = evenSpine(shape.path, radius, stroke[stroke.length - 1]!.t);
+    show();
+    onSnap?.();
+  }
+
+  function withdraw(): void {
+    clearTimeout(pause);
+    stage.wet.set(null);
+  }
+
+  show();
+  return {
+    move(sample) {
+      nib.add(sample);
+      if (onSnap && distance(restedAt, sample) > (snapped ? RESUME : STILL) * pixel) {
+        restedAt = sample;
+        snapped = undefined;
+        clearTimeout(pause);
+        pause = setTimeout(snap, PAUSE_MS);
+      }
+      if (!snapped) show();
+    },
+    finish() {
+      const spine = snapped ?? nib.finish();
+      const shared = { ...stage.place(), color, highlight };
+      const add = copies.map((copy) => makeMark({ ...shared, spine: mapSpine(spine, copy) }));
+      stage.sketch.edit({ add });
+      withdraw();
+    },
+    withdraw,
+  };
+}
+
+/** A straight line, or a filled rectangle or ellipse, dragged out from corner to corner. */
+export function drawFigure(stage: Stage, tool: FigureTool, first: Point): Action {
+  const { color, highlight } = tool;
+  const r = (tool.size * UNIT) / 2;
+  let figure: Parameters<typeof areaOf>[0] = { spine: [] };
+
+  function move(to: Point): void {
+    const box = boxOf([first, to]);
+    const thin = Math.min(box.right - box.left, box.bottom - box.top) < UNIT;
+    if (tool.kind === 'line' || thin) {
+      figure = { spine: evenSpine([first, to], tool.kind === 'line' ? r : UNIT, 0) };
+    } else {
+      const ring = tool.kind === 'ellipse' ? ellipseIn(box) : cornersOf(box);
+      figure = { spine: [], rings: [ring.map(({ x, y }) => ({ x: whole(x), y: whole(y) }))] };
+    }
+    const area = areaOf(figure);
+    stage.wet.set({
+      color,
+      highlight,
+      laid: [],
+      tip: { d: pathOf(area), box: boxOf(area.flat()) },
+    });
+  }
+
+  move(first);
+  return {
+    move,
+    finish() {
+      stage.sketch.edit({ add: [makeMark({ ...stage.place(), color, highlight, ...figure })] });
+      stage.wet.set(null);
+    },
+    withdraw: () => stage.wet.set(null),
+  };
+}

@@ -1,0 +1,137 @@
+import { touchedBy } from '../ink/cutting';
+import {
+  boxAround,
+  boxOf,
+  distance,
+  encloses,
+  grown,
+  lengthOf,
+  overlap,
+  type Box,
+  type Point,
+} from '../ink/geometry';
+import { makeMark, mapMark, type Mark } from '../ink/mark';
+import type { Action } from '../input/Touches';
+import type { Carry, Stage } from './stage';
+
+// In points of the screen.
+export const SELECTION_MARGIN = 10;
+const HANDLE_REACH = 24;
+const TAP_REACH = 10;
+const LOOP_STEP = 4;
+const SMALLEST = 8;
+const COPY_OFFSET = 20;
+
+export function carriedPoint({ pivot, scale, shift }: Carry, { x, y }: Point): Point {
+  return {
+    x: pivot.x + (x - pivot.x) * scale + shift.x,
+    y: pivot.y + (y - pivot.y) * scale + shift.y,
+  };
+}
+
+function isCaught({ rings, spine }: Mark, loop: Point[]): boolean {
+  const points = rings?.[0] ?? spine;
+  return points.filter((point) => encloses([loop], point)).length * 2 > points.length;
+}
+
+function drawLoop(stage: Stage, first: Point, pixel: number): Action {
+  let loop = [first];
+  return {
+    move(point) {
+      if (distance(loop[loop.length - 1]!, point) < LOOP_STEP * pixel) return;
+      stage.loop.set((loop = [...loop, point]));
+    },
+    finish() {
+      const [box, radius] = [boxOf(loop), TAP_REACH * pixel];
+      stage.selection.set(
+        lengthOf(loop) < radius
+          ? touchedBy({ from: first, to: first, radius }, stage.marks()).slice(-1)
+          : stage.marks().filter((mark) => overlap(box, mark.box) && isCaught(mark, loop)),
+      );
+      stage.loop.set(null);
+    },
+    withdraw: () => stage.loop.set(null),
+  };
+}
+
+function replaceSelection(stage: Stage, add: Mark[], remove = stage.selection.get()): void {
+  stage.sketch.edit({ remove, add });
+  stage.selection.set(add);
+}
+
+function carrySelection(stage: Stage, box: Box, follow: (to: Point) => Partial<Carry>): Action {
+  const marks = stage.selection.get();
+  const rest = { marks, pivot: { x: box.left, y: box.top }, scale: 1, shift: { x: 0, y: 0 } };
+  const lifted = { remove: marks };
+
+  function withdraw(): void {
+    stage.carry.set(null);
+    stage.draft.set(null);
+  }
+
+  return {
+    move(to) {
+      stage.draft.set(lifted);
+      stage.carry.set({ ...rest, ...follow(to) });
+    },
+    finish() {
+      const carry = stage.carry.get();
+      withdraw();
+      if (!carry || (carry.scale === 1 && distance(carry.shift, rest.shift) === 0)) return;
+      const map = (point: Point): Point => carriedPoint(carry, point);
+      replaceSelection(
+        stage,
+        marks.map((mark) => mapMark(mark, map, carry.scale)),
+      );
+    },
+    withdraw,
+  };
+}
+
+/** Moves the selection from inside, resizes it by its corner, and elsewhere draws a new loop. */
+export function lasso(stage: Stage, first: Point, pixel: number): Action {
+  const box = boxAround(stage.selection.get());
+  const frame = grown(box, SELECTION_MARGIN * pixel);
+  const touch = boxOf([first]);
+  const onHandle = distance(first, { x: frame.right, y: frame.bottom }) < HANDLE_REACH * pixel;
+  if (onHandle && !overlap(box, touch)) {
+    const [width, height] = [box.right - box.left, box.bottom - box.top];
+    const least = Math.min(1, (SMALLEST * pixel) / Math.max(width, height));
+    return carrySelection(stage, box, ({ x, y }) => {
+      const growth = ((x - first.x) * width + (y - first.y) * height) / (width ** 2 + height ** 2);
+      return { scale: Math.max(least, 1 + growth) };
+    });
+  }
+  return overlap(frame, touch)
+    ? carrySelection(stage, box, ({ x, y }) => ({ shift: { x: x - first.x, y: y - first.y } }))
+    : drawLoop(stage, first, pixel);
+}
+
+export function recolorSelection(stage: Stage, color: string): void {
+  const marks = stage.selection.get();
+  if (marks.every((mark) => mark.color === color)) return;
+  replaceSelection(
+    stage,
+    marks.map((mark) => ({ ...mark, color })),
+  );
+}
+
+export function duplicateSelection(stage: Stage, pixel: number): void {
+  const marks = stage.selection.get();
+  const top = stage.sketch.nextOrder();
+  const orders = new Map(
+    [...new Set(marks.map(({ order }) => order))].map((was, at) => [was, top + at]),
+  );
+  const aside = ({ x, y }: Point): Point => ({
+    x: x + COPY_OFFSET * pixel,
+    y: y + COPY_OFFSET * pixel,
+  });
+  const copies = marks.map((mark) =>
+    makeMark({ ...mapMark(mark, aside), order: orders.get(mark.order)! }),
+  );
+  replaceSelection(stage, copies, []);
+}
+
+export function deleteSelection(stage: Stage): void {
+  replaceSelection(stage, []);
+}

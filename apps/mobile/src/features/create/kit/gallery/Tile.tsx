@@ -1,0 +1,84 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { formatMoment } from '@/core/dates';
+import { report } from '@/device/report';
+import { showMenu } from '@/ui/dialogs';
+import { IconButton } from '@/ui/IconButton';
+import { offerUndo } from '@/ui/notices';
+import { Tap } from '@/ui/Tap';
+import { Text } from '@/ui/Text';
+import { radius, useColors } from '@/ui/theme';
+import { renameDrawing } from '../controls/menu';
+import { sizeOf } from '../ink/geometry';
+import type { Drawing } from '../sketch/drawings.records';
+import { KINDS } from '../sketch/kinds';
+import { deleteDrawing, duplicateDrawing } from '../sketch/library';
+import { thumbnailUri } from './thumbnail';
+
+function showActions(drawing: Drawing): Promise<void> {
+  return showMenu(drawing.name, [
+    { label: 'Rename', icon: 'pencil-outline', run: () => renameDrawing(drawing) },
+    { label: 'Duplicate', icon: 'copy-outline', run: () => duplicateDrawing(drawing) },
+    {
+      label: 'Delete',
+      icon: 'trash-outline',
+      danger: true,
+      run: async () => offerUndo(`Deleted “${drawing.name}”`, await deleteDrawing(drawing)),
+    },
+  ]);
+}
+
+function Thumbnail({ drawing }: { drawing: Drawing }): ReactElement | null {
+  const [uri, setUri] = useState<string>();
+  useEffect(() => void thumbnailUri(drawing).then(setUri, report), [drawing]);
+  return uri ? (
+    <Image aria-hidden testID="thumbnail" source={{ uri }} style={StyleSheet.absoluteFill} />
+  ) : null;
+}
+
+export function Tile({
+  drawing,
+  onOpen,
+}: {
+  drawing: Drawing;
+  onOpen: () => unknown;
+}): ReactElement {
+  const { card, field } = useColors();
+  const { page } = KINDS[drawing.kind];
+  const aspectRatio = page ? sizeOf(page).width / sizeOf(page).height : 1;
+  return (
+    <View style={[styles.tile, { backgroundColor: card }]}>
+      <Tap
+        aria-label={`Open ${drawing.name}`}
+        onPress={onOpen}
+        onLongPress={() => showActions(drawing)}
+      >
+        <View style={{ aspectRatio, backgroundColor: field }}>
+          <Thumbnail key={drawing.id} drawing={drawing} />
+        </View>
+        <View style={styles.caption}>
+          <Text variant="strong" numberOfLines={1} style={styles.name}>
+            {drawing.name}
+          </Text>
+          <Text variant="fine" tone="faint" numberOfLines={1}>
+            {formatMoment(drawing.updatedAt)}
+          </Text>
+        </View>
+      </Tap>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={`More for ${drawing.name}`}
+        look="bare"
+        style={styles.more}
+        onPress={() => showActions(drawing)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { margin: 6, borderRadius: radius.card, overflow: 'hidden' },
+  caption: { paddingHorizontal: 12, paddingVertical: 8 },
+  name: { marginRight: 28 },
+  more: { position: 'absolute', right: 0, bottom: 10 },
+});

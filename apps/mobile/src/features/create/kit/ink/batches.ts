@@ -1,0 +1,52 @@
+import { boxAround, type Box } from './geometry';
+import { markPath, type Ink, type Mark } from './mark';
+
+export interface InkPath extends Ink {
+  d: string;
+}
+
+/** Marks drawn at about the same time. It stays the same object while they are unchanged. */
+export interface Batch {
+  key: number;
+  marks: readonly Mark[];
+  box: Box;
+}
+
+const STROKES_IN_BATCH = 32;
+const byFirstMark = new WeakMap<Mark, Batch>();
+
+function batchOf(key: number, marks: Mark[]): Batch {
+  const known = byFirstMark.get(marks[0]!);
+  if (known?.marks.length === marks.length && known.marks.every((mark, at) => mark === marks[at])) {
+    return known;
+  }
+  const batch = { key, marks, box: boxAround(marks) };
+  byFirstMark.set(marks[0]!, batch);
+  return batch;
+}
+
+export function batchesOf(marks: readonly Mark[]): Batch[] {
+  const groups = new Map<number, Mark[]>();
+  for (const mark of marks) {
+    const key = Math.floor(mark.order / STROKES_IN_BATCH);
+    if (!groups.get(key)?.push(mark)) groups.set(key, [mark]);
+  }
+  return [...groups].map(([key, members]) => batchOf(key, members));
+}
+
+/** Neighbours of one colour share a path. Highlights never do, so that two of them darken. */
+export function inkPaths(marks: readonly Mark[]): InkPath[] {
+  const paths: InkPath[] = [];
+  for (const mark of marks) {
+    const { color, highlight } = mark;
+    const last = paths[paths.length - 1];
+    if (last?.color === color && !last.highlight && !highlight) last.d += markPath(mark);
+    else paths.push({ color, highlight, d: markPath(mark) });
+  }
+  return paths;
+}
+
+/** The highlights, then the ink that lies over them. */
+export function byDepth(marks: readonly Mark[]): [Mark[], Mark[]] {
+  return [marks.filter((mark) => mark.highlight), marks.filter((mark) => !mark.highlight)];
+}

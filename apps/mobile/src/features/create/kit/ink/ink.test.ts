@@ -1,0 +1,144 @@
+import fc from 'fast-check';
+import { dataPath, describeWithData } from '@/testing/sharedData';
+import { curve, line, through } from '../testing/desk';
+import { googleStroke } from '../testing/realStrokes';
+import { batchesOf } from './batches';
+import { distanceToSegment, encloses, turned, UNIT } from './geometry';
+import { makeMark } from './mark';
+import { Nib } from './Nib';
+import { outline } from './outline';
+import { recognise } from './shapes';
+
+function spineOf([first, ...rest], smoothing = 0.3) {
+  const inUnits = (sample) => ({ ...sample, x: sample.x * UNIT, y: sample.y * UNIT });
+  const nib = new Nib(inUnits(first), { radius: 400, varies: true, smoothing, pixel: UNIT });
+  for (const sample of rest) nib.add(inUnits(sample));
+  return nib.finish();
+}
+
+const gapTo = (path, point) =>
+  Math.min(...path.slice(1).map((to, at) => distanceToSegment(point, path[at], to)));
+
+function radiusNear(spine, x) {
+  const next = spine.findIndex((point) => point.x >= x * UNIT);
+  const [from, to] = [spine[next - 1], spine[next]];
+  return from.r + ((to.r - from.r) * (x * UNIT - from.x)) / (to.x - from.x);
+}
+
+test('a finger draws the same line at any event rate, and thinner when faster', () => {
+  const atRate = (hertz) =>
+    spineOf(
+      curve(hertz, (t) => ({ x: 50 * t + 650 * t ** 3, y: 40 * Math.sin(t * 7), time: t * 1000 })),
+    );
+  const fine = atRate(480);
+  expect(radiusNear(fine, 30)).toBeGreaterThan(radiusNear(fine, 600) * 1.3);
+  for (const coarse of [atRate(60), atRate(120)]) {
+    for (const x of [30, 100, 300, 600]) {
+      expect(Math.abs(radiusNear(coarse, x) / radiusNear(fine, x) - 1)).toBeLessThan(0.04);
+    }
+    expect(Math.max(...coarse.map((point) => gapTo(fine, point)))).toBeLessThan(0.4 * UNIT);
+  }
+});
+
+test('more smoothing steadies a shaky line', () => {
+  const shaky = curve(200, (t) => ({ x: 400 * t, y: 2 * Math.sin(t * 200), time: t * 2000 }));
+  const shake = (smoothing) =>
+    Math.max(
+      ...spineOf(shaky, smoothing)
+        .filter(({ x }) => x > 15_000 && x < 38_000)
+        .map(({ y }) => Math.abs(y)),
+    );
+  expect(shake(1)).toBeLessThan(shake(0) / 3);
+});
+
+test('outlines cover what their strokes sweep and no more, alone or sharing a path', () => {
+  const place = fc.integer({ min: 0, max: 5000 });
+  const point = fc.record({ x: place, y: place });
+  const stroke = fc.array(point, { minLength: 2, maxLength: 8 });
+  fc.assert(
+    fc.property(
+      stroke,
+      stroke,
+      fc.array(point, { minLength: 40, maxLength: 40 }),
+      (a, b, probes) => {
+        const rings = [a, b].map((path) => outline(path.map((each) => ({ ...each, r: 600 }))));
+        for (const probe of probes) {
+          const gap = Math.min(gapTo(a, probe), gapTo(b, probe));
+          if (Math.abs(gap - 600) > 6) expect(encloses(rings, probe)).toBe(gap < 600);
+        }
+      },
+    ),
+    { seed: 2, numRuns: 150 },
+  );
+});
+
+test('a new stroke leaves the older batches as they were', () => {
+  const marks = Array.from({ length: 100 }, (_, order) =>
+    makeMark({
+      order,
+      frame: 0,
+      color: '#000000',
+      highlight: false,
+      spine: [{ x: 0, y: 0, r: 9, t: 0 }],
+    }),
+  );
+  const before = batchesOf(marks.slice(0, -1));
+  expect(batchesOf(marks).map((batch, at) => batch === before[at])).toEqual([
+    true,
+    true,
+    true,
+    false,
+  ]);
+});
+
+const arc = (turns, height = 60) =>
+  curve(60, (t) => ({
+    x: 100 * Math.cos(t * turns * 2 * Math.PI),
+    y: height * Math.sin(t * turns * 2 * Math.PI),
+  }));
+
+test.each([
+  ['a line', 'line', line(0, 0, 200, 30)],
+  ['an arrow', 'arrow', through([0, 0], [200, 0], [165, -22], [200, 0], [168, 24])],
+  [
+    'an arrow with a closed head',
+    'arrow',
+    through([0, 0], [200, 0], [165, -22], [165, 22], [198, 0]),
+  ],
+  ['an ellipse', 'ellipse', arc(1)],
+  ['a circle left a little open', 'ellipse', arc(0.95, 100)],
+  ['a circle drawn past its start', 'ellipse', arc(1.15, 100)],
+  ['a rectangle', 'rectangle', through([0, 0], [200, 4], [196, 110], [-3, 104], [2, 8])],
+  [
+    'a square begun in mid-side',
+    'rectangle',
+    through([50, 0], [100, 0], [100, 100], [0, 100], [0, 0], [60, 2]),
+  ],
+  ['a triangle', 'triangle', through([0, 0], [200, 6], [90, -150], [4, -5])],
+  ['a tall U', undefined, through([0, 0], [0, 200], [60, 200], [60, 0])],
+  ['a C', undefined, arc(0.75, 100)],
+  ['a bow', undefined, arc(0.25, 100)],
+  ['a tick', undefined, through([0, 0], [30, 40], [120, -100])],
+  ['a zigzag', undefined, through([0, 0], [50, 60], [100, 0], [150, 60], [200, 0])],
+  ['a star', undefined, curve(5, (t) => turned({ x: 0, y: 100 }, t * 4 * Math.PI))],
+  [
+    'a figure of eight',
+    undefined,
+    curve(60, (t) => ({ x: 100 * Math.sin(t * 6.28), y: 50 * Math.sin(t * 12.56) })),
+  ],
+])('%s from a shaky hand, at any angle, snaps to %s', (_name, kind, path) => {
+  for (let angle = 0; angle < 6.3; angle += 0.7) {
+    const drawn = path.map(({ x, y }, at) =>
+      turned({ x: x + 1.5 * Math.sin(at * 1.3), y: y + 1.5 * Math.cos(at * 0.9) }, angle),
+    );
+    expect(recognise(drawn, 36)?.kind).toBe(kind);
+  }
+});
+
+describeWithData('recorded stylus strokes', () => {
+  test('the straight line snaps and the spring does not', () => {
+    const kindOf = (name) =>
+      recognise(spineOf(googleStroke(dataPath(), name) as never), 36 * UNIT)?.kind;
+    expect([kindOf('straight_line'), kindOf('spring_shape')]).toEqual(['line', undefined]);
+  });
+});

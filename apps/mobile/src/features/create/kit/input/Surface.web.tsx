@@ -1,0 +1,87 @@
+import { useEffect, useEffectEvent, useRef, type CSSProperties, type ReactElement } from 'react';
+import type { Contact, Phase } from './Touches';
+import type { SurfaceProps } from './types';
+
+const PHASES = {
+  pointerdown: 'down',
+  pointermove: 'move',
+  pointerup: 'up',
+  pointercancel: 'cancel',
+} as const satisfies Record<string, Phase>;
+
+const LINE_HEIGHT = 16;
+
+function kindOf({ pointerType, button }: PointerEvent): Contact['kind'] {
+  if (pointerType === 'mouse') return button > 0 ? 'grip' : 'mouse';
+  return pointerType === 'pen' ? 'stylus' : 'finger';
+}
+
+/** The browser's own pointer events: Gesture Handler drops their pressure and their finer samples. */
+export function Surface({ active, onContact, onWheel, onKey }: SurfaceProps): ReactElement {
+  const element = useRef<HTMLDivElement>(null);
+
+  const listen = useEffectEvent((surface: HTMLDivElement, signal: AbortSignal) => {
+    let corner = surface.getBoundingClientRect();
+
+    function point(event: PointerEvent): void {
+      const phase = PHASES[event.type as keyof typeof PHASES];
+      if (phase === 'down') {
+        corner = surface.getBoundingClientRect();
+        surface.setPointerCapture(event.pointerId);
+      }
+      const kind = kindOf(event);
+      const samples = phase === 'move' ? event.getCoalescedEvents?.() : undefined;
+      for (const { clientX, clientY, timeStamp, pressure } of samples?.length ? samples : [event]) {
+        onContact(phase, {
+          id: event.pointerId,
+          kind,
+          x: clientX - corner.left,
+          y: clientY - corner.top,
+          time: timeStamp,
+          pressure: kind === 'stylus' ? pressure : undefined,
+        });
+      }
+    }
+
+    function wheel(event: WheelEvent): void {
+      event.preventDefault();
+      const scale = event.deltaMode === WheelEvent.DOM_DELTA_PIXEL ? 1 : LINE_HEIGHT;
+      const [dx, dy] = [event.deltaX * scale, event.deltaY * scale];
+      const from = { x: event.offsetX, y: event.offsetY };
+      if (event.shiftKey) return onWheel(from, { x: from.x - dx, y: from.y - dy }, 1);
+      // A trackpad's pinch comes as small steps with the control key down.
+      onWheel(from, from, Math.exp(-dy / (event.ctrlKey && Math.abs(dy) < 50 ? 100 : 500)));
+    }
+
+    function press(event: KeyboardEvent): void {
+      const key = event.key.toLowerCase();
+      const typing = event.target instanceof HTMLInputElement;
+      if (typing || !(event.ctrlKey || event.metaKey) || !['z', 'y'].includes(key)) return;
+      event.preventDefault();
+      onKey(key === 'y' || event.shiftKey ? 'redo' : 'undo');
+    }
+
+    for (const type of Object.keys(PHASES) as (keyof typeof PHASES)[]) {
+      surface.addEventListener(type, point, { signal });
+    }
+    surface.addEventListener('wheel', wheel, { signal, passive: false });
+    surface.addEventListener('contextmenu', (event) => event.preventDefault(), { signal });
+    window.addEventListener('keydown', press, { signal });
+  });
+
+  useEffect(() => {
+    const listening = new AbortController();
+    if (active && element.current) listen(element.current, listening.signal);
+    return () => listening.abort();
+  }, [active]);
+
+  return <div ref={element} role="img" aria-label="Paper" style={style} />;
+}
+
+const style: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  cursor: 'crosshair',
+  touchAction: 'none',
+  userSelect: 'none',
+};

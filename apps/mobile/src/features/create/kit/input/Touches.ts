@@ -1,0 +1,164 @@
+import { between, distance, type Point } from '../ink/geometry';
+import type { Sample } from '../ink/Nib';
+
+/** A pointer on the screen, in points from the canvas's corner. */
+export interface Contact extends Sample {
+  id: number;
+  /** A `grip` is a mouse button that drags the paper. */
+  kind: 'finger' | 'stylus' | 'mouse' | 'grip';
+}
+
+export type Phase = 'down' | 'move' | 'up' | 'cancel';
+
+/** One use of a tool, from landing to lifting. */
+export interface Action {
+  move: (sample: Sample) => void;
+  finish: () => void;
+  /** Leaves the drawing as it was. */
+  withdraw: () => void;
+}
+
+export interface TouchTarget {
+  begin: (sample: Sample) => Action;
+  /** The paper under `from` goes to `to`, and is magnified by `factor`. */
+  drag: (from: Point, to: Point, factor: number) => void;
+  release: () => void;
+  tap: (fingers: number) => void;
+}
+
+interface Track {
+  first: Contact;
+  last: Contact;
+  /** The farthest that it has been from where it landed. */
+  reach: number;
+}
+
+const SLOP = 12;
+/** A finger that has drawn for longer or farther than this is not the start of a pinch. */
+const YOUNG = { ms: 200, reach: 32 };
+const TAP_MS = 350;
+/** A finger that lands this shortly before the drawing one lifts is the next stroke. */
+const OVERLAP_MS = 150;
+/** How long after the stylus lifts that a touch is taken for the hand that holds it. */
+const PALM_MS = 2000;
+
+/** Decides what each pointer is doing: drawing, moving the paper, tapping, or only resting. */
+export class Touches {
+  private readonly tracks = new Map<number, Track>();
+  private drawing?: { track: Track; action: Action };
+  private moving?: { tracks: Track[]; began: number; most: number; moved: boolean };
+  private waiting?: { track: Track; samples: Contact[] };
+  /** A touch that came just after the stylus: it can join a pinch, but does not draw. */
+  private resting?: Track;
+  private stylusAt = -Infinity;
+
+  constructor(private readonly target: TouchTarget) {}
+
+  handle(phase: Phase, contact: Contact): void {
+    const track = this.tracks.get(contact.id);
+    if (phase === 'down') {
+      if (track) this.lift(track, 'up');
+      return this.land(contact);
+    }
+    if (!track) return;
+    // A lifting stylus reports no pressure, which is not how hard the stroke ended.
+    if (phase === 'up') this.move(track, { ...contact, pressure: track.last.pressure });
+    if (phase === 'move') this.move(track, contact);
+    else this.lift(track, phase);
+  }
+
+  /** Keeps a stroke in progress, and forgets every pointer. */
+  interrupt(): void {
+    this.drawing?.action.finish();
+    if (this.moving) this.target.release();
+    this.drawing = this.moving = this.waiting = this.resting = undefined;
+    this.tracks.clear();
+  }
+
+  private land(contact: Contact): void {
+    const track = { first: contact, last: contact, reach: 0 };
+    const { drawing, moving, resting } = this;
+    if (contact.kind !== 'finger') {
+      if (drawing?.track.first.kind === 'finger') this.withdraw();
+      this.interrupt();
+      if (contact.kind === 'grip') this.startMoving([track]);
+      else this.startDrawing(track);
+    } else if (moving) {
+      moving.most = Math.max(moving.most, moving.tracks.push(track));
+    } else if (resting) {
+      this.startMoving([resting, track]);
+    } else if (!drawing) {
+      if (contact.time - this.stylusAt < PALM_MS) this.resting = track;
+      else this.startDrawing(track);
+    } else if (drawing.track.first.kind === 'finger') {
+      const { first, reach } = drawing.track;
+      if (reach < SLOP || (reach < YOUNG.reach && contact.time - first.time < YOUNG.ms)) {
+        this.withdraw();
+        this.startMoving([drawing.track, track]);
+      } else {
+        this.waiting = { track, samples: [] };
+      }
+    }
+    this.tracks.set(contact.id, track);
+  }
+
+  private startDrawing(track: Track): void {
+    this.drawing = { track, action: this.target.begin(track.first) };
+  }
+
+  private startMoving(tracks: Track[]): void {
+    this.resting = undefined;
+    this.moving = { tracks, began: tracks[0]!.first.time, most: tracks.length, moved: false };
+  }
+
+  private withdraw(): void {
+    this.drawing?.action.withdraw();
+    this.drawing = undefined;
+  }
+
+  private move(track: Track, contact: Contact): void {
+    const { drawing, moving, waiting } = this;
+    const before = moving?.tracks.map(({ last }) => last);
+    track.last = contact;
+    track.reach = Math.max(track.reach, distance(track.first, contact));
+    if (drawing?.track === track) drawing.action.move(contact);
+    if (waiting?.track === track) waiting.samples.push(contact);
+    if (!moving?.tracks.includes(track) || !before) return;
+
+    moving.moved ||= track.reach > SLOP;
+    if (!moving.moved) return;
+    const [a, b = a] = before as [Contact, Contact?];
+    const [c, d = c] = moving.tracks.map(({ last }) => last) as [Contact, Contact?];
+    const factor = Math.max(SLOP, distance(c, d)) / Math.max(SLOP, distance(a, b));
+    this.target.drag(between(a, b, 0.5), between(c, d, 0.5), factor);
+  }
+
+  private lift(track: Track, phase: 'up' | 'cancel'): void {
+    const { drawing, moving, waiting } = this;
+    const { id, kind, time } = track.last;
+    this.tracks.delete(id);
+    if (kind === 'stylus') this.stylusAt = time;
+    if (this.resting === track) this.resting = undefined;
+    if (waiting?.track === track) this.waiting = undefined;
+
+    if (drawing?.track === track) {
+      // The system cancels a touch that it takes for a palm.
+      if (phase === 'cancel' && kind === 'finger') drawing.action.withdraw();
+      else drawing.action.finish();
+      this.drawing = this.waiting = undefined;
+      if (waiting && time - waiting.track.first.time < OVERLAP_MS) {
+        this.startDrawing(waiting.track);
+        for (const sample of waiting.samples) this.move(waiting.track, sample);
+      }
+    } else if (moving?.tracks.includes(track)) {
+      moving.tracks = moving.tracks.filter((other) => other !== track);
+      moving.moved ||= phase === 'cancel';
+      if (moving.tracks.length > 0) return;
+      this.moving = undefined;
+      this.target.release();
+      const handSettled = moving.began - this.stylusAt > TAP_MS;
+      if (!moving.moved && handSettled && time - moving.began < TAP_MS)
+        this.target.tap(moving.most);
+    }
+  }
+}

@@ -1,0 +1,27 @@
+import * as v from 'valibot';
+import { defineRecords } from '@/records/recordSet';
+
+const DrawingSchema = v.object({
+  id: v.string(),
+  kind: v.picklist(['scribble', 'paint', 'animation']),
+  name: v.string(),
+  createdAt: v.number(),
+  updatedAt: v.number(),
+  /** Where the paper was at the last edit. */
+  camera: v.optional(v.object({ x: v.number(), y: v.number(), zoom: v.number() })),
+  /** A deleted drawing keeps its files until the next launch, so that it can be brought back. */
+  deleted: v.optional(v.boolean()),
+});
+
+export type Drawing = v.InferOutput<typeof DrawingSchema>;
+export type DrawingKind = Drawing['kind'];
+
+export const drawings = defineRecords<Drawing>({
+  kind: 'drawing',
+  version: 1,
+  schema: DrawingSchema,
+  order: (a, b) => b.updatedAt - a.updatedAt,
+});
+
+export const folderOf = (id: string): string => `drawings/${id}`;
+export const journalOf = (id: string): string => `${folderOf(id)}/marks.jsonl`;

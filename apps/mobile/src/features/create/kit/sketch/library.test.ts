@@ -1,0 +1,164 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { files } from '@/device/files';
+import { dataPath, describeWithData } from '@/testing/sharedData';
+import { desk, line } from '../testing/desk';
+import { everyRealStroke } from '../testing/realStrokes';
+import { drawings, journalOf } from './drawings.records';
+import { readJournal } from './journal';
+import { KINDS } from './kinds';
+import { deleteDrawing, duplicateDrawing, listOf, onEasel, resume, startDrawing } from './library';
+import { purgeDeleted } from './purge';
+
+const inHand = () => onEasel.scribble.get();
+const journal = () => journalOf(inHand().record().id);
+
+async function newDesk() {
+  await startDrawing('scribble');
+  return desk(inHand());
+}
+
+/** Forgets what is in memory, as a kill does, and opens the tool again. */
+async function relaunch() {
+  await new Promise(setImmediate);
+  onEasel.scribble.set(null);
+  await resume('scribble');
+  return desk(inHand());
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describeWithData('recorded strokes', () => {
+  test('all draw to both their ends, save and reload unchanged', async () => {
+    const { draw, marks, inkAt, easel } = await newDesk();
+    const strokes = everyRealStroke(dataPath());
+    for (const stroke of strokes) draw(stroke, { kind: 'stylus' });
+    expect(marks()).toHaveLength(794);
+    const drawn = marks();
+    for (const [at, stroke] of strokes.entries()) {
+      jest.spyOn(easel, 'marks').mockReturnValue([drawn[at]]);
+      for (const { x, y } of [stroke[0], stroke.at(-1)]) expect(inkAt(x, y)).toBe(true);
+    }
+    expect(JSON.stringify((await relaunch()).marks())).toBe(JSON.stringify(drawn));
+  });
+});
+
+test('blank paper is not kept, and a stroke is appended without rewriting the rest', async () => {
+  const before = (await listOf('scribble')).length;
+  const { draw } = await newDesk();
+  expect(await listOf('scribble')).toHaveLength(before);
+  const [append, write] = [jest.spyOn(files, 'append'), jest.spyOn(files, 'write')];
+  for (let stroke = 0; stroke < 30; stroke++) {
+    draw(line(50, 50, 150, 50));
+    await inHand().save();
+  }
+  expect(append.mock.calls[29][1].length).toBeLessThan(append.mock.calls[0][1].length + 5);
+  expect(write).not.toHaveBeenCalled();
+  expect(await listOf('scribble')).toHaveLength(before + 1);
+});
+
+test('a kill in mid-write costs only that stroke, and spoils none after it', async () => {
+  const { draw } = await newDesk();
+  draw(line(50, 50, 150, 50));
+  draw(line(50, 90, 150, 90));
+  await inHand().save();
+  await files.write(journal(), (await files.readText(journal())).slice(0, -9));
+  (await relaunch()).draw(line(50, 130, 150, 130));
+  const { inkAt } = await relaunch();
+  expect([inkAt(99, 50), inkAt(99, 90), inkAt(99, 130), inHand().damaged]).toEqual([
+    true,
+    false,
+    true,
+    0,
+  ]);
+});
+
+test('a full disk is shown, holds the drawing open, and Retry loses nothing', async () => {
+  const { draw } = await newDesk();
+  const { append } = files;
+  const full = jest.spyOn(files, 'append').mockImplementation(async (file, text) => {
+    await append(file, text.slice(0, 30));
+    throw new Error('ENOSPC');
+  });
+  draw(line(50, 50, 150, 50));
+  draw(line(50, 90, 150, 90));
+  await expect(startDrawing('scribble')).rejects.toThrow('ENOSPC');
+  expect(inHand().failure.get()).not.toBeNull();
+  full.mockRestore();
+  await inHand().save();
+  expect(inHand().failure.get()).toBeNull();
+  expect((await relaunch()).marks()).toHaveLength(2);
+});
+
+test('a journal of mostly erased ink is shortened, unless some of it cannot be read', async () => {
+  const { easel, draw } = await newDesk();
+  for (let stroke = 0; stroke < 250; stroke++) draw([{ x: stroke, y: 9 }]);
+  easel.clear();
+  draw(line(50, 50, 150, 50));
+  await inHand().save();
+  const text = await files.readText(journal());
+  await files.append(journal(), '\n{"v":2,"data":{}}');
+  await relaunch();
+  expect([inHand().damaged, await files.readText(journal())]).toEqual([
+    1,
+    expect.stringContaining(text),
+  ]);
+  await files.write(journal(), text);
+  await relaunch();
+  expect(await files.size(journal())).toBeLessThan(text.length / 20);
+  expect((await relaunch()).marks()).toEqual(easel.marks());
+});
+
+test('a copy is its own drawing, and a deleted one can come back until the next launch', async () => {
+  (await newDesk()).draw(line(50, 50, 150, 50));
+  await inHand().save();
+  const original = await drawings.get(inHand().record().id);
+  await duplicateDrawing(original);
+  const restore = await deleteDrawing(original);
+  await restore();
+  expect(await listOf('scribble')).toContainEqual(original);
+  await deleteDrawing(original);
+  await purgeDeleted('scribble');
+  expect([await drawings.get(original.id), await files.size(journalOf(original.id))]).toEqual([
+    undefined,
+    null,
+  ]);
+  const copy = (await listOf('scribble')).find(({ name }) => name === `${original.name} copy`);
+  expect(await files.readText(journalOf(copy.id))).toContain('"spine"');
+});
+
+test('a journal of format 1 opens', () => {
+  const fixture = path.resolve(
+    __dirname,
+    '../../../../../../../contracts/stored/v1/files/drawing-marks.jsonl',
+  );
+  const { content, damaged } = readJournal(readFileSync(fixture, 'utf8'), KINDS.scribble.setup);
+  expect(damaged).toBe(0);
+  expect(content.setup).toMatchObject({
+    paper: 'lined',
+    photo: { file: 'photo-1.jpg' },
+    frames: [1, 0],
+    fps: 12,
+  });
+  expect(content.marks).toMatchObject([
+    {
+      id: 1,
+      spine: [
+        { x: 100, y: 200, r: 150, t: 0 },
+        { x: 1100, y: 150, r: 200, t: 40 },
+      ],
+    },
+    {
+      id: 3,
+      frame: 1,
+      highlight: true,
+      rings: [
+        [
+          { x: 0, y: 0 },
+          { x: 900, y: 0 },
+          { x: 900, y: 500 },
+        ],
+      ],
+    },
+  ]);
+});

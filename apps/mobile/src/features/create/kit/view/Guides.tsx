@@ -1,0 +1,139 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Path } from 'react-native-svg';
+import { Icon } from '@/ui/Icon';
+import { palettes } from '@/ui/palette';
+import { useCell } from '../cell';
+import { inView, mapBox, OVERSCAN, toScreen, type Camera } from '../easel/camera';
+import { carriedPoint, SELECTION_MARGIN } from '../easel/selecting';
+import type { Stage } from '../easel/stage';
+import { byDepth } from '../ink/batches';
+import { boxAround, boxOf, distance, grown, turned, UNIT, type Box } from '../ink/geometry';
+import type { Mark } from '../ink/mark';
+import { spokeAngles } from '../ink/symmetry';
+import type { Paper } from '../sketch/paper';
+import { DryInk } from './InkLayers';
+import { Layer, placed } from './Layer';
+
+interface Props {
+  stage: Stage;
+  camera: Camera;
+  paper: Paper;
+}
+
+/** Guides lie on the paper, so its shade and not the app's theme sets their colours. */
+const colorsOn = (paper: Paper): typeof palettes.light =>
+  palettes[paper === 'dark' ? 'dark' : 'light'];
+
+interface DashesProps extends Omit<Props, 'stage'> {
+  d: string;
+  box: Box;
+  opacity?: number;
+}
+
+function Dashes({ d, box, camera, paper, opacity }: DashesProps): ReactElement {
+  const pixel = UNIT / camera.zoom;
+  return (
+    <Layer camera={camera} box={grown(box, 2 * pixel)}>
+      <Path
+        d={d}
+        fill="none"
+        stroke={colorsOn(paper).accent}
+        strokeOpacity={opacity}
+        strokeWidth={1.5 * pixel}
+        strokeDasharray={[6 * pixel, 5 * pixel]}
+      />
+    </Layer>
+  );
+}
+
+export function SymmetryGuide({ stage, ...rest }: Props): ReactElement | null {
+  const symmetry = useCell(stage.symmetry);
+  if (!symmetry) return null;
+  const { centre, spokes } = symmetry;
+  const box = inView(rest.camera, OVERSCAN);
+  const reach = distance(centre, rest.camera) + distance(rest.camera, { x: box.left, y: box.top });
+  const d = (spokes > 1 ? spokeAngles(symmetry) : [0, Math.PI])
+    .map((angle) => turned({ x: centre.x, y: centre.y - reach }, angle, centre))
+    .map(({ x, y }) => `M${centre.x} ${centre.y}L${x} ${y}`)
+    .join('');
+  return <Dashes d={d} box={box} opacity={0.25} {...rest} />;
+}
+
+export function Loop({ stage, ...rest }: Props): ReactElement | null {
+  const loop = useCell(stage.loop);
+  if (!loop) return null;
+  return (
+    <Dashes d={`M${loop.map(({ x, y }) => `${x} ${y}`).join('L')}`} box={boxOf(loop)} {...rest} />
+  );
+}
+
+export function EraserCursor({ stage, camera, paper }: Props): ReactElement | null {
+  const disc = useCell(stage.eraser);
+  if (!disc) return null;
+  const borderColor = colorsOn(paper).faint;
+  return (
+    <View testID="eraser" style={[placed(camera, boxOf([disc])), styles.cursor, { borderColor }]} />
+  );
+}
+
+function Lifted({
+  marks,
+  ...rest
+}: Omit<Props, 'stage'> & { marks: readonly Mark[] }): ReactElement {
+  const [highlights, ink] = byDepth(marks);
+  return (
+    <>
+      <DryInk marks={highlights} {...rest} />
+      <DryInk marks={ink} {...rest} />
+    </>
+  );
+}
+
+export function Selection({ stage, camera, paper }: Props): ReactElement | null {
+  const marks = useCell(stage.selection);
+  const carry = useCell(stage.carry);
+  if (marks.length === 0) return null;
+  const { accent, onAccent } = colorsOn(paper);
+  const box = boxAround(marks);
+  const moved = carry ? mapBox(box, (point) => carriedPoint(carry, point)) : box;
+  const frame = placed(camera, grown(moved, (SELECTION_MARGIN * UNIT) / camera.zoom));
+  const from = toScreen(camera, { x: box.left, y: box.top });
+  const to = toScreen(camera, { x: moved.left, y: moved.top });
+  const scale = carry?.scale ?? 1;
+  const transform = [
+    { translateX: to.x - from.x * scale },
+    { translateY: to.y - from.y * scale },
+    { scale },
+  ];
+  return (
+    <>
+      {carry && (
+        <View style={[styles.origin, { transform }]}>
+          <Lifted marks={marks} camera={camera} paper={paper} />
+        </View>
+      )}
+      <View testID="selection" style={[frame, styles.frame, { borderColor: accent }]}>
+        <View style={[styles.handle, { backgroundColor: accent }]}>
+          <Icon name="mc:arrow-top-left-bottom-right" size={14} color={onAccent} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  origin: { position: 'absolute' },
+  cursor: { borderWidth: 1, borderRadius: 999, backgroundColor: '#8888882E' },
+  frame: { borderWidth: 1.5, borderStyle: 'dashed', borderRadius: 6 },
+  handle: {
+    position: 'absolute',
+    right: -12,
+    bottom: -12,
+    width: 24,
+    height: 24,
+    borderRadius: 12,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

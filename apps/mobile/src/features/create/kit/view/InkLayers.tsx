@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Path } from 'react-native-svg';
+import { useCell, type Cell } from '../cell';
+import { inView, OVERSCAN, type Camera } from '../easel/camera';
+import type { WetInk, WetPiece } from '../easel/stage';
+import { batchesOf, inkPaths, type Batch } from '../ink/batches';
+import { boxAround, overlap } from '../ink/geometry';
+import { HIGHLIGHT_OPACITY, type Mark } from '../ink/mark';
+import { inkOn, type Paper } from '../sketch/paper';
+import { Layer } from './Layer';
+
+interface Surroundings {
+  camera: Camera;
+  paper: Paper;
+}
+
+export function MarkPaths({
+  marks,
+  paper,
+}: {
+  marks: readonly Mark[];
+  paper: Paper;
+}): ReactElement {
+  return (
+    <>
+      {inkPaths(marks).map(({ d, color, highlight }, index) => (
+        <Path
+          key={index}
+          d={d}
+          fill={inkOn(paper, color)}
+          fillOpacity={highlight ? HIGHLIGHT_OPACITY : 1}
+        />
+      ))}
+    </>
+  );
+}
+
+function Batches({ batches, camera, paper }: Surroundings & { batches: Batch[] }): ReactElement {
+  const view = inView(camera, OVERSCAN);
+  const seen = batches.filter(({ box }) => overlap(view, box));
+  return (
+    <Layer camera={camera} box={boxAround(seen)}>
+      {seen.map(({ key, marks }) => (
+        <MarkPaths key={key} marks={marks} paper={paper} />
+      ))}
+    </Layer>
+  );
+}
+
+/** The newest batch has a layer to itself, so that a stroke or an undo redraws only that. */
+export function DryInk({
+  marks,
+  ...rest
+}: Surroundings & { marks: readonly Mark[] }): ReactElement {
+  const batches = batchesOf(marks);
+  return (
+    <>
+      <Batches batches={batches.slice(0, -1)} {...rest} />
+      <Batches batches={batches.slice(-1)} {...rest} />
+    </>
+  );
+}
+
+interface PiecesProps {
+  camera: Camera;
+  pieces: readonly WetPiece[];
+  color: string;
+}
+
+function Pieces({ camera, pieces, color }: PiecesProps): ReactElement {
+  return (
+    <Layer camera={camera} box={boxAround(pieces)}>
+      {pieces.map(({ d }, index) => (
+        <Path key={index} d={d} fill={color} />
+      ))}
+    </Layer>
+  );
+}
+
+interface WetProps extends Surroundings {
+  wet: Cell<WetInk | null>;
+  highlight: boolean;
+}
+
+/** A highlight's pieces are drawn solid and faded together, so that it does not darken itself. */
+export function Wet({ wet, highlight, camera, paper }: WetProps): ReactElement | null {
+  const ink = useCell(wet);
+  if (ink?.highlight !== highlight) return null;
+  const color = inkOn(paper, ink.color);
+  return (
+    <View
+      needsOffscreenAlphaCompositing={highlight}
+      style={[
+        styles.wet,
+        { width: camera.width, height: camera.height },
+        highlight && styles.faded,
+      ]}
+    >
+      <Pieces camera={camera} pieces={ink.laid} color={color} />
+      <Pieces camera={camera} pieces={[ink.tip]} color={color} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wet: { position: 'absolute' },
+  faded: { opacity: HIGHLIGHT_OPACITY },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg from 'react-native-svg';
+import { mapBox, OVERSCAN, toPaper, toScreen, type Camera } from '../easel/camera';
+import { sizeOf, type Box } from '../ink/geometry';
+
+/** A layer's edges move in steps, so that a growing stroke seldom resizes it. */
+const STEP = 48;
+
+interface Props {
+  camera: Camera;
+  /** All that the children cover, in paper units. */
+  box: Box;
+  children: ReactNode;
+}
+
+/** Where a box of the paper lies on the canvas, as a style. */
+export function placed(camera: Camera, box: Box): ViewStyle {
+  const screen = mapBox(box, (point) => toScreen(camera, point));
+  return { position: 'absolute', left: screen.left, top: screen.top, ...sizeOf(screen) };
+}
+
+/**
+ * An Svg in paper units, no larger than what it shows. A phone redraws the whole of an Svg when
+ * any path in it changes, so what changes often gets a small layer of its own.
+ */
+export function Layer({ camera, box, children }: Props): ReactElement | null {
+  const wanted = mapBox(box, (point) => toScreen(camera, point));
+  const before = (edge: number): number =>
+    Math.max(-OVERSCAN, Math.floor((edge - 1) / STEP) * STEP);
+  const after = (edge: number, side: number): number =>
+    Math.min(Math.ceil(side) + OVERSCAN, Math.ceil((edge + 1) / STEP) * STEP);
+  const [left, top] = [before(wanted.left), before(wanted.top)];
+  const [right, bottom] = [after(wanted.right, camera.width), after(wanted.bottom, camera.height)];
+  if (right <= left || bottom <= top) return null;
+
+  const [width, height] = [right - left, bottom - top];
+  const paper = mapBox({ left, top, right, bottom }, (point) => toPaper(camera, point));
+  const viewBox = `${paper.left} ${paper.top} ${paper.right - paper.left} ${paper.bottom - paper.top}`;
+  return (
+    <View style={[styles.layer, { left, top, width, height }]}>
+      <Svg width={width} height={height} viewBox={viewBox}>
+        {children}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    // A browser then keeps each layer's pixels, as a phone does.
+    ...Platform.select({ web: { willChange: 'transform' } as ViewStyle }),
+  },
+});

@@ -1,0 +1,80 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatClock } from '@/core/numbers/format';
+import { Button } from '@/ui/Button';
+import { Floating } from '@/ui/Floating';
+import { IconButton } from '@/ui/IconButton';
+import { Across } from '@/ui/layout';
+import { Slider } from '@/ui/Slider';
+import { dockFace } from '../kit/controls/Dock';
+import type { Easel } from '../kit/easel/Easel';
+import { sceneOf } from '../kit/export/pictures';
+import { frameOf } from '../kit/export/scene';
+import { useGifExport } from '../kit/export/useGifExport';
+import { useClock } from '../kit/useClock';
+import { Replay, replayGif } from './replay';
+
+export function ReplayBar({ easel, onDone }: { easel: Easel; onDone: () => void }): ReactElement {
+  const [replay] = useState(() => new Replay(easel.marks()));
+  const [ms, setMs] = useState(0);
+  const [paused, setPaused] = useState(false);
+  const [exportGif, progress] = useGifExport();
+  const { durationMs } = replay;
+  const running = !paused && ms < durationMs;
+
+  useClock(running, (elapsed) => setMs((before) => Math.min(durationMs, before + elapsed)));
+  useEffect(() => {
+    const { done, underWay } = replay.at(ms);
+    easel.playing.set([...done, ...underWay]);
+  }, [easel, replay, ms]);
+  useEffect(() => () => easel.playing.set(null), [easel]);
+
+  function toggle(): void {
+    setPaused(running);
+    if (ms >= durationMs) setMs(0);
+  }
+
+  async function share(): Promise<void> {
+    setPaused(true);
+    const { id, name } = easel.drawing.record();
+    const content = easel.sketch.content.get();
+    const sheet = await sceneOf(id, { ...content, marks: [] }, frameOf(content));
+    await exportGif(name, replayGif(replay, sheet, content.setup.paper));
+  }
+
+  return (
+    <Floating style={dockFace}>
+      <Across>
+        <IconButton
+          icon={running ? 'pause' : 'play'}
+          label={running ? 'Pause' : 'Play'}
+          look="filled"
+          onPress={toggle}
+        />
+        <Slider
+          hideLabel
+          label="Position"
+          valueText={formatClock(ms / 1000)}
+          value={ms}
+          min={0}
+          max={durationMs}
+          style={styles.position}
+          onChange={(to) => {
+            setPaused(true);
+            setMs(to);
+          }}
+        />
+      </Across>
+      <Across style={styles.actions}>
+        <Button small icon="share-outline" label="Export GIF" onPress={share} />
+        <Button small label="Done" onPress={onDone} />
+      </Across>
+      {progress}
+    </Floating>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: { flex: 1, paddingRight: 8 },
+  actions: { justifyContent: 'space-between', paddingHorizontal: 4 },
+});

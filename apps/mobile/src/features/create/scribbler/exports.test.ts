@@ -1,0 +1,78 @@
+import { inflateSync } from 'node:zlib';
+import { PDFDocument, PDFRawStream, type PDFArray } from '@cantoo/pdf-lib';
+import { frameOf, inkScene, onPaper, pointsOf } from '../kit/export/scene';
+import { svgOf } from '../kit/export/svg';
+import { toPaper } from '../kit/easel/camera';
+import { boxAround, encloses } from '../kit/ink/geometry';
+import { areaOf } from '../kit/ink/mark';
+import { desk, line, MARKER } from '../kit/testing/desk';
+import { pdfOf } from './pdf';
+import { Replay, replayGif } from './replay';
+
+/** A marker line with a gap erased in it, then a highlight over that. */
+function drawing() {
+  const hands = desk();
+  const { easel, draw } = hands;
+  easel.pickUp(MARKER);
+  draw(line(50, 100, 350, 100, 100));
+  easel.pickUp({ ...MARKER, color: '#f5c542', highlight: true });
+  draw(line(100, 60, 100, 300, 50));
+  easel.pickUp({ kind: 'eraser', size: 30, wholeStrokes: false });
+  draw(line(200, 60, 200, 140));
+  const content = easel.sketch.content.get();
+  return { ...hands, content, scene: inkScene(frameOf(content), content.marks, 'dark') };
+}
+
+test('an SVG is framed round the ink, with highlights beneath and black turned white on dark', () => {
+  const svg = svgOf(drawing().scene);
+  expect(svg).toContain('width="352" height="292"');
+  expect(
+    [...svg.matchAll(/<path fill="(.{7})"( fill-opacity)?/g)].map(([, color, faded]) => [
+      color,
+      !!faded,
+    ]),
+  ).toEqual([
+    ['#f5c542', true],
+    ['#f3f4f8', false],
+  ]);
+});
+
+test('a PDF is one page of the same frame, with the same points as vectors', async () => {
+  const { scene, content } = drawing();
+  const pdf = await PDFDocument.load(await pdfOf(onPaper(scene, 'lined'), 'Plan (1)'));
+  expect([pdf.getTitle(), pdf.getPages().map((page) => page.getSize())]).toEqual([
+    'Plan (1)',
+    [pointsOf(scene.frame)],
+  ]);
+  const stream = (pdf.getPage(0).node.Contents() as PDFArray).lookup(0, PDFRawStream);
+  const operators = inflateSync(stream.contents).toString();
+  for (const { x, y } of content.marks.flatMap(areaOf).flat())
+    expect(operators).toContain(`\n${x} ${y} `);
+});
+
+test('replay grows each stroke in turn, and never shows erased ink', () => {
+  const { easel, content } = drawing();
+  const replay = new Replay(content.marks);
+  const gap = toPaper(easel.camera.get(), { x: 200, y: 100 });
+  const shownAt = (ms) => Object.values(replay.at(ms)).flat();
+  expect(shownAt(0)).toEqual([]);
+  expect(boxAround(shownAt(350)).right).toBeCloseTo(
+    toPaper(easel.camera.get(), { x: 135, y: 0 }).x,
+    -3.3,
+  );
+  expect(shownAt(900).some(({ highlight }) => highlight)).toBe(false);
+  expect(shownAt(replay.durationMs)).toEqual(content.marks);
+  for (let ms = 0; ms < replay.durationMs; ms += 20) {
+    expect(encloses(shownAt(ms).flatMap(areaOf), gap)).toBe(false);
+  }
+});
+
+test('a long replay is sped up, and its GIF draws each finished mark once', () => {
+  const { draw, easel, marks } = desk();
+  for (let stroke = 0; stroke < 300; stroke++) draw(line(stroke, 10, stroke, 90));
+  const replay = new Replay(marks());
+  const sheet = onPaper(inkScene(frameOf(easel.sketch.content.get()), [], 'plain'), 'plain');
+  const { frames } = replayGif(replay, sheet, 'plain');
+  const kept = frames.map(({ layers }) => layers[2].keep ?? '').join('');
+  expect([replay.durationMs, kept.match(/M-?\d+ /g).length]).toEqual([15_000, 300]);
+});

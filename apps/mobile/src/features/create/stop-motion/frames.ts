@@ -1,0 +1,67 @@
+import { UserError } from '@/core/errors';
+import type { GifOrder } from '@/device/raster/types';
+import type { Stage } from '../kit/easel/stage';
+import { inkScene } from '../kit/export/scene';
+import { svgOf } from '../kit/export/svg';
+import { makeMark, type Mark } from '../kit/ink/mark';
+import { PAGES } from '../kit/sketch/kinds';
+import type { Content } from '../kit/sketch/Sketch';
+
+export const MOST_FRAMES = 600;
+export const FPS = { least: 1, most: 24 };
+const GIF_SIZE = { width: 720, height: 720 };
+
+export interface Frame {
+  id: number;
+  marks: Mark[];
+}
+
+export function framesOf({ marks, setup }: Content): Frame[] {
+  const frames = new Map(setup.frames.map((id): [number, Frame] => [id, { id, marks: [] }]));
+  for (const mark of marks) frames.get(mark.frame)?.marks.push(mark);
+  return [...frames.values()];
+}
+
+function position(stage: Stage): { frames: number[]; at: number } {
+  const frames = [...stage.sketch.content.get().setup.frames];
+  return { frames, at: frames.indexOf(stage.frame.get()) };
+}
+
+/** Puts a frame after the one in hand, and turns to it. */
+export function addFrame(stage: Stage, marks: readonly Mark[] = []): void {
+  const { frames, at } = position(stage);
+  if (frames.length >= MOST_FRAMES)
+    throw new UserError(`An animation holds up to ${MOST_FRAMES} frames.`);
+  const frame = Math.max(...frames) + 1;
+  frames.splice(at + 1, 0, frame);
+  stage.sketch.arrange({ frames }, { add: marks.map((mark) => makeMark({ ...mark, frame })) });
+  stage.frame.set(frame);
+}
+
+export function duplicateFrame(stage: Stage): void {
+  addFrame(stage, stage.marks());
+}
+
+export function moveFrame(stage: Stage, by: -1 | 1): void {
+  const { frames, at } = position(stage);
+  if (frames[at + by] === undefined) return;
+  frames.splice(at + by, 0, ...frames.splice(at, 1));
+  stage.sketch.arrange({ frames });
+}
+
+/** The only frame is emptied instead. */
+export function deleteFrame(stage: Stage): void {
+  const { frames, at } = position(stage);
+  if (frames.length > 1) frames.splice(at, 1);
+  stage.sketch.arrange({ frames }, { remove: stage.marks() });
+  stage.frame.set(frames[Math.max(0, at - 1)]!);
+}
+
+export function animationGif(content: Content): GifOrder {
+  const { fps, paper } = content.setup;
+  const frames = framesOf(content).map(({ marks }) => ({
+    durationMs: 1000 / fps,
+    layers: [{ show: svgOf(inkScene(PAGES.animation, marks, paper), GIF_SIZE) }],
+  }));
+  return { ...GIF_SIZE, frames };
+}

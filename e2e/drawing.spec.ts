@@ -1,0 +1,392 @@
+import type { Page } from '@playwright/test';
+import { PNG } from 'pngjs';
+import { button, downloadFrom, field, pickWith, shoot, text } from './support/actions';
+import {
+  canvas,
+  decodeGif,
+  decodePng,
+  difference,
+  draw,
+  isDark,
+  line,
+  onScreen,
+  pixelAt,
+  radio,
+  saved,
+  sheetClosed,
+  touch,
+  type Picture,
+  type Spot,
+} from './support/drawing';
+import { expect, test } from './support/test';
+
+async function open(page: Page, tool = 'scribbler') {
+  await page.goto(`/tool/${tool}`);
+  await expect(canvas(page)).toBeVisible();
+}
+
+async function choose(page: Page, opener: string, ...items: (string | RegExp)[]) {
+  await button(page, opener).click();
+  for (const item of items)
+    await page.getByRole('dialog').getByRole('button', { name: item }).click();
+}
+
+async function exported(page: Page, format: string, ...choices: string[]) {
+  await button(page, 'Export').click();
+  for (const choice of [format, ...choices]) await radio(page, choice).click();
+  const file = await downloadFrom(page, () => button(page, `Export ${format}`).click());
+  await sheetClosed(page);
+  return file;
+}
+
+/** Waits until each spot is dark or not, as given. */
+const expectInk = (page: Page, spots: Spot[], wanted: boolean[]) =>
+  expect
+    .poll(async () => {
+      const screen = await onScreen(page);
+      return spots.map(([x, y]) => isDark(screen, x, y));
+    })
+    .toEqual(wanted);
+
+const darkIn = (picture: Picture, x: number) =>
+  Array.from({ length: picture.height }, (_, y) => isDark(picture, x, y)).filter(Boolean).length;
+
+test('pressure, a partial erase and a reload reach the PNG and the SVG alike', async ({
+  page,
+  context,
+}) => {
+  await open(page);
+  await draw(page, line([40, 300, 0.05], [340, 300, 1], 20));
+  await radio(page, 'Highlighter').click();
+  await draw(page, [
+    ...line([80, 360], [160, 440]),
+    ...line([160, 440], [160, 360]),
+    ...line([160, 360], [80, 440]),
+  ]);
+  await draw(page, line([260, 280], [260, 330]));
+  await radio(page, 'Eraser').click();
+  await draw(page, line([190, 270], [190, 330]));
+  await shoot(page, 'eraser');
+  await saved(page);
+  await page.reload();
+  await expectInk(
+    page,
+    [
+      [100, 300],
+      [190, 300],
+      [260, 300],
+    ],
+    [true, false, true],
+  );
+  const screen = await onScreen(page);
+  expect(pixelAt(screen, 120, 400)).toEqual(pixelAt(screen, 100, 380));
+
+  const { name, bytes } = await exported(page, 'PNG', '4×');
+  expect(name).toBe('Drawing 1.png');
+  const png = decodePng(bytes);
+  const column = (x: number) => darkIn(png, (x - 23) * 4);
+  expect(column(320)).toBeGreaterThan(column(60) * 2);
+  expect(column(190)).toBe(0);
+
+  await page.mouse.move(100, 500);
+  await page.mouse.wheel(0, -400);
+  await expect(button(page, /^Zoom 223%/)).toBeVisible();
+  const svg = (await exported(page, 'SVG')).bytes.toString();
+  const viewer = await context.newPage();
+  await viewer.setViewportSize({ width: png.width, height: png.height });
+  await viewer.setContent(
+    `<style>body{margin:0}svg{display:block;width:100vw;height:100vh}</style>${svg}`,
+  );
+  expect(difference(png, decodePng(await viewer.screenshot({ scale: 'css' })))).toBeLessThan(
+    0.0005,
+  );
+  await viewer.close();
+
+  expect((await exported(page, 'PDF')).bytes.subarray(0, 5).toString()).toBe('%PDF-');
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(page, 'Export').click();
+  await radio(page, 'PNG').click();
+  await page.getByRole('switch', { name: 'Transparent' }).click();
+  await shoot(page, 'export');
+  await button(page, 'Copy').click();
+  await expect(text(page, 'Copied')).toBeVisible();
+  expect(await page.evaluate(async () => (await navigator.clipboard.read())[0].types)).toEqual([
+    'image/png',
+  ]);
+  const clear = decodePng((await exported(page, 'PNG', '1×')).bytes);
+  expect([clear.width * 4, pixelAt(clear, 1, 1)[3]]).toEqual([png.width, 0]);
+});
+
+test('fingers draw from the edge, pinch and tap to undo; so do keys', async ({ newDevice }) => {
+  const page = await newDevice({ hasTouch: true });
+  await open(page);
+  await radio(page, 'Marker').click();
+  await touch(
+    page,
+    line([1, 300], [200, 300]).map((spot) => [spot]),
+  );
+  await expectInk(
+    page,
+    [
+      [4, 300],
+      [150, 300],
+    ],
+    [true, true],
+  );
+  await touch(page, [
+    [[100, 500]],
+    [
+      [100, 500],
+      [200, 500],
+    ],
+  ]);
+  await expectInk(
+    page,
+    [
+      [150, 300],
+      [100, 500],
+    ],
+    [false, false],
+  );
+  await touch(page, [
+    [
+      [100, 500],
+      [200, 500],
+      [300, 500],
+    ],
+  ]);
+  await expectInk(page, [[150, 300]], [true]);
+  await page.keyboard.press('Control+z');
+  await expect(button(page, 'Undo')).toBeDisabled();
+  await page.keyboard.press('Control+Shift+z');
+  await expect(button(page, 'Redo')).toBeDisabled();
+
+  await touch(
+    page,
+    line([150, 400], [100, 400]).map(([x, y]): Spot[] => [
+      [x, y],
+      [400 - x, y],
+    ]),
+  );
+  await expect(button(page, /^Zoom 200%/)).toBeVisible();
+  await expectInk(
+    page,
+    [
+      [100, 200],
+      [100, 300],
+      [120, 400],
+    ],
+    [true, false, false],
+  );
+
+  await choose(page, 'More', /^Clear/);
+  await sheetClosed(page);
+  await expectInk(page, [[100, 200]], [false]);
+  await button(page, 'Undo').click();
+  await expect(button(page, 'Undo')).toBeEnabled();
+  await expect(button(page, 'Redo')).toBeEnabled();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await choose(page, 'More', 'Fit to drawing');
+  await sheetClosed(page);
+  await expectInk(page, [[422, 195]], [true]);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expectInk(page, [[195, 422]], [true]);
+});
+
+test('symmetry, shapes, the lasso and replay', async ({ page }) => {
+  await open(page);
+  await button(page, 'Symmetry').click();
+  await radio(page, 'Radial').click();
+  await shoot(page, 'symmetry');
+  await button(page, 'Close').click();
+  await sheetClosed(page);
+  await radio(page, 'Indigo').click();
+  const petal = Array.from({ length: 41 }, (_, step): Spot => {
+    const angle = (step / 40) * 2 * Math.PI;
+    return [195 + 26 * Math.sin(angle) + (step % 2), 330 + 66 * Math.cos(angle)];
+  });
+  await draw(page, petal, () =>
+    expect(canvas(page).locator('path[fill="#4c3fcb"]')).toHaveCount(1),
+  );
+  await radio(page, 'Highlighter').click();
+  await draw(page, line([195, 360], [195, 300]));
+  await radio(page, 'Pen').click();
+  await shoot(page, 'scribbler');
+  await button(page, 'Colour and size').click();
+  await shoot(page, 'brush');
+  await radio(page, 'Any colour').click();
+  await field(page, 'Hex code').fill('102A3C');
+  await shoot(page, 'mixer');
+  await button(page, 'Close').click();
+  await sheetClosed(page);
+  await expect(radio(page, '#102a3c')).toBeChecked();
+
+  await choose(page, 'More', 'Replay');
+  await expect(button(page, 'Play')).toBeVisible();
+  await shoot(page, 'replay');
+  const frames = await decodeGif(
+    page,
+    (await downloadFrom(page, () => button(page, 'Export GIF').click())).bytes,
+  );
+  const [first, last] = [frames[0].picture(), frames.at(-1).picture()];
+  expect(frames.length).toBeGreaterThan(3);
+  expect(difference(first, last)).toBeGreaterThan(0.02);
+  await sheetClosed(page);
+  await button(page, 'Done').click();
+
+  await choose(page, 'More', 'New drawing');
+  await sheetClosed(page);
+  await draw(page, line([100, 300], [160, 300]));
+  await radio(page, 'Lasso').click();
+  await draw(page, [
+    [70, 270],
+    [190, 270],
+    [190, 330],
+    [70, 330],
+    [70, 275],
+  ]);
+  await expect(text(page, '1 selected')).toBeVisible();
+  await draw(page, line([130, 300], [130, 400]), () =>
+    expectInk(
+      page,
+      [
+        [130, 300],
+        [130, 400],
+      ],
+      [false, true],
+    ),
+  );
+  await button(page, 'Duplicate').click();
+  await radio(page, 'Red').click();
+  await shoot(page, 'lasso');
+  await expect
+    .poll(async () => pixelAt(await onScreen(page), 150, 420))
+    .toEqual([228, 86, 74, 255]);
+  await button(page, 'Delete').click();
+  await expectInk(
+    page,
+    [
+      [130, 400],
+      [150, 420],
+    ],
+    [true, false],
+  );
+});
+
+test('a photo to draw on, and the gallery', async ({ page }) => {
+  await open(page);
+  const photo = new PNG({ width: 80, height: 60 });
+  photo.data.fill(Buffer.from([40, 160, 220, 255]));
+  const file = { name: 'sky.png', mimeType: 'image/png', buffer: PNG.sync.write(photo) };
+  await pickWith(page, () => choose(page, 'More', 'Paper', 'Draw on a photo'), file);
+  await expect(page.getByTestId('photo')).toBeVisible();
+  await sheetClosed(page);
+  await draw(page, line([100, 422], [290, 422]));
+  const png = decodePng((await exported(page, 'PNG', '2×')).bytes);
+  expect([png.width, png.height, isDark(png, 600, 450)]).toEqual([1200, 900, true]);
+  expect(pixelAt(png, 20, 20)[2]).toBeCloseTo(220, -1);
+  await choose(page, 'More', 'Paper', 'Dark');
+  await sheetClosed(page);
+  await shoot(page, 'photo');
+
+  await choose(page, 'More', 'Gallery');
+  await choose(page, 'More for Drawing 1', 'Rename');
+  await field(page, 'Name').fill('Sky');
+  await button(page, 'Save').click();
+  await choose(page, 'More for Sky', 'Duplicate');
+  await expect(page.getByTestId('thumbnail')).toHaveCount(2);
+  await shoot(page, 'gallery');
+  await choose(page, 'More for Sky', 'Delete');
+  await expect(button(page, 'Open Sky')).toBeHidden();
+  await button(page, 'Undo').filter({ visible: true }).click();
+  await expect(button(page, 'Open Sky')).toBeVisible();
+  await button(page, 'Open Sky copy').click();
+  await expect(page.getByTestId('photo')).toBeVisible();
+  await button(page, 'More').click();
+  await expect(page.getByRole('heading', { name: 'Sky copy' })).toBeVisible();
+  await shoot(page, 'menu');
+});
+
+test('a failed save is shown, and Retry keeps the stroke', async ({ page }) => {
+  await open(page);
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    Object.assign(window, { freeSpace: () => (IDBObjectStore.prototype.put = put) });
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('full', 'QuotaExceededError');
+    };
+  });
+  await draw(page, line([100, 400], [300, 400]));
+  await expect(text(page, 'Not saved. Storage is full.')).toBeVisible();
+  await shoot(page, 'unsaved');
+  await page.evaluate('freeSpace(); 0');
+  await button(page, 'Retry').click();
+  await expect(text(page, 'Not saved')).toBeHidden();
+  await page.reload();
+  await expectInk(page, [[200, 400]], [true]);
+});
+
+/** A spot given as shares of the page. */
+async function spotter(page: Page) {
+  const { width, height } = await canvas(page).boundingBox();
+  return (x: number, y: number): Spot => [x * width, y * height];
+}
+
+test('Paint keeps a painting, and exports its page', async ({ page }) => {
+  await open(page, 'paint');
+  const at = await spotter(page);
+  await radio(page, 'Red').click();
+  await radio(page, 'Filled rectangle').click();
+  await draw(page, [at(0.1, 0.1), at(0.5, 0.4)]);
+  await radio(page, 'Indigo').click();
+  await radio(page, 'Filled ellipse').click();
+  await draw(page, [at(0.9, 0.8), at(0.5, 0.5)]);
+  await radio(page, 'Black').click();
+  await radio(page, 'Line').click();
+  await draw(page, [at(0.1, 0.9), at(0.5, 0.1), at(0.9, 0.9)]);
+  await radio(page, 'Eraser').click();
+  await draw(page, [at(0.3, 0.25)]);
+  await saved(page);
+  await page.reload();
+  const { name, bytes } = await downloadFrom(page, () => button(page, 'Export PNG').click());
+  await shoot(page, 'paint');
+  const png = decodePng(bytes);
+  const color = (x: number, y: number) => pixelAt(png, x * png.width, y * png.height).slice(0, 3);
+  expect([name, png.width, png.height]).toEqual(['Painting 1.png', 1080, 1620]);
+  expect([color(0.15, 0.15), color(0.7, 0.65), color(0.5, 0.9)]).toEqual([
+    [228, 86, 74],
+    [76, 63, 203],
+    [22, 23, 27],
+  ]);
+  for (const bare of [color(0.3, 0.25), color(0.52, 0.52)]) expect(bare).toEqual([255, 255, 255]);
+});
+
+test('Stop motion exports a GIF of the drawn frames, in order and to length', async ({ page }) => {
+  await open(page, 'stop-motion');
+  const at = await spotter(page);
+  const columns = [0.2, 0.5, 0.8];
+  for (const x of columns) {
+    if (x > 0.2) await button(page, 'Add frame').click();
+    await draw(page, [at(x, 0.3), at(x, 0.7)]);
+  }
+  await expect(page.getByTestId('onion-skin').locator('path')).toHaveCount(1);
+  await shoot(page, 'stop-motion');
+  await radio(page, 'Frame 3').click();
+  await button(page, 'Move earlier').click();
+  await sheetClosed(page);
+  await button(page, 'Duplicate frame').click();
+  await button(page, 'Play').click();
+  await expectInk(page, [at(0.5, 0.5)], [true]);
+  await button(page, 'Stop').click();
+  await saved(page);
+  await page.reload();
+
+  const { bytes } = await downloadFrom(page, () => button(page, 'Export GIF').click());
+  const frames = await decodeGif(page, bytes);
+  const inked = frames.map(({ picture }) => {
+    const frame = picture();
+    return columns.filter((x) => isDark(frame, x * frame.width, frame.height / 2));
+  });
+  expect(inked).toEqual([[0.2], [0.8], [0.8], [0.5]]);
+  expect(frames.reduce((sum, { ms }) => sum + ms, 0)).toBe(500);
+});
