@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
   layer: {
     position: 'absolute',
     // A browser then keeps each layer's pixels, as a phone does.
-    ...Platform.select({ web: { willChange: 'transform' } as ViewStyle }),
+    ...Platform.select({ web: { willChange: 'transform' } }),
   },
 });
