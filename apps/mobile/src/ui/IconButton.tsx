@@ -22,12 +22,15 @@ export function IconButton({
   look = 'round',
   tone,
   size = TARGET,
+  style,
   ...rest
 }: Props): ReactElement {
   const colors = useColors();
   const Ground = look === 'round' ? Floating : View;
+  // A round button may float over a picture, so only its icon fades.
+  const faded = rest.disabled && look === 'round';
   return (
-    <Tap aria-label={label} {...rest}>
+    <Tap aria-label={label} style={[style, faded && styles.solid]} {...rest}>
       <Ground
         style={[
           styles.disc,
@@ -39,10 +42,14 @@ export function IconButton({
           name={icon}
           size={Math.round(size * 0.48)}
           tone={look === 'filled' ? 'onAccent' : tone}
+          color={faded ? `${colors.faint}77` : undefined}
         />
       </Ground>
     </Tap>
   );
 }
 
-const styles = StyleSheet.create({ disc: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center' },
+  solid: { opacity: 1 },
+});

@@ -23,7 +23,7 @@ export function Tap({ onPress, onLongPress, style, disabled, ...rest }: TapProps
       disabled={disabled}
       onPress={onPress && (() => attempt(onPress))}
       onLongPress={onLongPress && (() => attempt(onLongPress))}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
       {...rest}
     />
   );
