@@ -3,13 +3,16 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ToolScreen, useTool } from '@/runtime/ToolScreen';
 import { showMenu, type MenuItem } from '@/ui/dialogs';
 import { IconButton } from '@/ui/IconButton';
-import { HistoryButtons } from './controls/HistoryButtons';
+import { HistoryButton } from './controls/HistoryButton';
 import { libraryItems } from './controls/menu';
 import { SaveWarning } from './controls/SaveWarning';
 import type { Easel } from './easel/Easel';
 import type { Box } from './ink/geometry';
 import type { Mark } from './ink/mark';
 import { Page } from './view/Page';
+
+/** On a narrower screen the title needs its place in the bar. */
+const ROOM_FOR_REDO = 375;
 
 interface Props {
   easel: Easel;
@@ -25,15 +28,22 @@ export function PageScreen({ easel, page, ghost, menu, children }: Props): React
   const { id } = useTool();
   const { width, height } = useWindowDimensions();
   const sideways = width > height;
+  const narrow = width < ROOM_FOR_REDO;
+  const redo: MenuItem = { label: 'Redo', icon: 'arrow-redo', run: () => easel.redo() };
   const more = (): Promise<void> =>
-    showMenu(easel.drawing.record().name, [...libraryItems(id, easel), ...menu()]);
+    showMenu(easel.drawing.record().name, [
+      narrow && easel.sketch.canRedo.get() && redo,
+      ...libraryItems(id, easel),
+      ...menu(),
+    ]);
   return (
     <ToolScreen
       scroll={false}
       wide
       actions={
         <>
-          <HistoryButtons easel={easel} />
+          <HistoryButton easel={easel} step="undo" />
+          {!narrow && <HistoryButton easel={easel} step="redo" />}
           <IconButton icon="ellipsis-horizontal" label="More" onPress={more} />
         </>
       }

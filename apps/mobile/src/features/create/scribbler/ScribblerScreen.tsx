@@ -12,7 +12,7 @@ import { useActive } from '@/ui/useActive';
 import { useCell } from '../kit/cell';
 import { defineBrush } from '../kit/controls/brush';
 import { Dock, LIFT } from '../kit/controls/Dock';
-import { HistoryButtons } from '../kit/controls/HistoryButtons';
+import { HistoryButton } from '../kit/controls/HistoryButton';
 import { clearItem, libraryItems } from '../kit/controls/menu';
 import { SaveWarning } from '../kit/controls/SaveWarning';
 import type { Easel } from '../kit/easel/Easel';
@@ -90,7 +90,8 @@ function Editor({ easel }: { easel: Easel }): ReactElement {
           <View style={[styles.fill, styles.over]} />
           {showing !== 'replay' && (
             <>
-              <HistoryButtons easel={easel} style={styles.round} />
+              <HistoryButton easel={easel} step="undo" style={styles.round} />
+              <HistoryButton easel={easel} step="redo" style={styles.round} />
               <IconButton
                 icon="share-outline"
                 label="Export"

@@ -27,7 +27,7 @@ const ERASERS = [
 ];
 
 /** Paper can be any shade, the controls' own among them, so what floats over it has a shadow. */
-export const LIFT = '0 1px 6px #10203038';
+export const LIFT = '0 0 0 1px #FFFFFF24, 0 1px 6px #10203038';
 
 export const dockFace: ViewStyle = {
   width: '100%',
@@ -127,12 +127,14 @@ export function Dock({ easel, preference, tools, full, children }: Props): React
         </View>
         <Across style={styles.settings}>
           {full && brush.tool === 'eraser' ? (
-            <Segments
-              label="Eraser"
-              options={ERASERS}
-              value={brush.wholeStrokes}
-              onChange={(wholeStrokes) => setBrush({ ...brush, wholeStrokes })}
-            />
+            <View style={styles.erasers}>
+              <Segments
+                label="Eraser"
+                options={ERASERS}
+                value={brush.wholeStrokes}
+                onChange={(wholeStrokes) => setBrush({ ...brush, wholeStrokes })}
+              />
+            </View>
           ) : (
             <>
               {swatches.map((each) => (
@@ -181,6 +183,7 @@ const styles = StyleSheet.create({
   place: { pointerEvents: 'box-none' },
   tools: { flexDirection: 'row', justifyContent: 'space-between' },
   settings: { gap: 0 },
+  erasers: { width: 190 },
   slider: { flex: 1, paddingHorizontal: 6 },
   preview: {
     position: 'absolute',

@@ -118,7 +118,7 @@ export class Touches {
 
   private move(track: Track, contact: Contact): void {
     const { drawing, moving, waiting } = this;
-    const before = moving?.tracks.map(({ last }) => last);
+    const before = moving?.tracks.map(({ first, last }) => (moving.moved ? last : first));
     track.last = contact;
     track.reach = Math.max(track.reach, distance(track.first, contact));
     if (drawing?.track === track) drawing.action.move(contact);
