@@ -2,6 +2,9 @@
 const { join } = require('node:path');
 const { shimFor } = require('@toolkit/link/shims');
 const { build } = require('esbuild');
+const { writeCodeCache } = require('./bin/codeCache');
+
+const outfile = join(process.argv[2] ?? join(__dirname, 'dist'), 'phone-toolkit.js');
 
 const socketIoShims = {
   name: 'socket.io shims',
@@ -15,13 +18,13 @@ const socketIoShims = {
 
 build({
   entryPoints: [join(__dirname, 'src/main.ts')],
-  outfile: join(process.argv[2] ?? join(__dirname, 'dist'), 'phone-toolkit.js'),
+  outfile,
   bundle: true,
   platform: 'node',
   target: 'node20',
   minify: true,
   external: ['bufferutil', 'utf-8-validate'],
   plugins: [socketIoShims],
-}).catch(() => {
-  process.exitCode = 1;
-});
+}).then(
+() => writeCodeCache(outfile),
+() => (process.exitCode = 1));

@@ -14,7 +14,7 @@ let command: ReturnType<typeof buildCommand>;
 let inbox: string;
 
 beforeAll(() => {
-  command = buildCommand(join(root, 'apps/desktop/dist'));
+  command = buildCommand(join(root, 'apps/desktop'));
 });
 beforeEach(() => {
   inbox = fs.mkdtempSync(join(root, 'inbox-'));

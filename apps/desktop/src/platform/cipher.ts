@@ -1,8 +1,8 @@
 import {
   createCipheriv,
   createDecipheriv,
-  createHash,
   createSecretKey,
+  hash,
   randomBytes,
   webcrypto,
 } from 'node:crypto';
@@ -28,7 +28,7 @@ function joined(pieces: readonly Uint8Array[]): Uint8Array {
 export const nodeCipher: Cipher = {
   randomBytes,
   async sha256(bytes) {
-    if (bytes.length < THREADED_HASH_BYTES) return createHash('sha256').update(bytes).digest();
+    if (bytes.length < THREADED_HASH_BYTES) return hash('sha256', bytes, 'buffer');
     return new Uint8Array(await webcrypto.subtle.digest('SHA-256', bytes));
   },
   async importKey(bytes) {

@@ -1,15 +1,17 @@
 import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-/** Bundles the command into a folder, and returns a way to start it. */
+/** Builds the command in a folder, and returns a way to start it. */
 export function buildCommand(folder: string) {
-  execFileSync(process.execPath, [join(__dirname, '../../build.js'), folder]);
+  execFileSync(process.execPath, [join(__dirname, '../../build.js'), join(folder, 'dist')]);
+  cpSync(join(__dirname, '../../bin'), join(folder, 'bin'), { recursive: true });
   const started: ChildProcess[] = [];
 
   function start(...args: string[]) {
-    const child = spawn(process.execPath, [join(folder, 'phone-toolkit.js'), ...args]);
+    const child = spawn(process.execPath, [join(folder, 'bin/phone-toolkit.js'), ...args]);
     started.push(child);
     const lines: string[] = [];
     const reader = createInterface(child.stdout).on('line', (line) => lines.push(line));
