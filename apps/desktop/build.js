@@ -26,5 +26,6 @@ build({
   external: ['bufferutil', 'utf-8-validate'],
   plugins: [socketIoShims],
 }).then(
-() => writeCodeCache(outfile),
-() => (process.exitCode = 1));
+  () => writeCodeCache(outfile),
+  () => (process.exitCode = 1),
+);

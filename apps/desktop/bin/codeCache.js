@@ -8,7 +8,10 @@ const cacheOf = (bundle) => `${bundle}.cache`;
 const MAKER = Buffer.from(`${process.version} ${process.platform} ${process.arch}\n`);
 
 const compile = (filename, cachedData) =>
-  new Script(`(function (require, __dirname) {${readFileSync(filename, 'utf8')}\n})`, { filename, cachedData });
+  new Script(`(function (require, __dirname) {${readFileSync(filename, 'utf8')}\n})`, {
+    filename,
+    cachedData,
+  });
 
 exports.writeCodeCache = (bundle) => {
   const { setFlagsFromString } = require('node:v8');

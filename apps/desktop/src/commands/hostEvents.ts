@@ -14,6 +14,8 @@ export type HostEvent =
   | { event: 'received'; peerName: string; path: string; bytes: number; checksum: string }
   | { event: 'failed'; peerName: string; fileName: string; cause: string; message: string };
 
+const FORGET_AFTER_MS = 5000;
+
 const isIn = (peer?: PeerStatus): boolean => peer !== undefined && peer.state !== 'closed';
 
 function* changesBetween(before: Session, now: Session): Generator<HostEvent> {
@@ -48,9 +50,12 @@ export function watchHost(link: Link, report: (event: HostEvent) => void): void 
     for (const event of changesBetween(before, now)) report(event);
     before = now;
   });
+  const received: string[] = [];
   link.transfers.onSettled((transfer) => {
     report(outcomeOf(transfer));
     // A host may run for weeks. Failed files stay, since their sender may retry them.
-    if (transfer.state === 'done') link.transfers.forget([transfer.id]);
+    if (transfer.state === 'done' && received.push(transfer.id) === 1) {
+      setTimeout(() => link.transfers.forget(received.splice(0)), FORGET_AFTER_MS);
+    }
   });
 }

@@ -1,5 +1,5 @@
 import * as fs from 'node:fs';
-import { join, resolve } from 'node:path';
+import { join, resolve, sep } from 'node:path';
 import type { Destination, Inbox, InboxEntry, Part } from '@toolkit/link';
 import { readAt, writeAt } from './io';
 
@@ -10,6 +10,17 @@ const codeOf = (error: unknown): unknown =>
 
 const entriesOf = (path: string): fs.Dirent[] =>
   fs.existsSync(path) ? fs.readdirSync(path, { withFileTypes: true }) : [];
+
+/** Makes the folder only if the work misses it, which saves a system call for most files. */
+async function inFolder<T>(folder: string, work: () => T | Promise<T>): Promise<T> {
+  try {
+    return await work();
+  } catch (error) {
+    if (codeOf(error) !== 'ENOENT') throw error;
+    fs.mkdirSync(folder, { recursive: true });
+    return work();
+  }
+}
 
 /** Renaming would replace what is there, and linking refuses to. Returns false if it is taken. */
 function moveUnlessTaken(from: string, to: string): boolean {
@@ -57,13 +68,7 @@ export class FolderInbox implements Inbox {
     const path = this.pathOf(key);
     // Making a deleted part afresh would leave a hole where its first chunks were.
     if (offset > 0 && fs.statSync(path).size < offset) throw new Error('The part was cut short');
-    try {
-      await writeAt(path, offset, bytes);
-    } catch (error) {
-      if (codeOf(error) !== 'ENOENT') throw error;
-      fs.mkdirSync(this.parts, { recursive: true });
-      await writeAt(path, offset, bytes);
-    }
+    await inFolder(this.parts, () => writeAt(path, offset, bytes));
   }
 
   async removePart(key: string): Promise<void> {
@@ -81,15 +86,15 @@ export class FolderInbox implements Inbox {
 
   async finish(key: string, { folders, name, modifiedAt }: Destination): Promise<string | null> {
     const part = this.pathOf(key);
-    const folder = join(this.root, ...folders);
-    if (!fs.existsSync(folder)) fs.mkdirSync(folder, { recursive: true });
+    const folder = [this.root, ...folders].join(sep);
     try {
       if (modifiedAt !== null) fs.utimesSync(part, new Date(), new Date(modifiedAt));
     } catch {
       // Not every file system lets a time be set, and the bytes matter more.
     }
-    const path = join(folder, name);
-    return moveUnlessTaken(part, path) ? path : null;
+    const path = folder + sep + name;
+    const isMoved = await inFolder(folder, () => moveUnlessTaken(part, path));
+    return isMoved ? path : null;
   }
 
   /** Leaves no hidden folder behind unless it holds something to resume. */
@@ -98,6 +103,6 @@ export class FolderInbox implements Inbox {
   }
 
   private pathOf(key: string): string {
-    return join(this.parts, key);
+    return this.parts + sep + key;
   }
 }

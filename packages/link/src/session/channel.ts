@@ -5,7 +5,6 @@ import { parseMessage, tagSchema } from '../wire/messages';
 import type { Message, Payload, SealedEvent } from '../wire/messages';
 import type { Envelope, Wire } from '../wire/wire';
 
-export const NO_BYTES = new Uint8Array(0);
 const MAX_UNREAD_BYTES = 64 * 2 ** 20;
 const MESSAGE_OVERHEAD_BYTES = 1024;
 
@@ -70,12 +69,12 @@ export class Channel {
   send<E extends SealedEvent>(
     event: E,
     payload: Payload<E>,
-    bytes: Uint8Array = NO_BYTES,
+    bytes: readonly Uint8Array[] = [],
     order = 0,
   ): void {
     if (this.isClosed) return;
     const json = encoder.encode(JSON.stringify([order, payload]));
-    const plain = [bytes, json, numberAsBytes(json.length, 4)];
+    const plain = [...bytes, json, numberAsBytes(json.length, 4)];
     const nonce = numberAsBytes(this.sentCount++, 12);
     const sealing = this.sendKey.seal(nonce, encoder.encode(event), plain).catch(() => null);
     this.outbound = this.outbound.then(async () => {

@@ -4,10 +4,11 @@ import { Derived, Signal } from '../observable';
 import type { Clock, Unsubscribe } from '../ports';
 import { CHUNK_BYTES, durableEvents } from '../wire/messages';
 import type { Message, Payload, SealedEvent } from '../wire/messages';
-import { NO_BYTES, type Channel } from './channel';
+import type { Channel } from './channel';
 import { RateLimit } from './rateLimit';
 import type { Peer, PeerState, PeerStatus } from './types';
 
+const NO_BYTES = new Uint8Array(0);
 const TICK_MS = 500;
 const HEARTBEAT_MS = 3000;
 const REDIAL_MS = 4000;
@@ -125,7 +126,7 @@ export class PairedPeer implements Peer {
   }
 
   /** Sends one of the link's own messages. */
-  post<E extends SealedEvent>(event: E, payload: Payload<E>, bytes?: Uint8Array): void {
+  post<E extends SealedEvent>(event: E, payload: Payload<E>, bytes?: Uint8Array[]): void {
     if (!(event in durableEvents)) return this.channel?.send(event, payload, bytes);
     if (this.hasEnded) return;
     const order = ++this.posted;
@@ -146,7 +147,7 @@ export class PairedPeer implements Peer {
     if (bytes.length > CHUNK_BYTES) throw new RangeError('Send anything over 1 MiB as a file.');
     const { channel } = this;
     if (!channel || this.state !== 'connected') return false;
-    channel.send(event, payload as Payload<E>, bytes);
+    channel.send(event, payload as Payload<E>, [bytes]);
     if (bytes.length) this.liveInFlight.push({ number: channel.sentCount, bytes: bytes.length });
     return true;
   }

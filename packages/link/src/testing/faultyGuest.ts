@@ -22,7 +22,7 @@ export async function faultyGuest(world: World, invitation: Invitation) {
     isClosed: false,
     wire,
     send: (event: string, payload: unknown, bytes?: Uint8Array) =>
-      channel.send(event as any, payload, bytes),
+      channel.send(event as any, payload, bytes && [bytes]),
   };
   channel.read({
     onMessage: (message) => guest.heard.push(message),

@@ -1,6 +1,8 @@
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import type { Cipher } from '../ports';
 import { CHUNK_BYTES } from '../wire/messages';
+
+const encoder = new TextEncoder();
 
 /** An empty file is one empty chunk. */
 export const chunkCount = (size: number): number => Math.max(1, Math.ceil(size / CHUNK_BYTES));
@@ -13,7 +15,7 @@ export const checksumOf = async (cipher: Cipher, bytes: Uint8Array): Promise<str
 
 /** The checksum of a file, or of its start: a hash over its chunks' checksums, written in hex. */
 export const checksumOfChunks = (cipher: Cipher, checksums: readonly string[]): Promise<string> =>
-  checksumOf(cipher, utf8ToBytes(checksums.join('')));
+  checksumOf(cipher, encoder.encode(checksums.join('')));
 
 /** The checksums of a file's first chunks. It stops short once they are no longer wanted. */
 export async function readChecksums(

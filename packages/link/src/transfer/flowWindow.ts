@@ -6,7 +6,7 @@ export const MAX_WINDOW_BYTES = 8 * CHUNK_BYTES;
 export const SLICE_OVERHEAD_BYTES = KIB;
 
 const PACES = {
-  bulk: { queueMs: 150, start: 512 * KIB, least: 128 * KIB, slice: CHUNK_BYTES },
+  bulk: { queueMs: 150, start: 512 * KIB, least: 256 * KIB, slice: CHUNK_BYTES },
   live: { queueMs: 20, start: 32 * KIB, least: 8 * KIB, slice: 64 * KIB },
 };
 

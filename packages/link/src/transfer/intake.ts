@@ -1,5 +1,5 @@
 import type { FileErrorCode } from '../errors';
-import { CHUNK_BYTES, type Payload } from '../wire/messages';
+import { CHUNK_BYTES, type Payload, type SliceHead } from '../wire/messages';
 import { checksumOf, checksumOfChunks, chunkCount, chunkLength } from './chunks';
 import { MAX_WINDOW_BYTES, SLICE_OVERHEAD_BYTES } from './flowWindow';
 import type { Shelf } from './shelf';
@@ -7,7 +7,7 @@ import type { SideContext } from './side';
 
 // An honest sender has one window in flight, and one more after a resend or a reconnection.
 const MAX_UNWRITTEN_BYTES = 5 * MAX_WINDOW_BYTES;
-const ACK_EVERY_BYTES = 64 * 1024;
+const ACK_EVERY_BYTES = 128 * 1024;
 
 /** One attempt at receiving one accepted file. */
 export interface Arrival {
@@ -61,7 +61,7 @@ export class Intake {
   }
 
   /** A slice of a file that is over, or whole already, is only confirmed. */
-  take(arrival: Arrival | undefined, head: Payload<'chunk'>, slice: Uint8Array): void {
+  take(arrival: Arrival | undefined, head: SliceHead, slice: Uint8Array): void {
     const cost = slice.length + SLICE_OVERHEAD_BYTES;
     this.unwrittenBytes += cost;
     if (this.unwrittenBytes > MAX_UNWRITTEN_BYTES)
@@ -86,7 +86,7 @@ export class Intake {
   }
 
   /** Returns the chunk that this slice completes, if it does. */
-  private assemble(arrival: Arrival, head: Payload<'chunk'>, slice: Uint8Array): Uint8Array | null {
+  private assemble(arrival: Arrival, head: SliceHead, slice: Uint8Array): Uint8Array | null {
     const length = chunkLength(arrival.size, head.index);
     const filled = head.at > 0 && this.assembly?.arrival === arrival ? this.assembly.filled : 0;
     // The sender may go back, even if its `resume` was lost with a connection, but never skip.
@@ -109,7 +109,7 @@ export class Intake {
 
   private async write(
     arrival: Arrival,
-    { index, checksum, fileChecksum }: Payload<'chunk'>,
+    { index, checksum, fileChecksum }: SliceHead,
     chunk: Uint8Array,
     actual: string | null,
   ): Promise<void> {
@@ -134,7 +134,7 @@ export class Intake {
   }
 
   /** Small slices that arrived together share one confirmation. */
-  private confirm({ transferId, index, serial }: Payload<'chunk'>, cost: number): void {
+  private confirm({ transferId, index, serial }: SliceHead, cost: number): void {
     const isFirst = this.unconfirmed === null;
     this.unconfirmed = { transferId, index, serial };
     this.unconfirmedBytes += cost;

@@ -1,13 +1,14 @@
 import type { FileErrorCode } from '../errors';
 import type { Cipher, Clock, FileSource, FileStamp, Unsubscribe } from '../ports';
 import type { PairedPeer } from '../session/pairedPeer';
-import { CHUNK_BYTES } from '../wire/messages';
+import { CHUNK_BYTES, MAX_SLICES_PER_MESSAGE, type SliceHead } from '../wire/messages';
 import { checksumOf, checksumOfChunks, chunkCount, chunkLength } from './chunks';
 import { FlowWindow, SLICE_OVERHEAD_BYTES } from './flowWindow';
 
 const ACK_TIMEOUT_MS = 15_000;
-const READ_AHEAD_CHUNKS = 16;
+const READ_AHEAD_CHUNKS = 32;
 const READ_AHEAD_BYTES = 3 * CHUNK_BYTES;
+const SHARED_MESSAGE_BYTES = 256 * 1024;
 const CHUNKS_BETWEEN_STATS = 16;
 
 /** One attempt at sending one accepted file. */
@@ -29,6 +30,12 @@ interface Loading {
   run: Run;
   index: number;
   chunk: Promise<{ bytes: Uint8Array; checksum: string } | FileErrorCode>;
+}
+
+interface Gathered {
+  run: Run;
+  head: SliceHead;
+  bytes: Uint8Array;
 }
 
 interface Slice {
@@ -53,6 +60,8 @@ export class Pump {
   private waitingFrom = 0;
   private ahead: Loading[] = [];
   private aheadBytes = 0;
+  private gathered: Gathered[] = [];
+  private gatheredBytes = 0;
   private inFlight: Slice[] = [];
   private inFlightBytes = 0;
   private serial = 0;
@@ -106,6 +115,7 @@ export class Pump {
       this.ahead.shift();
       this.aheadBytes -= chunkLength(loading.run.stamp.size, loading.index);
     }
+    this.flush();
     this.isRunning = false;
   }
 
@@ -145,7 +155,7 @@ export class Pump {
   }
 
   private async sendChunk(loading: Loading): Promise<void> {
-    const { peer, cipher, clock } = this.context;
+    const { cipher } = this.context;
     const { run, index } = loading;
     const isDropped = (): boolean => run.isOver || this.ahead[0] !== loading;
     const chunk = await loading.chunk;
@@ -157,14 +167,16 @@ export class Pump {
     const fileChecksum = isLast ? await checksumOfChunks(cipher, run.checksums) : undefined;
     let at = 0;
     do {
-      while (!isDropped() && !this.hasRoom()) await new Promise<void>((go) => (this.wake = go));
+      while (!isDropped() && !this.hasRoom()) {
+        this.flush();
+        await new Promise<void>((go) => (this.wake = go));
+      }
       if (isDropped()) return;
       const slice = bytes.subarray(at, at + this.window.sliceBytes);
-      const head = { transferId: run.transferId, index, at, serial: this.serial++ };
+      const head: SliceHead = { transferId: run.transferId, index, at, serial: this.serial++ };
       at += slice.length;
-      peer.post('chunk', at < bytes.length ? head : { ...head, checksum, fileChecksum }, slice);
-      const end = index * CHUNK_BYTES + at;
-      this.track({ run, serial: head.serial, end, length: slice.length, sentAt: clock.now() });
+      if (at === bytes.length) Object.assign(head, { checksum, fileChecksum });
+      this.gather({ run, head, bytes: slice });
     } while (at < bytes.length);
     if (fileChecksum) run.onSent(fileChecksum);
   }
@@ -175,9 +187,38 @@ export class Pump {
     return peer.state === 'connected' && this.inFlightBytes < this.window.bytes;
   }
 
-  private track(slice: Slice): void {
-    if (this.inFlight.push(slice) === 1) this.answeredAt = slice.sentAt;
-    this.inFlightBytes += slice.length + SLICE_OVERHEAD_BYTES;
+  /** Sealing and framing cost more than a small file's bytes, so those share a message. */
+  private gather(slice: Gathered): void {
+    const limit = Math.min(this.window.sliceBytes, SHARED_MESSAGE_BYTES);
+    if (this.gatheredBytes + slice.bytes.length > limit) this.flush();
+    this.gathered.push(slice);
+    this.gatheredBytes += slice.bytes.length;
+    this.inFlightBytes += slice.bytes.length + SLICE_OVERHEAD_BYTES;
+    const isFull = this.gathered.length >= MAX_SLICES_PER_MESSAGE || this.gatheredBytes + slice.bytes.length > limit;
+    if (isFull || slice.run.stamp.size > slice.bytes.length) this.flush();
+  }
+
+  private flush(): void {
+    const { peer, clock } = this.context;
+    const slices = this.gathered.splice(0);
+    const last = slices.at(-1);
+    if (!last) return;
+    this.gatheredBytes = 0;
+    const before = slices
+      .slice(0, -1)
+      .map(({ head, bytes }) => ({ ...head, length: bytes.length }));
+    const pieces = slices.map(({ bytes }) => bytes);
+    peer.post('chunk', before.length > 0 ? { ...last.head, before } : last.head, pieces);
+    const sentAt = clock.now();
+    if (this.inFlight.length === 0) this.answeredAt = sentAt;
+    for (const {
+      run,
+      head,
+      bytes: { length },
+    } of slices) {
+      const end = head.index * CHUNK_BYTES + head.at + length;
+      this.inFlight.push({ run, serial: head.serial, end, length, sentAt });
+    }
     this.cancelWatch ??= this.watch();
   }
 
@@ -201,7 +242,9 @@ export class Pump {
 
   /** Takes every unconfirmed file back to its last stored chunk, and tells the receiver so. */
   private rewind(): void {
-    const started = new Set([...this.inFlight, ...this.ahead].map(({ run }) => run));
+    const started = new Set(
+      [...this.inFlight, ...this.gathered, ...this.ahead].map(({ run }) => run),
+    );
     for (const run of started) {
       if (run.isOver) continue;
       run.nextIndex = Math.floor(run.confirmed / CHUNK_BYTES);
@@ -211,7 +254,8 @@ export class Pump {
       });
     }
     this.waiting = [...started, ...this.waiting.slice(this.waitingFrom)];
-    this.waitingFrom = this.aheadBytes = this.inFlightBytes = 0;
+    this.waitingFrom = this.aheadBytes = this.gatheredBytes = this.inFlightBytes = 0;
+    this.gathered = [];
     this.ahead = [];
     this.inFlight = [];
     this.window = new FlowWindow();

@@ -1,7 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { FileErrorCode } from '../errors';
 import { safeFileName, safeRelativePath } from '../fileNames';
-import { CHUNK_BYTES, type Message, type Payload } from '../wire/messages';
+import { CHUNK_BYTES, type Message, type Payload, type SliceHead } from '../wire/messages';
 import { checksumOf } from './chunks';
 import { Delivery, type Incoming, type Proposal } from './delivery';
 import type { Shelf } from './shelf';
@@ -78,13 +78,21 @@ export class Receiver implements Side {
   }
 
   private receive({ event, payload, bytes }: Message): void {
-    const { intake } = this.delivery;
-    if (event === 'chunk') intake.take(this.files.get(payload.transferId)?.arrival, payload, bytes);
+    if (event === 'chunk') this.onChunk(payload, bytes);
     else if (event === 'file-meta') this.onPage(payload);
     else if (event === 'resume') {
       const arrival = this.files.get(payload.transferId)?.arrival;
-      if (arrival) intake.resume(arrival, payload.sent);
+      if (arrival) this.delivery.intake.resume(arrival, payload.sent);
     } else if (event === 'file-failed' && payload.by === 'sender') this.onFailure(payload);
+  }
+
+  private onChunk(last: Payload<'chunk'>, bytes: Uint8Array): void {
+    const take = (head: SliceHead, slice: Uint8Array): void =>
+      this.delivery.intake.take(this.files.get(head.transferId)?.arrival, head, slice);
+    let offset = 0;
+    for (const head of last.before ?? [])
+      take(head, bytes.subarray(offset, (offset += head.length)));
+    take(last, bytes.subarray(offset));
   }
 
   private onFailure({ offerId, transferIds, cause }: Payload<'file-failed'>): void {
@@ -128,15 +136,25 @@ export class Receiver implements Side {
     if (known?.arrival) this.delivery.close([known], 'link-lost');
     const names = safeRelativePath(path) ?? [];
     const fileName = names.join('/') || safeFileName(path.slice(0, 255));
-    const fields = { peerId: peer.id, peerName: peer.name, purpose, fileName, bytes };
-    const id = known?.id ?? list.add({ ...fields, direction: 'incoming' });
+    const id =
+      known?.id ??
+      list.add({
+        peerId: peer.id,
+        peerName: peer.name,
+        direction: 'incoming',
+        purpose,
+        fileName,
+        bytes,
+      });
     // Consent covers another attempt at the same file, and nothing else under its number.
-    const isSame = list.get(id)?.fileName === fileName && list.get(id)?.purpose === purpose;
-    const isAgreed = isSame && !!known?.isAgreed && (!!known.isAskedFor || known.size === bytes);
+    const isSame =
+      !!known && list.get(id)?.fileName === fileName && list.get(id)?.purpose === purpose;
+    const isAgreed = isSame && known.isAgreed && (!!known.isAskedFor || known.size === bytes);
     const file: Incoming = { id, transferId, offerId, names, size: bytes, modifiedAt, isAgreed };
     if (known) {
       this.delivery.open.delete(known);
-      list.update(id, { ...fields, state: isAgreed ? 'queued' : 'offered', error: null });
+      const state = isAgreed ? 'queued' : 'offered';
+      list.update(id, { purpose, fileName, bytes, state, error: null });
     }
     this.files.set(transferId, file);
     this.byId.set(id, file);

@@ -18,6 +18,13 @@ type NewTransfer = Pick<
   'peerId' | 'peerName' | 'direction' | 'purpose' | 'fileName' | 'bytes'
 >;
 
+interface Entry {
+  /** Changed in place. Thousands of files pass through states that no screen ever reads. */
+  live: Transfer;
+  snapshot: Transfer | null;
+  noticedAt: number;
+}
+
 /** What screens observe. A change to one file costs the same however many there are. */
 export class TransferList {
   readonly settled = new Signal<[Transfer]>();
@@ -27,7 +34,7 @@ export class TransferList {
     bytesPerSecond: this.totals.active > 0 ? this.meter.bytesPerSecond : 0,
   }));
 
-  private readonly entries = new Map<string, { transfer: Transfer; noticedAt: number }>();
+  private readonly entries = new Map<string, Entry>();
   private readonly watchers = new Map<string, { signal: Signal; count: number }>();
   private readonly totals = { offered: 0, active: 0, done: 0, failed: 0, bytes: 0, sent: 0 };
   private readonly meter: SpeedMeter;
@@ -43,7 +50,8 @@ export class TransferList {
   }
 
   get(id: string): Transfer | undefined {
-    return this.entries.get(id)?.transfer;
+    const entry = this.entries.get(id);
+    return entry && (entry.snapshot ??= { ...entry.live });
   }
 
   watch(id: string, listener: () => void): Unsubscribe {
@@ -58,11 +66,16 @@ export class TransferList {
   }
 
   /** Call `announce` after adding or removing a batch. */
-  add(fields: NewTransfer): string {
+  add({ peerId, peerName, direction, purpose, fileName, bytes }: NewTransfer): string {
     const id = `${this.prefix}-${this.added++}`;
-    const transfer: Transfer = {
-      ...fields,
+    const live: Transfer = {
       id,
+      peerId,
+      peerName,
+      direction,
+      purpose,
+      fileName,
+      bytes,
       state: 'offered',
       sent: 0,
       bytesPerSecond: 0,
@@ -70,7 +83,7 @@ export class TransferList {
       checksum: null,
       location: null,
     };
-    this.entries.set(id, { transfer, noticedAt: 0 });
+    this.entries.set(id, { live, snapshot: null, noticedAt: 0 });
     this.totals.offered++;
     return id;
   }
@@ -98,17 +111,21 @@ export class TransferList {
   update(id: string, change: Partial<Transfer>): void {
     const entry = this.entries.get(id);
     if (!entry) return;
-    const before = entry.transfer;
-    const after = (entry.transfer = { ...before, ...change });
+    const { state, bytes, sent, error } = entry.live;
+    const before = { state, bytes, sent };
+    const after: Transfer = Object.assign(entry.live, change);
+    entry.snapshot = null;
     const phase = this.phase();
     this.count(before, after);
     const now = this.clock.now();
     const hasMoved = after.state !== before.state;
-    if (hasMoved || after.error !== before.error || now - entry.noticedAt >= NOTICE_MS) {
+    if (hasMoved || after.error !== error || now - entry.noticedAt >= NOTICE_MS) {
       entry.noticedAt = now;
       this.watchers.get(id)?.signal.emit();
     }
-    if (hasMoved && (after.state === 'done' || after.state === 'failed')) this.settled.emit(after);
+    const isSettled = after.state === 'done' || after.state === 'failed';
+    const outcome = hasMoved && isSettled && this.get(id);
+    if (outcome) this.settled.emit(outcome);
     this.summarise(phase !== this.phase());
   }
 
@@ -116,7 +133,7 @@ export class TransferList {
     return this.totals.active > 0 ? 'working' : this.totals.offered > 0 ? 'asking' : 'idle';
   }
 
-  private count(before: Transfer, after: Transfer): void {
+  private count(before: Pick<Transfer, 'state' | 'bytes' | 'sent'>, after: Transfer): void {
     const { totals } = this;
     const [from, to] = [TALLY[before.state], TALLY[after.state]];
     if (to === 'active' && totals.active === 0) totals.bytes = totals.sent = 0;

@@ -5,6 +5,7 @@ import { liveEvents } from '../liveEvents';
 
 export const PROTOCOL_VERSION = 1;
 export const CHUNK_BYTES = 2 ** 20;
+export const MAX_SLICES_PER_MESSAGE = 64;
 const MAX_NAME_CHARACTERS = 40;
 
 /** A device's name as others see it. A terminal would act on control characters. */
@@ -16,6 +17,16 @@ const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const hex = (bytes: number) => v.pipe(v.string(), v.regex(new RegExp(`^[0-9a-f]{${bytes * 2}}$`)));
 const digest = hex(32);
 const id = hex(16);
+
+/** A chunk, or its slice from `at` on. The slice that ends it carries the checksums. */
+const slice = {
+  transferId: count,
+  index: count,
+  at: count,
+  serial: count,
+  checksum: v.optional(digest),
+  fileChecksum: v.optional(digest),
+};
 
 /** Read before the rest of `hello`, whose shape another version may change. */
 export const versioned = v.object({ version: v.number() });
@@ -72,14 +83,12 @@ export const sealedEvents = {
   /** `heard` counts this connection's messages, and `kept` the session's durable ones. */
   heartbeat: v.object({ heard: count, kept: count, answer: v.boolean() }),
   bye: v.object({ reason: v.picklist(['left', 'removed', 'full', 'protocol']) }),
-  /** A chunk, or its slice from `at` on. The slice that ends it carries the checksums. */
+  /** Small files share a message: the bytes of those `before` come first, in order. */
   chunk: v.object({
-    transferId: count,
-    index: count,
-    at: count,
-    serial: count,
-    checksum: v.optional(digest),
-    fileChecksum: v.optional(digest),
+    ...slice,
+    before: v.optional(
+      v.pipe(v.array(v.object({ ...slice, length: count })), v.maxLength(MAX_SLICES_PER_MESSAGE)),
+    ),
   }),
   /** Confirms every slice up to `serial`, and that each whole chunk among them is written. */
   'chunk-ack': v.object({ transferId: count, index: count, serial: count }),
@@ -90,6 +99,7 @@ export type ClearEvent = keyof typeof clearEvents;
 export type ClearPayload<E extends ClearEvent> = v.InferOutput<(typeof clearEvents)[E]>;
 export type SealedEvent = keyof typeof sealedEvents;
 export type Payload<E extends SealedEvent> = v.InferOutput<(typeof sealedEvents)[E]>;
+export type SliceHead = Omit<Payload<'chunk'>, 'before'>;
 
 export type Message = {
   [E in SealedEvent]: {

@@ -16,8 +16,8 @@ export function buildPhoneBundle(): string {
 
 function nativeBridge(platform: LinkOptions['platform'], addresses: () => string[]) {
   const events = new EventEmitter().setMaxListeners(0).on('error', () => {});
-  const emit = (event, body) => void events.emit(event, body);
-  const addListener = (event, listener) => {
+  const emit = (event: string, body?: unknown) => void events.emit(event, body);
+  const addListener = (event: string, listener: () => void) => {
     events.on(event, listener);
     return { remove: () => events.off(event, listener) };
   };
@@ -37,7 +37,7 @@ function nativeBridge(platform: LinkOptions['platform'], addresses: () => string
     },
     NativeModules: { TcpSockets: tcpSockets(platform, emit), RNZeroconf: zeroconf(platform, emit) },
     TurboModuleRegistry: { getEnforcing: () => quickBase64 },
-    requireNativeModule: (name) => expoModules[name],
+    requireNativeModule: (name: keyof typeof expoModules) => expoModules[name],
   };
 }
 

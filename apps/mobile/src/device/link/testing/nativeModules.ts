@@ -85,7 +85,7 @@ export function zeroconf({ discovery }: Pick<LinkPlatform, 'discovery'>, emit: E
   const published = new Map<string, () => void>();
   let stopScan = () => {};
   return {
-    registerService(_type, _protocol, _domain, name: string, port: number, txt: object) {
+    registerService(_type: string, _protocol: string, _domain: string, name: string, port: number, txt: object) {
       // The list carries the record as it is. Only an IPv6 address resolves, as Android may have it.
       const service = { name, port, txt, addresses: ['fe80::1'] };
       published.set(name, discovery.advertise(service as unknown as FoundHost));
@@ -108,7 +108,7 @@ export function zeroconf({ discovery }: Pick<LinkPlatform, 'discovery'>, emit: E
 
 export const expoCrypto = {
   getRandomValues: (bytes: Uint8Array) => void randomFillSync(bytes),
-  digest: (_algorithm, output: Uint8Array, bytes: Uint8Array) =>
+  digest: (_algorithm: string, output: Uint8Array, bytes: Uint8Array) =>
     output.set(createHash('sha256').update(bytes).digest()),
 };
 
