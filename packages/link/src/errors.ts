@@ -9,7 +9,7 @@ const fileSentences = {
   'bad-name': 'This file’s name or path cannot be saved safely.',
   damaged: 'The file did not match its checksum. Retry to send it again.',
   'no-answer': 'The receiving device stopped saving this file. Retry to carry on.',
-  'too-many': 'Too many files are waiting. Send up to 100,000 at a time.',
+  'too-many': 'Too many files are waiting. Retry once those are done, up to 100,000 at a time.',
   'link-lost': 'The connection was lost. Retry once both devices are on the same Wi-Fi.',
   'peer-left': 'The connection has ended. Connect and send the file again to carry on.',
 } as const;

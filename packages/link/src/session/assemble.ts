@@ -69,7 +69,7 @@ export function assembleLink(options: LinkOptions, carrier: Carrier): Link {
     on: (event, listener) =>
       messages.subscribe((message, peer) => {
         if (message.event !== event) return;
-        listener(message.payload as Parameters<typeof listener>[0], message.bytes, peer);
+        listener(message.payload, message.bytes, peer);
       }),
   };
 }

@@ -147,7 +147,7 @@ export class PairedPeer implements Peer {
     if (bytes.length > CHUNK_BYTES) throw new RangeError('Send anything over 1 MiB as a file.');
     const { channel } = this;
     if (!channel || this.state !== 'connected') return false;
-    channel.send(event, payload as Payload<E>, [bytes]);
+    channel.send(event, payload, [bytes]);
     if (bytes.length) this.liveInFlight.push({ number: channel.sentCount, bytes: bytes.length });
     return true;
   }
@@ -157,7 +157,7 @@ export class PairedPeer implements Peer {
     listener: (payload: LivePayload<E>, bytes: Uint8Array) => void,
   ): Unsubscribe {
     return this.messages.subscribe((message) => {
-      if (message.event === event) listener(message.payload as LivePayload<E>, message.bytes);
+      if (message.event === event) listener(message.payload, message.bytes);
     });
   }
 
@@ -177,7 +177,8 @@ export class PairedPeer implements Peer {
   private receive(message: Message): void {
     if (this.hasEnded) return;
     const isLive = message.event in liveEvents;
-    if (!this.rateLimit.admits(isLive)) return void this.dismiss('protocol');
+    if (!this.rateLimit.admits(isLive || message.event === 'file-meta'))
+      return void this.dismiss('protocol');
     this.heardAt = this.clock.now();
     this.setState('connected');
     if (message.order > 0) {

@@ -1,10 +1,10 @@
 import type { Clock } from '../ports';
 
 // A call sends 50 messages a second. The burst covers the backlog that follows a stall.
-const LIVE_PER_SECOND = 1000;
+const COSTLY_PER_SECOND = 1000;
 const BURST = 5000;
-// Small files on loopback reach a quarter of this many messages, and do little work each.
-const OWN_PER_LIVE = 100;
+// Chunks, acks and heartbeats come as fast as the link allows, and do little work each.
+const CHEAP_PER_COSTLY = 100;
 
 /** A token bucket that tells a flood from any real use. */
 export class RateLimit {
@@ -13,11 +13,11 @@ export class RateLimit {
 
   constructor(private readonly clock: Clock) {}
 
-  admits(isLive: boolean): boolean {
+  admits(isCostly: boolean): boolean {
     const now = this.clock.now();
-    this.tokens = Math.min(BURST, this.tokens + ((now - this.filledAt) * LIVE_PER_SECOND) / 1000);
+    this.tokens = Math.min(BURST, this.tokens + ((now - this.filledAt) * COSTLY_PER_SECOND) / 1000);
     this.filledAt = now;
-    this.tokens -= isLive ? 1 : 1 / OWN_PER_LIVE;
+    this.tokens -= isCostly ? 1 : 1 / CHEAP_PER_COSTLY;
     return this.tokens >= 0;
   }
 }

@@ -45,7 +45,7 @@ export class SimulatedWifi {
 
   /** Closes every socket at once. */
   shutDown() {
-    for (const end of this.ends.splice(0)) if (!end.isClosed) end.onClose();
+    for (const end of this.ends.splice(0)) end.onClose();
   }
 
   addDevice() {
@@ -89,6 +89,7 @@ export class SimulatedWifi {
 
   private socketAt(end: End): RawSocket {
     const { clock, options } = this;
+    const { bytesPerSecond = 30e6 } = options;
     const born = this.era;
     const deliverDue = () => {
       end.inTransit.shift()?.deliver();
@@ -96,7 +97,7 @@ export class SimulatedWifi {
         end.inTransit.shift()?.deliver();
     };
     const carry = (length: number, arrive: () => void) => {
-      const sendingMs = (length * 1000) / (options.bytesPerSecond ?? 30e6);
+      const sendingMs = (length * 1000) / bytesPerSecond;
       end.freeAt = Math.max(end.freeAt, clock.now()) + sendingMs;
       const at = end.freeAt + (options.roundTripMs ?? 2) / 2;
       const deliver = () => {
@@ -112,7 +113,12 @@ export class SimulatedWifi {
         const bytes = Buffer.concat(pieces);
         this.bytesCarried += bytes.length;
         this.tap(bytes);
-        carry(bytes.length, () => end.other.onData(bytes));
+        // A millisecond's worth arrives at a time, as segments do.
+        const step = Math.max(1500, Math.ceil(bytesPerSecond / 1000));
+        for (let at = 0; at < bytes.length; at += step) {
+          const segment = bytes.subarray(at, at + step);
+          carry(segment.length, () => end.other.onData(segment));
+        }
       },
       read(onData, onClose) {
         Object.assign(end, { onData, onClose });

@@ -42,6 +42,7 @@ export class Delivery {
   /** Files that are neither verified nor failed. */
   readonly open = new Set<Incoming>();
   readonly intake: Intake;
+  verifiedCount = 0;
   private readonly meter: SpeedMeter;
   private verdicts: Payload<'file-done'>['files'] = [];
 
@@ -198,6 +199,7 @@ export class Delivery {
     file.isVerified = true;
     try {
       const { savedAs, location } = await shelf.finish(key, file.names, file.modifiedAt);
+      this.verifiedCount++;
       this.detach(file, arrival);
       shelf.release(key);
       this.sendVerdict({ transferId: file.transferId, savedAs });

@@ -194,7 +194,9 @@ export class Pump {
     this.gathered.push(slice);
     this.gatheredBytes += slice.bytes.length;
     this.inFlightBytes += slice.bytes.length + SLICE_OVERHEAD_BYTES;
-    const isFull = this.gathered.length >= MAX_SLICES_PER_MESSAGE || this.gatheredBytes + slice.bytes.length > limit;
+    const isFull =
+      this.gathered.length >= MAX_SLICES_PER_MESSAGE ||
+      this.gatheredBytes + slice.bytes.length > limit;
     if (isFull || slice.run.stamp.size > slice.bytes.length) this.flush();
   }
 

@@ -9,6 +9,10 @@ import { inPages, lookUp, MAX_WAITING_FILES } from './side';
 import type { Side, SideContext } from './side';
 import type { Offer } from './types';
 
+// Failed files stay listed too, so there must be an end to those.
+const MAX_UNFINISHED_FILES = 3 * MAX_WAITING_FILES;
+const MAX_UNANSWERED_OFFERS = 100;
+
 type FileMeta = Payload<'file-meta'>;
 
 export interface ReceiverContext extends SideContext {
@@ -28,6 +32,7 @@ export class Receiver implements Side {
   private readonly delivery: Delivery;
   private pages: FileMeta['files'] = [];
   private offerCount = 0;
+  private fileCount = 0;
 
   constructor(private readonly context: ReceiverContext) {
     const { peer } = context;
@@ -96,10 +101,9 @@ export class Receiver implements Side {
   }
 
   private onFailure({ offerId, transferIds, cause }: Payload<'file-failed'>): void {
-    const refusesRetry = (code: FileErrorCode): boolean =>
-      code === 'cancelled' || code === 'source-gone';
+    // A refusal to retry names no offer. News of the attempt before is stale by then.
     const files = lookUp(this.files, transferIds).filter((file) =>
-      file.isAskedFor ? refusesRetry(cause) : file.offerId === offerId,
+      file.isAskedFor ? offerId === 0 : file.offerId === offerId,
     );
     for (const file of files) file.isWithdrawn = cause === 'cancelled';
     this.delivery.close(files, cause);
@@ -108,10 +112,8 @@ export class Receiver implements Side {
   private onPage({ offerId, purpose, more, files }: FileMeta): void {
     const { peer, list } = this.context;
     for (const file of files) this.pages.push(file);
-    // Beyond what an honest sender has open, allow for those it has just given up on.
-    if (this.pages.length + this.delivery.open.size > 2 * MAX_WAITING_FILES) {
-      return void peer.dismiss('protocol');
-    }
+    const unfinished = this.pages.length + this.fileCount - this.delivery.verifiedCount;
+    if (unfinished > MAX_UNFINISHED_FILES) return void peer.dismiss('protocol');
     if (more) return;
     const offered = this.pages.splice(0).flatMap((meta) => this.note(meta, offerId, purpose));
     list.announce();
@@ -156,6 +158,7 @@ export class Receiver implements Side {
       const state = isAgreed ? 'queued' : 'offered';
       list.update(id, { purpose, fileName, bytes, state, error: null });
     }
+    if (!known) this.fileCount++;
     this.files.set(transferId, file);
     this.byId.set(id, file);
     this.delivery.open.add(file);
@@ -178,6 +181,9 @@ export class Receiver implements Side {
     if (verdict === 'decline')
       return this.delivery.fail(this.delivery.stillIn(proposal), 'declined');
     if (!(await this.delivery.checkRoom(proposal))) return;
+    if (this.asking.size >= MAX_UNANSWERED_OFFERS) {
+      return this.delivery.fail(this.delivery.stillIn(proposal), 'too-many');
+    }
     this.asking.set(offer.id, { offer, proposal });
     this.trimOffers();
     if (this.acceptsAll) this.answer(offer.id, true);

@@ -55,6 +55,16 @@ describe('offers', () => {
     expect(host.transfers.canRetry(host.list()[0]!.id)).toBe(false);
   });
 
+  test('no more than 100 wait for an answer', async () => {
+    const { host, guest } = await world.pair({ acceptAll: false });
+    for (let count = 0; count < 101; count++) guest.send(fileOf('a', 1));
+    await world.clock.pass(100);
+    expect([host.transfers.offers.get().length, guest.outcomes().at(-1)]).toEqual([
+      100,
+      'too-many',
+    ]);
+  });
+
   test('free space is checked before the user is asked', async () => {
     const { host, guest } = await world.pair({ acceptAll: false });
     host.inbox.room = 1000;

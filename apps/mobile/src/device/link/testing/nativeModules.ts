@@ -85,7 +85,14 @@ export function zeroconf({ discovery }: Pick<LinkPlatform, 'discovery'>, emit: E
   const published = new Map<string, () => void>();
   let stopScan = () => {};
   return {
-    registerService(_type: string, _protocol: string, _domain: string, name: string, port: number, txt: object) {
+    registerService(
+      _type: string,
+      _protocol: string,
+      _domain: string,
+      name: string,
+      port: number,
+      txt: object,
+    ) {
       // The list carries the record as it is. Only an IPv6 address resolves, as Android may have it.
       const service = { name, port, txt, addresses: ['fe80::1'] };
       published.set(name, discovery.advertise(service as unknown as FoundHost));
