@@ -23,7 +23,12 @@ export function Reading({ value, unit, tone, onPressUnit }: ReadingProps): React
   const room = useWindowDimensions().width - 64 - (unit?.length ?? 0) * UNIT_LETTER_WIDTH;
   const fontSize = Math.min(typeScale.reading.fontSize, room / (value.length * DIGIT_WIDTH));
   const unitText = (
-    <Text variant="title" tone="accent" allowFontScaling={false} style={styles.unitText}>
+    <Text
+      variant="title"
+      tone="accent"
+      allowFontScaling={false}
+      style={[styles.unitText, unit === '°' && styles.degree]}
+    >
       {unit}
     </Text>
   );
@@ -95,6 +100,7 @@ const styles = StyleSheet.create({
   unit: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: TARGET, marginBottom: 1 },
   unitButton: { minWidth: TARGET },
   unitText: { fontWeight: '600' },
+  degree: { fontSize: 44, lineHeight: 44, marginLeft: -4, transform: [{ translateY: -20 }] },
   strip: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: 8 },
   stat: { flex: 1, paddingHorizontal: 2 },
 });
