@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -18,7 +18,11 @@ export async function downloadFrom(page: Page, action: () => Promise<unknown>) {
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 
-export async function pickWith(page: Page, action: () => Promise<unknown>, files) {
+export async function pickWith(
+  page: Page,
+  action: () => Promise<unknown>,
+  files: Parameters<FileChooser['setFiles']>[0],
+) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), action()]);
   await chooser.setFiles(files);
 }
@@ -26,8 +30,8 @@ export async function pickWith(page: Page, action: () => Promise<unknown>, files
 /** With SHOTS set to a folder, saves the screen there in light, in dark and at 320 wide. */
 export async function shoot(page: Page, name: string) {
   const folder = process.env.SHOTS;
-  if (!folder) return;
   const viewport = page.viewportSize();
+  if (!folder || !viewport) return;
   const looks = [
     ['light', 'light', viewport],
     ['dark', 'dark', viewport],

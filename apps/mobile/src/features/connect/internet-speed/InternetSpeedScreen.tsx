@@ -34,8 +34,8 @@ function ResultRow({ result }: { result: SpeedTestResult }): ReactElement {
   const { downMbps, upMbps, pingMs, at, server } = result;
   return (
     <Row
-      title={`${digits(downMbps)} down · ${digits(upMbps)} up · ${pingMs} ms`}
-      subtitle={`${formatMoment(at)}\n${server}`}
+      title={`${digits(downMbps)} down · ${digits(upMbps)} up`}
+      subtitle={`${formatMoment(at)} · ${pingMs} ms\n${server}`}
       trailing={
         <IconButton
           look="bare"

@@ -13,11 +13,13 @@ const NOISE_BYTES = 2 ** 16;
 const ReceiptSchema = v.pipe(v.string(), v.parseJson(), v.object({ bytes: v.number() }));
 
 /** Bytes that a compressing link, such as a VPN, cannot shrink. */
-function noise(bytes: number): Uint8Array<ArrayBuffer> {
+function noise(bytes: number): BodyInit {
   const filler = new Uint8Array(bytes);
   for (let at = 0; at < Math.min(bytes, NOISE_BYTES); at++) filler[at] = Math.random() * 256;
-  for (let done = NOISE_BYTES; done < bytes; done *= 2) filler.copyWithin(done, 0, done);
-  return filler;
+  for (let done = NOISE_BYTES; done < bytes; done *= 2)
+    filler.set(filler.subarray(0, Math.min(done, bytes - done)), done);
+  // A browser copies an array for each request, but not a Blob. Phones cannot make one of bytes.
+  return process.env.EXPO_OS === 'web' ? new Blob([filler]) : filler;
 }
 
 async function receipt(response: Response): Promise<number | null> {
@@ -38,13 +40,13 @@ export function speedClient(
   stop: AbortSignal,
   timeoutMs = TIMEOUT_MS,
 ): SpeedClient {
-  let filler = noise(0);
+  let filler = { bytes: 0, body: noise(0) };
 
   async function exchange(
     path: string,
     bytes: number,
     count: (response: Response) => Promise<number | null>,
-    body?: Uint8Array<ArrayBuffer>,
+    body?: BodyInit,
   ): Promise<void> {
     const request = new AbortController();
     const abort = (): void => request.abort();
@@ -77,8 +79,8 @@ export function speedClient(
     // Some caches hold back a request while an identical one is under way.
     download: (bytes) => exchange(`/download?bytes=${bytes}&r=${Math.random()}`, bytes, bodyLength),
     upload(bytes) {
-      if (filler.length !== bytes) filler = noise(bytes);
-      return exchange('/upload', bytes, receipt, filler);
+      if (filler.bytes !== bytes) filler = { bytes, body: noise(bytes) };
+      return exchange('/upload', bytes, receipt, filler.body);
     },
   };
 }
