@@ -12,6 +12,7 @@ const watches = new Set<number>();
 export const nativeLocation = {
   watches,
   addListener,
+  hasServicesEnabledAsync: jest.fn(async () => true),
   watchPositionImplAsync: jest.fn(async (watchId) => void watches.add(watchId)),
   removeWatchAsync: async (watchId) => void watches.delete(watchId),
   emit(coords, timestamp = Date.now()) {

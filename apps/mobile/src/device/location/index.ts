@@ -1,4 +1,9 @@
-import { Accuracy, watchPositionAsync, type LocationObjectCoords } from 'expo-location';
+import {
+  Accuracy,
+  hasServicesEnabledAsync,
+  watchPositionAsync,
+  type LocationObjectCoords,
+} from 'expo-location';
 import { Platform } from 'react-native';
 import { UserError } from '@/core/errors';
 import { secondsNow, sharedSource } from '@/core/signal/source';
@@ -27,8 +32,10 @@ function toFix({ latitude, longitude, speed, altitude, ...coords }: LocationObje
 }
 
 export const positions: Positions = sharedSource((onFix, onError) => {
-  const fail = (cause: unknown): void =>
+  const fail = (cause?: unknown): void =>
     onError?.(new UserError('Location is off. Turn it on in the phone’s settings.', { cause }));
+  // With location switched off, Android's watch starts all the same and stays silent.
+  hasServicesEnabledAsync().then((on) => on || fail(), fail);
   let opening = true;
   const watching = watchPositionAsync(
     // Android's own dialog would ask for network location, which a phone offline cannot use.

@@ -196,8 +196,10 @@ test('altitude is above sea level on both platforms', async () => {
   expect(shown()).toBe('100');
 });
 
-test('My location shows coordinates and no address', async () => {
+test('My location says when location is off, then shows coordinates and no address', async () => {
+  nativeLocation.hasServicesEnabledAsync.mockResolvedValueOnce(false);
   await open('my-location');
+  expect(screen.getByText(/^Location is off/)).toBeTruthy();
   await locate({ latitude: -33.856784, longitude: 151.215297 });
   for (const words of ['-33.856784°', '151° 12′ 55.1″ E', 'Unavailable']) {
     expect(screen.getByText(words)).toBeTruthy();

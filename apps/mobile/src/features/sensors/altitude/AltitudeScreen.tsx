@@ -24,7 +24,7 @@ export default function AltitudeScreen(): ReactElement {
     <SensorScreen
       source={altitudes}
       units={UNITS}
-      windowS={300}
+      windowS={60}
       staleAfterS={FIX_LASTS_S}
       leastSpan={20}
       waiting="Waiting for a height from satellites"

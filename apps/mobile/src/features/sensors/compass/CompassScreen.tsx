@@ -44,7 +44,7 @@ export default function CompassScreen(): ReactElement {
         leastSpan={20}
         status={({ sample }) =>
           sample?.disturbed ? (
-            <Hint tone="caution">The field is disturbed. Move from metal, or calibrate.</Hint>
+            <Hint tone="caution">Disturbed field: move from metal</Hint>
           ) : (
             sample && <Hint icon="navigate">{compassPoint(sample.value)} · magnetic</Hint>
           )

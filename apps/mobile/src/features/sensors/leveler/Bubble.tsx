@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
+import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import { DialBox } from '../kit/dials/DialBox';
 import { DialFace, DialLayer } from '../kit/dials/DialFace';
@@ -14,7 +15,13 @@ const BUBBLE = 15;
 const TRAVEL = 70;
 const HALF_WAY_DEGREES = 5;
 
-export function Bubble({ level }: { level: Level | null }): ReactElement {
+interface Props {
+  level: Level | null;
+  /** The reading, repeated upright for a phone that stands on its side. */
+  caption: string;
+}
+
+export function Bubble({ level, caption }: Props): ReactElement {
   const colors = useColors();
   const size = useDialSize();
   const tilt = level?.value ?? NaN;
@@ -41,6 +48,16 @@ export function Bubble({ level }: { level: Level | null }): ReactElement {
           <Sliding x={level.lean * reach} y={0}>
             {bubble}
           </Sliding>
+          <Text
+            aria-hidden
+            variant="display"
+            center
+            tabular
+            allowFontScaling={false}
+            style={{ marginTop: size * 0.2 }}
+          >
+            {caption}
+          </Text>
         </Turning>
       ) : (
         <>

@@ -60,7 +60,9 @@ export default function LevelerScreen(): ReactElement {
           { label: 'Calibrate again', icon: 'locate-outline', run: () => calibrate(rawNow) },
         ]}
         status={status}
-        dial={({ sample }) => <Bubble level={sample} />}
+        dial={({ sample, unit }) => (
+          <Bubble level={sample} caption={formatIn(unit, sample?.value) + unit.symbol} />
+        )}
       />
     </>
   );

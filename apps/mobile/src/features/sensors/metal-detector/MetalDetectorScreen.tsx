@@ -5,8 +5,9 @@ import { magnitude } from '@/core/signal/vector';
 import { beep } from '@/device/audio/tones';
 import { definePreference } from '@/records/preferences';
 import { usePreference } from '@/runtime/usePreference';
-import { IconButton } from '@/ui/IconButton';
+import { Section } from '@/ui/layout';
 import { notify } from '@/ui/notices';
+import { SwitchRow } from '@/ui/Row';
 import { Segments } from '@/ui/Segments';
 import { Hint } from '@/ui/states';
 import { LiveGauge } from '../kit/dials/Gauge';
@@ -56,13 +57,6 @@ export default function MetalDetectorScreen(): ReactElement {
       waiting="Taking the baseline"
       calibration={() => [{ label: 'Take a new baseline', run: takeBaseline }]}
       onSample={sound}
-      actions={
-        <IconButton
-          icon={beeping ? 'volume-high-outline' : 'volume-mute-outline'}
-          label={beeping ? 'Turn the beep off' : 'Turn the beep on'}
-          onPress={() => setBeeping(!beeping)}
-        />
-      }
       header={
         <Segments
           label="Sensitivity"
@@ -82,6 +76,10 @@ export default function MetalDetectorScreen(): ReactElement {
         ))
       }
       dial={(live) => <LiveGauge live={live} high={threshold * FULL_SCALE} />}
-    />
+    >
+      <Section>
+        <SwitchRow title="Beep" icon="volume-high-outline" value={beeping} onChange={setBeeping} />
+      </Section>
+    </SensorScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { derivedSource } from '@/core/signal/source';
 import { scaledUnit } from '@/core/units';
@@ -45,7 +45,7 @@ type Method = keyof typeof METHODS;
 const NAMES = Object.keys(METHODS) as Method[];
 const rpmMethod = definePreference('rpmMethod', v.picklist(NAMES), 'gyroscope');
 
-function Tachometer({ method, header }: { method: Method; header: ReactElement }): ReactElement {
+function Tachometer({ method, header }: { method: Method; header: ReactNode }): ReactElement {
   const { source, lowest, waiting, placing } = METHODS[method];
   const [highest, setHighest] = useState<number>();
   return (
@@ -82,7 +82,11 @@ export default function RpmMeterScreen(): ReactElement {
       <Tachometer
         key={method}
         method={method}
-        header={<Segments label="Measure by" options={options} value={method} onChange={choose} />}
+        header={
+          options.length > 1 && (
+            <Segments label="Measure by" options={options} value={method} onChange={choose} />
+          )
+        }
       />
     </>
   );

@@ -7,14 +7,20 @@ import { Gauge } from '../kit/dials/Gauge';
 import { RecentSamples } from '../kit/recentSamples';
 import { SensorScreen } from '../kit/SensorScreen';
 import { NO_VALUE, type UnitTable } from '../kit/shownUnit';
-import { FAINTEST_MM_S, LOWEST_HZ, vibrationOf, WINDOW_S, type Vibration } from './vibration';
+import {
+  FAINTEST_MM_S,
+  EVERY_S,
+  LOWEST_HZ,
+  vibrationOf,
+  WINDOW_S,
+  type Vibration,
+} from './vibration';
 
 const UNITS: UnitTable = [
   { ...scaledUnit('mm/s', 'Millimetres a second', 1), digits: 1 },
   { ...scaledUnit('in/s', 'Inches a second', 25.4), digits: 3, imperial: true },
 ];
 
-const EVERY_S = 0.5;
 /** Bounds the work where a sensor runs at 400 Hz or more. */
 const MOST_SAMPLES = 1000;
 

@@ -2,16 +2,13 @@ import { UserError } from '@/core/errors';
 import type { VectorSample } from '@/core/signal/source';
 import { statsOf } from '@/core/signal/stats';
 import { RecentSamples } from '../kit/recentSamples';
-import { FAINTEST_MM_S, vibrationOf, WINDOW_S, type Vibration } from './vibration';
+import { EVERY_S, FAINTEST_MM_S, vibrationOf, WINDOW_S, type Vibration } from './vibration';
 
 /** Both are null where the vibration is too faint to measure. */
 export interface VibrationSummary {
   hz: number | null;
   velocityMmS: number | null;
 }
-
-/** Overlapping, so that each moment counts alike under the windows' tapers. */
-const EVERY_S = 1;
 
 /** The vibration of a whole recording, from the same windows as the live reading. */
 export class RecordingVibration {

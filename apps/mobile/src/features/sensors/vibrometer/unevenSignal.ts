@@ -51,7 +51,9 @@ export class UnevenSignal {
     });
     return spectra.reduce((all, { amplitudes }) => ({
       ...all,
-      amplitudes: all.amplitudes.map((size, bin) => Math.hypot(size, amplitudes[bin] ?? 0)),
+      amplitudes: all.amplitudes.map((size, bin) =>
+        Math.sqrt(size ** 2 + (amplitudes[bin] ?? 0) ** 2),
+      ),
     }));
   }
 

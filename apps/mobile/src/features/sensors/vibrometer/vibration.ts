@@ -16,6 +16,8 @@ export interface Vibration {
 }
 
 export const WINDOW_S = 4;
+/** Windows overlap, so that each moment counts alike under their tapers. */
+export const EVERY_S = 1;
 /** Slower movement is handling, and its velocity would swamp the rest. */
 export const LOWEST_HZ = 2;
 /** A weaker reading is not told apart from a sensor's noise. */

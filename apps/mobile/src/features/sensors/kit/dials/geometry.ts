@@ -1,3 +1,4 @@
+import { roundStep } from '@/core/numbers/roundStep';
 import { DEGREES_PER_RADIAN } from '../angles';
 
 /** In drawing coordinates, for an angle clockwise from the top. */
@@ -25,13 +26,12 @@ export function steps(count: number, step: number, first = 0): number[] {
   return Array.from({ length: count }, (_, index) => first + index * step);
 }
 
-const MOST_DIVISIONS = 7;
+/** Seven, with room for the error of a unit's conversion. */
+const MOST_DIVISIONS = 7.01;
 
 /** Round numbers, evenly spaced, that cover a span. */
 export function roundScale(low: number, high: number): number[] {
-  const least = (high - low) / MOST_DIVISIONS;
-  const power = 10 ** Math.floor(Math.log10(least));
-  const step = power * ([1, 2, 5].find((size) => size * power >= least * 0.999) ?? 10);
+  const step = roundStep((high - low) / MOST_DIVISIONS);
   const first = Math.floor(low / step + 1e-6);
   const count = Math.ceil(high / step - 1e-6) - first + 1;
   return steps(count, step, first * step).map((mark) => Number(mark.toPrecision(6)));

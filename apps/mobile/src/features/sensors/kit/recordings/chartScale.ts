@@ -1,4 +1,5 @@
 import { clamp, formatClock, formatFixed } from '@/core/numbers/format';
+import { roundStep } from '@/core/numbers/roundStep';
 import type { Envelope } from '@/runtime/recordings/envelope';
 import type { Recording } from '@/runtime/recordings/recording.records';
 import type { TimeSpan } from '@/runtime/recordings/rows';
@@ -21,11 +22,6 @@ const TIME_STEPS_S = [
   1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 10_800, 21_600, 43_200,
 ];
 const DAY_S = 86_400;
-
-function roundStep(atLeast: number): number {
-  const power = 10 ** Math.floor(Math.log10(atLeast));
-  return power * ([1, 2, 5].find((step) => step * power >= atLeast) ?? 10);
-}
 
 const digitsFor = (step: number): number => clamp(Math.ceil(-Math.log10(step) - 1e-9), 0, 8);
 
