@@ -1,6 +1,9 @@
 const path = require('node:path');
 
 const alias = {
+  // It exports nothing to `require`.
+  '^music-metadata$': path.join(__dirname, 'node_modules/music-metadata/lib/core.js'),
+  '^file-type$': path.join(__dirname, 'node_modules/file-type/core.js'),
   '^@/(.*)$': path.join(__dirname, 'apps/mobile/src/$1'),
   // The generic build is an ES module only; Node's has the same encoders.
   '^bwip-js/generic$': require.resolve('bwip-js'),
@@ -15,7 +18,19 @@ const inMemory = {
 };
 
 // Packages that ship only ES modules, or React Native's untranspiled source.
-const esmOnly = ['clipper2-ts', '@noble'];
+const esmOnly = [
+  'clipper2-ts',
+  '@noble',
+  'music-metadata',
+  'strtok3',
+  'token-types',
+  'file-type',
+  'uint8array-extras',
+  '@borewit',
+  '@tokenizer',
+  'win-guid',
+  'media-typer',
+];
 const nativeSource = [
   '(jest-)?react-native',
   '@react-native',

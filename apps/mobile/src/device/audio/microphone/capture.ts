@@ -6,16 +6,20 @@ import { MICROPHONE_BUSY } from './types';
 
 let lastCapture: Promise<void> = Promise.resolve();
 
+/** The app has one input: a user of it that stopped late would take it from the next. */
+export function waitForMicrophone(defer: Defer): Promise<void> {
+  const previous = lastCapture;
+  lastCapture = new Promise((stopped) => defer(stopped));
+  return previous;
+}
+
 /** Starts a phone's recorder whose outputs are already set. */
 export async function startCapture(
   recorder: AudioRecorder,
   defer: Defer,
   lose: (reason: AudioLoss) => void,
 ): Promise<void> {
-  // iOS has one input for the app: a recorder that stopped late would take it from the next.
-  const previous = lastCapture;
-  lastCapture = new Promise((stopped) => defer(stopped));
-  await previous;
+  await waitForMicrophone(defer);
   recorder.onError(() => lose('failed'));
   defer(() => recorder.clearOnError());
   const started = await recorder.start();
@@ -34,10 +38,10 @@ export async function listenInBackground(
     lose('paused'),
   );
   defer(() => pausing.remove());
+  defer(() => RecordingNotificationManager.hide());
   await RecordingNotificationManager.show({
     title,
     contentText: 'The microphone is on.',
     paused: false,
   });
-  defer(() => RecordingNotificationManager.hide());
 }

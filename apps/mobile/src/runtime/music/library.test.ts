@@ -1,0 +1,84 @@
+import { readFileSync } from 'node:fs';
+import { encodePcm, wavHeader } from '@/core/sound/wav';
+import { files } from '@/device/files';
+import { tracks } from '@/records/tracks.records';
+import { memorySource } from '@/testing/memory/files';
+import { silentMp3 } from '@/testing/mp3';
+import { dataPath, describeWithData } from '@/testing/sharedData';
+import { deleteTrack, importTracks } from './library';
+
+afterEach(async () => {
+  for (const track of await tracks.all()) await deleteTrack(track);
+  expect(await files.list('music')).toEqual([]);
+});
+
+test('what is no MP3 is refused by name, and the rest import in order', async () => {
+  const noise = Uint8Array.from({ length: 300_000 }, (_, i) => (i * i * 2654435761) >>> 13);
+  const pcm = encodePcm(
+    Float32Array.from({ length: 9000 }, (_, i) => Math.sin(i / 9) / 99),
+    16,
+  );
+  const wav = Buffer.concat([wavHeader({ sampleRate: 8000, channels: 1, bits: 16 }, 18_000), pcm]);
+  const { added, refused } = await importTracks([
+    memorySource('Z side.MP3', silentMp3(10)),
+    memorySource('empty.mp3', ''),
+    memorySource('page.mp3', '<html>Not found</html>'),
+    memorySource('noise.mp3', noise),
+    memorySource('renamed.mp3', wav),
+    memorySource('a.mp3', silentMp3(2, 'Grüße 東京')),
+  ]);
+  expect(refused.map(({ name }) => name)).toEqual([
+    'empty.mp3',
+    'page.mp3',
+    'noise.mp3',
+    'renamed.mp3',
+  ]);
+  expect((await tracks.all()).map(({ title }) => title)).toEqual(['Z side', 'Grüße 東京']);
+  expect(added[0].durationMs / 10_000).toBeCloseTo(1, 1);
+});
+
+test('a second import adds nothing, and a full disk leaves nothing behind', async () => {
+  const song = memorySource('song.mp3', silentMp3(1));
+  await importTracks([song]);
+  jest.spyOn(tracks, 'put').mockRejectedValueOnce(new Error('ENOSPC'));
+  expect(await importTracks([song, memorySource('new.mp3', silentMp3(2))])).toEqual({
+    added: [],
+    known: 1,
+    refused: [{ name: 'new.mp3', reason: 'storage is full' }],
+  });
+  expect(await files.list('music')).toHaveLength(1);
+});
+
+test('the tags of an hour-long track cost a few reads', async () => {
+  const song = memorySource('long.mp3', silentMp3(3600));
+  const read = jest.spyOn(song, 'read');
+  const { readMp3 } = await import('./mp3');
+  expect((await readMp3(song)).durationMs / 3_600_000).toBeCloseTo(1, 2);
+  expect(read.mock.calls.length).toBeLessThan(6);
+});
+
+describeWithData('the tinytag samples', () => {
+  test('playable files show their expected titles and lengths', async () => {
+    const expected = JSON.parse(readFileSync(dataPath('mp3-id3/expected.json'), 'utf8'));
+    const { added, refused } = await importTracks(
+      Object.keys(expected).map((name) =>
+        memorySource(name, readFileSync(dataPath('mp3-id3', name))),
+      ),
+    );
+    for (const { fileName, title, durationMs } of added) {
+      const truth = expected[fileName];
+      expect([fileName, title]).toEqual([fileName, truth.title ?? fileName.replace('.mp3', '')]);
+      if (truth.duration === undefined) continue;
+      expect([fileName, Math.abs(durationMs / 1000 - truth.duration) < 0.15]).toEqual([
+        fileName,
+        true,
+      ]);
+    }
+    // The fourth damaged file keeps a few whole frames, which play.
+    expect(refused.map(({ name }) => name).sort()).toEqual([
+      'id3v1-latin1.mp3',
+      'utf-8-id3v2.mp3',
+      'vbr_xing_header_2channel.mp3',
+    ]);
+  });
+});

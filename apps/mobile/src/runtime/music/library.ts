@@ -1,0 +1,73 @@
+import { isDiskFull } from '@/core/errors';
+import { files } from '@/device/files';
+import type { FileSource } from '@/device/files/types';
+import { newId } from '@/device/ids';
+import { tracks, type Track } from '@/records/tracks.records';
+
+export interface ImportResult {
+  added: Track[];
+  /** How many were in the library already. */
+  known: number;
+  refused: { name: string; reason: string }[];
+}
+
+const DAMAGED = 'damaged, or not an MP3';
+
+async function addTrack(file: FileSource, addedAt: number): Promise<Track | null> {
+  const { readMp3 } = await import('./mp3');
+  const facts = await readMp3(file).catch(() => null);
+  if (!facts) return null;
+  const id = newId();
+  const track: Track = {
+    ...facts,
+    id,
+    uri: `music/${id}.mp3`,
+    title: facts.title ?? file.name.replace(/(.)\.[^.]+$/, '$1'),
+    fileName: file.name,
+    bytes: file.size,
+    addedAt,
+  };
+  await files.copyIn(file, track.uri);
+  await tracks.put(track).catch(async (error: unknown) => {
+    await files.remove(track.uri);
+    throw error;
+  });
+  return track;
+}
+
+/** Copies MP3s into the library. One that fails is reported, and the rest go on. */
+export async function importTracks(
+  picked: FileSource[],
+  { onProgress, signal }: { onProgress?: (fraction: number) => void; signal?: AbortSignal } = {},
+): Promise<ImportResult> {
+  const result: ImportResult = { added: [], known: 0, refused: [] };
+  const library = await tracks.all();
+  const present = new Set(library.map((track) => `${track.bytes} ${track.fileName}`));
+  const start = Math.max(Date.now(), (library.at(-1)?.addedAt ?? 0) + 1);
+  for (const [index, file] of picked.entries()) {
+    if (signal?.aborted) break;
+    onProgress?.(index / picked.length);
+    if (present.has(`${file.size} ${file.name}`)) {
+      result.known++;
+      continue;
+    }
+    try {
+      const track = await addTrack(file, start + index);
+      if (track) result.added.push(track);
+      else result.refused.push({ name: file.name, reason: DAMAGED });
+    } catch (error) {
+      const reason = isDiskFull(error) ? 'storage is full' : 'it could not be copied';
+      result.refused.push({ name: file.name, reason });
+    }
+  }
+  return result;
+}
+
+export function trackFile(track: Track): Promise<FileSource> {
+  return files.open(track.uri, track.fileName);
+}
+
+export async function deleteTrack(track: Track): Promise<void> {
+  await tracks.remove(track.id);
+  await files.remove(track.uri);
+}
