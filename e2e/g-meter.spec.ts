@@ -236,6 +236,8 @@ test('without the sensor, an imported drive gives events and a picture', async (
   await expect(button(page, /Hard acceleration/)).toContainText('0.4');
   await expect(button(page, /Hard cornering/)).toContainText('0.6');
   await expect(button(page, /Hard braking/)).toContainText('0.8');
+  await showView(page, 'Forward');
+  await expect(text(page, '-0.80 g to 0.40 g')).toBeVisible();
   await shoot(page, 'detail');
   await expect(text(page, /^0:20\.\d$/)).toHaveCount(0);
   await button(page, /Free fall/).click();

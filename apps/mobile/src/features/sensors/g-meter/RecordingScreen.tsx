@@ -21,7 +21,7 @@ import type { Analysis, GEvent } from './events';
 import { EVENT_NAMES, eventFigure, formatDuration, highlightsOf } from './eventText';
 import { MountFinder } from './findMount';
 import { EDGES, type Edge } from './mount';
-import { circumstancesOf, gRecordings, notesOf, totalAt } from './recordingKind';
+import { circumstancesOf, gRecordings, notesOf, totalAt, tracesOf } from './recordingKind';
 import { summarySvg } from './summaryPicture';
 import { formatLoad, UNITS } from './units';
 
@@ -137,7 +137,7 @@ export default function RecordingScreen({ item }: ToolScreenProps): ReactElement
   const notes = useRecord(recordings, item ?? '')?.notes;
   return (
     <RecordingDetail
-      kind={gRecordings}
+      kind={{ ...gRecordings, traces: tracesOf(notes) }}
       item={item}
       unit={unit}
       format={(g) => `${formatLoad(unit, g)} ${unit.symbol}`}

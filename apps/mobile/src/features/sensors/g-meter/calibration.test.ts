@@ -34,6 +34,20 @@ test('six leaning, hand-held poses give back the bias and gain of each axis', ()
   );
 });
 
+test('further poses show axes that are not square', () => {
+  const slanted = [
+    [1, 1, 0],
+    [-1, 1, 0],
+    [0, 1, 1],
+    [1, 0, 1],
+  ].map(([x, y, z]) => direction({ x, y, z }));
+  const skewed = [...FACES.map(({ up }) => up), ...slanted].map((pose) => ({
+    ...pose,
+    x: pose.x + 0.02 * pose.y,
+  }));
+  expect(fitSixFaces(collected(skewed)).skew.z).toBeCloseTo(-0.01, 3);
+});
+
 test('missing faces are named', () => {
   const poses = FACES.map(({ up }) => up).filter(({ x, z }) => z !== -1 && x !== -1);
   expect(() => fitSixFaces(collected(poses))).toThrow('Still missing: screen down, left edge up.');

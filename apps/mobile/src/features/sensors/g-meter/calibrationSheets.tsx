@@ -57,8 +57,8 @@ export function SixFaceSheet({ onClose }: Pick<Props, 'onClose'>): ReactElement 
   return (
     <Sheet open title="Six-face calibration" onClose={onClose}>
       <Step progress={1 - missing.length / FACES.length}>
-        Hold the phone still in each pose until it beeps, in any order. It need not be quite
-        straight.
+        Hold the phone still in each pose until it beeps, in any order. It need not be straight, and
+        pauses at other angles help.
       </Step>
       <Section>
         {FACES.map((face) =>

@@ -6,6 +6,8 @@ import { mayBeClipped } from './clipping';
 export interface AxisCorrection {
   bias: Vector;
   gain: Vector;
+  /** How far the other two axes are from square, about each axis. */
+  skew?: Vector;
 }
 
 export const UNCORRECTED: AxisCorrection = { bias: ZERO, gain: { x: 1, y: 1, z: 1 } };
@@ -14,11 +16,20 @@ export const UNCORRECTED: AxisCorrection = { bias: ZERO, gain: { x: 1, y: 1, z: 
 export const LARGEST_ERROR = 0.2;
 
 export function correctionOf(stored: Partial<AxisCorrection> | null | undefined): AxisCorrection {
-  return stored?.bias && stored.gain ? { bias: stored.bias, gain: stored.gain } : UNCORRECTED;
+  return stored?.bias && stored.gain
+    ? { bias: stored.bias, gain: stored.gain, skew: stored.skew }
+    : UNCORRECTED;
 }
 
-export function corrected({ x, y, z }: Vector, { bias, gain }: AxisCorrection): Vector {
-  return { x: (x - bias.x) * gain.x, y: (y - bias.y) * gain.y, z: (z - bias.z) * gain.z };
+export function corrected(raw: Vector, { bias, gain, skew = ZERO }: AxisCorrection): Vector {
+  const x = (raw.x - bias.x) * gain.x;
+  const y = (raw.y - bias.y) * gain.y;
+  const z = (raw.z - bias.z) * gain.z;
+  return {
+    x: x + skew.z * y + skew.y * z,
+    y: y + skew.z * x + skew.x * z,
+    z: z + skew.y * x + skew.x * y,
+  };
 }
 
 /**
@@ -36,7 +47,7 @@ export function correctedAtRest(rawMean: Vector, current: AxisCorrection): AxisC
   }
   const excess = 1 - 1 / size;
   const moved = (axis: keyof Vector): number => bias[axis] + (seen[axis] * excess) / gain[axis];
-  return { bias: { x: moved('x'), y: moved('y'), z: moved('z') }, gain };
+  return { ...current, bias: { x: moved('x'), y: moved('y'), z: moved('z') } };
 }
 
 /** For a recording. An axis at the sensor's limit stays as it came, so that it still shows as clipped. */

@@ -13,12 +13,13 @@ export function totalFigures({ min, mean, rms, max, clipped }: ChannelView): Fig
   ];
 }
 
-export function driveFigures({ peaks, clipped }: DriveView): Figure[] {
+export function driveFigures({ peaks, clipped, max }: DriveView): Figure[] {
+  const figure = (label: string, g: number): Figure => [label, max >= 0 ? g : NaN, clipped];
   return [
-    ['Brake', peaks.braking, clipped],
-    ['Accel.', peaks.accelerating, clipped],
-    ['Left', peaks.left, clipped],
-    ['Right', peaks.right, clipped],
+    figure('Brake', peaks.braking),
+    figure('Accel.', peaks.accelerating),
+    figure('Left', peaks.left),
+    figure('Right', peaks.right),
   ];
 }
 

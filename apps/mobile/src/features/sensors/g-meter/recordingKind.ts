@@ -2,8 +2,9 @@ import type { Vector } from '@/core/signal/vector';
 import type { TraceValue } from '@/runtime/recordings/envelope';
 import type { Recording } from '@/runtime/recordings/recording.records';
 import { readAcceleration } from '../kit/acceleration/readAcceleration';
-import type { RecordingKind } from '../kit/recordings/kind';
+import type { RecordingKind, Trace } from '../kit/recordings/kind';
 import { Analyser, type Analysis, type Circumstances } from './events';
+import { roadAxesOf } from './mount';
 
 type Notes = Recording['notes'];
 
@@ -33,16 +34,32 @@ export const totalAt: TraceValue = (rows, row) => {
   return Math.sqrt(x * x + y * y + z * z);
 };
 
+function along(label: string, { x, y, z }: Vector): Trace {
+  return {
+    label,
+    value: (rows, row) =>
+      (rows[row + 1] as number) * x + (rows[row + 2] as number) * y + (rows[row + 3] as number) * z,
+  };
+}
+
+/** A drive is charted along the car's axes, and anything else along the phone's. */
+export function tracesOf(notes: Notes = {}): [Trace, ...Trace[]] {
+  const road = roadAxesOf(circumstancesOf(notes).mount);
+  const axes = road
+    ? [along('Forward', road.forward), along('Right', road.right), along('Up', road.up)]
+    : [
+        along('X', { x: 1, y: 0, z: 0 }),
+        along('Y', { x: 0, y: 1, z: 0 }),
+        along('Z', { x: 0, y: 0, z: 1 }),
+      ];
+  return [{ label: 'Total', value: totalAt }, ...axes];
+}
+
 export const gRecordings: RecordingKind<Analysis> = {
   tool: 'g-meter',
   channels: ['x', 'y', 'z'].map((axis) => ({ name: `Acceleration ${axis}`, unit: 'g' })),
   holds: false,
-  traces: [
-    { label: 'Total', value: totalAt },
-    { label: 'X', value: (rows, row) => rows[row + 1] as number },
-    { label: 'Y', value: (rows, row) => rows[row + 2] as number },
-    { label: 'Z', value: (rows, row) => rows[row + 3] as number },
-  ],
+  traces: tracesOf(),
   importer: readAcceleration,
   analyser: ({ notes }) => new Analyser(circumstancesOf(notes)),
 };

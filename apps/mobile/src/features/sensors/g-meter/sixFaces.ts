@@ -1,8 +1,9 @@
 import { UserError } from '@/core/errors';
+import { leastSquares } from '@/core/signal/leastSquares';
 import type { VectorSample } from '@/core/signal/source';
 import { statsOf } from '@/core/signal/stats';
 import { degreesBetween, dot, magnitude, type Vector } from '@/core/signal/vector';
-import { corrected, LARGEST_ERROR, UNCORRECTED, type AxisCorrection } from './correction';
+import { corrected, LARGEST_ERROR, type AxisCorrection } from './correction';
 import { POSE, Steadiness } from './steadiness';
 
 export interface Face {
@@ -20,13 +21,15 @@ export const FACES: readonly Face[] = [
   { name: 'Left edge up', up: { x: -1, y: 0, z: 0 } },
 ];
 
-const AXES = ['x', 'y', 'z'] as const;
 /** A pose may lean 40° from its face, since only the size of gravity is fitted. */
 const LEAST_ALIGNMENT = Math.cos((40 * Math.PI) / 180);
 const SPELLS_A_FACE = 2;
 const ONE_POSE = { degrees: 5, mostSpells: 8 };
-const MOST_ROUNDS = 500;
-const SETTLED = 1e-7;
+/**
+ * Six poses fix only bias and gain. Skew is held towards 0 until further poses show it, by the
+ * ratio of a mean's noise (0.001 g) to a usual skew (0.005).
+ */
+const SKEW_DOUBT = 0.2;
 const LARGEST_RESIDUAL = 0.01;
 
 export function faceOf(mean: Vector): Face | undefined {
@@ -41,34 +44,24 @@ export function missingFaces(means: readonly Vector[]): Face[] {
   return FACES.filter((face) => faces.filter((other) => other === face).length < SPELLS_A_FACE);
 }
 
-/**
- * The bias and gain that bring still means closest to 1 g, by least squares. Six faces make the
- * six unknowns nearly independent, so taking Newton steps on each in turn converges quickly.
- */
+/** The correction that brings still means closest to 1 g, by least squares. */
 export function fitSixFaces(means: readonly Vector[]): AxisCorrection {
   const missing = missingFaces(means).map(({ name }) => name.toLowerCase());
   if (missing.length > 0) throw new UserError(`Still missing: ${missing.join(', ')}.`);
 
-  const fit = { bias: { ...UNCORRECTED.bias }, gain: { ...UNCORRECTED.gain } };
-  function step(part: Vector, axis: keyof Vector, slopeOf: (raw: number) => number): number {
-    let [pull, stiffness] = [0, 0];
-    for (const mean of means) {
-      const seen = corrected(mean, fit);
-      const size = magnitude(seen);
-      const slope = (seen[axis] / size) * slopeOf(mean[axis]);
-      pull += slope * (1 - size);
-      stiffness += slope * slope;
-    }
-    part[axis] += pull / stiffness;
-    return Math.abs(pull / stiffness);
-  }
-  for (let round = 0, moved = 1; round < MOST_ROUNDS && moved > SETTLED; round++) {
-    moved = 0;
-    for (const axis of AXES) {
-      moved += step(fit.bias, axis, () => -fit.gain[axis]);
-      moved += step(fit.gain, axis, (raw) => raw - fit.bias[axis]);
-    }
-  }
+  const correctionFrom = (terms: number[]): AxisCorrection => {
+    const vector = ([x = 0, y = 0, z = 0]: number[]): Vector => ({ x, y, z });
+    return { bias: vector(terms), gain: vector(terms.slice(3)), skew: vector(terms.slice(6)) };
+  };
+  const fit = correctionFrom(
+    leastSquares([0, 0, 0, 1, 1, 1, 0, 0, 0], (terms) => {
+      const tried = correctionFrom(terms);
+      return [
+        ...means.map((mean) => magnitude(corrected(mean, tried)) - 1),
+        ...terms.slice(6).map((skew) => skew * SKEW_DOUBT),
+      ];
+    }),
+  );
 
   if (!(residualOf(means, fit) <= LARGEST_RESIDUAL)) {
     throw new UserError('The poses do not agree. Start again, somewhere that is not moving.');

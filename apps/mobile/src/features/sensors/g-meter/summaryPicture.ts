@@ -78,7 +78,7 @@ export function summarySvg(summary: Summary): { svg: string; width: number; heig
         y,
         15,
         colors.soft,
-        EVENT_NAMES[best.kind] + (count > 1 ? `, most of ${count}` : ''),
+        EVENT_NAMES[best.kind] + (count > 1 ? ` (biggest of ${count})` : ''),
       ) + text(WIDTH - EDGE, y, 15, colors.main, eventFigure(best, unit), 'end')
     );
   });

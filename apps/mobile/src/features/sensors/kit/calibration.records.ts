@@ -13,6 +13,8 @@ const CalibrationSchema = v.object({
   /** For three axes, each is `(raw - bias) * gain`. */
   bias: v.optional(VectorSchema),
   gain: v.optional(VectorSchema),
+  /** How far the other two axes are from square, about each axis. */
+  skew: v.optional(VectorSchema),
   at: v.number(),
 });
 
