@@ -103,6 +103,16 @@ function momentClock(table: Table): Clock | undefined {
   return { field: { column, read }, columns: moments, dating };
 }
 
+/** With no header: the first column that rises from start to end, or else the first of all. */
+function likeliestTime(columns: Column[]): Column[] {
+  const rising = columns.filter((column) => {
+    const values = sampleNumbers(column);
+    const neverFalls = values.every((value, row) => value >= (values[row - 1] ?? value));
+    return neverFalls && new Set(values).size > Math.max(8, values.length / 2);
+  });
+  return [...rising, ...columns].slice(0, 1);
+}
+
 /** The clock that times the rows, then any other that can date the first of them. */
 function clocksOf(table: Table): [Clock, ...Clock[]] {
   const moments = momentClock(table);
@@ -110,7 +120,7 @@ function clocksOf(table: Table): [Clock, ...Clock[]] {
   const named = numbers.filter(({ name }) => TIME_NAME.test(name));
   const stated = named.filter((column) => statedSeconds(column) !== undefined);
   const elapsed = stated.filter(({ name }) => !/exposure|integration|interval|step/.test(name));
-  const unnamed = table.hasHeader || moments ? [] : numbers.slice(0, 1);
+  const unnamed = table.hasHeader || moments ? [] : likeliestTime(numbers);
   const [first, ...rest] = [
     ...elapsed.map(numberClock),
     ...(moments ? [moments] : []),

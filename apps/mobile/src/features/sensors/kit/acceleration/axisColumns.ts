@@ -75,6 +75,6 @@ export function axisColumns(table: Table): Triple {
   const unmistakable = named.length === 0 && (!table.hasHeader || !extra);
   if (x && y && z && unmistakable && !OTHER_UNIT.test(x.unit)) return [x, y, z];
   throw new UserError(
-    `No x, y and z of acceleration were found: head them "x", "y" and "z". ${listColumns(table)}`,
+    `No x, y and z of acceleration were found: three columns of numbers must be headed "x", "y" and "z". ${listColumns(table)}`,
   );
 }

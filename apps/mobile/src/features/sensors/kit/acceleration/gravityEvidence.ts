@@ -52,9 +52,11 @@ export class GravityEvidence {
 
   /** The size in g of the one unit in which at least `share` of the time reads 1 g. */
   unitSize(share: number): number | undefined {
-    // Motion of 1 m/s² without gravity would pass for 1 g, but for all the stillness around it.
+    // Walking or a lift gives 1 m/s² without gravity, so it takes more to believe in 1 g.
+    const mostly = (near: number, light: number): boolean =>
+      near > Math.max(light, 0.4 * this.blocks);
     const fitting = this.tallies.filter(
-      ({ size, near, light }) => near > share * this.blocks && (size !== 1 || near > light),
+      ({ size, near, light }) => near > share * this.blocks && (size !== 1 || mostly(near, light)),
     );
     return fitting.length === 1 ? fitting[0]?.size : undefined;
   }

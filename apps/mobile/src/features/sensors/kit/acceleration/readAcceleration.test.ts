@@ -40,6 +40,7 @@ test.each([
     ),
   ],
   ['no header, in g', table('', inUnit(1))],
+  ['no header and the time last', table('', (t, ...pose) => [...pose, t].join())],
   ['no header, in m/s²', table('', inUnit(G))],
   ['no units, in ft/s²', table('t,ax,ay,az', inUnit(G / 0.3048))],
   ['milli-g in the names', table('TIME,ACC_X_MG,ACC_Y_MG,ACC_Z_MG', inUnit(1000))],
@@ -97,6 +98,11 @@ test.each([
   [
     'of a lift without gravity',
     table('t,x,y,z', (t) => [t, 0, 0, t < 0.7 ? 1 : 0].join()),
+    /Gravity has been removed/,
+  ],
+  [
+    'of a walk without gravity',
+    table('t,x,y,z', (t) => [t, 0, 0, t < 0.5 ? 1 : 2 * Math.sign(t - 1.25)].join()),
     /Gravity has been removed/,
   ],
   ['in counts', table('t,x,y,z', inUnit(2048)), /unit cannot be told/],
