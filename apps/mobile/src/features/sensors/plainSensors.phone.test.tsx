@@ -225,7 +225,7 @@ onAndroid('steps taken with the app closed count once, over midnight and a resta
   ];
   fakeHardware.keepStepLog.mockResolvedValue(`\n${notes.join('\n')}`);
   fakeHardware.currentBoot.mockReturnValue({ boot: 8, bootedAt: newBoot });
-  for (const _visit of [1, 2]) {
+  for (let visit = 0; visit < 2; visit++) {
     await open('steps');
     act(() => emitHardwareSensor({ sensor: 'stepCounter', value: 1300, timestamp: 9 }));
     await pass(50);
