@@ -27,7 +27,7 @@ const expected = membersOf('HardwareModule')
   });
 
 function exported(source) {
-  const definition = /(\w*Function)(?:<.+?>)?\("(\w+)"\) \{(.*)/g;
+  const definition = /(\w*Function)(?:<.+?>)?\("(\w+)"\)(?: Coroutine)? \{(.*)/g;
   return [...source.matchAll(definition)].map(([, kind, name, head]) => {
     const parameters = head.split('->')[0].match(/\w+: (?!Promise)/g) ?? [];
     return `${kind} ${name}/${parameters.length}`;
