@@ -9,6 +9,8 @@ export const nativeCamera = {
   /** What iOS reports. Android reports 0 for each. */
   exposure: { iso: 100, exposureDuration: 1 / 100, lensAperture: 1.8 },
   sessions: [] as any[],
+  /** As CameraX does: `start` resolves first, and the test calls the session's `open`. */
+  opensLate: false,
   /** Frames and images that nobody has disposed of. */
   undisposed: new Set<object>(),
   /** The running session. */
@@ -89,16 +91,25 @@ function createSession() {
     outputs: [],
     controller: undefined,
     fail: undefined,
+    onStarted: undefined,
+    open() {
+      session.isRunning = true;
+      session.onStarted?.();
+    },
     async configure([connection]) {
       session.outputs = connection?.outputs ?? [];
       session.controller = connection && controller(connection.input);
       return connection ? [session.controller] : [];
     },
-    start: async () => void (session.isRunning = true),
+    start: async () => void (nativeCamera.opensLate || session.open()),
     stop: async () => void (session.isRunning = false),
     addOnErrorListener(listener) {
       session.fail = listener;
       return { remove: () => (session.fail = undefined) };
+    },
+    addOnStartedListener(listener) {
+      session.onStarted = listener;
+      return { remove: () => (session.onStarted = undefined) };
     },
     addOnInterruptionStartedListener: () => ({ remove() {} }),
   };

@@ -30,6 +30,8 @@ jest.mock('react-native-worklets', () => ({
   ...require('./camera').synchronizable,
 }));
 jest.mock('react-native-quick-base64', () => require('base64-js'));
+jest.mock('expo/src/dom/base', () => ({ getBaseURL: () => 'www.bundle' }));
+jest.mock('@expo/dom-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-audio-api', () => require('./audio').audioApi);
 jest.mock('expo-audio', () => require('./audio').expoAudio);
 

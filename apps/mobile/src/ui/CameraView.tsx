@@ -9,6 +9,8 @@ import type { CameraState } from './useCamera';
 interface Props extends CameraState, Partial<PreviewProps> {
   /** Enlarges the picture on screen only. */
   scale?: number;
+  /** Shows no picture, for a camera opened with no preview. */
+  blank?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Laid over the picture, centred. */
   children?: ReactNode;
@@ -21,6 +23,7 @@ export function CameraView({
   retry,
   fit = 'cover',
   scale = 1,
+  blank,
   style,
   children,
 }: Props): ReactElement {
@@ -29,14 +32,16 @@ export function CameraView({
     <View style={[styles.frame, { backgroundColor: camera ? '#000000' : colors.card }, style]}>
       {camera ? (
         <>
-          <View
-            accessible
-            role="img"
-            aria-label="Camera picture"
-            style={[StyleSheet.absoluteFill, { transform: [{ scale }] }]}
-          >
-            <camera.Preview fit={fit} />
-          </View>
+          {!blank && (
+            <View
+              accessible
+              role="img"
+              aria-label="Camera picture"
+              style={[StyleSheet.absoluteFill, { transform: [{ scale }] }]}
+            >
+              <camera.Preview fit={fit} />
+            </View>
+          )}
           {children}
         </>
       ) : fault ? (

@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: '#FFFFFFCC',
     borderRadius: radius.sheet,
+    boxShadow: '0 0 0 600px #00000059',
   },
   torch: { position: 'absolute', right: 12, bottom: 12 },
 });

@@ -46,3 +46,23 @@ export function greyLevels({ data }: Pixels): Uint8ClampedArray {
   }
   return levels;
 }
+
+/** The means of square cells of `edge` pixels, for one value a pixel. A ragged rim is left out. */
+export function cellMeans(
+  values: ArrayLike<number>,
+  { width, height }: Size,
+  edge: number,
+): { means: Float32Array; across: number; down: number } {
+  const [across, down] = [Math.floor(width / edge), Math.floor(height / edge)];
+  const means = new Float32Array(across * down);
+  const share = 1 / edge ** 2;
+  for (let y = 0; y < down * edge; y++) {
+    const row = Math.floor(y / edge) * across;
+    for (let cell = row, at = y * width; cell < row + across; cell++) {
+      let sum = 0;
+      for (const end = at + edge; at < end; at++) sum += values[at]!;
+      means[cell]! += sum * share;
+    }
+  }
+  return { means, across, down };
+}

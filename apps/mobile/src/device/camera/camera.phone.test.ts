@@ -62,3 +62,16 @@ test('holders take turns, and a fault or an early release frees the camera', asy
   await settle();
   expect(nativeCamera.session).toBeUndefined();
 });
+
+test('a setting waits until the camera is really open', async () => {
+  nativeCamera.opensLate = true;
+  const camera = await openCamera(SETUP, jest.fn());
+  const session = nativeCamera.sessions.at(-1);
+  const lit = camera.setTorch(true);
+  await settle();
+  expect(session.controller.torchMode).toBe('off');
+  session.open();
+  await lit;
+  expect(session.controller.torchMode).toBe('on');
+  await camera.close();
+});

@@ -1,8 +1,23 @@
+import { Platform } from 'react-native';
 import { fileStamp } from '@/core/dates';
 import { UserError } from '@/core/errors';
 import type { Size } from '@/core/images/pixels';
+import { files } from '../files';
+import { newId } from '../ids';
+import type { Photo } from './types';
 
 export const photoName = (): string => `Photo ${fileStamp(Date.now())}.jpg`;
+
+/** A photo in the temporary file that `fill` writes. */
+export async function temporaryPhoto(fill: (path: string) => Promise<void> | void): Promise<Photo> {
+  const path = `tmp/${newId()}.jpg`;
+  await fill(path);
+  const file = await files.open(path, photoName());
+  // A browser's download goes on reading the file after it has begun, so there it waits for the sweep.
+  const discard = async (): Promise<void> =>
+    Platform.OS === 'web' ? undefined : files.remove(path);
+  return Object.assign(file, { discard });
+}
 
 export const cameraClosed = (): UserError => new UserError('The camera was closed.');
 

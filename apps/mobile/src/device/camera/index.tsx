@@ -11,10 +11,8 @@ import {
   type OrientationSource,
 } from 'react-native-vision-camera';
 import { clamp } from '@/core/numbers/format';
-import { files } from '../files';
 import { nativeFile } from '../files/native';
-import { newId } from '../ids';
-import { cameraBusy, photoName } from './common';
+import { cameraBusy, temporaryPhoto } from './common';
 import { tapFrames } from './frames';
 import type { Exposure, OpenCamera, Photo } from './types';
 
@@ -45,9 +43,7 @@ function keepUpright(output: CameraOutput, source: OrientationSource): () => voi
 
 async function takePhoto(output: CameraPhotoOutput): Promise<Photo> {
   const { filePath } = await output.capturePhotoToFile({ flashMode: 'off' }, {});
-  const path = `tmp/${newId()}.jpg`;
-  new File(`file://${filePath}`).moveSync(nativeFile(path));
-  return { ...(await files.open(path, photoName())), discard: () => files.remove(path) };
+  return temporaryPhoto((path) => new File(`file://${filePath}`).moveSync(nativeFile(path)));
 }
 
 function exposureOf(controller: CameraController): Exposure | null {
@@ -86,7 +82,11 @@ export const openCamera: OpenCamera = async (setup, onFault) => {
 
   const session = await VisionCamera.createCameraSession(false);
   const frames = frameOutput && tapFrames(frameOutput);
+  let onStarted = (): void => undefined;
+  // CameraX opens the camera some time after `start` resolves, and refuses settings until then.
+  const started = new Promise<void>((resolve) => (onStarted = resolve));
   const listeners = [
+    session.addOnStartedListener(onStarted),
     session.addOnErrorListener(() => onFault(cameraBusy())),
     session.addOnInterruptionStartedListener((reason) => {
       if (reason !== 'video-device-not-available-in-background') onFault(cameraBusy());
@@ -119,6 +119,7 @@ export const openCamera: OpenCamera = async (setup, onFault) => {
     ]);
     if (!controller) throw cameraBusy();
     await session.start();
+    if (session.isRunning) onStarted();
     const abilities = {
       torch: device.hasTorch,
       maxZoom: clamp(controller.maxZoom, 1, USEFUL_ZOOM),
@@ -138,12 +139,15 @@ export const openCamera: OpenCamera = async (setup, onFault) => {
         />
       ),
       async setTorch(on) {
+        await started;
         if (abilities.torch) await controller.setTorchMode(on ? 'on' : 'off');
       },
       async setZoom(zoom) {
+        await started;
         if (abilities.maxZoom > 1) await controller.setZoom(clamp(zoom, 1, abilities.maxZoom));
       },
       async setLowLight(on) {
+        await started;
         if (abilities.lowLight) await controller.configure({ enableLowLightBoost: on });
       },
       takePhoto: photoOutput ? () => takePhoto(photoOutput) : notAskedFor,
