@@ -1,0 +1,15 @@
+import type { ToolDescriptor } from '@/runtime/descriptor';
+
+export default {
+  id: 'code-scanner',
+  title: 'Code scanner',
+  group: 'Camera',
+  icon: 'scan-outline',
+  words: ['qr', 'barcode', 'reader', 'scan', 'ean', 'upc'],
+  help: [
+    'Reads QR codes and barcodes with the camera, or from an image. It does not look products up, since nothing leaves the device.',
+    'A link is shown in full, and opens only when you tap Open link. Every code that is read goes into the history.',
+  ],
+  views: { history: { screen: () => import('./HistoryScreen') } },
+  screen: () => import('./ScannerScreen'),
+} satisfies ToolDescriptor;

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { formatMoment } from '@/core/dates';
+import { counted } from '@/core/numbers/format';
+import { newId } from '@/device/ids';
+import { useRecords } from '@/records/useRecords';
+import { openTool } from '@/runtime/navigation';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Button } from '@/ui/Button';
+import { askForText, askToConfirm, showMenu } from '@/ui/dialogs';
+import { IconButton } from '@/ui/IconButton';
+import { List } from '@/ui/List';
+import { Row } from '@/ui/Row';
+import { EmptyState } from '@/ui/states';
+import { deleteScan, renameScan } from './editScan';
+import { PagePicture } from './PagePicture';
+import { scans, type Scan } from './scans.records';
+
+const openScan = (item: string): void => openTool('document-scanner', { view: 'scan', item });
+
+async function rename({ id, name }: Scan): Promise<void> {
+  const chosen = await askForText({ title: 'Rename scan', label: 'Name', initial: name });
+  if (chosen) await renameScan(id, chosen);
+}
+
+async function remove({ id, name, pages }: Scan): Promise<void> {
+  const message = `“${name}” and its ${counted(pages.length, 'page')} will be gone for good.`;
+  if (await askToConfirm({ title: 'Delete this scan?', message, confirm: 'Delete', danger: true }))
+    await deleteScan(id);
+}
+
+function showActions(scan: Scan): Promise<void> {
+  return showMenu(scan.name, [
+    { label: 'Rename', icon: 'pencil-outline', run: () => rename(scan) },
+    { label: 'Delete', icon: 'trash-outline', danger: true, run: () => remove(scan) },
+  ]);
+}
+
+export default function ScansScreen(): ReactElement {
+  return (
+    <ToolScreen
+      scroll={false}
+      footer={
+        <Button kind="primary" icon="add" label="Create scan" onPress={() => openScan(newId())} />
+      }
+    >
+      <List
+        {...useRecords(scans)}
+        empty={
+          <EmptyState
+            icon="document-text-outline"
+            title="No scans yet"
+            message="Photograph pages, or import pictures of them, to make a PDF."
+          />
+        }
+        row={(scan) => (
+          <Row
+            leading={
+              scan.pages[0] && <PagePicture scanId={scan.id} page={scan.pages[0]} size={48} />
+            }
+            title={scan.name}
+            subtitle={`${counted(scan.pages.length, 'page')} · ${formatMoment(scan.updatedAt)}`}
+            onPress={() => openScan(scan.id)}
+            trailing={
+              <IconButton
+                look="bare"
+                icon="ellipsis-horizontal"
+                label={`More for ${scan.name}`}
+                onPress={() => showActions(scan)}
+              />
+            }
+          />
+        )}
+      />
+    </ToolScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import { UserError } from '@/core/errors';
+import { greyOf } from '@/core/images/pixels';
+import type { TableSource } from '@/core/tables/lines';
+import { readSeries, valueColumns } from '@/core/tables/series';
+import { findColumn, listColumns, numberField, openTable } from '@/core/tables/table';
+import type { Trace } from './pulse';
+
+const CHANNELS = ['red', 'green', 'blue'];
+
+/** A table of time and each frame's mean red, green and blue, by name or else in that order. */
+export async function readTrace(source: TableSource): Promise<Trace> {
+  const table = await openTable(source);
+  const named = CHANNELS.flatMap(
+    (name) =>
+      findColumn(table, new RegExp(`(^|[^a-z])(${name}|${name.charAt(0)})($|[^a-z])`, 'i')) ?? [],
+  );
+  const columns = named.length > 0 ? named : valueColumns(table);
+  if (columns.length !== CHANNELS.length)
+    throw new UserError(`Columns of time, red, green and blue are needed. ${listColumns(table)}`);
+  const trace: Trace = { times: [], levels: [] };
+  await readSeries(
+    table,
+    columns.map((column) => numberField(column)),
+    (rows) => {
+      for (let at = 0; at < rows.length; at += 4) {
+        const level = greyOf(rows[at + 1]!, rows[at + 2]!, rows[at + 3]!);
+        // A row with no values is a dropped frame.
+        if (Number.isNaN(level)) continue;
+        trace.times.push(rows[at]!);
+        trace.levels.push(level);
+      }
+    },
+  );
+  return trace;
+}

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { SightingScreen } from '../kit/SightingScreen';
+
+export default function HeightScreen(): ReactElement {
+  return <SightingScreen goal="Height" />;
+}

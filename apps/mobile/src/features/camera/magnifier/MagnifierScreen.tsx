@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { images } from '@/device/images';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Button } from '@/ui/Button';
+import { CameraView } from '@/ui/CameraView';
+import { Across } from '@/ui/layout';
+import { Slider } from '@/ui/Slider';
+import { radius } from '@/ui/theme';
+import { TorchButton } from '@/ui/TorchButton';
+import { useAwake } from '@/ui/useActive';
+import { useCamera } from '@/ui/useCamera';
+
+const MOST_ZOOM = 10;
+const STILL = { side: 1920, quality: 0.92 };
+
+export default function MagnifierScreen(): ReactElement {
+  const [zoom, setZoom] = useState(2);
+  const [torch, setTorch] = useState(false);
+  const [frozen, setFrozen] = useState<{ uri: string; cameraZoom: number } | null>(null);
+  const state = useCamera({ frameSide: STILL.side, zoom, torch, enabled: !frozen });
+  const { camera } = state;
+  // The screen makes up whatever the camera's own zoom falls short by.
+  const cameraZoom = frozen?.cameraZoom ?? Math.min(zoom, camera?.abilities.maxZoom ?? 1);
+  const scale = zoom / cameraZoom;
+  useAwake();
+
+  async function freeze(): Promise<void> {
+    if (!camera) return;
+    const { bytes } = await camera.grabJpeg(STILL);
+    setFrozen({ uri: images.jpegUri(bytes), cameraZoom });
+  }
+
+  return (
+    <ToolScreen
+      scroll={false}
+      footer={
+        <>
+          <Slider
+            label="Zoom"
+            valueText={`${zoom.toFixed(1)}×`}
+            value={zoom}
+            min={frozen?.cameraZoom ?? 1}
+            max={MOST_ZOOM}
+            step={0.1}
+            onChange={setZoom}
+          />
+          <Across>
+            <TorchButton camera={camera} on={torch} onChange={setTorch} />
+            <Button
+              grow
+              kind="primary"
+              icon={frozen ? 'play' : 'pause'}
+              label={frozen ? 'Resume' : 'Freeze'}
+              disabled={!frozen && !camera}
+              onPress={frozen ? () => setFrozen(null) : freeze}
+            />
+          </Across>
+        </>
+      }
+    >
+      {frozen ? (
+        <View style={styles.still}>
+          <Image
+            accessibilityLabel="Frozen picture"
+            source={{ uri: frozen.uri }}
+            style={[StyleSheet.absoluteFill, { transform: [{ scale }] }]}
+          />
+        </View>
+      ) : (
+        <CameraView {...state} scale={scale} />
+      )}
+    </ToolScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  still: { flex: 1, borderRadius: radius.sheet, overflow: 'hidden' },
+});

@@ -1,0 +1,56 @@
+import { files } from '@/device/files';
+import { frameOf, randomFrom, room } from '../kit/testing/scenes';
+import { hasMoved } from './motion';
+import { createWatcher } from './watcher';
+
+const random = randomFrom(3);
+const seen = (scene, noise = 3) => frameOf((x, y) => scene(x, y) + noise * random.normal());
+const withThing =
+  (left, size, scene = room) =>
+  (x, y) =>
+    x >= left && x < left + size && y >= 12 && y < 12 + size ? 250 : scene(x, y);
+const window = (x, y) => room(x, y) * (x < 20 ? 3 : 1);
+
+test.each([
+  ['sensor noise', room, room, 3],
+  ['the heavy noise of a dark room', (x, y) => room(x, y) / 3, (x, y) => room(x, y) / 3, 14],
+  ['a brighter exposure', room, (x, y) => room(x, y) * 1.6, 3],
+  ['a darker exposure', room, (x, y) => room(x, y) * 0.5, 3],
+  ['another tone curve', room, (x, y) => 255 * (room(x, y) / 255) ** 0.6, 3],
+  ['detail coming out of a burnt window', window, (x, y) => window(x, y) * 0.5, 3],
+])('%s is not motion, even at full sensitivity', (_title, before, after, noise) => {
+  for (let round = 0; round < 20; round++) {
+    expect(hasMoved(seen(before, noise), seen(after, noise), 1)).toBe(false);
+  }
+});
+
+test('a large thing always counts, and a small one only at high sensitivity', () => {
+  const moved = (size, sensitivity, gain = 1) =>
+    hasMoved(
+      seen(room),
+      seen((x, y) => withThing(20, size)(x, y) * gain),
+      sensitivity,
+    );
+  expect([moved(24, 0), moved(6, 0), moved(6, 1), moved(12, 0.6, 0.7)]).toEqual([
+    true,
+    false,
+    true,
+    true,
+  ]);
+});
+
+test('the watcher lets the phone settle, pauses between shots, and stops on low storage', async () => {
+  let time = 0;
+  const camera = {
+    grabPixels: async () => ({ ...seen(withThing((time * 40) % 40, 16)), time: (time += 0.25) }),
+    takePhoto: async () => time,
+  };
+  const look = createWatcher();
+  const shots = [];
+  while (time < 9) shots.push(await look(camera, 0.6));
+  expect(shots.filter(Boolean)).toEqual([2.25, 5.25, 8.25]);
+
+  jest.spyOn(files, 'freeBytes').mockResolvedValue(50e6);
+  time += 3;
+  await expect(look(camera, 0.6)).rejects.toThrow(/storage is low/);
+});
