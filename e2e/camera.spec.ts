@@ -1,0 +1,330 @@
+import type { Page } from '@playwright/test';
+import { PNG } from 'pngjs';
+import { getDocumentProxy } from 'unpdf';
+import {
+  button,
+  downloadFrom,
+  field,
+  pickWith,
+  reading,
+  shoot,
+  stat,
+  text,
+} from './support/actions';
+import { cameraFeed, pictureFeed } from './support/cameraFeed';
+import { emulateSensors } from './support/sensors';
+import { expect, test } from './support/test';
+
+const LINES = 'The quick brown fox jumps over the lazy dog. Invoice 4821 is due on Friday.';
+const SLOW = { timeout: 60_000 };
+
+const file = (buffer: Buffer, name = 'picture.png') => ({ name, mimeType: 'image/png', buffer });
+const pickImage = (page: Page, buffer: Buffer) =>
+  pickWith(page, () => button(page, 'Pick image').click(), file(buffer));
+const picture = (page: Page) => page.getByRole('img', { name: 'Camera picture' });
+const patches = (x: number, y: number) => 40 + (((x >> 4) * 73 + (y >> 4) * 151) % 170);
+const grey = (level: number) => [level, level, level] as const;
+
+/** Black print on a clear ground, or under a shadow. */
+async function printed(page: Page, style = '') {
+  await page.setContent(
+    `<div style="width:300px;padding:30px;font:28px/1.4 sans-serif;${style}">${LINES}</div>`,
+  );
+  return page.locator('div').screenshot({ omitBackground: true });
+}
+
+/** The size of a JPEG, and the mean and spread of its green, as the browser decodes it. */
+const inspect = (page: Page, bytes: Buffer) =>
+  page.evaluate(async (base64) => {
+    const image = await createImageBitmap(await (await fetch(`data:;base64,${base64}`)).blob());
+    const { width, height } = image;
+    const canvas = new OffscreenCanvas(width, height).getContext('2d');
+    canvas.drawImage(image, 0, 0);
+    const green = canvas.getImageData(0, 0, width, height).data.filter((_, at) => at % 4 === 1);
+    const mean = green.reduce((sum, level) => sum + level, 0) / green.length;
+    const squares = green.reduce((sum, level) => sum + (level - mean) ** 2, 0);
+    return { width, height, mean, spread: Math.sqrt(squares / green.length) };
+  }, bytes.toString('base64'));
+
+const shot = async (page: Page) =>
+  inspect(page, (await downloadFrom(page, () => button(page, 'Take photo').click())).bytes);
+
+test('acceptance 9: with the camera denied, Color detector explains and offers Settings', async ({
+  newDevice,
+}) => {
+  const page = await newDevice({
+    camera: true,
+    permissions: [],
+    args: ['--deny-permission-prompts'],
+  });
+  await page.goto('/');
+  await button(page, 'Color detector').click();
+  await expect(text(page, 'This tool works from what the camera sees.')).toBeVisible();
+  await expect(button(page, 'Open Settings')).toBeVisible();
+});
+
+test('acceptance 12: text from a picked image is saved as a note', async ({ page }) => {
+  const sideways = await printed(page, 'transform:rotate(90deg);margin-top:100px');
+  await page.goto('/tool/text-recognition');
+  await pickImage(page, Buffer.from('not a picture'));
+  await expect(text(page, /“picture.png” could not be read as an image/)).toBeVisible();
+  await pickImage(page, sideways);
+  await expect(page.getByTestId('recognised-text')).toHaveText(LINES, SLOW);
+  await shoot(page, 'text-picked');
+  await button(page, 'Save as note').click();
+  await expect(text(page, 'Saved to Notes')).toBeVisible();
+  await page.goto('/tool/notes');
+  await expect(button(page, /The quick brown/).first()).toBeVisible();
+});
+
+test('text is read live, through a shadow', async ({ page: paper, newDevice }) => {
+  const shaded = await printed(paper, 'background:linear-gradient(90deg,#fff,#555)');
+  const page = await newDevice({ camera: pictureFeed(shaded, 0) });
+  await page.goto('/tool/text-recognition');
+  await expect(page.getByTestId('recognised-text')).toHaveText(LINES, SLOW);
+  await shoot(page, 'text-live');
+  await button(page, 'Hold').click();
+  await expect(picture(page)).toBeHidden();
+});
+
+test('every type of generated code reads back through the scanner', async ({ page }) => {
+  const unicode = 'Grüße ^ 漢字 😀\nline two';
+  const codes = [
+    ...['QR', 'Data Matrix', 'Aztec', 'PDF417'].map((type) => [type, unicode, unicode]),
+    ['Code 128', 'Box ^7-a', 'Box ^7-a'],
+    ['Code 39', 'A/B+C 39', 'A/B+C 39'],
+    ['EAN-13', '590123412345', '5901234123457'],
+    ['EAN-8', '96385074', '96385074'],
+    ['UPC-A', '03600029145', '036000291452'],
+  ];
+  await page.goto('/tool/code-generator');
+  const saved: Buffer[] = [];
+  for (const [type, typed] of codes) {
+    await button(page, /^Type/).click();
+    await page.getByRole('dialog').getByText(type, { exact: true }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await field(page, 'Text').fill(typed);
+    saved.push((await downloadFrom(page, () => button(page, 'Save image').click())).bytes);
+    if (type === 'QR' || type === 'EAN-13') await shoot(page, `generator-${type}`);
+  }
+  await field(page, 'Text').fill('tea');
+  await expect(text(page, /takes 11 digits/)).toBeVisible();
+  await button(page, 'History').click();
+  await button(page, /^96385074/).click();
+  await expect(page.getByRole('img', { name: 'EAN-8 code' })).toBeVisible();
+
+  await page.goto('/tool/code-scanner');
+  for (const [place, [type, , read]] of codes.entries()) {
+    await pickImage(page, saved[place]);
+    await expect(page.getByTestId('code-format')).toHaveText(type, SLOW);
+    expect(await page.getByTestId('code-text').textContent()).toBe(read);
+  }
+});
+
+test('a live link is shown in full, kept once, and opened only by a tap', async ({
+  page: maker,
+  newDevice,
+}) => {
+  const link = 'http://127.0.0.1/menu?table=12&a-long-tail=that-must-not-be-cut-off';
+  await maker.goto('/tool/code-generator');
+  await field(maker, 'Text').fill(link);
+  const camera = pictureFeed(await maker.getByRole('img', { name: 'QR code' }).screenshot());
+  const page = await newDevice({ camera });
+  const opened: string[] = [];
+  await page.exposeFunction('open', (url: string) => void opened.push(url));
+  await page.goto('/tool/code-scanner');
+  await expect(page.getByTestId('code-text')).toHaveText(link, SLOW);
+  await shoot(page, 'scanner');
+  expect(opened).toEqual([]);
+  await button(page, 'Open link').click();
+  await expect.poll(() => opened).toEqual([link]);
+  await button(page, 'History').click();
+  await expect(button(page, /^http/)).toHaveCount(1);
+  await shoot(page, 'scanner-history');
+});
+
+test('pages are captured, imported, arranged, kept and exported', async ({ newDevice }) => {
+  const page = await newDevice({ camera: cameraFeed((x, y) => grey(patches(x, y))) });
+  const blank = (width: number, height: number) => PNG.sync.write(new PNG({ width, height }));
+  await page.goto('/tool/document-scanner');
+  await button(page, 'Create scan').click();
+  await button(page, 'Capture').click();
+  await button(page, 'Capture page').click();
+  await expect(text(page, '1 page so far')).toBeVisible();
+  await shoot(page, 'scan-capture');
+  await button(page, 'Done').click();
+
+  // A 640×480 photo that EXIF says was taken with the phone upright.
+  const exif = Buffer.from(
+    'ffe1002245786966000049492a0008000000010012010300010000000600000000000000',
+    'hex',
+  );
+  const flat = await page.screenshot({
+    type: 'jpeg',
+    scale: 'css',
+    clip: { x: 0, y: 0, width: 300, height: 150 },
+  });
+  const turned = Buffer.concat([flat.subarray(0, 2), exif, flat.subarray(2)]);
+  await pickWith(page, () => button(page, 'Import').click(), [
+    file(blank(100, 100)),
+    file(Buffer.from('damaged'), 'torn.png'),
+    file(turned, 'turned.jpg'),
+  ]);
+  await expect(text(page, /“torn.png” could not be read/)).toBeVisible();
+  await button(page, 'Rotate page 1').click();
+  await button(page, /^Page 3/).click();
+  await shoot(page, 'scan-page');
+  await button(page, 'Move up').click();
+  await expect(text(page, 'Page 2 of 3')).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await shoot(page, 'scan');
+  await button(page, /^Page 3/).click();
+  await button(page, 'Delete page').click();
+  await button(page, 'Delete').click();
+  await expect(button(page, /^Page 3/)).toBeHidden();
+
+  await page.goto('/tool/document-scanner');
+  await shoot(page, 'scans');
+  await button(page, /^Scan .*2 pages/).click();
+  const { name, bytes } = await downloadFrom(page, () => button(page, 'Export PDF').click());
+  expect(name).toMatch(/^Scan .*\.pdf$/);
+  const pdf = await getDocumentProxy(Uint8Array.from(bytes));
+  const pages = await Promise.all([1, 2].map((number) => pdf.getPage(number)));
+  expect([pdf.numPages, ...pages.map(({ view, rotate }) => [view[2], view[3], rotate])]).toEqual([
+    2,
+    [842, 631.5, 90],
+    [421, 842, 0],
+  ]);
+});
+
+test('the color is the one under the crosshair, and the magnifier zooms and freezes', async ({
+  newDevice,
+}) => {
+  const inMiddle = (x: number, y: number) => Math.hypot(x - 320, y - 240) < 30;
+  const camera = cameraFeed((x, y) => (inMiddle(x, y) ? [200, 100, 50] : grey(patches(x, y))));
+  const page = await newDevice({
+    camera,
+    permissions: ['camera', 'clipboard-read', 'clipboard-write'],
+  });
+  await page.goto('/tool/color-detector');
+  await button(page, 'Copy RGB').click();
+  await expect(text(page, 'Copied')).toBeVisible();
+  const copied = (await page.evaluate(() => navigator.clipboard.readText())).split(', ');
+  [200, 100, 50].forEach((level, at) => expect(Math.abs(+copied[at] - level)).toBeLessThan(4));
+  await shoot(page, 'color');
+
+  await page.goto('/tool/magnifier');
+  const width = async () => (await picture(page).boundingBox()).width;
+  const before = await width();
+  await page.getByRole('slider', { name: 'Zoom' }).click();
+  await expect.poll(width).toBeGreaterThan(2 * before);
+  await shoot(page, 'magnifier');
+  await button(page, 'Freeze').click();
+  await expect(page.getByRole('img', { name: 'Frozen picture' })).toBeVisible();
+  await expect(picture(page)).toBeHidden();
+  await shoot(page, 'magnifier-frozen');
+});
+
+test('motion cam saves a photo of movement, and stops when storage is low', async ({
+  newDevice,
+}) => {
+  const camera = cameraFeed(
+    (x, y, frame) => grey(Math.abs(x - frame * 16) < 40 && y > 100 ? 250 : patches(x, y)),
+    { width: 320, height: 240, frames: 21, fps: 15 },
+  );
+  const page = await newDevice({ camera });
+  await page.goto('/tool/motion-cam');
+  const { bytes } = await downloadFrom(page, () => button(page, 'Start').click());
+  expect(await inspect(page, bytes)).toMatchObject({ width: 320, height: 240 });
+  await expect(text(page, 'Watching for motion')).toBeVisible();
+  await shoot(page, 'motion');
+  await page.evaluate(() => void (navigator.storage.estimate = async () => ({ quota: 1e6 })));
+  await expect(text(page, /Stopped, because storage is low/)).toBeVisible(SLOW);
+  await expect(text(page, 'Watching for motion')).toBeHidden();
+});
+
+test('blank, night and front flash cams each save their photo', async ({ newDevice }) => {
+  let seed = 1;
+  const noise = () => (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647 - 0.5;
+  const page = await newDevice({
+    camera: cameraFeed(() => grey(30 + 24 * noise()), { width: 320, height: 240, frames: 61 }),
+  });
+  await page.goto('/tool/blank-cam');
+  await expect(text(page, 'Camera is on')).toBeVisible();
+  await expect(page.locator('video')).toHaveCount(0);
+  const plain = await shot(page);
+  await shoot(page, 'blank');
+
+  await page.goto('/tool/night-cam');
+  const night = await shot(page);
+  expect(night.mean).toBeGreaterThan(2 * plain.mean);
+  expect(night.spread).toBeLessThan(plain.spread);
+  await shoot(page, 'night');
+
+  await page.goto('/tool/front-flash-cam');
+  const flash = page.getByTestId('screen-flash');
+  const flashed = flash.evaluate((white) => [white.clientWidth, white.clientHeight]);
+  expect(await shot(page)).toMatchObject({ width: 320, height: 240 });
+  expect(await flashed).toEqual([390, 844]);
+  await expect(flash).toBeHidden();
+});
+
+test('heart rate comes from a pulsing picture', async ({ newDevice }) => {
+  const BEAT_FRAMES = 8;
+  const pulse = (frame: number) => 4 * Math.sin((2 * Math.PI * frame) / BEAT_FRAMES);
+  const camera = cameraFeed((x, _y, frame) => [180 + x / 2 + pulse(frame), 40 + pulse(frame), 30], {
+    width: 64,
+    height: 48,
+    // Chromium takes an extra frame's time over each loop, so the file outlasts the measurement.
+    frames: 30 * BEAT_FRAMES,
+    fps: 10,
+  });
+  const page = await newDevice({ camera });
+  await page.goto('/tool/heart-rate');
+  await expect(text(page, /not a medical or certified measurement/)).toBeVisible();
+  await shoot(page, 'heart-idle');
+  await button(page, 'Start').click();
+  // A busy machine plays the file slower than it says, so the true rate is counted as it plays.
+  const framesPerSecond = await page.locator('video').evaluate(async (video: any) => {
+    const [track] = video.srcObject.getVideoTracks();
+    const [frames, start] = [track.stats.totalFrames, performance.now()];
+    await new Promise((resolve) => setTimeout(resolve, 14_000));
+    return ((track.stats.totalFrames - frames) * 1000) / (performance.now() - start);
+  });
+  await expect(page.locator('polyline')).toHaveAttribute('points', / 200,/);
+  await expect(reading(page)).toHaveText(/\d/, SLOW);
+  const bpm = Number(await reading(page).textContent());
+  expect(Math.abs(bpm - (60 * framesPerSecond) / BEAT_FRAMES)).toBeLessThan(5);
+  await shoot(page, 'heart');
+});
+
+test('height and distance come from two sightings', async ({ newDevice }) => {
+  const page = await newDevice({
+    camera: cameraFeed((x, y) => grey(patches(x, y))),
+    permissions: ['camera', 'accelerometer'],
+  });
+  const sensors = await emulateSensors(page, { accelerometer: [0, 1, 0] });
+  const aim = async (degrees: number) => {
+    const radians = (degrees * Math.PI) / 180;
+    await sensors.set({ accelerometer: [0, Math.cos(radians), -Math.sin(radians)] });
+    await expect(stat(page, 'Angle')).toHaveText(`${degrees.toFixed(1)}°`);
+  };
+  await page.goto('/tool/height');
+  await field(page, /height above/).fill('150');
+  await aim(0);
+  await button(page, 'Mark base').click();
+  await expect(text(page, /at or above the horizon/)).toBeVisible();
+  await aim(-45);
+  await button(page, 'Mark base').click();
+  await aim(45);
+  await button(page, 'Mark top').click();
+  await aim(0);
+  await expect(reading(page)).toHaveText(/^(3\.0[01]|2\.99)$/);
+  await shoot(page, 'height');
+
+  await page.goto('/tool/distance');
+  await aim(-45);
+  await button(page, 'Mark base').click();
+  await expect(reading(page)).toHaveText(/^1\.(49|5[01])$/);
+});
