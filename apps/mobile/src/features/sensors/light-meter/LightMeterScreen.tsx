@@ -1,0 +1,152 @@
+import { useState, type ReactElement } from 'react';
+import { usePreferenceValue } from '@/records/preferences';
+import { useCapabilities } from '@/runtime/capabilities';
+import { openTool } from '@/runtime/navigation';
+import { PermissionGate } from '@/runtime/PermissionGate';
+import type { RecordingPlan } from '@/runtime/recordings/running';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { usePreference } from '@/runtime/usePreference';
+import { Button } from '@/ui/Button';
+import { StatStrip } from '@/ui/Reading';
+import { Segments } from '@/ui/Segments';
+import { Hint } from '@/ui/states';
+import { CalibrateButton, ResetStatsButton } from '../kit/controls';
+import { LiveChart } from '../kit/LiveChart';
+import { LiveReading } from '../kit/LiveReading';
+import { RecordButton, RecordingBar, RecordingsButton } from '../kit/recordings/RecordControls';
+import { SensorLayout } from '../kit/SensorLayout';
+import { formatIn } from '../kit/shownUnit';
+import { useUnit } from '../kit/useUnit';
+import { calibrated } from './calibration';
+import { CalibrationSheet, useProfiles } from './CalibrationSheet';
+import { CameraAim } from './CameraAim';
+import { DelayedHoldButton } from './DelayedHoldButton';
+import { LIGHT_FORMAT } from './importLux';
+import { atLeast, comparison, isSteady, LIGHT_UNITS, SOURCE_NAMES, type LightSample, type LiveSourceId } from './lux';
+import { LuxGauge } from './LuxGauge';
+import { describeAlert, MeterOptions } from './MeterOptions';
+import { PhotoView } from './PhotoView';
+import { PlantsView } from './PlantsView';
+import { alertLevel, chosenCamera, chosenView } from './preferences';
+import type { Profile } from './profile.records';
+import { RoomVerdict, RoomView, useRoom } from './RoomView';
+import { lightSources, sensorLimit } from './sources';
+import { TiltWarning } from './TiltWarning';
+import { useLight, type LiveLight } from './useLight';
+import { ALL_VIEWS } from './views';
+
+function recordingPlan(source: LiveSourceId, profile?: Profile): RecordingPlan<LightSample> {
+  const limitLux = source === 'sensor' ? calibrated(profile, sensorLimit()) : Infinity;
+  return {
+    format: LIGHT_FORMAT,
+    source: lightSources[source],
+    values: ({ raw }) => [calibrated(profile, raw)],
+    notes: { source, ...(profile && { profile: profile.name }), ...(limitLux < Infinity && { limitLux }) },
+  };
+}
+
+function Steadiness({ light: { sample, held, points } }: { light: LiveLight }): ReactElement | null {
+  if (!sample) return null;
+  const steady = isSteady(points);
+  const state = held ? 'held' : steady ? 'steady' : 'changing';
+  return (
+    <Hint tone={steady ? 'good' : 'caution'} icon={steady ? undefined : 'pulse'}>
+      {comparison(sample.value)} · {state}
+    </Hint>
+  );
+}
+
+function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
+  const [unit, nextUnit] = useUnit(LIGHT_UNITS);
+  const [view, setView] = usePreference(chosenView);
+  const [calibrating, setCalibrating] = useState(false);
+  const alert = usePreferenceValue(alertLevel);
+  const { task } = useRoom();
+  const { active: profile, loaded } = useProfiles(source);
+  const light = useLight(source, profile, loaded);
+  const { sample, ceilingLux } = light;
+  const reading = sample && { lux: sample.value, saturated: sample.saturated, source };
+  const figure = (lux: number, saturated: boolean): string => atLeast(formatIn(unit, lux), saturated);
+  const alertLux = alert.when === 'off' ? undefined : alert.lux;
+
+  return (
+    <>
+      <SensorLayout
+        actions={
+          <>
+            <ResetStatsButton onPress={light.resetStats} />
+            <RecordingsButton />
+          </>
+        }
+        header={<Segments label="View" options={ALL_VIEWS} value={view} onChange={setView} />}
+        reading={
+          <>
+            <LiveReading
+              value={sample && figure(sample.value, sample.saturated)}
+              unit={unit.symbol}
+              onPressUnit={nextUnit}
+              waiting={source === 'sensor' ? undefined : 'Waiting for the camera'}
+              error={light.error}
+            />
+            {view === 'meter' && <Steadiness light={light} />}
+            {view === 'room' && <RoomVerdict unit={unit} reading={reading} />}
+            {light.alerting && (
+              <Hint tone="danger" icon="notifications">
+                {describeAlert(unit, alert)}
+              </Hint>
+            )}
+            {source !== 'back' && view !== 'photo' && !light.held && <TiltWarning />}
+          </>
+        }
+        aboveControls={<RecordingBar />}
+        controls={
+          <>
+            <DelayedHoldButton held={light.held} onChange={light.setHeld} />
+            <CalibrateButton onPress={() => setCalibrating(true)} />
+            <RecordButton plan={() => recordingPlan(source, profile)} disabled={!loaded} />
+          </>
+        }
+      >
+        {source !== 'sensor' && <CameraAim facing={source} />}
+        {(view === 'meter' || view === 'room') && (
+          <>
+            <LuxGauge unit={unit} lux={sample?.value} markLux={view === 'room' ? task.lux : alertLux} named={view === 'meter'} />
+            <StatStrip
+              stats={[
+                { label: 'Min', value: figure(light.min, light.min >= ceilingLux) },
+                { label: 'Mean', value: figure(light.mean, light.max >= ceilingLux) },
+                { label: 'Max', value: figure(light.max, light.max >= ceilingLux) },
+              ]}
+            />
+            <LiveChart
+              caption={`Last ${light.windowS} s · ${SOURCE_NAMES[source].toLowerCase()}${profile ? ` · ${profile.name}` : ''}`}
+              points={light.points}
+              leastSpan={Math.max(2, (light.points.at(-1) ?? 0) / 5)}
+            />
+          </>
+        )}
+        {view === 'meter' && <MeterOptions unit={unit} />}
+        {view === 'room' && <RoomView unit={unit} reading={reading} />}
+        {view === 'photo' && <PhotoView reading={reading} />}
+        {view === 'plants' && <PlantsView reading={reading} />}
+      </SensorLayout>
+      {calibrating && (
+        <CalibrationSheet source={source} unit={unit} sample={() => sample} onClose={() => setCalibrating(false)} />
+      )}
+    </>
+  );
+}
+
+export default function LightMeterScreen(): ReactElement {
+  const facing = usePreferenceValue(chosenCamera);
+  if (useCapabilities().light) return <LiveScreen source="sensor" />;
+  return (
+    <PermissionGate
+      kinds={['camera']}
+      around={(message) => <ToolScreen actions={<RecordingsButton />}>{message}</ToolScreen>}
+      offers={<Button label="Type a light level" onPress={() => openTool('light-meter', { view: 'typed' })} />}
+    >
+      <LiveScreen key={facing} source={facing} />
+    </PermissionGate>
+  );
+}

@@ -1,0 +1,110 @@
+import { useState, type ReactElement } from 'react';
+import { counted, formatSpan } from '@/core/numbers/format';
+import { usePreferenceValue } from '@/records/preferences';
+import type { ToolScreenProps } from '@/runtime/descriptor';
+import type { Recording } from '@/runtime/recordings/recording.records';
+import { formatWallDay, wallClock } from '@/runtime/recordings/wallClock';
+import { Section } from '@/ui/layout';
+import { StatStrip } from '@/ui/Reading';
+import { Row } from '@/ui/Row';
+import { Hint } from '@/ui/states';
+import { RecordingDetail, type OpenedRecording } from '../kit/recordings/RecordingDetail';
+import { formatIn, type ShownUnit } from '../kit/shownUnit';
+import { useUnit } from '../kit/useUnit';
+import { askForLight } from './askForLight';
+import { dailyLuxHours, percentCovered, type DayDose, type Dose } from './dose';
+import { atLeast, formatLight, LIGHT_UNITS } from './lux';
+import { CANNOT_TELL, dailyLightIntegral, LAMPS } from './plants';
+import { LampRow, PlantRanges } from './PlantsView';
+import { chosenLamp, recordingLevelLux } from './preferences';
+import { lightRecordings } from './recordingKind';
+
+const DAYS_AT_ONCE = 31;
+
+function isSaturated({ notes: { limitLux } }: Recording, lux: number): boolean {
+  return typeof limitLux === 'number' && lux >= limitLux;
+}
+
+function DoseSummary({ recording, result: dose, show, unit }: OpenedRecording<Dose> & { unit: ShownUnit }): ReactElement {
+  const levelLux = usePreferenceValue(recordingLevelLux);
+  const lamp = usePreferenceValue(chosenLamp);
+  const [daysShown, setDaysShown] = useState(DAYS_AT_ONCE);
+  const { start, notes } = recording;
+  const saturated = isSaturated(recording, dose.maxLux);
+  const total = (luxHours: number): string => `${formatIn(unit, luxHours)} ${unit.symbol}·h`;
+  const usualLuxHours = dailyLuxHours(dose);
+  const usualIntegral = usualLuxHours === null ? null : dailyLightIntegral(usualLuxHours, lamp);
+
+  async function changeLevel(): Promise<void> {
+    const lux = await askForLight('Time above', unit, levelLux);
+    if (lux !== undefined) await recordingLevelLux.set(lux);
+  }
+
+  function describeDay({ luxHours, coveredS, fromS, toS }: DayDose): string {
+    const integral = dailyLightIntegral(luxHours, lamp);
+    const covered = `${percentCovered(coveredS, toS - fromS)}% covered`;
+    return integral === null ? covered : `${integral.toFixed(1)} mol/m² · ${covered}`;
+  }
+
+  return (
+    <>
+      {(notes.source === 'back' || notes.source === 'front') && <Hint icon="camera-outline">A camera estimate</Hint>}
+      {saturated && <Hint tone="caution">The sensor reached its limit, so totals may be too low</Hint>}
+      <StatStrip
+        stats={[
+          { label: 'Min', value: formatLight(unit, dose.minLux, isSaturated(recording, dose.minLux)) },
+          { label: 'Mean', value: formatLight(unit, dose.meanLux, saturated) },
+          { label: 'Max', value: formatLight(unit, dose.maxLux, saturated) },
+        ]}
+      />
+      <Section>
+        <Row title="Total light" value={atLeast(total(dose.luxHours), saturated)} />
+        <Row title={`Time above ${formatLight(unit, levelLux)}`} value={formatSpan(dose.aboveS)} mark="chevron-expand" onPress={changeLevel} />
+        <Row
+          title="Time covered"
+          subtitle={`${counted(dose.samples, 'sample')} in ${formatSpan(dose.durationS)}`}
+          value={`${percentCovered(dose.coveredS, dose.durationS)}%`}
+        />
+        <LampRow />
+      </Section>
+      {LAMPS[lamp].luxPerMicromole === null && <Hint tone="caution">{CANNOT_TELL}</Hint>}
+      <Section title="Each day">
+        {dose.days.slice(0, daysShown).map((day, index) => (
+          <Row
+            key={day.fromS}
+            title={start ? formatWallDay(wallClock(start, (day.fromS + day.toS) / 2)) : `Day ${index + 1}`}
+            subtitle={describeDay(day)}
+            value={total(day.luxHours)}
+            onPress={() => show(Math.max(0, day.fromS), Math.min(dose.durationS, day.toS))}
+          />
+        ))}
+        {dose.days.length > daysShown && (
+          <Row title="Show more days" tone="accent" mark="chevron-down" onPress={() => setDaysShown(daysShown + DAYS_AT_ONCE)} />
+        )}
+      </Section>
+      {usualIntegral !== null ? (
+        <PlantRanges
+          title={`For plants: a daily mean of ${usualIntegral.toFixed(1)}`}
+          integral={usualIntegral}
+        />
+      ) : (
+        usualLuxHours === null && <Hint icon="leaf-outline">Record a whole day to compare it with what plants need.</Hint>
+      )}
+    </>
+  );
+}
+
+export default function RecordingScreen({ item }: ToolScreenProps): ReactElement {
+  const [unit] = useUnit(LIGHT_UNITS);
+  return (
+    <RecordingDetail
+      kind={lightRecordings}
+      item={item}
+      unit={unit}
+      format={(lux) => formatLight(unit, lux)}
+      settings={usePreferenceValue(recordingLevelLux)}
+    >
+      {(opened) => <DoseSummary {...opened} unit={unit} />}
+    </RecordingDetail>
+  );
+}

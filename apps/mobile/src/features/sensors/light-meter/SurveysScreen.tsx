@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { counted } from '@/core/numbers/format';
+import { useRecords } from '@/records/useRecords';
+import { backToTool, openTool } from '@/runtime/navigation';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Button } from '@/ui/Button';
+import { List } from '@/ui/List';
+import { Row } from '@/ui/Row';
+import { EmptyState } from '@/ui/states';
+import { useUnit } from '../kit/useUnit';
+import { LIGHT_UNITS } from './lux';
+import { summarise } from './room';
+import { describeSurvey } from './RoomView';
+import { surveys } from './survey.records';
+import { createSurvey } from './surveyActions';
+
+async function startSurvey(): Promise<void> {
+  if (await createSurvey()) backToTool('light-meter');
+}
+
+export default function SurveysScreen(): ReactElement {
+  const [unit] = useUnit(LIGHT_UNITS);
+  return (
+    <ToolScreen
+      title="Surveys"
+      scroll={false}
+      footer={<Button kind="primary" icon="add" label="Create a survey" onPress={startSurvey} />}
+    >
+      <List
+        {...useRecords(surveys)}
+        empty={
+          <EmptyState
+            icon="grid-outline"
+            title="No surveys yet"
+            message="A survey keeps readings from several points of a room, and says whether the light is enough and even."
+          />
+        }
+        row={(survey) => {
+          const { enough } = summarise(unit, survey).verdict;
+          return (
+            <Row
+              icon={enough ? 'checkmark-circle' : 'grid-outline'}
+              iconTone={enough ? 'good' : undefined}
+              title={`${survey.name} · ${counted(survey.points.length, 'point')}`}
+              subtitle={describeSurvey(unit, survey)}
+              onPress={() => openTool('light-meter', { view: 'survey', item: survey.id })}
+            />
+          );
+        }}
+      />
+    </ToolScreen>
+  );
+}

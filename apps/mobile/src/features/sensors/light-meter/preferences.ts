@@ -1,0 +1,40 @@
+import * as v from 'valibot';
+import { definePreference } from '@/records/preferences';
+import { LAMP_IDS } from './plants';
+import { DESK_WORK } from './room';
+import { TaskSchema } from './survey.records';
+
+export const chosenView = definePreference(
+  'lightView',
+  v.picklist(['meter', 'room', 'photo', 'plants']),
+  'meter',
+);
+export const chosenCamera = definePreference('lightCamera', v.picklist(['back', 'front']), 'back');
+/** The id of the calibration profile in use, for each source. */
+export const chosenProfiles = definePreference('lightProfiles', v.record(v.string(), v.string()), {});
+export const holdDelayS = definePreference('lightHoldDelay', v.number(), 0);
+export const alertLevel = definePreference(
+  'lightAlert',
+  v.object({ when: v.picklist(['off', 'above', 'below']), lux: v.number() }),
+  { when: 'off', lux: 500 },
+);
+export const chosenTask = definePreference('lightTask', TaskSchema, DESK_WORK);
+/** The survey that new points go to. Empty for none. */
+export const openSurveyId = definePreference('lightSurvey', v.string(), '');
+export const photoSettings = definePreference(
+  'lightPhoto',
+  v.object({
+    priority: v.picklist(['aperture', 'shutter']),
+    clicks: v.picklist([1, 2, 3]),
+    iso: v.number(),
+    aperture: v.number(),
+    shutter: v.number(),
+    filter: v.number(),
+    compensation: v.number(),
+  }),
+  { priority: 'aperture', clicks: 3, iso: 100, aperture: 6, shutter: 7, filter: 0, compensation: 0 },
+);
+export const chosenLamp = definePreference('lightLamp', v.picklist(LAMP_IDS), 'sun');
+export const lightHours = definePreference('lightHours', v.number(), 12);
+/** A recording shows how long the light was above this. */
+export const recordingLevelLux = definePreference('lightRecordingLevel', v.number(), 1000);
