@@ -29,6 +29,7 @@ export const probes: CapabilityProbes = {
   stepCounter: never,
   location: () => 'geolocation' in navigator,
   camera: () => hasInput('videoinput'),
+  cameraExposure: never,
   microphone: () => hasInput('audioinput'),
   torch: never,
   infrared: never,

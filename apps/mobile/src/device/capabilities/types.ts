@@ -9,6 +9,7 @@ export type Capability =
   | 'stepCounter'
   | 'location'
   | 'camera'
+  | 'cameraExposure'
   | 'microphone'
   | 'torch'
   | 'infrared'

@@ -31,7 +31,11 @@ const choose = (source: LiveSourceId, id: string): Promise<void> =>
   chosenProfiles.set({ ...chosenProfiles.get(), [source]: id });
 
 /** This source's profiles, and the one in use. `loaded` is false until that is known. */
-export function useProfiles(source: LiveSourceId): { own: Profile[]; active?: Profile; loaded: boolean } {
+export function useProfiles(source: LiveSourceId): {
+  own: Profile[];
+  active?: Profile;
+  loaded: boolean;
+} {
   const { records, status } = useRecords(profiles);
   const id = usePreferenceValue(chosenProfiles)[source];
   const own = records.filter((profile) => profile.source === source);
@@ -74,9 +78,14 @@ function NewProfile({ source, unit, rawLux, onClose }: Props & { rawLux: number 
   return (
     <>
       <Text tone="soft">
-        Uncalibrated, this phone read {formatLight(unit, rawLux)}. What did the reference meter read in the same place?
+        Uncalibrated, this phone read {formatLight(unit, rawLux)}. What did the reference meter read
+        in the same place?
       </Text>
-      <NumberField label="Reference reading" input={{ ...reference, error: reference.error ?? doubt }} autoFocus />
+      <NumberField
+        label="Reference reading"
+        input={{ ...reference, error: reference.error ?? doubt }}
+        autoFocus
+      />
       <TextField label="Profile name" placeholder={suggested} value={name} onChangeText={setName} />
       <Button kind="primary" label="Save profile" onPress={submit} />
     </>
@@ -87,13 +96,23 @@ export function CalibrationSheet(props: Props): ReactElement {
   const { source, unit, sample, onClose } = props;
   const { own, active } = useProfiles(source);
   const [rawLux, setRawLux] = useState<number>();
-  const ticked = (on: boolean): 'radio-button-on' | 'radio-button-off' => (on ? 'radio-button-on' : 'radio-button-off');
+  const ticked = (on: boolean): 'radio-button-on' | 'radio-button-off' =>
+    on ? 'radio-button-on' : 'radio-button-off';
   return (
     <Sheet open title="Calibrate" onClose={onClose}>
       {rawLux === undefined ? (
         <>
-          <Section title={SOURCE_NAMES[source]} note="Sensors answer differently to daylight and to lamps, so keep a profile for each.">
-            <Row icon={ticked(!active)} title="Uncalibrated" value={active ? undefined : 'In use'} mark={null} onPress={() => choose(source, '')} />
+          <Section
+            title={SOURCE_NAMES[source]}
+            note="Sensors answer differently to daylight and to lamps, so keep a profile for each."
+          >
+            <Row
+              icon={ticked(!active)}
+              title="Uncalibrated"
+              value={active ? undefined : 'In use'}
+              mark={null}
+              onPress={() => choose(source, '')}
+            />
             {own.map((profile) => (
               <Row
                 key={profile.id}
@@ -102,7 +121,14 @@ export function CalibrationSheet(props: Props): ReactElement {
                 subtitle={`Gain ×${gainOf(profile).toFixed(2)}${profile.darkLux ? ` · dark zero ${formatLight(unit, profile.darkLux)}` : ''}`}
                 value={profile === active ? 'In use' : undefined}
                 onPress={() => choose(source, profile.id)}
-                trailing={<IconButton look="bare" icon="trash-outline" label={`Delete ${profile.name}`} onPress={() => remove(profile)} />}
+                trailing={
+                  <IconButton
+                    look="bare"
+                    icon="trash-outline"
+                    label={`Delete ${profile.name}`}
+                    onPress={() => remove(profile)}
+                  />
+                }
               />
             ))}
           </Section>

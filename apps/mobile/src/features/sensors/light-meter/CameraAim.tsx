@@ -35,7 +35,12 @@ export function CameraAim({ facing }: { facing: Facing }): ReactElement {
         }
         trailing={
           !recording && (
-            <Button small label="Switch" aria-label={`Use the ${other} camera`} onPress={() => chosenCamera.set(other)} />
+            <Button
+              small
+              label="Switch"
+              aria-label={`Use the ${other} camera`}
+              onPress={() => chosenCamera.set(other)}
+            />
           )
         }
       />

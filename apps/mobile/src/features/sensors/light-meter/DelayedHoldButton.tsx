@@ -29,8 +29,18 @@ export function DelayedHoldButton({ held, onChange }: Props): ReactElement {
   }, [leftS]);
 
   return leftS > 0 ? (
-    <Button grow kind="primary" icon="timer-outline" label={`${leftS} s`} aria-label="Cancel the delayed hold" onPress={() => setLeftS(0)} />
+    <Button
+      grow
+      kind="primary"
+      icon="timer-outline"
+      label={`${leftS} s`}
+      aria-label="Cancel the delayed hold"
+      onPress={() => setLeftS(0)}
+    />
   ) : (
-    <HoldButton held={held} onChange={(hold) => (hold && delayS > 0 ? setLeftS(delayS) : onChange(hold))} />
+    <HoldButton
+      held={held}
+      onChange={(hold) => (hold && delayS > 0 ? setLeftS(delayS) : onChange(hold))}
+    />
   );
 }

@@ -22,7 +22,15 @@ import { CalibrationSheet, useProfiles } from './CalibrationSheet';
 import { CameraAim } from './CameraAim';
 import { DelayedHoldButton } from './DelayedHoldButton';
 import { LIGHT_FORMAT } from './importLux';
-import { atLeast, comparison, isSteady, LIGHT_UNITS, SOURCE_NAMES, type LightSample, type LiveSourceId } from './lux';
+import {
+  atLeast,
+  comparison,
+  isSteady,
+  LIGHT_UNITS,
+  SOURCE_NAMES,
+  type LightSample,
+  type LiveSourceId,
+} from './lux';
 import { LuxGauge } from './LuxGauge';
 import { describeAlert, MeterOptions } from './MeterOptions';
 import { PhotoView } from './PhotoView';
@@ -41,11 +49,19 @@ function recordingPlan(source: LiveSourceId, profile?: Profile): RecordingPlan<L
     format: LIGHT_FORMAT,
     source: lightSources[source],
     values: ({ raw }) => [calibrated(profile, raw)],
-    notes: { source, ...(profile && { profile: profile.name }), ...(limitLux < Infinity && { limitLux }) },
+    notes: {
+      source,
+      ...(profile && { profile: profile.name }),
+      ...(limitLux < Infinity && { limitLux }),
+    },
   };
 }
 
-function Steadiness({ light: { sample, held, points } }: { light: LiveLight }): ReactElement | null {
+function Steadiness({
+  light: { sample, held, points },
+}: {
+  light: LiveLight;
+}): ReactElement | null {
   if (!sample) return null;
   const steady = isSteady(points);
   const state = held ? 'held' : steady ? 'steady' : 'changing';
@@ -66,7 +82,8 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
   const light = useLight(source, profile, loaded);
   const { sample, ceilingLux } = light;
   const reading = sample && { lux: sample.value, saturated: sample.saturated, source };
-  const figure = (lux: number, saturated: boolean): string => atLeast(formatIn(unit, lux), saturated);
+  const figure = (lux: number, saturated: boolean): string =>
+    atLeast(formatIn(unit, lux), saturated);
   const alertLux = alert.when === 'off' ? undefined : alert.lux;
 
   return (
@@ -110,7 +127,12 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
         {source !== 'sensor' && <CameraAim facing={source} />}
         {(view === 'meter' || view === 'room') && (
           <>
-            <LuxGauge unit={unit} lux={sample?.value} markLux={view === 'room' ? task.lux : alertLux} named={view === 'meter'} />
+            <LuxGauge
+              unit={unit}
+              lux={sample?.value}
+              markLux={view === 'room' ? task.lux : alertLux}
+              named={view === 'meter'}
+            />
             <StatStrip
               stats={[
                 { label: 'Min', value: figure(light.min, light.min >= ceilingLux) },
@@ -131,7 +153,12 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
         {view === 'plants' && <PlantsView reading={reading} />}
       </SensorLayout>
       {calibrating && (
-        <CalibrationSheet source={source} unit={unit} sample={() => sample} onClose={() => setCalibrating(false)} />
+        <CalibrationSheet
+          source={source}
+          unit={unit}
+          sample={() => sample}
+          onClose={() => setCalibrating(false)}
+        />
       )}
     </>
   );
@@ -144,7 +171,12 @@ export default function LightMeterScreen(): ReactElement {
     <PermissionGate
       kinds={['camera']}
       around={(message) => <ToolScreen actions={<RecordingsButton />}>{message}</ToolScreen>}
-      offers={<Button label="Type a light level" onPress={() => openTool('light-meter', { view: 'typed' })} />}
+      offers={
+        <Button
+          label="Type a light level"
+          onPress={() => openTool('light-meter', { view: 'typed' })}
+        />
+      }
     >
       <LiveScreen key={facing} source={facing} />
     </PermissionGate>

@@ -34,10 +34,18 @@ export function LuxGauge({ unit, lux = 0, markLux, named }: Props): ReactElement
       <View style={[styles.track, { backgroundColor: colors.card }]}>
         <View
           testID="gauge-fill"
-          style={[styles.fill, { backgroundColor: colors.accent, width: percent(gaugePlace(unit, lux)) }]}
+          style={[
+            styles.fill,
+            { backgroundColor: colors.accent, width: percent(gaugePlace(unit, lux)) },
+          ]}
         />
         {markLux !== undefined && (
-          <View style={[styles.mark, { backgroundColor: colors.main, left: percent(gaugePlace(unit, markLux)) }]} />
+          <View
+            style={[
+              styles.mark,
+              { backgroundColor: colors.main, left: percent(gaugePlace(unit, markLux)) },
+            ]}
+          />
         )}
       </View>
       <View style={styles.labels}>

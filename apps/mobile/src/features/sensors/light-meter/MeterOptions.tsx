@@ -19,7 +19,9 @@ const ALERTS = [
 ] as const;
 
 export function describeAlert(unit: ShownUnit, { when, lux }: AlertLevel): string {
-  return when === 'off' ? 'Off' : `${when === 'above' ? 'Above' : 'Below'} ${formatLight(unit, lux)}`;
+  return when === 'off'
+    ? 'Off'
+    : `${when === 'above' ? 'Above' : 'Below'} ${formatLight(unit, lux)}`;
 }
 
 export function MeterOptions({ unit }: { unit: ShownUnit }): ReactElement {
@@ -28,7 +30,12 @@ export function MeterOptions({ unit }: { unit: ShownUnit }): ReactElement {
 
   async function changeAlert(): Promise<void> {
     const message = 'It beeps and vibrates while the meter is on screen.';
-    const when = await askToChoose<AlertLevel['when']>({ title: 'Alert', message, options: ALERTS, selected: alert.when });
+    const when = await askToChoose<AlertLevel['when']>({
+      title: 'Alert',
+      message,
+      options: ALERTS,
+      selected: alert.when,
+    });
     if (!when) return;
     const lux = when === 'off' ? alert.lux : await askForLight(`Alert ${when}`, unit, alert.lux);
     if (lux !== undefined) setAlert({ when, lux });
@@ -36,7 +43,12 @@ export function MeterOptions({ unit }: { unit: ShownUnit }): ReactElement {
 
   return (
     <Section>
-      <Row title="Alert" value={describeAlert(unit, alert)} mark="chevron-expand" onPress={changeAlert} />
+      <Row
+        title="Alert"
+        value={describeAlert(unit, alert)}
+        mark="chevron-expand"
+        onPress={changeAlert}
+      />
       <ChoiceRow title="Hold delay" options={DELAYS} value={delayS} onChange={setDelayS} />
       <Row title="Type a light level" onPress={() => openTool('light-meter', { view: 'typed' })} />
     </Section>

@@ -39,13 +39,16 @@ const ISO_OPTIONS = ISO_SPEEDS.map((value) => ({ value, label: String(value) }))
 const FILTER_OPTIONS = FILTERS.map((value) => ({
   value,
   label: value ? `ND${2 ** value}` : 'None',
-  detail: value ? `${value} ${value === 1 ? 'stop' : 'stops'}, density ${(0.3 * value).toFixed(1)}` : undefined,
+  detail: value
+    ? `${value} ${value === 1 ? 'stop' : 'stops'}, density ${(0.3 * value).toFixed(1)}`
+    : undefined,
 }));
 const COMPENSATION = { first: -MOST_COMPENSATION, last: MOST_COMPENSATION };
 
 export function PhotoView({ reading }: { reading: LightReading | null }): ReactElement {
   const [settings, setSettings] = usePreference(photoSettings);
-  const change = (changes: Partial<PhotoSettings>): void => setSettings({ ...settings, ...changes });
+  const change = (changes: Partial<PhotoSettings>): void =>
+    setSettings({ ...settings, ...changes });
   const { priority, clicks, iso, filter, compensation } = settings;
   const scale = priority === 'aperture' ? APERTURES : SHUTTERS;
   const metering = reading && meterExposure(reading.lux, settings);
@@ -60,7 +63,9 @@ export function PhotoView({ reading }: { reading: LightReading | null }): ReactE
           {pair ? `${pair.aperture} at ${pair.shutter}` : NO_VALUE}
         </Text>
         {metering?.trouble ? <Hint tone="caution">{metering.trouble}</Hint> : null}
-        {reading?.saturated && <Hint tone="caution">The light may be stronger, so this may overexpose</Hint>}
+        {reading?.saturated && (
+          <Hint tone="caution">The light may be stronger, so this may overexpose</Hint>
+        )}
       </Card>
       <StatStrip
         stats={[
@@ -68,21 +73,43 @@ export function PhotoView({ reading }: { reading: LightReading | null }): ReactE
           { label: `EV at ISO ${iso}`, value: ev(metering?.evAtIso) },
         ]}
       />
-      <Segments label="Priority" options={PRIORITIES} value={priority} onChange={(value) => change({ priority: value })} />
+      <Segments
+        label="Priority"
+        options={PRIORITIES}
+        value={priority}
+        onChange={(value) => change({ priority: value })}
+      />
       <Section>
         <StepperRow
           title={priority === 'aperture' ? 'F-number' : 'Shutter speed'}
           value={markAt(scale, settings[priority], clicks) ?? NO_VALUE}
           onStep={(by) => change({ [priority]: clickAlong(scale, settings[priority], clicks, by) })}
         />
-        <ChoiceRow title="ISO" options={ISO_OPTIONS} value={iso} onChange={(value) => change({ iso: value })} />
+        <ChoiceRow
+          title="ISO"
+          options={ISO_OPTIONS}
+          value={iso}
+          onChange={(value) => change({ iso: value })}
+        />
         <StepperRow
           title="Compensation"
           value={formatStops(snap(compensation, clicks))}
-          onStep={(by) => change({ compensation: clickAlong(COMPENSATION, compensation, clicks, by) })}
+          onStep={(by) =>
+            change({ compensation: clickAlong(COMPENSATION, compensation, clicks, by) })
+          }
         />
-        <ChoiceRow title="ND filter" options={FILTER_OPTIONS} value={filter} onChange={(value) => change({ filter: value })} />
-        <ChoiceRow title="Stops" options={CLICKS} value={clicks} onChange={(value) => change({ clicks: value })} />
+        <ChoiceRow
+          title="ND filter"
+          options={FILTER_OPTIONS}
+          value={filter}
+          onChange={(value) => change({ filter: value })}
+        />
+        <ChoiceRow
+          title="Stops"
+          options={CLICKS}
+          value={clicks}
+          onChange={(value) => change({ clicks: value })}
+        />
       </Section>
       {metering && metering.equivalents.length > 0 && (
         <Section title="Equivalent pairs">
@@ -90,7 +117,12 @@ export function PhotoView({ reading }: { reading: LightReading | null }): ReactE
             <View key={aperture} accessible testID="equivalent">
               <Across style={styles.pair}>
                 {[aperture, shutter].map((mark) => (
-                  <Text key={mark} variant={chosen ? 'heading' : 'body'} tone={chosen ? 'accent' : 'soft'} tabular>
+                  <Text
+                    key={mark}
+                    variant={chosen ? 'heading' : 'body'}
+                    tone={chosen ? 'accent' : 'soft'}
+                    tabular
+                  >
                     {mark}
                   </Text>
                 ))}

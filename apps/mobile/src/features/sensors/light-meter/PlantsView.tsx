@@ -9,7 +9,15 @@ import { Row } from '@/ui/Row';
 import { Hint } from '@/ui/states';
 import { NO_VALUE } from '../kit/shownUnit';
 import { atLeast, type LightReading } from './lux';
-import { CANNOT_TELL, dailyLightIntegral, LAMP_IDS, LAMPS, photonFlux, PLANT_GROUPS, suitability } from './plants';
+import {
+  CANNOT_TELL,
+  dailyLightIntegral,
+  LAMP_IDS,
+  LAMPS,
+  photonFlux,
+  PLANT_GROUPS,
+  suitability,
+} from './plants';
 import { chosenLamp, lightHours } from './preferences';
 import { StepperRow } from './StepperRow';
 
@@ -26,7 +34,13 @@ export function LampRow(): ReactElement {
 }
 
 /** How a daily light integral suits each group of plants. */
-export function PlantRanges({ title, integral }: { title: string; integral: number | null }): ReactElement {
+export function PlantRanges({
+  title,
+  integral,
+}: {
+  title: string;
+  integral: number | null;
+}): ReactElement {
   return (
     <Section title={title} note="Ranges are usual guidance, in mol/m² a day. Species differ.">
       {PLANT_GROUPS.map((group) => {
@@ -63,7 +77,11 @@ export function PlantsView({ reading }: { reading: LightReading | null }): React
       {LAMPS[lamp].luxPerMicromole === null && <Hint tone="caution">{CANNOT_TELL}</Hint>}
       <Section>
         <LampRow />
-        <StepperRow title="Hours a day" value={`${hours} h`} onStep={(by) => setHours(clamp(hours + by, 1, 24))} />
+        <StepperRow
+          title="Hours a day"
+          value={`${hours} h`}
+          onStep={(by) => setHours(clamp(hours + by, 1, 24))}
+        />
       </Section>
       <PlantRanges title="Daily light integral" integral={integral} />
       <Section>

@@ -25,7 +25,12 @@ function isSaturated({ notes: { limitLux } }: Recording, lux: number): boolean {
   return typeof limitLux === 'number' && lux >= limitLux;
 }
 
-function DoseSummary({ recording, result: dose, show, unit }: OpenedRecording<Dose> & { unit: ShownUnit }): ReactElement {
+function DoseSummary({
+  recording,
+  result: dose,
+  show,
+  unit,
+}: OpenedRecording<Dose> & { unit: ShownUnit }): ReactElement {
   const levelLux = usePreferenceValue(recordingLevelLux);
   const lamp = usePreferenceValue(chosenLamp);
   const [daysShown, setDaysShown] = useState(DAYS_AT_ONCE);
@@ -48,18 +53,30 @@ function DoseSummary({ recording, result: dose, show, unit }: OpenedRecording<Do
 
   return (
     <>
-      {(notes.source === 'back' || notes.source === 'front') && <Hint icon="camera-outline">A camera estimate</Hint>}
-      {saturated && <Hint tone="caution">The sensor reached its limit, so totals may be too low</Hint>}
+      {(notes.source === 'back' || notes.source === 'front') && (
+        <Hint icon="camera-outline">A camera estimate</Hint>
+      )}
+      {saturated && (
+        <Hint tone="caution">The sensor reached its limit, so totals may be too low</Hint>
+      )}
       <StatStrip
         stats={[
-          { label: 'Min', value: formatLight(unit, dose.minLux, isSaturated(recording, dose.minLux)) },
+          {
+            label: 'Min',
+            value: formatLight(unit, dose.minLux, isSaturated(recording, dose.minLux)),
+          },
           { label: 'Mean', value: formatLight(unit, dose.meanLux, saturated) },
           { label: 'Max', value: formatLight(unit, dose.maxLux, saturated) },
         ]}
       />
       <Section>
         <Row title="Total light" value={atLeast(total(dose.luxHours), saturated)} />
-        <Row title={`Time above ${formatLight(unit, levelLux)}`} value={formatSpan(dose.aboveS)} mark="chevron-expand" onPress={changeLevel} />
+        <Row
+          title={`Time above ${formatLight(unit, levelLux)}`}
+          value={formatSpan(dose.aboveS)}
+          mark="chevron-expand"
+          onPress={changeLevel}
+        />
         <Row
           title="Time covered"
           subtitle={`${counted(dose.samples, 'sample')} in ${formatSpan(dose.durationS)}`}
@@ -72,14 +89,23 @@ function DoseSummary({ recording, result: dose, show, unit }: OpenedRecording<Do
         {dose.days.slice(0, daysShown).map((day, index) => (
           <Row
             key={day.fromS}
-            title={start ? formatWallDay(wallClock(start, (day.fromS + day.toS) / 2)) : `Day ${index + 1}`}
+            title={
+              start
+                ? formatWallDay(wallClock(start, (day.fromS + day.toS) / 2))
+                : `Day ${index + 1}`
+            }
             subtitle={describeDay(day)}
             value={total(day.luxHours)}
             onPress={() => show(Math.max(0, day.fromS), Math.min(dose.durationS, day.toS))}
           />
         ))}
         {dose.days.length > daysShown && (
-          <Row title="Show more days" tone="accent" mark="chevron-down" onPress={() => setDaysShown(daysShown + DAYS_AT_ONCE)} />
+          <Row
+            title="Show more days"
+            tone="accent"
+            mark="chevron-down"
+            onPress={() => setDaysShown(daysShown + DAYS_AT_ONCE)}
+          />
         )}
       </Section>
       {usualIntegral !== null ? (
@@ -88,7 +114,9 @@ function DoseSummary({ recording, result: dose, show, unit }: OpenedRecording<Do
           integral={usualIntegral}
         />
       ) : (
-        usualLuxHours === null && <Hint icon="leaf-outline">Record a whole day to compare it with what plants need.</Hint>
+        usualLuxHours === null && (
+          <Hint icon="leaf-outline">Record a whole day to compare it with what plants need.</Hint>
+        )
       )}
     </>
   );

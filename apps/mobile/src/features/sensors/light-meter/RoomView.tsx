@@ -61,7 +61,9 @@ export function RoomView({ unit, reading }: Props): ReactElement {
           title={`${survey.name} · ${counted(survey.points.length, 'point')}`}
           subtitle={describeSurvey(unit, survey)}
           onPress={() => openTool('light-meter', { view: 'survey', item: survey.id })}
-          trailing={<Button small label="Add point" onPress={() => addPoint(survey, unit, reading)} />}
+          trailing={
+            <Button small label="Add point" onPress={() => addPoint(survey, unit, reading)} />
+          }
         />
       ) : (
         <Row

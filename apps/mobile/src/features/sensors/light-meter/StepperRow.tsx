@@ -30,7 +30,14 @@ export function StepperRow({ title, value, onStep }: Props): ReactElement {
       trailing={
         <>
           {button(-1)}
-          <Text aria-live="polite" variant="strong" tabular center maxFontSizeMultiplier={1.3} style={styles.value}>
+          <Text
+            aria-live="polite"
+            variant="strong"
+            tabular
+            center
+            maxFontSizeMultiplier={1.3}
+            style={styles.value}
+          >
             {value}
           </Text>
           {button(1)}

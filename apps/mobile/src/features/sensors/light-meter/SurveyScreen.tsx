@@ -80,11 +80,24 @@ function OpenSurvey({ survey }: { survey: Survey }): ReactElement {
     <ToolScreen
       title={survey.name}
       scroll={false}
-      actions={<IconButton icon="ellipsis-horizontal" label="More" onPress={() => showSurveyMenu(survey)} />}
+      actions={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="More"
+          onPress={() => showSurveyMenu(survey)}
+        />
+      }
       footer={
         <Across>
           <Button grow icon="grid-outline" label="Export CSV" disabled={empty} onPress={shareCsv} />
-          <Button grow kind="primary" icon="share-outline" label="Export PDF" disabled={empty} onPress={sharePdf} />
+          <Button
+            grow
+            kind="primary"
+            icon="share-outline"
+            label="Export PDF"
+            disabled={empty}
+            onPress={sharePdf}
+          />
         </Across>
       }
     >
@@ -118,7 +131,11 @@ function OpenSurvey({ survey }: { survey: Survey }): ReactElement {
           </>
         }
         empty={
-          <EmptyState icon="locate-outline" title="No points yet" message="In the Room view, press Add point at each place." />
+          <EmptyState
+            icon="locate-outline"
+            title="No points yet"
+            message="In the Room view, press Add point at each place."
+          />
         }
         row={(point) => (
           <Row
@@ -139,7 +156,11 @@ export default function SurveyScreen({ item = '' }: ToolScreenProps): ReactEleme
   if (survey) return <OpenSurvey survey={survey} />;
   return (
     <ToolScreen title="Survey">
-      {survey === null ? <EmptyState icon="grid-outline" title="This survey is gone" message="It was deleted." /> : <Loading />}
+      {survey === null ? (
+        <EmptyState icon="grid-outline" title="This survey is gone" message="It was deleted." />
+      ) : (
+        <Loading />
+      )}
     </ToolScreen>
   );
 }

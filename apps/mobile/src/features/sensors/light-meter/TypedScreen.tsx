@@ -25,7 +25,9 @@ export default function TypedScreen(): ReactElement {
   const { task } = useRoom();
   const input = useNumberInput(lightRules(unit));
   const reading: LightReading | null =
-    input.value === null ? null : { lux: unit.toBase(input.value), saturated: false, source: 'typed' };
+    input.value === null
+      ? null
+      : { lux: unit.toBase(input.value), saturated: false, source: 'typed' };
 
   function changeUnit(): void {
     const other = LIGHT_UNITS.find((each) => each !== unit) ?? unit;
@@ -39,7 +41,14 @@ export default function TypedScreen(): ReactElement {
       <NumberField
         label="Light level"
         input={input}
-        suffix={<Button small label={unit.symbol} aria-label={`Unit: ${unit.symbol}`} onPress={changeUnit} />}
+        suffix={
+          <Button
+            small
+            label={unit.symbol}
+            aria-label={`Unit: ${unit.symbol}`}
+            onPress={changeUnit}
+          />
+        }
       />
       <Hint icon="keypad-outline">Typed value, not measured by this device</Hint>
       {view === 'room' && (

@@ -12,8 +12,15 @@ export const lightRules = (unit: ShownUnit): NumberRules => ({
 });
 
 /** Asks in the user's unit, and gives lux. Undefined when the user closes the sheet. */
-export async function askForLight(title: string, unit: ShownUnit, lux: number): Promise<number | undefined> {
+export async function askForLight(
+  title: string,
+  unit: ShownUnit,
+  lux: number,
+): Promise<number | undefined> {
   const initial = String(Number(formatIn(unit, lux))).replace('.', decimalMark());
-  const answer = await askForNumber({ title, label: `Level in ${unit.symbol}`, initial }, lightRules(unit));
+  const answer = await askForNumber(
+    { title, label: `Level in ${unit.symbol}`, initial },
+    lightRules(unit),
+  );
   return answer === undefined ? undefined : unit.toBase(answer);
 }

@@ -19,19 +19,22 @@ export function calibrated(profile: Comparison | undefined, raw: number): number
 
 function rawOf(sample: LightSample | null): number {
   if (!sample) throw new UserError('Wait for a reading, then calibrate.');
-  if (sample.saturated) throw new UserError('This light is past the top of the range. Calibrate in less.');
+  if (sample.saturated)
+    throw new UserError('This light is past the top of the range. Calibrate in less.');
   return sample.raw;
 }
 
 export function rawForGain(sample: LightSample | null): number {
   const raw = rawOf(sample);
-  if (raw < LEAST_RAW_LUX) throw new UserError(`Calibrate in more light: at least ${LEAST_RAW_LUX} lx.`);
+  if (raw < LEAST_RAW_LUX)
+    throw new UserError(`Calibrate in more light: at least ${LEAST_RAW_LUX} lx.`);
   return raw;
 }
 
 export function rawForDark(sample: LightSample | null): number {
   const raw = rawOf(sample);
-  if (raw > MOST_DARK_LUX) throw new UserError('Light still gets in. Cover it fully, then try again.');
+  if (raw > MOST_DARK_LUX)
+    throw new UserError('Light still gets in. Cover it fully, then try again.');
   return raw;
 }
 

@@ -16,7 +16,8 @@ function linear(byte = 0): number {
 export function linearMeanLevel({ data }: Pixels): number {
   let sum = 0;
   for (let at = 0; at < data.length; at += 4) {
-    sum += 0.2126 * linear(data[at]) + 0.7152 * linear(data[at + 1]) + 0.0722 * linear(data[at + 2]);
+    sum +=
+      0.2126 * linear(data[at]) + 0.7152 * linear(data[at + 1]) + 0.0722 * linear(data[at + 2]);
   }
   return sum / (data.length / 4);
 }

@@ -39,7 +39,8 @@ export const LIGHT_UNITS: UnitTable = [
   { ...illuminance.footCandle, digits, imperial: true },
 ];
 
-export const atLeast = (text: string, saturated: boolean): string => (saturated ? `≥${text}` : text);
+export const atLeast = (text: string, saturated: boolean): string =>
+  saturated ? `≥${text}` : text;
 
 export function formatLight(unit: ShownUnit, lux: number, saturated = false): string {
   return `${atLeast(formatIn(unit, lux), saturated)} ${unit.symbol}`;

@@ -24,14 +24,18 @@ export interface Scale {
   thirds: string[];
 }
 
-const marks = (list: string, write: (mark: string) => string): string[] => list.split(' ').map(write);
+const marks = (list: string, write: (mark: string) => string): string[] =>
+  list.split(' ').map(write);
 const fNumber = (mark: string): string => `f/${mark}`;
 const seconds = (mark: string): string => `${mark.replace('/', '1/')} s`;
 
 export const APERTURES: Scale = {
   first: 0,
   last: 12,
-  halves: marks('1 1.2 1.4 1.7 2 2.4 2.8 3.3 4 4.8 5.6 6.7 8 9.5 11 13 16 19 22 27 32 38 45 54 64', fNumber),
+  halves: marks(
+    '1 1.2 1.4 1.7 2 2.4 2.8 3.3 4 4.8 5.6 6.7 8 9.5 11 13 16 19 22 27 32 38 45 54 64',
+    fNumber,
+  ),
   thirds: marks(
     '1 1.1 1.2 1.4 1.6 1.8 2 2.2 2.5 2.8 3.2 3.5 4 4.5 5 5.6 6.3 7.1 8 9 10 11 13 14 16 18 20 22 25 29 32 36 40 45 51 57 64',
     fNumber,
@@ -67,7 +71,12 @@ const LONGEST_BULB = -14;
 export const snap = (stops: number, clicks: Clicks): number => Math.round(stops * clicks) / clicks;
 
 /** One click along a scale, stopping at its ends. */
-export function clickAlong(scale: Pick<Scale, 'first' | 'last'>, stops: number, clicks: Clicks, by: number): number {
+export function clickAlong(
+  scale: Pick<Scale, 'first' | 'last'>,
+  stops: number,
+  clicks: Clicks,
+  by: number,
+): number {
   return clamp(snap(snap(stops, clicks) + by / clicks, clicks), scale.first, scale.last);
 }
 
@@ -102,7 +111,13 @@ function shutterMark(stops: number, clicks: Clicks): string | undefined {
 
 export function meterExposure(lux: number, settings: PhotoSettings): Metering {
   if (!(lux > 0)) {
-    return { ev100: null, evAtIso: null, pair: null, equivalents: [], trouble: 'Too dark to meter' };
+    return {
+      ev100: null,
+      evAtIso: null,
+      pair: null,
+      equivalents: [],
+      trouble: 'Too dark to meter',
+    };
   }
   const { priority, clicks, iso, filter } = settings;
   const ev100 = Math.log2(lux / LUX_AT_EV_0);

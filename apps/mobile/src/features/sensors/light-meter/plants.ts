@@ -43,7 +43,10 @@ export function dailyLightIntegral(luxHours: number, lamp: Lamp): number | null 
 }
 
 /** Judged to the one decimal that is shown. */
-export function suitability({ from, to }: PlantGroup, integral: number): 'Too little' | 'Suits' | 'Too much' {
+export function suitability(
+  { from, to }: PlantGroup,
+  integral: number,
+): 'Too little' | 'Suits' | 'Too much' {
   const shown = Number(integral.toFixed(1));
   if (shown < from) return 'Too little';
   return shown > to ? 'Too much' : 'Suits';

@@ -11,7 +11,11 @@ export const chosenView = definePreference(
 );
 export const chosenCamera = definePreference('lightCamera', v.picklist(['back', 'front']), 'back');
 /** The id of the calibration profile in use, for each source. */
-export const chosenProfiles = definePreference('lightProfiles', v.record(v.string(), v.string()), {});
+export const chosenProfiles = definePreference(
+  'lightProfiles',
+  v.record(v.string(), v.string()),
+  {},
+);
 export const holdDelayS = definePreference('lightHoldDelay', v.number(), 0);
 export const alertLevel = definePreference(
   'lightAlert',
@@ -32,7 +36,15 @@ export const photoSettings = definePreference(
     filter: v.number(),
     compensation: v.number(),
   }),
-  { priority: 'aperture', clicks: 3, iso: 100, aperture: 6, shutter: 7, filter: 0, compensation: 0 },
+  {
+    priority: 'aperture',
+    clicks: 3,
+    iso: 100,
+    aperture: 6,
+    shutter: 7,
+    filter: 0,
+    compensation: 0,
+  },
 );
 export const chosenLamp = definePreference('lightLamp', v.picklist(LAMP_IDS), 'sun');
 export const lightHours = definePreference('lightHours', v.number(), 12);

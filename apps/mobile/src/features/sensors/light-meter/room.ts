@@ -36,10 +36,16 @@ export interface Verdict {
 
 function advice(unit: ShownUnit, { label, lux }: Task): string {
   const level = formatLight(unit, lux);
-  return label === OWN_TARGET ? `your target of ${level}` : `the ${level} advised for ${label.toLowerCase()}`;
+  return label === OWN_TARGET
+    ? `your target of ${level}`
+    : `the ${level} advised for ${label.toLowerCase()}`;
 }
 
-export function judgeReading(unit: ShownUnit, { lux, saturated }: LightReading, task: Task): Verdict {
+export function judgeReading(
+  unit: ShownUnit,
+  { lux, saturated }: LightReading,
+  task: Task,
+): Verdict {
   const enough = reaches(unit, lux, task.lux);
   if (!enough && saturated) return { enough, words: 'The sensor’s range ends below this target' };
   return { enough, words: `${enough ? 'Meets' : 'Below'} ${advice(unit, task)}` };
@@ -66,7 +72,8 @@ export function summarise(unit: ShownUnit, { points, task }: Survey): SurveySumm
     const level = judgeReading(unit, { lux: mean, saturated, source: 'typed' }, task);
     const least = task.uniformity;
     if (!level.enough || least === undefined) return level;
-    if (evenness === undefined) return { enough: false, words: 'Bright enough here. Add points to judge how even it is' };
+    if (evenness === undefined)
+      return { enough: false, words: 'Bright enough here. Add points to judge how even it is' };
     if (Number(evenness) < least) {
       return { enough: false, words: `Bright enough, but uneven: ${least.toFixed(2)} is advised` };
     }

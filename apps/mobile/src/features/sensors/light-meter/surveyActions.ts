@@ -11,7 +11,10 @@ import { surveys, type Survey, type Task } from './survey.records';
 import { describeTask } from './surveyReport';
 
 /** Changes the survey as it is stored now, which may be newer than the one on screen. */
-export async function changeSurvey(id: string, changes: (survey: Survey) => Partial<Survey>): Promise<void> {
+export async function changeSurvey(
+  id: string,
+  changes: (survey: Survey) => Partial<Survey>,
+): Promise<void> {
   const survey = await surveys.get(id);
   if (survey) await surveys.put({ ...survey, ...changes(survey) });
 }
@@ -45,7 +48,11 @@ export async function createSurvey(): Promise<Survey | undefined> {
 }
 
 /** The reading is taken before the name is asked for, since typing shades the sensor. */
-export async function addPoint(survey: Survey, unit: ShownUnit, reading: LightReading | null): Promise<void> {
+export async function addPoint(
+  survey: Survey,
+  unit: ShownUnit,
+  reading: LightReading | null,
+): Promise<void> {
   if (!reading) throw new UserError('There is no reading to add yet.');
   const at = Date.now();
   const name = await askForText({
@@ -54,6 +61,8 @@ export async function addPoint(survey: Survey, unit: ShownUnit, reading: LightRe
     initial: `Point ${survey.points.length + 1}`,
   });
   if (!name) return;
-  await changeSurvey(survey.id, ({ points }) => ({ points: [...points, { ...reading, id: newId(), name, at }] }));
+  await changeSurvey(survey.id, ({ points }) => ({
+    points: [...points, { ...reading, id: newId(), name, at }],
+  }));
   haptic('succeed');
 }

@@ -21,7 +21,11 @@ const WINDOW_S = 60;
 const ALERT_HZ = 4;
 
 /** The calibrated reading, with its alert. Nothing is measured until `ready`. */
-export function useLight(source: LiveSourceId, profile: Profile | undefined, ready: boolean): LiveLight {
+export function useLight(
+  source: LiveSourceId,
+  profile: Profile | undefined,
+  ready: boolean,
+): LiveLight {
   const level = usePreferenceValue(alertLevel);
   const restartOn = profile && `${profile.id} ${profile.darkLux}`;
   const [ceiling, setCeiling] = useState<{ restartOn?: string; lux: number }>({ lux: Infinity });
