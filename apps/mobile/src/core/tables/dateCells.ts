@@ -22,14 +22,21 @@ export function hasZone(cell: string): boolean {
   return Boolean(clock?.[5] ?? clock?.[6]);
 }
 
-/** The order that these dates prove: only a number over 12, or dots, can tell. */
+/** The order that these dates prove: by a number over 12, by dots, or by a log passing midnight. */
 export function dateOrderOf(cells: readonly string[]): DateOrder | undefined {
+  let byMidnight: DateOrder | undefined;
+  let before = { first: NaN, second: NaN, repeated: false };
   for (const cell of cells) {
-    const [, first, mark, second] = /^\s*(\d{1,2})([-/.]) ?(\d{1,2})[-/.]/.exec(cell) ?? [];
-    if (Number(second) > 12) return 'month-first';
-    if (Number(first) > 12 || mark === '.') return 'day-first';
+    const [, a, mark, b] = /^\s*(\d{1,2})([-/.]) ?(\d{1,2})[-/.]/.exec(cell) ?? [];
+    const [first, second] = [Number(a), Number(b)];
+    if (second > 12) return 'month-first';
+    if (first > 12 || mark === '.') return 'day-first';
+    const [firstStep, secondStep] = [first - before.first, second - before.second];
+    if (before.repeated && firstStep === 1 && secondStep === 0) byMidnight ??= 'day-first';
+    if (before.repeated && firstStep === 0 && secondStep === 1) byMidnight ??= 'month-first';
+    before = { first, second, repeated: firstStep === 0 && secondStep === 0 };
   }
-  return undefined;
+  return byMidnight;
 }
 
 function secondsOfDate(text: string, order: DateOrder | undefined): number {

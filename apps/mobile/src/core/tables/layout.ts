@@ -49,7 +49,7 @@ function headingOf(written: string, unitCell = ''): Heading {
     .replace(/[\s_\-.:]+/g, ' ')
     .trim();
   const unit = bracket?.[1] ?? bracket?.[2] ?? bracket?.[3] ?? unitCell.replace(/[()[\]]/g, '');
-  return { label, name, unit: unit.trim().toLowerCase() };
+  return { label, name, unit: isMissing(unit) ? '' : unit.trim().toLowerCase() };
 }
 
 /** Finds the separator, the header and the first row of data from a file's opening lines. */

@@ -9,7 +9,9 @@ export const LARGEST_TABLE_BYTES = 4e9;
 
 const OPENING_BYTES = 2 ** 17;
 const LONGEST_QUOTE_LINES = 100;
-const NOT_DATA = /^[\s",;|=_*-]*$|^\s*"?#(?!n\/a)|^[\s",;|]*(grand )?(total|sum|mean|average)s?\b/i;
+/** Blank lines, rules, totals and comments. A spreadsheet's "#REF!" is not a comment. */
+const NOT_DATA =
+  /^[\s",;|=_*-]*$|^\s*"?#(?![A-Z/0]+[!?]|n\/a|#+"?[,;\t])|^[\s",;|]*(grand )?(total|sum|mean|average)s?\b/i;
 
 export interface Column extends Heading {
   index: number;

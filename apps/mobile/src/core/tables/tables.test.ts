@@ -62,6 +62,11 @@ test('joins a column of dates to one of times, and reads a spreadsheet’s days'
   expect(days).toMatchObject({ rows: [0, 1, 21600, 2], start: { epochMs: 1693224000000 } });
 });
 
+test.each(['02/02', '01/03'])('tells day from month when 01/02 is followed by %s', async (next) => {
+  const rows = ['01/02/2024 23:58', '01/02/2024 23:59', `${next}/2024 00:00`];
+  expect((await series(`t,lux\n${rows.join(',1\n')},1`)).durationS).toBe(120);
+});
+
 test('a row without its value marks a gap', async () => {
   const read = await series('t,lux\n0,5\n1,\n2,NA\n3,7\n');
   expect(read).toMatchObject({ rows: [0, 5, 1, NaN, 2, NaN, 3, 7], samples: 2 });
@@ -77,6 +82,7 @@ test.each([
   ['time,lux\n', /No rows of numbers/],
   ['t,lux\n0,1\n\n1,oops\n2,3\n3,4\n', /Line 4, lux: "oops" is not a number/],
   ['t,lux\n0,1\n1,Infinity\n2,3\n3,4\n', /Line 3/],
+  ['t,lux\n0,1\n#REF!,1\n2,1\n3,1\n', /Line 3, t: "#REF!"/],
   ['t,lux\n0,1\n2,1\n1,1\n', /Line 4, t: "1" is earlier/],
   ['t,lux\n0,1,5\n1,2,5\n', /Line 2 has 3 cells/],
   ['t;lux\n0;1,234\n1;2,345\n', /could be 1234 or 1.234/],

@@ -37,7 +37,8 @@ function tickOf(value: number, step: number): Tick {
 }
 
 export function linearScale(low: number, high: number): ValueScale {
-  const step = roundStep(Math.max((high - low) / 4, Math.abs(high) / 1000) || 1);
+  const least = Math.max((high - low) / 4, Math.abs(high) / 1000);
+  const step = roundStep(least > 1e-6 ? least : 1);
   const foot = Math.floor(low / step) * step;
   const top = Math.max(Math.ceil(high / step) * step, foot + step);
   return {
@@ -48,8 +49,8 @@ export function linearScale(low: number, high: number): ValueScale {
 
 /** Zero has no logarithm: it lies on the foot, with whatever else is too small to show. */
 export function logarithmicScale(low: number, high: number): ValueScale {
-  const top = high > 0 ? Math.floor(Math.log10(high)) + 1 : 1;
-  const smallest = low > 0 ? Math.floor(Math.log10(low)) : -1;
+  const top = high > 0.01 ? Math.floor(Math.log10(high)) + 1 : 1;
+  const smallest = low > 0.01 ? Math.floor(Math.log10(low)) : -1;
   const foot = clamp(smallest, top - MOST_DECADES, top - 1);
   return {
     ticks: multiples(1, foot, top).map((power) => tickOf(10 ** power, 10 ** power)),

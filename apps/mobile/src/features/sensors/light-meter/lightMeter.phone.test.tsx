@@ -1,0 +1,136 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
+import { beep } from '@/device/audio/tones';
+import { unitSystem } from '@/records/settings';
+import { recordings } from '@/runtime/recordings/recording.records';
+import { scanRows } from '@/runtime/recordings/rows';
+import { nativeCamera } from '@/testing/camera';
+import { pass, press, shown } from '@/testing/driving';
+import { fakeHardware } from '@/testing/hardware';
+import { renderApp } from '@/testing/renderApp';
+import { nativeSensors } from '@/testing/sensors';
+import { alertLevel } from './preferences';
+
+jest.mock('@/device/audio/tones', () => ({ beep: jest.fn() }));
+jest.mock('@/device/files', () => require('@/testing/memory/files'));
+
+const onAndroid = Platform.OS === 'android' ? test : () => undefined;
+const onIos = Platform.OS === 'ios' ? test : () => undefined;
+
+beforeAll(() => unitSystem.set('metric'));
+
+/** One millisecond apart, as Android's events come in a burst. */
+async function shine(...levels) {
+  act(() => {
+    levels.forEach((illuminance, index) =>
+      nativeSensors.light.emit({
+        timestamp: 5000 + (performance.now() + index) / 1000,
+        illuminance,
+      }),
+    );
+  });
+  await pass(300);
+}
+
+async function film(seconds) {
+  for (let frame = 0; frame < seconds * 5; frame++) {
+    act(() => nativeCamera.sendFrame(performance.now() / 1000));
+    await pass(200);
+  }
+}
+
+async function goTo(state) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  AppState.currentState = state;
+  act(() => calls.forEach(([, listener]) => listener(state)));
+  await pass(0);
+}
+
+onAndroid(
+  'the last change of a burst is never lost, and the sensor’s limit shows as ≥',
+  async () => {
+    fakeHardware.sensorRange.mockReturnValue(32_767);
+    await renderApp('/tool/light-meter');
+    await screen.findByText('Waiting for the sensor');
+    await alertLevel.set({ when: 'above', lux: 5000 });
+    await shine(100, 9000, 250, 731);
+    expect([shown(), shown('stat-Max')]).toEqual(['731', '9000']);
+    expect(beep).toHaveBeenCalledTimes(1);
+    await pass(4000);
+    expect(shown()).toBe('731');
+    await shine(32_767);
+    await shine(50);
+    expect([shown('stat-Min'), shown('stat-Max')]).toEqual(['50.0', '≥32767']);
+    await alertLevel.set({ when: 'off', lux: 5000 });
+  },
+);
+
+onAndroid(
+  'a recording starts late, locks the screen, and leaves a gap in the background',
+  async () => {
+    await renderApp('/tool/light-meter');
+    await screen.findByText('Waiting for the sensor');
+    await shine(100);
+    await press('Record');
+    await press(/Start in 5 s/);
+    expect(screen.getByText('Hold to unlock')).toBeTruthy();
+    await shine(200);
+    await pass(6650);
+    await goTo('background');
+    expect(nativeSensors.light.listeners.size).toBe(0);
+    await pass(10_000);
+    await goTo('active');
+    await shine(10, 20, 300);
+    await press('Stop');
+    const rows = [];
+    await scanRows((await recordings.all())[0], (some) => void rows.push(...some));
+    const near = (seconds) => expect.closeTo(seconds, 0);
+    expect(rows).toEqual([
+      0,
+      200,
+      near(2),
+      NaN,
+      near(12),
+      10,
+      near(12),
+      20,
+      near(12),
+      300,
+      near(12.3),
+      NaN,
+    ]);
+  },
+);
+
+onIos('the camera estimates from its exposure, and a switch shows waiting', async () => {
+  await renderApp('/tool/light-meter', { lacks: ['light'] });
+  await screen.findByText('Back camera estimate');
+  expect(screen.getByText(/grey card/)).toBeTruthy();
+  nativeCamera.exposure = { iso: 100, exposureDuration: 1 / 50, lensAperture: 2 };
+  await film(0.4);
+  expect(shown()).toBe('–');
+  await film(1);
+  expect(shown()).toBe('500');
+
+  nativeCamera.exposure = { iso: 3200, exposureDuration: 1 / 16, lensAperture: 2 };
+  nativeCamera.color = [60, 60, 60];
+  await film(0.6);
+  expect(shown()).toBe('1.3');
+
+  await press('Use the front camera');
+  expect(shown()).toBe('–');
+  expect(screen.getByText(/white paper/)).toBeTruthy();
+  await film(1.4);
+  expect(nativeCamera.session.controller.device.position).toBe('front');
+  expect(shown()).toBe('1.3');
+  screen.unmount();
+  await pass(50);
+  expect(nativeCamera.session).toBeUndefined();
+});
+
+onIos('with the camera refused it says why, and offers a typed value', async () => {
+  await renderApp('/tool/light-meter', { lacks: ['light'], denies: ['camera'] });
+  await screen.findByText('Camera access is off');
+  await press('Type a light level');
+  expect(await screen.findByText(/Typed value/)).toBeTruthy();
+});

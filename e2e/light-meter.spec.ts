@@ -1,0 +1,249 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import {
+  button,
+  downloadFrom,
+  field,
+  pickWith,
+  reading,
+  shoot,
+  stat,
+  text,
+} from './support/actions';
+import { pdfText } from './support/pdf';
+import { emulateSensors } from './support/sensors';
+import { expect, test } from './support/test';
+
+const view = (page: Page, name: string) => page.getByRole('radio', { name }).click();
+const option = (page: Page, name: RegExp) =>
+  page.getByRole('dialog').getByRole('button', { name }).click();
+const csv = (name: string, content: string) => ({
+  name,
+  mimeType: 'text/csv',
+  buffer: Buffer.from(content),
+});
+
+async function choose(page: Page, row: RegExp, name: RegExp) {
+  await button(page, row).click();
+  await option(page, name);
+}
+
+async function answer(page: Page, label: string, value: string, confirm = 'Save') {
+  await field(page, label).fill(value);
+  await button(page, confirm).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+async function openMeter(page: Page, light: number | null) {
+  const sensors = await emulateSensors(page, { light, accelerometer: [0, 0, 1] });
+  await page.goto('/tool/light-meter');
+  async function shine(lux: number) {
+    await sensors.set({ light: lux });
+    await expect(reading(page)).toHaveText(String(lux));
+  }
+  return { ...sensors, shine };
+}
+
+async function expectSound(page: Page, name: string) {
+  await expect(page.locator('body')).not.toContainText(/NaN|Infinity/);
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+  await shoot(page, name);
+}
+
+test('the meter waits, reads, warns, alerts, holds late and calibrates', async ({ page }) => {
+  const { set, shine } = await openMeter(page, null);
+  await expect(text(page, 'Waiting for the sensor')).toBeVisible();
+  await shine(400);
+  await expect(text(page, 'Like an office · steady')).toBeVisible();
+  await expectSound(page, 'meter');
+  await button(page, 'Unit: lx').click();
+  await expect(reading(page)).toHaveText('37.2');
+  await button(page, 'Unit: fc').click();
+
+  await set({ accelerometer: [0, 0.7, 0.7] });
+  await expect(text(page, /Tilted/)).toBeVisible();
+  await set({ accelerometer: [0, 0, 1] });
+  await expect(text(page, /Tilted/)).toBeHidden();
+
+  await choose(page, /^Alert/, /Above a level/);
+  await answer(page, 'Level in lx', '1000');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await shine(2000);
+  await expect(page.getByRole('alert')).toContainText('Above 1000 lx');
+  await expect(stat(page, 'Max')).toHaveText('2000');
+
+  await choose(page, /^Hold delay/, /3 s/);
+  await button(page, 'Hold').click();
+  await set({ light: 600 });
+  await expect(button(page, 'Resume')).toBeVisible();
+  await set({ light: 2000 });
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(reading(page)).toHaveText('600');
+
+  await button(page, 'Calibrate').click();
+  await option(page, /New profile/);
+  await field(page, 'Profile name').fill('Daylight');
+  await shoot(page, 'new-profile');
+  await answer(page, 'Reference reading', '750', 'Save profile');
+  await expect(reading(page)).toHaveText('2500');
+  await page.reload();
+  await expect(reading(page)).toHaveText('2500');
+  await button(page, 'Calibrate').click();
+  await shoot(page, 'profiles');
+  await option(page, /Uncalibrated/);
+  await expect(reading(page)).toHaveText('2000');
+});
+
+test('a room survey gives a verdict, a PDF and a CSV', async ({ page }) => {
+  const { shine } = await openMeter(page, 400);
+  await view(page, 'Room');
+  await expect(text(page, 'Below the 500 lx advised for desk work')).toBeVisible();
+  await button(page, 'Start').click();
+  await answer(page, 'Room', 'Кабинет', 'Create');
+  for (const [name, lux] of [
+    ['=Desk <b>', 900],
+    ['Окно ₹', 600],
+    ['Shelf', 300],
+  ] as const) {
+    await shine(lux);
+    await button(page, 'Add point').click();
+    await answer(page, 'Name of this point', name);
+  }
+  await expect(text(page, 'Mean 600 lx · uniformity 0.50')).toBeVisible();
+  await expectSound(page, 'room');
+  await button(page, /Кабинет · 3 points/).click();
+  await expect(text(page, 'Bright enough, but uneven: 0.60 is advised')).toBeVisible();
+  await choose(page, /^Task/, /Filing/);
+  await expect(text(page, 'Bright enough, and even enough')).toBeVisible();
+  await shoot(page, 'survey');
+
+  const report = await downloadFrom(page, () => button(page, 'Export PDF').click());
+  expect(report.name).toBe('Кабинет.pdf');
+  expect(await pdfText(report.bytes)).toMatch(
+    /Light survey: Кабинет.*even enough.*=Desk <b> Light sensor 900 lx Окно ₹.*Mean 600 lx Minimum 300 lx.*0\.50/,
+  );
+  const table = await downloadFrom(page, () => button(page, 'Export CSV').click());
+  expect(table.bytes.toString()).toMatch(/"'=Desk <b>",900,no,Light sensor.*Uniformity,0.50/s);
+});
+
+test('photo and plants follow the sensor, and no view breaks in the dark', async ({ page }) => {
+  const { shine } = await openMeter(page, 5400);
+  await view(page, 'Photo');
+  await expect(stat(page, 'EV100')).toHaveText('11.1');
+  await expect(page.getByTestId('exposure')).toHaveText('f/8 at 1/30 s');
+  await choose(page, /^ISO/, /^400/);
+  await expect(stat(page, 'EV at ISO 400')).toHaveText('13.1');
+  await button(page, 'Decrease f-number').click();
+  await expect(page.getByTestId('exposure')).toHaveText('f/7.1 at 1/160 s');
+  await expectSound(page, 'photo');
+  await view(page, 'Shutter priority');
+  await choose(page, /^ND filter/, /^ND4\D*2 stops/);
+  await expect(page.getByTestId('exposure')).toHaveText('f/4 at 1/125 s');
+  await expect(page.getByTestId('equivalent').first()).toHaveText('f/11/2000 s');
+
+  await view(page, 'Plants');
+  await expect(stat(page, 'PPFD, µmol/m²/s')).toHaveText('100');
+  await expect(stat(page, 'Daily, mol/m²')).toHaveText('4.3');
+  await expectSound(page, 'plants');
+
+  await shine(0);
+  for (const name of ['Meter', 'Room', 'Photo', 'Plants']) {
+    await view(page, name);
+    await expect(page.locator('body')).not.toContainText(/NaN|Infinity/);
+  }
+  await choose(page, /^Light source/, /Red-blue/);
+  await expect(text(page, /Lux cannot tell/)).toBeVisible();
+  await expect(stat(page, 'Daily, mol/m²')).toHaveText('–');
+});
+
+test('a recording runs on across screens, marks a pause, and outlives a crash', async ({
+  page,
+}) => {
+  const { set, shine } = await openMeter(page, 100);
+  await expect(reading(page)).toHaveText('100');
+  await choose(page, /^Record$/, /Start now/);
+  await expect(text(page, /Recording 0:0[1-9]/)).toBeVisible();
+  await button(page, 'Pause').click();
+  await shine(9000);
+  await shine(300);
+  await shoot(page, 'paused');
+  await button(page, 'Resume').click();
+  await button(page, 'Lock the screen').click();
+  await shoot(page, 'lock');
+  await button(page, 'Hold to unlock').click();
+  await button(page, 'Hold to unlock').click({ delay: 1800 });
+  await button(page, 'Back').click();
+  await set({ light: 700 });
+  await button(page, /Light meter is recording/).click();
+  await expect(reading(page)).toHaveText('700');
+  await button(page, 'Stop').click();
+  await button(page, 'Open').click();
+  await expect(stat(page, 'Max')).toHaveText('700 lx');
+  const { bytes } = await downloadFrom(page, () => button(page, 'Export CSV').click());
+  expect(bytes.toString()).toMatch(
+    /Illuminance \(lx\).*\n0,100,.*,gap\r\n[\d.]+,300,.*,700,.*,end/s,
+  );
+
+  await button(page, 'Back').filter({ visible: true }).click();
+  await choose(page, /^Record$/, /Start now/);
+  await expect(text(page, /Recording 0:0[3-9]/)).toBeVisible();
+  await page.goto('/tool/light-meter/recordings');
+  await button(page, /cut short, and recovered/).click();
+  await expect(stat(page, 'Mean')).toHaveText('700 lx');
+  await expect(text(page, /1 sample in \d+ s/)).toBeVisible();
+});
+
+test('with no sensor it takes a typed value, and imports and explores a log', async ({ page }) => {
+  await page.goto('/tool/light-meter');
+  await expect(text(page, 'Not available on this device')).toBeVisible();
+  await button(page, 'Type a light level').click();
+  await field(page, 'Light level').fill('160');
+  await expect(text(page, /Typed value/)).toBeVisible();
+  await expect(text(page, 'Below the 500 lx advised for desk work')).toBeVisible();
+  await shoot(page, 'typed');
+  await view(page, 'Photo');
+  await expect(page.getByTestId('exposure')).toHaveText('f/8 at 1 s');
+
+  await button(page, 'Recordings').click();
+  await expect(text(page, 'No recordings yet')).toBeVisible();
+  const importing = () => button(page, 'Import CSV').click();
+  await pickWith(page, importing, csv('bad.csv', 't,lux\n0,1\n1,dark\n2,3\n3,4\n'));
+  await expect(page.getByRole('alert')).toContainText('Line 3, lux: "dark" is not a number');
+  await shoot(page, 'refused');
+
+  // Three days by the minute: a half sine of daylight, a two-hour gap, and one flash at night.
+  const rows = Array.from({ length: 3 * 1440 + 1 }, (_, minute) => {
+    const sun = Math.max(0, Math.round(-20_000 * Math.cos((minute * Math.PI) / 720)));
+    const lux = minute === 1500 ? 99_999 : minute >= 3480 && minute < 3600 ? '' : sun;
+    return `${new Date(Date.UTC(2026, 5, 1, 0, minute)).toISOString().slice(0, 19)};${lux}`;
+  });
+  await pickWith(page, importing, csv('Sill.csv', `Time;Lux\n${rows.join('\n')}`));
+  const values = page.getByTestId('chart-values');
+  await expect(values).toHaveText('0 lx to 99999 lx');
+  await expect(button(page, /Mon 1 Jun/)).toContainText(/10.2 mol\/m² · 100% covered1527\d\d lx·h/);
+  await expect(button(page, /Wed 3 Jun/)).toContainText('92% covered');
+  await expectSound(page, 'recording');
+  await button(page, /Mon 1 Jun/).click();
+  await expect(page.getByTestId('chart-times')).toHaveText('Mon 1 Jun 00:00 to Tue 2 Jun 00:00');
+  await view(page, 'Linear');
+  for (let step = 0; step < 4; step++) await button(page, 'Zoom in').click();
+  await expect(values).toHaveText(/^1998\d lx to 20000 lx/);
+  await shoot(page, 'zoomed');
+  const before = await page.getByTestId('chart-times').textContent();
+  const chart = page.getByTestId('recording-chart');
+  await chart.hover({ position: { x: 250, y: 90 } });
+  await page.mouse.down();
+  await page.mouse.move(100, 300, { steps: 6 });
+  await page.mouse.up();
+  await expect(page.getByTestId('chart-times')).not.toHaveText(before);
+  await chart.click();
+  await expect(page.getByTestId('chart-times')).toHaveText(/^At Mon 1 Jun 12:0/);
+
+  await choose(page, /^More$/, /Rename/);
+  await answer(page, 'Name', 'Kitchen sill');
+  await choose(page, /^More$/, /Delete/);
+  await expect(page.getByRole('dialog')).toContainText('Kitchen sill');
+  await button(page, 'Delete').click();
+  await expect(text(page, 'No recordings yet')).toBeVisible();
+});
