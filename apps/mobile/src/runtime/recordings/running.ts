@@ -64,9 +64,11 @@ export function startRecording<S extends Timed>(
   const { id } = writer;
   let state = { countdownS: delayS, elapsedS: 0, paused: false, locked };
   let stopped = false;
+  let failed = false;
   let unsubscribe: (() => void) | undefined;
 
   function fail(error: unknown): void {
+    failed = true;
     notifyError(error);
     // A source may fail while it is still being subscribed to.
     attempt(() => Promise.resolve().then(stop));
@@ -92,9 +94,11 @@ export function startRecording<S extends Timed>(
     for (const release of held) release();
     change();
     const saved = await writer.finish().finally(() => unfinished.delete(id));
+    if (!saved && !failed) notify('Nothing was recorded');
     if (!saved) return recoverAbandoned();
     const open = (): void => openTool(tool, { view: 'recording', item: id });
-    notify('Recording saved', { label: 'Open', run: open });
+    // A notice would replace the one that says why it stopped.
+    if (!failed) notify('Recording saved', { label: 'Open', run: open });
   }
 
   const ticker = setInterval(() => {

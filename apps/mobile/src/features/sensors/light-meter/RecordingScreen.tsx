@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { counted, formatSpan } from '@/core/numbers/format';
 import { usePreferenceValue } from '@/records/preferences';
+import { useRecord } from '@/records/useRecords';
 import type { ToolScreenProps } from '@/runtime/descriptor';
-import type { Recording } from '@/runtime/recordings/recording.records';
+import { recordings, type Recording } from '@/runtime/recordings/recording.records';
 import { formatWallDay, wallClock } from '@/runtime/recordings/wallClock';
 import { Section } from '@/ui/layout';
 import { StatStrip } from '@/ui/Reading';
@@ -21,7 +22,8 @@ import { lightRecordings } from './recordingKind';
 
 const DAYS_AT_ONCE = 31;
 
-function isSaturated({ notes: { limitLux } }: Recording, lux: number): boolean {
+function isSaturated(recording: Recording | null | undefined, lux: number): boolean {
+  const limitLux = recording?.notes.limitLux;
   return typeof limitLux === 'number' && lux >= limitLux;
 }
 
@@ -124,12 +126,13 @@ function DoseSummary({
 
 export default function RecordingScreen({ item }: ToolScreenProps): ReactElement {
   const [unit] = useUnit(LIGHT_UNITS);
+  const recording = useRecord(recordings, item ?? '');
   return (
     <RecordingDetail
       kind={lightRecordings}
       item={item}
       unit={unit}
-      format={(lux) => formatLight(unit, lux)}
+      format={(lux) => formatLight(unit, lux, isSaturated(recording, lux))}
       settings={usePreferenceValue(recordingLevelLux)}
     >
       {(opened) => <DoseSummary {...opened} unit={unit} />}

@@ -12,6 +12,7 @@ import { nativeSensors } from '@/testing/sensors';
 import { alertLevel } from './preferences';
 
 jest.mock('@/device/audio/tones', () => ({ beep: jest.fn() }));
+jest.mock('@/device/brightness', () => ({ holdBrightness: () => () => undefined }));
 jest.mock('@/device/files', () => require('@/testing/memory/files'));
 
 const onAndroid = Platform.OS === 'android' ? test : () => undefined;
@@ -52,7 +53,7 @@ onAndroid(
     fakeHardware.sensorRange.mockReturnValue(32_767);
     await renderApp('/tool/light-meter');
     await screen.findByText('Waiting for the sensor');
-    await alertLevel.set({ when: 'above', lux: 5000 });
+    await act(() => alertLevel.set({ when: 'above', lux: 5000 }));
     await shine(100, 9000, 250, 731);
     expect([shown(), shown('stat-Max')]).toEqual(['731', '9000']);
     expect(beep).toHaveBeenCalledTimes(1);
@@ -61,7 +62,7 @@ onAndroid(
     await shine(32_767);
     await shine(50);
     expect([shown('stat-Min'), shown('stat-Max')]).toEqual(['50.0', '≥32767']);
-    await alertLevel.set({ when: 'off', lux: 5000 });
+    await act(() => alertLevel.set({ when: 'off', lux: 5000 }));
   },
 );
 

@@ -14,6 +14,7 @@ import { useColors } from '@/ui/theme';
 import {
   bandPath,
   extentOf,
+  formatBetween,
   formatPlace,
   linearScale,
   logarithmicScale,
@@ -37,7 +38,7 @@ interface Props {
 const HEIGHT = 200;
 const INSET = 7;
 const AXIS_WIDTH = 36;
-const TIME_LABEL_WIDTH = 76;
+const TIME_LABEL_WIDTH = 68;
 const ZOOM_STEP = 3;
 
 /** Pinch to zoom, drag to move, tap to read a value. Each has a button too. */
@@ -59,7 +60,8 @@ export function RecordingChart(props: Props): ReactElement {
   );
   const x = (seconds: number): number => ((seconds - span.from) / spanS) * width;
   const y = (shown: number): number => HEIGHT - INSET - scale.height(shown) * (HEIGHT - 2 * INSET);
-  const times = timeTicks(recording, span, Math.max(2, Math.floor(width / TIME_LABEL_WIDTH)));
+  const times = timeTicks(recording, span, Math.max(2, width / TIME_LABEL_WIDTH));
+  const labelled = times.filter((tick) => x(tick.value) + tick.label.length * 3 < width + 8);
 
   const zoom = (factor: number, anchor = 0.5): void =>
     onSpan(({ from, to }) =>
@@ -88,7 +90,7 @@ export function RecordingChart(props: Props): ReactElement {
     ? [drawn.low[cursorSlice], drawn.high[cursorSlice]]
     : (extent ?? []);
   const range = [...new Set([format(least), format(most)])].join(' to ');
-  const place = (seconds: number): string => formatPlace(recording, seconds, spanS / 100);
+  const stepS = spanS / 100;
 
   return (
     <Card>
@@ -97,7 +99,9 @@ export function RecordingChart(props: Props): ReactElement {
           {least <= most ? range : 'Gap: nothing was recorded'}
         </Text>
         <Text testID="chart-times" variant="helper" tone="faint" tabular>
-          {hasCursor ? `At ${place(cursorS)}` : `${place(span.from)} to ${place(span.to)}`}
+          {hasCursor
+            ? `At ${formatPlace(recording, cursorS, stepS)}`
+            : formatBetween(recording, span, stepS)}
         </Text>
       </View>
       <View aria-hidden style={styles.frame}>
@@ -106,10 +110,10 @@ export function RecordingChart(props: Props): ReactElement {
             {tick.label}
           </AxisLabel>
         ))}
-        {times.map((tick) => (
+        {labelled.map((tick) => (
           <AxisLabel
             key={tick.value}
-            style={[styles.timeLabel, { left: Math.min(x(tick.value), width - 16) - 2 }]}
+            style={[styles.timeLabel, { left: AXIS_WIDTH + x(tick.value) - TIME_LABEL_WIDTH / 2 }]}
           >
             {tick.label}
           </AxisLabel>

@@ -111,6 +111,13 @@ export function formatPlace(recording: Recording, seconds: number, stepS: number
   return day + formatOffset(recording, seconds, stepS);
 }
 
+/** The day is said once when both ends share it. */
+export function formatBetween(recording: Recording, { from, to }: TimeSpan, stepS: number): string {
+  const [first, last] = [formatPlace(recording, from, stepS), formatPlace(recording, to, stepS)];
+  const day = first.slice(0, first.lastIndexOf(' ') + 1);
+  return `${first} to ${last.startsWith(day) ? last.slice(day.length) : last}`;
+}
+
 export function timeTicks(recording: Recording, { from, to }: TimeSpan, most: number): Tick[] {
   const start = datedStart(recording);
   const least = (to - from) / most;
