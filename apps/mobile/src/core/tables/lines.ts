@@ -11,6 +11,7 @@ export const SPACES = ' ';
 
 const CHUNK_BYTES = 2 ** 19;
 const LONGEST_LINE = 2 ** 16;
+const parsers: Record<string, Papa.Parser> = {};
 
 export function splitLines(text: string): string[] {
   return text.includes('\r') ? text.split(/\r\n?|\n/) : text.split('\n');
@@ -20,7 +21,8 @@ export function splitCells(line: string, separator: string): string[] {
   if (separator === SPACES) return line.trim().split(/\s+/);
   if (!line.includes('"')) return line.split(separator);
   const tidy = line.replaceAll(`${separator} "`, `${separator}"`).trimEnd();
-  return new Papa.Parser({ delimiter: separator, newline: '\n' }).parse(tidy, 0, false).data[0];
+  const parser = (parsers[separator] ??= new Papa.Parser({ delimiter: separator, newline: '\n' }));
+  return (parser.parse(tidy, 0, false) as Papa.ParseResult<string[]>).data[0] ?? [];
 }
 
 /** Whether a quoted cell runs on into the next line. */

@@ -14,7 +14,7 @@ import { useRecord } from '@/records/useRecords';
 import { backToTool } from '@/runtime/navigation';
 import type { Envelope } from '@/runtime/recordings/envelope';
 import { recordingCsv } from '@/runtime/recordings/exportCsv';
-import { deleteRecording } from '@/runtime/recordings/library';
+import { deleteRecording, type Progress } from '@/runtime/recordings/library';
 import { traceRecording, wholeSpan } from '@/runtime/recordings/open';
 import { recordings, type Recording } from '@/runtime/recordings/recording.records';
 import { recoverAbandoned } from '@/runtime/recordings/running';
@@ -68,6 +68,18 @@ const SCALES = [
   { value: false, label: 'Linear' },
 ];
 
+async function scanOf<Result>(
+  kind: RecordingKind<Result>,
+  recording: Recording,
+  traceIndex: number,
+  progress: Progress,
+): Promise<Scanned<Result>> {
+  const trace = kind.traces[traceIndex] ?? kind.traces[0];
+  const analyser = kind.analyser(recording);
+  const overview = await traceRecording(recording, trace.value, { analyser, progress });
+  return { trace, overview, result: analyser.result() };
+}
+
 async function rename(recording: Recording): Promise<void> {
   const name = await askForText({ title: 'Rename', label: 'Name', initial: recording.name });
   if (name) await recordings.put({ ...recording, name });
@@ -118,27 +130,25 @@ function OpenRecording<Result>({
   const scroller = useRef<ScrollView>(null);
   const work = useLongWork();
 
-  const scan = useEffectEvent(async (signal: AbortSignal) => {
-    const trace = kind.traces[traceIndex] ?? kind.traces[0];
-    const analyser = kind.analyser(recording);
-    const overview = await runBreathing(
-      (progress) => traceRecording(recording, trace.value, { analyser, progress }),
-      signal,
-      setFraction,
-    );
-    if (!overview) return;
-    setScanned({ trace, overview, result: analyser.result() });
-    setFraction(undefined);
-  });
+  const scan = useEffectEvent((signal: AbortSignal, onProgress: (share: number) => void) =>
+    runBreathing((progress) => scanOf(kind, recording, traceIndex, progress), signal, onProgress),
+  );
   useEffect(() => {
     const scanning = new AbortController();
-    scan(scanning.signal).catch((error: unknown) => {
-      report(error);
-      setFailure(messageOf(error));
-    });
+    scan(scanning.signal, setFraction).then(
+      (fresh) => {
+        if (!fresh) return;
+        setScanned(fresh);
+        setFraction(undefined);
+      },
+      (error: unknown) => {
+        report(error);
+        setFailure(messageOf(error));
+      },
+    );
     return () => scanning.abort();
   }, [traceIndex, settings]);
-  useEffect(() => scroller.current?.scrollTo({ y: 0 }), [jumps]);
+  useEffect(() => void scroller.current?.scrollTo({ y: 0 }), [jumps]);
 
   function show(fromS: number, toS: number): void {
     setSpan(spanAround(wholeSpan(recording), (fromS + toS) / 2, toS - fromS));
