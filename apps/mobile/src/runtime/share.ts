@@ -36,7 +36,7 @@ export async function saveToGallery(file: FileSource): Promise<boolean> {
 }
 
 /** The one way out for every export. It asks only when there is more than one place to go. */
-export async function shareFile(source: FileSource): Promise<void> {
+export async function shareFile(source: FileSource, signal?: AbortSignal): Promise<void> {
   const file = { ...source, name: safeFileName(source.name) };
   const phone = store.get(sendToPhoneAtom);
   const { hasShareSheet } = sharing;
@@ -59,5 +59,5 @@ export async function shareFile(source: FileSource): Promise<void> {
       run: () => phone.send([file]),
     });
   }
-  await (ways.length > 1 ? showMenu(file.name, ways) : sharing.share(file));
+  await (ways.length > 1 ? showMenu(file.name, ways, signal) : sharing.share(file));
 }

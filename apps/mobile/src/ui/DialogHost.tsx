@@ -30,6 +30,7 @@ function TextAnswer({ question }: { question: OpenQuestion & { kind: 'text' } })
         error={error}
         onSubmitEditing={submit}
         secureTextEntry={question.secret}
+        keyboardType={question.keyboardType}
         selectTextOnFocus
         autoFocus
       />

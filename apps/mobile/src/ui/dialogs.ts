@@ -33,6 +33,7 @@ export interface TextQuestion extends Asked {
   initial?: string;
   confirm?: string;
   secret?: boolean;
+  keyboardType?: 'number-pad' | 'decimal-pad';
   /** Returns what is wrong with the text, if anything. By default it must not be blank. */
   check?: (text: string) => string | undefined;
 }
@@ -49,6 +50,7 @@ export const questionsAtom = atom<OpenQuestion[]>([]);
 let asked = 0;
 
 function ask<T>(question: Question): Promise<T | undefined> {
+  if (question.signal?.aborted) return Promise.resolve(undefined);
   return new Promise((resolve) => {
     const key = asked++;
     const answer = (value: unknown): void => {
@@ -79,7 +81,8 @@ export type MenuItem = Omit<Option<unknown>, 'value'> & { run: () => unknown };
 export async function showMenu(
   title: string,
   items: (MenuItem | false | null | undefined)[],
+  signal?: AbortSignal,
 ): Promise<void> {
   const options = items.flatMap((item) => (item ? { ...item, value: item } : []));
-  await (await askToChoose({ title, options }))?.run();
+  await (await askToChoose({ title, options, signal }))?.run();
 }

@@ -1,0 +1,81 @@
+import { use, type ReactElement } from 'react';
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider, type MD3Theme } from 'react-native-paper';
+import {
+  DatePickerModal,
+  en,
+  registerTranslation,
+  TimePickerModal,
+} from 'react-native-paper-dates';
+import { calendarHabits } from '@/device/locale';
+import { palettes } from '../palette';
+import { SchemeContext } from '../theme';
+
+// The locale sets the names of months and the order of a typed date; the app's words are English.
+const { locale } = new Intl.DateTimeFormat().resolvedOptions();
+registerTranslation(locale, en);
+
+function paperTheme(scheme: 'light' | 'dark'): MD3Theme {
+  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+  const colors = palettes[scheme];
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      primary: colors.accent,
+      onPrimary: colors.onAccent,
+      primaryContainer: colors.accentWash,
+      onPrimaryContainer: colors.accent,
+      tertiaryContainer: colors.accentWash,
+      onTertiaryContainer: colors.accent,
+      background: colors.card,
+      surface: colors.card,
+      surfaceVariant: colors.field,
+      onSurface: colors.main,
+      onSurfaceVariant: colors.soft,
+      outline: colors.faint,
+      outlineVariant: colors.hairline,
+      error: colors.danger,
+      backdrop: '#00000080',
+      elevation: { ...base.colors.elevation, level3: colors.card },
+    },
+  };
+}
+
+export interface PickerProps {
+  part: 'day' | 'time';
+  label: string;
+  /** The picker opens here, and the part that it does not pick is kept from this. */
+  initial: Date;
+  onPick: (date: Date) => void;
+  onClose: () => void;
+}
+
+export function PaperPicker({ part, label, initial, onPick, onClose }: PickerProps): ReactElement {
+  const { hours24, mondayFirst } = calendarHabits();
+  const shared = { visible: true, locale, label, onDismiss: onClose };
+  const pick = (day: Date, hours: number, minutes: number): void =>
+    onPick(new Date(day.getFullYear(), day.getMonth(), day.getDate(), hours, minutes));
+  return (
+    <ThemeProvider theme={paperTheme(use(SchemeContext))}>
+      {part === 'day' ? (
+        <DatePickerModal
+          {...shared}
+          mode="single"
+          date={initial}
+          saveLabel="OK"
+          startWeekOnMonday={mondayFirst}
+          onConfirm={({ date = initial }) => pick(date, initial.getHours(), initial.getMinutes())}
+        />
+      ) : (
+        <TimePickerModal
+          {...shared}
+          hours={initial.getHours()}
+          minutes={initial.getMinutes()}
+          confirmLabel="OK"
+          use24HourClock={hours24}
+          onConfirm={({ hours, minutes }) => pick(initial, hours, minutes)}
+        />
+      )}
+    </ThemeProvider>
+  );
+}
