@@ -1,58 +1,83 @@
 import type { ReactElement } from 'react';
+import * as v from 'valibot';
 import { formatMoment } from '@/core/dates';
 import { newId } from '@/device/ids';
+import { definePreference } from '@/records/preferences';
+import { unitSystem } from '@/records/settings';
 import { useRecords } from '@/records/useRecords';
 import { ToolScreen } from '@/runtime/ToolScreen';
+import { usePreference } from '@/runtime/usePreference';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
-import { SectionTitle } from '@/ui/layout';
+import { Across, SectionTitle } from '@/ui/layout';
 import { List } from '@/ui/List';
-import { offerUndo } from '@/ui/notices';
-import { NumberField, useNumberInput } from '@/ui/NumberField';
+import { NumberField } from '@/ui/NumberField';
 import { Reading } from '@/ui/Reading';
 import { Row } from '@/ui/Row';
-import { EmptyState } from '@/ui/states';
-import { bmiRange, bodyMassIndex, HEIGHT_CM, WEIGHT_KG } from './bmi';
-import { bmiEntries, type BmiEntry } from './bmi.records';
+import { Segments } from '@/ui/Segments';
+import { EmptyState, EstimateLabel } from '@/ui/states';
+import { Text } from '@/ui/Text';
+import { deleteWithUndo } from '../kit/deleteWithUndo';
+import { bmiRange, bodyMassIndex, describeBody } from './bmi';
+import { bmiEntries } from './bmi.records';
+import { useBodyInput } from './useBodyInput';
+
+/** Null follows the app's units. */
+const usesImperial = definePreference('bmiImperial', v.nullable(v.boolean()), null);
+
+const SYSTEMS = [
+  { value: false, label: 'Metric' },
+  { value: true, label: 'Imperial' },
+];
 
 function saveEntry(heightCm: number, weightKg: number): Promise<void> {
-  return bmiEntries.put({
-    id: newId(),
-    heightCm,
-    weightKg,
-    bmi: bodyMassIndex(heightCm, weightKg),
-    at: Date.now(),
-  });
-}
-
-async function deleteEntry(entry: BmiEntry): Promise<void> {
-  await bmiEntries.remove(entry.id);
-  offerUndo('Result deleted', () => bmiEntries.put(entry));
+  const bmi = bodyMassIndex(heightCm, weightKg);
+  return bmiEntries.put({ id: newId(), heightCm, weightKg, bmi, at: Date.now() });
 }
 
 export default function BmiScreen(): ReactElement {
   const history = useRecords(bmiEntries);
-  const height = useNumberInput({ ...HEIGHT_CM, unit: 'cm' });
-  const weight = useNumberInput({ ...WEIGHT_KG, unit: 'kg' });
-  const bmi = height.value && weight.value ? bodyMassIndex(height.value, weight.value) : null;
+  const [chosen, setImperial] = usePreference(usesImperial);
+  const [appUnits] = usePreference(unitSystem);
+  const imperial = chosen ?? appUnits === 'imperial';
+  const body = useBodyInput(imperial);
+  const { heightCm, weightKg } = body;
+  const bmi = heightCm && weightKg ? bodyMassIndex(heightCm, weightKg) : null;
 
   async function save(): Promise<void> {
-    const [heightCm, weightKg] = [height.check(), weight.check()];
-    if (heightCm !== null && weightKg !== null) await saveEntry(heightCm, weightKg);
+    body.check();
+    if (heightCm && weightKg) await saveEntry(heightCm, weightKg);
+  }
+
+  function changeSystem(next: boolean): void {
+    if (next !== imperial) body.carryOver();
+    setImperial(next);
   }
 
   return (
     <ToolScreen
       scroll={false}
-      footer={<Button kind="primary" label="Save result" onPress={save} />}
+      footer={
+        <>
+          <Button kind="primary" label="Save result" onPress={save} />
+          <EstimateLabel />
+        </>
+      }
     >
       <List
         {...history}
         header={
           <>
+            <Segments label="Units" options={SYSTEMS} value={imperial} onChange={changeSystem} />
             <Reading value={bmi?.toFixed(1) ?? '–'} unit="kg/m²" />
-            <NumberField label="Height" input={height} />
-            <NumberField label="Weight" input={weight} />
+            <Text variant="strong" tone={bmi ? 'main' : 'faint'} center>
+              {bmi ? bmiRange(bmi) : 'Healthy for adults: 18.5 to 24.9'}
+            </Text>
+            <Across style={{ alignItems: 'flex-start' }}>
+              <NumberField grow label="Height" input={imperial ? body.feet : body.cm} />
+              {imperial && <NumberField grow label="Inches" input={body.inches} />}
+              <NumberField grow label="Weight" input={imperial ? body.pounds : body.kg} />
+            </Across>
             <SectionTitle>History</SectionTitle>
           </>
         }
@@ -60,19 +85,21 @@ export default function BmiScreen(): ReactElement {
           <EmptyState
             icon="body-outline"
             title="No results yet"
-            message="Saved results appear here."
-          />
+            message="Enter a height and a weight to keep your first."
+          >
+            <Button icon="add" label="Create entry" onPress={save} />
+          </EmptyState>
         }
         row={(entry) => (
           <Row
             title={`${entry.bmi.toFixed(1)} · ${bmiRange(entry.bmi)}`}
-            subtitle={formatMoment(entry.at)}
+            subtitle={`${describeBody(entry.heightCm, entry.weightKg, imperial)}\n${formatMoment(entry.at)}`}
             trailing={
               <IconButton
                 look="bare"
                 icon="trash-outline"
                 label="Delete"
-                onPress={() => deleteEntry(entry)}
+                onPress={() => deleteWithUndo(bmiEntries, entry, 'Result')}
               />
             }
           />

@@ -1,5 +1,36 @@
+import { length, mass } from '@/core/units';
+
 export const HEIGHT_CM = { min: 50, max: 250 };
 export const WEIGHT_KG = { min: 10, max: 300 };
+
+const tenths = (value: number, round = Math.round): number => round(value * 10) / 10;
+
+export const toPounds = (kg: number): number => tenths(mass.lb.fromBase(kg));
+
+/** Rounded inwards, so that whatever is allowed in pounds is allowed in kilograms too. */
+export const WEIGHT_LB = {
+  min: tenths(mass.lb.fromBase(WEIGHT_KG.min), Math.ceil),
+  max: tenths(mass.lb.fromBase(WEIGHT_KG.max), Math.floor),
+};
+
+export const HEIGHT_RANGE_IMPERIAL = '1 ft 7.7 in to 8 ft 2.4 in';
+
+/** Null outside the allowed range. */
+export function fromFeetAndInches(feet: number, inches: number): number | null {
+  const cm = length.cm.fromBase(length.ft.toBase(feet) + length.in.toBase(inches));
+  return cm >= HEIGHT_CM.min && cm <= HEIGHT_CM.max ? cm : null;
+}
+
+export function toFeetAndInches(cm: number): { feet: number; inches: number } {
+  const inches = tenths(length.in.fromBase(length.cm.toBase(cm)));
+  return { feet: Math.floor(inches / 12), inches: tenths(inches % 12) };
+}
+
+export function describeBody(heightCm: number, weightKg: number, imperial: boolean): string {
+  if (!imperial) return `${tenths(heightCm)} cm, ${tenths(weightKg)} kg`;
+  const { feet, inches } = toFeetAndInches(heightCm);
+  return `${feet} ft ${inches} in, ${toPounds(weightKg)} lb`;
+}
 
 export function bodyMassIndex(heightCm: number, weightKg: number): number {
   return weightKg / (heightCm / 100) ** 2;

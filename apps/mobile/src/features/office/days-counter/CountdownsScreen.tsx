@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { formatDay } from '@/core/dates';
+import { useRecords } from '@/records/useRecords';
+import { openTool } from '@/runtime/navigation';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Button } from '@/ui/Button';
+import { List } from '@/ui/List';
+import { Row } from '@/ui/Row';
+import { EmptyState } from '@/ui/states';
+import { useNow } from '../kit/useNow';
+import { countdowns } from './countdowns.records';
+import { daysCounted, describeDays, noonOf } from './days';
+
+const edit = (item?: string): void => openTool('days-counter', { view: 'edit', item });
+
+export default function CountdownsScreen(): ReactElement {
+  const stored = useRecords(countdowns);
+  const now = useNow(60_000);
+  const create = (
+    <Button kind="primary" icon="add" label="Create countdown" onPress={() => edit()} />
+  );
+  return (
+    <ToolScreen scroll={false} footer={stored.records.length > 0 && create}>
+      <List
+        {...stored}
+        empty={
+          <EmptyState
+            icon="calendar-outline"
+            title="No countdowns yet"
+            message="Count the days until a date, since one, or between two."
+          >
+            {create}
+          </EmptyState>
+        }
+        row={(countdown) => {
+          const { value, unit } = describeDays(daysCounted(countdown, now));
+          const from = countdown.fromToday ? 'Today' : formatDay(noonOf(countdown.fromDate));
+          return (
+            <Row
+              title={countdown.label || 'Countdown'}
+              subtitle={`${from} to ${formatDay(noonOf(countdown.toDate))}`}
+              value={`${value} ${unit}`}
+              onPress={() => edit(countdown.id)}
+            />
+          );
+        }}
+      />
+    </ToolScreen>
+  );
+}

@@ -1,0 +1,25 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import type { Countdown } from './countdowns.records';
+
+const DAY_MS = 86_400_000;
+
+/** Days are kept as `2027-03-13`, which no time zone can move. */
+export const dayOf = (moment: Date | number): string => lightFormat(moment, 'yyyy-MM-dd');
+
+/** Noon, since some days have no midnight. */
+export const noonOf = (day: string): Date => parseISO(`${day}T12:00`);
+
+/** A bare date parses as UTC, where every day is as long as the next. */
+export function daysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+export function daysCounted({ fromToday, fromDate, toDate }: Countdown, now: number): number {
+  return daysBetween(fromToday ? dayOf(now) : fromDate, toDate);
+}
+
+export function describeDays(days: number): { value: string; unit: string } {
+  const noun = Math.abs(days) === 1 ? 'day' : 'days';
+  return days < 0 ? { value: `−${-days}`, unit: `${noun} ago` } : { value: `${days}`, unit: noun };
+}

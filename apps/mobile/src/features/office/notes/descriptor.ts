@@ -1,0 +1,15 @@
+import type { ToolDescriptor } from '@/runtime/descriptor';
+
+export default {
+  id: 'notes',
+  title: 'Notes',
+  group: 'Office',
+  icon: 'document-text-outline',
+  words: ['notepad', 'memo', 'text', 'write', 'markdown', 'txt'],
+  help: [
+    'Keeps plain text, saved as you type. It has no formatting and holds no pictures.',
+    'Export makes a UTF-8 file from the title and any extension that you choose.',
+  ],
+  screen: () => import('./NotesScreen'),
+  views: { edit: { screen: () => import('./NoteEditor') } },
+} satisfies ToolDescriptor;
