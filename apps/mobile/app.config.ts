@@ -47,6 +47,8 @@ const config: ExpoConfig = {
       'android.permission.CAMERA',
       'android.permission.CHANGE_WIFI_MULTICAST_STATE',
       'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+      // Reminders fire on the minute.
+      'android.permission.SCHEDULE_EXACT_ALARM',
     ],
   },
   plugins: [
@@ -78,6 +80,8 @@ const config: ExpoConfig = {
         photosPermission: reasons.readPhotos,
         savePhotosPermission: reasons.addPhotos,
         granularPermissions: ['photo', 'video'],
+        // Without it Android blanks a photo's place, which is lost once the vault removes the original.
+        isAccessMediaLocationEnabled: true,
       },
     ],
 
@@ -112,6 +116,9 @@ const config: ExpoConfig = {
     ],
 
     ['expo-secure-store', { faceIDPermission: reasons.faceId, configureAndroidBackup: false }],
+    ['expo-local-authentication', { faceIDPermission: reasons.faceId }],
+    './plugins/withLocalAlertsOnly',
+    'expo-notifications',
   ],
 };
 

@@ -51,3 +51,39 @@ jest.mock('expo-sensors/build/ExponentPedometer', () => require('./places').nati
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+
+jest.mock(
+  'expo-notifications/build/NotificationScheduler',
+  () => require('./alerts').nativeAlerts.scheduler,
+);
+jest.mock(
+  'expo-notifications/build/NotificationPresenterModule',
+  () => require('./alerts').nativeAlerts.presenter,
+);
+jest.mock(
+  'expo-notifications/build/NotificationChannelManager',
+  () => require('./alerts').nativeAlerts.channels,
+);
+jest.mock(
+  'expo-notifications/build/NotificationsHandlerModule',
+  () => require('./alerts').nativeAlerts.handler,
+);
+jest.mock(
+  'expo-notifications/build/NotificationsEmitterModule',
+  () => require('./alerts').nativeAlerts.emitter,
+);
+jest.mock(
+  'expo-notifications/build/ServerRegistrationModule',
+  () => require('./alerts').nativeAlerts.registration,
+);
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./secrets').nativeSecureStore);
+jest.mock(
+  'expo-local-authentication/build/ExpoLocalAuthentication',
+  () => require('./secrets').nativeAuthentication,
+);
+jest.mock(
+  'expo-screen-capture/build/ExpoScreenCapture',
+  () => require('./secrets').nativeScreenCapture,
+);
+jest.mock('react-native-quick-crypto', () => require('./secrets').quickCrypto);
+jest.mock('expo-video/build/NativeVideoModule', () => require('./video').nativeVideo);

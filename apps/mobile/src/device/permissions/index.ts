@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { PermissionKind, Permissions } from './types';
 
 type Asker = (ask: boolean) => Promise<{ granted: boolean }>;
@@ -36,7 +36,9 @@ const askers: Record<PermissionKind, Asker> = {
     return ask ? Pedometer.requestPermissionsAsync() : Pedometer.getPermissionsAsync();
   },
   readPhotos: (ask) => photos(ask, false),
-  addPhotos: (ask) => photos(ask, true),
+  // From Android 11 adding needs no permission, and the library would ask for photos' places.
+  addPhotos: async (ask) =>
+    Platform.OS === 'android' && Platform.Version >= 30 ? { granted: true } : photos(ask, true),
 };
 
 export const permissions: Permissions = {

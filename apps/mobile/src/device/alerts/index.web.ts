@@ -1,0 +1,52 @@
+import type { Alert, AlertListener, Alerts } from './types';
+
+/** Timers stand still while a computer sleeps, so the clock is read again this often. */
+const LONGEST_WAIT_MS = 30_000;
+
+let coming: Alert[] = [];
+let timer: ReturnType<typeof setTimeout> | undefined;
+let listener: AlertListener | undefined;
+const showing = new Map<string, Notification>();
+
+function fire({ id, title, body }: Alert): void {
+  listener?.due(id);
+  if (Notification.permission !== 'granted') return;
+  const shown = new Notification(title, { body, tag: id, requireInteraction: true });
+  shown.onclick = () => {
+    window.focus();
+    shown.close();
+    listener?.opened(id);
+  };
+  showing.set(id, shown);
+}
+
+function fireAndWait(): void {
+  clearTimeout(timer);
+  const now = Date.now();
+  const due = coming.filter(({ at }) => at <= now);
+  coming = coming.filter(({ at }) => at > now);
+  if (coming.length > 0) {
+    const wait = coming.reduce((least, { at }) => Math.min(least, at - now), LONGEST_WAIT_MS);
+    timer = setTimeout(fireAndWait, wait);
+  }
+  due.forEach(fire);
+}
+
+export const alerts: Alerts = {
+  fireWhenClosed: false,
+  async keepOnly(wanted) {
+    const unfired = new Set(coming.map(({ id }) => id));
+    coming = wanted.filter(({ id, at }) => at > Date.now() || unfired.has(id));
+    for (const [id, shown] of showing) {
+      if (wanted.some((alert) => alert.id === id)) continue;
+      shown.close();
+      showing.delete(id);
+    }
+    fireAndWait();
+  },
+  listen(next) {
+    listener = next;
+  },
+  areExact: () => true,
+  openExactSettings: () => Promise.reject(new Error('A browser has no setting for exact alarms.')),
+};

@@ -1,0 +1,71 @@
+import Checkbox from 'expo-checkbox';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatMoment } from '@/core/dates';
+import { haptic } from '@/device/haptics';
+import { openTool } from '@/runtime/navigation';
+import { Icon } from '@/ui/Icon';
+import { Across } from '@/ui/layout';
+import { palettes } from '@/ui/palette';
+import { Tap } from '@/ui/Tap';
+import { Text } from '@/ui/Text';
+import { TARGET, useColors } from '@/ui/theme';
+import { inert } from '../kit/inert';
+import { saveItem } from './changes';
+import type { ReminderItem } from './reminders.records';
+
+export const openItem = (item: string): void => openTool('reminders', { view: 'item', item });
+
+export function ItemRow({ item, now }: { item: ReminderItem; now: number }): ReactElement {
+  const colors = useColors();
+  const { id, text, done, dueAt } = item;
+  const overdue = !done && dueAt !== null && dueAt <= now;
+
+  function toggle(): Promise<void> {
+    haptic('choose');
+    return saveItem(item, { done: !done });
+  }
+
+  return (
+    <Across style={styles.row}>
+      <Tap
+        role="checkbox"
+        aria-checked={done}
+        aria-label={text}
+        onPress={toggle}
+        style={styles.tick}
+      >
+        <View {...inert(true)}>
+          {/* Its tick is always white, which needs the darker accent in both schemes. */}
+          <Checkbox
+            value={done}
+            color={done ? palettes.light.accent : colors.faint}
+            style={styles.box}
+          />
+        </View>
+      </Tap>
+      <Tap onPress={() => openItem(id)} style={styles.body}>
+        <View style={styles.words}>
+          <Text tone={done ? 'faint' : 'main'} style={done && styles.done}>
+            {text}
+          </Text>
+          {dueAt !== null && (
+            <Text variant="helper" tone={overdue ? 'danger' : 'faint'}>
+              {done ? 'Done' : overdue ? 'Overdue' : 'Due'} · {formatMoment(dueAt)}
+            </Text>
+          )}
+        </View>
+        <Icon name="chevron-forward" size={17} tone="faint" />
+      </Tap>
+    </Across>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 0 },
+  tick: { width: TARGET + 4, minHeight: 52, alignItems: 'center', justifyContent: 'center' },
+  box: { width: 22, height: 22, borderRadius: 6 },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingRight: 12 },
+  words: { flex: 1, paddingVertical: 10 },
+  done: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useRecords } from '@/records/useRecords';
+import { openTool } from '@/runtime/navigation';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Button } from '@/ui/Button';
+import { askForText } from '@/ui/dialogs';
+import { List } from '@/ui/List';
+import { Row } from '@/ui/Row';
+import { EmptyState } from '@/ui/states';
+import { useNow } from '../kit/useNow';
+import { AlertStatus } from './AlertStatus';
+import { createList } from './changes';
+import { isWaiting, reminderItems, reminderLists, type ReminderItem } from './reminders.records';
+
+const openList = (item: string): void => openTool('reminders', { view: 'list', item });
+
+async function askAndCreate(): Promise<void> {
+  const name = await askForText({ title: 'New list', label: 'Name', confirm: 'Create' });
+  if (name) openList(await createList(name));
+}
+
+function summary(items: ReminderItem[], now: number): string {
+  if (items.length === 0) return 'Empty';
+  const open = items.filter(({ done }) => !done).length;
+  const overdue = items.filter((item) => isWaiting(item) && item.dueAt <= now).length;
+  return open === 0 ? 'All done' : `${open} to do${overdue ? ` · ${overdue} overdue` : ''}`;
+}
+
+export default function ListsScreen(): ReactElement {
+  const lists = useRecords(reminderLists);
+  const { records: items, damaged } = useRecords(reminderItems);
+  const now = useNow(60_000);
+  const create = <Button kind="primary" icon="add" label="Create list" onPress={askAndCreate} />;
+  return (
+    <ToolScreen scroll={false} footer={lists.records.length > 0 && create}>
+      <AlertStatus waiting={items.some(isWaiting)} />
+      <List
+        {...lists}
+        damaged={lists.damaged + damaged}
+        empty={
+          <EmptyState
+            icon="alarm-outline"
+            title="No lists yet"
+            message="Make a checklist, and give any item a due time."
+          >
+            {create}
+          </EmptyState>
+        }
+        row={({ id, name }) => (
+          <Row
+            icon="list-outline"
+            title={name}
+            subtitle={summary(
+              items.filter(({ listId }) => listId === id),
+              now,
+            )}
+            onPress={() => openList(id)}
+          />
+        )}
+      />
+    </ToolScreen>
+  );
+}

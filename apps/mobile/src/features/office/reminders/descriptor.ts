@@ -1,0 +1,24 @@
+import type { ToolDescriptor } from '@/runtime/descriptor';
+import { isWaiting, reminderItems } from './reminders.records';
+
+export default {
+  id: 'reminders',
+  title: 'Reminders',
+  group: 'Office',
+  icon: 'alarm-outline',
+  words: ['to do', 'todo', 'checklist', 'tasks', 'alert', 'shopping list'],
+  help: [
+    'Keeps checklists, and alerts you at an item’s due time. Alerts do not repeat.',
+    'On a phone they come with the app closed, and after a restart. In a browser they come only while the page is open.',
+  ],
+  screen: () => import('./ListsScreen'),
+  views: {
+    list: { screen: () => import('./ItemsScreen') },
+    item: { screen: () => import('./ItemForm') },
+  },
+  async atLaunch() {
+    if ((await reminderItems.all()).some(isWaiting)) {
+      await (await import('./alertKeeper')).updateAlerts();
+    }
+  },
+} satisfies ToolDescriptor;
