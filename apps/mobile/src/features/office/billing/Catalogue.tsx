@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { usePreferenceValue } from '@/records/preferences';
+import { useRecords } from '@/records/useRecords';
+import { openTool } from '@/runtime/navigation';
+import { Button } from '@/ui/Button';
+import type { IconName } from '@/ui/Icon';
+import { List } from '@/ui/List';
+import { Row } from '@/ui/Row';
+import { EmptyState } from '@/ui/states';
+import { SearchField } from '@/ui/TextField';
+import { products, sellerDetails, type Product } from './billing.records';
+import { formatMoney, formatRate } from './money';
+
+const SEARCH_FROM = 8;
+
+export const editProduct = (item?: string): void => openTool('billing', { view: 'product', item });
+
+export function CreateProduct(): ReactElement {
+  return <Button kind="primary" icon="add" label="Create product" onPress={() => editProduct()} />;
+}
+
+interface Props {
+  onPress: (product: Product) => unknown;
+  mark?: IconName;
+}
+
+export function Catalogue({ onPress, mark }: Props): ReactElement {
+  const stored = useRecords(products);
+  const { currency } = usePreferenceValue(sellerDetails);
+  const [query, setQuery] = useState('');
+  const wanted = query.trim().toLowerCase();
+  return (
+    <>
+      {(stored.records.length >= SEARCH_FROM || query !== '') && (
+        <SearchField label="Search products" value={query} onChangeText={setQuery} />
+      )}
+      <List
+        {...stored}
+        records={stored.records.filter(({ name }) => name.toLowerCase().includes(wanted))}
+        empty={
+          stored.records.length > 0 ? (
+            <EmptyState icon="search" title="No product matches" />
+          ) : (
+            <EmptyState
+              icon="pricetag-outline"
+              title="No products yet"
+              message="A product has a name, a price and a tax rate."
+            >
+              <CreateProduct />
+            </EmptyState>
+          )
+        }
+        row={(product) => (
+          <Row
+            title={product.name}
+            subtitle={`Tax ${formatRate(product.taxRatePct)}`}
+            value={formatMoney(product.price, currency)}
+            mark={mark}
+            onPress={() => onPress(product)}
+          />
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { Hint } from '@/ui/states';
+import { TextField } from '@/ui/TextField';
+import { FormScreen } from '../kit/FormScreen';
+import { sellerDetails } from './billing.records';
+
+const MAX_SELLER_LENGTH = 1000;
+const MAX_CURRENCY_LENGTH = 8;
+
+export default function SellerForm(): ReactElement {
+  const [stored] = useState(sellerDetails.get);
+  const [seller, setSeller] = useState(stored.seller);
+  const [currency, setCurrency] = useState(stored.currency);
+
+  async function save(): Promise<boolean> {
+    await sellerDetails.set({ seller: seller.trim(), currency: currency.trim() });
+    return true;
+  }
+
+  return (
+    <FormScreen
+      title="Seller and currency"
+      changed={seller !== stored.seller || currency !== stored.currency}
+      onSave={save}
+    >
+      <TextField
+        multiline
+        label="Seller’s name"
+        placeholder="Your name, and any address or tax number"
+        maxLength={MAX_SELLER_LENGTH}
+        value={seller}
+        onChangeText={setSeller}
+      />
+      <TextField
+        label="Currency"
+        placeholder="A sign or code, such as ₹, € or USD"
+        maxLength={MAX_CURRENCY_LENGTH}
+        autoCorrect={false}
+        value={currency}
+        onChangeText={setCurrency}
+      />
+      <Hint>These go on new bills. Saved bills stay as they are.</Hint>
+    </FormScreen>
+  );
+}
