@@ -1,0 +1,14 @@
+import { pick } from '../pickers';
+import { MEDIA_TYPES, type Originals } from './types';
+
+/** A page is lent a file to read: it gets no copy, and cannot delete it. */
+export const originals: Originals = {
+  pick: async (place) =>
+    (await pick.files({ types: MEDIA_TYPES[place], multiple: true })).map((file) => ({
+      file,
+      handle: null,
+    })),
+  remove: async () => [],
+  discardCopies: () => undefined,
+  discardAllCopies: () => undefined,
+};

@@ -1,0 +1,6 @@
+import type { Privacy } from './types';
+
+export const privacy: Privacy = {
+  hideScreen: () => () => undefined,
+  keepOutOfBackups: () => undefined,
+};

@@ -1,0 +1,144 @@
+import { FlashList } from '@shopify/flash-list';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { counted } from '@/core/numbers/format';
+import type { Place } from '@/device/originals/types';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Button } from '@/ui/Button';
+import { showMenu } from '@/ui/dialogs';
+import { IconButton } from '@/ui/IconButton';
+import { Section } from '@/ui/layout';
+import { Row } from '@/ui/Row';
+import { EmptyState, Hint } from '@/ui/states';
+import { READABLE_WIDTH } from '@/ui/theme';
+import { inert } from '../kit/inert';
+import type { VaultItem } from './container';
+import { importInto, type Outcome } from './importing';
+import type { OpenVault } from './OpenVault';
+import { Security } from './Security';
+import { Tile } from './Tile';
+import { useJob } from './useJob';
+import type { VaultDoor } from './useVault';
+import { Viewer } from './Viewer';
+
+const TILE_WIDTH = 130;
+
+export function Contents({ vault, door }: { vault: OpenVault; door: VaultDoor }): ReactElement {
+  const [items, setItems] = useState(() => vault.items());
+  const [page, setPage] = useState<VaultItem | 'security'>();
+  const [outcomes, setOutcomes] = useState<Outcome[]>([]);
+  const { progress, run } = useJob();
+  const width = Math.min(useWindowDimensions().width, READABLE_WIDTH);
+
+  function closePage(): void {
+    setItems(vault.items());
+    setPage(undefined);
+  }
+
+  // The system's Back closes the page, not the vault.
+  usePreventRemove(page !== undefined, closePage);
+
+  async function importFrom(place: Place): Promise<void> {
+    setOutcomes([]);
+    setOutcomes(
+      await importInto(vault, door.autoLock, place, (work) =>
+        run('Encrypting and verifying', work).finally(() => setItems(vault.items())),
+      ),
+    );
+  }
+
+  function chooseSource(): Promise<void> {
+    return showMenu(
+      'Import',
+      [
+        { label: 'Photos and videos', icon: 'images-outline', run: () => importFrom('gallery') },
+        { label: 'Music and other media', icon: 'folder-outline', run: () => importFrom('files') },
+      ],
+      vault.signal,
+    );
+  }
+
+  const importButton = <Button kind="primary" icon="add" label="Import" onPress={chooseSource} />;
+
+  return (
+    <>
+      <View {...inert(page !== undefined)} style={page ? styles.covered : styles.fill}>
+        <ToolScreen
+          scroll={false}
+          actions={
+            <>
+              <IconButton
+                icon="key-outline"
+                label="Vault security"
+                onPress={() => setPage('security')}
+              />
+              <IconButton icon="lock-closed-outline" label="Lock" onPress={() => door.lock()} />
+            </>
+          }
+          footer={progress ?? (items.length > 0 && importButton)}
+        >
+          <FlashList
+            data={items}
+            keyExtractor={({ id }) => id}
+            numColumns={Math.max(3, Math.floor(width / TILE_WIDTH))}
+            showsVerticalScrollIndicator={false}
+            maintainVisibleContentPosition={{ disabled: true }}
+            renderItem={({ item }) => (
+              <Tile vault={vault} item={item} onPress={() => setPage(item)} />
+            )}
+            ListHeaderComponent={
+              <View style={styles.outcomes}>
+                {outcomes.map((outcome) => (
+                  <Section key={outcome.text}>
+                    <Row
+                      icon={
+                        outcome.tone === 'good' ? 'checkmark-circle-outline' : 'warning-outline'
+                      }
+                      iconTone={outcome.tone}
+                      title={outcome.title}
+                      subtitle={outcome.text}
+                      trailing={
+                        <IconButton
+                          look="bare"
+                          icon="close"
+                          label="Dismiss"
+                          onPress={() => setOutcomes(outcomes.filter((other) => other !== outcome))}
+                        />
+                      }
+                    />
+                  </Section>
+                ))}
+                {vault.damaged > 0 && (
+                  <Hint tone="caution">
+                    {counted(vault.damaged, 'saved item')} could not be read. Nothing was deleted.
+                  </Hint>
+                )}
+              </View>
+            }
+            ListEmptyComponent={
+              <EmptyState
+                icon="lock-open-outline"
+                title="The vault is empty"
+                message="Import encrypts a copy, checks it, and then asks before removing the original."
+              >
+                {!progress && importButton}
+              </EmptyState>
+            }
+          />
+        </ToolScreen>
+      </View>
+      {page === 'security' && <Security door={door} onClose={closePage} />}
+      {typeof page === 'object' && (
+        <Viewer vault={vault} door={door} item={page} onClose={closePage} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // Still laid out, so that the grid keeps its place.
+  covered: { ...StyleSheet.absoluteFill, opacity: 0 },
+  outcomes: { gap: 8, paddingHorizontal: 3, paddingBottom: 5 },
+});

@@ -1,0 +1,170 @@
+import { useEvent } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { formatMoment } from '@/core/dates';
+import { messageOf } from '@/core/errors';
+import { formatBytes } from '@/core/numbers/format';
+import { report } from '@/device/report';
+import { shareFile } from '@/runtime/share';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Button } from '@/ui/Button';
+import { askToConfirm } from '@/ui/dialogs';
+import { Across } from '@/ui/layout';
+import { EmptyState } from '@/ui/states';
+import { Text } from '@/ui/Text';
+import { radius } from '@/ui/theme';
+import type { VaultItem } from './container';
+import { Stopped, type OpenVault, type PlainFile } from './OpenVault';
+import { useJob } from './useJob';
+import type { VaultDoor } from './useVault';
+
+const UNSUPPORTED = (
+  <EmptyState
+    icon="eye-off-outline"
+    title="This device cannot show this file"
+    message="It is whole. Export it to open it elsewhere."
+  />
+);
+
+function Player({ uri, music }: { uri: string; music: boolean }): ReactElement {
+  const player = useVideoPlayer(uri);
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  if (status === 'error') return UNSUPPORTED;
+  // Full screen and picture-in-picture are windows of their own, which screenshots would reach.
+  return (
+    <>
+      {music && (
+        <EmptyState
+          icon="musical-notes-outline"
+          title="Music"
+          message="It stops when the vault locks."
+        />
+      )}
+      <VideoView
+        player={player}
+        nativeControls
+        playsInline
+        fullscreenOptions={{ enable: false }}
+        allowsPictureInPicture={false}
+        allowsVideoFrameAnalysis={false}
+        style={[styles.player, music && styles.controlsOnly]}
+      />
+    </>
+  );
+}
+
+function Picture({ uri, name }: { uri: string; name: string }): ReactElement {
+  const [failed, setFailed] = useState(false);
+  if (failed) return UNSUPPORTED;
+  return (
+    <Image
+      aria-label={name}
+      source={{ uri }}
+      resizeMode="contain"
+      resizeMethod="resize"
+      onError={() => setFailed(true)}
+      style={styles.fill}
+    />
+  );
+}
+
+interface Props {
+  vault: OpenVault;
+  door: VaultDoor;
+  item: VaultItem;
+  onClose: () => void;
+}
+
+export function Viewer({ vault, door, item, onClose }: Props): ReactElement {
+  const { progress, run } = useJob();
+  const [plain, setPlain] = useState<PlainFile>();
+  const [failure, setFailure] = useState<string>();
+  // Another app may still be reading an export, so that file waits for the lock.
+  const exported = useRef(false);
+
+  const decrypt = useEffectEvent((closing: AbortSignal) =>
+    run('Decrypting', ({ signal, onProgress }) => {
+      signal?.addEventListener('abort', onClose);
+      return vault.decrypt(item.id, { signal: closing, onProgress });
+    }),
+  );
+
+  useEffect(() => {
+    const closing = new AbortController();
+    const decrypting = decrypt(closing.signal);
+    decrypting.then(setPlain, (error: unknown) => {
+      if (!(error instanceof Stopped)) setFailure(messageOf(error));
+    });
+    const wipe = (file: PlainFile): unknown => exported.current || file.wipe().catch(report);
+    return () => {
+      closing.abort();
+      decrypting.then(wipe, () => undefined);
+    };
+  }, []);
+
+  async function exportFile(): Promise<void> {
+    exported.current = true;
+    if (plain) await door.autoLock.errand(() => shareFile(plain.file, vault.signal));
+  }
+
+  async function remove(): Promise<void> {
+    const agreed = await askToConfirm({
+      title: 'Delete for good?',
+      message: 'The vault has no bin, and this may be the only copy.',
+      confirm: 'Delete for good',
+      danger: true,
+      signal: vault.signal,
+    });
+    if (!agreed) return;
+    await vault.remove(item.id);
+    onClose();
+  }
+
+  const uri = plain?.file.uri();
+  return (
+    <ToolScreen
+      title={item.originalName}
+      scroll={false}
+      footer={
+        <Across>
+          <Button grow kind="danger" icon="trash-outline" label="Delete" onPress={remove} />
+          <Button
+            grow
+            kind="primary"
+            icon="share-outline"
+            label="Export"
+            disabled={!plain}
+            onPress={exportFile}
+          />
+        </Across>
+      }
+    >
+      <View style={styles.fill}>
+        {progress}
+        {failure !== undefined && (
+          <EmptyState
+            icon="alert-circle-outline"
+            title="It could not be opened"
+            message={failure}
+          />
+        )}
+        {uri !== undefined &&
+          (item.type === 'image' ? (
+            <Picture uri={uri} name={item.originalName} />
+          ) : (
+            <Player uri={uri} music={item.type === 'audio'} />
+          ))}
+      </View>
+      <Text variant="helper" tone="faint" center>
+        {formatBytes(item.size)} · added {formatMoment(item.addedAt)}
+      </Text>
+    </ToolScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  player: { width: '100%', height: '100%', borderRadius: radius.card, backgroundColor: '#000000' },
+  controlsOnly: { height: 180 },
+});
