@@ -34,6 +34,27 @@ jest.mock('expo/src/dom/base', () => ({ getBaseURL: () => 'www.bundle' }));
 jest.mock('@expo/dom-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-audio-api', () => require('./audio').audioApi);
 jest.mock('expo-audio', () => require('./audio').expoAudio);
+jest.mock(
+  '../../../../node_modules/expo-media-library/src/ExpoMediaLibraryNext',
+  () => require('./gallery').nativeGallery,
+);
+jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({
+  startActivity: jest.fn(async () => ({ resultCode: -1 })),
+}));
+jest.mock('react-native-nitro-image', () => ({
+  Images: {
+    loadFromEncodedImageDataAsync: jest.fn(async (data) => ({ ...data, dispose: jest.fn() })),
+  },
+  NativeNitroImage: 'NitroImageView',
+}));
+
+const legacyModule = (...names) =>
+  Object.fromEntries(['addListener', 'removeListeners', ...names].map((name) => [name, jest.fn()]));
+Object.assign(require('react-native').NativeModules, {
+  RNBackgroundActions: legacyModule('start', 'stop'),
+  RNZeroconf: legacyModule('scan', 'stop', 'registerService', 'unregisterService'),
+  TcpSockets: legacyModule('connect', 'listen', 'write', 'close', 'destroy', 'end', 'setNoDelay'),
+});
 
 // These need a layout pass, which no test renderer makes.
 jest.mock(
@@ -76,6 +97,9 @@ jest.mock(
   'expo-notifications/build/ServerRegistrationModule',
   () => require('./alerts').nativeAlerts.registration,
 );
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationCategoriesModule', () => ({}));
+jest.mock('expo-notifications/build/BackgroundNotificationTasksModule', () => ({}));
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./secrets').nativeSecureStore);
 jest.mock(
   'expo-local-authentication/build/ExpoLocalAuthentication',
