@@ -42,7 +42,7 @@ export function PlantRanges({
   integral: number | null;
 }): ReactElement {
   return (
-    <Section title={title} note="Ranges are usual guidance, in mol/m² a day. Species differ.">
+    <Section title={title} note="Ranges are usual guidance, in mol/m² a day.">
       {PLANT_GROUPS.map((group) => {
         const fit = integral === null ? undefined : suitability(group, integral);
         return (

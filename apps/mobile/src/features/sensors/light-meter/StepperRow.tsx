@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { haptic } from '@/device/haptics';
 import { IconButton } from '@/ui/IconButton';
+import { Across } from '@/ui/layout';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 
@@ -28,7 +29,7 @@ export function StepperRow({ title, value, onStep }: Props): ReactElement {
     <Row
       title={title}
       trailing={
-        <>
+        <Across style={styles.stepper}>
           {button(-1)}
           <Text
             aria-live="polite"
@@ -41,10 +42,13 @@ export function StepperRow({ title, value, onStep }: Props): ReactElement {
             {value}
           </Text>
           {button(1)}
-        </>
+        </Across>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: 64, marginHorizontal: -10 } });
+const styles = StyleSheet.create({
+  stepper: { gap: 0, marginLeft: -12, marginRight: -8 },
+  value: { minWidth: 48 },
+});

@@ -17,7 +17,7 @@ export interface ValueScale {
 }
 
 const NARROWEST_S = 0.05;
-const MOST_DECADES = 7;
+const MOST_DECADES = 6;
 const TIME_STEPS_S = [
   1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 10_800, 21_600, 43_200,
 ];
@@ -37,7 +37,7 @@ function tickOf(value: number, step: number): Tick {
 }
 
 export function linearScale(low: number, high: number): ValueScale {
-  const least = Math.max((high - low) / 4, Math.abs(high) / 1000);
+  const least = Math.max((high - low) / 4, Math.abs(high) / 10_000);
   const step = roundStep(least > 1e-6 ? least : 1);
   const foot = Math.floor(low / step) * step;
   const top = Math.max(Math.ceil(high / step) * step, foot + step);
@@ -49,9 +49,10 @@ export function linearScale(low: number, high: number): ValueScale {
 
 /** Zero has no logarithm: it lies on the foot, with whatever else is too small to show. */
 export function logarithmicScale(low: number, high: number): ValueScale {
-  const top = high > 0.01 ? Math.floor(Math.log10(high)) + 1 : 1;
+  const decade = high > 0.01 ? Math.floor(Math.log10(high)) : 0;
   const smallest = low > 0.01 ? Math.floor(Math.log10(low)) : -1;
-  const foot = clamp(smallest, top - MOST_DECADES, top - 1);
+  const foot = clamp(smallest, decade - MOST_DECADES, decade);
+  const top = Math.max(foot + 1, high > 0 ? Math.log10(high) + 0.1 : 0, decade);
   return {
     ticks: multiples(1, foot, top).map((power) => tickOf(10 ** power, 10 ** power)),
     height: (value) => (value > 0 ? Math.max(0, (Math.log10(value) - foot) / (top - foot)) : 0),
