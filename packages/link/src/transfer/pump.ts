@@ -16,6 +16,11 @@ export interface Run {
   readonly transferId: number;
   readonly source: FileSource;
   readonly stamp: FileStamp;
+  /**
+   * How a file of several chunks stood before any was read. A picker's idea of the modified time
+   * may differ from the file's own, so the offered one cannot serve to detect a change.
+   */
+  readonly atStart: Promise<FileStamp | null> | null;
   /** Of the chunks sent so far. */
   checksums: string[];
   /** How many bytes the receiver has confirmed. */
@@ -139,15 +144,17 @@ export class Pump {
     return this.ahead[0];
   }
 
-  private async load({ source, stamp }: Run, index: number): Loading['chunk'] {
+  private async load({ source, stamp, atStart }: Run, index: number): Loading['chunk'] {
     const length = chunkLength(stamp.size, index);
+    const before = atStart && (await atStart);
     const bytes = await source.read(index * CHUNK_BYTES, length).catch(() => null);
     const isWhole = bytes?.length === length;
     const isLast = index === chunkCount(stamp.size) - 1;
     if (!isWhole || isLast || (index + 1) % CHUNKS_BETWEEN_STATS === 0) {
       const now = await source.stat();
       if (!now) return 'source-gone';
-      if (now.size !== stamp.size || now.modifiedAt !== stamp.modifiedAt) return 'source-changed';
+      const wasRewritten = before !== null && now.modifiedAt !== before.modifiedAt;
+      if (now.size !== stamp.size || wasRewritten) return 'source-changed';
     }
     if (!bytes) return 'source-gone';
     if (!isWhole) return 'source-changed';

@@ -99,6 +99,13 @@ describe('an app is killed half-way, and the file is sent again', () => {
   });
 });
 
+test('a picker that gave another modified time than the file’s own is not taken for a change', async () => {
+  ({ host, guest } = await world.pair());
+  guest.send(...[10, 2 * MIB].map((size) => Object.assign(fileOf('a', size), { changedAt: 5 })));
+  await world.settled(guest);
+  expect(guest.outcomes()).toEqual(['done', 'done']);
+});
+
 test('abandoned parts are swept, and recent ones kept', async () => {
   const inbox = new MemoryInbox();
   inbox.parts.set('old', { chunks: [], modifiedAt: Date.now() - 4 * 86_400_000 });

@@ -181,6 +181,7 @@ export class Sender implements Side {
       transferId,
       source,
       stamp,
+      atStart: stamp.size > CHUNK_BYTES ? source.stat().catch(() => null) : null,
       checksums: [],
       confirmed: 0,
       nextIndex: 0,
@@ -190,6 +191,7 @@ export class Sender implements Side {
     };
     file.run = run;
     if (stored) {
+      await run.atStart;
       // The receiver's part is carried on only if it is this very file's start.
       const count = Math.min(Math.floor(stored.sent / CHUNK_BYTES), chunkCount(stamp.size) - 1);
       const read = (offset: number, length: number) => source.read(offset, length);
@@ -200,8 +202,8 @@ export class Sender implements Side {
       run.nextIndex = run.checksums.length;
       run.confirmed = run.nextIndex * CHUNK_BYTES;
       list.update(file.id, { sent: run.confirmed });
+      peer.post('resume', { transferId, sent: run.confirmed });
     }
-    if (stored) peer.post('resume', { transferId, sent: run.confirmed });
     this.pump.add(run);
   }
 

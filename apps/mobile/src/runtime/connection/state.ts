@@ -1,4 +1,5 @@
 import type { Link, Observable, Session } from '@toolkit/link';
+import { IDLE } from '@toolkit/link/session/role';
 import { atom, useAtomValue } from 'jotai';
 import { useSyncExternalStore } from 'react';
 
@@ -8,15 +9,6 @@ export const linkAtom = atom<Link | null>(null);
 /** The files that users sent each other since launch: the newest batch first, each in its own order. */
 export const listedTransfersAtom = atom<readonly { id: string }[]>([]);
 
-const IDLE: Session = {
-  role: null,
-  state: 'idle',
-  invitation: null,
-  pairingPaused: false,
-  peers: [],
-  redialling: false,
-  error: null,
-};
 const neverStarted: Observable<Session> = { get: () => IDLE, subscribe: () => () => undefined };
 
 export function useObserved<T>({ subscribe, get }: Observable<T>): T {
