@@ -15,4 +15,8 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
+// These are written into the code as it is transformed, but are no part of the cache's key.
+const { EXPO_PUBLIC_SENTRY_DSN = '', EXPO_PUBLIC_SPEED_TEST_URL = '' } = process.env;
+config.cacheVersion += EXPO_PUBLIC_SENTRY_DSN + EXPO_PUBLIC_SPEED_TEST_URL;
+
 module.exports = config;
