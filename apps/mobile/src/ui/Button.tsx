@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
@@ -15,6 +15,9 @@ interface Props extends Omit<TapProps, 'children'> {
   grow?: boolean;
 }
 
+/** On narrower screens, buttons that share a row drop their icons to keep their words whole. */
+const ROOM_FOR_ICONS = 350;
+
 /** While an async `onPress` runs, the button shows that it is busy and takes no second press. */
 export function Button({
   label,
@@ -28,6 +31,8 @@ export function Button({
 }: Props): ReactElement {
   const colors = useColors();
   const [busy, setBusy] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = !grow || width / fontScale >= ROOM_FOR_ICONS;
   const plainTone = small ? 'accent' : 'main';
   const tone = ({ primary: 'onAccent', danger: 'danger', plain: plainTone } as const)[kind];
   const backgroundColor = kind === 'primary' ? colors.accent : small ? colors.field : colors.card;
@@ -51,7 +56,7 @@ export function Button({
         {busy ? (
           <ActivityIndicator aria-hidden size={18} color={colors[tone]} />
         ) : (
-          icon && <Icon name={icon} size={18} tone={tone} />
+          icon && roomy && <Icon name={icon} size={18} tone={tone} />
         )}
         <Text variant="strong" tone={tone} center maxFontSizeMultiplier={1.4} style={styles.label}>
           {label}

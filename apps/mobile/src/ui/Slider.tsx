@@ -53,7 +53,8 @@ export function Slider({
         aria-valuemax={max}
         aria-valuenow={Math.round(value)}
         aria-valuetext={valueText}
-        value={value}
+        // The library takes 0 for no value, and then shows the minimum.
+        value={value || Number.EPSILON}
         minimumValue={min}
         maximumValue={max}
         step={step}
