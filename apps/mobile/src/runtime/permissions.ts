@@ -60,8 +60,12 @@ export async function openPermissionSettings(): Promise<void> {
 }
 
 /** For an action that needs a permission. If it is denied, says why it is needed and offers Settings. */
-export async function ensurePermission(kind: PermissionKind): Promise<boolean> {
+export async function ensurePermission(
+  kind: PermissionKind,
+  onDenied?: () => void,
+): Promise<boolean> {
   if (await obtainPermission(kind)) return true;
+  onDenied?.();
   const { title, why } = PERMISSION_TEXTS[kind];
   if (await askToConfirm({ title, message: why, confirm: 'Open Settings', cancel: 'Not now' })) {
     await openPermissionSettings();

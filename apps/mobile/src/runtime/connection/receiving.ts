@@ -6,8 +6,8 @@ import { receivedFiles } from '@/device/received';
 import type { Shelf } from '@/device/received/types';
 import { receivingFolder } from '@/records/transfers.records';
 import { askToChoose, askToConfirm } from '@/ui/dialogs';
-import { attempt } from '@/ui/notices';
 import { obtainPermission } from '../permissions';
+import { askAboutEach } from './askAboutEach';
 
 const NAMES_SHOWN = 3;
 let current: { folderUri: string | null; shelf: Shelf } | undefined;
@@ -80,18 +80,9 @@ async function askAbout(link: Link, offer: Offer, signal: AbortSignal): Promise<
 
 /** Asks on whatever screen is showing. An offer whose sheet is closed waits in File transfer. */
 export function askAboutOffers(link: Link): void {
-  const asked = new Map<string, AbortController>();
-  link.transfers.offers.subscribe(() => {
-    const offers = link.transfers.offers.get();
-    for (const [id, question] of asked) {
-      if (offers.some((offer) => offer.id === id)) continue;
-      question.abort();
-      asked.delete(id);
-    }
-    for (const offer of offers.filter(({ id }) => !asked.has(id))) {
-      const question = new AbortController();
-      asked.set(offer.id, question);
-      attempt(() => askAbout(link, offer, question.signal));
-    }
-  });
+  askAboutEach(
+    link.transfers.offers,
+    ({ id }) => id,
+    (offer, signal) => askAbout(link, offer, signal),
+  );
 }

@@ -1,4 +1,5 @@
 import { createLink, type Link } from '@toolkit/link';
+import { systemClock } from '@toolkit/link/clock';
 import { store } from '@/core/store';
 import { keepRunning } from '@/device/background';
 import type { FileSource } from '@/device/files/types';
@@ -11,6 +12,8 @@ import { openTool } from '../navigation';
 import { sendToPhoneAtom } from '../share';
 import { keepHistory, keepTransferList } from './history';
 import { createInbox } from './inbox';
+import { MeetingDesk } from './meetings/desk';
+import { askAboutInvites } from './meetings/prompts';
 import { askAboutOffers, receivingShelf } from './receiving';
 import { sendFiles } from './sending';
 import { linkAtom } from './state';
@@ -58,4 +61,5 @@ for (const attach of [
   stayAliveWhileBusy,
 ])
   attach(link);
+askAboutInvites(new MeetingDesk(link, systemClock));
 store.set(linkAtom, link);

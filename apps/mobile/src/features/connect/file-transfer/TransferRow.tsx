@@ -24,7 +24,7 @@ function statusOf(transfer: Transfer): ReactNode {
     case 'queued':
       return `Queued · ${size} ${party}`;
     case 'sending':
-      return [`${formatBytes(sent)} of ${size}`, ...paceOf(transfer)].join(' · ');
+      return [`${formatBytes(sent)} of ${size}`, ...paceOf(transfer).slice(1)].join(' · ');
     case 'done':
       return (
         <>

@@ -1,0 +1,83 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createLink } from '@toolkit/link';
+import { systemClock } from '@toolkit/link/clock';
+import { testCipher } from '@toolkit/link/testing/cipher';
+import { fileOf, MemoryInbox } from '@toolkit/link/testing/files';
+import { SimulatedWifi } from '@toolkit/link/testing/simulatedWifi';
+import { NativeModules, Platform } from 'react-native';
+import { store } from '@/core/store';
+import { MeetingDesk } from '@/runtime/connection/meetings/desk';
+import { linkAtom } from '@/runtime/connection/state';
+import { renderApp } from '@/testing/renderApp';
+
+const wifi = new SimulatedWifi(systemClock);
+const mockPlatform = () => ({
+  network: wifi.addDevice().network,
+  discovery: wifi.discovery,
+  cipher: testCipher,
+});
+jest.mock('@/device/link', () => ({ linkPlatform: mockPlatform() }));
+
+const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function until(holds) {
+  for (let turn = 0; turn < 200 && (turn < 3 || !holds()); turn++) await pass(100);
+}
+
+async function shows(words) {
+  await until(() => screen.queryAllByText(words).length > 0);
+  return screen.getAllByText(words).at(-1);
+}
+
+async function press(name) {
+  const target = await shows(name);
+  await act(async () => fireEvent.press(target));
+}
+
+afterAll(() => wifi.shutDown());
+
+test('a phone hosts, receives a file, watches a camera and takes a call', async () => {
+  await renderApp('/');
+  await press('Host');
+  await shows('Waiting for a guest');
+  const other = createLink({
+    platform: mockPlatform(),
+    inbox: new MemoryInbox(),
+    deviceName: () => 'Ann',
+  });
+  const desk = new MeetingDesk(other, systemClock);
+  const joining = other.join(store.get(linkAtom).session.get().invitation);
+  await shows('Connected to Ann');
+  await until(() => other.session.get().peers.length > 0);
+  const { id: hostId } = await joining;
+
+  other.transfers.send(hostId, [fileOf('plan.pdf', 5000)]);
+  await press('Accept');
+  if (Platform.OS === 'android') await press('Not now');
+  await press('File transfer');
+  await shows('1 file verified');
+  expect(NativeModules.RNBackgroundActions.start).toHaveBeenCalled();
+
+  const camera = desk.open({ mode: 'cctv', part: 'camera' }, [hostId], (meeting) => meeting);
+  const shown = jest.fn();
+  camera.on('frame-ack', shown);
+  await press('Accept');
+  await shows(/Waiting for the camera/);
+  await until(() => camera.members().length > 0);
+  camera
+    .members()[0]
+    .send('frame', { sequence: 0, width: 4, height: 3 }, Uint8Array.of(0xff, 0xd8));
+  await until(() => shown.mock.calls.length > 0);
+  expect(screen.UNSAFE_getByType('NitroImageView' as any).props.image).toMatchObject({
+    width: 4,
+    imageFormat: 'jpg',
+  });
+  expect(shown).toHaveBeenCalled();
+
+  const call = desk.open({ mode: 'wifi-call', part: 'member' }, [hostId], (meeting) => meeting);
+  await press('Accept');
+  await press('Speaker');
+  await press('Hang up');
+  await until(() => call.state.get().ended);
+  expect(call.state.get().note).toMatch(/hung up/);
+});

@@ -1,0 +1,107 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Modal, StyleSheet } from 'react-native';
+import { holdBrightness } from '@/device/brightness';
+import type { Meeting } from '@/runtime/connection/meetings/meeting';
+import { useObserved } from '@/runtime/connection/state';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Button } from '@/ui/Button';
+import { CameraView } from '@/ui/CameraView';
+import { Icon } from '@/ui/Icon';
+import { IconButton } from '@/ui/IconButton';
+import { Across } from '@/ui/layout';
+import { palettes } from '@/ui/palette';
+import { Hint } from '@/ui/states';
+import { Tap } from '@/ui/Tap';
+import { Text } from '@/ui/Text';
+import { useActive } from '@/ui/useActive';
+import { useCamera, useCameraLoop } from '@/ui/useCamera';
+import { InUse } from '../InUse';
+import { FRAME_SIDE } from './framePacer';
+import type { SharedCamera } from './sharedCamera';
+
+const DIM = 0.05;
+const { page, faint, danger } = palettes.dark;
+
+function Dimmed({ words, onWake }: { words: string; onWake: () => void }): ReactElement {
+  useEffect(() => holdBrightness(DIM), []);
+  return (
+    <Modal
+      aria-label="Dimmed screen"
+      onRequestClose={onWake}
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <Tap onPress={onWake} style={styles.dimmed}>
+        <Icon name="videocam" color={danger} size={28} />
+        <Text variant="strong" center style={{ color: faint }}>
+          {words}
+        </Text>
+        <Text variant="helper" center style={{ color: faint }}>
+          Tap to wake
+        </Text>
+      </Tap>
+    </Modal>
+  );
+}
+
+interface Props {
+  meeting: Meeting;
+  shared: SharedCamera;
+  viewer: string;
+}
+
+export function CameraEnd({ meeting, shared, viewer }: Props): ReactElement {
+  const { facing, torch, fault } = useObserved(shared.state);
+  const held = useCamera({ facing, photos: true, frameSide: FRAME_SIDE });
+  const [dimmed, setDimmed] = useState(false);
+  const active = useActive();
+  const { camera, fault: cameraFault } = held;
+  const words = `${viewer} sees this camera`;
+
+  useEffect(() => shared.lend(camera), [shared, camera]);
+  useEffect(() => void (cameraFault && meeting.end('failed', cameraFault)), [meeting, cameraFault]);
+  useCameraLoop(camera, Infinity, (open, signal) => shared.sendFrame(open, signal));
+
+  return (
+    <ToolScreen
+      scroll={false}
+      actions={
+        camera?.abilities.otherFacing && (
+          <IconButton
+            icon="camera-reverse-outline"
+            label="Switch camera"
+            onPress={() => shared.switchFacing()}
+          />
+        )
+      }
+      footer={
+        <Across>
+          <Button grow icon="moon-outline" label="Dim screen" onPress={() => setDimmed(true)} />
+          <Button grow kind="danger" label="Stop sharing" onPress={() => meeting.end()} />
+        </Across>
+      }
+    >
+      <InUse
+        icon="videocam"
+        warning
+        title={words}
+        detail={torch ? 'The torch is on' : 'It can take photos too'}
+      />
+      {fault ? <Hint tone="caution">{fault}</Hint> : null}
+      <CameraView {...held} fit="contain" />
+      {dimmed && active && <Dimmed words={words} onWake={() => setDimmed(false)} />}
+    </ToolScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    padding: 24,
+    backgroundColor: page,
+  },
+});

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { haptic } from '@/device/haptics';
+import { LivePicture } from '@/device/livePicture';
+import type { Meeting } from '@/runtime/connection/meetings/meeting';
+import { useObserved } from '@/runtime/connection/state';
+import { ensurePermission } from '@/runtime/permissions';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
+import { Across } from '@/ui/layout';
+import { Hint } from '@/ui/states';
+import { radius } from '@/ui/theme';
+import { InUse } from '../InUse';
+import type { RemoteCamera } from './remoteCamera';
+
+interface Props {
+  meeting: Meeting;
+  remote: RemoteCamera;
+  owner: string;
+}
+
+export function ViewerEnd({ meeting, remote, owner }: Props): ReactElement {
+  const { camera, fault } = useObserved(remote.state);
+  const { ready = false, facing, torch, hasTorch, canSwitch } = camera ?? {};
+  const isControl = meeting.seat.mode === 'control-device';
+
+  async function takePhoto(): Promise<void> {
+    if (!(await ensurePermission('addPhotos'))) return;
+    haptic('choose');
+    remote.takePhoto();
+  }
+
+  const detail = [
+    facing === 'front' ? 'Front camera' : 'Back camera',
+    isControl && (hasTorch ? `torch ${torch ? 'on' : 'off'}` : 'no torch'),
+  ];
+  return (
+    <ToolScreen
+      scroll={false}
+      actions={<IconButton icon="close" label="Stop watching" onPress={() => meeting.end()} />}
+      footer={
+        <Across>
+          {isControl && (
+            <Button
+              grow
+              icon="camera-reverse-outline"
+              label="Switch"
+              disabled={!ready || !canSwitch}
+              onPress={() => remote.control('switch')}
+            />
+          )}
+          <Button
+            grow
+            kind="primary"
+            icon="camera"
+            label={isControl ? 'Shutter' : 'Snapshot'}
+            disabled={!ready}
+            onPress={takePhoto}
+          />
+          {isControl && (
+            <Button
+              grow
+              icon={torch ? 'flashlight' : 'flashlight-outline'}
+              label={torch ? 'Torch off' : 'Torch on'}
+              disabled={!ready}
+              onPress={() => remote.control('torch')}
+            />
+          )}
+        </Across>
+      }
+    >
+      <InUse
+        icon="videocam-outline"
+        warning={false}
+        title={ready ? `Live from ${owner}` : `Waiting for the camera on ${owner}`}
+        detail={ready ? detail.filter(Boolean).join(' · ') : 'The app must be open on its screen'}
+      />
+      {fault ? <Hint tone="caution">{fault}</Hint> : null}
+      <View
+        accessible
+        role="img"
+        aria-label="Live picture"
+        style={[styles.picture, !ready && styles.stale]}
+      >
+        <LivePicture ref={(picture) => remote.showOn(picture)} />
+      </View>
+    </ToolScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    flexGrow: 1,
+    borderRadius: radius.sheet,
+    overflow: 'hidden',
+    backgroundColor: '#000000',
+  },
+  stale: { opacity: 0.35 },
+});

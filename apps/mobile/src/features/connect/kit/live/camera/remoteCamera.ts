@@ -1,0 +1,103 @@
+import type { Link, LivePayload, Peer, Transfer } from '@toolkit/link';
+import { sentenceFor } from '@toolkit/link/errors';
+import { UserError } from '@/core/errors';
+import { files } from '@/device/files';
+import type { LivePictureHandle } from '@/device/livePicture/types';
+import { sharing } from '@/device/sharing';
+import type { Meeting } from '@/runtime/connection/meetings/meeting';
+import { attempt, notify } from '@/ui/notices';
+import { Shown } from '../observed';
+import { receiveFiles } from '../receiveFiles';
+import { PHOTO_PURPOSE } from './sharedCamera';
+
+type Frame = LivePayload<'frame'> & { bytes: Uint8Array; peer: Peer };
+
+const FAULTS = {
+  'no-torch': 'That camera has no torch.',
+  'photo-failed': 'The other phone could not take the photo.',
+};
+
+/** Photos asked of each peer and not yet offered. They are taken even after the meeting has ended. */
+const photosOwed = new Map<string, number>();
+const routed = new WeakSet<Link>();
+
+function owe(peerId: string, change: number): boolean {
+  const owed = (photosOwed.get(peerId) ?? 0) + change;
+  if (owed >= 0) photosOwed.set(peerId, owed);
+  return owed >= 0;
+}
+
+async function keepPhoto({ location, error }: Transfer): Promise<void> {
+  if (!location)
+    throw new UserError(`The photo did not arrive. ${error ? sentenceFor(error) : ''}`);
+  await sharing.saveToGallery(await files.open(location));
+  notify('Photo saved');
+}
+
+/** The viewer's end of CCTV and Control device. */
+export class RemoteCamera {
+  readonly state = new Shown<{ camera: LivePayload<'camera-state'> | null; fault: string | null }>({
+    camera: null,
+    fault: null,
+  });
+  private picture: LivePictureHandle | null = null;
+  private newest?: Frame;
+  private showing = false;
+
+  constructor(private readonly meeting: Meeting) {
+    const { link } = meeting;
+    if (!routed.has(link)) {
+      routed.add(link);
+      receiveFiles(
+        link,
+        PHOTO_PURPOSE,
+        ({ peerId, transferIds }) => owe(peerId, -transferIds.length),
+        (transfer) => transfer.error !== 'declined' && attempt(() => keepPhoto(transfer)),
+      );
+    }
+    meeting.on('camera-state', (camera) => this.state.set({ camera }));
+    meeting.on('camera-fault', ({ fault }, _, peer) => {
+      if (fault === 'photo-failed') owe(peer.id, -1);
+      this.state.set({ fault: FAULTS[fault] });
+    });
+    meeting.on('frame', (frame, bytes, peer) => {
+      this.newest = { ...frame, bytes, peer };
+      if (!this.showing) void this.showNewest();
+    });
+  }
+
+  readonly showOn = (picture: LivePictureHandle | null): void => {
+    this.picture = picture;
+  };
+
+  /** The caller has the permission to save it. */
+  takePhoto(): void {
+    const isControl = this.meeting.seat.mode === 'control-device';
+    this.state.set({ fault: null });
+    for (const peer of this.meeting.members()) {
+      const asked = isControl
+        ? peer.send('control', { action: 'shutter' })
+        : peer.send('snapshot', {});
+      if (asked) owe(peer.id, 1);
+    }
+  }
+
+  control(action: 'switch' | 'torch'): void {
+    this.state.set({ fault: null });
+    this.meeting.send('control', { action });
+  }
+
+  private async showNewest(): Promise<void> {
+    this.showing = true;
+    for (let frame = this.newest; frame; frame = this.newest) {
+      this.newest = undefined;
+      const { sequence, width, height, bytes, peer } = frame;
+      // A frame that will not decode is skipped: the next is a moment away.
+      await this.picture
+        ?.show({ bytes: new Uint8Array(bytes), width, height })
+        .catch(() => undefined);
+      peer.send('frame-ack', { sequence });
+    }
+    this.showing = false;
+  }
+}

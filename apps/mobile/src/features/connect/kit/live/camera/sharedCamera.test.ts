@@ -1,0 +1,70 @@
+import { memorySource } from '@/testing/memory/files';
+import { gather } from '@/testing/meetings';
+import { FramePacer } from './framePacer';
+import { SharedCamera } from './sharedCamera';
+
+jest.mock('@/ui/dialogs', () => ({}));
+
+async function sharing(mode, torch = true) {
+  const {
+    host,
+    guests: [guest],
+    clock,
+    settle,
+  } = await gather('Ann');
+  const camera = {
+    facing: 'back',
+    abilities: { torch, otherFacing: true },
+    setTorch: jest.fn(async () => {}),
+    takePhoto: jest.fn(async () => ({
+      ...memorySource('photo.jpg', 'jpeg'),
+      discard: async () => {},
+    })),
+  };
+  const viewer = host.open(mode, 'viewer');
+  const told = [];
+  viewer.on('camera-state', (state) => told.push(state));
+  viewer.on('camera-fault', (fault) => told.push(fault));
+  const shared = guest.open(mode, 'camera', (meeting) => new SharedCamera(meeting, clock));
+  await settle();
+  shared.lend(camera);
+  const press = async (action) => (viewer.send('control', { action }), settle());
+  return { camera, shared, told, press };
+}
+
+test('the controller is told the real state of the torch', async () => {
+  const { camera, shared, told, press } = await sharing('control-device');
+  await press('torch');
+  expect([camera.setTorch.mock.calls, told.at(-1).torch]).toEqual([[[true]], true]);
+  await press('switch');
+  expect(shared.state.get().facing).toBe('front');
+});
+
+test('a missing torch is explained on both phones', async () => {
+  const { shared, told, press } = await sharing('control-device', false);
+  await press('torch');
+  expect([told.at(-1), shared.state.get().fault]).toEqual([
+    { fault: 'no-torch' },
+    expect.stringContaining('torch'),
+  ]);
+});
+
+test('a CCTV viewer cannot work the torch or the other camera', async () => {
+  const { camera, shared, press } = await sharing('cctv');
+  await press('torch');
+  await press('switch');
+  expect([camera.setTorch.mock.calls, shared.state.get().facing]).toEqual([[], 'back']);
+});
+
+test('frames wait for the viewer, shrink on a slow link and grow on a quick one', () => {
+  const pacer = new FramePacer();
+  const first = pacer.order();
+  pacer.sent(0);
+  pacer.sent(0);
+  expect([pacer.hasRoom(100), pacer.hasRoom(4000)]).toEqual([false, true]);
+  const run = (frames, ms) => Array.from({ length: frames }, () => pacer.shown(pacer.sent(0), ms));
+  run(30, 300);
+  expect(pacer.order().side).toBeLessThan(first.side);
+  run(400, 30);
+  expect(pacer.order().quality).toBeGreaterThanOrEqual(first.quality);
+});

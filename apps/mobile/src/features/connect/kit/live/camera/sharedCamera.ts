@@ -1,0 +1,127 @@
+import type { Clock } from '@toolkit/link';
+import type { Camera, Facing } from '@/device/camera/types';
+import { report } from '@/device/report';
+import type { Meeting } from '@/runtime/connection/meetings/meeting';
+import { toLinkSource } from '@/runtime/connection/sending';
+import { fileStamp } from '@/core/dates';
+import { Shown } from '../observed';
+import { FramePacer } from './framePacer';
+
+export const PHOTO_PURPOSE = 'photo';
+const ROOM_CHECK_MS = 500;
+
+/** The camera's end of CCTV and Control device. Its screen holds the camera, and lends it here. */
+export class SharedCamera {
+  readonly state = new Shown<{ facing: Facing; torch: boolean; fault: string | null }>({
+    facing: 'back',
+    torch: false,
+    fault: null,
+  });
+  private readonly pacer = new FramePacer();
+  private camera: Camera | null = null;
+  private onRoom?: () => void;
+  private photos = Promise.resolve();
+
+  constructor(
+    private readonly meeting: Meeting,
+    private readonly clock: Clock,
+  ) {
+    meeting.onSync(() => this.tellState());
+    meeting.on('snapshot', () => this.queuePhoto());
+    meeting.on('frame-ack', ({ sequence }) => {
+      this.pacer.shown(sequence, clock.now());
+      this.onRoom?.();
+    });
+    // Accepting CCTV lends the picture only, not the other camera or the torch.
+    if (meeting.seat.mode !== 'control-device') return;
+    meeting.on('control', ({ action }) => {
+      if (action === 'shutter') this.queuePhoto();
+      else if (action === 'switch') this.switchFacing();
+      else void this.toggleTorch();
+    });
+  }
+
+  /** Null while the camera is closed, which also puts out its torch. */
+  lend(camera: Camera | null): void {
+    this.camera = camera;
+    this.state.set({ torch: false });
+    this.tellState();
+  }
+
+  switchFacing(): void {
+    if (this.camera?.abilities.otherFacing)
+      this.state.set({ facing: this.camera.facing === 'back' ? 'front' : 'back' });
+  }
+
+  /** Waits for room before it grabs, so that what is sent is always the newest frame. */
+  async sendFrame(camera: Camera, signal: AbortSignal): Promise<void> {
+    while (!this.pacer.hasRoom(this.clock.now()) && !signal.aborted) {
+      await new Promise<void>((resolve) => {
+        const cancel = this.clock.after(ROOM_CHECK_MS, resolve);
+        this.onRoom = () => resolve(cancel());
+      });
+    }
+    if (signal.aborted) return;
+    const { bytes, width, height } = await camera.grabJpeg(this.pacer.order());
+    const sequence = this.pacer.sent(this.clock.now());
+    for (const peer of this.meeting.members())
+      peer.send('frame', { sequence, width, height }, bytes);
+  }
+
+  private tellState(): void {
+    const { camera } = this;
+    const { facing, torch } = this.state.get();
+    this.meeting.send('camera-state', {
+      ready: camera !== null,
+      facing: camera?.facing ?? facing,
+      torch,
+      hasTorch: camera?.abilities.torch ?? false,
+      canSwitch: camera?.abilities.otherFacing ?? false,
+    });
+  }
+
+  private async toggleTorch(): Promise<void> {
+    const { camera } = this;
+    const torch = !this.state.get().torch;
+    const lit =
+      camera?.abilities.torch &&
+      (await camera.setTorch(torch).then(
+        () => true,
+        () => false,
+      ));
+    if (!lit) {
+      this.state.set({
+        fault: 'The other phone asked for the torch, but this camera has none that works.',
+      });
+      return this.meeting.send('camera-fault', { fault: 'no-torch' });
+    }
+    if (camera === this.camera) this.state.set({ torch, fault: null });
+    this.tellState();
+  }
+
+  private queuePhoto(): void {
+    this.photos = this.photos
+      .then(() => this.sendPhoto())
+      .catch((error: unknown) => {
+        report(error);
+        this.state.set({ fault: 'The photo could not be taken.' });
+        this.meeting.send('camera-fault', { fault: 'photo-failed' });
+      });
+  }
+
+  private async sendPhoto(): Promise<void> {
+    const [viewer] = this.meeting.members();
+    if (!viewer) return;
+    if (!this.camera) throw new Error('The camera is closed.');
+    const photo = await this.camera.takePhoto();
+    const { transfers } = this.meeting.link;
+    const source = toLinkSource({ ...photo, name: `Photo ${fileStamp(Date.now())}.jpg` });
+    const ids = transfers.send(viewer.id, [source], { purpose: PHOTO_PURPOSE });
+    this.state.set({ fault: null });
+    const stop = transfers.onSettled(({ id }) => {
+      if (!ids.includes(id)) return;
+      stop();
+      photo.discard().catch(report);
+    });
+  }
+}

@@ -1,0 +1,150 @@
+import { atom, useAtomValue, type PrimitiveAtom } from 'jotai';
+import { useEffect, useEffectEvent } from 'react';
+import { store } from '@/core/store';
+import { keepRunning } from '@/device/background';
+import { keepAwake } from '@/device/keepAwake';
+import { beginActivity, type Activity } from '@/runtime/activities';
+import type { Invite } from '@/runtime/connection/meetings/desk';
+import type { Meeting, MeetingState } from '@/runtime/connection/meetings/meeting';
+import {
+  counterpartOf,
+  inputOf,
+  isGroupMode,
+  type Mode,
+  type Part,
+} from '@/runtime/connection/meetings/modes';
+import { acceptedInviteAtom, deskAtom, shownModeAtom } from '@/runtime/connection/meetings/prompts';
+import { linkAtom, useSession } from '@/runtime/connection/state';
+import { hasCapability } from '@/runtime/capabilities';
+import { ensurePermission } from '@/runtime/permissions';
+import { UserError } from '@/core/errors';
+import { askToChoose } from '@/ui/dialogs';
+import { attempt } from '@/ui/notices';
+import { useActive } from '@/ui/useActive';
+
+export interface LiveMode<Engine> {
+  mode: Mode;
+  /** Does the mode's work until its meeting ends. */
+  engine: (meeting: Meeting) => Engine;
+  /** The bar that other screens show meanwhile. */
+  activity: Pick<Activity, 'label' | 'icon'>;
+  /** It goes on after its screen is closed, and with the display off. */
+  runsOn?: boolean;
+  /** Opening the screen invites the others, with this phone in this part. */
+  opensAs?: Part;
+}
+
+export interface Live<Engine> {
+  /** The latest meeting's engine and state. They stay after it ends, to say why it did. */
+  engine: Engine;
+  meeting: Meeting;
+  state: MeetingState;
+}
+
+export interface LiveControls<Engine> {
+  live: Live<Engine> | null;
+  start: (part: Part) => Promise<void>;
+}
+
+async function whomToInvite(mode: Mode): Promise<string[]> {
+  const peers =
+    store
+      .get(linkAtom)
+      ?.session.get()
+      .peers.filter(({ state }) => state !== 'closed') ?? [];
+  if (isGroupMode(mode) || peers.length < 2) return peers.map(({ id }) => id);
+  const options = peers.map(({ id, name }) => ({ value: [id], label: name }));
+  return (await askToChoose({ title: 'Which phone?', options })) ?? [];
+}
+
+/** Holds the link's small slices, the display and the bar for as long as the meeting lasts. */
+function holdFor<Engine>(meeting: Meeting, { mode, activity, runsOn }: LiveMode<Engine>): void {
+  meeting.onEnd(beginActivity({ ...activity, tool: mode, stop: () => meeting.end() }));
+  if (runsOn) meeting.onEnd(keepRunning());
+  if (mode !== 'music-group') meeting.onEnd(keepAwake());
+  meeting.onSync((peer) => meeting.onEnd(peer.holdLive()));
+}
+
+async function begin<Engine>(
+  liveMode: LiveMode<Engine>,
+  liveAtom: PrimitiveAtom<Live<Engine> | null>,
+  part: Part,
+  invite?: Invite,
+): Promise<void> {
+  const desk = store.get(deskAtom);
+  const seat = { mode: liveMode.mode, part };
+  const input = inputOf(seat);
+  if (input && !hasCapability(input)) throw new UserError(`This device has no ${input}.`);
+  const onDenied = (): void => invite && desk?.decline(invite, 'no-permission');
+  if (input && !(await ensurePermission(input, onDenied))) return;
+  if (invite && !desk?.invites.get().includes(invite))
+    throw new UserError(`${invite.peerName} is no longer waiting.`);
+  const peerIds =
+    invite && !isGroupMode(seat.mode) ? [invite.peerId] : await whomToInvite(seat.mode);
+  if (peerIds.length === 0 || !screensOpen.has(seat.mode)) return;
+  desk?.open(seat, peerIds, (meeting) => {
+    holdFor(meeting, liveMode);
+    const engine = liveMode.engine(meeting);
+    const show = (): void => {
+      const shown = store.get(liveAtom);
+      if (!meeting.state.get().ended || shown?.meeting === meeting)
+        store.set(liveAtom, { engine, meeting, state: meeting.state.get() });
+    };
+    meeting.state.subscribe(show);
+    show();
+  });
+}
+
+/** How many screens each mode has in the stack. */
+const screensOpen = new Map<Mode, number>();
+
+/** Makes the hook through which a mode's screen starts, follows and ends its meetings. */
+export function defineLiveMode<Engine>(liveMode: LiveMode<Engine>): () => LiveControls<Engine> {
+  const { mode, opensAs, runsOn } = liveMode;
+  const liveAtom = atom<Live<Engine> | null>(null);
+  const start = (part: Part): Promise<void> => begin(liveMode, liveAtom, part);
+
+  function closeScreen(): void {
+    const left = (screensOpen.get(mode) ?? 1) - 1;
+    if (left > 0) return void screensOpen.set(mode, left);
+    screensOpen.delete(mode);
+    const live = store.get(liveAtom);
+    if (runsOn && live && !live.state.ended) return;
+    live?.meeting.end();
+    store.set(liveAtom, null);
+  }
+
+  return function useLiveMode() {
+    const live = useAtomValue(liveAtom);
+    const accepted = useAtomValue(acceptedInviteAtom);
+    const connected = useSession().state === 'connected';
+    const active = useActive();
+
+    useEffect(() => {
+      screensOpen.set(mode, (screensOpen.get(mode) ?? 0) + 1);
+      // Whatever ended while the screen was closed is old news.
+      if (store.get(liveAtom)?.state.ended) store.set(liveAtom, null);
+      return closeScreen;
+    }, []);
+
+    useEffect(() => {
+      if (!active) return;
+      store.set(shownModeAtom, mode);
+      return () => store.set(shownModeAtom, (shown) => (shown === mode ? null : shown));
+    }, [active]);
+
+    const inviteOthers = useEffectEvent(() => {
+      if (opensAs && !store.get(liveAtom) && accepted?.seat.mode !== mode)
+        attempt(() => start(opensAs));
+    });
+    useEffect(() => void (connected && inviteOthers()), [connected]);
+
+    useEffect(() => {
+      if (accepted?.seat.mode !== mode || store.get(acceptedInviteAtom) !== accepted) return;
+      store.set(acceptedInviteAtom, null);
+      attempt(() => begin(liveMode, liveAtom, counterpartOf(accepted.seat).part, accepted));
+    }, [accepted]);
+
+    return { live, start };
+  };
+}

@@ -1,0 +1,54 @@
+import type { Peer } from '@toolkit/link';
+import { messageOf } from '@/core/errors';
+import { LOSS_MESSAGES } from '@/device/audio/session';
+import type { OpenVoice, VoiceLine, VoiceOptions } from '@/device/audio/voice/types';
+import type { Meeting } from '@/runtime/connection/meetings/meeting';
+import { JitterBuffer, MOST_QUEUED_MS } from './jitterBuffer';
+
+/** A third of a second of sound. Past it the link has stalled, and more would only arrive late. */
+const MOST_UNCONFIRMED_BYTES = 12_000;
+
+export const keepsUp = (peer: Peer): boolean => peer.backlog() < MOST_UNCONFIRMED_BYTES;
+
+export const asBytes = (samples: Int16Array): Uint8Array =>
+  new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength);
+
+/** A meeting's microphone and speaker. They open once someone has joined, and close when it ends. */
+export class VoiceChannel {
+  private opened?: Promise<VoiceLine | undefined>;
+  private buffer?: JitterBuffer;
+
+  constructor(
+    private readonly meeting: Meeting,
+    open: OpenVoice,
+    options: Pick<VoiceOptions, 'onFrame' | 'speaker'>,
+    onOpen: (line: VoiceLine) => void,
+  ) {
+    const start = async (): Promise<VoiceLine> => {
+      const line = await open({
+        ...options,
+        maxQueuedMs: MOST_QUEUED_MS,
+        onLost: (reason) =>
+          meeting.end(reason === 'failed' ? 'failed' : 'interrupted', LOSS_MESSAGES[reason]),
+      });
+      meeting.onEnd(() => void line.close());
+      this.buffer = new JitterBuffer(line);
+      if (!meeting.state.get().ended) onOpen(line);
+      return line;
+    };
+    meeting.onSync(() => void (this.opened ??= start().catch(this.fail)));
+  }
+
+  async setMicrophone(on: boolean): Promise<void> {
+    await (await this.opened)?.setMicrophone(on).catch(this.fail);
+  }
+
+  /** The bytes are copied, since their place in the message may not suit 16-bit samples. */
+  play(bytes: Uint8Array): void {
+    if (bytes.length >= 2)
+      this.buffer?.push(new Int16Array(new Uint8Array(bytes).buffer, 0, bytes.length >> 1));
+  }
+
+  private readonly fail = (error: unknown): undefined =>
+    void this.meeting.end('failed', messageOf(error));
+}

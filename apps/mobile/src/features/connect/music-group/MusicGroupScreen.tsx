@@ -1,0 +1,125 @@
+import { systemClock } from '@toolkit/link/clock';
+import type { ReactElement } from 'react';
+import { useObserved } from '@/runtime/connection/state';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
+import { Across, Section } from '@/ui/layout';
+import { Row } from '@/ui/Row';
+import { Hint } from '@/ui/states';
+import { InUse } from '../kit/live/InUse';
+import { defineLiveMode, type Live } from '../kit/live/liveMode';
+import { isUnderWay, Lobby, memberNames } from '../kit/live/Lobby';
+import { chooseTrack } from './chooseTrack';
+import type { TrackState } from './groupPlayer';
+import { MusicGuest } from './musicGuest';
+import { MusicHost } from './musicHost';
+import { NowPlaying, OwnSound } from './NowPlaying';
+
+const useMusicGroup = defineLiveMode({
+  mode: 'music-group',
+  engine: (meeting) => new (meeting.isHost ? MusicHost : MusicGuest)(meeting, systemClock),
+  activity: { label: 'Music group is on', icon: 'musical-notes' },
+  opensAs: 'member',
+  runsOn: true,
+});
+
+const GUEST_STATES: Record<TrackState, string> = {
+  loading: 'Getting the track…',
+  ready: 'In step',
+  unplayable: 'Cannot play this track',
+  'not-received': 'The track did not arrive',
+  silenced: 'A call or another app took over its sound',
+};
+
+function HostView({
+  host,
+  live: { meeting, state },
+}: {
+  host: MusicHost;
+  live: Live<unknown>;
+}): ReactElement {
+  const { durationMs, timeline } = useObserved(host.player.state);
+  const guests = useObserved(host.guests);
+
+  async function choose(): Promise<void> {
+    const track = await chooseTrack();
+    if (track) await host.choose(track.file, track.title);
+  }
+
+  return (
+    <ToolScreen
+      actions={<IconButton icon="close" label="End music group" onPress={() => meeting.end()} />}
+      footer={
+        <Across>
+          <Button
+            grow
+            kind={durationMs > 0 ? 'plain' : 'primary'}
+            icon="musical-note-outline"
+            label="Choose track"
+            onPress={choose}
+          />
+          {durationMs > 0 && (
+            <Button
+              grow
+              kind="primary"
+              icon={timeline.playing ? 'pause' : 'play'}
+              label={timeline.playing ? 'Pause' : 'Play'}
+              onPress={() => (timeline.playing ? host.pause() : host.play())}
+            />
+          )}
+        </Across>
+      }
+    >
+      <NowPlaying player={host.player} onSeek={(ms) => host.seek(ms)} />
+      <OwnSound />
+      {state.note ? <Hint tone="caution">{state.note}</Hint> : null}
+      {state.members.length + state.awaited.length > 0 && (
+        <Section title="Guests">
+          {state.members.map(({ id, name }) => (
+            <Row
+              key={id}
+              icon="phone-portrait-outline"
+              title={name}
+              subtitle={guests[id] ? GUEST_STATES[guests[id]] : 'Joined'}
+            />
+          ))}
+          {state.awaited.map((name, index) => (
+            <Row key={index} icon="hourglass-outline" title={name} subtitle="Invited" />
+          ))}
+        </Section>
+      )}
+    </ToolScreen>
+  );
+}
+
+export default function MusicGroupScreen(): ReactElement {
+  const { live, start } = useMusicGroup();
+  if (live?.engine instanceof MusicHost && !live.state.ended)
+    return <HostView host={live.engine} live={live} />;
+  if (isUnderWay(live)) {
+    return (
+      <ToolScreen
+        footer={<Button kind="danger" label="Leave" onPress={() => live.meeting.end()} />}
+      >
+        <InUse
+          icon="musical-notes-outline"
+          warning={false}
+          title={`With ${memberNames(live)}`}
+          detail="The host plays, pauses and seeks for everyone"
+        />
+        <NowPlaying player={live.engine.player} />
+        <OwnSound />
+      </ToolScreen>
+    );
+  }
+  return (
+    <Lobby
+      live={live}
+      title="Play music together"
+      message="The host chooses a track, and every phone that accepts plays it in step."
+    >
+      <Button grow kind="primary" label="Invite" onPress={() => start('member')} />
+    </Lobby>
+  );
+}

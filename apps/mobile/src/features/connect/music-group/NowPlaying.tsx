@@ -1,0 +1,123 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { formatClock } from '@/core/numbers/format';
+import { useObserved } from '@/runtime/connection/state';
+import { usePreference } from '@/runtime/usePreference';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/layout';
+import { Slider } from '@/ui/Slider';
+import { EmptyState, Hint } from '@/ui/states';
+import { Text } from '@/ui/Text';
+import { useActive } from '@/ui/useActive';
+import { DELAY_RANGE, groupVolume, speakerDelayMs, type GroupPlayer } from './groupPlayer';
+
+function Position({
+  player,
+  onSeek,
+}: {
+  player: GroupPlayer;
+  onSeek?: (ms: number) => void;
+}): ReactElement {
+  const { durationMs } = useObserved(player.state);
+  const [ms, setMs] = useState(() => player.positionMs());
+  const [dragged, setDragged] = useState<number | null>(null);
+  const active = useActive();
+
+  useEffect(() => {
+    const ticking = active ? setInterval(() => setMs(player.positionMs()), 250) : undefined;
+    return () => clearInterval(ticking);
+  }, [player, active]);
+
+  return (
+    <Slider
+      label="Position"
+      valueText={`${formatClock((dragged ?? ms) / 1000)} of ${formatClock(durationMs / 1000)}`}
+      value={dragged ?? ms}
+      min={0}
+      max={Math.max(1, durationMs)}
+      disabled={!onSeek}
+      onChange={setDragged}
+      onDone={(to) => {
+        onSeek?.(to);
+        setMs(to);
+        setDragged(null);
+      }}
+    />
+  );
+}
+
+/** `onSeek` is the host's. */
+export function NowPlaying({
+  player,
+  onSeek,
+}: {
+  player: GroupPlayer;
+  onSeek?: (ms: number) => void;
+}): ReactElement {
+  const { title, trackState, timeline, fault } = useObserved(player.state);
+  if (title === null) {
+    return (
+      <EmptyState
+        icon="musical-notes-outline"
+        title="No track yet"
+        message={
+          onSeek ? 'Choose one, and every phone gets a copy.' : 'The host chooses the music.'
+        }
+      />
+    );
+  }
+  return (
+    <Card>
+      <Text variant="title" center numberOfLines={2}>
+        {title}
+      </Text>
+      {fault ? (
+        <Hint tone="danger">{fault}</Hint>
+      ) : (
+        <Text tone="faint" center>
+          {trackState === 'loading'
+            ? 'Getting the track…'
+            : timeline.playing
+              ? 'Playing'
+              : 'Paused'}
+        </Text>
+      )}
+      {trackState === 'silenced' && (
+        <Button small label="Play here again" onPress={() => player.rejoin()} />
+      )}
+      {(trackState === 'ready' || trackState === 'silenced') && (
+        <Position player={player} onSeek={onSeek} />
+      )}
+    </Card>
+  );
+}
+
+export function OwnSound(): ReactElement {
+  const [volume, setVolume] = usePreference(groupVolume);
+  const [delay, setDelay] = usePreference(speakerDelayMs);
+  const [dragged, setDragged] = useState<number | null>(null);
+  return (
+    <Card>
+      <Slider
+        label="Volume on this phone"
+        valueText={`${Math.round(volume * 100)}%`}
+        value={volume * 100}
+        min={0}
+        max={100}
+        step={2}
+        onChange={(percent) => setVolume(percent / 100)}
+      />
+      <Slider
+        label="Speaker delay"
+        valueText={`${dragged ?? delay} ms`}
+        value={dragged ?? delay}
+        {...DELAY_RANGE}
+        step={5}
+        onChange={setDragged}
+        onDone={(ms) => {
+          setDelay(ms);
+          setDragged(null);
+        }}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ToolDescriptor } from '@/runtime/descriptor';
+
+export default {
+  id: 'music-group',
+  title: 'Music group',
+  group: 'Connect',
+  icon: 'musical-notes-outline',
+  words: ['party', 'sync', 'speakers', 'together', 'multiroom', 'songs'],
+  help: [
+    'Plays the host’s track on every phone in the group, in step. It plays files that are on the host’s phone, not streaming services.',
+    'Each phone has its own volume. If one sounds late, as Bluetooth speakers often do by about 200 ms, raise its speaker delay until the echo goes.',
+  ],
+  usesLink: true,
+  screen: () => import('./MusicGroupScreen'),
+} satisfies ToolDescriptor;

@@ -1,0 +1,70 @@
+import { VirtualClock } from '@toolkit/link/testing/virtualClock';
+import fc from 'fast-check';
+import { Follower } from './follower';
+import { offsetFrom } from './hostClock';
+
+/** A player that is slow to start, slow to change its rate, and whose crystal is off. */
+function sluggishPlayer(clock, { startUpMs, drift }) {
+  let [ms, since, rate, running] = [0, 0, 1, false];
+  const now = () => ms + (running ? (clock.now() - since) * rate * (1 + drift) : 0);
+  const change = (apply) => {
+    [ms, since] = [now(), clock.now()];
+    apply();
+  };
+  const player = {
+    playing: false,
+    duration: () => 3600,
+    position: () => now() / 1000,
+    seek: async (seconds) => change(() => (ms = seconds * 1000)),
+    setRate: (next) => clock.after(300, () => change(() => (rate = next))),
+    pause: () => change(() => (running = player.playing = false)),
+    async play() {
+      player.playing = true;
+      clock.after(startUpMs, () => change(() => (running = player.playing)));
+    },
+  };
+  return player;
+}
+
+test.each([20, 180, 450])(
+  'a late phone whose player takes %i ms to start falls into step and stays there',
+  async (startUpMs) => {
+    const clock = new VirtualClock();
+    const player = sluggishPlayer(clock, { startUpMs, drift: 200e-6 });
+    const follower = new Follower(
+      player,
+      clock,
+      () => clock.now() + 70_000,
+      (error) => {
+        throw error;
+      },
+    );
+    follower.follow({ ms: 0, at: 10_000, playing: true });
+    await clock.pass(15_000);
+    for (let second = 0; second < 60; second++) {
+      await clock.pass(1000);
+      expect(Math.abs(player.position() * 1000 - (clock.now() + 60_000))).toBeLessThan(1);
+    }
+
+    follower.follow({ ms: 5000, at: clock.now() + 70_120, playing: false });
+    await clock.pass(100);
+    expect(player.playing).toBe(true);
+    await clock.pass(50);
+    expect([player.playing, player.position()]).toEqual([false, 5]);
+  },
+);
+
+test('the offset is within half the gap between the shortest trips, however slow the others', () => {
+  const trip = fc.integer({ min: 5, max: 3000 });
+  fc.assert(
+    fc.property(fc.integer(), fc.array(fc.tuple(trip, trip)), (offset, slow) => {
+      const probes = [...slow, [5, 900], [900, 7]].map(([out, back], sentAt) => ({
+        sentAt,
+        hostAt: sentAt + out + offset,
+        backAt: sentAt + out + back,
+      }));
+      expect(Math.abs(offsetFrom(probes) - offset)).toBeLessThanOrEqual(1);
+    }),
+    { seed: 6 },
+  );
+});

@@ -1,0 +1,110 @@
+import type { Clock } from '@toolkit/link';
+import { clamp } from '@/core/numbers/format';
+
+/** The track is `ms` in when the host's clock reads `at`, and runs on from there if it is playing. */
+export interface Timeline {
+  ms: number;
+  at: number;
+  playing: boolean;
+}
+
+export function positionAt({ ms, at, playing }: Timeline, hostNow: number): number {
+  return playing ? ms + Math.max(0, hostNow - at) : ms;
+}
+
+/** A streaming player. Times are in seconds, and its position is of the sound now being heard. */
+export interface Player {
+  playing: boolean;
+  play: () => Promise<void>;
+  pause: () => void;
+  seek: (seconds: number) => Promise<void>;
+  position: () => number;
+  duration: () => number;
+  setRate: (rate: number) => void;
+}
+
+const LOOK_EVERY_MS = 50;
+const LOOKS_PER_CORRECTION = 7;
+/** An error shrinks to a third in this time. A player takes up a new rate within half a second. */
+const CORRECTION_MS = 1400;
+/** 2% is a third of a semitone, and needed only for a second or two after a start. */
+const MOST_RATE_CHANGE = 0.02;
+const RATE_STEP = 0.0002;
+const RESTART_PAST_MS = 250;
+/** Time to seek before the moment of starting. */
+const CUE_MS = 300;
+/** A player's position is unsteady just after it starts. */
+const SETTLE_MS = 250;
+
+/** Keeps a streaming player on a timeline: by seeking for a start, and by its rate from then on. */
+export class Follower {
+  private cancel = (): void => undefined;
+  private turn = 0;
+  /** How long this player takes from being told to play until it is heard, learnt from each start. */
+  private startUpMs = 50;
+
+  constructor(
+    private readonly player: Player,
+    private readonly clock: Clock,
+    /** Read ahead by the speaker's delay, so that a late speaker starts early. */
+    private readonly hostNow: () => number | null,
+    private readonly onError: (error: unknown) => void,
+  ) {}
+
+  follow(timeline: Timeline): void {
+    this.stop();
+    const now = this.hostNow();
+    if (now === null) return this.later(LOOK_EVERY_MS, () => this.follow(timeline));
+    // A pause waits for its moment too, so that every phone stops on the same note.
+    if (!timeline.playing) return this.later(timeline.at - now, () => this.rest(timeline.ms));
+    const startAt = Math.max(timeline.at, now + CUE_MS + this.startUpMs);
+    const ms = positionAt(timeline, startAt);
+    if (ms >= this.player.duration() * 1000) return this.player.pause();
+    const { turn } = this;
+    this.player.pause();
+    this.player.setRate(1);
+    this.player.seek(ms / 1000).then(() => {
+      if (turn === this.turn)
+        this.later(startAt - (this.hostNow() ?? now) - this.startUpMs, () => this.start(timeline));
+    }, this.onError);
+  }
+
+  stop(): void {
+    this.turn++;
+    this.cancel();
+  }
+
+  private later(ms: number, run: () => void): void {
+    this.cancel = this.clock.after(Math.max(0, ms), run);
+  }
+
+  private rest(ms: number): void {
+    this.player.pause();
+    this.player.seek(ms / 1000).catch(this.onError);
+  }
+
+  private start(timeline: Timeline): void {
+    const { turn } = this;
+    this.player.play().then(() => {
+      if (turn === this.turn) this.later(SETTLE_MS, () => this.look(timeline, [], null));
+    }, this.onError);
+  }
+
+  /** `rate` is null until the first correction since the start. */
+  private look(timeline: Timeline, errors: number[], rate: number | null): void {
+    const target = positionAt(timeline, this.hostNow() ?? 0);
+    if (target >= this.player.duration() * 1000) return;
+    // Paused from a headset. Once it resumes, it is far enough out to be restarted.
+    const seen = this.player.playing ? [...errors, this.player.position() * 1000 - target] : [];
+    if (seen.length < LOOKS_PER_CORRECTION)
+      return this.later(LOOK_EVERY_MS, () => this.look(timeline, seen, rate));
+
+    const aheadMs = seen.sort((a, b) => a - b)[seen.length >> 1] ?? 0;
+    if (rate === null) this.startUpMs = clamp(this.startUpMs - aheadMs, 0, 1000);
+    if (Math.abs(aheadMs) > RESTART_PAST_MS) return this.follow(timeline);
+    const change = clamp(-aheadMs / CORRECTION_MS, -MOST_RATE_CHANGE, MOST_RATE_CHANGE);
+    const next = 1 + Math.round(change / RATE_STEP) * RATE_STEP;
+    if (next !== rate) this.player.setRate(next);
+    this.later(LOOK_EVERY_MS, () => this.look(timeline, [], next));
+  }
+}

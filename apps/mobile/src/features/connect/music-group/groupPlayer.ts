@@ -1,0 +1,127 @@
+import type { Clock, LivePayload } from '@toolkit/link';
+import * as v from 'valibot';
+import { messageOf } from '@/core/errors';
+import { openLockScreen } from '@/device/audio/lockScreen';
+import type { LockScreen } from '@/device/audio/lockScreen/types';
+import { FilePlayer } from '@/device/audio/player';
+import { LOSS_MESSAGES } from '@/device/audio/session';
+import type { FileSource } from '@/device/files/types';
+import { definePreference } from '@/records/preferences';
+import type { Meeting } from '@/runtime/connection/meetings/meeting';
+import { Shown } from '../kit/live/observed';
+import { Follower, positionAt, type Timeline } from './follower';
+import { shareHostClock } from './hostClock';
+
+export const MUSIC_PURPOSE = 'music';
+export const DELAY_RANGE = { min: -200, max: 500 };
+
+export const speakerDelayMs = definePreference('musicGroup.delayMs', v.number(), 0);
+export const groupVolume = definePreference('musicGroup.volume', v.number(), 1);
+
+export type TrackState = LivePayload<'track-state'>['state'];
+
+interface GroupPlayerState {
+  title: string | null;
+  trackState: TrackState;
+  durationMs: number;
+  timeline: Timeline;
+  /** Why this phone is silent. */
+  fault: string | null;
+}
+
+export const AT_START: Timeline = { ms: 0, at: 0, playing: false };
+
+/** This phone's own sound, the same on host and guest: one track, held to the shared timeline. */
+export class GroupPlayer {
+  readonly state = new Shown<GroupPlayerState>({
+    title: null,
+    trackState: 'loading',
+    durationMs: 0,
+    timeline: AT_START,
+    fault: null,
+  });
+  readonly hostNow: () => number | null;
+  private readonly player: FilePlayer;
+  private readonly follower: Follower;
+  private lockScreen?: LockScreen;
+
+  constructor(meeting: Meeting, clock: Clock) {
+    this.hostNow = shareHostClock(meeting, clock);
+    this.player = new FilePlayer({
+      onError: (error) => this.fail('unplayable', messageOf(error)),
+      onLost: (reason) => this.fail('silenced', LOSS_MESSAGES[reason]),
+    });
+    const heardNow = (): number | null => {
+      const now = this.hostNow();
+      return now === null ? null : now + speakerDelayMs.get();
+    };
+    this.follower = new Follower(this.player, clock, heardNow, (error) =>
+      this.fail('silenced', messageOf(error)),
+    );
+    const applyVolume = (): void => this.player.setVolume(groupVolume.get());
+    applyVolume();
+    meeting.onEnd(groupVolume.subscribe(applyVolume));
+    meeting.onEnd(speakerDelayMs.subscribe(() => this.follow()));
+    meeting.onEnd(() => this.expect(null));
+  }
+
+  positionMs(): number {
+    const { timeline, durationMs } = this.state.get();
+    return Math.min(durationMs, positionAt(timeline, this.hostNow() ?? timeline.at));
+  }
+
+  /** Drops the present track, to wait for the next. */
+  expect(title: string | null): void {
+    this.follower.stop();
+    this.player.close();
+    this.lockScreen?.close();
+    this.lockScreen = undefined;
+    this.state.set({
+      title,
+      trackState: 'loading',
+      durationMs: 0,
+      timeline: AT_START,
+      fault: null,
+    });
+  }
+
+  /** False if it cannot play, or if another track has overtaken it. */
+  async load(file: FileSource): Promise<boolean> {
+    const loaded = await this.player
+      .load(file)
+      .catch(() => this.fail('unplayable', 'This track cannot be played here. It may be damaged.'));
+    if (!loaded) return false;
+    this.state.set({ durationMs: this.player.duration() * 1000 });
+    this.rejoin();
+    return true;
+  }
+
+  setTimeline(timeline: Timeline): void {
+    this.state.set({ timeline });
+    this.follow();
+  }
+
+  rejoin(): void {
+    this.state.set({ trackState: 'ready', fault: null });
+    this.follow();
+  }
+
+  fail(trackState: TrackState, fault: string): void {
+    this.follower.stop();
+    this.player.pause();
+    this.state.set({ trackState, fault });
+  }
+
+  private follow(): void {
+    const { trackState, timeline, title, durationMs } = this.state.get();
+    if (trackState !== 'ready') return;
+    this.follower.follow(timeline);
+    // It is also what lets Android play on with the screen off.
+    (this.lockScreen ??= openLockScreen({})).show({
+      title: title ?? '',
+      playing: timeline.playing,
+      position: this.positionMs() / 1000,
+      duration: durationMs / 1000,
+    });
+  }
+}

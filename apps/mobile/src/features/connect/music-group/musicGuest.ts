@@ -1,0 +1,62 @@
+import type { Clock, Transfer } from '@toolkit/link';
+import { sentenceFor } from '@toolkit/link/errors';
+import { files } from '@/device/files';
+import { report } from '@/device/report';
+import type { Meeting } from '@/runtime/connection/meetings/meeting';
+import { receiveFiles } from '../kit/live/receiveFiles';
+import { GroupPlayer, MUSIC_PURPOSE } from './groupPlayer';
+
+/** Receives the host's track, and follows its timeline. */
+export class MusicGuest {
+  readonly player: GroupPlayer;
+  private fileName?: string;
+  private path?: string;
+
+  constructor(meeting: Meeting, clock: Clock) {
+    const player = (this.player = new GroupPlayer(meeting, clock));
+    const tellHost = (): void => {
+      if (this.fileName)
+        meeting.send('track-state', {
+          fileName: this.fileName,
+          state: player.state.get().trackState,
+        });
+    };
+
+    meeting.on('track', ({ fileName, title }) => {
+      if (fileName === this.fileName) return tellHost();
+      this.fileName = fileName;
+      player.expect(title);
+      this.discardFile();
+    });
+    meeting.on('play', (moment) => player.setTimeline({ ...moment, playing: true }));
+    meeting.on('pause', (moment) => player.setTimeline({ ...moment, playing: false }));
+    meeting.on('seek', (timeline) => player.setTimeline(timeline));
+    meeting.onEnd(() => this.discardFile());
+    meeting.onEnd(player.state.subscribe(tellHost));
+    meeting.onEnd(
+      receiveFiles(
+        meeting.link,
+        MUSIC_PURPOSE,
+        ({ peerId, transferIds }) => meeting.isMember(peerId) && transferIds.length === 1,
+        (transfer) => void this.onArrival(transfer).catch(report),
+      ),
+    );
+  }
+
+  private async onArrival({ fileName, location, error }: Transfer): Promise<void> {
+    if (fileName !== this.fileName) return location ? files.remove(location) : undefined;
+    if (!location)
+      return this.player.fail(
+        'not-received',
+        `The track did not arrive. ${error ? sentenceFor(error) : ''}`,
+      );
+    this.path = location;
+    const file = await files.open(location);
+    if (this.path === location) await this.player.load(file);
+  }
+
+  private discardFile(): void {
+    if (this.path) files.remove(this.path).catch(report);
+    this.path = undefined;
+  }
+}

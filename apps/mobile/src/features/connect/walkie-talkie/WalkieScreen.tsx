@@ -1,0 +1,126 @@
+import { systemClock } from '@toolkit/link/clock';
+import { useEffect, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { openVoice } from '@/device/audio/voice';
+import { haptic } from '@/device/haptics';
+import { useObserved } from '@/runtime/connection/state';
+import { deviceName } from '@/runtime/deviceName';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Button } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
+import { Hint } from '@/ui/states';
+import { Text } from '@/ui/Text';
+import { useColors } from '@/ui/theme';
+import { useActive } from '@/ui/useActive';
+import { InUse } from '../kit/live/InUse';
+import { defineLiveMode, type Live } from '../kit/live/liveMode';
+import { isUnderWay, Lobby, memberNames } from '../kit/live/Lobby';
+import { Walkie } from './walkie';
+
+const useWalkie = defineLiveMode({
+  mode: 'walkie-talkie',
+  engine: (meeting) => new Walkie(meeting, openVoice, systemClock, deviceName()),
+  activity: { label: 'Walkie-talkie microphone is ready', icon: 'mic' },
+  opensAs: 'member',
+});
+
+// A browser's Pressable would wait 50 ms before it reports the press.
+const AT_ONCE = { delayPressIn: 0 };
+
+function TalkButton({ walkie }: { walkie: Walkie }): ReactElement {
+  const colors = useColors();
+  const { ready, talking, talker } = useObserved(walkie.state);
+  const active = useActive();
+  const free = ready && talker === null;
+  const tone = talking ? 'onAccent' : free ? 'accent' : 'faint';
+
+  // No finger lifts if the screen goes away under it.
+  useEffect(() => (active ? () => walkie.release() : undefined), [active, walkie]);
+
+  return (
+    <View style={styles.middle}>
+      <Text variant="title" center aria-live="polite">
+        {talking
+          ? 'You are talking'
+          : talker
+            ? `${talker} is talking`
+            : ready
+              ? 'Nobody is talking'
+              : 'Starting…'}
+      </Text>
+      <Pressable
+        role="button"
+        aria-label="Hold to talk"
+        aria-disabled={!ready}
+        accessibilityActions={[
+          { name: 'activate', label: talking ? 'Stop talking' : 'Start talking' },
+        ]}
+        onAccessibilityAction={() => (talking ? walkie.release() : walkie.press())}
+        onPressIn={() => {
+          haptic(free ? 'choose' : 'warn');
+          walkie.press();
+        }}
+        onPressOut={() => walkie.release()}
+        pressRetentionOffset={200}
+        style={[
+          styles.talk,
+          {
+            backgroundColor: talking ? colors.accent : colors.card,
+            borderColor: free ? colors.accent : colors.hairline,
+          },
+        ]}
+        {...AT_ONCE}
+      >
+        <Icon name={talker ? 'volume-high' : 'mic'} size={56} tone={tone} />
+        <Text variant="heading" tone={tone} selectable={false}>
+          Hold to talk
+        </Text>
+      </Pressable>
+    </View>
+  );
+}
+
+function OnAir({ live }: { live: Live<Walkie> }): ReactElement {
+  return (
+    <ToolScreen
+      scroll={false}
+      footer={<Button kind="danger" label="Leave" onPress={() => live.meeting.end()} />}
+    >
+      <InUse
+        icon="mic"
+        warning
+        title="Your microphone is ready"
+        detail={`Only while you hold, it goes to ${live.meeting.isHost ? memberNames(live) : 'the group'}`}
+      />
+      {live.state.note ? <Hint tone="caution">{live.state.note}</Hint> : null}
+      <TalkButton walkie={live.engine} />
+    </ToolScreen>
+  );
+}
+
+export default function WalkieScreen(): ReactElement {
+  const { live, start } = useWalkie();
+  if (isUnderWay(live)) return <OnAir live={live} />;
+  return (
+    <Lobby
+      live={live}
+      title="Talk to the group"
+      message="Everyone who accepts hears whoever holds the button."
+    >
+      <Button grow kind="primary" label="Invite" onPress={() => start('member')} />
+    </Lobby>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly' },
+  talk: {
+    width: 220,
+    height: 220,
+    borderRadius: 110,
+    borderWidth: 3,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+  },
+});

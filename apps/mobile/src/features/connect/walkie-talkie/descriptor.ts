@@ -1,0 +1,16 @@
+import type { ToolDescriptor } from '@/runtime/descriptor';
+
+export default {
+  id: 'walkie-talkie',
+  title: 'Walkie-talkie',
+  group: 'Connect',
+  icon: 'radio-outline',
+  words: ['push to talk', 'ptt', 'radio', 'voice', 'intercom'],
+  help: [
+    'Hold the button to speak to every phone in the group, one person at a time. It reaches only as far as your Wi-Fi, and the host must take part.',
+    'The microphone stays ready while this screen is open, so that your first word is not cut. Nothing is sent or kept unless you hold the button.',
+  ],
+  needs: ['microphone'],
+  usesLink: true,
+  screen: () => import('./WalkieScreen'),
+} satisfies ToolDescriptor;

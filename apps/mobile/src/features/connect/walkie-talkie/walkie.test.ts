@@ -1,0 +1,56 @@
+import { gather } from '@/testing/meetings';
+import { fakeLine } from '../kit/testing/fakeLine';
+import { Walkie } from './walkie';
+
+jest.mock('@/device/audio/system', () => ({}));
+
+async function onAir() {
+  const { host, guests, clock, settle } = await gather('Ann', 'Ben');
+  const phones = [host, ...guests].map((phone) => {
+    const line = fakeLine();
+    return {
+      line,
+      walkie: phone.open(
+        'walkie-talkie',
+        'member',
+        (meeting) => new Walkie(meeting, line.open, clock, 'Host'),
+      ),
+    };
+  });
+  await settle();
+  return { phones, settle, clock };
+}
+
+test('a guest is heard by everyone, from just before the press until just after the release', async () => {
+  const {
+    phones: [host, ann, ben],
+    settle,
+  } = await onAir();
+  ann.line.say(1, 2, 3);
+  ann.walkie.press();
+  ann.line.say(4);
+  await settle();
+  expect([host, ben].map(({ walkie }) => walkie.state.get().talker)).toEqual(['Ann', 'Ann']);
+  ann.walkie.release();
+  ann.line.say(...Array(12).fill(5), 6);
+  await settle();
+  for (const { line } of [host, ben]) expect(line.heard).toEqual([2, 3, 4, ...Array(12).fill(5)]);
+  expect([ann.line.heard, ben.walkie.state.get().talker]).toEqual([[], null]);
+});
+
+test('of two who press together one talks, and a talker who falls silent frees the channel', async () => {
+  const {
+    phones: [host, ann, ben],
+    settle,
+    clock,
+  } = await onAir();
+  for (const [index, { walkie, line }] of [ann, ben].entries()) {
+    walkie.press();
+    line.say(index + 1);
+  }
+  await settle();
+  expect(host.line.heard).toEqual([1]);
+  expect(ben.walkie.state.get()).toMatchObject({ talking: false, talker: 'Ann' });
+  await clock.pass(1100);
+  expect(host.walkie.state.get().talker).toBeNull();
+});

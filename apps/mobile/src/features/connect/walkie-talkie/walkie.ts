@@ -1,0 +1,88 @@
+import type { Clock, LivePayload, Peer } from '@toolkit/link';
+import type { OpenVoice } from '@/device/audio/voice/types';
+import type { Meeting } from '@/runtime/connection/meetings/meeting';
+import { Shown } from '../kit/live/observed';
+import { asBytes, keepsUp, VoiceChannel } from '../kit/live/voice/voiceChannel';
+
+/** People start to speak as they press, and let go before they finish. */
+const FRAMES_BEFORE = 2;
+const FRAMES_AFTER = 12;
+/** Frees the channel of a talker whose last message was lost. */
+const SILENCE_MS = 1000;
+
+interface WalkieState {
+  ready: boolean;
+  talking: boolean;
+  /** The name of whoever else is talking. */
+  talker: string | null;
+}
+
+/** One talker at a time. The host passes a guest's voice on, and so settles who was first. */
+export class Walkie {
+  readonly state = new Shown<WalkieState>({ ready: false, talking: false, talker: null });
+  private readonly channel: VoiceChannel;
+  private recent: Int16Array[] = [];
+  private framesToSend = 0;
+  private floor?: { peerId: string; cancelTimeout: () => void };
+
+  constructor(
+    private readonly meeting: Meeting,
+    open: OpenVoice,
+    private readonly clock: Clock,
+    private readonly ownName: string,
+  ) {
+    this.channel = new VoiceChannel(meeting, open, { speaker: true, onFrame: this.onFrame }, () => {
+      void this.channel.setMicrophone(true).then(() => this.state.set({ ready: true }));
+    });
+    meeting.on('ptt-audio', this.hear);
+    meeting.onEnd(() => this.floor?.cancelTimeout());
+  }
+
+  press(): void {
+    if (this.floor) return;
+    this.framesToSend = Infinity;
+    this.state.set({ talking: true });
+    for (const samples of this.recent.splice(0))
+      this.pass({ talker: this.ownName, last: false }, asBytes(samples));
+  }
+
+  release(): void {
+    this.framesToSend = Math.min(this.framesToSend, FRAMES_AFTER);
+    this.state.set({ talking: false });
+  }
+
+  private pass(payload: LivePayload<'ptt-audio'>, bytes: Uint8Array, from?: Peer): void {
+    for (const peer of this.meeting.members()) {
+      if (peer !== from && (payload.last || keepsUp(peer))) peer.send('ptt-audio', payload, bytes);
+    }
+  }
+
+  private readonly onFrame = (samples: Int16Array): void => {
+    if (this.framesToSend > 0)
+      this.pass({ talker: this.ownName, last: --this.framesToSend === 0 }, asBytes(samples));
+    else this.recent = [...this.recent, samples].slice(-FRAMES_BEFORE);
+  };
+
+  private readonly hear = (
+    { last, ...said }: LivePayload<'ptt-audio'>,
+    bytes: Uint8Array,
+    peer: Peer,
+  ): void => {
+    const { isHost } = this.meeting;
+    if (isHost && (this.framesToSend > 0 || (this.floor && this.floor.peerId !== peer.id))) return;
+    // The host knows its guests' names, and does not take their word for them.
+    const talker = isHost ? peer.status.get().name : said.talker;
+    this.framesToSend = 0;
+    this.channel.play(bytes);
+    if (isHost) this.pass({ talker, last }, bytes, peer);
+    this.floor?.cancelTimeout();
+    if (last) return this.freeFloor();
+    this.floor = { peerId: peer.id, cancelTimeout: this.clock.after(SILENCE_MS, this.freeFloor) };
+    if (this.state.get().talker !== talker) this.state.set({ talker, talking: false });
+  };
+
+  private readonly freeFloor = (): void => {
+    this.floor = undefined;
+    this.state.set({ talker: null });
+  };
+}

@@ -1,0 +1,98 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatClock } from '@/core/numbers/format';
+import { openVoice } from '@/device/audio/voice';
+import { useObserved } from '@/runtime/connection/state';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Button } from '@/ui/Button';
+import { Across } from '@/ui/layout';
+import { Reading } from '@/ui/Reading';
+import { Hint } from '@/ui/states';
+import { Text } from '@/ui/Text';
+import { InUse } from '../kit/live/InUse';
+import { defineLiveMode, type Live } from '../kit/live/liveMode';
+import { isUnderWay, Lobby, memberNames } from '../kit/live/Lobby';
+import { Call } from './call';
+
+const useCall = defineLiveMode({
+  mode: 'wifi-call',
+  engine: (meeting) => new Call(meeting, openVoice),
+  activity: { label: 'Wi-Fi call in progress', icon: 'call' },
+  runsOn: true,
+});
+
+function Timer({ startedAt }: { startedAt: number | null }): ReactElement {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const ticking = setInterval(() => setNow(Date.now()), 250);
+    return () => clearInterval(ticking);
+  }, []);
+  return <Reading value={formatClock((now - (startedAt ?? now)) / 1000)} />;
+}
+
+function InCall({ live }: { live: Live<Call> }): ReactElement {
+  const { engine: call, meeting } = live;
+  const { startedAt, muted, otherMuted, speaker } = useObserved(call.state);
+  const name = memberNames(live);
+  return (
+    <ToolScreen
+      footer={
+        <Across>
+          <Button
+            grow
+            icon={muted ? 'mic' : 'mic-off-outline'}
+            kind={muted ? 'primary' : 'plain'}
+            label={muted ? 'Unmute' : 'Mute'}
+            onPress={() => call.setMuted(!muted)}
+          />
+          {speaker !== null && (
+            <Button
+              grow
+              icon={speaker ? 'ear-outline' : 'volume-high-outline'}
+              label={speaker ? 'Earpiece' : 'Speaker'}
+              onPress={() => call.setSpeaker(!speaker)}
+            />
+          )}
+          <Button
+            grow
+            kind="danger"
+            icon="mc:phone-hangup"
+            label="Hang up"
+            onPress={() => meeting.end()}
+          />
+        </Across>
+      }
+    >
+      <InUse
+        icon={muted ? 'mic-off' : 'mic'}
+        warning={!muted}
+        title={muted ? 'Your microphone is off' : 'Your microphone is on'}
+        detail="Encrypted call"
+      />
+      <View style={styles.middle}>
+        <Text variant="title" center>
+          {name}
+        </Text>
+        <Timer startedAt={startedAt} />
+        {otherMuted && <Hint icon="mic-off">{name} is muted</Hint>}
+      </View>
+    </ToolScreen>
+  );
+}
+
+export default function CallScreen(): ReactElement {
+  const { live, start } = useCall();
+  if (isUnderWay(live)) return <InCall live={live} />;
+  return (
+    <Lobby
+      live={live}
+      waiting="Calling"
+      title="Ready to call"
+      message="The other phone rings, and its owner can accept or decline."
+    >
+      <Button grow kind="primary" icon="call" label="Call" onPress={() => start('member')} />
+    </Lobby>
+  );
+}
+
+const styles = StyleSheet.create({ middle: { flexGrow: 1, justifyContent: 'center', gap: 8 } });

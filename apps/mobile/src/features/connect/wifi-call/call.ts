@@ -1,0 +1,60 @@
+import type { OpenVoice, VoiceLine } from '@/device/audio/voice/types';
+import type { Meeting } from '@/runtime/connection/meetings/meeting';
+import { Shown } from '../kit/live/observed';
+import { asBytes, keepsUp, VoiceChannel } from '../kit/live/voice/voiceChannel';
+
+interface CallState {
+  /** Epoch milliseconds, once the line is open. */
+  startedAt: number | null;
+  muted: boolean;
+  otherMuted: boolean;
+  /** Null where there is only one output. */
+  speaker: boolean | null;
+}
+
+export class Call {
+  readonly state = new Shown<CallState>({
+    startedAt: null,
+    muted: false,
+    otherMuted: false,
+    speaker: null,
+  });
+  private readonly channel: VoiceChannel;
+  private line?: VoiceLine;
+
+  constructor(
+    private readonly meeting: Meeting,
+    open: OpenVoice,
+  ) {
+    this.channel = new VoiceChannel(
+      meeting,
+      open,
+      { speaker: false, onFrame: this.transmit },
+      (line) => {
+        this.line = line;
+        this.state.set({ startedAt: Date.now(), speaker: line.setSpeaker ? false : null });
+        void this.channel.setMicrophone(!this.state.get().muted);
+      },
+    );
+    meeting.on('call-audio', (_, bytes) => this.channel.play(bytes));
+    meeting.on('mute', ({ muted }) => this.state.set({ otherMuted: muted }));
+    meeting.onSync((peer) => peer.send('mute', { muted: this.state.get().muted }));
+  }
+
+  setMuted(muted: boolean): Promise<void> {
+    this.state.set({ muted });
+    this.meeting.send('mute', { muted });
+    return this.channel.setMicrophone(!muted);
+  }
+
+  setSpeaker(speaker: boolean): void {
+    this.line?.setSpeaker?.(speaker);
+    this.state.set({ speaker });
+  }
+
+  private readonly transmit = (samples: Int16Array): void => {
+    if (this.state.get().muted) return;
+    for (const peer of this.meeting.members().filter(keepsUp))
+      peer.send('call-audio', {}, asBytes(samples));
+  };
+}

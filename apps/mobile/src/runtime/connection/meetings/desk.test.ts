@@ -1,0 +1,152 @@
+import { gather } from '@/testing/meetings';
+
+const names = (meeting) => meeting.state.get().members.map(({ name }) => name);
+
+test('nothing is heard from a peer until the owner has accepted', async () => {
+  const {
+    host,
+    guests: [guest],
+    settle,
+  } = await gather('Ann');
+  const asking = host.open('control-device', 'viewer');
+  await settle();
+  expect(guest.desk.invites.get()).toMatchObject([{ peerName: 'Host', seat: { part: 'viewer' } }]);
+  expect(asking.state.get()).toMatchObject({ members: [], awaited: ['Ann'] });
+
+  const heard = jest.fn();
+  const lending = guest.open('control-device', 'camera');
+  lending.on('control', heard);
+  await settle();
+  asking.send('control', { action: 'torch' });
+  await settle();
+  expect([names(asking), names(lending), guest.desk.invites.get()]).toEqual([
+    ['Ann'],
+    ['Host'],
+    [],
+  ]);
+  expect(heard).toHaveBeenCalledTimes(1);
+
+  lending.end();
+  host.peer().send('control', { action: 'torch' });
+  await settle();
+  expect(heard).toHaveBeenCalledTimes(1);
+  expect(asking.state.get()).toMatchObject({ ended: true, note: 'Ann left.' });
+});
+
+test('a third phone cannot slip into a meeting of two, by a reply or otherwise', async () => {
+  const {
+    host,
+    guests: [ann, ben],
+    settle,
+  } = await gather('Ann', 'Ben');
+  const camera = host.desk.open(
+    { mode: 'cctv', part: 'camera' },
+    [host.session().peers[0].id],
+    (meeting) => meeting,
+  );
+  ben.peer().send('invite', { mode: 'cctv', part: 'viewer', reply: true });
+  await settle();
+  expect(names(camera)).toEqual([]);
+
+  ann.open('cctv', 'viewer');
+  await settle();
+  const late = ben.open('cctv', 'viewer');
+  await settle();
+  expect(names(camera)).toEqual(['Ann']);
+  expect(late.state.get().note).toBe('Host is busy with another mode.');
+});
+
+test.each([
+  ['declined', 'Ann declined.'],
+  ['no-permission', 'Ann has not allowed the app to use its microphone.'],
+])('a call that is answered with "%s" says so', async (reason, note) => {
+  const {
+    host,
+    guests: [guest],
+    settle,
+  } = await gather('Ann');
+  const call = host.open('wifi-call');
+  await settle();
+  guest.desk.decline(guest.desk.invites.get()[0], reason);
+  await settle();
+  expect(call.state.get()).toMatchObject({ ended: true, note });
+});
+
+test('an unanswered call stops ringing at both ends', async () => {
+  const {
+    host,
+    guests: [guest],
+    clock,
+  } = await gather('Ann');
+  const call = host.open('wifi-call');
+  await clock.pass(46_000);
+  expect(call.state.get().note).toBe('Ann did not answer.');
+  expect(guest.desk.invites.get()).toEqual([]);
+});
+
+test('when both ask for control at once, accepting one request withdraws the other', async () => {
+  const {
+    host,
+    guests: [guest],
+    settle,
+  } = await gather('Ann');
+  const asking = host.open('control-device', 'viewer');
+  guest.open('control-device', 'viewer');
+  await settle();
+  guest.open('control-device', 'camera');
+  await settle();
+  expect([names(asking), host.desk.invites.get()]).toEqual([['Ann'], []]);
+});
+
+test('a short outage keeps a meeting, a hang-up made during one arrives, and a long one ends it', async () => {
+  const {
+    world,
+    host,
+    guests: [guest],
+    clock,
+    settle,
+  } = await gather('Ann');
+  const outage = async (ms, meanwhile = () => {}) => {
+    world.wifi.switchOff();
+    meanwhile();
+    await clock.pass(ms);
+    world.wifi.switchOn();
+    await clock.pass(8000);
+  };
+  let ends = [host.open('wifi-call'), guest.open('wifi-call')];
+  await settle();
+  await outage(3000);
+  expect(ends.map(names)).toEqual([['Ann'], ['Host']]);
+  await outage(3000, () => ends[0].end());
+  expect(ends[1].state.get().note).toBe('Host hung up.');
+  expect(host.desk.invites.get()).toEqual([]);
+
+  ends = [host.open('wifi-call'), guest.open('wifi-call')];
+  await settle();
+  await outage(12_000);
+  expect(ends.map((end) => end.state.get().note)).toEqual([
+    'The connection to Ann was lost.',
+    'The connection to Host was lost.',
+  ]);
+});
+
+test('a group outlasts a guest, invites a late one, and ends with its host', async () => {
+  const {
+    host,
+    guests: [ann],
+    add,
+    settle,
+  } = await gather('Ann');
+  const group = host.open('music-group');
+  ann.open('music-group');
+  const ben = await add('Ben');
+  expect(ben.desk.invites.get()).toHaveLength(1);
+  const bens = ben.open('music-group');
+  void ann.link.leave();
+  await settle();
+  await settle();
+  expect(names(group)).toEqual(['Ben']);
+  group.end();
+  await settle();
+  expect(bens.state.get()).toMatchObject({ ended: true, note: 'Host left.' });
+});

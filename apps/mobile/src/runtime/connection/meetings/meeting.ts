@@ -1,0 +1,110 @@
+import type { Link, LiveEvent, LivePayload, Peer, Unsubscribe } from '@toolkit/link';
+import { Derived, Signal } from '@toolkit/link/observable';
+import type { EndReason, Seat } from './modes';
+
+export interface MeetingState {
+  members: { id: string; name: string }[];
+  /** The names of those invited who have not answered. */
+  awaited: string[];
+  /** Why someone is out, or why it ended. */
+  note: string | null;
+  ended: boolean;
+}
+
+/** This phone's seat in a live mode. Only peers whose owners accepted are heard, or sent anything. */
+export class Meeting {
+  readonly state = new Derived<MeetingState>(() => ({
+    members: this.members().map((peer) => ({ id: peer.id, name: peer.status.get().name })),
+    awaited: [...this.invited.values()].map((peer) => peer.status.get().name),
+    note: this.note,
+    ended: this.ended,
+  }));
+
+  private readonly invited = new Map<string, Peer>();
+  private readonly joined = new Map<string, Peer>();
+  private readonly synced = new Signal<[Peer]>();
+  private readonly cleanups: Unsubscribe[] = [];
+  private note: string | null = null;
+  private ended = false;
+
+  constructor(
+    readonly link: Link,
+    readonly seat: Seat,
+    private readonly tellOthers: (peers: Peer[], reason: EndReason) => void,
+  ) {}
+
+  get isHost(): boolean {
+    return this.link.session.get().role === 'host';
+  }
+
+  members(): Peer[] {
+    return [...this.joined.values()];
+  }
+
+  isMember(peerId: string): boolean {
+    return this.joined.has(peerId);
+  }
+
+  includes(peerId: string): boolean {
+    return this.joined.has(peerId) || this.invited.has(peerId);
+  }
+
+  send<E extends LiveEvent>(event: E, payload: LivePayload<E>): void {
+    for (const peer of this.joined.values()) peer.send(event, payload);
+  }
+
+  on<E extends LiveEvent>(
+    event: E,
+    listener: (payload: LivePayload<E>, bytes: Uint8Array, peer: Peer) => void,
+  ): void {
+    this.onEnd(
+      this.link.on(
+        event,
+        (payload, bytes, peer) => void (this.isMember(peer.id) && listener(payload, bytes, peer)),
+      ),
+    );
+  }
+
+  /** When a member joins, and again after each reconnection, in which messages may have been lost. */
+  onSync(listener: (peer: Peer) => void): void {
+    this.onEnd(this.synced.subscribe(listener));
+  }
+
+  /** Runs at once if it has already ended. */
+  onEnd(cleanup: () => void): void {
+    if (this.ended) cleanup();
+    else this.cleanups.push(cleanup);
+  }
+
+  end(reason: EndReason = 'left', note: string | null = null): void {
+    if (this.ended) return;
+    const peers = [...this.joined.values(), ...this.invited.values()];
+    this.ended = true;
+    this.note = note;
+    this.joined.clear();
+    this.invited.clear();
+    this.tellOthers(peers, reason);
+    for (const cleanup of this.cleanups.splice(0).reverse()) cleanup();
+    this.state.changed();
+  }
+
+  expect(peer: Peer): void {
+    this.invited.set(peer.id, peer);
+    this.state.changed();
+  }
+
+  admit(peer: Peer): void {
+    this.invited.delete(peer.id);
+    this.joined.set(peer.id, peer);
+    this.note = null;
+    this.state.changed();
+    this.synced.emit(peer);
+  }
+
+  drop(peerId: string, note: string): void {
+    this.invited.delete(peerId);
+    this.joined.delete(peerId);
+    this.note = note;
+    this.state.changed();
+  }
+}

@@ -1,0 +1,81 @@
+import type { LivePayload } from '@toolkit/link';
+
+export type Seat = Pick<LivePayload<'invite'>, 'mode' | 'part'>;
+export type Mode = Seat['mode'];
+export type Part = Seat['part'];
+export type EndReason = LivePayload<'hangup'>['reason'];
+
+const COUNTERPARTS: Record<Part, Part> = { camera: 'viewer', viewer: 'camera', member: 'member' };
+
+export const counterpartOf = ({ mode, part }: Seat): Seat => ({ mode, part: COUNTERPARTS[part] });
+
+export const sameSeat = (a: Seat | undefined, b: Seat): boolean =>
+  a?.mode === b.mode && a.part === b.part;
+
+/** Group modes gather round the host and take every guest; the others join two phones. */
+export const isGroupMode = (mode: Mode): boolean =>
+  mode === 'music-group' || mode === 'walkie-talkie';
+
+export const isRealSeat = ({ mode, part }: Seat): boolean =>
+  (mode === 'cctv' || mode === 'control-device') === (part !== 'member');
+
+/** The hardware, and the permission of the same name, that a seat uses. */
+export function inputOf({ mode, part }: Seat): 'camera' | 'microphone' | null {
+  if (part === 'camera') return 'camera';
+  return mode === 'walkie-talkie' || mode === 'wifi-call' ? 'microphone' : null;
+}
+
+/** What an invitation from this seat asks, and what accepting it turns on. */
+export function invitationWords(
+  { mode, part }: Seat,
+  name: string,
+): { title: string; message: string } {
+  if (part === 'camera') {
+    return {
+      title: `${name} offers its camera`,
+      message: 'You will see what it sees. Your own camera stays off.',
+    };
+  }
+  switch (mode) {
+    case 'cctv':
+      return {
+        title: `${name} asks to watch your camera`,
+        message: 'It will see what this phone sees, and can take photos, until you stop.',
+      };
+    case 'control-device':
+      return {
+        title: `${name} asks to control your camera`,
+        message: 'It can see through both cameras, take photos and use the torch, until you stop.',
+      };
+    case 'wifi-call':
+      return { title: `${name} is calling`, message: 'Accepting turns on your microphone.' };
+    case 'walkie-talkie':
+      return {
+        title: `${name} invites you to the walkie-talkie`,
+        message:
+          'Accepting turns on your microphone. You are heard only while you hold the button.',
+      };
+    case 'music-group':
+      return {
+        title: `${name} invites you to Music group`,
+        message: 'The host’s music will play on this phone too.',
+      };
+  }
+}
+
+/** Why the phone in `seat` is out, as the others read it. */
+export function endWords(reason: EndReason, seat: Seat, name: string): string {
+  const input = inputOf(seat) ?? 'sound';
+  const words: Record<EndReason, string> = {
+    left: seat.mode === 'wifi-call' ? `${name} hung up.` : `${name} left.`,
+    declined: `${name} declined.`,
+    busy: `${name} is busy with another mode.`,
+    'no-answer': `${name} did not answer.`,
+    'no-permission': `${name} has not allowed the app to use its ${input}.`,
+    'no-hardware': `${name} has no ${input}.`,
+    interrupted: `A call or another app took over the sound on ${name}.`,
+    failed: `The ${input} on ${name} stopped working.`,
+    lost: `The connection to ${name} was lost.`,
+  };
+  return words[reason];
+}
