@@ -1,4 +1,5 @@
 import { createElement, useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { ScreenLoader, ToolScreenProps } from '@/runtime/descriptor';
 import { Screen } from '@/ui/Screen';
 
@@ -28,5 +29,11 @@ export function LazyScreen({ title, load, item }: Props): ReactElement {
     );
   }, [load, screen]);
 
-  return screen ? createElement(screen, { item }) : <Screen title={title} />;
+  return screen ? (
+    createElement(screen, { item })
+  ) : (
+    <Screen title={title}>
+      <View testID="loading-screen" />
+    </Screen>
+  );
 }

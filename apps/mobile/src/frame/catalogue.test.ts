@@ -1,0 +1,24 @@
+import { descriptors } from '@/testing/descriptors';
+import { searchTools } from './search';
+
+const first = (query) => searchTools(descriptors, query)[0]?.id;
+
+test.each([
+  ['lux', 'light-meter'],
+  ['flashlight', 'torch'],
+  ['FLASHLIHGT', 'torch'],
+  ['compas', 'compass'],
+  ['scribler', 'scribbler'],
+  ['g meter', 'g-meter'],
+  ['wifi call', 'wifi-call'],
+  ['walky talky', 'walkie-talkie'],
+  ['remindres', 'reminders'],
+  ['invoice', 'billing'],
+])('searching for %j finds %s first', (query, id) => expect(first(query)).toBe(id));
+
+test('each tool is the first result for its own title, and nonsense finds nothing', () => {
+  expect(descriptors.filter(({ id, title }) => first(title) !== id).map(({ id }) => id)).toEqual(
+    [],
+  );
+  expect(first('zzqxv')).toBeUndefined();
+});

@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+import { emulateSensors } from './sensors';
+
+/** Options for `newDevice`: all the hardware and permissions that a browser can have. */
+export const WELL_EQUIPPED = {
+  camera: true as const,
+  microphone: true as const,
+  permissions: ['camera', 'microphone', 'geolocation', 'notifications'],
+  geolocation: { latitude: 51.4779, longitude: -0.0015, accuracy: 8 },
+};
+
+export const addSensors = (page: Page) =>
+  emulateSensors(page, {
+    accelerometer: (seconds) => [0.02 * Math.sin(seconds * 40), 0.3, 0.95],
+    gyroscope: [0, 0, 0.1],
+    magnetometer: [12, 18, -40],
+    light: 400,
+  });
+
+export const tilesOf = (page: Page, group: string) =>
+  page.getByRole('heading', { name: group, exact: true }).locator('..').getByRole('button');
