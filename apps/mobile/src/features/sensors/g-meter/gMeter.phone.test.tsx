@@ -7,6 +7,9 @@ import { nativeSensors } from '@/testing/sensors';
 
 jest.mock('@/device/audio/tones', () => ({ beep: jest.fn() }));
 
+// The first run compiles the whole app.
+jest.setTimeout(120_000);
+
 const android = Platform.OS === 'android';
 let timestamp = 5000;
 
