@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { sizeOf, UNIT } from '../ink/geometry';
+import { distanceToSegment, sizeOf, UNIT } from '../ink/geometry';
 import { journalEntry, readJournal } from '../sketch/journal';
 import { Sketch } from '../sketch/Sketch';
 import { curve, desk, line, MARKER, PEN, through } from '../testing/desk';
@@ -166,4 +166,40 @@ test('only the tip of a long stroke is rebuilt as it grows', () => {
     expect(easel.wet.get().tip.d.length).toBeLessThan(2000);
   }
   expect(easel.wet.get().laid[0]).toBe(firstPiece);
+});
+
+test('a slow erase cuts as it goes, and leaves exactly what it did not cover', () => {
+  jest.useFakeTimers();
+  const { easel, draw, press, send, inkAt } = desk();
+  easel.pickUp({ ...PEN, kind: 'rectangle' });
+  draw(line(20, 20, 380, 380));
+  easel.pickUp(eraser(false));
+  const path = curve(150, (share) => ({
+    x: 200 + 90 * Math.cos(share * 14),
+    y: 200 + 90 * Math.sin(share * 9),
+  }));
+  press(path.slice(0, 1));
+  for (const point of path) {
+    send('move', point);
+    jest.advanceTimersByTime(8);
+  }
+  expect(easel.draft.get().add.length).toBeGreaterThan(1);
+  send('up', path[150]);
+  jest.useRealTimers();
+  for (let probe = 0; probe < 2000; probe++) {
+    const point = { x: 90 + ((probe * 166.07) % 220), y: 90 + ((probe * 125.36) % 220) };
+    const gap = Math.min(...path.slice(1).map((to, at) => distanceToSegment(point, path[at], to)));
+    if (Math.abs(gap - 10) > 0.2) expect(inkAt(point.x, point.y)).toBe(gap > 10);
+  }
+});
+
+test('a selection deleted in mid-drag stays deleted', () => {
+  const { easel, draw, press, send, marks } = desk();
+  draw(line(60, 60, 140, 60));
+  easel.pickUp({ kind: 'lasso' });
+  draw([{ x: 100, y: 60 }]);
+  press(line(100, 60, 100, 200));
+  deleteSelection(easel);
+  send('up', { x: 100, y: 200 });
+  expect(marks()).toEqual([]);
 });

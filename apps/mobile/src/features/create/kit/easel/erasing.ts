@@ -11,44 +11,59 @@ export interface EraserTool {
   wholeStrokes: boolean;
 }
 
+/** Cutting takes at most a third of the time, so that the cursor keeps up however dense the ink. */
+const REST_PER_CUT = 2;
+
 export function erase(stage: Stage, tool: EraserTool, first: Point, pixel: number): Action {
   const radius = (tool.size * pixel) / 2;
   const untouched = new Set(stage.marks());
   const pieces = new Set<Mark>();
   const remove: Mark[] = [];
-  let from = first;
-  let latest = first;
+  /** From the last point that was cut. */
+  let path = [first];
+  let resting: ReturnType<typeof setTimeout> | undefined;
 
-  function sweepTo(to: Point): void {
-    const sweep = { from, to, radius };
-    const touched = touchedBy(sweep, [...untouched, ...pieces]);
-    from = to;
+  function sweep(): void {
+    const swept = { path, radius };
+    const touched = touchedBy(swept, [...untouched, ...pieces]);
+    path = path.slice(-1);
     for (const mark of touched) {
       if (untouched.delete(mark)) remove.push(mark);
       pieces.delete(mark);
-      if (!tool.wholeStrokes) for (const piece of cut(mark, sweep)) pieces.add(piece);
+      if (!tool.wholeStrokes) for (const piece of cut(mark, swept)) pieces.add(piece);
     }
     if (touched.length > 0) stage.draft.set({ remove: [...remove], add: [...pieces] });
   }
 
-  function move(to: Point): void {
-    latest = to;
-    stage.eraser.set({ x: to.x, y: to.y, r: radius });
-    // Cutting is the dear part, and steps this short leave no visible corner.
-    if (distance(from, to) > radius / 3) sweepTo(to);
+  function sweepThenRest(): void {
+    const began = Date.now();
+    sweep();
+    resting = setTimeout(
+      () => {
+        resting = undefined;
+        if (path.length > 1) sweepThenRest();
+      },
+      (Date.now() - began) * REST_PER_CUT,
+    );
   }
 
   function withdraw(): void {
+    clearTimeout(resting);
     stage.draft.set(null);
     stage.eraser.set(null);
   }
 
-  move(first);
-  sweepTo(first);
+  stage.eraser.set({ x: first.x, y: first.y, r: radius });
+  sweepThenRest();
   return {
-    move,
+    move(to) {
+      stage.eraser.set({ x: to.x, y: to.y, r: radius });
+      if (distance(path[path.length - 1]!, to) < pixel / 4) return;
+      path.push(to);
+      if (resting === undefined) sweepThenRest();
+    },
     finish() {
-      if (distance(from, latest) > 0) sweepTo(latest);
+      if (path.length > 1) sweep();
       withdraw();
       stage.sketch.edit({ remove, add: [...pieces] });
     },

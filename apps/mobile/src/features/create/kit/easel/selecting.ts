@@ -45,7 +45,7 @@ function drawLoop(stage: Stage, first: Point, pixel: number): Action {
       const [box, radius] = [boxOf(loop), TAP_REACH * pixel];
       stage.selection.set(
         lengthOf(loop) < radius
-          ? touchedBy({ from: first, to: first, radius }, stage.marks()).slice(-1)
+          ? touchedBy({ path: [first], radius }, stage.marks()).slice(-1)
           : stage.marks().filter((mark) => overlap(box, mark.box) && isCaught(mark, loop)),
       );
       stage.loop.set(null);
@@ -78,6 +78,8 @@ function carrySelection(stage: Stage, box: Box, follow: (to: Point) => Partial<C
       const carry = stage.carry.get();
       withdraw();
       if (!carry || (carry.scale === 1 && distance(carry.shift, rest.shift) === 0)) return;
+      // Another finger may have deleted or copied them meanwhile.
+      if (stage.selection.get() !== marks) return;
       const map = (point: Point): Point => carriedPoint(carry, point);
       replaceSelection(
         stage,

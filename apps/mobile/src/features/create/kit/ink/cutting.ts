@@ -14,43 +14,63 @@ import {
   grown,
   overlap,
   side,
+  type Box,
   type Point,
   type Ring,
 } from './geometry';
 import { areaOf, makeMark, type Mark } from './mark';
 import { outline } from './outline';
 
-/** What an eraser covers between two samples. */
+/** What a disc covers as it moves along a path. */
 export interface Sweep {
-  from: Point;
-  to: Point;
+  path: readonly Point[];
   radius: number;
 }
 
 /** Square paper units. A speck this small cannot be seen at any zoom. */
 const DUST = 40;
 
-function reaches({ from, to, radius }: Sweep, a: Point, b: Point): boolean {
-  const crosses =
-    side(from, to, a) * side(from, to, b) < 0 && side(a, b, from) * side(a, b, to) < 0;
-  return (
-    crosses ||
-    distanceToSegment(a, from, to) < radius ||
-    distanceToSegment(from, a, b) < radius ||
-    distanceToSegment(to, a, b) < radius
-  );
+const areas = new WeakMap<Mark, Ring[]>();
+
+/** Kept, since an eraser passes near the same marks many times. */
+function knownArea(mark: Mark): Ring[] {
+  let rings = areas.get(mark);
+  if (!rings) areas.set(mark, (rings = areaOf(mark)));
+  return rings;
+}
+
+function reaches({ path, radius }: Sweep, a: Point, b: Point): boolean {
+  return path.some((to, index) => {
+    const from = path[index - 1] ?? to;
+    return (
+      (side(from, to, a) * side(from, to, b) < 0 && side(a, b, from) * side(a, b, to) < 0) ||
+      distanceToSegment(a, from, to) < radius ||
+      distanceToSegment(to, a, b) < radius
+    );
+  });
+}
+
+function reachesEdge(sweep: Sweep, box: Box, ring: Ring): boolean {
+  let a = ring[ring.length - 1]!;
+  for (const b of ring) {
+    const aside =
+      (a.x < box.left && b.x < box.left) ||
+      (a.x > box.right && b.x > box.right) ||
+      (a.y < box.top && b.y < box.top) ||
+      (a.y > box.bottom && b.y > box.bottom);
+    if (!aside && reaches(sweep, a, b)) return true;
+    a = b;
+  }
+  return false;
 }
 
 /** The marks whose ink, and not merely whose box or centre line, the sweep touches. */
 export function touchedBy(sweep: Sweep, marks: readonly Mark[]): Mark[] {
-  const box = grown(boxOf([sweep.from, sweep.to]), sweep.radius);
+  const box = grown(boxOf(sweep.path), sweep.radius);
   return marks.filter((mark) => {
     if (!overlap(box, mark.box)) return false;
-    const rings = areaOf(mark);
-    return (
-      encloses(rings, sweep.to) ||
-      rings.some((ring) => ring.some((a, index) => reaches(sweep, a, ring[index + 1] ?? ring[0]!)))
-    );
+    const rings = knownArea(mark);
+    return rings.some((ring) => reachesEdge(sweep, box, ring)) || encloses(rings, sweep.path[0]!);
   });
 }
 
@@ -68,23 +88,23 @@ function piecesIn(node: PolyPath64): Ring[][] {
   });
 }
 
+/** A piece keeps its stretch of the spine, which replay follows. */
+function stretchWithin(spine: Mark['spine'], box: Box): Mark['spine'] {
+  const isNear = (at: number): boolean => overlap(box, boxOf(spine.slice(at, at + 2)));
+  let [first, last] = [0, spine.length - 1];
+  while (first < last && !isNear(first)) first++;
+  while (last > first && !isNear(last - 1)) last--;
+  return spine.slice(first, last + 1);
+}
+
 /** What is left of a mark, as one mark for each piece. */
-export function cut(mark: Mark, { from, to, radius: r }: Sweep): Mark[] {
+export function cut(mark: Mark, { path, radius: r }: Sweep): Mark[] {
   const tree = new PolyTree64();
-  const eraser = outline([
-    { ...from, r },
-    { ...to, r },
-  ]);
-  booleanOpWithPolyTree(ClipType.Difference, areaOf(mark), [eraser], tree, FillRule.NonZero);
+  const eraser = outline(path.map(({ x, y }) => ({ x, y, r })));
+  booleanOpWithPolyTree(ClipType.Difference, knownArea(mark), [eraser], tree, FillRule.NonZero);
   return piecesIn(tree).flatMap((rings) => {
     if (area(rings[0]!) < DUST) return [];
-    // A piece keeps its stretch of the spine, which replay follows.
-    const box = boxOf(rings[0]!);
-    const near = mark.spine.map((point, index) =>
-      overlap(box, boxOf([point, mark.spine[index + 1] ?? point])),
-    );
-    const spine = mark.spine.slice(Math.max(0, near.indexOf(true)), near.lastIndexOf(true) + 2);
-    return makeMark({ ...mark, spine, rings });
+    return makeMark({ ...mark, spine: stretchWithin(mark.spine, boxOf(rings[0]!)), rings });
   });
 }
 

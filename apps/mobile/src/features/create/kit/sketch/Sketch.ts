@@ -30,8 +30,8 @@ export const UNDO_DEPTH = 1000;
 export const byOrder = (a: Mark, b: Mark): number => a.order - b.order || a.id - b.id;
 
 export function applied(content: Content, { add = [], remove = [], setup }: Edit): Content {
-  const gone = new Set(remove.map(({ id }) => id));
-  const kept = gone.size > 0 ? content.marks.filter(({ id }) => !gone.has(id)) : content.marks;
+  const gone = new Set([...remove, ...add].map(({ id }) => id));
+  const kept = content.marks.filter(({ id }) => !gone.has(id));
   const added = [...add].sort(byOrder);
   const marks = kept.concat(added);
   const [top, first] = [kept[kept.length - 1], added[0]];
