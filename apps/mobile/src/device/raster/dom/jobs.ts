@@ -8,6 +8,7 @@ import type { GifOrder, PngOrder } from '../types';
 type Surface = OffscreenCanvasRenderingContext2D;
 
 const INNER_IMAGE_MS = 250;
+const LEAVE_IN_PLACE = 1;
 
 async function draw(svg: string, surface: Surface): Promise<void> {
   const image = new Image();
@@ -25,6 +26,22 @@ async function draw(svg: string, surface: Surface): Promise<void> {
   }
 }
 
+/** Only the pixels that changed get a colour; the rest get the palette's last entry, which is clear. */
+function changesFrom(
+  previous: Uint32Array,
+  pixels: Uint32Array,
+): { indexed: Uint8Array; palette: number[][] } {
+  const places: number[] = [];
+  for (let at = 0; at < pixels.length; at++) if (pixels[at] !== previous[at]) places.push(at);
+  const changed = new Uint32Array(places.length);
+  places.forEach((at, index) => (changed[index] = pixels[at]!));
+  const rgba = new Uint8ClampedArray(changed.buffer);
+  const colors = places.length > 0 ? quantize(rgba, 255) : [[0, 0, 0]];
+  const indexed = new Uint8Array(pixels.length).fill(colors.length);
+  applyPalette(rgba, colors).forEach((color, index) => (indexed[places[index]!] = color));
+  return { indexed, palette: [...colors, [0, 0, 0]] };
+}
+
 export const jobs = {
   async png(order: PngOrder): Promise<Bytes> {
     const surface = blankCanvas(order);
@@ -38,6 +55,7 @@ export const jobs = {
     const encoder = GIFEncoder();
     const surface = blankCanvas(order);
     const kept: (Surface | undefined)[] = [];
+    let previous = new Uint32Array(width * height);
     surface.fillStyle = 'white';
     for (const [index, { layers }] of frames.entries()) {
       surface.fillRect(0, 0, width, height);
@@ -46,10 +64,16 @@ export const jobs = {
         if (kept[level]) surface.drawImage(kept[level].canvas, 0, 0);
         if (show) await draw(show, surface);
       }
-      const { data } = surface.getImageData(0, 0, width, height);
-      const palette = quantize(data, 256);
-      const delay = delays[index] ?? 0;
-      encoder.writeFrame(applyPalette(data, palette), width, height, { palette, delay });
+      const pixels = new Uint32Array(surface.getImageData(0, 0, width, height).data.buffer);
+      const { indexed, palette } = changesFrom(previous, pixels);
+      previous = pixels;
+      encoder.writeFrame(indexed, width, height, {
+        palette,
+        delay: delays[index] ?? 0,
+        transparent: index > 0,
+        transparentIndex: palette.length - 1,
+        dispose: LEAVE_IN_PLACE,
+      });
       progress((index + 1) / frames.length);
     }
     encoder.finish();

@@ -25,6 +25,9 @@ export function Surface({ active, onContact, onWheel, onKey }: SurfaceProps): Re
 
     function point(event: PointerEvent): void {
       const phase = PHASES[event.type as keyof typeof PHASES];
+      // Spares each sample a mouse event of its own, and a pass through React's listeners.
+      event.preventDefault();
+      event.stopPropagation();
       if (phase === 'down') {
         corner = surface.getBoundingClientRect();
         surface.setPointerCapture(event.pointerId);

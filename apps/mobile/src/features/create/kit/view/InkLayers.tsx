@@ -68,11 +68,16 @@ interface PiecesProps {
   color: string;
 }
 
+/** A component of its own, so that a piece already laid is not rendered again. */
+function Piece({ d, color }: { d: string; color: string }): ReactElement {
+  return <Path d={d} fill={color} />;
+}
+
 function Pieces({ camera, pieces, color }: PiecesProps): ReactElement {
   return (
     <Layer camera={camera} box={boxAround(pieces)}>
       {pieces.map(({ d }, index) => (
-        <Path key={index} d={d} fill={color} />
+        <Piece key={index} d={d} color={color} />
       ))}
     </Layer>
   );
