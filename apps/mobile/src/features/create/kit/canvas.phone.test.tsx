@@ -9,6 +9,9 @@ import { onEasel } from './sketch/library';
 
 jest.mock('@/device/files', () => require('@/testing/memory/files'));
 
+// The first test also compiles the whole app.
+jest.setTimeout(120_000);
+
 const manager = { fail: jest.fn() };
 const settle = () => act(() => jest.advanceTimersByTimeAsync(20));
 const layOut = (id) =>
