@@ -13,3 +13,8 @@ export function calendarHabits(): { hours24: boolean; mondayFirst: boolean } {
   // Weekdays count from Sunday as 1. A browser gives neither answer.
   return { hours24: uses24hourClock ?? true, mondayFirst: Number(firstWeekday) !== 1 };
 }
+
+/** The user's language, such as "en-GB". */
+export function languageTag(): string {
+  return getLocales()[0].languageTag;
+}

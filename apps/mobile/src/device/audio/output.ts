@@ -1,4 +1,4 @@
-import { holdAudio, type AudioLoss, type AudioPurpose } from './session';
+import { holdAudio, type AudioLoss, type AudioPurpose, type Defer } from './session';
 import { audioSystem } from './system';
 import type { SoundContext } from './system/types';
 
@@ -16,19 +16,22 @@ export interface AudioOutput {
 let shared: SoundContext | undefined;
 let users = 0;
 
+/** For work that already holds the session. */
+export async function attachOutput(defer: Defer): Promise<Omit<AudioOutput, 'close'>> {
+  const context = (shared ??= audioSystem.createContext());
+  defer(() => audioSystem.setRunning(context, --users > 0));
+  users++;
+  await audioSystem.setRunning(context, true);
+  const destination = context.createGain();
+  destination.connect(context.destination);
+  defer(() => destination.disconnect());
+  return { context, destination, latency: () => audioSystem.outputLatency(context) };
+}
+
 /** Claims the session for sound that is scheduled on an audio clock. */
 export function openOutput(
   purpose: AudioPurpose,
   onLost: (reason: AudioLoss) => void,
 ): Promise<AudioOutput> {
-  return holdAudio(purpose, onLost, async (defer) => {
-    const context = (shared ??= audioSystem.createContext());
-    defer(() => audioSystem.setRunning(context, --users > 0));
-    users++;
-    await audioSystem.setRunning(context, true);
-    const destination = context.createGain();
-    destination.connect(context.destination);
-    defer(() => destination.disconnect());
-    return { context, destination, latency: () => audioSystem.outputLatency(context) };
-  });
+  return holdAudio(purpose, onLost, attachOutput);
 }

@@ -1,2 +1,3 @@
 export const decimalMark = () => '.';
 export const prefersImperial = () => false;
+export const languageTag = () => 'en-GB';

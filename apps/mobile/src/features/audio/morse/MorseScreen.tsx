@@ -1,0 +1,94 @@
+import { atom, useAtom } from 'jotai';
+import { useState, type ReactElement } from 'react';
+import * as v from 'valibot';
+import { definePreference } from '@/records/preferences';
+import { NOT_AVAILABLE, useCapabilities } from '@/runtime/capabilities';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { usePreference } from '@/runtime/usePreference';
+import { Button } from '@/ui/Button';
+import { ChoiceRow } from '@/ui/ChoiceRow';
+import { copyText } from '@/ui/copyText';
+import { Across, Section } from '@/ui/layout';
+import { SwitchRow } from '@/ui/Row';
+import { Hint } from '@/ui/states';
+import { TextField } from '@/ui/TextField';
+import { RunButton } from '../kit/RunButton';
+import { useRun } from '../kit/useRun';
+import { encode, MAX_CHARACTERS, parse, timeline, toMorse, toText } from './morse';
+import { sendMarks } from './signal';
+
+const SPEEDS = [5, 8, 12, 15, 20, 25];
+const speed = definePreference('morse.wordsPerMinute', v.picklist(SPEEDS), 12);
+
+/** The field last typed in. The other is its translation. */
+const typedAtom = atom<{ side: 'text' | 'morse'; value: string }>({ side: 'text', value: '' });
+
+export default function MorseScreen(): ReactElement {
+  const [{ side, value }, setTyped] = useAtom(typedAtom);
+  const [wordsPerMinute, setWordsPerMinute] = usePreference(speed);
+  const [sound, setSound] = useState(true);
+  const [torch, setTorch] = useState(false);
+  const hasTorch = useCapabilities().torch;
+
+  const tooLong = value.length > MAX_CHARACTERS;
+  const source = tooLong ? '' : value;
+  const { message, longDash } = side === 'morse' ? parse(source) : { message: encode(source) };
+  const text = side === 'text' ? value : toText(message);
+  const morse = side === 'morse' ? value : toMorse(message);
+  const marks = timeline(message, wordsPerMinute);
+  const run = useRun((end) => sendMarks(marks, { sound, torch }, end));
+
+  return (
+    <ToolScreen
+      footer={
+        <Across>
+          <Button
+            grow
+            icon="copy-outline"
+            label={side === 'text' ? 'Copy Morse' : 'Copy text'}
+            disabled={message.length === 0}
+            onPress={() => copyText(side === 'text' ? morse : text)}
+          />
+          <RunButton run={run} label="Play" disabled={marks.length === 0 || !(sound || torch)} />
+        </Across>
+      }
+    >
+      <TextField
+        multiline
+        label="Text"
+        placeholder="SOS"
+        value={text}
+        onChangeText={(next) => setTyped({ side: 'text', value: next })}
+      />
+      <TextField
+        multiline
+        label="Morse"
+        placeholder="... --- ..."
+        autoCorrect={false}
+        spellCheck={false}
+        autoCapitalize="none"
+        value={morse}
+        style={{ fontSize: 20, fontWeight: '700', letterSpacing: 2 }}
+        onChangeText={(next) => setTyped({ side: 'morse', value: next })}
+      />
+      {tooLong && <Hint tone="danger">That is over 50,000 characters. Translate it in parts.</Hint>}
+      {longDash && <Hint>Each “—” is read as {longDash === 1 ? 'one dash' : 'two dashes'}.</Hint>}
+      <Section>
+        <SwitchRow title="Sound" value={sound} disabled={run.on} onChange={setSound} />
+        <SwitchRow
+          title="Torch"
+          subtitle={hasTorch ? 'Flashes quickly' : NOT_AVAILABLE}
+          value={torch}
+          disabled={run.on || !hasTorch}
+          onChange={setTorch}
+        />
+        <ChoiceRow
+          title="Speed"
+          options={SPEEDS.map((each) => ({ value: each, label: `${each} words a minute` }))}
+          value={wordsPerMinute}
+          onChange={setWordsPerMinute}
+        />
+      </Section>
+    </ToolScreen>
+  );
+}

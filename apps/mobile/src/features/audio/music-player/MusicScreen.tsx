@@ -1,0 +1,117 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatClock } from '@/core/numbers/format';
+import { tracks, type Track } from '@/records/tracks.records';
+import { useRecords } from '@/records/useRecords';
+import { deleteTrack } from '@/runtime/music/library';
+import { ImportProgress, pickTracks } from '@/runtime/music/pickTracks';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Button } from '@/ui/Button';
+import { askToConfirm } from '@/ui/dialogs';
+import { IconButton } from '@/ui/IconButton';
+import { Across, Card } from '@/ui/layout';
+import { List } from '@/ui/List';
+import { Row } from '@/ui/Row';
+import { EmptyState } from '@/ui/states';
+import { Text } from '@/ui/Text';
+import { SeekBar } from '../kit/SeekBar';
+import { music, nextTrack, previousTrack, seekMusic } from './music';
+
+async function removeTrack(track: Track): Promise<void> {
+  const agreed = await askToConfirm({
+    title: `Remove “${track.title}”?`,
+    message: 'The file that you imported it from is not touched.',
+    confirm: 'Remove',
+    danger: true,
+  });
+  if (!agreed) return;
+  if (music.state.item?.id === track.id) music.stop();
+  await deleteTrack(track);
+}
+
+function NowPlaying({ track, playing }: { track: Track; playing: boolean }): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <View testID="now-playing">
+        <Text variant="heading" center numberOfLines={1}>
+          {track.title}
+        </Text>
+        {track.artist ? (
+          <Text variant="helper" tone="faint" center numberOfLines={1}>
+            {track.artist}
+          </Text>
+        ) : null}
+      </View>
+      <SeekBar
+        positionAtom={music.positionAtom}
+        duration={track.durationMs / 1000}
+        onSeek={seekMusic}
+      />
+      <Across style={styles.buttons}>
+        <IconButton look="bare" icon="play-skip-back" label="Previous" onPress={previousTrack} />
+        <IconButton
+          look="filled"
+          size={56}
+          icon={playing ? 'pause' : 'play'}
+          label={playing ? 'Pause' : 'Play'}
+          onPress={() => music.toggle(track)}
+        />
+        <IconButton look="bare" icon="play-skip-forward" label="Next" onPress={nextTrack} />
+      </Across>
+    </Card>
+  );
+}
+
+export default function MusicScreen(): ReactElement {
+  const library = useRecords(tracks);
+  const { item: current, playing } = useAtomValue(music.stateAtom);
+  return (
+    <ToolScreen
+      scroll={false}
+      actions={<IconButton icon="add" label="Import" onPress={pickTracks} />}
+      footer={
+        <>
+          <ImportProgress />
+          {current && <NowPlaying track={current} playing={playing} />}
+        </>
+      }
+    >
+      <List
+        {...library}
+        empty={
+          <EmptyState
+            icon="musical-notes-outline"
+            title="No music yet"
+            message="Import MP3 files to play them offline."
+          >
+            <Button kind="primary" icon="add" label="Import MP3s" onPress={pickTracks} />
+          </EmptyState>
+        }
+        row={(track) => (
+          <Row
+            icon={track.id === current?.id && playing ? 'volume-high' : 'musical-note'}
+            tone={track.id === current?.id ? 'accent' : undefined}
+            title={track.title}
+            subtitle={[formatClock(track.durationMs / 1000), track.artist].filter(Boolean).join(' · ')}
+            onPress={() => music.toggle(track)}
+            trailing={
+              <IconButton
+                look="bare"
+                icon="trash-outline"
+                tone="faint"
+                label={`Remove ${track.title}`}
+                onPress={() => removeTrack(track)}
+              />
+            }
+          />
+        )}
+      />
+    </ToolScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  buttons: { justifyContent: 'center', gap: 24 },
+});

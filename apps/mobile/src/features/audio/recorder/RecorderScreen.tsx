@@ -1,0 +1,118 @@
+import { useAtomValue } from 'jotai';
+import { useEffect, type ReactElement } from 'react';
+import { formatBytes } from '@/core/numbers/format';
+import { bytesPerSecond } from '@/core/sound/wav';
+import { definePreference } from '@/records/preferences';
+import { useRecords } from '@/records/useRecords';
+import { KeptMediaRow, mediaFile } from '@/runtime/KeptMediaRow';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { usePreference } from '@/runtime/usePreference';
+import { Button } from '@/ui/Button';
+import { Across, Card, SectionTitle } from '@/ui/layout';
+import { List } from '@/ui/List';
+import { Segments } from '@/ui/Segments';
+import { EmptyState, Hint } from '@/ui/states';
+import { useActive } from '@/ui/useActive';
+import { Listening } from '../kit/Listening';
+import { SeekBar } from '../kit/SeekBar';
+import { LiveWaveform } from './LiveWaveform';
+import { pauseRecording, record, stopRecording, takeAtom } from './recorder';
+import { ModeSchema, soundRecordings, type Recording } from './recordings.records';
+import { MODES } from './take';
+
+const chosenMode = definePreference('recorder.mode', ModeSchema, 'standard');
+const MODE_OPTIONS = ModeSchema.options.map((value) => ({ value, label: MODES[value].label }));
+const playback: Listening<Recording> = new Listening<Recording>(mediaFile, () => playback.stop());
+
+function describe(mode: Recording['mode']): string {
+  const format = MODES[mode];
+  const size = formatBytes(bytesPerSecond(format) * 60);
+  return `${format.sampleRate / 1000} kHz · ${format.bits} bit · ${size} a minute`;
+}
+
+export default function RecorderScreen(): ReactElement {
+  const saved = useRecords(soundRecordings);
+  const current = useAtomValue(takeAtom);
+  const { item: heard, playing } = useAtomValue(playback.stateAtom);
+  const [mode, setMode] = usePreference(chosenMode);
+  const active = useActive();
+  useEffect(() => (active ? playback.stop : undefined), [active]);
+
+  function start(): Promise<void> {
+    playback.stop();
+    return record(mode);
+  }
+
+  return (
+    <ToolScreen
+      scroll={false}
+      footer={
+        <>
+          {heard && (
+            <Card style={{ paddingTop: 0 }}>
+              <SeekBar
+                positionAtom={playback.positionAtom}
+                duration={heard.durationMs / 1000}
+                onSeek={playback.seek}
+              />
+            </Card>
+          )}
+          {current ? (
+            <Across>
+              <Button
+                grow
+                icon={current.paused ? 'mic' : 'pause'}
+                label={current.paused ? 'Resume' : 'Pause'}
+                onPress={current.paused ? start : () => pauseRecording()}
+              />
+              <Button grow kind="primary" icon="stop" label="Stop" onPress={stopRecording} />
+            </Across>
+          ) : (
+            <Button kind="primary" icon="ellipse" label="Record" onPress={start} />
+          )}
+        </>
+      }
+    >
+      <List
+        {...saved}
+        records={saved.records.filter(({ id }) => id !== current?.take.id)}
+        header={
+          <>
+            <Segments
+              label="Mode"
+              options={current ? MODE_OPTIONS.filter(({ value }) => value === current.take.mode) : MODE_OPTIONS}
+              value={current?.take.mode ?? mode}
+              onChange={setMode}
+            />
+            <LiveWaveform />
+            {current?.paused ? (
+              <Hint tone="caution" icon="pause">
+                {current.why ?? 'Paused.'} What was recorded is saved.
+              </Hint>
+            ) : (
+              <Hint>{describe(current?.take.mode ?? mode)}</Hint>
+            )}
+            <SectionTitle>Recordings</SectionTitle>
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="mic-outline"
+            title="No recordings yet"
+            message="What you record appears here."
+          />
+        }
+        row={(recording) => (
+          <KeptMediaRow
+            media={recording}
+            set={soundRecordings}
+            kind={MODES[recording.mode].label}
+            icon={playing && recording.id === heard?.id ? 'pause' : 'play'}
+            onPress={() => playback.toggle(recording)}
+            onDeleting={playback.stop}
+          />
+        )}
+      />
+    </ToolScreen>
+  );
+}

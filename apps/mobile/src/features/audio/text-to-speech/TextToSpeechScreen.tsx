@@ -1,0 +1,137 @@
+import { atom, useAtom } from 'jotai';
+import { useEffect, useState, type ReactElement } from 'react';
+import * as v from 'valibot';
+import { fileStamp } from '@/core/dates';
+import { UserError } from '@/core/errors';
+import { files } from '@/device/files';
+import { synthesizer } from '@/device/speech';
+import type { Utterance, Voice } from '@/device/speech/types';
+import { definePreference } from '@/records/preferences';
+import { shareFile, temporaryPath } from '@/runtime/share';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { usePreference } from '@/runtime/usePreference';
+import { Button } from '@/ui/Button';
+import { ChoiceRow } from '@/ui/ChoiceRow';
+import { Across, Card, Section } from '@/ui/layout';
+import { attempt } from '@/ui/notices';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Slider } from '@/ui/Slider';
+import { Hint } from '@/ui/states';
+import { TextField } from '@/ui/TextField';
+import { useActive } from '@/ui/useActive';
+import { RunButton } from '../kit/RunButton';
+import { useRun } from '../kit/useRun';
+import { offlineVoices, speakAloud, speakIntoFile } from './speech';
+import { MAX_CHARACTERS } from './splitText';
+
+const NO_VOICE = 'No offline voice is installed. Add one in the system’s speech settings.';
+const chosenVoice = definePreference('speech.voice', v.string(), '');
+const chosenRate = definePreference('speech.rate', v.number(), 1);
+const textAtom = atom('');
+
+interface Saving {
+  fraction: number;
+  cancel: () => void;
+}
+
+async function saveSpeech(utterance: Utterance, show: (saving?: Saving) => void): Promise<void> {
+  const name = `Speech ${fileStamp(Date.now())}.wav`;
+  const path = temporaryPath(name);
+  const stopper = new AbortController();
+  const whole = await speakIntoFile(utterance, path, {
+    signal: stopper.signal,
+    onProgress: (fraction) => show({ fraction, cancel: () => stopper.abort() }),
+  }).finally(() => show());
+  if (whole) await shareFile(await files.open(path, name));
+}
+
+export default function TextToSpeechScreen(): ReactElement {
+  const [text, setText] = useAtom(textAtom);
+  const [voices, setVoices] = useState<Voice[]>();
+  const [voiceId, setVoiceId] = usePreference(chosenVoice);
+  const [rate, setRate] = usePreference(chosenRate);
+  const [saving, setSaving] = useState<Saving>();
+  const voice = voices?.find(({ id }) => id === voiceId) ?? voices?.[0];
+  const tooLong = text.length > MAX_CHARACTERS;
+  const ready = voice !== undefined && text.trim() !== '' && !tooLong;
+  const active = useActive();
+
+  // Looks again on each return, since the user may have been to install a voice.
+  useEffect(() => {
+    if (active) attempt(async () => setVoices(await offlineVoices()));
+  }, [active]);
+
+  function utterance(): Utterance {
+    if (!voice) throw new UserError(NO_VOICE);
+    return { text, voice, rate };
+  }
+  const run = useRun(async (end) => speakAloud(utterance(), end));
+
+  return (
+    <ToolScreen
+      footer={
+        <>
+          {saving && <ProgressBar label="Saving" fraction={saving.fraction} />}
+          <Across>
+            {saving ? (
+              <Button key="cancel" grow label="Cancel" onPress={saving.cancel} />
+            ) : (
+              <Button
+                grow
+                icon="download-outline"
+                label="Save"
+                disabled={!ready || run.on || !synthesizer.writeWav}
+                onPress={() => saveSpeech(utterance(), setSaving)}
+              />
+            )}
+            <RunButton
+              run={run}
+              label="Speak"
+              icon="volume-high"
+              disabled={!ready || Boolean(saving)}
+            />
+          </Across>
+        </>
+      }
+    >
+      <TextField
+        multiline
+        grow
+        label="Text"
+        placeholder="Type or paste what to say"
+        value={text}
+        error={tooLong ? 'That is over 100,000 characters. Take it in parts.' : undefined}
+        onChangeText={setText}
+      />
+      {voices?.length === 0 && <Hint tone="caution">{NO_VOICE}</Hint>}
+      {voices && voice && (
+        <Section>
+          <ChoiceRow
+            title="Voice"
+            options={voices.map(({ id, name, language }) => ({
+              value: id,
+              label: name,
+              detail: language,
+            }))}
+            value={voice.id}
+            onChange={setVoiceId}
+          />
+        </Section>
+      )}
+      <Card>
+        <Slider
+          label="Rate"
+          valueText={`${rate.toFixed(1)}×`}
+          value={rate}
+          min={0.5}
+          max={2}
+          step={0.1}
+          onChange={setRate}
+        />
+      </Card>
+      {!synthesizer.writeWav && (
+        <Hint>A browser cannot save speech to a file. The phone app can.</Hint>
+      )}
+    </ToolScreen>
+  );
+}

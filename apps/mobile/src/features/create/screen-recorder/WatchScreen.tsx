@@ -1,0 +1,41 @@
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect, useState, type ReactElement } from 'react';
+import type { FileSource } from '@/device/files/types';
+import { useRecord } from '@/records/useRecords';
+import type { ToolScreenProps } from '@/runtime/descriptor';
+import { mediaFile } from '@/runtime/KeptMediaRow';
+import { shareFile } from '@/runtime/share';
+import { ToolScreen } from '@/runtime/ToolScreen';
+import { Button } from '@/ui/Button';
+import { EmptyState, Loading } from '@/ui/states';
+import { screenVideos } from './screenVideos.records';
+
+function Video({ file }: { file: FileSource }): ReactElement {
+  const player = useVideoPlayer(file.uri());
+  return <VideoView player={player} contentFit="contain" style={{ flex: 1, minHeight: 0 }} />;
+}
+
+export default function WatchScreen({ item = '' }: ToolScreenProps): ReactElement {
+  const video = useRecord(screenVideos, item);
+  const [file, setFile] = useState<FileSource | null>();
+
+  useEffect(() => {
+    if (video) mediaFile(video).then(setFile, () => setFile(null));
+  }, [video]);
+
+  return (
+    <ToolScreen
+      title={video?.name ?? 'Recording'}
+      scroll={false}
+      footer={file && <Button icon="share-outline" label="Share" onPress={() => shareFile(file)} />}
+    >
+      {video === null || file === null ? (
+        <EmptyState icon="videocam-off-outline" title="This recording is gone" />
+      ) : file ? (
+        <Video file={file} />
+      ) : (
+        <Loading />
+      )}
+    </ToolScreen>
+  );
+}
