@@ -19,7 +19,9 @@ const radio = (page: Page, name: string) => page.getByRole('radio', { name });
 const position = (page: Page) => page.getByTestId('position');
 
 async function act(page: Page, action: string) {
-  await button(page, /^Actions for/).first().click();
+  await button(page, /^Actions for/)
+    .first()
+    .click();
   await button(page, action).click();
 }
 

@@ -9,6 +9,7 @@ const reasons = {
   addPhotos: 'Photos that you take, draw or receive are saved to your library.',
   location: 'Your position gives speed, altitude and coordinates. It stays on this phone.',
   motion: 'Motion data counts your steps and gives the air pressure.',
+  speech: 'Dictation turns what you say into text, on this phone.',
   faceId: 'Face ID unlocks the vault.',
   localNetwork: 'The local network connects this phone to another on the same Wi-Fi.',
 };
@@ -114,6 +115,9 @@ const config: ExpoConfig = {
         disableStaticExternalLibs: true,
       },
     ],
+    ['expo-speech-recognition', { speechRecognitionPermission: reasons.speech }],
+    // On iOS this adds a broadcast extension and an app group, which the signing team must allow.
+    ['react-native-nitro-screen-recorder', { enableCameraPermission: false }],
 
     ['expo-secure-store', { faceIDPermission: reasons.faceId, configureAndroidBackup: false }],
     ['expo-local-authentication', { faceIDPermission: reasons.faceId }],

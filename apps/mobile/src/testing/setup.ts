@@ -55,6 +55,11 @@ Object.assign(require('react-native').NativeModules, {
   RNZeroconf: legacyModule('scan', 'stop', 'registerService', 'unregisterService'),
   TcpSockets: legacyModule('connect', 'listen', 'write', 'close', 'destroy', 'end', 'setNoDelay'),
 });
+jest.mock('expo-speech/build/ExponentSpeech', () => require('./speech').nativeSpeech);
+jest.mock('expo-speech-recognition', () => ({
+  ExpoSpeechRecognitionModule: require('./speech').nativeRecognizer,
+}));
+jest.mock('react-native-nitro-screen-recorder', () => require('./screenRecorder').screenRecorder);
 
 // These need a layout pass, which no test renderer makes.
 jest.mock(

@@ -21,7 +21,9 @@ function leaveWishes({ format, withSound }: CaptureRequest): void {
   const [, shared] =
     Object.entries(Paths.appleSharedContainers).find(([id]) => id.endsWith('.screen-recorder')) ??
     [];
-  new File(shared ?? Paths.cache, 'screen-recording.txt').write(`${format.id} ${Number(withSound)}`);
+  new File(shared ?? Paths.cache, 'screen-recording.txt').write(
+    `${format.id} ${Number(withSound)}`,
+  );
 }
 
 /** One at a time, so that a video is never taken twice. */
@@ -90,7 +92,9 @@ export const screenCapture: ScreenCapture = {
       options: { enableMic: request.withSound },
       onRecordingError({ message }) {
         if (/permission denied/i.test(message)) return unlisten();
-        void end(() => Promise.reject(new UserError(`The screen could not be recorded. ${message}`)));
+        void end(() =>
+          Promise.reject(new UserError(`The screen could not be recorded. ${message}`)),
+        );
       },
     });
   },

@@ -24,7 +24,11 @@ let firstLook: Promise<void> | undefined;
 export const synthesizer: Synthesizer = {
   async voices() {
     if (localVoices().length === 0) await (firstLook ??= voicesLoaded());
-    return localVoices().map(({ voiceURI, name, lang }) => ({ id: voiceURI, name, language: lang }));
+    return localVoices().map(({ voiceURI, name, lang }) => ({
+      id: voiceURI,
+      name,
+      language: lang,
+    }));
   },
   speak: ({ text, voice, rate }) =>
     new Promise((resolve, reject) => {

@@ -10,7 +10,15 @@ interface Props {
 export function VolumeCard({ percent, onChange }: Props): ReactElement {
   return (
     <Card>
-      <Slider label="Volume" valueText={`${percent}%`} value={percent} min={0} max={100} step={1} onChange={onChange} />
+      <Slider
+        label="Volume"
+        valueText={`${percent}%`}
+        value={percent}
+        min={0}
+        max={100}
+        step={1}
+        onChange={onChange}
+      />
     </Card>
   );
 }

@@ -93,7 +93,9 @@ export default function MusicScreen(): ReactElement {
             icon={track.id === current?.id && playing ? 'volume-high' : 'musical-note'}
             tone={track.id === current?.id ? 'accent' : undefined}
             title={track.title}
-            subtitle={[formatClock(track.durationMs / 1000), track.artist].filter(Boolean).join(' · ')}
+            subtitle={[formatClock(track.durationMs / 1000), track.artist]
+              .filter(Boolean)
+              .join(' · ')}
             onPress={() => music.toggle(track)}
             trailing={
               <IconButton

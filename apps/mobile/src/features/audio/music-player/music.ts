@@ -73,7 +73,13 @@ function announce(): void {
     previous: () => attempt(previousTrack),
     seek: (seconds) => attempt(() => seekMusic(seconds)),
   });
-  lockScreen.show({ title, artist, playing, position: music.position(), duration: durationMs / 1000 });
+  lockScreen.show({
+    title,
+    artist,
+    playing,
+    position: music.position(),
+    duration: durationMs / 1000,
+  });
   if (!playing) return;
   endActivity = beginActivity({
     label: title,

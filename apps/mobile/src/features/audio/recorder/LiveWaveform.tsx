@@ -39,7 +39,12 @@ export function LiveWaveform(): ReactElement {
             stroke={colors.faint}
             strokeWidth={2}
           />
-          <Path testID="waveform" d={bars(peaks, unfilled)} stroke={colors.accent} strokeWidth={2} />
+          <Path
+            testID="waveform"
+            d={bars(peaks, unfilled)}
+            stroke={colors.accent}
+            strokeWidth={2}
+          />
         </Svg>
       </Card>
     </>

@@ -80,7 +80,11 @@ export default function RecorderScreen(): ReactElement {
           <>
             <Segments
               label="Mode"
-              options={current ? MODE_OPTIONS.filter(({ value }) => value === current.take.mode) : MODE_OPTIONS}
+              options={
+                current
+                  ? MODE_OPTIONS.filter(({ value }) => value === current.take.mode)
+                  : MODE_OPTIONS
+              }
               value={current?.take.mode ?? mode}
               onChange={setMode}
             />

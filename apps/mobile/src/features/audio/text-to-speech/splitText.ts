@@ -15,7 +15,7 @@ function cutOf(head: string): number {
 
 export function splitText(text: string, limit = PIECE): string[] {
   const pieces: string[] = [];
-  for (let at = 0; at < text.length; ) {
+  for (let at = 0; at < text.length;) {
     const head = text.slice(at, at + limit);
     const cut = at + limit < text.length ? cutOf(head) : head.length;
     pieces.push(head.slice(0, cut).trim());

@@ -1,0 +1,35 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { readWavHeader } from '@/core/sound/wav';
+import { files } from '@/device/files';
+import { soundRecordings } from './recordings.records';
+import { Take } from './take';
+
+const stored = async (take) => Buffer.from(await files.read(`sounds/${take.id}.wav`));
+
+test('a take is written as in format 1, and that file still opens', async () => {
+  const fixture = readFileSync(
+    path.resolve(__dirname, '../../../../../../contracts/stored/v1/files/recording.wav'),
+  );
+  const take = new Take('voice');
+  await take.add(Float32Array.of(0, 0.5, -0.5, 1, -1, 2));
+  await take.flush();
+  expect(await stored(take)).toEqual(fixture);
+  expect(readWavHeader(fixture)).toEqual({
+    dataOffset: 44,
+    format: { sampleRate: 16_000, bits: 16, channels: 1, encoding: 1 },
+  });
+});
+
+test('when the disk fills, every second before it is kept as a whole file', async () => {
+  const take = new Take('high-quality');
+  const second = new Float32Array(48_000).fill(-0.25);
+  await take.add(second);
+  await take.add(second);
+  jest.spyOn(files, 'writeAt').mockRejectedValueOnce(new Error('ENOSPC'));
+  await expect(take.add(second)).rejects.toThrow('ENOSPC');
+  await expect(take.flush()).rejects.toThrow('ENOSPC');
+  const wav = await stored(take);
+  expect([wav.readUInt32LE(40), wav.readIntLE(wav.length - 3, 3)]).toEqual([288_000, -(2 ** 21)]);
+  expect(await soundRecordings.get(take.id)).toMatchObject({ durationMs: 2000, bytes: wav.length });
+});
