@@ -4,7 +4,8 @@ const listeners = new Set<(event) => void>();
 export const screenRecorder = {
   /** The last recording, once the system has finished it. */
   finished: undefined as { path: string; duration: number } | undefined,
-  emit: (reason: 'began' | 'ended') => listeners.forEach((each) => each({ type: 'global', reason })),
+  emit: (reason: 'began' | 'ended') =>
+    listeners.forEach((each) => each({ type: 'global', reason })),
   listening: () => listeners.size,
   addScreenRecordingListener({ listener }) {
     listeners.add(listener);

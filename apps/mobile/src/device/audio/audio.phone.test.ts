@@ -19,7 +19,13 @@ const session = () => AudioManager.setAudioSessionOptions.mock.lastCall[0];
 const measure = (onLost = jest.fn()) =>
   openMicrophone({ purpose: 'measure', sampleRate: 48_000, onSamples: jest.fn(), onLost });
 const call = (options = {}) =>
-  openVoice({ maxQueuedMs: 100, speaker: false, onFrame: jest.fn(), onLost: jest.fn(), ...options });
+  openVoice({
+    maxQueuedMs: 100,
+    speaker: false,
+    onFrame: jest.fn(),
+    onLost: jest.fn(),
+    ...options,
+  });
 
 beforeAll(() => jest.useFakeTimers());
 

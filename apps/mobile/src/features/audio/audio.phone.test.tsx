@@ -21,7 +21,8 @@ const android = Platform.OS === 'android';
 const pass = (ms = 20) => act(() => jest.advanceTimersByTimeAsync(ms));
 const happen = async (event) => (await act(async () => void event()), pass());
 const press = (name) => happen(() => fireEvent.press(screen.getByRole('button', { name })));
-const type = (label, value) => happen(() => fireEvent.changeText(screen.getByLabelText(label), value));
+const type = (label, value) =>
+  happen(() => fireEvent.changeText(screen.getByLabelText(label), value));
 const listening = () => phoneAudio.recorders.filter(({ running }) => running);
 const androidVersion = (version) => jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
 
@@ -46,7 +47,9 @@ test('a phone call pauses a recording, and all that was heard is kept', async ()
 test('music follows the lock screen, and goes on past a track that will not play', async () => {
   const notification = audioApi.PlaybackNotificationManager;
   const shown = () => notification.show.mock.lastCall[0];
-  await importTracks(['One', 'damaged', 'Three'].map((name) => memorySource(`${name}.mp3`, silentMp3(60))));
+  await importTracks(
+    ['One', 'damaged', 'Three'].map((name) => memorySource(`${name}.mp3`, silentMp3(60))),
+  );
   await renderApp('/tool/music-player');
   await press(/^One/);
   expect(shown()).toMatchObject({ title: 'One', state: 'playing' });
@@ -70,7 +73,11 @@ test('music follows the lock screen, and goes on past a track that will not play
 
 test('Mic mode needs a Bluetooth output, and stops however that goes', async () => {
   const own = { id: '1', name: 'Phone', category: android ? 'Built-in Speaker' : 'Speaker' };
-  const box = { id: '2', name: 'Box', category: android ? 'Bluetooth A2DP' : 'BluetoothA2DPOutput' };
+  const box = {
+    id: '2',
+    name: 'Box',
+    category: android ? 'Bluetooth A2DP' : 'BluetoothA2DPOutput',
+  };
   const heard = (node) => Boolean(node && (node.isSpeaker || heard(node.target)));
   phoneAudio.outputs = [own];
   await renderApp('/tool/mic-mode');

@@ -37,21 +37,22 @@ export class Listening<T extends Item> {
     return this.player.position();
   }
 
-  /** Plays an item from its start. If it cannot, the item stays chosen and this rejects. */
-  async start(item: T): Promise<void> {
+  /** Makes an item the current one. False if another was chosen meanwhile. */
+  async load(item: T): Promise<boolean> {
     const choice = ++this.choices;
     store.set(this.stateAtom, { item, playing: this.state.playing });
     const file = await this.fileOf(item);
-    if (choice === this.choices && (await this.player.load(file))) await this.player.play();
+    return choice === this.choices && this.player.load(file);
   }
 
   /** Pauses or resumes the current item, and starts any other. */
   async toggle(item: T): Promise<void> {
     if (item.id === this.state.item?.id) return this.player.playing ? this.pause() : this.resume();
-    await this.start(item).catch((error: unknown) => {
+    const loaded = await this.load(item).catch((error: unknown) => {
       this.stop();
       throw error;
     });
+    if (loaded) await this.resume();
   }
 
   readonly resume = (): Promise<void> => this.player.play();

@@ -20,7 +20,8 @@ test('it also survives a keyboard that joins hyphens and dots, and print’s rai
       const morse = toMorse(encode(text));
       expect(read(morse.replace(/--/g, '—').replace(/\.\.\./g, '…'))).toBe(text);
       expect(read(morse.replace(/\./g, '•').replace(/-/g, '–'))).toBe(text);
-      if (morse.includes('.')) expect(read(morse.replace(/\./g, '·').replace(/-/g, '—'))).toBe(text);
+      if (morse.includes('.'))
+        expect(read(morse.replace(/\./g, '·').replace(/-/g, '—'))).toBe(text);
     }),
     { seed: 2 },
   );

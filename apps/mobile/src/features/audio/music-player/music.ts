@@ -21,11 +21,9 @@ function library(): { list: readonly Track[]; index: number } {
 /** Plays the first of these that can be played. With none, the music stops. */
 async function playFirstOf(candidates: readonly Track[]): Promise<void> {
   for (const track of candidates) {
-    try {
-      return await music.start(track);
-    } catch (error) {
-      notifyError(error);
-    }
+    const loaded = await music.load(track).catch(notifyError);
+    if (loaded) await music.resume();
+    if (loaded !== undefined) return;
   }
   music.stop();
 }

@@ -8,7 +8,10 @@ test('pieces end at a sentence, else at a comma, else at a space', () => {
     'six seven eight',
     'nine ten',
   ]);
-  expect(splitText('今日は晴れです。明日は雨です。', 10)).toEqual(['今日は晴れです。', '明日は雨です。']);
+  expect(splitText('今日は晴れです。明日は雨です。', 10)).toEqual([
+    '今日は晴れです。',
+    '明日は雨です。',
+  ]);
 });
 
 test('no piece is too long or ends in half a character, and nothing but space is lost', () => {

@@ -37,7 +37,10 @@ test('a video is kept whether the app or the system stopped it, even with the ap
 
   await press('Start recording');
   const [{ options, onRecordingError }] = screenRecorder.startGlobalRecording.mock.lastCall;
-  expect([options.enableMic, mockOutside.get('cache/screen-recording.txt')]).toEqual([true, '1080 1']);
+  expect([options.enableMic, mockOutside.get('cache/screen-recording.txt')]).toEqual([
+    true,
+    '1080 1',
+  ]);
   await after(() => onRecordingError({ message: 'Global recording permission denied' }));
   expect(screenRecorder.listening()).toBe(0);
 
