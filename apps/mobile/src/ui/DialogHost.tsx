@@ -46,7 +46,13 @@ function Answers({ question }: { question: OpenQuestion }): ReactElement {
     case 'confirm':
       return (
         <Across>
-          <Button grow label={question.cancel ?? 'Cancel'} onPress={() => question.answer(false)} />
+          {question.cancel !== null && (
+            <Button
+              grow
+              label={question.cancel ?? 'Cancel'}
+              onPress={() => question.answer(false)}
+            />
+          )}
           <Button
             grow
             kind={question.danger ? 'danger' : 'primary'}

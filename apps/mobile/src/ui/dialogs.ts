@@ -19,7 +19,8 @@ interface Asked {
 
 export interface ConfirmQuestion extends Asked {
   confirm: string;
-  cancel?: string;
+  /** Null for a message with nothing to decline. */
+  cancel?: string | null;
   danger?: boolean;
 }
 
