@@ -18,10 +18,10 @@ import { expect, test } from './support/test';
 const radio = (page: Page, name: string) => page.getByRole('radio', { name });
 const position = (page: Page) => page.getByTestId('position');
 
-async function act(page: Page, action: string) {
-  await button(page, /^Actions for/)
-    .first()
-    .click();
+/** Rows are recycled, so their order in the page is not their order on the screen. */
+async function act(page: Page, kind: string, action: string) {
+  const row = button(page, new RegExp(`· ${kind} ·`)).locator('..');
+  await row.getByRole('button', { name: /^Actions for/ }).click();
   await button(page, action).click();
 }
 
@@ -48,8 +48,7 @@ test('each recorder mode keeps the tones that it has room for', async ({ newDevi
     await expect(page.getByTestId('waveform')).toHaveAttribute('d', /v[3-7]\d/);
     if (mode === 'Standard') await shoot(page, 'recorder');
     await button(page, 'Stop').click();
-    await expect(text(page, new RegExp(`· ${mode} ·`))).toBeVisible();
-    const sound = decodeWav((await downloadFrom(page, () => act(page, 'Share'))).bytes);
+    const sound = decodeWav((await downloadFrom(page, () => act(page, mode, 'Share'))).bytes);
     expect(sound).toMatchObject({ sampleRate, bits });
     expect(amplitudeAt(sound, 1000)).toBeCloseTo(0.2, 2);
     const audible = tones.filter((hz) => hz < sampleRate / 2);
@@ -58,17 +57,17 @@ test('each recorder mode keeps the tones that it has room for', async ({ newDevi
     if (mode === 'Voice') expect(amplitudeAt(sound, 4000)).toBeLessThan(0.005);
   }
 
-  await act(page, 'Rename');
+  await act(page, 'Voice', 'Rename');
   await field(page, 'Name').fill('Choir');
   await field(page, 'Name').press('Enter');
   await speaker.take();
   await button(page, /^Choir/).click();
   await expect.poll(async () => amplitudeAt(await speaker.gather(0.3), 1000)).toBeCloseTo(0.2, 1);
   await shoot(page, 'recordings');
-  await act(page, 'Delete');
+  await act(page, 'Voice', 'Delete');
   await expect(text(page, 'Delete “Choir”?')).toBeVisible();
   await button(page, 'Delete').click();
-  await expect(button(page, /^Actions for/)).toHaveCount(2);
+  await expect(text(page, /· Voice ·/)).toBeHidden();
 });
 
 test('a recording goes on after a pause and on other screens, and outlives its tab', async ({
@@ -83,7 +82,7 @@ test('a recording goes on after a pause and on other screens, and outlives its t
   await button(page, 'Recording sound').click();
   await expect(reading(page)).not.toHaveText(/^0:0[012]$/);
   await page.reload();
-  const sound = decodeWav((await downloadFrom(page, () => act(page, 'Share'))).bytes);
+  const sound = decodeWav((await downloadFrom(page, () => act(page, 'Standard', 'Share'))).bytes);
   expect(sound.samples.length / sound.sampleRate).toBeGreaterThan(0.9);
   expect(amplitudeAt(sound, 440)).toBeCloseTo(0.5, 1);
 });
@@ -235,10 +234,10 @@ test('the screen recorder writes each format that it offers', async ({ newDevice
     await page.getByRole('switch', { name: 'Record audio' }).setChecked(withSound);
     await button(page, 'Start recording').click();
     await expect(button(page, 'Stop')).toBeVisible();
+    await page.evaluate('framesDrawn = 0');
     await page.waitForFunction('framesDrawn > 25');
     await button(page, 'Stop').click();
-    await expect(text(page, new RegExp(`· ${format} ·`))).toBeVisible();
-    const { name, bytes } = await downloadFrom(page, () => act(page, 'Share'));
+    const { name, bytes } = await downloadFrom(page, () => act(page, format, 'Share'));
     expect(name).toMatch(new RegExp(`\\.${format}$`, 'i'));
     expect(bytes.subarray(0, 64).includes(format === 'MP4' ? 'ftyp' : 'webm')).toBe(true);
     const sound = await page.evaluate(

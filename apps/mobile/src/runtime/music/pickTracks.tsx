@@ -21,7 +21,7 @@ function tell({ added, known, refused }: ImportResult): void {
     title: `${counted(refused.length, 'file')} could not be imported`,
     message: `${lines.join('\n')}\n\n${summary}.`,
     confirm: 'OK',
-    cancel: 'Close',
+    cancel: null,
   });
 }
 

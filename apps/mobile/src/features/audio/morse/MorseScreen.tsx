@@ -1,5 +1,6 @@
 import { atom, useAtom } from 'jotai';
 import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import * as v from 'valibot';
 import { definePreference } from '@/records/preferences';
 import { NOT_AVAILABLE, useCapabilities } from '@/runtime/capabilities';
@@ -17,6 +18,12 @@ import { useRun } from '../kit/useRun';
 import { encode, MAX_CHARACTERS, parse, timeline, toMorse, toText } from './morse';
 import { sendMarks } from './signal';
 
+// In a proportional font, the gap between letters is lost among the dots.
+const CODE_TYPE = {
+  fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace',
+  fontSize: 20,
+  fontWeight: '700',
+} as const;
 const SPEEDS = [5, 8, 12, 15, 20, 25];
 const speed = definePreference('morse.wordsPerMinute', v.picklist(SPEEDS), 12);
 
@@ -68,7 +75,7 @@ export default function MorseScreen(): ReactElement {
         spellCheck={false}
         autoCapitalize="none"
         value={morse}
-        style={{ fontSize: 20, fontWeight: '700', letterSpacing: 2 }}
+        style={CODE_TYPE}
         onChangeText={(next) => setTyped({ side: 'morse', value: next })}
       />
       {tooLong && <Hint tone="danger">That is over 50,000 characters. Translate it in parts.</Hint>}

@@ -67,7 +67,7 @@ export class Take {
       uri,
       mode,
       createdAt,
-      name: `Recording ${fileStamp(createdAt)}`,
+      name: `Recording ${fileStamp(createdAt).slice(0, -3)}`,
       durationMs: Math.round((total / bytesPerSecond(format)) * 1000),
       bytes: WAV_HEADER_BYTES + total,
     });
