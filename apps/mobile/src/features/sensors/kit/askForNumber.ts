@@ -11,6 +11,8 @@ export async function askForNumber(
   const answer = parse(
     await askForText({
       confirm: 'Save',
+      // The number pads of iOS have no minus key.
+      keyboardType: (rules.min ?? rules.above ?? -1) < 0 ? undefined : 'decimal-pad',
       ...question,
       check(text) {
         const parsed = parse(text);
