@@ -25,6 +25,7 @@ test('what is no MP3 is refused by name, and the rest import in order', async ()
     memorySource('page.mp3', '<html>Not found</html>'),
     memorySource('noise.mp3', noise),
     memorySource('renamed.mp3', wav),
+    memorySource('erased.mp3', Buffer.alloc(20e6, 0xff)),
     memorySource('a.mp3', silentMp3(2, 'Grüße 東京')),
   ]);
   expect(refused.map(({ name }) => name)).toEqual([
@@ -32,6 +33,7 @@ test('what is no MP3 is refused by name, and the rest import in order', async ()
     'page.mp3',
     'noise.mp3',
     'renamed.mp3',
+    'erased.mp3',
   ]);
   expect((await tracks.all()).map(({ title }) => title)).toEqual(['Z side', 'Grüße 東京']);
   expect(added[0].durationMs / 10_000).toBeCloseTo(1, 1);
@@ -55,6 +57,14 @@ test('the tags of an hour-long track cost a few reads', async () => {
   const { readMp3 } = await import('./mp3');
   expect((await readMp3(song)).durationMs / 3_600_000).toBeCloseTo(1, 2);
   expect(read.mock.calls.length).toBeLessThan(6);
+});
+
+test('a long track of varying bit rate with no header is measured frame by frame', async () => {
+  const larger = Buffer.alloc(192);
+  larger.set([0xff, 0xfb, 0x54, 0xc0]);
+  const pair = Buffer.concat([silentMp3(0.024), larger]);
+  const song = memorySource('vbr.mp3', Buffer.alloc(pair.length * 5000, pair));
+  expect((await importTracks([song])).added[0].durationMs).toBe(240_000);
 });
 
 describeWithData('the tinytag samples', () => {

@@ -9,6 +9,8 @@ export interface Mp3Facts {
 }
 
 const WINDOW = 256 * 1024;
+const SPARE_READS = 10_000;
+const MIN_BYTES_PER_READ = 8;
 /** MPEG audio's lowest rate, 8 kbit/s. */
 const MIN_BYTES_PER_SECOND = 1000;
 
@@ -18,7 +20,11 @@ const MIN_BYTES_PER_SECOND = 1000;
  */
 function asBlob(file: FileSource): Blob {
   let held = { start: 0, bytes: new Uint8Array() };
+  let reads = 0;
   async function read(start: number, end: number): Promise<ArrayBuffer> {
+    // In erased storage every byte looks like the start of a frame, and the search would take hours.
+    if (++reads > SPARE_READS + start / MIN_BYTES_PER_READ)
+      throw new Error('No frames were found.');
     if (start < held.start || end > held.start + held.bytes.length) {
       held = { start, bytes: await file.read(start, Math.max(WINDOW, end - start)) };
     }
