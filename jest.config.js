@@ -42,6 +42,7 @@ const nativeSource = [
   '@shopify',
   '@speechmatics',
   'gifted-charts-core',
+  'color',
 ];
 const allExcept = (packages) => [`/node_modules/(?!${packages.join('|')})`];
 

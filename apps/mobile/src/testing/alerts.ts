@@ -35,7 +35,6 @@ export const nativeAlerts = {
     getLastNotificationResponse: () => lastResponse,
     clearLastNotificationResponse: () => void (lastResponse = null),
   },
-  registration: { getRegistrationInfoAsync: async () => null },
 };
 
 export function deliverAlert(identifier: string) {

@@ -98,11 +98,8 @@ jest.mock(
   'expo-notifications/build/NotificationsEmitterModule',
   () => require('./alerts').nativeAlerts.emitter,
 );
-jest.mock(
-  'expo-notifications/build/ServerRegistrationModule',
-  () => require('./alerts').nativeAlerts.registration,
-);
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
+jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
 jest.mock('expo-notifications/build/NotificationCategoriesModule', () => ({}));
 jest.mock('expo-notifications/build/BackgroundNotificationTasksModule', () => ({}));
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./secrets').nativeSecureStore);

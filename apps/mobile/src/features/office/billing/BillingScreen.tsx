@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { report } from '@/device/report';
 import { useRecords } from '@/records/useRecords';
 import { openTool } from '@/runtime/navigation';
 import { ToolScreen } from '@/runtime/ToolScreen';
 import { IconButton } from '@/ui/IconButton';
 import { Segments } from '@/ui/Segments';
-import { products } from './billing.records';
+import { bills, products } from './billing.records';
 import { Catalogue, CreateProduct, editProduct } from './Catalogue';
 import { History } from './History';
 import { DraftFooter, DraftList } from './NewBill';
@@ -16,7 +17,14 @@ const TABS = (['New bill', 'Products', 'History'] as const).map((label) => ({
 
 export default function BillingScreen(): ReactElement {
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('New bill');
-  const anyProducts = useRecords(products).records.length > 0;
+  const { records, status } = useRecords(products);
+  const anyProducts = records.length > 0;
+
+  // Read behind the first screen, so that neither History nor the first save waits for it.
+  useEffect(() => {
+    if (status === 'ready') bills.load().catch(report);
+  }, [status]);
+
   return (
     <ToolScreen
       scroll={false}

@@ -1,3 +1,4 @@
+import { notes } from '@/records/notes.records';
 import type { ToolDescriptor } from '@/runtime/descriptor';
 
 export default {
@@ -10,6 +11,10 @@ export default {
     'Keeps plain text, saved as you type. It has no formatting and holds no pictures.',
     'Export makes a UTF-8 file from the title and any extension that you choose.',
   ],
-  screen: () => import('./NotesScreen'),
+  screen() {
+    // Storage is read while the screen's code loads. A failure shows in the list.
+    notes.load().catch(() => undefined);
+    return import('./NotesScreen');
+  },
   views: { edit: { screen: () => import('./NoteEditor') } },
 } satisfies ToolDescriptor;

@@ -35,12 +35,12 @@ export function ItemRow({ item, now }: { item: ReminderItem; now: number }): Rea
         onPress={toggle}
         style={styles.tick}
       >
-        <View {...inert(true)}>
-          {/* Its tick is always white, which needs the darker accent in both schemes. */}
+        {/* The library's tick is always white, and so is its empty box in a browser. */}
+        <View {...inert(true)} style={!done && [styles.ring, { borderColor: colors.faint }]}>
           <Checkbox
             value={done}
-            color={done ? palettes.light.accent : colors.faint}
-            style={styles.box}
+            color={palettes.light.accent}
+            style={done ? styles.box : styles.unseen}
           />
         </View>
       </Tap>
@@ -51,7 +51,7 @@ export function ItemRow({ item, now }: { item: ReminderItem; now: number }): Rea
           </Text>
           {dueAt !== null && (
             <Text variant="helper" tone={overdue ? 'danger' : 'faint'}>
-              {done ? 'Done' : overdue ? 'Overdue' : 'Due'} · {formatMoment(dueAt)}
+              {done ? 'Was due' : overdue ? 'Overdue' : 'Due'} · {formatMoment(dueAt)}
             </Text>
           )}
         </View>
@@ -64,7 +64,9 @@ export function ItemRow({ item, now }: { item: ReminderItem; now: number }): Rea
 const styles = StyleSheet.create({
   row: { gap: 0 },
   tick: { width: TARGET + 4, minHeight: 52, alignItems: 'center', justifyContent: 'center' },
-  box: { width: 22, height: 22, borderRadius: 6 },
+  box: { width: 22, height: 22, borderRadius: 4 },
+  ring: { borderWidth: 2, borderRadius: 4 },
+  unseen: { width: 18, height: 18, opacity: 0 },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingRight: 12 },
   words: { flex: 1, paddingVertical: 10 },
   done: { textDecorationLine: 'line-through' },

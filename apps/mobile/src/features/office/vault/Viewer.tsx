@@ -1,7 +1,7 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, Platform, StyleSheet, View } from 'react-native';
 import { formatMoment } from '@/core/dates';
 import { messageOf } from '@/core/errors';
 import { formatBytes } from '@/core/numbers/format';
@@ -166,5 +166,5 @@ export function Viewer({ vault, door, item, onClose }: Props): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   player: { width: '100%', height: '100%', borderRadius: radius.card, backgroundColor: '#000000' },
-  controlsOnly: { height: 180 },
+  controlsOnly: { height: Platform.OS === 'web' ? 54 : 180, borderRadius: 27 },
 });

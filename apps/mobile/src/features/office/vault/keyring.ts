@@ -85,7 +85,7 @@ async function wrap(key: Uint8Array, password: string): Promise<Wrapping> {
 
 function refuseDuringLockout({ lockedUntil }: VaultConfig): void {
   if (lockedUntil !== null && lockedUntil > Date.now())
-    throw new Refused('Too many wrong passwords');
+    throw new Refused('Too many tries. Wait 30 seconds');
 }
 
 function afterFailure(config: VaultConfig): VaultConfig {

@@ -1,0 +1,173 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { AppState, Platform } from 'react-native';
+import { files } from '@/device/files';
+import { pass, press } from '@/testing/driving';
+import { nativeGallery } from '@/testing/gallery';
+import { fakeHardware } from '@/testing/hardware';
+import { renderApp } from '@/testing/renderApp';
+import { biometricPrompt, keychain, nativeScreenCapture } from '@/testing/secrets';
+import { importUnderWay } from './importUnderWay';
+import { eraseVault } from './OpenVault';
+// Loaded here, so that a cold transform does not count against a test's time.
+import './VaultScreen';
+
+jest.mock(
+  'expo-crypto/build/ExpoCrypto',
+  () => require('@/device/link/testing/nativeModules').expoCrypto,
+);
+jest.mock(
+  'expo-crypto/build/aes/ExpoCryptoAES',
+  () => require('@/device/link/testing/nativeModules').expoCryptoAes,
+);
+const mockPicker = jest.fn();
+jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({
+  getDocumentAsync: () => mockPicker(),
+}));
+jest.mock('../../../../../../node_modules/expo-image-picker/src/ExponentImagePicker', () => ({
+  launchImageLibraryAsync: () => mockPicker(),
+}));
+
+const android = Platform.OS === 'android';
+const DOCUMENT = 'content://com.android.providers.media.documents/document/video%3A42';
+const ASSET = android ? 'content://media/external/video/media/42' : 'ph://ABC/L0/001';
+const pickedUri = android ? DOCUMENT : `${Paths.cache.uri}ImagePicker/copy.mp4`;
+const gallery = new Set<string>();
+
+Object.assign(nativeGallery.Asset.prototype, {
+  async getFilename() {
+    if (!gallery.has(this.id)) throw new Error('Asset not found');
+    return 'beach.mp4';
+  },
+});
+const deleteAssets = jest.fn(async (assets) => assets.forEach(({ id }) => gallery.delete(id)));
+Object.assign(nativeGallery.Asset, { delete: deleteAssets });
+
+function appGoes(state: string) {
+  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+    listener(state as any);
+}
+
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const until = (words) => screen.findByText(words);
+
+async function createVault() {
+  await renderApp('/tool/vault');
+  await type('New password', 'secret');
+  await type('Repeat password', 'secret');
+  await press('Create vault');
+  await until('The vault is empty');
+}
+
+async function importVideo() {
+  gallery.add(ASSET);
+  new File(pickedUri).parentDirectory.create({ intermediates: true, idempotent: true });
+  new File(pickedUri).write('sand and sea');
+  mockPicker.mockImplementationOnce(async () => {
+    // Android's picker is an activity of its own, so the app leaves the front.
+    if (android) ['background', 'active'].forEach(appGoes);
+    const asset = {
+      uri: pickedUri,
+      name: 'beach.mp4',
+      fileName: 'beach.mp4',
+      size: 12,
+      assetId: 'ABC/L0/001',
+    };
+    return { canceled: false, assets: [asset] };
+  });
+  await press('Import');
+  await press('Photos and videos');
+  await until('Remove 1 original?');
+  expect(gallery.has(ASSET)).toBe(true);
+}
+
+/** As when Android's provider gives no right to delete. */
+function refuseDocumentDelete() {
+  const real = File.prototype.delete;
+  return jest.spyOn(File.prototype, 'delete').mockImplementation(function () {
+    if (this.uri.startsWith('content:')) throw new Error('failed to delete');
+    real.call(this);
+  });
+}
+
+afterEach(() => eraseVault());
+
+test('a gallery video moves in, plays, and is wiped and locked away on backgrounding', async () => {
+  await createVault();
+  expect(nativeScreenCapture.preventScreenCapture).toHaveBeenCalled();
+  expect(fakeHardware.excludeFromBackup).toHaveBeenCalledWith(
+    expect.stringMatching(/toolkit\/vault\/?$/),
+  );
+  expect(keychain.get('app/vault').options).toEqual({ keychainAccessible: 6 });
+
+  await importVideo();
+  await press('Remove');
+  await until(/Originals removed/);
+  expect(new File(pickedUri).exists).toBe(false);
+  // Android's provider deletes the gallery's entry with the document.
+  expect(deleteAssets).toHaveBeenCalledTimes(android ? 0 : 1);
+
+  await press('beach.mp4');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Export' })).toBeEnabled());
+  const [{ name }] = await files.list('tmp/vault');
+  expect(await files.readText(`tmp/vault/${name}/beach.mp4`)).toBe('sand and sea');
+  act(() => appGoes('background'));
+  await until('The vault is locked');
+  expect(await files.list('tmp/vault')).toEqual([]);
+
+  await press('Back');
+  expect(nativeScreenCapture.allowScreenCapture).toHaveBeenCalled();
+});
+
+test('an original is removed through the gallery, kept on request, and named if it stays', async () => {
+  const spy = refuseDocumentDelete();
+  await createVault();
+  await importVideo();
+  await press('Keep');
+  await until('The originals were kept.');
+
+  await importVideo();
+  deleteAssets.mockRejectedValueOnce(new Error('User did not grant write permissions'));
+  await press('Remove');
+  await until(/did not let this app delete “beach.mp4”/);
+
+  await importVideo();
+  await press('Remove');
+  await until(/Originals removed/);
+  expect(gallery.size).toBe(0);
+  spy.mockRestore();
+});
+
+test('biometrics unlock once chosen, and give way to the password when enrolment changes', async () => {
+  const name = `Unlock with ${android ? 'biometrics' : 'Face ID'}`;
+  await createVault();
+  await press('Vault security');
+  await type('Current password', 'secret');
+  fireEvent(await screen.findByLabelText(name), 'valueChange', true);
+  await pass(50);
+  expect(keychain.get('toolkit.biometric/guarded').options.requireAuthentication).toBe(true);
+  await press('Back');
+  await press('Lock');
+
+  biometricPrompt.mockRejectedValueOnce(new Error('User canceled the operation.'));
+  await press(name);
+  expect(screen.getByText('The vault is locked')).toBeTruthy();
+  await press(name);
+  await until('The vault is empty');
+  await press('Lock');
+
+  keychain.delete('toolkit.biometric/guarded');
+  await press(name);
+  await until(/biometrics have changed/);
+  expect(screen.queryByRole('button', { name })).toBeNull();
+});
+
+test('a launch after a kill deletes the picker’s plain copies', async () => {
+  new Directory(Paths.cache, 'ImagePicker').create({ idempotent: true });
+  const copy = new File(Paths.cache, 'ImagePicker', 'left.jpg');
+  copy.write('private');
+  await importUnderWay.set(true);
+  await renderApp('/');
+  await pass(50);
+  expect([copy.exists, importUnderWay.get()]).toEqual([false, false]);
+});
