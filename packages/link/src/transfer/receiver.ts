@@ -1,5 +1,4 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
-import type { FileErrorCode } from '../errors';
 import { safeFileName, safeRelativePath } from '../fileNames';
 import { CHUNK_BYTES, type Message, type Payload, type SliceHead } from '../wire/messages';
 import { checksumOf } from './chunks';
