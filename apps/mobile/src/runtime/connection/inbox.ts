@@ -14,7 +14,12 @@ export function createInbox(partsFolder: string, shelf: () => Shelf): Inbox {
         modifiedAt,
       })),
     readPart: (key, offset, length) => files.read(pathOf(key), offset, length),
-    writePart: (key, offset, bytes) => files.writeAt(pathOf(key), offset, bytes),
+    async writePart(key, offset, bytes) {
+      // Making a deleted part afresh would leave a hole where its first chunks were.
+      if (offset > 0 && ((await files.size(pathOf(key))) ?? 0) < offset)
+        throw new Error('The part was cut short.');
+      await files.writeAt(pathOf(key), offset, bytes);
+    },
     removePart: (key) => files.remove(pathOf(key)),
     list: (folders) => shelf().list(folders),
     finish: (key, destination) => shelf().place(pathOf(key), destination),
