@@ -3,7 +3,7 @@ import type { ToolDescriptor } from '@/runtime/descriptor';
 
 type Searchable = Pick<ToolDescriptor, 'title' | 'words'>;
 
-const TYPO_TOLERANCE = 0.34;
+const TYPO_TOLERANCE = 0.4;
 
 const simplified = (text: string): string => text.toLowerCase().replace(/-/g, '');
 
@@ -16,6 +16,7 @@ export function searchTools<T extends Searchable>(tools: readonly T[], query: st
     return terms.every((term) => words.includes(` ${term}`));
   };
   const exact = new Set([
+    ...tools.filter(({ title }) => simplified(title).startsWith(terms.join(' '))),
     ...tools.filter(({ title }) => hasAll([title])),
     ...tools.filter(({ title, words }) => hasAll([title, ...words])),
   ]);

@@ -3,7 +3,6 @@ import 'react-native-gesture-handler/jestSetup';
 // Each stand-in sits at the native boundary, so the libraries' own JavaScript runs.
 jest.mock('@/device/hardware', () => ({ hardware: () => require('./hardware').fakeHardware }));
 jest.mock('@/device/ids', () => require('./memory/ids'));
-jest.mock('@/frame/descriptors', () => require('./descriptors'));
 require('react-native-mmkv-storage/jest/dist/jest/memoryStore').mock();
 jest.mock(
   'expo-sensors/build/ExponentAccelerometer',

@@ -1,7 +1,7 @@
-import { descriptors } from '@/testing/descriptors';
+import { tools } from './catalogue';
 import { searchTools } from './search';
 
-const first = (query) => searchTools(descriptors, query)[0]?.id;
+const first = (query) => searchTools(tools, query)[0]?.id;
 
 test.each([
   ['lux', 'light-meter'],
@@ -17,8 +17,6 @@ test.each([
 ])('searching for %j finds %s first', (query, id) => expect(first(query)).toBe(id));
 
 test('each tool is the first result for its own title, and nonsense finds nothing', () => {
-  expect(descriptors.filter(({ id, title }) => first(title) !== id).map(({ id }) => id)).toEqual(
-    [],
-  );
+  expect(tools.filter(({ id, title }) => first(title) !== id).map(({ id }) => id)).toEqual([]);
   expect(first('zzqxv')).toBeUndefined();
 });
