@@ -29,6 +29,9 @@ const FORMAT_NAMES: Record<string, string> = {
   UPCA: 'UPC-A',
 };
 
+/** In a picture this small, bars may be a pixel or two wide, and read only once enlarged. */
+const SMALL_AREA = 640 * 480;
+
 let prepared = false;
 
 const ShortFormSchema = v.object({ UPCE: v.string() });
@@ -49,7 +52,10 @@ export const jobs = {
       prepareZXingModule({ overrides: { wasmBinary: (await asset('reader')).buffer } });
       prepared = true;
     }
-    const found = await readBarcodes(await decodePixels(image), OPTIONS);
+    const pixels = await decodePixels(image);
+    let found = await readBarcodes(pixels, OPTIONS);
+    if (found.length === 0 && pixels.width * pixels.height <= SMALL_AREA)
+      found = await readBarcodes(await decodePixels(image, 2), OPTIONS);
     return found.map(asPrinted);
   },
 };

@@ -17,11 +17,11 @@ export async function encodeJpeg(
   return { bytes, width: canvas.width, height: canvas.height };
 }
 
-export async function decodePixels(bytes: Bytes): Promise<ImageData> {
+export async function decodePixels(bytes: Bytes, enlargement = 1): Promise<ImageData> {
   const bitmap = await createImageBitmap(new Blob([bytes]));
-  const { width, height } = bitmap;
-  const context = blankCanvas(bitmap);
-  context.drawImage(bitmap, 0, 0);
+  const [width, height] = [bitmap.width * enlargement, bitmap.height * enlargement];
+  const context = blankCanvas({ width, height });
+  context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
   return context.getImageData(0, 0, width, height);
 }
