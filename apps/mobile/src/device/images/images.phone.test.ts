@@ -14,7 +14,10 @@ jest.mock('expo-image-manipulator/src/NativeImageManipulatorModule', () => ({
       resize: (next) => ((size = next), context),
       async renderAsync() {
         if (uri.includes('torn')) throw new Error('Could not load the image');
-        const saveAsync = async ({ format }) => (mockSaved.write(format), { ...size, uri: mockSaved.uri });
+        const saveAsync = async ({ format }) => (
+          mockSaved.write(format),
+          { ...size, uri: mockSaved.uri }
+        );
         return { ...size, release: mockReleased, saveAsync };
       },
     };
@@ -45,14 +48,17 @@ const photo = (name, mimeType) => ({ name, mimeType, uri: () => `file:///picked/
 test.each([
   ['a.heic', 'image/heic', 'jpeg'],
   ['a.png', 'image/png', 'jpg 50: png on 1,1,1'],
-])('%s becomes a smaller JPEG, on white if it may be clear, leaving nothing behind', async (name, type, content) => {
-  mockReleased.mockClear();
-  const { bytes, ...size } = await images.uprightJpeg(photo(name, type), ORDER);
-  expect(size).toEqual({ width: 1800, height: 2400 });
-  expect(new TextDecoder().decode(bytes)).toBe(content);
-  expect(mockSaved.exists).toBe(false);
-  expect(mockReleased).toHaveBeenCalledTimes(3);
-});
+])(
+  '%s becomes a smaller JPEG, on white if it may be clear, leaving nothing behind',
+  async (name, type, content) => {
+    mockReleased.mockClear();
+    const { bytes, ...size } = await images.uprightJpeg(photo(name, type), ORDER);
+    expect(size).toEqual({ width: 1800, height: 2400 });
+    expect(new TextDecoder().decode(bytes)).toBe(content);
+    expect(mockSaved.exists).toBe(false);
+    expect(mockReleased).toHaveBeenCalledTimes(3);
+  },
+);
 
 test('an unreadable image is named in a message for the user', async () => {
   const error = await images.uprightJpeg(photo('torn.jpg', 'image/jpeg'), ORDER).catch((e) => e);
