@@ -20,7 +20,7 @@ import { Walkie } from './walkie';
 const useWalkie = defineLiveMode({
   mode: 'walkie-talkie',
   engine: (meeting) => new Walkie(meeting, openVoice, systemClock, deviceName()),
-  activity: { label: 'Walkie-talkie microphone is ready', icon: 'mic' },
+  activity: { label: 'Walkie-talkie is on', icon: 'radio' },
   opensAs: 'member',
 });
 
@@ -34,8 +34,10 @@ function TalkButton({ walkie }: { walkie: Walkie }): ReactElement {
   const free = ready && talker === null;
   const tone = talking ? 'onAccent' : free ? 'accent' : 'faint';
 
-  // No finger lifts if the screen goes away under it.
-  useEffect(() => (active ? () => walkie.release() : undefined), [active, walkie]);
+  useEffect(() => {
+    walkie.setInView(active);
+    return () => walkie.setInView(false);
+  }, [active, walkie]);
 
   return (
     <View style={styles.middle}>

@@ -8,7 +8,7 @@ export default {
   words: ['push to talk', 'ptt', 'radio', 'voice', 'intercom'],
   help: [
     'Hold the button to speak to every phone in the group, one person at a time. It reaches only as far as your Wi-Fi, and the host must take part.',
-    'The microphone stays ready while this screen is open, so that your first word is not cut. Nothing is sent or kept unless you hold the button.',
+    'The microphone stays ready while this screen shows, so that your first word is not cut. Nothing is sent or kept unless you hold the button.',
   ],
   needs: ['microphone'],
   usesLink: true,

@@ -54,3 +54,20 @@ test('of two who press together one talks, and a talker who falls silent frees t
   await clock.pass(1100);
   expect(host.walkie.state.get().talker).toBeNull();
 });
+
+test('out of view the microphone is off and the turn is given up, but others are still heard', async () => {
+  const {
+    phones: [host, ann],
+    settle,
+  } = await onAir();
+  host.walkie.press();
+  host.line.say(1);
+  host.walkie.setInView(false);
+  await settle();
+  expect([host.line.microphoneOn, ann.walkie.state.get().talker]).toEqual([false, null]);
+  ann.walkie.press();
+  ann.line.say(2);
+  host.walkie.setInView(true);
+  await settle();
+  expect([host.line.microphoneOn, host.line.heard]).toEqual([true, [2]]);
+});

@@ -23,6 +23,7 @@ export class Walkie {
   private readonly channel: VoiceChannel;
   private recent: Int16Array[] = [];
   private framesToSend = 0;
+  private inView = true;
   private floor?: { peerId: string; cancelTimeout: () => void };
 
   constructor(
@@ -32,7 +33,7 @@ export class Walkie {
     private readonly ownName: string,
   ) {
     this.channel = new VoiceChannel(meeting, open, { speaker: true, onFrame: this.onFrame }, () => {
-      void this.channel.setMicrophone(true).then(() => this.state.set({ ready: true }));
+      void this.channel.setMicrophone(this.inView).then(() => this.state.set({ ready: true }));
     });
     meeting.on('ptt-audio', this.hear);
     meeting.onEnd(() => this.floor?.cancelTimeout());
@@ -49,6 +50,17 @@ export class Walkie {
   release(): void {
     this.framesToSend = Math.min(this.framesToSend, FRAMES_AFTER);
     this.state.set({ talking: false });
+  }
+
+  /** Out of view nobody can press the button, so the microphone is off. The others are still heard. */
+  setInView(inView: boolean): void {
+    this.inView = inView;
+    void this.channel.setMicrophone(inView);
+    if (inView) return;
+    if (this.framesToSend > 0) this.pass({ talker: this.ownName, last: true }, new Uint8Array(0));
+    this.framesToSend = 0;
+    this.recent = [];
+    this.release();
   }
 
   private pass(payload: LivePayload<'ptt-audio'>, bytes: Uint8Array, from?: Peer): void {

@@ -150,3 +150,61 @@ test('a group outlasts a guest, invites a late one, and ends with its host', asy
   await settle();
   expect(bens.state.get()).toMatchObject({ ended: true, note: 'Host left.' });
 });
+
+test('a walkie-talkie ends with its last guest, though another has not answered', async () => {
+  const {
+    host,
+    guests: [ann, ben],
+    settle,
+  } = await gather('Ann', 'Ben');
+  const group = host.open('walkie-talkie');
+  const anns = ann.open('walkie-talkie');
+  await settle();
+  anns.end();
+  await settle();
+  expect(group.state.get()).toMatchObject({ ended: true, note: 'Ann left.' });
+  expect(ben.desk.invites.get()).toEqual([]);
+});
+
+test('a phone that slept through a lost connection is told on its return', async () => {
+  const {
+    world,
+    host,
+    guests: [guest],
+    clock,
+    settle,
+  } = await gather('Ann');
+  const [camera, viewer] = [host.open('cctv', 'camera'), guest.open('cctv', 'viewer')];
+  await settle();
+  // As when Android pauses the app's timers.
+  host.peer().cancelTick();
+  world.wifi.switchOff();
+  await clock.pass(12_000);
+  expect([camera, viewer].map((end) => end.state.get().ended)).toEqual([false, true]);
+  world.wifi.switchOn();
+  await clock.pass(8000);
+  expect(camera.state.get().note).toBe('The connection to Ann was lost.');
+});
+
+test('a reconnection while it rings does not repeat the last call’s hang-up', async () => {
+  const {
+    world,
+    host,
+    guests: [guest],
+    clock,
+    settle,
+  } = await gather('Ann');
+  host.open('wifi-call');
+  const first = guest.open('wifi-call');
+  await settle();
+  first.end();
+  await settle();
+  const second = host.open('wifi-call');
+  await settle();
+  world.wifi.switchOff();
+  await clock.pass(5000);
+  world.wifi.switchOn();
+  await clock.pass(8000);
+  expect(second.state.get()).toMatchObject({ ended: false, awaited: ['Ann'] });
+  expect(guest.desk.invites.get()).toHaveLength(1);
+});

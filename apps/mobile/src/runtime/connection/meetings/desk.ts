@@ -4,6 +4,7 @@ import { Meeting } from './meeting';
 import {
   counterpartOf,
   endWords,
+  inputOf,
   isGroupMode,
   isRealSeat,
   sameSeat,
@@ -120,6 +121,8 @@ export class MeetingDesk {
     if (reply || this.current?.members().length) {
       peer.send('hangup', { ...mine, reason: reply ? 'left' : 'busy' });
     } else if (!sameSeat(this.waiting.get(peer.id)?.seat, seat)) {
+      // An earlier hang-up, said again after a reconnection, would end this new invitation.
+      if (!this.current?.includes(peer.id)) this.lastWord.delete(peer.id);
       this.waiting.set(peer.id, { peerId: peer.id, peerName: peer.status.get().name, seat });
       this.invites.changed();
     }
@@ -138,9 +141,18 @@ export class MeetingDesk {
       counterpartOf(meeting.seat),
       this.known.get(peerId)?.name ?? 'The other phone',
     );
-    this.lastWord.delete(peerId);
+    const { seat } = meeting;
+    const wasMember = meeting.isMember(peerId);
+    const peer = this.link.peer(peerId);
+    // A phone whose timers were paused has not noticed the silence, and must be told on its return.
+    if (peer && reason === 'lost') this.sayOut(peer, seat, reason);
+    else this.lastWord.delete(peerId);
     meeting.drop(peerId, note);
-    if (!(isGroupMode(meeting.seat.mode) && meeting.isHost)) meeting.end('left', note);
+    const { members, awaited } = meeting.state.get();
+    // A host's music plays on alone, but its microphone must not stay on for nobody.
+    const isDeserted = members.length === 0 && (wasMember || awaited.length === 0);
+    if (!(isGroupMode(seat.mode) && meeting.isHost) || (isDeserted && inputOf(seat)))
+      meeting.end('left', note);
   }
 
   private onSession(): void {

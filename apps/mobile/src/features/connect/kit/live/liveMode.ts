@@ -60,7 +60,8 @@ async function whomToInvite(mode: Mode): Promise<string[]> {
 /** Holds the link's small slices, the display and the bar for as long as the meeting lasts. */
 function holdFor<Engine>(meeting: Meeting, { mode, activity, runsOn }: LiveMode<Engine>): void {
   meeting.onEnd(beginActivity({ ...activity, tool: mode, stop: () => meeting.end() }));
-  if (runsOn) meeting.onEnd(keepRunning());
+  // Without it Android pauses timers in the background, and a lost link would never close the line.
+  if (runsOn || inputOf(meeting.seat) === 'microphone') meeting.onEnd(keepRunning());
   if (mode !== 'music-group') meeting.onEnd(keepAwake());
   meeting.onSync((peer) => meeting.onEnd(peer.holdLive()));
 }
