@@ -77,9 +77,9 @@ test('the voice line gives whole frames only while its microphone is on', async 
   await line.setMicrophone(false);
   speak();
   expect(onFrame.mock.calls).toEqual([[spoken.slice(0, 320)], [spoken.slice(320, 640)]]);
-  expect(audioApi.RecordingNotificationManager.show).toHaveBeenCalledTimes(
-    Platform.OS === 'android' ? 1 : 0,
-  );
+  const { show, hide } = audioApi.RecordingNotificationManager;
+  for (const step of [show, hide])
+    expect(step).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 
   line.play(spoken.subarray(100));
   const played = Buffer.concat(nativeVoice.playPCMData.mock.calls.map(([bytes]) => bytes));
@@ -110,6 +110,10 @@ test('the player pauses for a call and resumes, but stays paused once unplugged'
   }
   const hangUp = () => phoneAudio.emit('interruption', { type: 'ended', shouldResume: true });
   expect(await playsAfter(() => undefined)).toBe(true);
+  AudioManager.setAudioSessionActivity.mockClear();
+  expect(await playsAfter(() => player.pause({ briefly: true }))).toBe(false);
+  expect(await playsAfter(() => player.play())).toBe(true);
+  expect(AudioManager.setAudioSessionActivity).not.toHaveBeenCalledWith(false);
   expect(await playsAfter(phoneAudio.ring)).toBe(false);
   expect(await playsAfter(hangUp)).toBe(true);
   expect(await playsAfter(native.pause)).toBe(false);

@@ -81,8 +81,10 @@ export class FilePlayer {
     }
   }
 
-  pause(): void {
+  /** `briefly` keeps the session, which iOS would not give back to an app behind the lock screen. */
+  pause({ briefly = false } = {}): void {
     this.halt();
+    if (briefly) return;
     this.release?.();
     this.release = undefined;
   }

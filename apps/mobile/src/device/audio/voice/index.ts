@@ -49,7 +49,6 @@ export const openVoice: OpenVoice = ({ onFrame, maxQueuedMs, speaker, onLost }) 
     native.setSpeaker(speaker);
 
     let cut: ((bytes: Uint8Array) => void) | undefined;
-    let background: Promise<void> | undefined;
     let open = true;
     const subscriptions = [
       native.addListener('onMicrophoneData', ({ data }) => cut?.(data)),
@@ -62,6 +61,11 @@ export const openVoice: OpenVoice = ({ onFrame, maxQueuedMs, speaker, onLost }) 
       for (const subscription of subscriptions) subscription.remove();
     });
 
+    // Android's notification says that the microphone is on, so it shows only while that is true.
+    const notice: (() => unknown)[] = [];
+    const hideNotice = (): Promise<unknown> => Promise.all(notice.splice(0).map((undo) => undo()));
+    defer(hideNotice);
+
     return {
       async setMicrophone(on) {
         if (!open || on === Boolean(cut)) return;
@@ -71,8 +75,9 @@ export const openVoice: OpenVoice = ({ onFrame, maxQueuedMs, speaker, onLost }) 
           throw new UserError(MICROPHONE_BUSY, { cause });
         }
         cut = on ? frameCutter(onFrame) : undefined;
-        // Android allows this only once the microphone's permission is granted.
-        if (on) await (background ??= listenInBackground('Talking', defer, lose));
+        await (on
+          ? listenInBackground('Talking', (undo) => notice.push(undo), lose)
+          : hideNotice());
       },
       play(samples) {
         // Android drops whole pieces from a full queue, so none may be longer than a frame.

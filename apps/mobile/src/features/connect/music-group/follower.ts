@@ -16,7 +16,7 @@ export function positionAt({ ms, at, playing }: Timeline, hostNow: number): numb
 export interface Player {
   playing: boolean;
   play: () => Promise<void>;
-  pause: () => void;
+  pause: (how?: { briefly: boolean }) => void;
   seek: (seconds: number) => Promise<void>;
   position: () => number;
   duration: () => number;
@@ -61,7 +61,7 @@ export class Follower {
     const ms = positionAt(timeline, startAt);
     if (ms >= this.player.duration() * 1000) return this.player.pause();
     const { turn } = this;
-    this.player.pause();
+    this.player.pause({ briefly: true });
     this.player.setRate(1);
     this.player.seek(ms / 1000).then(() => {
       if (turn === this.turn)
