@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Images, NativeNitroImage, type Image } from 'react-native-nitro-image';
 import type { LivePictureView } from './types';
 
-/** The view may still be drawing a picture for a frame or two after it was replaced. */
-const PICTURES_KEPT = 4;
+/** A second's worth. Android crashes on drawing a freed bitmap, and its view can lag that far behind. */
+const PICTURES_KEPT = 30;
 
 export const LivePicture: LivePictureView = ({ ref }) => {
   const [image, setImage] = useState<Image>();

@@ -11,6 +11,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Across } from '@/ui/layout';
 import { Hint } from '@/ui/states';
 import { radius } from '@/ui/theme';
+import { useActive } from '@/ui/useActive';
 import { InUse } from '../InUse';
 import type { RemoteCamera } from './remoteCamera';
 
@@ -23,6 +24,8 @@ interface Props {
 export function ViewerEnd({ meeting, remote, owner }: Props): ReactElement {
   const { camera, fault } = useObserved(remote.state);
   const { ready = false, facing, torch, hasTorch, canSwitch } = camera ?? {};
+  // Out of view nothing is decoded, and a second copy of this screen does not keep the picture.
+  const active = useActive();
   const isControl = meeting.seat.mode === 'control-device';
 
   async function takePhoto(): Promise<void> {
@@ -83,7 +86,7 @@ export function ViewerEnd({ meeting, remote, owner }: Props): ReactElement {
         aria-label="Live picture"
         style={[styles.picture, !ready && styles.stale]}
       >
-        <LivePicture ref={(picture) => remote.showOn(picture)} />
+        {active && <LivePicture ref={(picture) => remote.showOn(picture)} />}
       </View>
     </ToolScreen>
   );
