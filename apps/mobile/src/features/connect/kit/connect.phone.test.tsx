@@ -17,6 +17,14 @@ const mockPlatform = () => ({
   cipher: testCipher,
 });
 jest.mock('@/device/link', () => ({ linkPlatform: mockPlatform() }));
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const requireNativeModule = (name) =>
+    name === 'ExpoTwoWayAudio'
+      ? require('@/testing/speech').nativeVoice
+      : expo.requireNativeModule(name);
+  return { ...expo, requireNativeModule };
+});
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
