@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import { report } from './report';
 
@@ -5,7 +6,7 @@ const OPTIONS = {
   taskName: 'link',
   taskTitle: 'Connected to another phone',
   taskDesc: 'Toolkit keeps working with the screen off.',
-  taskIcon: { name: 'ic_launcher', type: 'mipmap' },
+  taskIcon: { name: 'notification_icon', type: 'drawable' },
   foregroundServiceType: ['connectedDevice' as const],
 };
 
@@ -27,11 +28,21 @@ function change(by: number): void {
   steps = steps.then(matchHolds).catch(report);
 }
 
+// iOS ends the task once its time is up, which the library goes on counting as running.
+BackgroundService.on('expiration', () => {
+  steps = steps.then(() => BackgroundService.stop()).catch(report);
+});
+
 /**
  * Keeps the link running with the screen off until the returned function is called: by a foreground
  * service on Android, and for the half minute or so that iOS grants.
  */
 export function keepRunning(): () => void {
   change(1);
-  return () => change(-1);
+  // Each return to the app renews a task that has expired, or that Android refused to start.
+  const returns = AppState.addEventListener('change', (state) => state === 'active' && change(0));
+  return () => {
+    returns.remove();
+    change(-1);
+  };
 }

@@ -1,5 +1,7 @@
 import { deviceName, modelName } from 'expo-device';
+import { Platform } from 'react-native';
 
 export function systemDeviceName(): string {
-  return deviceName ?? modelName ?? 'Phone';
+  // iOS tells apps only "iPhone" or "iPad", so the model tells two phones apart better.
+  return (Platform.OS === 'ios' ? null : deviceName) ?? modelName ?? 'Phone';
 }

@@ -1,4 +1,5 @@
 import { files } from '@/device/files';
+import { pick } from '@/device/pickers';
 import { report, startReporting } from '@/device/report';
 import { storedPreferences } from '@/records/preferences';
 import { probeCapabilities } from '@/runtime/capabilities';
@@ -8,7 +9,7 @@ import { tools } from './catalogue';
 export async function prepareLaunch(): Promise<void> {
   startReporting();
   // First in the store's queue, so that nothing made from here on is swept.
-  files.remove('tmp').catch(report);
+  files.remove('tmp').then(pick.discardCopies).catch(report);
   void probeCapabilities();
   await storedPreferences.load().catch(report);
 }

@@ -9,7 +9,8 @@ const inTurn = (step: () => Promise<void>): void => void (steps = steps.then(ste
 export function holdBrightness(level: number): () => void {
   let before: number | undefined;
   inTurn(async () => {
-    before = await Brightness.getBrightnessAsync();
+    // On Android this reads a hidden setting under adaptive brightness, and can throw.
+    if (Platform.OS === 'ios') before = await Brightness.getBrightnessAsync();
     await Brightness.setBrightnessAsync(level);
   });
   return () =>

@@ -81,5 +81,5 @@ export const files: FileStore = {
     );
   },
   freeBytes: async () => Paths.availableDiskSpace,
-  usedBytes: async () => (privateRoot().exists ? (privateRoot().size ?? 0) : 0),
+  usedBytes: async () => privateRoot().size ?? 0,
 };

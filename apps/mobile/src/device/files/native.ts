@@ -1,49 +1,80 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { hardware } from '../hardware';
 import { mimeTypeOf } from './names';
 import type { Bytes, FileSource } from './types';
 
+let root: Directory | undefined;
+
 /** iOS shows all of Documents in the Files app, so private files live in Application Support. */
 export function privateRoot(): Directory {
-  return Platform.OS === 'ios'
-    ? new Directory(Paths.document.parentDirectory, 'Library', 'Application Support', 'toolkit')
-    : new Directory(Paths.document, 'toolkit');
+  if (root) return root;
+  const folder =
+    Platform.OS === 'ios'
+      ? new Directory(Paths.document.parentDirectory, 'Library', 'Application Support', 'toolkit')
+      : new Directory(Paths.document, 'toolkit');
+  folder.create({ intermediates: true, idempotent: true });
+  hardware().excludeFromBackup(folder.uri);
+  return (root = folder);
 }
+
+/** With any of `!'*~` left in a URI, Android's gallery cannot tell the file's type. */
+const escaped = (name: string): string =>
+  encodeURIComponent(name).replace(
+    /[!'*~]/g,
+    (mark) => `%${mark.charCodeAt(0).toString(16).toUpperCase()}`,
+  );
 
 /** The library reads each part as a URI, so "%", "#" and "?" in a name must be escaped. */
 export function uriUnder(folder: Directory, path: string): string {
   const base = folder.uri.endsWith('/') ? folder.uri : `${folder.uri}/`;
-  return base + path.split('/').map(encodeURIComponent).join('/');
+  return base + path.split('/').map(escaped).join('/');
+}
+
+/** The file at a path under a folder, with the folders above it made. */
+export function fileUnder(folder: Directory, path: string): File {
+  const uri = uriUnder(folder, path);
+  // The library's `parentDirectory` unescapes "[", "]" and "|", which Android then refuses.
+  const parent = new Directory(uri.slice(0, uri.lastIndexOf('/')));
+  parent.create({ intermediates: true, idempotent: true });
+  return new File(uri);
 }
 
 /** The phone's file at a store path, with its folder made, for native modules that write to it. */
-export function nativeFile(path: string): File {
-  const file = new File(uriUnder(privateRoot(), path));
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  return file;
-}
+export const nativeFile = (path: string): File => fileUnder(privateRoot(), path);
 
-/** Opens the file anew each time, since a `content:` handle can lose its descriptor. */
-export function readRange(file: File, offset: number, length: number): Bytes {
-  const handle = file.open(FileMode.ReadOnly);
+function withHandle<T>(
+  file: File,
+  mode: FileMode,
+  work: (handle: ReturnType<File['open']>) => T,
+): T {
+  const handle = file.open(mode);
   try {
-    handle.offset = offset;
-    return handle.readBytes(length);
+    return work(handle);
   } finally {
     handle.close();
   }
+}
+
+export function readRange(file: File, offset: number, length: number): Bytes {
+  return withHandle(file, FileMode.ReadOnly, (handle) => {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  });
 }
 
 export function writeRange(file: File, offset: number | 'end', bytes: Uint8Array): void {
   if (!file.exists) file.create();
-  const handle = file.open(offset === 'end' ? FileMode.Append : FileMode.ReadWrite);
-  try {
+  withHandle(file, offset === 'end' ? FileMode.Append : FileMode.ReadWrite, (handle) => {
     if (offset !== 'end') handle.offset = offset;
     if (bytes.length > 0) handle.writeBytes(bytes);
-  } finally {
-    handle.close();
-  }
+  });
 }
+
+// An Android provider, such as a cloud drive, gives 0 for a size or a date that it does not know.
+const dateOf = (file: File): number | null => file.lastModified || null;
+const sizeOf = (file: File): number =>
+  file.size || (file.exists ? withHandle(file, FileMode.ReadOnly, ({ size }) => size ?? 0) : 0);
 
 /** A source for a file that a picker or a native module gave as a URI. */
 export function sourceAt(uri: string, known: Partial<FileSource> = {}): FileSource {
@@ -51,12 +82,20 @@ export function sourceAt(uri: string, known: Partial<FileSource> = {}): FileSour
   const name = known.name ?? file.name;
   return {
     name,
-    size: known.size ?? file.size,
+    size: known.size || sizeOf(file),
     mimeType: known.mimeType ?? mimeTypeOf(name),
-    modifiedAt: known.modifiedAt ?? file.lastModified ?? undefined,
+    modifiedAt: known.modifiedAt || (dateOf(file) ?? undefined),
     folders: known.folders,
-    read: async (offset, length) => readRange(file, offset, length),
-    stamp: async () => (file.exists ? { size: file.size, modifiedAt: file.lastModified } : null),
+    async read(offset, length) {
+      try {
+        return readRange(file, offset, length);
+      } catch (error) {
+        // The library drops a `content:` handle's descriptor, so a collection can close it mid-read.
+        if (uri.startsWith('content:')) return readRange(file, offset, length);
+        throw error;
+      }
+    },
+    stamp: async () => (file.exists ? { size: sizeOf(file), modifiedAt: dateOf(file) } : null),
     uri: () => uri,
   };
 }

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
@@ -72,7 +72,7 @@ async function deleteFromGallery(all: Original[]): Promise<Original[]> {
   return gone;
 }
 
-function discard(entry: File | Directory): void {
+function discard(entry: File): void {
   if (entry.exists) entry.delete();
 }
 
@@ -93,13 +93,5 @@ export const originals: Originals = {
   discardCopies(all) {
     // Both of iOS's pickers hand over copies. Android's hands over the original itself.
     if (ios) for (const { file } of all) discard(new File(file.uri()));
-  },
-  discardAllCopies() {
-    for (const name of ['ImagePicker', 'ImageManipulator'])
-      discard(new Directory(Paths.cache, name));
-    if (!ios) return;
-    const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
-    for (const entry of temporary.exists ? temporary.list() : [])
-      if (entry.name.endsWith('-Inbox')) discard(entry);
   },
 };

@@ -10,5 +10,4 @@ export const originals: Originals = {
     })),
   remove: async () => [],
   discardCopies: () => undefined,
-  discardAllCopies: () => undefined,
 };

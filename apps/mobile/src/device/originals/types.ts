@@ -17,8 +17,6 @@ export interface Originals {
   remove: (originals: Original[]) => Promise<Original[]>;
   /** Deletes the plain copies that the picker made of these. */
   discardCopies: (originals: Original[]) => void;
-  /** The same for a run that was killed, when nothing says which they were. */
-  discardAllCopies: () => void;
 }
 
 export const MEDIA_TYPES: Record<Place, string[]> = {

@@ -1,9 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { sourceAt } from '../files/native';
 import type { FileSource } from '../files/types';
 import { hardware } from '../hardware';
@@ -42,9 +43,8 @@ export const pick: Pickers = {
       multiple,
       copyToCacheDirectory: false,
     });
-    return (assets ?? []).map(({ uri, name, size, lastModified }) =>
-      sourceAt(uri, { name, size, modifiedAt: lastModified }),
-    );
+    // The picker's own date is the present moment wherever it finds none.
+    return (assets ?? []).map(({ uri, name, size }) => sourceAt(uri, { name, size }));
   },
   async photos({ videos = false, multiple = false } = {}) {
     const { assets } = await launchImageLibraryAsync({
@@ -53,6 +53,8 @@ export const pick: Pickers = {
       // Anything else makes the picker encode the photo again.
       quality: 1,
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+      // Without it, a video that iOS has moved to iCloud fails once photo access is granted.
+      shouldDownloadFromNetwork: true,
     });
     return (assets ?? []).map(({ uri, fileName }) =>
       sourceAt(uri, { name: fileName ?? undefined }),
@@ -65,5 +67,16 @@ export const pick: Pickers = {
     return folder.uri.startsWith('content:')
       ? documentsUnder(folder.uri, folders)
       : filesUnder(folder, folders);
+  },
+  discardCopies() {
+    const folders = ['ImagePicker', 'ImageManipulator'].map(
+      (name) => new Directory(Paths.cache, name),
+    );
+    const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
+    const inboxes =
+      Platform.OS === 'ios' && temporary.exists
+        ? temporary.list().filter(({ name }) => name.endsWith('-Inbox'))
+        : [];
+    for (const entry of [...folders, ...inboxes]) if (entry.exists) entry.delete();
   },
 };

@@ -31,4 +31,5 @@ export const pick: Pickers = {
   photos: ({ videos = false, multiple = false } = {}) =>
     choose({ accept: videos ? 'image/*,video/*' : 'image/*', multiple }),
   folder: () => choose({ webkitdirectory: true }),
+  discardCopies: () => undefined,
 };

@@ -4,8 +4,13 @@ import type { FileSource } from '../files/types';
 export interface Pickers {
   /** `types` are MIME types, such as `audio/*`. */
   files: (options?: { types?: string[]; multiple?: boolean }) => Promise<FileSource[]>;
-  /** The photos' own bytes: HEIC stays HEIC, and EXIF rotation is not applied. */
+  /**
+   * Copies of the photos, not encoded again: HEIC stays HEIC, and EXIF rotation is not applied.
+   * Android's picker blanks a photo's place, and dates its copy to the moment of picking.
+   */
   photos: (options?: { videos?: boolean; multiple?: boolean }) => Promise<FileSource[]>;
   /** Every file under a folder, each with its `folders`. */
   folder: () => Promise<FileSource[]>;
+  /** Deletes the copies that a phone's pickers have made. For the launch, when none is in use. */
+  discardCopies: () => void;
 }

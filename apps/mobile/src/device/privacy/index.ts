@@ -1,7 +1,5 @@
 import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
-import { nativeFile } from '../files/native';
-import { hardware } from '../hardware';
 import { report } from '../report';
 import type { Privacy } from './types';
 
@@ -25,9 +23,5 @@ export const privacy: Privacy = {
     return () => {
       if (--holds === 0) changing = changing.then(show).catch(report);
     };
-  },
-  keepOutOfBackups(folder) {
-    // Naming a file inside it makes the folder, which must exist to carry the mark.
-    hardware().excludeFromBackup(nativeFile(`${folder}/file`).parentDirectory.uri);
   },
 };

@@ -2,5 +2,4 @@ import type { Privacy } from './types';
 
 export const privacy: Privacy = {
   hideScreen: () => () => undefined,
-  keepOutOfBackups: () => undefined,
 };

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Asset } from 'expo-media-library';
 import { files } from '../files';
 import { isGalleryType, mimeTypeOf } from '../files/names';
-import { nativeFile, uriUnder } from '../files/native';
+import { fileUnder, nativeFile, uriUnder } from '../files/native';
 import { hardware } from '../hardware';
 import { newId } from '../ids';
 import { permissions } from '../permissions';
@@ -19,9 +19,8 @@ export const documentsShelf: Shelf = {
   },
   async place(path, { folders, name }) {
     const relative = [...folders, name].join('/');
-    const target = new File(uriUnder(Paths.document, relative));
+    const target = fileUnder(Paths.document, relative);
     if (Paths.info(target.uri).exists) return null;
-    target.parentDirectory.create({ intermediates: true, idempotent: true });
     nativeFile(path).moveSync(target);
     return `documents:${relative}`;
   },

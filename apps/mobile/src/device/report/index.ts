@@ -1,9 +1,21 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { isDiskFull, UserError } from '@/core/errors';
 import { scrub } from './scrub';
 
 type Sentry = typeof import('@sentry/react-native');
 
 let sentry: Promise<Sentry | undefined> | undefined;
+
+/** Named as Sentry's build step names the source maps that it uploads. */
+function releaseOfBuild(): { release: string; dist: string } {
+  const { android, ios, version = '' } = Constants.expoConfig ?? {};
+  const [id = '', build = 1] =
+    Platform.OS === 'ios'
+      ? [ios?.bundleIdentifier, ios?.buildNumber]
+      : [android?.package, android?.versionCode];
+  return { release: `${id}@${version}+${build}`, dist: String(build) };
+}
 
 /** Does nothing unless the build was given a DSN. */
 export function startReporting(): void {
@@ -13,17 +25,15 @@ export function startReporting(): void {
     (loaded) => {
       loaded.init({
         dsn,
+        // The native SDKs skip `beforeSend`, so they would send messages and an installation id.
+        enableNative: false,
+        enableNativeNagger: false,
+        ...releaseOfBuild(),
         sendDefaultPii: false,
         sendClientReports: false,
         maxBreadcrumbs: 0,
-        // One slot, for a native crash that can only be sent at the next launch.
-        maxCacheItems: 1,
         enableAutoSessionTracking: false,
         enableAutoPerformanceTracing: false,
-        enableAppHangTracking: false,
-        enableCaptureFailedRequests: false,
-        attachScreenshot: false,
-        attachViewHierarchy: false,
         integrations: (defaults) =>
           defaults.filter(({ name }) => !/Breadcrumbs|Session/.test(name)),
         beforeSend: scrub,

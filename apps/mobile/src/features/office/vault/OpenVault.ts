@@ -5,7 +5,6 @@ import { formatBytes } from '@/core/numbers/format';
 import { files } from '@/device/files';
 import type { Bytes, FileSource } from '@/device/files/types';
 import { newId } from '@/device/ids';
-import { privacy } from '@/device/privacy';
 import { secrets } from '@/device/secrets';
 import { Container, type Step, type VaultItem } from './container';
 import { destroyKey } from './keyring';
@@ -59,8 +58,6 @@ export class OpenVault {
   static async open(rawKey: Uint8Array): Promise<OpenVault> {
     const key = await secrets.cipher.importKey(rawKey);
     rawKey.fill(0);
-    privacy.keepOutOfBackups(FOLDER);
-    privacy.keepOutOfBackups(SCRATCH);
     const vault = new OpenVault(key);
     const entries = await files.list(FOLDER);
     const found = await Promise.all(

@@ -1,5 +1,4 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
-import { importUnderWay } from './importUnderWay';
 
 export default {
   id: 'vault',
@@ -13,7 +12,4 @@ export default {
     'In a browser it cannot block screenshots, use biometrics or remove originals.',
   ],
   screen: () => import('./VaultScreen'),
-  async atLaunch() {
-    if (importUnderWay.get()) await (await import('./importing')).cleanUpAfterKill();
-  },
 } satisfies ToolDescriptor;

@@ -6,11 +6,9 @@ import { images } from '@/device/images';
 import { originals } from '@/device/originals';
 import type { Original, Place } from '@/device/originals/types';
 import { videoPoster } from '@/device/poster';
-import { report } from '@/device/report';
 import { ensurePermission } from '@/runtime/permissions';
 import { askToConfirm } from '@/ui/dialogs';
 import type { AutoLock } from './autoLock';
-import { importUnderWay } from './importUnderWay';
 import { mediaType, Stopped, type Job, type OpenVault } from './OpenVault';
 
 const THUMBNAIL = { side: 360, quality: 0.7 };
@@ -115,7 +113,6 @@ export async function importInto(
 ): Promise<Outcome[]> {
   if (place === 'gallery' && !(await autoLock.errand(() => ensurePermission('readPhotos'))))
     return [];
-  await importUnderWay.set(true);
   let picked: Original[] = [];
   let result: Awaited<ReturnType<typeof copyIn>>;
   try {
@@ -123,13 +120,7 @@ export async function importInto(
     result = await watch((job) => copyIn(vault, picked, job));
   } finally {
     originals.discardCopies(picked);
-    await importUnderWay.set(false).catch(report);
   }
   const { copied, failures } = result;
   return copied.length > 0 ? [await offerRemoval(vault, autoLock, copied), ...failures] : failures;
-}
-
-export async function cleanUpAfterKill(): Promise<void> {
-  originals.discardAllCopies();
-  await importUnderWay.set(false);
 }
