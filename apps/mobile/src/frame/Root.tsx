@@ -55,7 +55,14 @@ function Screens(): ReactElement {
   }, []);
   return (
     <ActivityBars>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          contentStyle: { backgroundColor: page },
+          // From iOS 26 a swipe anywhere would go back, and take over sliders, charts and dials.
+          fullScreenGestureEnabled: false,
+        }}
+      />
     </ActivityBars>
   );
 }

@@ -100,7 +100,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
       {...row}
       trailing={
         <Switch
-          aria-label={row.title}
+          accessibilityLabel={row.title}
           value={value}
           disabled={disabled}
           onValueChange={(next) => attempt(() => onChange(next))}

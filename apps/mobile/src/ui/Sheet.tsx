@@ -77,6 +77,27 @@ function Handle(): ReactElement {
   return <View style={[styles.handle, { backgroundColor: useColors().hairline }]} />;
 }
 
+/** Reads the insets at the app's root, where it is drawn: above an activity bar a screen has none. */
+function Contents({ title, onClose, children }: Omit<Props, 'open'>): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
+    >
+      <Across>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </Across>
+      <InsideSheet value>{children}</InsideSheet>
+    </View>
+  );
+}
+
 function OpenSheet({ title, onClose, children }: Omit<Props, 'open'>): ReactElement {
   const modal = useRef<BottomSheetModal>(null);
   const mounted = useRef(true);
@@ -120,20 +141,9 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'open'>): ReactElem
       style={{ marginHorizontal: Math.max(0, (width - READABLE_WIDTH) / 2) }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
-        >
-          <Across>
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </Across>
-          <InsideSheet value>{children}</InsideSheet>
-        </View>
+        <Contents title={title} onClose={onClose}>
+          {children}
+        </Contents>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

@@ -53,6 +53,9 @@ export function Slider({
         aria-valuemax={max}
         aria-valuenow={Math.round(value)}
         aria-valuetext={valueText}
+        // A phone's native controls read only these spellings.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
         // The library takes 0 for no value, and then shows the minimum.
         value={value || Number.EPSILON}
         minimumValue={min}

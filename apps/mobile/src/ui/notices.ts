@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { messageOf } from '@/core/errors';
 import { haptic } from '@/device/haptics';
@@ -11,7 +12,13 @@ export interface NoticeAction {
 const QUICK_MS = 3000;
 const LINGERING_MS = 7000;
 
+/** iOS has no live regions. */
+function announce(message: string): void {
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+}
+
 export function notify(message: string, action?: NoticeAction): void {
+  announce(message);
   Toast.show({
     type: 'notice',
     text1: message,
@@ -23,6 +30,7 @@ export function notify(message: string, action?: NoticeAction): void {
 export function notifyError(error: unknown): void {
   report(error);
   haptic('fail');
+  announce(messageOf(error));
   Toast.show({
     type: 'notice',
     text1: messageOf(error),

@@ -35,7 +35,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
 export function Loading({ label = 'Loading' }: { label?: string }): ReactElement {
   return (
     <View style={styles.empty}>
-      <ActivityIndicator aria-label={label} color={useColors().accent} />
+      <ActivityIndicator accessible accessibilityLabel={label} color={useColors().accent} />
     </View>
   );
 }
