@@ -50,6 +50,22 @@ const toolZones = foldersIn(`${src}/features`).flatMap((group) =>
   })),
 );
 
+const LACKING = 'Hermes and React Native lack it, or have only part of it.';
+const words = (text) => text.trim().split(/\s+/);
+const notOnPhones = {
+  globals: words(`
+    window document navigator location localStorage indexedDB crypto Buffer WebAssembly ImageData
+    OffscreenCanvas createImageBitmap AudioContext Worker MessageChannel BroadcastChannel
+    CompressionStream DecompressionStream SharedArrayBuffer Atomics FinalizationRegistry Iterator
+  `),
+  members: words(`
+    toSorted throwIfAborted isWellFormed toWellFormed Array.fromAsync Object.groupBy Map.groupBy
+    Promise.try Uint8Array.fromBase64 Uint8Array.fromHex URL.createObjectURL Intl.DisplayNames
+    Intl.DurationFormat Intl.ListFormat Intl.Locale Intl.PluralRules Intl.RelativeTimeFormat
+    Intl.Segmenter
+  `),
+};
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/.cache', 'test-results', 'apps/mobile/{android,ios}']),
   js.configs.recommended,
@@ -102,29 +118,26 @@ export default defineConfig(
   },
   {
     // These files run in Hermes.
-    files: ['apps/mobile/src/**/*.{ts,tsx}'],
+    files: ['{apps/mobile,packages/link}/src/**/*.{ts,tsx}'],
     ignores: [...tests, '**/*.{web,dom}.{ts,tsx}', '**/{web,dom}/**'],
     rules: {
       'no-restricted-globals': [
         'error',
-        'window',
-        'document',
-        'navigator',
-        'location',
-        'localStorage',
-        'indexedDB',
-        'crypto',
-        'Buffer',
-        'WebAssembly',
-        'ImageData',
-        'OffscreenCanvas',
-        'createImageBitmap',
-        'AudioContext',
-        'Worker',
+        ...notOnPhones.globals.map((name) => ({ name, message: LACKING })),
       ],
       'no-restricted-properties': [
         'error',
-        { property: 'toSorted', message: 'Hermes lacks it: copy, then sort.' },
+        ...notOnPhones.members.map((name) => {
+          const [property, object] = name.split('.').reverse();
+          return { object, property, message: LACKING };
+        }),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'NewExpression[callee.name="TextDecoder"] > Literal[value!="utf-8"]',
+          message: 'Phones decode only UTF-8.',
+        },
       ],
     },
   },
