@@ -31,6 +31,11 @@ const config: ExpoConfig = {
     infoPlist: {
       NSCameraUsageDescription: reasons.camera,
       NSLocalNetworkUsageDescription: reasons.localNetwork,
+      // iOS lets an app find and announce only the services named here.
+      NSBonjourServices: ['_phonetoolkit._tcp'],
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // Keeps the records out of iCloud and computer backups.
+      disableMMKVBackup: true,
       // Received files show in the Files app.
       UIFileSharingEnabled: true,
       LSSupportsOpeningDocumentsInPlace: true,
@@ -50,6 +55,10 @@ const config: ExpoConfig = {
       'android.permission.HIGH_SAMPLING_RATE_SENSORS',
       // Reminders fire on the minute.
       'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_SETTINGS',
     ],
   },
   plugins: [
@@ -122,7 +131,12 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: reasons.faceId, configureAndroidBackup: false }],
     ['expo-local-authentication', { faceIDPermission: reasons.faceId }],
     './plugins/withLocalAlertsOnly',
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#4C3FCB' }],
+    './plugins/withoutUnusedServices',
+    './plugins/withBuildMemory',
+
+    // It uploads source maps, and fails a release build that has no token for that.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
 };
 

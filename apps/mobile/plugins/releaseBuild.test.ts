@@ -1,0 +1,136 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { SERVICE_TYPE } from '@toolkit/link/invitation';
+import { XML } from 'expo/config-plugins';
+
+const app = path.resolve(__dirname, '..');
+const read = (file) => readFileSync(file, 'utf8');
+const manual = read(path.join(app, '../../docs/phone.md'));
+
+function ask(command, ...words) {
+  const { SENTRY_AUTH_TOKEN, ...env } = process.env;
+  const answer = execFileSync(process.execPath, [require.resolve(command), ...words, '--json'], {
+    cwd: app,
+    encoding: 'utf8',
+    env: { ...env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  return JSON.parse(answer);
+}
+
+/** The names in the manual's table under a heading, from rows that give a sentence. */
+function explained(heading) {
+  const [section] = manual.split(`\n### ${heading}\n`)[1].split('\n#');
+  const rows = [...section.matchAll(/^\| (`.+?) \| \S.+\. +\|$/gm)];
+  return rows.flatMap(([, names]) => names.match(/\w+/g)).sort();
+}
+
+const { android, ios } = ask('expo/bin/cli', 'config', '--type', 'introspect')._internal.modResults;
+
+describe('the Android manifest, with every linked library merged in', () => {
+  const { manifest } = android.manifest;
+  const [application] = manifest.application;
+  const libraries = [];
+
+  beforeAll(async () => {
+    const linked = (command) => ask('expo/bin/autolinking', command, '-p', 'android');
+    const projects = [
+      ...linked('resolve').modules.flatMap((module) => module.projects),
+      ...Object.values<any>(linked('react-native-config').dependencies).map(
+        ({ platforms }) => platforms.android,
+      ),
+    ];
+    for (const { sourceDir } of projects) {
+      for (const name of [
+        'main/AndroidManifest',
+        'main/AndroidManifestNew',
+        'release/AndroidManifest',
+      ]) {
+        const file = path.join(sourceDir, 'src', `${name}.xml`);
+        if (existsSync(file)) libraries.push((await XML.parseXMLAsync(read(file))).manifest);
+      }
+    }
+  });
+
+  /** The attributes of the elements that outlast the app's own `tools:node="remove"`. */
+  function merged(elementsOf) {
+    const all = [manifest, ...libraries]
+      .flatMap((each) => elementsOf(each) ?? [])
+      .map(({ $ }) => $);
+    const removed = all.filter(($) => $['tools:node'] === 'remove').map(($) => $['android:name']);
+    return all.filter(($) => !removed.some((name) => name.endsWith($['android:name'])));
+  }
+  const permissions = () => [
+    ...new Set(
+      merged((each) => each['uses-permission']).map(($) =>
+        $['android:name'].replace('android.permission.', ''),
+      ),
+    ),
+  ];
+  const services = () => merged((each) => each.application?.[0].service);
+
+  test('asks for exactly what the manual explains', () => {
+    expect(permissions().sort()).toEqual(explained('Android permissions'));
+  });
+
+  test('has a foreground service of each type that it has permission for, and no other', () => {
+    const types = services().flatMap(($) => $['android:foregroundServiceType']?.split('|') ?? []);
+    const wanted = ['connectedDevice', 'mediaPlayback', 'mediaProjection', 'microphone'];
+    expect([...new Set(types)].sort()).toEqual(wanted);
+    expect(
+      permissions()
+        .filter((name) => name.startsWith('FOREGROUND_SERVICE_'))
+        .sort(),
+    ).toEqual(
+      wanted.map((type) => `FOREGROUND_SERVICE_${type.replace(/[A-Z]/, '_$&').toUpperCase()}`),
+    );
+    expect(services().filter(($) => $['android:exported'] === 'true')).toEqual([]);
+  });
+
+  test('has no backup, push, analytics or updates', () => {
+    expect(application.$['android:allowBackup']).toBe('false');
+    expect(services().filter(($) => /Firebase/.test($['android:name']))).toEqual([]);
+    const flags = merged((each) => each.application?.[0]['meta-data']);
+    expect(
+      Object.fromEntries(flags.map(($) => [$['android:name'], $['android:value']])),
+    ).toMatchObject({
+      firebase_messaging_auto_init_enabled: 'false',
+      firebase_analytics_collection_enabled: 'false',
+      'expo.modules.updates.ENABLED': 'false',
+      'io.sentry.auto-init': 'false',
+    });
+    expect(manifest['uses-permission']).toContainEqual({
+      $: { 'android:name': 'com.google.android.c2dm.permission.RECEIVE', 'tools:node': 'remove' },
+    });
+  });
+
+  test("has the icon that the link's notification names", () => {
+    const icon = application['meta-data'].find(
+      ({ $ }) => $['android:name'] === 'expo.modules.notifications.default_notification_icon',
+    );
+    const name = icon.$['android:resource'].replace('@drawable/', '');
+    expect(read(path.join(app, 'src/device/background.ts'))).toContain(`name: '${name}'`);
+  });
+});
+
+describe('Info.plist', () => {
+  const { infoPlist, entitlements } = ios;
+
+  test('asks for exactly what the manual explains, each in words of our own', () => {
+    const asked = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+    expect(asked.sort()).toEqual(explained('iOS permissions'));
+    for (const key of asked) expect(infoPlist[key]).toMatch(/^(?!Allow)[^$]+\.$/);
+  });
+
+  test("lets the app find the link's hosts, and runs only audio in the background", () => {
+    expect(infoPlist.NSBonjourServices).toContain(`_${SERVICE_TYPE}._tcp`);
+    expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+    expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
+  });
+
+  test('has no backup of the records, push, iCloud or updates', () => {
+    expect(infoPlist.disableMMKVBackup).toBe(true);
+    expect(Object.keys(entitlements)).toEqual(['com.apple.security.application-groups']);
+    expect(ios.expoPlist.EXUpdatesEnabled).toBe(false);
+  });
+});
