@@ -10,6 +10,7 @@ import { notify } from '@/ui/notices';
 test('a tile opens its tool, and what it saves reaches storage', async () => {
   await renderApp('/');
   fireEvent.press(await screen.findByRole('button', { name: 'BMI' }));
+  fireEvent.press(await screen.findByText('Metric'));
   fireEvent.changeText(await screen.findByLabelText('Height'), '180');
   fireEvent.changeText(screen.getByLabelText('Weight'), '81');
   fireEvent.press(screen.getByRole('button', { name: 'Save result' }));
