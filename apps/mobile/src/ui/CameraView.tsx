@@ -50,7 +50,11 @@ export function CameraView({
           <Button small label="Try again" onPress={retry} />
         </View>
       ) : (
-        <ActivityIndicator aria-label="Starting the camera" color={colors.accent} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Starting the camera"
+          color={colors.accent}
+        />
       )}
     </View>
   );
