@@ -7,6 +7,7 @@ import { countResources } from './support/resources';
 import { expect, test } from './support/test';
 
 const GROUPS = { Connect: 8, Sensors: 18, Camera: 13, Create: 5, Audio: 7, Office: 8 };
+const NOT_IN_A_BROWSER = ['IR remote', 'Room temperature', 'Humidity', 'Pressure', 'Steps'];
 /** A leak shows by the second opening. REOPENINGS=20 is the long check. */
 const REOPENINGS = Number(process.env.REOPENINGS ?? 2);
 
@@ -36,7 +37,8 @@ for (const [group, count] of Object.entries(GROUPS)) {
     await expect.soft(tilesOf(page, group)).toHaveCount(count);
 
     for (const tile of await tilesOf(page, group).all()) {
-      const title = (await tile.getAttribute('aria-label')).split(',')[0];
+      const [title, missing] = (await tile.getAttribute('aria-label')).split(',');
+      expect.soft(Boolean(missing), title).toBe(NOT_IN_A_BROWSER.includes(title));
       const visit = async (meanwhile = async () => {}) => {
         await tile.click();
         await expect(page.getByTestId('loading-screen')).toHaveCount(0);
@@ -86,6 +88,7 @@ test('the frame passes axe in the dark', async ({ page }) => {
     await expect(page.getByRole('heading').first()).toBeVisible();
     await expect(page.getByTestId('loading-screen')).toHaveCount(0);
     expect.soft(await seriousFaults(page), path).toEqual([]);
+    expect(await page.evaluate('document.body.scrollHeight - innerHeight')).toBe(0);
   }
 });
 

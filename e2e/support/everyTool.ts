@@ -5,7 +5,16 @@ import { emulateSensors } from './sensors';
 export const WELL_EQUIPPED = {
   camera: true as const,
   microphone: true as const,
-  permissions: ['camera', 'microphone', 'geolocation', 'notifications'],
+  permissions: [
+    'camera',
+    'microphone',
+    'geolocation',
+    'notifications',
+    'accelerometer',
+    'gyroscope',
+    'magnetometer',
+    'ambient-light-sensor',
+  ],
   geolocation: { latitude: 51.4779, longitude: -0.0015, accuracy: 8 },
 };
 

@@ -33,7 +33,9 @@ function Surroundings({ children }: { children: ReactNode }): ReactElement {
   return (
     <Provider store={store}>
       <SchemeContext value={scheme}>
-        <GestureHandlerRootView style={{ flex: 1, backgroundColor: palettes[scheme].page }}>
+        <GestureHandlerRootView
+          style={{ flex: 1, overflow: 'hidden', backgroundColor: palettes[scheme].page }}
+        >
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
           <BottomSheetModalProvider>
             {children}

@@ -52,6 +52,7 @@ export function NoticeHost(): ReactElement {
   return (
     <Toast
       config={config}
+      swipeable={false}
       position="bottom"
       bottomOffset={useSafeAreaInsets().bottom + ABOVE_ACTIONS}
     />
@@ -59,7 +60,9 @@ export function NoticeHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Only its button takes a tap, so that a notice never blocks what lies under it.
   card: {
+    pointerEvents: 'box-none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
@@ -71,5 +74,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: StyleSheet.hairlineWidth,
   },
-  message: { flexShrink: 1, paddingVertical: 8 },
+  message: { pointerEvents: 'none', flexShrink: 1, paddingVertical: 8 },
 });
