@@ -94,6 +94,7 @@ const config: ExpoConfig = {
         isAccessMediaLocationEnabled: true,
       },
     ],
+    './plugins/withPhotoAccess',
 
     ['expo-sensors', { motionPermission: reasons.motion }],
     [

@@ -73,6 +73,20 @@ describe('the Android manifest, with every linked library merged in', () => {
     expect(permissions().sort()).toEqual(explained('Android permissions'));
   });
 
+  test('lets no library end a permission of ours at an Android version', () => {
+    const capped = libraries
+      .flatMap((each) => each['uses-permission'] ?? [])
+      .filter(({ $ }) => $['android:maxSdkVersion'])
+      .map(({ $ }) => $['android:name']);
+    expect(capped).toContain('android.permission.READ_MEDIA_IMAGES');
+    const cut = manifest['uses-permission'].filter(
+      ({ $ }) =>
+        capped.includes($['android:name']) &&
+        !($['android:maxSdkVersion'] || $['tools:node'] || $['tools:remove']),
+    );
+    expect(cut).toEqual([]);
+  });
+
   test('has a foreground service of each type that it has permission for, and no other', () => {
     const types = services().flatMap(($) => $['android:foregroundServiceType']?.split('|') ?? []);
     const wanted = ['connectedDevice', 'mediaPlayback', 'mediaProjection', 'microphone'];
