@@ -120,6 +120,9 @@ export async function claimAudio(
   return () => release(claim);
 }
 
+export const isCallingOrRecording = (): boolean =>
+  [...claims].some(({ purpose }) => purpose in BUSY);
+
 /** Registers what to undo. The steps run last first, once, however the work ends. */
 export type Defer = (undo: () => unknown) => void;
 

@@ -6,6 +6,7 @@ import type { ToolScreenProps } from '@/runtime/descriptor';
 import { mediaFile } from '@/runtime/KeptMediaRow';
 import { shareFile } from '@/runtime/share';
 import { ToolScreen } from '@/runtime/ToolScreen';
+import { VideoSound } from '@/runtime/VideoSound';
 import { Button } from '@/ui/Button';
 import { EmptyState, Loading } from '@/ui/states';
 import { screenVideos } from './screenVideos.records';
@@ -32,7 +33,9 @@ export default function WatchScreen({ item = '' }: ToolScreenProps): ReactElemen
       {video === null || file === null ? (
         <EmptyState icon="videocam-off-outline" title="This recording is gone" />
       ) : file ? (
-        <Video file={file} />
+        <VideoSound>
+          <Video file={file} />
+        </VideoSound>
       ) : (
         <Loading />
       )}

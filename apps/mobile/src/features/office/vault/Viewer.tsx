@@ -8,6 +8,7 @@ import { formatBytes } from '@/core/numbers/format';
 import { report } from '@/device/report';
 import { shareFile } from '@/runtime/share';
 import { ToolScreen } from '@/runtime/ToolScreen';
+import { VideoSound } from '@/runtime/VideoSound';
 import { Button } from '@/ui/Button';
 import { askToConfirm } from '@/ui/dialogs';
 import { Across } from '@/ui/layout';
@@ -153,7 +154,9 @@ export function Viewer({ vault, door, item, onClose }: Props): ReactElement {
           (item.type === 'image' ? (
             <Picture uri={uri} name={item.originalName} />
           ) : (
-            <Player uri={uri} music={item.type === 'audio'} />
+            <VideoSound>
+              <Player uri={uri} music={item.type === 'audio'} />
+            </VideoSound>
           ))}
       </View>
       <Text variant="helper" tone="faint" center>
