@@ -29,6 +29,9 @@ interface GroupPlayerState {
   fault: string | null;
 }
 
+/** By then every phone has paused, whatever its speaker's delay. */
+const PAUSED_WITHIN_MS = 500;
+
 export const AT_START: Timeline = { ms: 0, at: 0, playing: false };
 
 /** This phone's own sound, the same on host and guest: one track, held to the shared timeline. */
@@ -48,6 +51,7 @@ export class GroupPlayer {
   constructor(meeting: Meeting, clock: Clock) {
     this.hostNow = shareHostClock(meeting, clock);
     this.player = new FilePlayer({
+      onChange: () => this.overrule(),
       onError: (error) => this.fail('unplayable', messageOf(error)),
       onLost: (reason) => this.fail('silenced', LOSS_MESSAGES[reason]),
     });
@@ -110,6 +114,15 @@ export class GroupPlayer {
     this.follower.stop();
     this.player.pause();
     this.state.set({ trackState, fault });
+  }
+
+  /** A headset's button, or iOS after a phone call, starts the player without regard to the group. */
+  private overrule(): void {
+    if (!this.player.playing) return;
+    const { trackState, timeline } = this.state.get();
+    if (trackState === 'silenced') this.rejoin();
+    else if (!timeline.playing && (this.hostNow() ?? 0) > timeline.at + PAUSED_WITHIN_MS)
+      this.follow();
   }
 
   private follow(): void {
