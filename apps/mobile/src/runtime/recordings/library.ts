@@ -4,7 +4,7 @@ import { files } from '@/device/files';
 import type { FileSource } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import { recordings, type Recording, type RecordingFormat } from './recording.records';
-import { bytesOf, countRows, readRowsAt, rowsPath } from './rows';
+import { bytesOf, countRows, readRowsAt, rowsPath, summariesPath } from './rows';
 
 /** A tool's rules for a table: which columns, in what units. It gives rows in the stored units. */
 export type TableImporter = (
@@ -52,7 +52,7 @@ export async function importRecording(
 
 export async function deleteRecording({ id }: Recording): Promise<void> {
   await recordings.remove(id);
-  await files.remove(rowsPath(id));
+  await Promise.all([files.remove(rowsPath(id)), files.remove(summariesPath(id))]);
 }
 
 /** Closes the recordings that a crash or a full disk left growing, where their files end. */

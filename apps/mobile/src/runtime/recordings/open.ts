@@ -18,6 +18,9 @@ export const wholeSpan = ({ durationS }: Recording): TimeSpan => ({
   to: Math.max(durationS, SHORTEST_S),
 });
 
+export const emptyOutline = (recording: Recording, span = wholeSpan(recording)): Envelope =>
+  new Envelope(span, SLICES);
+
 interface Pass {
   span?: TimeSpan;
   analyser?: RowAnalyser<unknown>;
@@ -30,7 +33,7 @@ export async function traceRecording(
   value: TraceValue,
   { span, analyser, progress }: Pass = {},
 ): Promise<Envelope> {
-  const envelope = new Envelope(span ?? wholeSpan(recording), SLICES);
+  const envelope = emptyOutline(recording, span);
   const shape = { stride: strideOf(recording), holds: recording.holds, value };
   await scanRows(
     recording,

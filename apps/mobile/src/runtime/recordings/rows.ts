@@ -20,6 +20,7 @@ const BLOCK_ROWS = 2 ** 16;
 const NEAR_ROWS = 2 ** 12;
 
 export const rowsPath = (id: string): string => `recordings/${id}.f64`;
+export const summariesPath = (id: string): string => `summaries/${id}`;
 /** How many numbers a row has. */
 export const strideOf = ({ channels }: Pick<Stored, 'channels'>): number => channels.length + 1;
 export const bytesOf = (rows: Rows): Uint8Array =>

@@ -1,26 +1,30 @@
+import * as v from 'valibot';
 import { LowPass } from '@/core/signal/lowPass';
 import { clipLevel } from './clipping';
 import { isUpright, roadAxesOf, type Mount, type RoadAxes } from './mount';
 
-export interface GEvent {
-  kind: 'free-fall' | 'impact' | 'high-g' | 'braking' | 'acceleration' | 'cornering';
-  atS: number;
-  durationS: number;
+const EventSchema = v.object({
+  kind: v.picklist(['free-fall', 'impact', 'high-g', 'braking', 'acceleration', 'cornering']),
+  atS: v.number(),
+  durationS: v.number(),
   /** The largest magnitude; for driving, along that direction; for free fall, 0. */
-  peakG: number;
-  clipped: boolean;
-}
+  peakG: v.number(),
+  clipped: v.boolean(),
+});
 
-export interface Analysis {
-  samples: number;
-  durationS: number;
-  rateHz: number;
+export const AnalysisSchema = v.object({
+  samples: v.number(),
+  durationS: v.number(),
+  rateHz: v.number(),
   /** Unfiltered, with gravity. */
-  peakG: number;
-  rmsG: number;
-  clipped: boolean;
-  events: GEvent[];
-}
+  peakG: v.number(),
+  rmsG: v.number(),
+  clipped: v.boolean(),
+  events: v.array(EventSchema),
+});
+
+export type GEvent = v.InferOutput<typeof EventSchema>;
+export type Analysis = v.InferOutput<typeof AnalysisSchema>;
 
 interface SpellRule {
   kind: GEvent['kind'];

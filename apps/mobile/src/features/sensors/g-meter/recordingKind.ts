@@ -3,7 +3,7 @@ import type { TraceValue } from '@/runtime/recordings/envelope';
 import type { Recording } from '@/runtime/recordings/recording.records';
 import { readAcceleration } from '../kit/acceleration/readAcceleration';
 import type { RecordingKind, Trace } from '../kit/recordings/kind';
-import { Analyser, type Analysis, type Circumstances } from './events';
+import { Analyser, AnalysisSchema, type Analysis, type Circumstances } from './events';
 import { roadAxesOf } from './mount';
 
 type Notes = Recording['notes'];
@@ -62,4 +62,5 @@ export const gRecordings: RecordingKind<Analysis> = {
   traces: tracesOf(),
   importer: readAcceleration,
   analyser: ({ notes }) => new Analyser(circumstancesOf(notes)),
+  resultSchema: AnalysisSchema,
 };

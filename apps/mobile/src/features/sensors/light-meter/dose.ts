@@ -1,29 +1,33 @@
+import * as v from 'valibot';
 import { DAY_S } from '@/core/tables/dateCells';
 import type { SeriesStart } from '@/core/tables/series';
 import type { RowAnalyser } from '@/runtime/recordings/open';
 import type { Rows } from '@/runtime/recordings/rows';
 
-export interface DayDose {
+const DayDoseSchema = v.object({
   /** The day's bounds, in seconds from the recording's start. The first day's begins before 0. */
-  fromS: number;
-  toS: number;
-  luxHours: number;
-  coveredS: number;
-}
+  fromS: v.number(),
+  toS: v.number(),
+  luxHours: v.number(),
+  coveredS: v.number(),
+});
 
-export interface Dose {
-  samples: number;
-  durationS: number;
+export const DoseSchema = v.object({
+  samples: v.number(),
+  durationS: v.number(),
   /** The duration less its gaps. */
-  coveredS: number;
+  coveredS: v.number(),
   /** These three are NaN with no samples. The mean is weighted by time. */
-  minLux: number;
-  maxLux: number;
-  meanLux: number;
-  luxHours: number;
-  aboveS: number;
-  days: DayDose[];
-}
+  minLux: v.number(),
+  maxLux: v.number(),
+  meanLux: v.number(),
+  luxHours: v.number(),
+  aboveS: v.number(),
+  days: v.array(DayDoseSchema),
+});
+
+export type DayDose = v.InferOutput<typeof DayDoseSchema>;
+export type Dose = v.InferOutput<typeof DoseSchema>;
 
 /** The midnight that opens a day. Days of a recording with no date count from its start. */
 function midnightS(start: SeriesStart | null, day: number): number {

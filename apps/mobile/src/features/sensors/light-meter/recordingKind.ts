@@ -1,5 +1,5 @@
 import type { RecordingKind } from '../kit/recordings/kind';
-import { doseAnalyser, type Dose } from './dose';
+import { doseAnalyser, DoseSchema, type Dose } from './dose';
 import { importLux, LIGHT_FORMAT } from './importLux';
 import { recordingLevelLux } from './preferences';
 
@@ -9,4 +9,5 @@ export const lightRecordings: RecordingKind<Dose> = {
   logarithmic: true,
   importer: importLux,
   analyser: ({ start }) => doseAnalyser(start, recordingLevelLux.get()),
+  resultSchema: DoseSchema,
 };

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import {
   useEffect,
   useEffectEvent,
@@ -12,12 +13,12 @@ import type { Unit } from '@/core/units';
 import { report } from '@/device/report';
 import { useRecord } from '@/records/useRecords';
 import { backToTool } from '@/runtime/navigation';
-import type { Envelope } from '@/runtime/recordings/envelope';
 import { recordingCsv } from '@/runtime/recordings/exportCsv';
 import { deleteRecording, type Progress } from '@/runtime/recordings/library';
-import { traceRecording, wholeSpan } from '@/runtime/recordings/open';
+import { wholeSpan } from '@/runtime/recordings/open';
 import { recordings, type Recording } from '@/runtime/recordings/recording.records';
 import { recoverAbandoned } from '@/runtime/recordings/running';
+import { summariseRecording, type Summary } from '@/runtime/recordings/summary';
 import { shareFile } from '@/runtime/share';
 import { ToolScreen } from '@/runtime/ToolScreen';
 import { Button } from '@/ui/Button';
@@ -57,10 +58,8 @@ interface Props<Result> {
   settings?: string | number;
 }
 
-interface Scanned<Result> {
+interface Scanned<Result> extends Summary<Result> {
   trace: Trace;
-  overview: Envelope;
-  result: Result;
 }
 
 const SCALES = [
@@ -72,12 +71,20 @@ async function scanOf<Result>(
   kind: RecordingKind<Result>,
   recording: Recording,
   traceIndex: number,
+  settings: Props<Result>['settings'],
   progress: Progress,
 ): Promise<Scanned<Result>> {
   const trace = kind.traces[traceIndex] ?? kind.traces[0];
-  const analyser = kind.analyser(recording);
-  const overview = await traceRecording(recording, trace.value, { analyser, progress });
-  return { trace, overview, result: analyser.result() };
+  // A release may sum differently, and days begin at the zone's midnight.
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const inputs = [settings, Constants.expoConfig?.version, timeZone];
+  const summariser = {
+    trace,
+    analyser: kind.analyser(recording),
+    schema: kind.resultSchema,
+    inputs,
+  };
+  return { trace, ...(await summariseRecording(recording, summariser, progress)) };
 }
 
 async function rename(recording: Recording): Promise<void> {
@@ -131,7 +138,11 @@ function OpenRecording<Result>({
   const work = useLongWork();
 
   const scan = useEffectEvent((signal: AbortSignal, onProgress: (share: number) => void) =>
-    runBreathing((progress) => scanOf(kind, recording, traceIndex, progress), signal, onProgress),
+    runBreathing(
+      (progress) => scanOf(kind, recording, traceIndex, settings, progress),
+      signal,
+      onProgress,
+    ),
   );
   useEffect(() => {
     const scanning = new AbortController();

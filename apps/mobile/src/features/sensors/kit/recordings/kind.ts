@@ -1,3 +1,4 @@
+import type * as v from 'valibot';
 import type { TraceValue } from '@/runtime/recordings/envelope';
 import type { TableImporter } from '@/runtime/recordings/library';
 import type { RowAnalyser } from '@/runtime/recordings/open';
@@ -19,4 +20,6 @@ export interface RecordingKind<Result> extends RecordingFormat {
   logarithmic?: boolean;
   importer: TableImporter;
   analyser: (recording: Recording) => RowAnalyser<Result>;
+  /** Reads the analyser's result back from a long recording's kept summary. */
+  resultSchema: v.GenericSchema<Result>;
 }
