@@ -23,26 +23,24 @@ function call<Name extends keyof Operations>(
   ...args: Parameters<Operations[Name]>
 ): ReturnType<Operations[Name]> {
   return new Promise<unknown>((resolve, reject) => {
-    (worker ??= startWorker()).postMessage({ name, args } satisfies Request);
+    const transfer = args.flatMap((arg) => (arg instanceof Uint8Array ? arg.buffer : []));
+    (worker ??= startWorker()).postMessage({ name, args } satisfies Request, transfer);
     waiting.push((reply) =>
       'error' in reply ? reject(Object.assign(new Error(), reply.error)) : resolve(reply.value),
     );
   }) as ReturnType<Operations[Name]>;
 }
 
-/** Posting a view would copy the whole buffer behind it. */
-function tight(content: Uint8Array | string): Uint8Array {
-  const bytes = toBytes(content);
-  return bytes.byteLength * 2 < bytes.buffer.byteLength ? bytes.slice() : bytes;
-}
+/** A copy to hand over whole. Posting the caller's bytes would copy the buffer behind them twice. */
+const own = (content: Uint8Array | string): Uint8Array => new Uint8Array(toBytes(content));
 
 export const files: FileStore = {
-  write: (path, content) => call('write', path, tight(content)),
-  writeAt: (path, offset, bytes) => call('writeAt', path, offset, tight(bytes)),
-  append: (path, content) => call('writeAt', path, 'end', tight(content)),
+  write: (path, content) => call('write', path, own(content)),
+  writeAt: (path, offset, bytes) => call('writeAt', path, offset, own(bytes)),
+  append: (path, content) => call('writeAt', path, 'end', own(content)),
   read: (path, offset = 0, length = Infinity) => call('read', path, offset, length),
   readText: async (path) => new TextDecoder().decode(await files.read(path)),
-  size: async (path) => (await call('file', path))?.size ?? null,
+  size: (path) => call('size', path),
   async open(path, name = lastPart(path)) {
     const file = await call('file', path);
     if (!file) throw new Error('The file is missing.');
