@@ -35,7 +35,33 @@ const chunkLength = ({ size }: VaultItem, index: number): number =>
 const changedUnderfoot = (): UserError =>
   new UserError('The copy did not match the original, so nothing was changed. Try again.');
 
-/** An item's file, sealed under the vault's key. Nothing here holds more than two chunks at once. */
+/** Reading, the cipher and writing each wait on another thread, so a few chunks overlap. */
+const CHUNKS_AT_ONCE = 3;
+
+/** Prepares a few chunks ahead, and takes them in order. Nothing is left running when it ends. */
+async function eachChunk<T>(
+  item: VaultItem,
+  prepare: (index: number) => Promise<T>,
+  take: (prepared: T, length: number) => Promise<void> | void,
+): Promise<void> {
+  const ahead: Promise<T>[] = [];
+  const count = chunkCount(item);
+  try {
+    for (let index = 0; index < count; index++) {
+      while (ahead.length < Math.min(CHUNKS_AT_ONCE, count - index)) {
+        const preparing = prepare(index + ahead.length);
+        // Its failure is thrown when its turn comes.
+        preparing.catch(() => {});
+        ahead.push(preparing);
+      }
+      await take(await ahead.shift()!, chunkLength(item, index));
+    }
+  } finally {
+    await Promise.allSettled(ahead);
+  }
+}
+
+/** An item's file, sealed under the vault's key. It holds only a few chunks at once. */
 export class Container {
   constructor(
     private readonly key: CipherKey,
@@ -60,13 +86,14 @@ export class Container {
     if (thumbnail.length > 0) head.push(await sealBlock(this.key, `${id}/thumbnail`, thumbnail));
     await files.append(this.path, concatBytes(...head));
 
-    let stored = Promise.resolve();
-    for (let index = 0; index < chunkCount(this.item); index++) {
-      const [block] = await Promise.all([this.sealChunk(source, index), stored]);
-      step(chunkLength(this.item, index));
-      stored = files.append(this.path, block);
-    }
-    await stored;
+    await eachChunk(
+      this.item,
+      (index) => this.sealChunk(source, index),
+      (block, length) => {
+        step(length);
+        return files.append(this.path, block);
+      },
+    );
   }
 
   /** Reads the file back, and the source again, and throws unless they hold the same bytes. */
@@ -74,7 +101,7 @@ export class Container {
     const digest = async (bytes: Promise<Uint8Array>): Promise<string> =>
       bytesToHex(await secrets.cipher.sha256(await bytes));
     const count = chunkCount(this.item);
-    for (let index = 0; index < count; index++) {
+    const compare = async (index: number): Promise<void> => {
       // A byte more at the end shows up a source that is longer than it claimed.
       const length = chunkLength(this.item, index) + (index === count - 1 ? 1 : 0);
       const [copy, original] = await Promise.all([
@@ -82,8 +109,8 @@ export class Container {
         digest(source.read(index * CHUNK_BYTES, length)),
       ]);
       if (copy !== original) throw changedUnderfoot();
-      step(chunkLength(this.item, index));
-    }
+    };
+    await eachChunk(this.item, compare, (_, length) => step(length));
     if (!(await Container.open(this.key, this.path, this.item.id))) throw changedUnderfoot();
   }
 
@@ -95,13 +122,14 @@ export class Container {
   }
 
   async decryptTo(target: string, step: Step): Promise<void> {
-    let stored = Promise.resolve();
-    for (let index = 0; index < chunkCount(this.item); index++) {
-      const [plain] = await Promise.all([this.chunk(index), stored]);
-      step(plain.length);
-      stored = files.append(target, plain);
-    }
-    await stored;
+    await eachChunk(
+      this.item,
+      (index) => this.chunk(index),
+      (plain, length) => {
+        step(length);
+        return files.append(target, plain);
+      },
+    );
   }
 
   private async sealChunk(source: FileSource, index: number): Promise<Uint8Array> {
