@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
+import { oneAtATime, sleep } from '@/core/async';
 import { report } from './report';
 
 const OPTIONS = {
@@ -14,23 +15,23 @@ const OPTIONS = {
 const SHORTEST_RUN_MS = 2000;
 
 let holds = 0;
-let steps = Promise.resolve();
+const inTurn = oneAtATime();
 
 async function matchHolds(): Promise<void> {
   if (holds > 0 === BackgroundService.isRunning()) return;
   if (holds === 0) return BackgroundService.stop();
   await BackgroundService.start(() => new Promise<void>(() => undefined), OPTIONS);
-  await new Promise((resolve) => setTimeout(resolve, SHORTEST_RUN_MS));
+  await sleep(SHORTEST_RUN_MS);
 }
 
 function change(by: number): void {
   holds += by;
-  steps = steps.then(matchHolds).catch(report);
+  inTurn(matchHolds).catch(report);
 }
 
 // iOS ends the task once its time is up, which the library goes on counting as running.
 BackgroundService.on('expiration', () => {
-  steps = steps.then(() => BackgroundService.stop()).catch(report);
+  inTurn(() => BackgroundService.stop()).catch(report);
 });
 
 /**

@@ -5,9 +5,9 @@ import { useRecords } from '@/records/useRecords';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { List } from '@/ui/List';
-import { offerUndo } from '@/ui/notices';
 import { Row } from '@/ui/Row';
 import { EmptyState } from '@/ui/states';
+import { deleteWithUndo } from './deleteWithUndo';
 import { backToTool } from './navigation';
 import { ToolScreen, useTool } from './ToolScreen';
 
@@ -15,11 +15,6 @@ const WHEN_EMPTY = {
   scan: { message: 'Codes that you scan appear here.', action: 'Scan a code' },
   generated: { message: 'Codes that you save appear here.', action: 'Create a code' },
 };
-
-async function deleteCode(code: CodeItem): Promise<void> {
-  await codeItems.remove(code.id);
-  offerUndo('Code deleted', () => codeItems.put(code));
-}
 
 interface Props {
   source: CodeItem['source'];
@@ -51,7 +46,7 @@ export function CodeHistory({ source, onOpen }: Props): ReactElement {
                 look="bare"
                 icon="trash-outline"
                 label="Delete"
-                onPress={() => deleteCode(code)}
+                onPress={() => deleteWithUndo(codeItems, code, 'Code')}
               />
             }
           />

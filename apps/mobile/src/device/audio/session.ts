@@ -1,3 +1,4 @@
+import { oneAtATime } from '@/core/async';
 import { UserError } from '@/core/errors';
 import { report } from '@/device/report';
 import { audioSystem } from './system';
@@ -42,7 +43,7 @@ const BUSY: Partial<Record<AudioPurpose, string>> = {
 const claims = new Set<Claim>();
 const waitingToResume = new Set<Claim>();
 let applied: AudioPurpose | null | 'unknown' = null;
-let changes: Promise<void> = Promise.resolve();
+const inTurn = oneAtATime();
 let watching = false;
 
 function canShare(one: AudioPurpose, other: AudioPurpose): boolean {
@@ -52,7 +53,7 @@ function canShare(one: AudioPurpose, other: AudioPurpose): boolean {
 
 /** Changes go one at a time, and each applies only what is wanted by its turn. */
 function settle(): Promise<void> {
-  const change = changes.then(async () => {
+  return inTurn(async () => {
     const held = [...claims].map((claim) => claim.purpose);
     const wanted = RANKED.find((purpose) => held.includes(purpose)) ?? null;
     if (wanted === applied) return;
@@ -60,8 +61,6 @@ function settle(): Promise<void> {
     await audioSystem.configure(wanted);
     applied = wanted;
   });
-  changes = change.catch(() => undefined);
-  return change;
 }
 
 function release(claim: Claim): void {

@@ -1,9 +1,9 @@
 import * as Brightness from 'expo-brightness';
 import { Platform } from 'react-native';
+import { oneAtATime } from '@/core/async';
 import { report } from '../report';
 
-let steps = Promise.resolve();
-const inTurn = (step: () => Promise<void>): void => void (steps = steps.then(step).catch(report));
+const inTurn = oneAtATime();
 
 /** Sets the screen's brightness, from 0 to 1, until the returned function is called. */
 export function holdBrightness(level: number): () => void {
@@ -12,11 +12,11 @@ export function holdBrightness(level: number): () => void {
     // On Android this reads a hidden setting under adaptive brightness, and can throw.
     if (Platform.OS === 'ios') before = await Brightness.getBrightnessAsync();
     await Brightness.setBrightnessAsync(level);
-  });
+  }).catch(report);
   return () =>
-    inTurn(async () => {
+    void inTurn(async () => {
       // Android overrides only this window; iOS changes the system's own value.
       if (Platform.OS === 'android') await Brightness.restoreSystemBrightnessAsync();
       else if (before !== undefined) await Brightness.setBrightnessAsync(before);
-    });
+    }).catch(report);
 }

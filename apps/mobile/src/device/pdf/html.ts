@@ -1,3 +1,4 @@
+import { escapeMarkup } from '@/core/markup';
 import {
   CELL_GAP,
   LINE_HEIGHT,
@@ -15,14 +16,11 @@ const roughWidth: Measure = (text, { size }) =>
 /** WebKit prints a point a little larger than it is. */
 const PAGE_SHARE = 0.9;
 
-const escaped = (text: string): string =>
-  text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
-
 function bandHtml({ cells, size, bold, padding, ruled }: Band): string {
   const boxes = cells.map(({ text, width, align }) => {
     const gap = `padding-${align === 'left' ? 'right' : 'left'}:${CELL_GAP}pt`;
     const share = ((100 * width) / TEXT_WIDTH).toFixed(2);
-    return `<div dir="auto" style="width:${share}%;text-align:${align};${gap}">${escaped(text) || '<br>'}</div>`;
+    return `<div dir="auto" style="width:${share}%;text-align:${align};${gap}">${escapeMarkup(text) || '<br>'}</div>`;
   });
   const style = `font-size:${size}pt;font-weight:${bold ? 700 : 400};padding:${padding}pt 0`;
   return `<div class="band${ruled ? ' ruled' : ''}" style="${style}">${boxes.join('')}</div>`;
@@ -33,7 +31,7 @@ export function documentHtml(document: TextDocument, margin: number): string {
   const pages = paginate(document, roughWidth, (PAGE.height - 2 * PAGE.margin) * PAGE_SHARE);
   return `<!DOCTYPE html><html><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<title>${escaped(document.title)}</title><style>
+<title>${escapeMarkup(document.title)}</title><style>
 @page{margin:${margin}pt}
 body{margin:0;color:#111;font-family:-apple-system,system-ui,sans-serif;line-height:${LINE_HEIGHT};-webkit-text-size-adjust:none}
 section+section{page-break-before:always}

@@ -1,10 +1,11 @@
 import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
+import { oneAtATime } from '@/core/async';
 import { report } from '../report';
 import type { Privacy } from './types';
 
 let holds = 0;
-let changing = Promise.resolve();
+const inTurn = oneAtATime();
 
 // On Android the one window flag covers the app switcher too.
 async function hide(): Promise<void> {
@@ -19,9 +20,9 @@ async function show(): Promise<void> {
 
 export const privacy: Privacy = {
   hideScreen() {
-    if (holds++ === 0) changing = changing.then(hide).catch(report);
+    if (holds++ === 0) inTurn(hide).catch(report);
     return () => {
-      if (--holds === 0) changing = changing.then(show).catch(report);
+      if (--holds === 0) inTurn(show).catch(report);
     };
   },
 };

@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import * as recorder from 'react-native-nitro-screen-recorder';
+import { oneAtATime, sleep } from '@/core/async';
 import { UserError } from '@/core/errors';
 import { files } from '../files';
 import { sourceAt } from '../files/native';
@@ -14,7 +15,7 @@ const FINISH_CHECKS = 60;
 const ANSWER_WAIT_MS = 120_000;
 
 let withdraw: (() => void) | undefined;
-let lastMove: Promise<unknown> = Promise.resolve();
+const inTurn = oneAtATime();
 
 /** The library takes no size, so our patch reads it from a file that its recorder can reach. */
 function leaveWishes({ format, withSound }: CaptureRequest): void {
@@ -28,7 +29,7 @@ function leaveWishes({ format, withSound }: CaptureRequest): void {
 
 /** One at a time, so that a video is never taken twice. */
 function recover(path: string): Promise<number | null> {
-  const move = lastMove.then(async () => {
+  return inTurn(async () => {
     const video = recorder.retrieveLastGlobalRecording();
     if (!video) return null;
     await files.copyIn(sourceAt(video.path), path);
@@ -36,8 +37,6 @@ function recover(path: string): Promise<number | null> {
     recorder.clearCache();
     return video.duration * 1000;
   });
-  lastMove = move.catch(() => undefined);
-  return move;
 }
 
 /** The system finishes the file some time after it says that the recording has ended. */
@@ -45,7 +44,7 @@ async function collect({ path, onSaved }: CaptureRequest): Promise<void> {
   for (let check = 0; check < FINISH_CHECKS; check++) {
     const durationMs = await recover(path);
     if (durationMs !== null) return onSaved(durationMs);
-    await new Promise((wake) => setTimeout(wake, FINISH_CHECK_MS));
+    await sleep(FINISH_CHECK_MS);
   }
   throw new UserError('The video is not ready. If it is finished later, it will appear here.');
 }

@@ -1,8 +1,9 @@
+import { oneAtATime } from '@/core/async';
 import { UserError } from '@/core/errors';
 import { hardware } from '../hardware';
 
 let asked = 0;
-let latest = Promise.resolve();
+const inTurn = oneAtATime();
 
 /**
  * Switches the rear torch without opening the camera. Calls take effect in order, and one that a
@@ -23,6 +24,5 @@ export function setTorch(on: boolean): Promise<void> {
       });
     }
   }
-  latest = latest.then(apply, apply);
-  return latest;
+  return inTurn(apply);
 }

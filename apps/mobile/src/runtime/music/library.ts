@@ -1,3 +1,4 @@
+import type { Job } from '@/core/async';
 import { isDiskFull } from '@/core/errors';
 import { files } from '@/device/files';
 import type { FileSource } from '@/device/files/types';
@@ -38,7 +39,7 @@ async function addTrack(file: FileSource, addedAt: number): Promise<Track | null
 /** Copies MP3s into the library. One that fails is reported, and the rest go on. */
 export async function importTracks(
   picked: FileSource[],
-  { onProgress, signal }: { onProgress?: (fraction: number) => void; signal?: AbortSignal } = {},
+  { onProgress, signal }: Job = {},
 ): Promise<ImportResult> {
   const result: ImportResult = { added: [], known: 0, refused: [] };
   const library = await tracks.all();

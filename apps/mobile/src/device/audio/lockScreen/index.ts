@@ -2,15 +2,12 @@ import {
   PlaybackNotificationManager as notification,
   type PlaybackControlName,
 } from 'react-native-audio-api';
+import { oneAtATime } from '@/core/async';
 import { report } from '@/device/report';
 import type { OpenLockScreen, RemoteControls } from './types';
 
 let owner: RemoteControls | undefined;
-let updates: Promise<void> = Promise.resolve();
-
-function inTurn(update: () => Promise<void>): void {
-  updates = updates.then(update).catch(report);
-}
+const inTurn = oneAtATime();
 
 async function enableButtons(controls: RemoteControls): Promise<void> {
   // iOS starts with every button on, and its skip buttons hide next and previous.
@@ -52,13 +49,13 @@ export const openLockScreen: OpenLockScreen = (controls) => {
           state: playing ? 'playing' : 'paused',
         });
         if (takesOver) await enableButtons(controls);
-      });
+      }).catch(report);
     },
     close() {
       for (const subscription of subscriptions) subscription.remove();
       if (owner !== controls) return;
       owner = undefined;
-      inTurn(() => notification.hide());
+      inTurn(() => notification.hide()).catch(report);
     },
   };
 };

@@ -6,6 +6,7 @@ import {
   type AudioFocusType,
   type SessionOptions,
 } from 'react-native-audio-api';
+import { oneAtATime } from '@/core/async';
 import type { AudioPurpose, AudioSystem } from './types';
 
 const withMicrophone = (
@@ -33,7 +34,7 @@ const ANDROID_FOCUS: Partial<Record<AudioPurpose, AudioFocusType>> = {
 };
 
 let playersTamed = false;
-let switching: Promise<void> = Promise.resolve();
+const inTurn = oneAtATime();
 
 export const audioSystem: AudioSystem = {
   async configure(purpose) {
@@ -68,9 +69,6 @@ export const audioSystem: AudioSystem = {
   // The device's own rate can be 16 kHz after a call, too low for the highest tones.
   createContext: () => new AudioContext({ sampleRate: 48_000 }),
   // These two run on a thread pool, where they could overtake each other.
-  setRunning: (context, running) =>
-    (switching = switching
-      .catch(() => undefined)
-      .then(() => (running ? context.resume() : context.suspend()))),
+  setRunning: (context, running) => inTurn(() => (running ? context.resume() : context.suspend())),
   outputLatency: () => null,
 };

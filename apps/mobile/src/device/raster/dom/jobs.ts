@@ -1,4 +1,5 @@
 import { applyPalette, GIFEncoder, quantize } from 'gifenc';
+import { sleep } from '@/core/async';
 import type { Bytes } from '../../files/types';
 import type { JobTools } from '../../hiddenPage/types';
 import { blankCanvas } from '../../images/dom/canvas';
@@ -18,7 +19,7 @@ async function draw(svg: string, surface: Surface): Promise<void> {
     if (svg.includes('<image')) {
       // WebKit starts to decode a picture inside an SVG only when that is first drawn.
       blankCanvas({ width: 1, height: 1 }).drawImage(image, 0, 0, 1, 1);
-      await new Promise((resolve) => setTimeout(resolve, INNER_IMAGE_MS));
+      await sleep(INNER_IMAGE_MS);
     }
     surface.drawImage(image, 0, 0, surface.canvas.width, surface.canvas.height);
   } finally {

@@ -1,4 +1,5 @@
 import { atom } from 'jotai';
+import { oneAtATime } from '@/core/async';
 import { store } from '@/core/store';
 import { openMicrophone } from '@/device/audio/microphone';
 import type { Microphone } from '@/device/audio/microphone/types';
@@ -18,14 +19,9 @@ export const liveAtom = atom({ peaks: [] as number[], seconds: 0 });
 
 let microphone: Microphone | undefined;
 let endActivity: (() => void) | undefined;
-let turns: Promise<void> = Promise.resolve();
 
 /** Opening and closing the microphone take time, and a second tap must wait for the first. */
-function inTurn(step: () => Promise<void>): Promise<void> {
-  const turn = turns.then(step);
-  turns = turn.catch(() => undefined);
-  return turn;
-}
+const inTurn = oneAtATime();
 
 function show(state: { take: Take; paused: boolean; why?: string } | null): void {
   store.set(takeAtom, state);

@@ -1,9 +1,11 @@
 import { atom, useAtom } from 'jotai';
 import { useEffect, useState, type ReactElement } from 'react';
 import * as v from 'valibot';
+import type { Job } from '@/core/async';
 import { fileStamp } from '@/core/dates';
 import { UserError } from '@/core/errors';
 import { files } from '@/device/files';
+import type { FileSource } from '@/device/files/types';
 import { synthesizer } from '@/device/speech';
 import type { Utterance, Voice } from '@/device/speech/types';
 import { definePreference } from '@/records/preferences';
@@ -19,6 +21,7 @@ import { Slider } from '@/ui/Slider';
 import { Hint } from '@/ui/states';
 import { TextField } from '@/ui/TextField';
 import { useActive } from '@/ui/useActive';
+import { useJob } from '@/ui/useJob';
 import { RunButton } from '../kit/RunButton';
 import { useRun } from '../kit/useRun';
 import { offlineVoices, speakAloud, speakIntoFile } from './speech';
@@ -29,20 +32,11 @@ const chosenVoice = definePreference('speech.voice', v.string(), '');
 const chosenRate = definePreference('speech.rate', v.number(), 1);
 const textAtom = atom('');
 
-interface Saving {
-  fraction: number;
-  cancel: () => void;
-}
-
-async function saveSpeech(utterance: Utterance, show: (saving?: Saving) => void): Promise<void> {
+/** Null if the user cancels. */
+async function speechFile(utterance: Utterance, job: Required<Job>): Promise<FileSource | null> {
   const name = `Speech ${fileStamp(Date.now())}.wav`;
   const path = temporaryPath(name);
-  const stopper = new AbortController();
-  const whole = await speakIntoFile(utterance, path, {
-    signal: stopper.signal,
-    onProgress: (fraction) => show({ fraction, cancel: () => stopper.abort() }),
-  }).finally(() => show());
-  if (whole) await shareFile(await files.open(path, name));
+  return (await speakIntoFile(utterance, path, job)) ? files.open(path, name) : null;
 }
 
 export default function TextToSpeechScreen(): ReactElement {
@@ -50,7 +44,7 @@ export default function TextToSpeechScreen(): ReactElement {
   const [voices, setVoices] = useState<Voice[]>();
   const [voiceId, setVoiceId] = usePreference(chosenVoice);
   const [rate, setRate] = usePreference(chosenRate);
-  const [saving, setSaving] = useState<Saving>();
+  const { running: saving, run: runJob, cancel } = useJob();
   const voice = voices?.find(({ id }) => id === voiceId) ?? voices?.[0];
   const tooLong = text.length > MAX_CHARACTERS;
   const ready = voice !== undefined && text.trim() !== '' && !tooLong;
@@ -67,21 +61,27 @@ export default function TextToSpeechScreen(): ReactElement {
   }
   const run = useRun(async (end) => speakAloud(utterance(), end));
 
+  async function save(): Promise<void> {
+    const spoken = utterance();
+    const file = await runJob('Saving', (job) => speechFile(spoken, job));
+    if (file) await shareFile(file);
+  }
+
   return (
     <ToolScreen
       footer={
         <>
-          {saving && <ProgressBar label="Saving" fraction={saving.fraction} />}
+          {saving && <ProgressBar {...saving} />}
           <Across>
             {saving ? (
-              <Button key="cancel" grow label="Cancel" onPress={saving.cancel} />
+              <Button key="cancel" grow label="Cancel" onPress={cancel} />
             ) : (
               <Button
                 grow
                 icon="download-outline"
                 label="Save"
                 disabled={!ready || run.on || !synthesizer.writeWav}
-                onPress={() => saveSpeech(utterance(), setSaving)}
+                onPress={save}
               />
             )}
             <RunButton

@@ -1,3 +1,4 @@
+import type { Job } from '@/core/async';
 import { messageOf, UserError } from '@/core/errors';
 import { languageMatch } from '@/core/languages';
 import { readWavHeader, WAV_HEADER_BYTES, wavHeader } from '@/core/sound/wav';
@@ -50,7 +51,7 @@ export function speakAloud(
 export async function speakIntoFile(
   utterance: Utterance,
   path: string,
-  { onProgress, signal }: { onProgress: (fraction: number) => void; signal: AbortSignal },
+  { onProgress, signal }: Required<Job>,
 ): Promise<boolean> {
   const pieces = splitText(utterance.text);
   let written = 0;

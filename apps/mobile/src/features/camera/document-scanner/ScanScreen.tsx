@@ -1,7 +1,8 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { UserError } from '@/core/errors';
 import { files } from '@/device/files';
+import type { FileSource } from '@/device/files/types';
 import { pick } from '@/device/pickers';
 import { useRecord } from '@/records/useRecords';
 import { useCapabilities } from '@/runtime/capabilities';
@@ -16,6 +17,7 @@ import { List } from '@/ui/List';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { EmptyState } from '@/ui/states';
+import { useJob } from '@/ui/useJob';
 import { addPage, rotatePage } from './editScan';
 import { PagePicture } from './PagePicture';
 import { PageSheet } from './PageSheet';
@@ -26,8 +28,7 @@ import { writePdf } from './writePdf';
 type Progress = (fraction: number) => boolean;
 
 /** An unreadable picture is named at the end, and the rest still come in. */
-async function importPages(scanId: string, goOn: Progress): Promise<void> {
-  const photos = await pick.photos({ multiple: true });
+async function importPages(scanId: string, photos: FileSource[], goOn: Progress): Promise<void> {
   const refused: UserError[] = [];
   for (const [done, photo] of photos.entries()) {
     if (!goOn(done / photos.length)) break;
@@ -52,16 +53,21 @@ export default function ScanScreen({ item = 'unnamed' }: ToolScreenProps): React
   const scan = useRecord(scans, item);
   const { camera } = useCapabilities();
   const [openPage, setOpenPage] = useState<string | null>(null);
-  const [progress, setProgress] = useState<number | null>(null);
-  const cancelled = useRef(false);
+  const { running, run, cancel } = useJob();
   const pages = (scan?.pages ?? []).map((page, index) => ({ ...page, number: index + 1 }));
 
   function withProgress(work: (goOn: Progress) => Promise<void>): Promise<void> {
-    cancelled.current = false;
-    return work((fraction) => {
-      setProgress(fraction);
-      return !cancelled.current;
-    }).finally(() => setProgress(null));
+    return run('Working on the pages', ({ signal, onProgress }) =>
+      work((fraction) => {
+        onProgress(fraction);
+        return !signal.aborted;
+      }),
+    );
+  }
+
+  async function pickPages(): Promise<void> {
+    const photos = await pick.photos({ multiple: true });
+    if (photos.length > 0) await withProgress((goOn) => importPages(item, photos, goOn));
   }
 
   return (
@@ -69,7 +75,7 @@ export default function ScanScreen({ item = 'unnamed' }: ToolScreenProps): React
       title={scan?.name ?? 'New scan'}
       scroll={false}
       footer={
-        progress === null ? (
+        running === undefined ? (
           <Across>
             {camera && (
               <Button
@@ -83,7 +89,7 @@ export default function ScanScreen({ item = 'unnamed' }: ToolScreenProps): React
               grow
 
               label="Import"
-              onPress={() => withProgress((goOn) => importPages(item, goOn))}
+              onPress={pickPages}
             />
             <Button
               grow
@@ -95,8 +101,8 @@ export default function ScanScreen({ item = 'unnamed' }: ToolScreenProps): React
           </Across>
         ) : (
           <View style={{ gap: 12 }}>
-            <ProgressBar label="Working on the pages" fraction={progress} />
-            <Button label="Cancel" onPress={() => (cancelled.current = true)} />
+            <ProgressBar {...running} />
+            <Button label="Cancel" onPress={cancel} />
           </View>
         )
       }

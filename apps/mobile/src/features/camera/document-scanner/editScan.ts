@@ -1,3 +1,4 @@
+import { oneAtATime } from '@/core/async';
 import { fileStamp } from '@/core/dates';
 import { files } from '@/device/files';
 import type { FileSource } from '@/device/files/types';
@@ -9,18 +10,16 @@ import { pagePath, scanFolder, scans, type Scan, type ScanPage } from './scans.r
 const FULL = { side: 2400, quality: 0.85 };
 const SMALL = { side: 240, quality: 0.8 };
 
-let lastEdit: Promise<unknown> = Promise.resolve();
+const inTurn = oneAtATime();
 
 /** Edits take turns, each on the last one's result. A scan is first stored by its first edit. */
 function edit(id: string, change: (scan: Scan) => Partial<Scan>): Promise<void> {
-  const done = lastEdit.then(async () => {
+  return inTurn(async () => {
     const updatedAt = Date.now();
     const name = `Scan ${fileStamp(updatedAt).slice(0, -3)}`;
     const scan = (await scans.get(id)) ?? { id, name, pages: [], updatedAt };
     await scans.put({ ...scan, ...change(scan), updatedAt });
   });
-  lastEdit = done.catch(() => undefined);
-  return done;
 }
 
 function editPages(id: string, change: (pages: ScanPage[]) => ScanPage[]): Promise<void> {

@@ -1,3 +1,4 @@
+import { sleep } from '@/core/async';
 import { files } from '@/device/files';
 import { pagePath, type Scan } from './scans.records';
 
@@ -41,7 +42,7 @@ export async function writePdf(
 
   for (const [index, { id: pageId, width, height, turns }] of pages.entries()) {
     // A phone's file calls are synchronous, so the screen needs a turn to draw and take a tap.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await sleep(0);
     if (!goOn(index / pages.length)) return false;
     const scale = LONGER_EDGE / Math.max(width, height);
     const [across, down] = [(width * scale).toFixed(2), (height * scale).toFixed(2)];

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { formatMoment } from '@/core/dates';
 import { speedTestServer } from '@/records/settings';
 import { useRecords } from '@/records/useRecords';
+import { deleteWithUndo } from '@/runtime/deleteWithUndo';
 import { ToolScreen } from '@/runtime/ToolScreen';
 import { usePreference } from '@/runtime/usePreference';
 import { Button } from '@/ui/Button';
@@ -9,7 +10,7 @@ import { askForText } from '@/ui/dialogs';
 import { IconButton } from '@/ui/IconButton';
 import { Section, SectionTitle } from '@/ui/layout';
 import { List } from '@/ui/List';
-import { attempt, offerUndo } from '@/ui/notices';
+import { attempt } from '@/ui/notices';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Reading, StatStrip } from '@/ui/Reading';
 import { Row } from '@/ui/Row';
@@ -25,11 +26,6 @@ function digits(mbps?: number): string {
 
 const withUnit = (mbps?: number): string => (mbps === undefined ? '–' : `${digits(mbps)} Mbit/s`);
 
-async function deleteResult(result: SpeedTestResult): Promise<void> {
-  await speedTestResults.remove(result.id);
-  offerUndo('Result deleted', () => speedTestResults.put(result));
-}
-
 function ResultRow({ result }: { result: SpeedTestResult }): ReactElement {
   const { downMbps, upMbps, pingMs, at, server } = result;
   return (
@@ -41,7 +37,7 @@ function ResultRow({ result }: { result: SpeedTestResult }): ReactElement {
           look="bare"
           icon="trash-outline"
           label="Delete"
-          onPress={() => deleteResult(result)}
+          onPress={() => deleteWithUndo(speedTestResults, result, 'Result')}
         />
       }
     />

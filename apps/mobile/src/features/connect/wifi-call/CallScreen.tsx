@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatClock } from '@/core/numbers/format';
 import { openVoice } from '@/device/audio/voice';
@@ -9,6 +9,7 @@ import { Across } from '@/ui/layout';
 import { Reading } from '@/ui/Reading';
 import { Hint } from '@/ui/states';
 import { Text } from '@/ui/Text';
+import { useNow } from '@/ui/useNow';
 import { InUse } from '../kit/live/InUse';
 import { defineLiveMode, type Live } from '../kit/live/liveMode';
 import { isUnderWay, Lobby, memberNames } from '../kit/live/Lobby';
@@ -22,11 +23,7 @@ const useCall = defineLiveMode({
 });
 
 function Timer({ startedAt }: { startedAt: number | null }): ReactElement {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const ticking = setInterval(() => setNow(Date.now()), 250);
-    return () => clearInterval(ticking);
-  }, []);
+  const now = useNow(250);
   return <Reading value={formatClock((now - (startedAt ?? now)) / 1000)} />;
 }
 

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { deleteWithUndo } from '@/runtime/deleteWithUndo';
 import type { ToolScreenProps } from '@/runtime/descriptor';
 import { Across } from '@/ui/layout';
 import { NumberField, useNumberInput } from '@/ui/NumberField';
 import { TextField } from '@/ui/TextField';
-import { deleteWithUndo } from '../kit/deleteWithUndo';
 import { FormScreen } from '../kit/FormScreen';
 import { WithRecord } from '../kit/WithRecord';
 import { products, type Product } from './billing.records';

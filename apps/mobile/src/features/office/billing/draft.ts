@@ -1,3 +1,4 @@
+import { oneAtATime } from '@/core/async';
 import { UserError } from '@/core/errors';
 import { newId } from '@/device/ids';
 import { RecordSet } from '@/records/recordSet';
@@ -16,14 +17,8 @@ import { QUANTITY, totalsOf } from './money';
 
 const COUNTER = 'bills';
 
-let queue: Promise<unknown> = Promise.resolve();
-
 /** So that quick taps each count, and two of them cannot make two bills of one draft. */
-function inTurn<T>(work: () => Promise<T>): Promise<T> {
-  const turn = queue.then(work);
-  queue = turn.catch(() => undefined);
-  return turn;
-}
+const inTurn = oneAtATime();
 
 /** The draft at today's prices. A line whose product was deleted drops out. */
 export function pricedLines(

@@ -1,16 +1,17 @@
 import { useState, type ReactElement } from 'react';
+import { dayOf } from '@/core/days';
+import { deleteWithUndo } from '@/runtime/deleteWithUndo';
 import type { ToolScreenProps } from '@/runtime/descriptor';
 import { DateRow } from '@/ui/dates/DateRow';
 import { Section } from '@/ui/layout';
 import { Reading } from '@/ui/Reading';
 import { SwitchRow } from '@/ui/Row';
 import { TextField } from '@/ui/TextField';
-import { deleteWithUndo } from '../kit/deleteWithUndo';
+import { useNow } from '@/ui/useNow';
 import { FormScreen } from '../kit/FormScreen';
-import { useNow } from '../kit/useNow';
 import { WithRecord } from '../kit/WithRecord';
 import { countdowns, type Countdown } from './countdowns.records';
-import { dayOf, daysCounted, describeDays, noonOf } from './days';
+import { daysCounted, describeDays, noonOf } from './days';
 
 function Form({ id, stored }: { id: string; stored?: Countdown }): ReactElement {
   const now = useNow(60_000);

@@ -7,7 +7,7 @@ import { Button } from '@/ui/Button';
 import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
 import { EmptyState } from '@/ui/states';
-import { useNow } from '../kit/useNow';
+import { useNow } from '@/ui/useNow';
 import { countdowns } from './countdowns.records';
 import { daysCounted, describeDays, noonOf } from './days';
 

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { dayOf } from '@/core/days';
 import { daysBetween, daysCounted, describeDays } from './days';
 
 test.each([

@@ -1,11 +1,8 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { dayOf } from '@/core/days';
 import type { Countdown } from './countdowns.records';
 
 const DAY_MS = 86_400_000;
-
-/** Days are kept as `2027-03-13`, which no time zone can move. */
-export const dayOf = (moment: Date | number): string => lightFormat(moment, 'yyyy-MM-dd');
 
 /** Noon, since some days have no midnight. */
 export const noonOf = (day: string): Date => parseISO(`${day}T12:00`);

@@ -7,7 +7,7 @@ import { askForText } from '@/ui/dialogs';
 import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
 import { EmptyState } from '@/ui/states';
-import { useNow } from '../kit/useNow';
+import { useNow } from '@/ui/useNow';
 import { AlertStatus } from './AlertStatus';
 import { createList } from './changes';
 import { isWaiting, reminderItems, reminderLists, type ReminderItem } from './reminders.records';

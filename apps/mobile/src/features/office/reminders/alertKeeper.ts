@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { oneAtATime } from '@/core/async';
 import { alerts } from '@/device/alerts';
 import { report } from '@/device/report';
 import { openTool } from '@/runtime/navigation';
@@ -8,7 +9,7 @@ import { isWaiting, reminderItems, reminderLists, type ReminderItem } from './re
 let started = false;
 /** Whether the alerts were exact when last set. Undefined until they are first set in this run. */
 let wereExact: boolean | undefined;
-let queue: Promise<void> = Promise.resolve();
+const inTurn = oneAtATime();
 
 async function itemOfAlert(id: string): Promise<ReminderItem | undefined> {
   return (await reminderItems.all()).find(({ notificationId }) => notificationId === id);
@@ -56,6 +57,5 @@ async function setAlerts(): Promise<void> {
 
 /** Makes the system's alerts match the stored items, which are the one source of truth. */
 export function updateAlerts(): Promise<void> {
-  queue = queue.catch(() => undefined).then(setAlerts);
-  return queue;
+  return inTurn(setAlerts);
 }

@@ -18,7 +18,7 @@ import { importInto, type Outcome } from './importing';
 import type { OpenVault } from './OpenVault';
 import { Security } from './Security';
 import { Tile } from './Tile';
-import { useJob } from './useJob';
+import { useVaultJob } from './useVaultJob';
 import type { VaultDoor } from './useVault';
 import { Viewer } from './Viewer';
 
@@ -28,7 +28,7 @@ export function Contents({ vault, door }: { vault: OpenVault; door: VaultDoor })
   const [items, setItems] = useState(() => vault.items());
   const [page, setPage] = useState<VaultItem | 'security'>();
   const [outcomes, setOutcomes] = useState<Outcome[]>([]);
-  const { progress, run } = useJob();
+  const { progress, run } = useVaultJob();
   const width = Math.min(useWindowDimensions().width, READABLE_WIDTH);
 
   function closePage(): void {

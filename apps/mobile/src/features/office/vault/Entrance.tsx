@@ -6,7 +6,7 @@ import { Button } from '@/ui/Button';
 import { askForText } from '@/ui/dialogs';
 import { attempt } from '@/ui/notices';
 import { EmptyState, Hint } from '@/ui/states';
-import { useNow } from '../kit/useNow';
+import { useNow } from '@/ui/useNow';
 import {
   createKey,
   keyFromBiometrics,

@@ -1,5 +1,6 @@
 import type { CipherKey } from '@toolkit/link';
 import { safeFileName } from '@toolkit/link/fileNames';
+import type { Job } from '@/core/async';
 import { UserError } from '@/core/errors';
 import { formatBytes } from '@/core/numbers/format';
 import { files } from '@/device/files';
@@ -16,12 +17,6 @@ const SPARE_BYTES = 20e6;
 
 /** The user cancelled, or the vault locked. It needs no message. */
 export class Stopped extends UserError {}
-
-export interface Job {
-  signal?: AbortSignal;
-  /** From 0 to 1. */
-  onProgress?: (fraction: number) => void;
-}
 
 export interface PlainFile {
   file: FileSource;

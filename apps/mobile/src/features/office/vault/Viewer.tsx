@@ -17,7 +17,7 @@ import { Text } from '@/ui/Text';
 import { radius } from '@/ui/theme';
 import type { VaultItem } from './container';
 import { Stopped, type OpenVault, type PlainFile } from './OpenVault';
-import { useJob } from './useJob';
+import { useVaultJob } from './useVaultJob';
 import type { VaultDoor } from './useVault';
 
 const UNSUPPORTED = (
@@ -78,7 +78,7 @@ interface Props {
 }
 
 export function Viewer({ vault, door, item, onClose }: Props): ReactElement {
-  const { progress, run } = useJob();
+  const { progress, run } = useVaultJob();
   const [plain, setPlain] = useState<PlainFile>();
   const [failure, setFailure] = useState<string>();
   // Another app may still be reading an export, so that file waits for the lock.

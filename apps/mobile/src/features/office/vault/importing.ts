@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import type { Job } from '@/core/async';
 import { messageOf } from '@/core/errors';
 import { counted } from '@/core/numbers/format';
 import type { FileSource } from '@/device/files/types';
@@ -9,7 +10,7 @@ import { videoPoster } from '@/device/poster';
 import { ensurePermission } from '@/runtime/permissions';
 import { askToConfirm } from '@/ui/dialogs';
 import type { AutoLock } from './autoLock';
-import { mediaType, Stopped, type Job, type OpenVault } from './OpenVault';
+import { mediaType, Stopped, type OpenVault } from './OpenVault';
 
 const THUMBNAIL = { side: 360, quality: 0.7 };
 const NO_THUMBNAIL = new Uint8Array();

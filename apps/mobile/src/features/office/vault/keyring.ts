@@ -1,6 +1,7 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import type { CipherKey } from '@toolkit/link';
 import * as v from 'valibot';
+import { oneAtATime } from '@/core/async';
 import { UserError } from '@/core/errors';
 import { toBytes } from '@/device/files/names';
 import { secrets } from '@/device/secrets';
@@ -51,17 +52,15 @@ export async function readConfig(): Promise<VaultConfig | null> {
   return config;
 }
 
-let queue: Promise<unknown> = Promise.resolve();
+const inTurn = oneAtATime();
 
 /** One at a time, so that guesses made together are each counted and no change undoes another. */
 function withConfig<T>(work: (config: VaultConfig) => Promise<T>): Promise<T> {
-  const turn = queue.then(async () => {
+  return inTurn(async () => {
     const config = await readConfig();
     if (!config) throw new UserError('The vault has been erased.');
     return work(config);
   });
-  queue = turn.catch(() => undefined);
-  return turn;
 }
 
 export function passwordProblem(password: string): string | undefined {

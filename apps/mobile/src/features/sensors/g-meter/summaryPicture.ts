@@ -1,3 +1,4 @@
+import { escapeMarkup } from '@/core/markup';
 import { formatClock } from '@/core/numbers/format';
 import type { Envelope } from '@/runtime/recordings/envelope';
 import { palettes } from '@/ui/palette';
@@ -31,9 +32,7 @@ function text(
   anchor = 'start',
 ): string {
   // Markup, and the control characters that XML forbids, must not get through from a name.
-  const safe = words
-    .replace(/\p{Cc}/gu, ' ')
-    .replace(/[<>&]/g, (mark) => `&#${mark.charCodeAt(0)};`);
+  const safe = escapeMarkup(words.replace(/\p{Cc}/gu, ' '));
   const weight = size >= 14 ? 600 : 400;
   return `<text x="${x}" y="${y}" font-size="${size}" font-weight="${weight}" fill="${fill}" text-anchor="${anchor}">${safe}</text>`;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { formatSpan } from '@/core/numbers/format';
+import { clamp, formatSpan } from '@/core/numbers/format';
 import type { ScalarSample, SensorSource } from '@/core/signal/source';
 import { useTool } from '@/runtime/ToolScreen';
 import type { MenuItem } from '@/ui/dialogs';
@@ -65,7 +65,7 @@ export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>
     if (!stored) return sample;
     let value = sample.value * (stored.factor ?? 1) + stored.offset;
     if (wrap) value = wrapped(value, wrap);
-    if (bounds) value = Math.min(bounds[1], Math.max(bounds[0], value));
+    if (bounds) value = clamp(value, bounds[0], bounds[1]);
     return { ...sample, value };
   }
 

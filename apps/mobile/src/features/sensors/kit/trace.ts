@@ -1,3 +1,5 @@
+import { clamp } from '@/core/numbers/format';
+
 const STEPS = 100;
 
 /** The last few seconds of a signal as evenly spaced points, each the extreme of its time step. */
@@ -36,7 +38,7 @@ export class Trace {
   /** The latest value stands through the steps that had no sample. */
   private filledTo(step: number): number[] {
     if (this.points.length === 0) return [];
-    const idle = Math.min(STEPS, Math.max(0, step - this.step));
+    const idle = clamp(step - this.step, 0, STEPS);
     return this.points.concat(Array<number>(idle).fill(this.latest)).slice(-STEPS);
   }
 

@@ -3,10 +3,11 @@ import { haptic } from '@/device/haptics';
 import { newId } from '@/device/ids';
 import { usePreferenceValue } from '@/records/preferences';
 import { useRecords } from '@/records/useRecords';
+import { deleteWithUndo } from '@/runtime/deleteWithUndo';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Section } from '@/ui/layout';
-import { notify, offerUndo } from '@/ui/notices';
+import { notify } from '@/ui/notices';
 import { NumberField, useNumberInput } from '@/ui/NumberField';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
@@ -47,11 +48,6 @@ async function save(profile: Profile, message: string): Promise<void> {
   await choose(profile.source, profile.id);
   haptic('succeed');
   notify(message);
-}
-
-async function remove(profile: Profile): Promise<void> {
-  await profiles.remove(profile.id);
-  offerUndo('Profile deleted', () => profiles.put(profile));
 }
 
 const saveNew = (fields: Omit<Profile, 'id' | 'at'>): Promise<void> =>
@@ -126,7 +122,7 @@ export function CalibrationSheet(props: Props): ReactElement {
                     look="bare"
                     icon="trash-outline"
                     label={`Delete ${profile.name}`}
-                    onPress={() => remove(profile)}
+                    onPress={() => deleteWithUndo(profiles, profile, 'Profile')}
                   />
                 }
               />

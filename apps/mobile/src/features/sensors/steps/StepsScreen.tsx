@@ -1,5 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, type ReactElement } from 'react';
+import { dayOf } from '@/core/days';
 import { length, mass, type Unit } from '@/core/units';
 import { usePreferenceValue } from '@/records/preferences';
 import { unitSystem } from '@/records/settings';
@@ -17,7 +18,7 @@ import { formatIn, type ShownUnit } from '../kit/shownUnit';
 import { usePolled } from '../kit/useSamples';
 import { changeStepSettings, followSteps } from './stepLog';
 import { stepDays, stepSettings } from './steps.records';
-import { dayOf, totalsFor } from './tally';
+import { totalsFor } from './tally';
 
 const shown = (unit: Unit, digits: number): ShownUnit => ({ ...unit, digits });
 

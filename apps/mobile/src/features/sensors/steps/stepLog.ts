@@ -1,24 +1,20 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { AppState } from 'react-native';
+import { oneAtATime } from '@/core/async';
+import { dayOf } from '@/core/days';
 import { probes } from '@/device/capabilities';
 import { permissions } from '@/device/permissions';
 import { report } from '@/device/report';
 import { pedometer } from '@/device/steps';
 import type { CounterReading, StepHistory } from '@/device/steps/types';
 import { stepDays, stepSettings, type StepDay, type StepSettings } from './steps.records';
-import { dayOf, isNews, stepsSince, totalsFor } from './tally';
+import { isNews, stepsSince, totalsFor } from './tally';
 
 const DAYS_KEPT_BY_IOS = 7;
 
-let latest: Promise<unknown> = Promise.resolve();
-
 /** Each change reads the days and writes them back, so they go one at a time. */
-function inTurn(change: () => Promise<void>): Promise<void> {
-  const done = latest.then(change, change);
-  latest = done;
-  return done;
-}
+const inTurn = oneAtATime();
 
 async function addReadings(log: CounterReading[], live?: CounterReading): Promise<void> {
   let counted: StepDay['counted'];

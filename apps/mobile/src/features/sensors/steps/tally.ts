@@ -1,12 +1,11 @@
 import { addDays } from 'date-fns/addDays';
-import { lightFormat } from 'date-fns/lightFormat';
 import { startOfDay } from 'date-fns/startOfDay';
+import { dayOf } from '@/core/days';
+import { clamp } from '@/core/numbers/format';
 import type { CounterReading } from '@/device/steps/types';
 import type { StepDay, StepSettings } from './steps.records';
 
 type Counted = Pick<CounterReading, 'boot' | 'at' | 'count'>;
-
-export const dayOf = (moment: Date | number): string => lightFormat(moment, 'yyyy-MM-dd');
 
 export function totalsFor(id: string, steps: number, { strideM, weightKg }: StepSettings): StepDay {
   return { id, steps, distanceM: steps * strideM, kcal: steps * 0.04 * (weightKg / 70) };
@@ -35,7 +34,7 @@ export function stepsSince(last: Counted | undefined, now: CounterReading): [str
   if (from >= now.at || now.at - from > LONGEST_GAP_MS) return [[today, steps]];
 
   const takenBy = (moment: Date): number =>
-    Math.round(steps * Math.min(1, Math.max(0, (moment.getTime() - from) / (now.at - from))));
+    Math.round(steps * clamp((moment.getTime() - from) / (now.at - from), 0, 1));
   const days: [string, number][] = [];
   for (let day = startOfDay(from); day.getTime() <= now.at; day = startOfDay(addDays(day, 1))) {
     days.push([dayOf(day), takenBy(startOfDay(addDays(day, 1))) - takenBy(day)]);

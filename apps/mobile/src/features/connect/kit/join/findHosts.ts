@@ -1,4 +1,5 @@
 import type { FoundHost, Link } from '@toolkit/link';
+import { sleep } from '@/core/async';
 
 const GIVE_UP_MS = 5000;
 /** Other hosts on the network answer within this time of the first. */
@@ -9,8 +10,6 @@ export function watchHosts(link: Link): { hosts: () => Promise<FoundHost[]>; sto
   let found: FoundHost[] = [];
   let firstSeenAt = Infinity;
   let wake: (() => void) | undefined;
-  const pause = (ms: number): Promise<void> =>
-    new Promise((resolve) => setTimeout(resolve, Math.max(0, ms)));
   const stop = link.findHosts((hosts) => {
     found = hosts;
     if (hosts.length === 0) return;
@@ -22,8 +21,8 @@ export function watchHosts(link: Link): { hosts: () => Promise<FoundHost[]>; sto
     stop,
     async hosts() {
       if (found.length === 0)
-        await Promise.race([pause(GIVE_UP_MS), new Promise<void>((resolve) => (wake = resolve))]);
-      if (found.length > 0) await pause(firstSeenAt + SETTLE_MS - Date.now());
+        await Promise.race([sleep(GIVE_UP_MS), new Promise<void>((resolve) => (wake = resolve))]);
+      if (found.length > 0) await sleep(Math.max(0, firstSeenAt + SETTLE_MS - Date.now()));
       return found;
     },
   };

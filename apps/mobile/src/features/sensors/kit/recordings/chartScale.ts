@@ -1,5 +1,6 @@
 import { clamp, formatClock, formatFixed } from '@/core/numbers/format';
 import { roundStep } from '@/core/numbers/roundStep';
+import { DAY_S } from '@/core/tables/dateCells';
 import type { Envelope } from '@/runtime/recordings/envelope';
 import type { Recording } from '@/runtime/recordings/recording.records';
 import type { TimeSpan } from '@/runtime/recordings/rows';
@@ -21,7 +22,6 @@ const MOST_DECADES = 6;
 const TIME_STEPS_S = [
   1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 10_800, 21_600, 43_200,
 ];
-const DAY_S = 86_400;
 
 const digitsFor = (step: number): number => clamp(Math.ceil(-Math.log10(step) - 1e-9), 0, 8);
 
@@ -143,7 +143,7 @@ export function spanAround(
   width: number,
   anchor = 0.5,
 ): TimeSpan {
-  const kept = Math.min(Math.max(width, NARROWEST_S), whole.to);
+  const kept = clamp(width, NARROWEST_S, whole.to);
   const from = clamp(seconds - kept * anchor, 0, whole.to - kept);
   return { from, to: from + kept };
 }

@@ -1,9 +1,11 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
+import { sleep } from '@/core/async';
 import type { Progress } from '@/runtime/recordings/library';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
+import { useJob } from '@/ui/useJob';
 
 const BREATH_MS = 80;
 
@@ -23,7 +25,7 @@ export async function runBreathing<T>(
     const result = await work(async (fraction) => {
       if (Date.now() - breathedAt > BREATH_MS) {
         onProgress?.(fraction);
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await sleep(0);
         breathedAt = Date.now();
       }
       if (signal.aborted) throw new Cancelled();
@@ -39,29 +41,22 @@ interface LongWork {
   /** Undefined if the user cancels, or leaves the screen. */
   run: <T>(label: string, work: (progress: Progress) => Promise<T>) => Promise<T | undefined>;
   /** A card with a bar and Cancel, while something runs. */
-  card: ReactElement | null;
+  card: ReactElement | undefined;
 }
 
 export function useLongWork(): LongWork {
-  const [shown, setShown] = useState<{ label: string; fraction: number } | null>(null);
-  const current = useRef<AbortController>(undefined);
-  useEffect(() => () => current.current?.abort(), []);
+  const { running, run, cancel } = useJob({ cancelOnLeave: true });
 
   return {
-    run(label, work) {
-      const { signal } = (current.current = new AbortController());
-      setShown({ label, fraction: 0 });
-      return runBreathing(work, signal, (fraction) => setShown({ label, fraction })).finally(() =>
-        setShown(null),
-      );
-    },
-    card: shown && (
+    run: (label, work) =>
+      run(label, ({ signal, onProgress }) => runBreathing(work, signal, onProgress)),
+    card: running && (
       <Card>
         <Text variant="strong" numberOfLines={1}>
-          {shown.label}
+          {running.label}
         </Text>
-        <ProgressBar {...shown} />
-        <Button small label="Cancel" onPress={() => current.current?.abort()} />
+        <ProgressBar {...running} />
+        <Button small label="Cancel" onPress={cancel} />
       </Card>
     ),
   };

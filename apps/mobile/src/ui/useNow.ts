@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useActive } from '@/ui/useActive';
+import { useActive } from './useActive';
 
 /** The time, renewed at each whole `stepMs` while the screen is seen, and on each return to it. */
 export function useNow(stepMs: number): number {
