@@ -1,27 +1,13 @@
 import type { ReactElement } from 'react';
 import { formatBytes, formatClock } from '@/core/numbers/format';
 import { files } from '@/device/files';
-import type { FileSource } from '@/device/files/types';
 import type { RecordSet } from '@/records/recordSet';
 import { askForText, askToConfirm, showMenu } from '@/ui/dialogs';
 import type { IconName } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
+import { mediaFile, type KeptMedia } from './mediaFile';
 import { shareFile } from './share';
-
-/** A sound or video that the user recorded. */
-export interface KeptMedia {
-  id: string;
-  name: string;
-  /** A path in the file store. */
-  uri: string;
-  durationMs: number;
-  bytes: number;
-}
-
-export function mediaFile({ uri, name }: KeptMedia): Promise<FileSource> {
-  return files.open(uri, name + uri.slice(uri.lastIndexOf('.')));
-}
 
 interface Props<T extends KeptMedia> {
   media: T;

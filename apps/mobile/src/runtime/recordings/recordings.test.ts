@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import fc from 'fast-check';
 import { readSeries, valueColumns } from '@/core/tables/series';
 import { numberField } from '@/core/tables/table';
 import { files } from '@/device/files';
 import { memorySource, storedBytes } from '@/testing/memory/files';
+import { samplePath } from '@/testing/storedSamples';
 import { Envelope } from './envelope';
 import { recordingCsv } from './exportCsv';
 import { deleteRecording, importRecording, recoverRecordings } from './library';
@@ -139,8 +139,7 @@ test('the chart keeps every peak at any width, and draws nothing in a gap', () =
 });
 
 test('a recording of format 1 opens', async () => {
-  const stored = (name) =>
-    readFileSync(path.resolve(__dirname, '../../../../../contracts/stored/v1', name));
+  const stored = (name) => readFileSync(samplePath(name));
   const [{ data }] = JSON.parse(stored('records/sensorRecording.json').toString());
   await files.write(rowsPath(data.id), Uint8Array.from(stored(`files/${rowsPath(data.id)}`)));
   expect(await rowsOf(data)).toEqual([0, 120.5, 10, 900, 20, NaN, 30, 0, 40, NaN]);

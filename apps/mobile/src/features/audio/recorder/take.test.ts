@@ -1,16 +1,14 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { readWavHeader } from '@/core/sound/wav';
 import { files } from '@/device/files';
+import { samplePath } from '@/testing/storedSamples';
 import { soundRecordings } from './recordings.records';
 import { Take } from './take';
 
 const stored = async (take) => Buffer.from(await files.read(`sounds/${take.id}.wav`));
 
 test('a take is written as in format 1, and that file still opens', async () => {
-  const fixture = readFileSync(
-    path.resolve(__dirname, '../../../../../../contracts/stored/v1/files/recording.wav'),
-  );
+  const fixture = readFileSync(samplePath('files/recording.wav'));
   const take = new Take('voice');
   await take.add(Float32Array.of(0, 0.5, -0.5, 1, -1, 2));
   await take.flush();

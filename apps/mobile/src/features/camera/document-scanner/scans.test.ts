@@ -2,13 +2,14 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { files } from '@/device/files';
+import { samplePath } from '@/testing/storedSamples';
 import { deletePage, deleteScan, movePage, rotatePage } from './editScan';
 import { pagePath, scans } from './scans.records';
 import { writePdf } from './writePdf';
 
 jest.mock('@/device/images', () => ({}));
 
-const stored = path.resolve(__dirname, '../../../../../../contracts/stored/v1');
+const stored = samplePath('');
 const [{ data: FIXTURE }] = JSON.parse(
   readFileSync(path.join(stored, 'records/scan.json'), 'utf8'),
 );

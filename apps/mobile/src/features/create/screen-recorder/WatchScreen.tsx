@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import type { FileSource } from '@/device/files/types';
 import { useRecord } from '@/records/useRecords';
 import type { ToolScreenProps } from '@/runtime/descriptor';
-import { mediaFile } from '@/runtime/KeptMediaRow';
+import { mediaFile } from '@/runtime/mediaFile';
 import { shareFile } from '@/runtime/share';
 import { ToolScreen } from '@/runtime/ToolScreen';
 import { VideoSound } from '@/runtime/VideoSound';

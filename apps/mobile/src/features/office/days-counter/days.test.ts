@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { dayOf } from '@/core/days';
 import { daysBetween, daysCounted, describeDays } from './days';
 
 test.each([
@@ -34,7 +33,8 @@ test('a countdown from today changes at local midnight', () => {
 // Jest cannot change its own time zone, so a process of its own walks through a year in each.
 test('every day of a year is one after the last, in zones whose clocks change', () => {
   const script = `
-    const { dayOf, noonOf, daysBetween } = require(${JSON.stringify(require.resolve('./days'))});
+    const { dayOf } = require(${JSON.stringify(require.resolve('@/core/days'))});
+    const { noonOf, daysBetween } = require(${JSON.stringify(require.resolve('./days'))});
     const zones = ['America/New_York', 'America/Santiago', 'Australia/Lord_Howe', 'Pacific/Kiritimati'];
     console.log(zones.map((zone) => {
       process.env.TZ = zone;

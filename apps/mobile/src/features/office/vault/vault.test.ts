@@ -1,10 +1,10 @@
 import { createDecipheriv, randomBytes, scryptSync } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { files } from '@/device/files';
 import { secrets } from '@/device/secrets';
 import { memorySource, storedBytes } from '@/testing/memory/files';
 import { storedText } from '@/testing/memory/keyValue';
+import { samplePath } from '@/testing/storedSamples';
 import { AutoLock } from './autoLock';
 import { CHUNK_BYTES } from './container';
 import { changePassword, createKey, keyFromPassword, readConfig } from './keyring';
@@ -207,7 +207,7 @@ describe('the password', () => {
 });
 
 test('a vault of format 1 opens', async () => {
-  const folder = path.resolve(__dirname, '../../../../../../contracts/stored/v1/files/vault');
+  const folder = samplePath('files/vault');
   await secrets.write('vault', readFileSync(`${folder}/secret.json`, 'utf8'));
   const [id] = readdirSync(`${folder}/items`);
   await files.write(`vault/${id}`, readFileSync(`${folder}/items/${id}`));

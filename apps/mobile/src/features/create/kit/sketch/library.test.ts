@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { files } from '@/device/files';
 import { dataPath, describeWithData } from '@/testing/sharedData';
+import { samplePath } from '@/testing/storedSamples';
 import { desk, line } from '../testing/desk';
 import { everyRealStroke } from '../testing/realStrokes';
 import { drawings, journalOf } from './drawings.records';
@@ -128,10 +128,7 @@ test('a copy is its own drawing, and a deleted one can come back until the next 
 });
 
 test('a journal of format 1 opens', () => {
-  const fixture = path.resolve(
-    __dirname,
-    '../../../../../../../contracts/stored/v1/files/drawing-marks.jsonl',
-  );
+  const fixture = samplePath('files/drawings/d1/marks.jsonl');
   const { content, damaged } = readJournal(readFileSync(fixture, 'utf8'), KINDS.scribble.setup);
   expect(damaged).toBe(0);
   expect(content.setup).toMatchObject({
