@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { ROOT, run } from './lib/run';
+import { ROOT, statusOf } from './lib/run';
 
 // Usage: runEach FOLDER SUFFIX [NAME...]. Runs each `<name>.<suffix>.ts` in turn, or those named.
 const [folder = '', suffix = '', ...names] = process.argv.slice(2);
@@ -15,5 +15,6 @@ for (const name of names.length > 0 ? names : known) {
     process.exit(2);
   }
   console.log(`\n== ${name}`);
-  run('npx', ['tsx', path.join(folder, name + ending)]);
+  // A missed target fails the run, but the scripts after it still print their figures.
+  if (statusOf('npx', ['tsx', path.join(folder, name + ending)]) !== 0) process.exitCode = 1;
 }

@@ -20,14 +20,16 @@ import {
 } from '@/testing/physics';
 import analyse from '../analyse/vibrometer.analyse';
 import { dataPath } from '../lib/fileSource';
+import { judge } from '../lib/targets';
 
 function show(name: string, errors: number[], target: number, unit: string): void {
   const worst = Math.max(...errors.map(Math.abs));
-  const met = worst <= target;
-  console.log(
-    `${met ? 'ok  ' : 'MISS'} ${name}: worst ${worst.toPrecision(2)} ${unit} of ${errors.length} (target ${target})`,
+  judge(
+    name,
+    `worst ${worst.toPrecision(2)} ${unit} of ${errors.length}`,
+    `${target}`,
+    worst <= target,
   );
-  if (!met) process.exitCode = 1;
 }
 
 const random = seededNoise(5);

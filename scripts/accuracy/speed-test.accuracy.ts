@@ -7,6 +7,7 @@ import { button, field, stat, text } from '../../e2e/support/actions';
 import { launchBrowser, openPhone, serveApp } from '../../e2e/support/browser';
 import { APP } from '../lib/run';
 import { shapedLink } from '../lib/shapedLink';
+import { judge } from '../lib/targets';
 
 const ROUND_TRIP_MS = 30;
 const WITHIN = 0.1;
@@ -48,10 +49,12 @@ async function main(): Promise<void> {
       const link = await shapedLink(Number(new URL(server.url).port), mbps, ROUND_TRIP_MS);
       const { downMbps, upMbps, pingMs } = await measure(link.url).finally(link.close);
       const met = [downMbps, upMbps].every((found) => Math.abs(found / mbps - 1) <= WITHIN);
-      console.log(
-        `${met ? 'ok  ' : 'MISS'} ${name}, ${mbps} Mbit/s and ${ROUND_TRIP_MS} ms: ${downMbps.toFixed(2)} down, ${upMbps.toFixed(2)} up, ${pingMs} ms (target: within 10%)`,
+      judge(
+        `${name}, ${mbps} Mbit/s and ${ROUND_TRIP_MS} ms`,
+        `${downMbps.toFixed(2)} down, ${upMbps.toFixed(2)} up, ${pingMs} ms`,
+        'within 10%',
+        met,
       );
-      if (!met) process.exitCode = 1;
     }
   }
   await server.close();
