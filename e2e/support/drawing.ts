@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
+import { button } from './actions';
 
 export type Spot = [x: number, y: number, pressure?: number];
 
@@ -105,3 +106,23 @@ export async function decodeGif(page: Page, bytes: Buffer) {
     picture: () => decodePng(Buffer.from(png, 'base64')),
   }));
 }
+
+export async function open(page: Page, tool = 'scribbler') {
+  await page.goto(`/tool/${tool}`);
+  await expect(canvas(page)).toBeVisible();
+}
+
+export async function choose(page: Page, opener: string, ...items: (string | RegExp)[]) {
+  await button(page, opener).click();
+  for (const item of items)
+    await page.getByRole('dialog').getByRole('button', { name: item }).click();
+}
+
+/** Waits until each spot is dark or not, as given. */
+export const expectInk = (page: Page, spots: Spot[], wanted: boolean[]) =>
+  expect
+    .poll(async () => {
+      const screen = await onScreen(page);
+      return spots.map(([x, y]) => isDark(screen, x, y));
+    })
+    .toEqual(wanted);
