@@ -29,7 +29,7 @@ export async function temporaryFile(
 }
 
 /** To the gallery on a phone, and a download in a browser. False if permission was denied. */
-export async function saveToGallery(file: FileSource): Promise<boolean> {
+async function saveToGallery(file: FileSource): Promise<boolean> {
   if (!(await ensurePermission('addPhotos'))) return false;
   await sharing.saveToGallery(file);
   return true;

@@ -15,7 +15,7 @@ test('a refused join says “Code not recognised”', async () => {
   await expect(world.pair()).rejects.toThrow('Code not recognised');
 });
 
-test('a dropped link resumes, under the spec’s event names', async () => {
+test('a dropped link resumes, under the protocol’s event names', async () => {
   const { host, guest } = await world.pair();
   const file = fileOf('a.bin', 6 * MIB);
   guest.send(file);

@@ -2,7 +2,7 @@
 import { sha1 } from '@noble/hashes/legacy.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
-export const LINK_PATH = '/phone-toolkit/';
+const LINK_PATH = '/phone-toolkit/';
 const KEY_SUFFIX = '258EAFA5-E914-47DA-95CA-C5AB0DC85B11';
 const UPGRADE = 'Upgrade: websocket\r\nConnection: Upgrade\r\n';
 

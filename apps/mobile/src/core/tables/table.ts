@@ -5,7 +5,7 @@ import { eachChunkOfLines, endsInQuote, splitCells, splitLines, type TableSource
 import { CellError, decimalMarkOf, numberReader, type DecimalMark } from './numberCells';
 
 /** A day of three axes at 400 samples a second is about 1.4 GB of CSV. */
-export const LARGEST_TABLE_BYTES = 4e9;
+const LARGEST_TABLE_BYTES = 4e9;
 
 const OPENING_BYTES = 2 ** 17;
 const LONGEST_QUOTE_LINES = 100;

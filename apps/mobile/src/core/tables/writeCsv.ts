@@ -1,10 +1,10 @@
 import Papa from 'papaparse';
 
 /** Tells a spreadsheet that the file is UTF-8. */
-export const BYTE_ORDER_MARK = '\uFEFF';
+const BYTE_ORDER_MARK = '\uFEFF';
 
 /** Whole lines of CSV. Text that a spreadsheet would run as a formula stays text. */
-export function csvLines(rows: (string | number)[][]): string {
+function csvLines(rows: (string | number)[][]): string {
   return `${Papa.unparse(rows, { newline: '\r\n', escapeFormulae: /^\s*[=+\-@]|^[\t\r]/ })}\r\n`;
 }
 

@@ -1,7 +1,7 @@
 import type { SeriesStart } from '@/core/tables/series';
 
 /** How far the clock on the wall was ahead of UTC. A written time is already the wall's. */
-export function zoneMs({ written }: SeriesStart, epochMs: number): number {
+function zoneMs({ written }: SeriesStart, epochMs: number): number {
   return written ? 0 : -new Date(epochMs).getTimezoneOffset() * 60_000;
 }
 

@@ -17,7 +17,7 @@ const TRACE_S = 5;
  * Whether the lens may be covered: light gets through, with gradients but no detail. Colour says
  * nothing, since white balance can turn a finger green. A bare wall passes too, but has no pulse.
  */
-export function looksCovered(frame: Pixels, level: number): boolean {
+function looksCovered(frame: Pixels, level: number): boolean {
   if (level < DARKEST || level > BRIGHTEST) return false;
   const { means: cells, across, down } = cellMeans(greyLevels(frame), frame, CELL);
   let detail = 0;

@@ -113,7 +113,7 @@ export function pulseRate(trace: Trace): number | null {
 }
 
 /** A longer trace, cut into measurements. The last one reaches back to be whole. */
-export function measurementsOf({ times, levels }: Trace): Trace[] {
+function measurementsOf({ times, levels }: Trace): Trace[] {
   const end = times.at(-1) ?? 0;
   const parts: Trace[] = [];
   let from = 0;

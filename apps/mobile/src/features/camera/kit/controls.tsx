@@ -54,7 +54,7 @@ export function SwitchCameraButton({ camera, onChange }: SwitchProps): ReactElem
   );
 }
 
-/** The spec's persistent indicator, over the top of the picture. */
+/** Stays over the top of the picture for as long as the camera is at work. */
 export function ActiveIndicator({ label }: { label: string }): ReactElement {
   const colors = useColors();
   return (

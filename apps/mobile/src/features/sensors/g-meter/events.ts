@@ -37,7 +37,7 @@ interface SpellRule {
 }
 
 const DRIVING = { leastS: 0.3, joinS: 0.3 };
-export const DRIVING_CORNER_HZ = 2;
+const DRIVING_CORNER_HZ = 2;
 /** Free fall is fed minus the magnitude, so that it too is "above a level". */
 const FALL: SpellRule = { kind: 'free-fall', enter: -0.3, stay: -0.3, leastS: 0.1, joinS: 0 };
 const IMPACT: SpellRule = { kind: 'impact', enter: 3, stay: 2.5, leastS: 0, joinS: 0.05 };

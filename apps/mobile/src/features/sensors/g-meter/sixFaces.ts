@@ -32,7 +32,7 @@ const ONE_POSE = { degrees: 5, mostSpells: 8 };
 const SKEW_DOUBT = 0.2;
 const LARGEST_RESIDUAL = 0.01;
 
-export function faceOf(mean: Vector): Face | undefined {
+function faceOf(mean: Vector): Face | undefined {
   const size = magnitude(mean);
   if (Math.abs(size - 1) > LARGEST_ERROR) return undefined;
   return FACES.find(({ up }) => dot(mean, up) >= LEAST_ALIGNMENT * size);

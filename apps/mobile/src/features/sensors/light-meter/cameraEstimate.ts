@@ -13,7 +13,7 @@ function linear(byte = 0): number {
   return level <= 0.04045 ? level / 12.92 : ((level + 0.055) / 1.055) ** 2.4;
 }
 
-export function linearMeanLevel({ data }: Pixels): number {
+function linearMeanLevel({ data }: Pixels): number {
   let sum = 0;
   for (let at = 0; at < data.length; at += 4) {
     sum +=

@@ -7,7 +7,7 @@ export interface Camera extends Point, Size {
   zoom: number;
 }
 
-export const ZOOM = { least: 0.05, most: 8 };
+const ZOOM = { least: 0.05, most: 8 };
 
 /** How far beyond the canvas ink is drawn, so that a pan has something to bring in. */
 export const OVERSCAN = 96;

@@ -33,7 +33,7 @@ export interface FigureTool extends Ink {
 
 /** A stroke in progress is drawn in pieces this long, so that a long one costs no more to extend. */
 const PIECE_POINTS = 32;
-export const PAUSE_MS = 550;
+const PAUSE_MS = 550;
 // In points of the screen.
 const STILL = 5;
 const RESUME = 16;

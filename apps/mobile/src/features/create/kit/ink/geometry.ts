@@ -67,7 +67,7 @@ export function encloses(rings: readonly Ring[], point: Point): boolean {
   return winding !== 0;
 }
 
-export const NO_BOX: Box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+const NO_BOX: Box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
 
 /** A point with an `r` counts as a disc. */
 export function boxOf(points: readonly (Point & { r?: number })[]): Box {

@@ -32,7 +32,7 @@ export interface Mark extends Ink {
 // Counted from the clock, so that two tabs on one drawing do not use the same ids.
 let lastId = Date.now() * 1000;
 
-export const newMarkId = (): number => ++lastId;
+const newMarkId = (): number => ++lastId;
 
 export function makeMark(parts: Omit<Mark, 'id' | 'box'>, id = newMarkId()): Mark {
   const { order, frame, color, highlight, spine, rings } = parts;

@@ -25,7 +25,7 @@ export interface Edit {
   setup?: Setup;
 }
 
-export const UNDO_DEPTH = 1000;
+const UNDO_DEPTH = 1000;
 
 export const byOrder = (a: Mark, b: Mark): number => a.order - b.order || a.id - b.id;
 

@@ -94,7 +94,7 @@ const datedStart = ({ start, durationS }: Recording): Recording['start'] =>
   durationS > 3600 ? start : null;
 
 /** A moment in a recording, precise enough to tell it from one `stepS` away. */
-export function formatOffset(recording: Recording, seconds: number, stepS: number): string {
+function formatOffset(recording: Recording, seconds: number, stepS: number): string {
   const start = datedStart(recording);
   const digits = Math.min(3, digitsFor(stepS));
   if (start) {
