@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { PNG } from 'pngjs';
 import { button, downloadFrom, shoot } from './support/actions';
 import {
   canvas,
