@@ -31,6 +31,7 @@ export const fakeHardware = {
   canScheduleExactAlarms: jest.fn(() => true),
   speakToFile: jest.fn(async () => undefined),
   excludeFromBackup: jest.fn(),
+  flushToDisk: jest.fn(async () => undefined),
   listDocuments: jest.fn(async () => []),
   saveDocument: jest.fn(async (folderUri, name) => `${folderUri}/${encodeURIComponent(name)}`),
   setModifiedTime: jest.fn(() => true),

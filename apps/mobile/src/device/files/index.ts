@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { hardware } from '../hardware';
 import { lastPart, toBytes } from './names';
 import { nativeFile, privateRoot, readRange, sourceAt, uriUnder, writeRange } from './native';
 import type { FileStore } from './types';
@@ -61,6 +62,10 @@ export const files: FileStore = {
   open: async (path, name = lastPart(path)) => sourceAt(existingFile(path).uri, { name }),
   copyIn: (source, path) => fillDraft(path, (draft) => new File(source.uri()).copy(draft)),
   move: async (from, to) => replaceWith(existingFile(from), to),
+  async flush(path) {
+    const file = existingFile(path);
+    for (const { uri } of [file, file.parentDirectory]) await hardware().flushToDisk(uri);
+  },
   async remove(path) {
     const uri = uriUnder(privateRoot(), path);
     for (const entry of [new File(uri + WHOLE), new File(uri), new Directory(uri)]) {

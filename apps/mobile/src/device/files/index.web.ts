@@ -59,6 +59,8 @@ export const files: FileStore = {
     }
   },
   move: (from, to) => call('move', from, to),
+  // A page can delete nothing outside its own storage, so no copy here is the only one.
+  flush: async () => undefined,
   remove: (path) => call('remove', path),
   list: (folder) => call('list', folder),
   async freeBytes() {

@@ -65,6 +65,8 @@ export interface HardwareModule {
   ) => Promise<void>;
   /** Keeps a file or folder out of iOS backups. Android backs nothing up. */
   excludeFromBackup: (fileUri: string) => void;
+  /** Resolves once a file's bytes, or a folder's entries, would outlast a power cut. */
+  flushToDisk: (fileUri: string) => Promise<void>;
   /** Android only: what a picked folder, or a folder inside one, holds. */
   listDocuments: (folderUri: string) => Promise<(FileEntry & { uri: string })[]>;
   /** Android only: copies a file into such a folder, naming it once whole. Resolves to its URI. */

@@ -40,6 +40,7 @@ export const files: FileStore = {
     storedBytes.set(to, bytesAt(from));
     storedBytes.delete(from);
   },
+  flush: async () => undefined,
   async remove(path) {
     for (const key of storedBytes.keys())
       if (`${key}/`.startsWith(`${path}/`)) storedBytes.delete(key);

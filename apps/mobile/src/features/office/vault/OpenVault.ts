@@ -95,6 +95,7 @@ export class OpenVault {
       await copy.verify(source, step);
       step(0);
       await files.move(draft, path);
+      await files.flush(path);
     });
     if (this.key) this.containers.set(item.id, new Container(key, path, item));
     return item;

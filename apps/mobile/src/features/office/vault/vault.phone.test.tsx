@@ -119,7 +119,11 @@ test('a gallery video moves in, plays, and is wiped and locked away on backgroun
 test('an original is removed through the gallery, kept on request, and named if it stays', async () => {
   const spy = refuseDocumentDelete();
   await createVault();
+  fakeHardware.flushToDisk.mockClear();
   await importVideo();
+  await until(/Remove 1 original/);
+  const [[item], [folder]] = fakeHardware.flushToDisk.mock.calls as string[][];
+  expect([new File(item).exists, item.startsWith(folder)]).toEqual([true, true]);
   await press('Keep');
   await until('The originals were kept.');
 
