@@ -12,6 +12,7 @@ export function scaledUnit(symbol: string, name: string, size: number): Unit {
 }
 
 export const STANDARD_GRAVITY = 9.80665;
+export const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 const FOOT = 0.3048;
 const MILE = 1609.344;
@@ -175,7 +176,7 @@ export const dataSize = {
 
 export const angle = {
   degree: scaledUnit('°', 'Degree', 1),
-  radian: scaledUnit('rad', 'Radian', 180 / Math.PI),
+  radian: scaledUnit('rad', 'Radian', DEGREES_PER_RADIAN),
   gradian: scaledUnit('gon', 'Gradian', 0.9),
   arcminute: scaledUnit('′', 'Minute of arc', 1 / 60),
   arcsecond: scaledUnit('″', 'Second of arc', 1 / 3600),

@@ -1,7 +1,7 @@
 import type { Link, Observable, Session } from '@toolkit/link';
 import { IDLE } from '@toolkit/link/session/role';
 import { atom, useAtomValue } from 'jotai';
-import { useSyncExternalStore } from 'react';
+import { useObserved } from '@/ui/useObserved';
 
 /** Null until the user first hosts or joins, so that Home loads none of the link. */
 export const linkAtom = atom<Link | null>(null);
@@ -10,10 +10,6 @@ export const linkAtom = atom<Link | null>(null);
 export const listedTransfersAtom = atom<readonly { id: string }[]>([]);
 
 const neverStarted: Observable<Session> = { get: () => IDLE, subscribe: () => () => undefined };
-
-export function useObserved<T>({ subscribe, get }: Observable<T>): T {
-  return useSyncExternalStore(subscribe, get);
-}
 
 export function useLink(): Link | null {
   return useAtomValue(linkAtom);

@@ -1,12 +1,12 @@
 import { systemClock } from '@toolkit/link/clock';
 import type { ReactElement } from 'react';
-import { useObserved } from '@/runtime/connection/state';
 import { ToolScreen } from '@/runtime/ToolScreen';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Across, Section } from '@/ui/layout';
 import { Row } from '@/ui/Row';
 import { Hint } from '@/ui/states';
+import { useObserved } from '@/ui/useObserved';
 import { InUse } from '../kit/live/InUse';
 import { defineLiveMode, type Live } from '../kit/live/liveMode';
 import { isUnderWay, Lobby, memberNames } from '../kit/live/Lobby';

@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { formatClock } from '@/core/numbers/format';
-import { useObserved } from '@/runtime/connection/state';
 import { usePreference } from '@/runtime/usePreference';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/layout';
@@ -8,6 +7,7 @@ import { Slider } from '@/ui/Slider';
 import { EmptyState, Hint } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { useActive } from '@/ui/useActive';
+import { useObserved } from '@/ui/useObserved';
 import { DELAY_RANGE, groupVolume, speakerDelayMs, type GroupPlayer } from './groupPlayer';
 
 function Position({

@@ -6,7 +6,7 @@ import { ToolScreen } from '@/runtime/ToolScreen';
 import { Button } from '@/ui/Button';
 import { notify } from '@/ui/notices';
 import { EmptyState } from '@/ui/states';
-import { useCell } from './cell';
+import { useObserved } from '@/ui/useObserved';
 import { Easel } from './easel/Easel';
 import type { DrawingKind } from './sketch/drawings.records';
 import { KINDS } from './sketch/kinds';
@@ -32,7 +32,7 @@ export function Studio({
   kind: DrawingKind;
   Editor: Editor;
 }): ReactElement | null {
-  const drawing = useCell(onEasel[kind]);
+  const drawing = useObserved(onEasel[kind]);
   const [failure, setFailure] = useState<string>();
   const { noun } = KINDS[kind];
 

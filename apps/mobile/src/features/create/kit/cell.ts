@@ -1,5 +1,4 @@
 import { Signal, type Observable } from '@toolkit/link/observable';
-import { useSyncExternalStore } from 'react';
 
 /** A value to watch. Unlike an atom it renders in the frame that set it, which ink under a pen needs. */
 export class Cell<T> implements Observable<T> {
@@ -15,8 +14,4 @@ export class Cell<T> implements Observable<T> {
     this.value = value;
     this.signal.emit();
   }
-}
-
-export function useCell<T>(cell: Observable<T>): T {
-  return useSyncExternalStore(cell.subscribe, cell.get);
 }

@@ -14,7 +14,7 @@ import { SwitchRow } from '@/ui/Row';
 import { Segments } from '@/ui/Segments';
 import { Sheet } from '@/ui/Sheet';
 import { Hint } from '@/ui/states';
-import { useCell } from '../kit/cell';
+import { useObserved } from '@/ui/useObserved';
 import { pngOf, sceneOf } from '../kit/export/pictures';
 import { frameOf, inkScene, pointsOf, type Scene } from '../kit/export/scene';
 import { svgOf } from '../kit/export/svg';
@@ -38,7 +38,7 @@ export function ExportSheet({
   onClose: () => void;
 }): ReactElement {
   const [choices, setChoices] = usePreference(exportChoices);
-  const content = useCell(drawing.sketch.content);
+  const content = useObserved(drawing.sketch.content);
   const { format, scale, transparent } = choices;
   const frame = frameOf(content);
   const points = pointsOf(frame);

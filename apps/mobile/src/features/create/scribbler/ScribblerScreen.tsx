@@ -9,7 +9,7 @@ import { showMenu } from '@/ui/dialogs';
 import { IconButton } from '@/ui/IconButton';
 import { GUTTER, TARGET } from '@/ui/theme';
 import { useActive } from '@/ui/useActive';
-import { useCell } from '../kit/cell';
+import { useObserved } from '@/ui/useObserved';
 import { defineBrush } from '../kit/controls/brush';
 import { Dock, LIFT } from '../kit/controls/Dock';
 import { HistoryButton } from '../kit/controls/HistoryButton';
@@ -28,7 +28,7 @@ const brush = defineBrush('scribbler', 'pen');
 const TOOLS = ['pen', 'marker', 'highlighter', 'eraser', 'lasso'] as const;
 
 function ZoomChip({ easel }: { easel: Easel }): ReactElement | null {
-  const percent = Math.round(useCell(easel.restingCamera).zoom * 100);
+  const percent = Math.round(useObserved(easel.restingCamera).zoom * 100);
   if (percent === 100) return null;
   return (
     <Button
@@ -44,7 +44,7 @@ function ZoomChip({ easel }: { easel: Easel }): ReactElement | null {
 function Editor({ easel }: { easel: Easel }): ReactElement {
   const insets = useSafeAreaInsets();
   const active = useActive();
-  const { marks, setup } = useCell(easel.sketch.content);
+  const { marks, setup } = useObserved(easel.sketch.content);
   const [showing, setShowing] = useState<'export' | 'help' | 'replay'>();
   const close = (): void => setShowing(undefined);
   const inked = marks.length > 0;

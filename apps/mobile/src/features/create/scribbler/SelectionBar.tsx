@@ -4,13 +4,13 @@ import { Floating } from '@/ui/Floating';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { radius } from '@/ui/theme';
-import { useCell } from '../kit/cell';
+import { useObserved } from '@/ui/useObserved';
 import { LIFT } from '../kit/controls/Dock';
 import type { Easel } from '../kit/easel/Easel';
 import { deleteSelection, duplicateSelection } from '../kit/easel/selecting';
 
 export function SelectionBar({ easel }: { easel: Easel }): ReactElement | null {
-  const { length } = useCell(easel.selection);
+  const { length } = useObserved(easel.selection);
   if (length === 0) return null;
   return (
     <Floating style={styles.bar}>

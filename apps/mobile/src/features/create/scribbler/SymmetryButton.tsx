@@ -6,7 +6,7 @@ import { Segments } from '@/ui/Segments';
 import { Sheet } from '@/ui/Sheet';
 import { Slider } from '@/ui/Slider';
 import { Hint } from '@/ui/states';
-import { useCell } from '../kit/cell';
+import { useObserved } from '@/ui/useObserved';
 import type { Easel } from '../kit/easel/Easel';
 import { MOST_SPOKES, type Symmetry } from '../kit/ink/symmetry';
 
@@ -18,7 +18,7 @@ const MODES = {
 type Mode = keyof typeof MODES;
 
 export function SymmetryButton({ easel }: { easel: Easel }): ReactElement {
-  const symmetry = useCell(easel.symmetry);
+  const symmetry = useObserved(easel.symmetry);
   const [open, setOpen] = useState(false);
   const mode: Mode = !symmetry ? 'Off' : symmetry.spokes > 1 ? 'Radial' : 'Mirror';
 

@@ -8,7 +8,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Across } from '@/ui/layout';
 import { Slider } from '@/ui/Slider';
 import { Text } from '@/ui/Text';
-import { useCell } from '../kit/cell';
+import { useObserved } from '@/ui/useObserved';
 import { defineBrush } from '../kit/controls/brush';
 import { Dock } from '../kit/controls/Dock';
 import { clearItem } from '../kit/controls/menu';
@@ -60,8 +60,8 @@ function usePlayback(easel: Easel, frames: Frame[], fps: number, playing: boolea
 }
 
 function Editor({ easel }: { easel: Easel }): ReactElement {
-  const content = useCell(easel.sketch.content);
-  const at = content.setup.frames.indexOf(useCell(easel.frame));
+  const content = useObserved(easel.sketch.content);
+  const at = content.setup.frames.indexOf(useObserved(easel.frame));
   const [onion, setOnion] = usePreference(onionSkin);
   const [playing, setPlaying] = useState(false);
   const [slidFps, setSlidFps] = useState<number>();

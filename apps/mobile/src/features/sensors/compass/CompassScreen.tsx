@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import type { ScalarSample, SensorSource } from '@/core/signal/source';
 import { magnitude, type Vector } from '@/core/signal/vector';
-import { scaledUnit } from '@/core/units';
+import { angle, scaledUnit } from '@/core/units';
 import { Hint } from '@/ui/states';
-import { DEGREE } from '../kit/angles';
 import { ambientField } from '../kit/magnetic/field';
 import { MagneticScreen } from '../kit/magnetic/MagneticScreen';
 import { PortraitOnly } from '../kit/PortraitOnly';
@@ -13,7 +12,7 @@ import { CompassRose } from './CompassRose';
 import { compassPoint, DisturbanceWatch, headingOf } from './heading';
 
 const UNITS: UnitTable = [
-  { ...DEGREE, digits: 0 },
+  { ...angle.degree, digits: 0 },
   { ...scaledUnit('mil', 'NATO mil', 360 / 6400), digits: 0 },
 ];
 

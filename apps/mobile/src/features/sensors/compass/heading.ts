@@ -1,5 +1,5 @@
 import { cross, direction, type Vector } from '@/core/signal/vector';
-import { DEGREES_PER_RADIAN } from '../kit/angles';
+import { DEGREES_PER_RADIAN } from '@/core/units';
 import { EARTH_FIELD } from '../kit/magnetic/hardIron';
 import { wrapped } from '../kit/meter';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { derivedSource, type Timed } from '@/core/signal/source';
 import type { Vector } from '@/core/signal/vector';
+import { angle } from '@/core/units';
 import { askToConfirm } from '@/ui/dialogs';
 import { Hint } from '@/ui/states';
-import { DEGREE } from '../kit/angles';
 import { calibrations } from '../kit/calibration.records';
 import { PortraitOnly } from '../kit/PortraitOnly';
 import { SensorScreen, type Live } from '../kit/SensorScreen';
@@ -16,7 +16,7 @@ import { degreesOf, LEVEL_WITHIN, levelOf, percentOf, zeroedAt, type Level } fro
 const SENSOR = 'leveler';
 
 const UNITS: UnitTable = [
-  { ...DEGREE, digits: 1 },
+  { ...angle.degree, digits: 1 },
   { symbol: '%', name: 'Percent slope', fromBase: percentOf, toBase: degreesOf, digits: 1 },
 ];
 

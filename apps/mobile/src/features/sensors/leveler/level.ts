@@ -1,6 +1,6 @@
 import { UserError } from '@/core/errors';
 import { magnitude, subtract, ZERO, type Vector } from '@/core/signal/vector';
-import { DEGREES_PER_RADIAN } from '../kit/angles';
+import { DEGREES_PER_RADIAN } from '@/core/units';
 
 /** Angles are in degrees. `value` is the whole tilt, and is never negative. */
 export type Level = { value: number } & (

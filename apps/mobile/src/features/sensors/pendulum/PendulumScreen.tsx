@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { derivedSource } from '@/core/signal/source';
-import { scaledUnit } from '@/core/units';
+import { angle } from '@/core/units';
 import { useColors } from '@/ui/theme';
-import { DEGREE, DEGREES_PER_RADIAN } from '../kit/angles';
 import { DialBox } from '../kit/dials/DialBox';
 import { DialFace, DialLayer } from '../kit/dials/DialFace';
 import { arcPath, steps } from '../kit/dials/geometry';
@@ -16,8 +15,8 @@ import { upward } from '../kit/upward';
 import { leanOf } from './lean';
 
 const UNITS: UnitTable = [
-  { ...DEGREE, digits: 1 },
-  { ...scaledUnit('rad', 'Radian', DEGREES_PER_RADIAN), digits: 3 },
+  { ...angle.degree, digits: 1 },
+  { ...angle.radian, digits: 3 },
 ];
 
 const leans = derivedSource(upward, () => (up) => ({ t: up.t, value: leanOf(up) }));

@@ -1,5 +1,5 @@
 import type { Vector } from '@/core/signal/vector';
-import { DEGREES_PER_RADIAN } from '../kit/angles';
+import { DEGREES_PER_RADIAN } from '@/core/units';
 
 /** With less of gravity than this in the plane of the screen, noise would swing the bob. */
 const LEAST_PULL = 0.25;

@@ -8,7 +8,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Across } from '@/ui/layout';
 import { Segments } from '@/ui/Segments';
 import { GUTTER, radius, TARGET, useColors } from '@/ui/theme';
-import { useCell } from '../cell';
+import { useObserved } from '@/ui/useObserved';
 import type { Easel } from '../easel/Easel';
 import { recolorSelection } from '../easel/selecting';
 import { HIGHLIGHT_OPACITY } from '../ink/mark';
@@ -50,8 +50,8 @@ interface Props {
 }
 
 function SizePreview({ easel, brush }: { easel: Easel; brush: Brush }): ReactElement | null {
-  const { zoom } = useCell(easel.restingCamera);
-  const { paper } = useCell(easel.sketch.content).setup;
+  const { zoom } = useObserved(easel.restingCamera);
+  const { paper } = useObserved(easel.sketch.content).setup;
   const { faint } = useColors();
   const tool = toolOf(brush);
   if (tool.kind === 'lasso') return null;
@@ -74,7 +74,7 @@ function SizePreview({ easel, brush }: { easel: Easel; brush: Brush }): ReactEle
 /** The tools, colours and size. It puts the chosen tool in the easel's hand. */
 export function Dock({ easel, preference, tools, full, children }: Props): ReactElement {
   const [brush, setBrush] = usePreference(preference);
-  const { paper } = useCell(easel.sketch.content).setup;
+  const { paper } = useObserved(easel.sketch.content).setup;
   const [tuning, setTuning] = useState<{ colorBefore: string }>();
   const [sizing, setSizing] = useState(false);
   const room = Math.min(useWindowDimensions().width - 2 * GUTTER, DOCK_WIDTH) - 2 * PADDING;

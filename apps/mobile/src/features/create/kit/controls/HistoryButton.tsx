@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { IconButton } from '@/ui/IconButton';
-import { useCell } from '../cell';
+import { useObserved } from '@/ui/useObserved';
 import type { Easel } from '../easel/Easel';
 
 interface Props {
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function HistoryButton({ easel, step, style }: Props): ReactElement {
-  const possible = useCell(step === 'undo' ? easel.sketch.canUndo : easel.sketch.canRedo);
+  const possible = useObserved(step === 'undo' ? easel.sketch.canUndo : easel.sketch.canRedo);
   return (
     <IconButton
       icon={`arrow-${step}`}

@@ -5,7 +5,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/layout';
 import { notify } from '@/ui/notices';
 import { Hint } from '@/ui/states';
-import { useCell } from '../cell';
+import { useObserved } from '@/ui/useObserved';
 import type { OpenDrawing } from '../sketch/OpenDrawing';
 
 async function saveOrSay(drawing: OpenDrawing): Promise<void> {
@@ -19,7 +19,7 @@ async function saveOrSay(drawing: OpenDrawing): Promise<void> {
 
 /** Shows a failed save until it succeeds, and once more as a notice if the user leaves. */
 export function SaveWarning({ drawing }: { drawing: OpenDrawing }): ReactElement | null {
-  const failure = useCell(drawing.failure);
+  const failure = useObserved(drawing.failure);
   useEffect(() => () => void saveOrSay(drawing), [drawing]);
   if (!failure) return null;
   return (

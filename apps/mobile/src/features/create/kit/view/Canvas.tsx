@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useActive } from '@/ui/useActive';
-import { useCell } from '../cell';
+import { useObserved } from '@/ui/useObserved';
 import { toScreen, type Camera } from '../easel/camera';
 import type { Easel } from '../easel/Easel';
 import { byDepth } from '../ink/batches';
@@ -24,7 +24,7 @@ function placementOf(camera: Camera): { x: number; y: number; zoom: number } {
  * inner one undoes the camera that they were drawn for, so a redraw needs no change outside React.
  */
 function Moving({ easel, children }: { easel: Easel; children: ReactNode }): ReactElement {
-  const drawn = placementOf(useCell(easel.restingCamera));
+  const drawn = placementOf(useObserved(easel.restingCamera));
   const live = useSharedValue(drawn);
   useEffect(() => {
     const follow = (): void => live.set(placementOf(easel.camera.get()));
@@ -51,11 +51,11 @@ interface Props {
 }
 
 function Picture({ easel, ghost }: Props): ReactElement {
-  const camera = useCell(easel.restingCamera);
-  const content = useCell(easel.sketch.content);
-  const draft = useCell(easel.draft);
-  const frame = useCell(easel.frame);
-  const playing = useCell(easel.playing);
+  const camera = useObserved(easel.restingCamera);
+  const content = useObserved(easel.sketch.content);
+  const draft = useObserved(easel.draft);
+  const frame = useObserved(easel.frame);
+  const playing = useObserved(easel.playing);
   const { paper, photo } = content.setup;
   const { marks } = draft ? applied(content, draft) : content;
   const [highlights, ink] = byDepth(playing ?? marks.filter((mark) => mark.frame === frame));
@@ -86,9 +86,9 @@ function Picture({ easel, ghost }: Props): ReactElement {
 
 export function Canvas({ easel, ghost, style }: Props): ReactElement {
   const active = useActive();
-  const { width } = useCell(easel.restingCamera);
-  const backgroundColor = paperColor(useCell(easel.sketch.content).setup.paper);
-  const saving = useCell(easel.drawing.saving);
+  const { width } = useObserved(easel.restingCamera);
+  const backgroundColor = paperColor(useObserved(easel.sketch.content).setup.paper);
+  const saving = useObserved(easel.drawing.saving);
   useEffect(() => (active ? () => easel.putDown() : undefined), [easel, active]);
   return (
     <View

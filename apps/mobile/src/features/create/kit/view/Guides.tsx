@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { Icon } from '@/ui/Icon';
 import { palettes } from '@/ui/palette';
-import { useCell } from '../cell';
+import { useObserved } from '@/ui/useObserved';
 import { inView, mapBox, OVERSCAN, toScreen, type Camera } from '../easel/camera';
 import { carriedPoint, SELECTION_MARGIN } from '../easel/selecting';
 import type { Stage } from '../easel/stage';
@@ -48,7 +48,7 @@ function Dashes({ d, box, camera, paper, opacity }: DashesProps): ReactElement {
 }
 
 export function SymmetryGuide({ stage, ...rest }: Props): ReactElement | null {
-  const symmetry = useCell(stage.symmetry);
+  const symmetry = useObserved(stage.symmetry);
   if (!symmetry) return null;
   const { centre, spokes } = symmetry;
   const box = inView(rest.camera, OVERSCAN);
@@ -61,7 +61,7 @@ export function SymmetryGuide({ stage, ...rest }: Props): ReactElement | null {
 }
 
 export function Loop({ stage, ...rest }: Props): ReactElement | null {
-  const loop = useCell(stage.loop);
+  const loop = useObserved(stage.loop);
   if (!loop) return null;
   return (
     <Dashes d={`M${loop.map(({ x, y }) => `${x} ${y}`).join('L')}`} box={boxOf(loop)} {...rest} />
@@ -69,7 +69,7 @@ export function Loop({ stage, ...rest }: Props): ReactElement | null {
 }
 
 export function EraserCursor({ stage, camera, paper }: Props): ReactElement | null {
-  const disc = useCell(stage.eraser);
+  const disc = useObserved(stage.eraser);
   if (!disc) return null;
   const borderColor = colorsOn(paper).faint;
   return (
@@ -91,8 +91,8 @@ function Lifted({
 }
 
 export function Selection({ stage, camera, paper }: Props): ReactElement | null {
-  const marks = useCell(stage.selection);
-  const carry = useCell(stage.carry);
+  const marks = useObserved(stage.selection);
+  const carry = useObserved(stage.carry);
   if (marks.length === 0) return null;
   const { accent, onAccent } = colorsOn(paper);
   const box = boxAround(marks);

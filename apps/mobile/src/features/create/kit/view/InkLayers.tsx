@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
-import { useCell, type Cell } from '../cell';
+import { useObserved } from '@/ui/useObserved';
+import { type Cell } from '../cell';
 import { inView, OVERSCAN, type Camera } from '../easel/camera';
 import type { WetInk, WetPiece } from '../easel/stage';
 import { batchesOf, inkPaths, type Batch } from '../ink/batches';
@@ -90,7 +91,7 @@ interface WetProps extends Surroundings {
 
 /** A highlight's pieces are drawn solid and faded together, so that it does not darken itself. */
 export function Wet({ wet, highlight, camera, paper }: WetProps): ReactElement | null {
-  const ink = useCell(wet);
+  const ink = useObserved(wet);
   if (ink?.highlight !== highlight) return null;
   const color = inkOn(paper, ink.color);
   return (

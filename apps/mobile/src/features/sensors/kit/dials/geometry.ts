@@ -1,5 +1,5 @@
 import { roundStep } from '@/core/numbers/roundStep';
-import { DEGREES_PER_RADIAN } from '../angles';
+import { DEGREES_PER_RADIAN } from '@/core/units';
 
 /** In drawing coordinates, for an angle clockwise from the top. */
 export function pointAt(degrees: number, radius: number): { x: number; y: number } {

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { haptic } from '@/device/haptics';
 import { LivePicture } from '@/device/livePicture';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
-import { useObserved } from '@/runtime/connection/state';
 import { ensurePermission } from '@/runtime/permissions';
 import { ToolScreen } from '@/runtime/ToolScreen';
 import { Button } from '@/ui/Button';
@@ -12,6 +11,7 @@ import { Across } from '@/ui/layout';
 import { Hint } from '@/ui/states';
 import { radius } from '@/ui/theme';
 import { useActive } from '@/ui/useActive';
+import { useObserved } from '@/ui/useObserved';
 import { InUse } from '../InUse';
 import type { RemoteCamera } from './remoteCamera';
 
