@@ -66,6 +66,16 @@ onAndroid(
   },
 );
 
+onAndroid('photos and videos to pass on are picked as documents, with no copy', async () => {
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+  expect(await pick.photos({ videos: true, multiple: true })).toEqual([]);
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({
+    type: ['image/*', 'video/*'],
+    multiple: true,
+    copyToCacheDirectory: false,
+  });
+});
+
 test('photos are picked as they are, from iCloud too, and their copies can be swept', async () => {
   const copy = new File(Paths.cache, 'ImagePicker', '1.heic');
   copy.create({ intermediates: true });

@@ -47,6 +47,8 @@ export const pick: Pickers = {
     return (assets ?? []).map(({ uri, name, size }) => sourceAt(uri, { name, size }));
   },
   async photos({ videos = false, multiple = false } = {}) {
+    if (videos && Platform.OS === 'android')
+      return pick.files({ types: ['image/*', 'video/*'], multiple });
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: videos ? ['images', 'videos'] : ['images'],
       allowsMultipleSelection: multiple,

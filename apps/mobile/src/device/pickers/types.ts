@@ -6,7 +6,8 @@ export interface Pickers {
   files: (options?: { types?: string[]; multiple?: boolean }) => Promise<FileSource[]>;
   /**
    * Copies of the photos, not encoded again: HEIC stays HEIC, and EXIF rotation is not applied.
-   * Android's picker blanks a photo's place, and dates its copy to the moment of picking.
+   * Android's photo picker blanks a photo's place, redates it, and copies even a long video. So with
+   * `videos`, which is for passing files on, its document picker gives the files themselves.
    */
   photos: (options?: { videos?: boolean; multiple?: boolean }) => Promise<FileSource[]>;
   /** Every file under a folder, each with its `folders`. */
