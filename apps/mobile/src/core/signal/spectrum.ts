@@ -18,23 +18,32 @@ const PADDING = 2;
 /** The noise bandwidth of a Hann window, in bins. */
 const HANN_BANDWIDTH = 1.5;
 
-let transform: FFT | undefined;
+// Callers ask for one length again and again, so what depends only on it is kept.
+let workspace: { transform: FFT; windowed: Float64Array; complex: Float64Array } | undefined;
+let hann = new Float64Array();
 
 /** The spectrum of evenly spaced values, with their mean removed and a Hann window. */
 export function spectrumOf(values: ArrayLike<number>, rateHz: number): Spectrum {
   const count = values.length;
   const size = 2 ** Math.ceil(Math.log2(Math.max(4, count * PADDING)));
-  if (transform?.size !== size) transform = new FFT(size);
+  if (workspace?.transform.size !== size) {
+    const [windowed, complex] = [new Float64Array(size), new Float64Array(2 * size)];
+    workspace = { transform: new FFT(size), windowed, complex };
+  }
+  if (hann.length !== count) {
+    hann = new Float64Array(count).map(
+      (_, index) => 0.5 - 0.5 * Math.cos((2 * Math.PI * (index + 0.5)) / count),
+    );
+  }
+  const { transform, windowed, complex } = workspace;
 
   let mean = 0;
   for (let index = 0; index < count; index++) mean += (values[index] ?? 0) / count;
-  const windowed = new Float64Array(size);
   for (let index = 0; index < count; index++) {
-    const hann = 0.5 - 0.5 * Math.cos((2 * Math.PI * (index + 0.5)) / count);
-    windowed[index] = ((values[index] ?? 0) - mean) * hann;
+    windowed[index] = ((values[index] ?? 0) - mean) * (hann[index] ?? 0);
   }
+  windowed.fill(0, count);
 
-  const complex = new Float64Array(2 * size);
   transform.realTransform(complex, windowed);
   const amplitudes = new Float64Array(size / 2 + 1);
   const gain = 4 / Math.max(1, count);

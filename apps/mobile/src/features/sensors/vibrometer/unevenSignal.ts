@@ -49,12 +49,15 @@ export class UnevenSignal {
       }
       return spectrumOf(grid, gridHz);
     });
-    return spectra.reduce((all, { amplitudes }) => ({
-      ...all,
-      amplitudes: all.amplitudes.map((size, bin) =>
-        Math.sqrt(size ** 2 + (amplitudes[bin] ?? 0) ** 2),
-      ),
-    }));
+    return spectra.reduce((all, { amplitudes }) => {
+      const sizes = all.amplitudes;
+      for (let bin = 0; bin < sizes.length; bin++) {
+        const a = sizes[bin] ?? 0;
+        const b = amplitudes[bin] ?? 0;
+        sizes[bin] = Math.sqrt(a * a + b * b);
+      }
+      return all;
+    });
   }
 
   /** Takes the best-fitting tone of a frequency out of the signal, and gives its mean square. */
