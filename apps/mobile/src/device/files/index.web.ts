@@ -4,16 +4,22 @@ import { blobSource } from './web/blobSource';
 import type { Operations, Reply, Request } from './web/operations';
 
 const COPY_STEP = 4 * 2 ** 20;
-const waiting: ((reply: Reply) => void)[] = [];
+const waiting = new Map<number, (reply: Reply) => void>();
+let requestCount = 0;
 let worker: Worker | undefined;
+
+function settle(reply: Reply): void {
+  waiting.get(reply.id)?.(reply);
+  waiting.delete(reply.id);
+}
 
 function startWorker(): Worker {
   const started = new Worker(new URL('./web/worker', window.location.href));
-  started.onmessage = ({ data }: MessageEvent<Reply>) => waiting.shift()?.(data);
+  started.onmessage = ({ data }: MessageEvent<Reply>) => settle(data);
   started.onerror = () => {
     worker = undefined;
     const error = { name: 'Error', message: 'Storage could not be opened. Reload the page.' };
-    for (const answer of waiting.splice(0)) answer({ error });
+    for (const id of waiting.keys()) settle({ id, error });
   };
   return started;
 }
@@ -23,9 +29,10 @@ function call<Name extends keyof Operations>(
   ...args: Parameters<Operations[Name]>
 ): ReturnType<Operations[Name]> {
   return new Promise<unknown>((resolve, reject) => {
+    const id = requestCount++;
     const transfer = args.flatMap((arg) => (arg instanceof Uint8Array ? arg.buffer : []));
-    (worker ??= startWorker()).postMessage({ name, args } satisfies Request, transfer);
-    waiting.push((reply) =>
+    (worker ??= startWorker()).postMessage({ id, name, args } satisfies Request, transfer);
+    waiting.set(id, (reply) =>
       'error' in reply ? reject(Object.assign(new Error(), reply.error)) : resolve(reply.value),
     );
   }) as ReturnType<Operations[Name]>;

@@ -81,7 +81,10 @@ export const operations = {
 
 export type Operations = typeof operations;
 export interface Request {
+  id: number;
   name: keyof Operations;
   args: unknown[];
 }
-export type Reply = { value: unknown } | { error: { name: string; message: string } };
+export type Reply = { id: number } & (
+  { value: unknown } | { error: { name: string; message: string } }
+);

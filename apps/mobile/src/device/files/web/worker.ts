@@ -1,30 +1,41 @@
 import { releaseAll } from './handles';
-import { operations, type Reply, type Request } from './operations';
+import { Lanes } from './lanes';
+import { operations, type Operations, type Reply, type Request } from './operations';
 
 /** Another tab cannot use a file that is open here, so handles last only through a run of requests. */
 const RELEASE_MS = 200;
+/** How many leading arguments are the only files that an operation touches. The rest run alone. */
+const PATH_COUNTS: Partial<Record<keyof Operations, number>> = {
+  writeAt: 1,
+  read: 1,
+  size: 1,
+  move: 2,
+};
 
-let queue = Promise.resolve();
+const lanes = new Lanes();
 let release: ReturnType<typeof setTimeout> | undefined;
 
 function releaseSoon(): void {
   release ??= setTimeout(() => {
     release = undefined;
-    queue = queue.then(releaseAll);
+    releaseAll();
   }, RELEASE_MS);
 }
 
-// One request at a time, so that replies come in order and no two handles fight over a file.
-self.onmessage = ({ data: { name, args } }: MessageEvent<Request>) => {
-  queue = queue.then(async () => {
-    try {
-      const value = await (operations[name] as (...args: unknown[]) => Promise<unknown>)(...args);
-      const transfer = value instanceof Uint8Array ? [value.buffer] : [];
-      self.postMessage({ value } satisfies Reply, { transfer });
-    } catch (thrown) {
-      const { name, message } = thrown as Error;
-      self.postMessage({ error: { name, message } } satisfies Reply);
-    }
-    releaseSoon();
-  });
+async function answer({ id, name, args }: Request): Promise<void> {
+  try {
+    const value = await (operations[name] as (...args: unknown[]) => Promise<unknown>)(...args);
+    const transfer = value instanceof Uint8Array ? [value.buffer] : [];
+    self.postMessage({ id, value } satisfies Reply, { transfer });
+  } catch (thrown) {
+    const { name, message } = thrown as Error;
+    self.postMessage({ id, error: { name, message } } satisfies Reply);
+  }
+  releaseSoon();
+}
+
+self.onmessage = ({ data: request }: MessageEvent<Request>) => {
+  const count = PATH_COUNTS[request.name];
+  const paths = count ? request.args.slice(0, count).map(String) : undefined;
+  void lanes.run(paths, () => answer(request));
 };
