@@ -22,3 +22,16 @@ test('search finds a tool, and Home remembers it and its pin', async ({ page }) 
   await expect(page.getByRole('heading', { name: 'Pinned' })).toBeVisible();
   await shoot(page, 'home');
 });
+
+test('a second tab waits for the first, so that two never write the same records', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/');
+  await expect(button(page, 'BMI')).toBeVisible();
+  const second = await context.newPage();
+  await second.goto('/tool/bmi');
+  await expect(text(second, 'Toolkit is open in another tab')).toBeVisible();
+  await page.close();
+  await expect(field(second, 'Height')).toBeVisible();
+});

@@ -13,6 +13,7 @@ import { appearance } from '@/records/settings';
 import { DialogHost } from '@/ui/DialogHost';
 import { NoticeHost } from '@/ui/NoticeHost';
 import { palettes } from '@/ui/palette';
+import { EmptyState } from '@/ui/states';
 import { SchemeContext, useColors } from '@/ui/theme';
 import { ActivityBars } from './ActivityBars';
 import { finishLaunch, prepareLaunch } from './launch';
@@ -70,11 +71,23 @@ function Screens(): ReactElement {
 }
 
 export function Root(): ReactElement | null {
-  const [ready, setReady] = useState(false);
-  useEffect(() => void prepareLaunch().then(() => setReady(true)), []);
-  return ready ? (
-    <Surroundings>
-      <Screens />
+  const [stage, setStage] = useState<'starting' | 'elsewhere' | 'ready'>('starting');
+  useEffect(
+    () => void prepareLaunch(() => setStage('elsewhere')).then(() => setStage('ready')),
+    [],
+  );
+  if (stage === 'starting') return null;
+  return (
+    <Surroundings key={stage}>
+      {stage === 'ready' ? (
+        <Screens />
+      ) : (
+        <EmptyState
+          icon="browsers-outline"
+          title="Toolkit is open in another tab"
+          message="Close that tab, and it opens here."
+        />
+      )}
     </Surroundings>
-  ) : null;
+  );
 }

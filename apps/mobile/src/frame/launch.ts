@@ -1,13 +1,15 @@
 import { files } from '@/device/files';
 import { pick } from '@/device/pickers';
 import { report, startReporting } from '@/device/report';
+import { becomeSoleInstance } from '@/device/soleInstance';
 import { storedPreferences } from '@/records/preferences';
 import { probeCapabilities } from '@/runtime/capabilities';
 import { tools } from './catalogue';
 
 /** What the first screen waits for. It never rejects: the app opens on its defaults instead. */
-export async function prepareLaunch(): Promise<void> {
+export async function prepareLaunch(onOpenElsewhere: () => void): Promise<void> {
   startReporting();
+  await becomeSoleInstance(onOpenElsewhere);
   // First in the store's queue, so that nothing made from here on is swept.
   files.remove('tmp').then(pick.discardCopies).catch(report);
   void probeCapabilities();
