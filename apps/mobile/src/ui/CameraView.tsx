@@ -42,6 +42,7 @@ export function CameraView({
               <camera.Preview fit={fit} />
             </View>
           )}
+          <View style={[styles.edge, { borderColor: colors.hairline }]} />
           {children}
         </>
       ) : fault ? (
@@ -69,5 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     overflow: 'hidden',
   },
+  // A black picture would otherwise melt into the dark page.
+  edge: { position: 'absolute', inset: 0, borderWidth: 1, borderRadius: radius.sheet, pointerEvents: 'none' },
   fault: { alignItems: 'center', gap: 8, padding: 16 },
 });

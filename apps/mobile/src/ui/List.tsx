@@ -36,6 +36,8 @@ export function List<T extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       maintainVisibleContentPosition={{ disabled: true }}
+      // Lets the empty message take the spare height, and so sit in the middle.
+      contentContainerStyle={records.length === 0 ? styles.fill : undefined}
       ListHeaderComponent={
         <View style={[styles.header, (Boolean(header) || damaged > 0) && styles.spaced]}>
           {header}
@@ -70,6 +72,7 @@ export function List<T extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
   header: { gap: 12 },
   spaced: { paddingBottom: 12 },
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },

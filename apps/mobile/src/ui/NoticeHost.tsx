@@ -1,12 +1,18 @@
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { noticeFloorAtom } from './noticeFloor';
 import type { NoticeAction } from './notices';
 import { Text } from './Text';
 import { GUTTER, radius, useColors } from './theme';
+
+/** Clears one row of actions, so that notices stand in the same place on most screens. */
+const ABOVE_ACTIONS = 96;
+const ABOVE_FOOTER = 4;
 
 function NoticeCard({
   text1,
@@ -16,12 +22,14 @@ function NoticeCard({
 }: ToastConfigParams<{ action?: NoticeAction; failed?: boolean }>): ReactElement | null {
   const colors = useColors();
   const { action, failed } = props;
+  const usual = useSafeAreaInsets().bottom + ABOVE_ACTIONS;
+  const marginBottom = Math.max(0, useAtomValue(noticeFloorAtom) + ABOVE_FOOTER - usual);
   if (!isVisible) return null;
   return (
     <View
       role={failed ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.card, { backgroundColor: colors.field, borderColor: colors.faint }]}
+      style={[styles.card, { marginBottom, backgroundColor: colors.field, borderColor: colors.faint }]}
     >
       {failed && <Icon name="alert-circle" tone="danger" />}
       <Text variant="strong" style={styles.message}>
@@ -44,9 +52,6 @@ function NoticeCard({
 const config = {
   notice: (params: Parameters<typeof NoticeCard>[0]) => <NoticeCard {...params} />,
 };
-
-/** Clears the main actions at the bottom of a screen. */
-const ABOVE_ACTIONS = 96;
 
 export function NoticeHost(): ReactElement {
   return (

@@ -15,6 +15,7 @@ interface ReadingProps {
   onPressUnit?: () => unknown;
 }
 
+const NO_READING = '–';
 const DIGIT_WIDTH = 0.62;
 const UNIT_LETTER_WIDTH = 13;
 
@@ -27,7 +28,7 @@ export function Reading({ value, unit, tone, onPressUnit }: ReadingProps): React
       variant="title"
       tone="accent"
       allowFontScaling={false}
-      style={[styles.unitText, unit === '°' && styles.degree]}
+      style={[styles.unitText, unit === '°' && value !== NO_READING && styles.degree]}
     >
       {unit}
     </Text>
@@ -41,7 +42,7 @@ export function Reading({ value, unit, tone, onPressUnit }: ReadingProps): React
         tabular
         allowFontScaling={false}
         numberOfLines={1}
-        style={{ fontSize }}
+        style={[{ fontSize }, value === NO_READING && styles.none]}
       >
         {value}
       </Text>
@@ -97,6 +98,8 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
 
 const styles = StyleSheet.create({
   reading: { flexDirection: 'row', justifyContent: 'center', alignItems: 'flex-end', gap: 6 },
+  // A light dash, level with the unit.
+  none: { fontSize: 44, fontWeight: '300', transform: [{ translateY: 14 }] },
   unit: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: TARGET, marginBottom: 1 },
   unitButton: { minWidth: TARGET },
   unitText: { fontWeight: '600' },

@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from './BackButton';
 import { Icon } from './Icon';
+import { useNoticeFloor } from './noticeFloor';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { GUTTER, READABLE_WIDTH, TARGET, useColors } from './theme';
@@ -25,6 +26,10 @@ export interface ScreenProps {
 }
 
 const SHRINK_AFTER = 24;
+
+function Footer(props: ViewProps): ReactElement {
+  return <View onLayout={useNoticeFloor()} {...props} />;
+}
 
 export function Screen({
   title,
@@ -101,7 +106,7 @@ export function Screen({
       ) : (
         <View style={[column, styles.content, styles.fill, contentBottom]}>{children}</View>
       )}
-      {footer ? <View style={[column, styles.footer, bottom]}>{footer}</View> : null}
+      {footer ? <Footer style={[column, styles.footer, bottom]}>{footer}</Footer> : null}
     </KeyboardAvoidingView>
   );
 }

@@ -1,5 +1,5 @@
 import { A_CURVE, sineBlock } from '@/testing/physics';
-import { soundLevels } from './soundLevel';
+import { SAMPLE_RATE, soundLevels } from './soundLevel';
 
 function levelOf(weighting, hz, amplitude, offset = 0) {
   const next = soundLevels(weighting);
@@ -26,4 +26,13 @@ test('a muted input has no level, and a clipped one says so', () => {
   expect(levelOf('A', 1000, 0).value).toBeNaN();
   expect(levelOf('A', 1000, 0.9).clipped).toBe(false);
   expect(levelOf('A', 1000, 1).clipped).toBe(true);
+});
+
+test('the level fades through a gap of pure zeros, and is gone once the gap is long', () => {
+  const next = soundLevels('flat');
+  const tenth = SAMPLE_RATE / 10;
+  const heard = next(Float32Array.from({ length: tenth }, (_, at) => 0.1 * Math.sin(at / 8)));
+  const gap = Array.from({ length: 12 }, () => next(new Float32Array(tenth)).value);
+  expect(gap[4]).toBeLessThan(heard.value);
+  expect(gap.at(-1)).toBeNaN();
 });
