@@ -12,6 +12,9 @@ import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { GUTTER, radius, useColors } from '@/ui/theme';
 
+const NARROWEST_TILE = 96;
+const ROOMY_TILE = 140;
+
 async function togglePin({ id, title }: ToolDescriptor): Promise<void> {
   const pinned = pinnedTools.get();
   const wasPinned = pinned.includes(id);
@@ -22,6 +25,7 @@ async function togglePin({ id, title }: ToolDescriptor): Promise<void> {
 
 function ToolTile({ tool }: { tool: ToolDescriptor }): ReactElement {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const missing = canRun(tool, useCapabilities()) === false;
   return (
     <Tap
@@ -34,12 +38,17 @@ function ToolTile({ tool }: { tool: ToolDescriptor }): ReactElement {
       ]}
     >
       <Icon name={tool.icon} size={26} tone={missing ? 'faint' : 'accent'} />
-      <View>
+      <View style={styles.words}>
         <Text variant="label" tone={missing ? 'faint' : 'main'} center style={styles.title}>
           {tool.title}
         </Text>
         {missing && (
-          <Text variant="fine" tone="faint" center>
+          <Text
+            variant="fine"
+            tone="faint"
+            center
+            style={{ width: '100%', maxWidth: NARROWEST_TILE * fontScale }}
+          >
             {NOT_AVAILABLE}
           </Text>
         )}
@@ -47,9 +56,6 @@ function ToolTile({ tool }: { tool: ToolDescriptor }): ReactElement {
     </Tap>
   );
 }
-
-const NARROWEST_TILE = 96;
-const ROOMY_TILE = 140;
 
 export function ToolGrid({
   title,
@@ -95,5 +101,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  title: { fontSize: 13, lineHeight: 17 },
+  words: { alignSelf: 'stretch', alignItems: 'center' },
+  title: { alignSelf: 'stretch', fontSize: 13, lineHeight: 17 },
 });

@@ -71,6 +71,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   // A black picture would otherwise melt into the dark page.
-  edge: { position: 'absolute', inset: 0, borderWidth: 1, borderRadius: radius.sheet, pointerEvents: 'none' },
+  edge: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 1,
+    borderRadius: radius.sheet,
+    pointerEvents: 'none',
+  },
   fault: { alignItems: 'center', gap: 8, padding: 16 },
 });

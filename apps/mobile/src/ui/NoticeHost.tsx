@@ -29,7 +29,10 @@ function NoticeCard({
     <View
       role={failed ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.card, { marginBottom, backgroundColor: colors.field, borderColor: colors.faint }]}
+      style={[
+        styles.card,
+        { marginBottom, backgroundColor: colors.field, borderColor: colors.faint },
+      ]}
     >
       {failed && <Icon name="alert-circle" tone="danger" />}
       <Text variant="strong" style={styles.message}>

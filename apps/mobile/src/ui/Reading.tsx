@@ -16,19 +16,25 @@ interface ReadingProps {
 }
 
 const NO_READING = '–';
+const DASH_SIZE = 36;
+const HALF_DIGIT_HEIGHT = 0.36;
 const DIGIT_WIDTH = 0.62;
 const UNIT_LETTER_WIDTH = 13;
 
 /** The large number of a screen. It shrinks to fit. Tests find its digits by the id `reading`. */
 export function Reading({ value, unit, tone, onPressUnit }: ReadingProps): ReactElement {
   const room = useWindowDimensions().width - 64 - (unit?.length ?? 0) * UNIT_LETTER_WIDTH;
-  const fontSize = Math.min(typeScale.reading.fontSize, room / (value.length * DIGIT_WIDTH));
+  const none = value === NO_READING;
+  const full = typeScale.reading.fontSize;
+  const fontSize = none ? DASH_SIZE : Math.min(full, room / (value.length * DIGIT_WIDTH));
+  // Smaller digits sink to the unit's baseline.
+  const transform = [{ translateY: (full - fontSize) * HALF_DIGIT_HEIGHT }];
   const unitText = (
     <Text
       variant="title"
       tone="accent"
       allowFontScaling={false}
-      style={[styles.unitText, unit === '°' && value !== NO_READING && styles.degree]}
+      style={[styles.unitText, unit === '°' && !none && styles.degree]}
     >
       {unit}
     </Text>
@@ -38,11 +44,11 @@ export function Reading({ value, unit, tone, onPressUnit }: ReadingProps): React
       <Text
         testID="reading"
         variant="reading"
-        tone={tone}
+        tone={none ? 'faint' : tone}
         tabular
         allowFontScaling={false}
         numberOfLines={1}
-        style={[{ fontSize }, value === NO_READING && styles.none]}
+        style={[{ fontSize, transform }, none && styles.none]}
       >
         {value}
       </Text>
@@ -98,8 +104,7 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
 
 const styles = StyleSheet.create({
   reading: { flexDirection: 'row', justifyContent: 'center', alignItems: 'flex-end', gap: 6 },
-  // A light dash, level with the unit.
-  none: { fontSize: 44, fontWeight: '300', transform: [{ translateY: 14 }] },
+  none: { fontWeight: '300', marginRight: 4 },
   unit: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: TARGET, marginBottom: 1 },
   unitButton: { minWidth: TARGET },
   unitText: { fontWeight: '600' },

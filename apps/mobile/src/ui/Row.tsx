@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { attempt } from './notices';
 import type { Tone } from './palette';
@@ -27,6 +27,9 @@ export interface RowProps {
   onLongPress?: () => unknown;
 }
 
+/** With less room than this, as under large text, a value goes beneath its title. */
+const ROOM_FOR_VALUE = 300;
+
 export function Row({
   title,
   subtitle,
@@ -42,6 +45,13 @@ export function Row({
   onLongPress,
 }: RowProps): ReactElement {
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const stacked = width / fontScale < ROOM_FOR_VALUE;
+  const valueText = value ? (
+    <Text tone="faint" tabular numberOfLines={2} style={!stacked && styles.value}>
+      {value}
+    </Text>
+  ) : null;
   const endMark = mark === undefined && onPress && !trailing ? 'chevron-forward' : mark;
   const body = (
     <>
@@ -60,13 +70,10 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
+        {stacked && valueText}
         {children}
       </View>
-      {value ? (
-        <Text tone="faint" tabular numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!stacked && valueText}
       {endMark && (
         <Icon name={endMark} size={17} tone={endMark === 'checkmark' ? 'accent' : 'faint'} />
       )}

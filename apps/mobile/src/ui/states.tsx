@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { useColors } from './theme';
+import { typeScale, useColors } from './theme';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -59,10 +59,14 @@ export function Hint({
   icon = HINT_ICONS[tone],
   children,
 }: HintProps): ReactElement {
+  const variant = tone === 'faint' ? 'helper' : 'strong';
+  const firstLine = typeScale[variant].lineHeight * Math.min(2, useWindowDimensions().fontScale);
   return (
     <View role={tone === 'danger' ? 'alert' : undefined} style={styles.hint}>
-      <Icon name={icon} size={17} tone={tone} />
-      <Text variant={tone === 'faint' ? 'helper' : 'strong'} tone={tone} style={styles.hintText}>
+      <View style={{ height: firstLine, justifyContent: 'center' }}>
+        <Icon name={icon} size={17} tone={tone} />
+      </View>
+      <Text variant={variant} tone={tone} style={styles.hintText}>
         {children}
       </Text>
     </View>

@@ -1,12 +1,14 @@
 import Constants from 'expo-constants';
 import { useEffect, useState, type ReactElement } from 'react';
 import { formatBytes } from '@/core/numbers/format';
+import { serverInUse } from '@/core/serverAddress';
 import { systemDeviceName } from '@/device/deviceName';
 import { files } from '@/device/files';
 import { receivedFiles } from '@/device/received';
 import { usePreferenceValue } from '@/records/preferences';
-import { appearance, chosenDeviceName, unitSystem } from '@/records/settings';
+import { appearance, chosenDeviceName, speedTestServer, unitSystem } from '@/records/settings';
 import { receivingFolder } from '@/records/transfers.records';
+import { chooseTestServer } from '@/runtime/chooseTestServer';
 import { chooseReceivingFolder } from '@/runtime/connection/receiving';
 import { openSettings } from '@/runtime/navigation';
 import { usePreference } from '@/runtime/usePreference';
@@ -53,6 +55,7 @@ export default function SettingsScreen(): ReactElement {
   const [look, setLook] = usePreference(appearance);
   const name = usePreferenceValue(chosenDeviceName) || systemDeviceName();
   const folder = usePreferenceValue(receivingFolder);
+  const server = serverInUse(usePreferenceValue(speedTestServer));
   const used = useStorageUsed();
   return (
     <Screen title="Settings">
@@ -87,6 +90,12 @@ export default function SettingsScreen(): ReactElement {
             onPress={chooseReceivingFolder}
           />
         )}
+        <Row
+          icon="cloud-download-outline"
+          title="Speed test server"
+          subtitle={server ?? 'Not set'}
+          onPress={chooseTestServer}
+        />
       </Section>
       <Section title="About" note={`Toolkit ${Constants.expoConfig?.version ?? ''}`}>
         <Row icon="server-outline" title="Storage used" value={used} />

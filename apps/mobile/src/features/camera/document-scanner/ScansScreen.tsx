@@ -36,21 +36,22 @@ function showActions(scan: Scan): Promise<void> {
 }
 
 export default function ScansScreen(): ReactElement {
+  const stored = useRecords(scans);
+  const create = (
+    <Button kind="primary" icon="add" label="Create scan" onPress={() => openScan(newId())} />
+  );
   return (
-    <ToolScreen
-      scroll={false}
-      footer={
-        <Button kind="primary" icon="add" label="Create scan" onPress={() => openScan(newId())} />
-      }
-    >
+    <ToolScreen scroll={false} footer={stored.records.length > 0 && create}>
       <List
-        {...useRecords(scans)}
+        {...stored}
         empty={
           <EmptyState
             icon="document-text-outline"
             title="No scans yet"
             message="Photograph pages, or import pictures of them, to make a PDF."
-          />
+          >
+            {create}
+          </EmptyState>
         }
         row={(scan) => (
           <Row

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { formatMoment } from '@/core/dates';
+import { serverInUse } from '@/core/serverAddress';
+import { usePreferenceValue } from '@/records/preferences';
 import { speedTestServer } from '@/records/settings';
 import { useRecords } from '@/records/useRecords';
 import { deleteWithUndo } from '@/runtime/deleteWithUndo';
+import { chooseTestServer } from '@/runtime/chooseTestServer';
 import { ToolScreen } from '@/runtime/ToolScreen';
-import { usePreference } from '@/runtime/usePreference';
 import { Button } from '@/ui/Button';
-import { askForText } from '@/ui/dialogs';
 import { IconButton } from '@/ui/IconButton';
 import { Section, SectionTitle } from '@/ui/layout';
 import { List } from '@/ui/List';
@@ -16,7 +17,6 @@ import { Reading, StatStrip } from '@/ui/Reading';
 import { Row } from '@/ui/Row';
 import { EmptyState, Hint } from '@/ui/states';
 import type { Speeds } from './measureSpeed';
-import { parseServerAddress, serverAddressProblem, serverInUse } from './serverAddress';
 import { speedTestResults, type SpeedTestResult } from './speedTest.records';
 import { useSpeedTest } from './useSpeedTest';
 
@@ -46,24 +46,13 @@ function ResultRow({ result }: { result: SpeedTestResult }): ReactElement {
 
 export default function InternetSpeedScreen(): ReactElement {
   const history = useRecords(speedTestResults);
-  const [chosen, setChosen] = usePreference(speedTestServer);
-  const server = serverInUse(chosen);
+  const server = serverInUse(usePreferenceValue(speedTestServer));
   const [test, start, cancel] = useSpeedTest(server);
   const speeds: Partial<Speeds> = 'pingMs' in test ? test : {};
   const uploading = test.state === 'running' && test.stage === 'Upload';
 
   async function chooseServer(): Promise<void> {
-    const typed = await askForText({
-      title: 'Test server',
-      message: 'Leave it empty to use the address that the app was built with.',
-      label: 'Server address',
-      initial: chosen,
-      confirm: 'Save',
-      check: serverAddressProblem,
-    });
-    if (typed === undefined) return;
-    cancel();
-    setChosen(parseServerAddress(typed) ?? '');
+    if (await chooseTestServer()) cancel();
   }
 
   function mainAction(): ReactElement {
@@ -81,11 +70,7 @@ export default function InternetSpeedScreen(): ReactElement {
         {...history}
         header={
           <>
-            <Reading
-              value={digits(uploading ? speeds.upMbps : speeds.downMbps)}
-              unit="Mbit/s"
-              tone={speeds.downMbps === undefined ? 'faint' : 'main'}
-            />
+            <Reading value={digits(uploading ? speeds.upMbps : speeds.downMbps)} unit="Mbit/s" />
             {test.state === 'running' && (
               <>
                 <Hint icon="hourglass-outline">Measuring {test.stage.toLowerCase()}</Hint>

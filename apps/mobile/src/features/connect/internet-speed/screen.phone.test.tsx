@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { screen } from '@testing-library/react-native';
+import { speedTestServer } from '@/records/settings';
 import { answer, pass, press, shown } from '@/testing/driving';
 import { renderApp } from '@/testing/renderApp';
 import { speedTestResults } from './speedTest.records';
@@ -33,4 +34,13 @@ test('it needs a server, asks NetInfo first, then shows and keeps the result', a
     '20 ms',
   ]);
   expect(await speedTestResults.all()).toMatchObject([{ server: 'http://127.0.0.1:8790' }]);
+});
+
+test('Settings sets the same server', async () => {
+  await renderApp('/settings');
+  await screen.findByText('Speed test server');
+  await press(/^Speed test server/);
+  await answer('Server address', 'HTTP://127.0.0.1:8791/');
+  expect(await screen.findByText('http://127.0.0.1:8791')).toBeTruthy();
+  expect(speedTestServer.get()).toBe('http://127.0.0.1:8791');
 });

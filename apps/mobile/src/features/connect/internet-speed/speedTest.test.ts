@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { startSpeedTestServer } from '@toolkit/speed-test';
 import { speedClient } from './client';
 import { measureSpeed } from './measureSpeed';
-import { parseServerAddress, serverAddressProblem } from './serverAddress';
+import { parseServerAddress, serverAddressProblem } from '@/core/serverAddress';
 
 const never = new AbortController().signal;
 

@@ -17,16 +17,18 @@ async function host(): Promise<void> {
 }
 
 const ROOM_FOR_ICON = 380;
+const ROOM_FOR_ONE_ROW = 340;
 
 export function ConnectCard(): ReactElement {
   const session = useSession();
   const { field } = useColors();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const stacked = width / fontScale < ROOM_FOR_ONE_ROW;
   if (session.state !== 'idle') return <SessionRow onPress={() => openConnect()} />;
   const { title, detail } = sessionWords(session);
   return (
-    <Card style={styles.card}>
-      {width >= ROOM_FOR_ICON && (
+    <Card style={[styles.card, stacked && styles.wrapped]}>
+      {(stacked || width / fontScale >= ROOM_FOR_ICON) && (
         <View style={[styles.well, { backgroundColor: field }]}>
           <Icon name="phone-portrait-outline" size={20} tone="accent" />
         </View>
@@ -37,9 +39,9 @@ export function ConnectCard(): ReactElement {
           {detail}
         </Text>
       </View>
-      <Across style={styles.buttons}>
-        <Button small label="Join" onPress={() => openJoin()} />
-        <Button small kind="primary" label="Host" onPress={host} />
+      <Across style={[styles.buttons, stacked && styles.ownRow]}>
+        <Button small grow={stacked} label="Join" onPress={() => openJoin()} />
+        <Button small grow={stacked} kind="primary" label="Host" onPress={host} />
       </Across>
     </Card>
   );
@@ -50,4 +52,6 @@ const styles = StyleSheet.create({
   well: { width: 36, height: 36, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1 },
   buttons: { gap: 6 },
+  wrapped: { flexWrap: 'wrap', rowGap: 6, paddingBottom: 8 },
+  ownRow: { width: '100%' },
 });

@@ -7,6 +7,7 @@ import { goBack } from '@/ui/BackButton';
 import { Button } from '@/ui/Button';
 import { showMenu } from '@/ui/dialogs';
 import { IconButton } from '@/ui/IconButton';
+import { useNoticeFloor } from '@/ui/noticeFloor';
 import { GUTTER, TARGET } from '@/ui/theme';
 import { useActive } from '@/ui/useActive';
 import { useObserved } from '@/ui/useObserved';
@@ -45,12 +46,12 @@ function Editor({ easel }: { easel: Easel }): ReactElement {
   const insets = useSafeAreaInsets();
   const active = useActive();
   const { marks, setup } = useObserved(easel.sketch.content);
+  const keepClear = useNoticeFloor();
   const [showing, setShowing] = useState<'export' | 'help' | 'replay'>();
   const close = (): void => setShowing(undefined);
   const inked = marks.length > 0;
   const padding = {
     paddingTop: Math.max(insets.top, 8) + 4,
-    paddingBottom: Math.max(insets.bottom, GUTTER),
     paddingLeft: insets.left + GUTTER,
     paddingRight: insets.right + GUTTER,
   };
@@ -111,14 +112,19 @@ function Editor({ easel }: { easel: Easel }): ReactElement {
         <SaveWarning drawing={easel.drawing} />
         <ZoomChip easel={easel} />
         <View style={[styles.fill, styles.over]} />
-        <SelectionBar easel={easel} />
-        {showing === 'replay' ? (
-          <ReplayBar easel={easel} onDone={close} />
-        ) : (
-          <Dock easel={easel} preference={brush} tools={TOOLS} full>
-            <SymmetryButton easel={easel} />
-          </Dock>
-        )}
+        <View
+          onLayout={keepClear}
+          style={[styles.over, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}
+        >
+          <SelectionBar easel={easel} />
+          {showing === 'replay' ? (
+            <ReplayBar easel={easel} onDone={close} />
+          ) : (
+            <Dock easel={easel} preference={brush} tools={TOOLS} full>
+              <SymmetryButton easel={easel} />
+            </Dock>
+          )}
+        </View>
       </View>
       {showing === 'export' && <ExportSheet drawing={easel.drawing} onClose={close} />}
       <ToolHelp open={showing === 'help'} onClose={close} />

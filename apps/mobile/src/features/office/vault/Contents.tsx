@@ -84,6 +84,7 @@ export function Contents({ vault, door }: { vault: OpenVault; door: VaultDoor })
             numColumns={Math.max(3, Math.floor(width / TILE_WIDTH))}
             showsVerticalScrollIndicator={false}
             maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={items.length === 0 ? { flexGrow: 1 } : undefined}
             renderItem={({ item }) => (
               <Tile vault={vault} item={item} onPress={() => setPage(item)} />
             )}

@@ -29,7 +29,7 @@ export function LiveReading({ value, waiting, error, ...rest }: Props): ReactEle
   });
   return (
     <>
-      <Reading {...rest} value={value ?? NO_VALUE} tone={value === null ? 'faint' : rest.tone} />
+      <Reading {...rest} value={value ?? NO_VALUE} />
       {value === null && (
         <Hint tone={error ? 'danger' : 'faint'} icon={error ? undefined : 'hourglass-outline'}>
           {error ?? waiting ?? 'Waiting for the sensor'}

@@ -63,8 +63,10 @@ export function SensorLayout({
     return (
       <ToolScreen actions={actions} footer={footer}>
         {header}
-        <View style={[styles.centred, !dial && styles.roomy]}>{reading}</View>
-        {dial ? <View style={styles.dial}>{dial}</View> : null}
+        <View style={[styles.stage, !dial && styles.roomy]}>
+          <View style={styles.centred}>{reading}</View>
+          {dial ? <View style={styles.dial}>{dial}</View> : null}
+        </View>
         {children}
       </ToolScreen>
     );
@@ -94,7 +96,8 @@ export function SensorLayout({
 
 const styles = StyleSheet.create({
   centred: { justifyContent: 'center', gap: 4 },
-  roomy: { flexGrow: 1, paddingVertical: 8 },
+  stage: { flexGrow: 1, justifyContent: 'space-evenly', gap: 12 },
+  roomy: { paddingVertical: 8 },
   dial: { alignItems: 'center' },
   columns: { flex: 1, flexDirection: 'row', gap: 16 },
   left: { flex: 4 },

@@ -20,20 +20,20 @@ async function startSurvey(): Promise<void> {
 
 export default function SurveysScreen(): ReactElement {
   const [unit] = useUnit(LIGHT_UNITS);
+  const stored = useRecords(surveys);
+  const create = <Button kind="primary" icon="add" label="Create a survey" onPress={startSurvey} />;
   return (
-    <ToolScreen
-      title="Surveys"
-      scroll={false}
-      footer={<Button kind="primary" icon="add" label="Create a survey" onPress={startSurvey} />}
-    >
+    <ToolScreen title="Surveys" scroll={false} footer={stored.records.length > 0 && create}>
       <List
-        {...useRecords(surveys)}
+        {...stored}
         empty={
           <EmptyState
             icon="grid-outline"
             title="No surveys yet"
             message="A survey keeps readings from several points of a room, and says whether the light is enough and even."
-          />
+          >
+            {create}
+          </EmptyState>
         }
         row={(survey) => {
           const { enough } = summarise(unit, survey).verdict;

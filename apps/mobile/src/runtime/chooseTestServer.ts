@@ -1,0 +1,18 @@
+import { parseServerAddress, serverAddressProblem } from '@/core/serverAddress';
+import { speedTestServer } from '@/records/settings';
+import { askForText } from '@/ui/dialogs';
+
+/** Asks for the speed test's server and keeps it. False if the user closes the sheet. */
+export async function chooseTestServer(): Promise<boolean> {
+  const typed = await askForText({
+    title: 'Test server',
+    message: 'Leave it empty to use the address that the app was built with.',
+    label: 'Server address',
+    initial: speedTestServer.get(),
+    confirm: 'Save',
+    check: serverAddressProblem,
+  });
+  if (typed === undefined) return false;
+  await speedTestServer.set(parseServerAddress(typed) ?? '');
+  return true;
+}
