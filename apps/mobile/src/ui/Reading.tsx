@@ -5,7 +5,7 @@ import { Card } from './layout';
 import type { Tone } from './palette';
 import { Tap } from './Tap';
 import { Text } from './Text';
-import { TARGET, typeScale, useColors } from './theme';
+import { GUTTER, READABLE_WIDTH, TARGET, typeScale, useColors } from './theme';
 
 interface ReadingProps {
   value: string;
@@ -73,9 +73,20 @@ export interface Stat {
   value: string;
 }
 
+const STAT_PADDING = 10;
+const STAT_SCALE = 1.3;
+
 /** A few labelled figures side by side. Tests find each value by the id `stat-<label>`. */
 export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
   const { hairline } = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  // The figures shrink together, so that none breaks between its digits.
+  const room = (Math.min(width, READABLE_WIDTH) - 2 * GUTTER) / stats.length - STAT_PADDING;
+  const longest = Math.max(
+    ...stats.flatMap(({ value }) => value.split(' ')).map((word) => word.length),
+  );
+  const { fontSize, lineHeight } = typeScale.heading;
+  const scale = Math.min(fontScale, STAT_SCALE, room / (longest * DIGIT_WIDTH * fontSize));
   return (
     <Card style={styles.strip}>
       {stats.map(({ label, value }, index) => (
@@ -84,7 +95,7 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
           accessible
           style={[styles.stat, index > 0 && { borderLeftWidth: 1, borderLeftColor: hairline }]}
         >
-          <Text variant="helper" tone="faint" center maxFontSizeMultiplier={1.3}>
+          <Text variant="helper" tone="faint" center maxFontSizeMultiplier={STAT_SCALE}>
             {label}
           </Text>
           <Text
@@ -92,7 +103,8 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
             variant="heading"
             center
             tabular
-            maxFontSizeMultiplier={1.3}
+            allowFontScaling={false}
+            style={{ fontSize: fontSize * scale, lineHeight: lineHeight * Math.max(1, scale) }}
           >
             {value}
           </Text>

@@ -79,7 +79,7 @@ export default function SettingsScreen(): ReactElement {
         <Row
           icon="phone-portrait-outline"
           title="Device name"
-          value={name}
+          subtitle={name}
           onPress={() => rename(name)}
         />
         {receivedFiles.chooseFolder && (

@@ -1,6 +1,7 @@
 import type { Transfer, Transfers } from '@toolkit/link';
 import { sentenceFor } from '@toolkit/link/errors';
 import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { formatBytes } from '@/core/numbers/format';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
@@ -8,6 +9,7 @@ import { Icon } from '@/ui/Icon';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+import { TARGET } from '@/ui/theme';
 import { fileIcon } from './fileIcon';
 import { showFileMenu } from './fileMenu';
 import { paceOf } from './pace';
@@ -62,7 +64,11 @@ export function TransferRow({
   const row = { icon: fileIcon(fileName), title: fileName, subtitle: statusOf(transfer) };
 
   if (checksum !== null) {
-    const mark = <Icon name="checkmark-circle" tone="good" size={24} />;
+    const mark = (
+      <View style={{ width: TARGET, alignItems: 'center' }}>
+        <Icon name="checkmark-circle" tone="good" size={24} />
+      </View>
+    );
     return (
       <Row
         {...row}
