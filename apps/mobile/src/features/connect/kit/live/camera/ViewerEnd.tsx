@@ -9,7 +9,7 @@ import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Across } from '@/ui/layout';
 import { Hint } from '@/ui/states';
-import { radius } from '@/ui/theme';
+import { radius, useColors } from '@/ui/theme';
 import { useActive } from '@/ui/useActive';
 import { useObserved } from '@/ui/useObserved';
 import { InUse } from '../InUse';
@@ -27,6 +27,7 @@ export function ViewerEnd({ meeting, remote, owner }: Props): ReactElement {
   // Out of view nothing is decoded, and a second copy of this screen does not keep the picture.
   const active = useActive();
   const isControl = meeting.seat.mode === 'control-device';
+  const { hairline } = useColors();
 
   async function takePhoto(): Promise<void> {
     if (!(await ensurePermission('addPhotos'))) return;
@@ -84,7 +85,7 @@ export function ViewerEnd({ meeting, remote, owner }: Props): ReactElement {
         accessible
         role="img"
         aria-label="Live picture"
-        style={[styles.picture, !ready && styles.stale]}
+        style={[styles.picture, { borderColor: hairline }, !ready && styles.stale]}
       >
         {active && <LivePicture ref={(picture) => remote.showOn(picture)} />}
       </View>
@@ -96,6 +97,7 @@ const styles = StyleSheet.create({
   picture: {
     flexGrow: 1,
     borderRadius: radius.sheet,
+    borderWidth: 1,
     overflow: 'hidden',
     backgroundColor: '#000000',
   },
