@@ -18,13 +18,20 @@ export const WELL_EQUIPPED = {
   geolocation: { latitude: 51.4779, longitude: -0.0015, accuracy: 8 },
 };
 
+/** At full rate, four sensors' readings can queue up ahead of a test's own commands. */
+const SLOW_STEP_MS = 100;
+
 export const addSensors = (page: Page) =>
-  emulateSensors(page, {
-    accelerometer: (seconds) => [0.02 * Math.sin(seconds * 40), 0.3, 0.95],
-    gyroscope: [0, 0, 0.1],
-    magnetometer: [12, 18, -40],
-    light: 400,
-  });
+  emulateSensors(
+    page,
+    {
+      accelerometer: (seconds) => [0.02 * Math.sin(seconds * 40), 0.3, 0.95],
+      gyroscope: [0, 0, 0.1],
+      magnetometer: [12, 18, -40],
+      light: 400,
+    },
+    SLOW_STEP_MS,
+  );
 
 export const tilesOf = (page: Page, group: string) =>
   page.getByRole('heading', { name: group, exact: true }).locator('..').getByRole('button');

@@ -25,7 +25,7 @@ function cdpReading(name: string, value) {
  * Gives the page the named sensors, and feeds them until it closes. Call it before `goto`. Null is
  * a sensor that exists but is silent. Chromium rounds acceleration to 0.1 m/s² and light to 50 lx.
  */
-export async function emulateSensors(page: Page, initial: SensorValues) {
+export async function emulateSensors(page: Page, initial: SensorValues, stepMs = STEP_MS) {
   const cdp = await page.context().newCDPSession(page);
   const feeds = new Map<string, { value; since: number }>();
 
@@ -54,7 +54,7 @@ export async function emulateSensors(page: Page, initial: SensorValues) {
   }
   await set(initial);
   // A reading can be in flight as the page closes.
-  const timer = setInterval(() => send().catch(() => undefined), STEP_MS).unref();
+  const timer = setInterval(() => send().catch(() => undefined), stepMs).unref();
   page.once('close', () => clearInterval(timer));
   return { set };
 }
