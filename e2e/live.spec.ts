@@ -186,8 +186,9 @@ test('Music group: three devices play, seek and pause together, one of them join
   const code = await pair(TRANSFER, page, early);
   await openFromHub(page, 'Music group');
   await button(early, 'Accept').click();
+  await expect(text(page, 'Joined')).toBeVisible();
   await choose('broken.mp3', Buffer.from('not music'));
-  await expect(text(page, /cannot be played/)).toBeVisible();
+  for (const device of [page, early]) await expect(text(device, /cannot be played/)).toBeVisible();
 
   await choose(
     'Two notes.wav',

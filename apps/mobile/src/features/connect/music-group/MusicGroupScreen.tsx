@@ -93,6 +93,16 @@ function HostView({
   );
 }
 
+const HOST_FAULTS: Partial<Record<TrackState, string>> = {
+  unplayable: 'The host’s track cannot be played.',
+  silenced: 'A call or another app took over the host’s sound.',
+};
+
+function HostFault({ guest }: { guest: MusicGuest }): ReactElement | null {
+  const fault = HOST_FAULTS[useObserved(guest.host).trackState];
+  return fault ? <Hint tone="caution">{fault}</Hint> : null;
+}
+
 export default function MusicGroupScreen(): ReactElement {
   const { live, start } = useMusicGroup();
   if (live?.engine instanceof MusicHost && !live.state.ended)
@@ -108,6 +118,7 @@ export default function MusicGroupScreen(): ReactElement {
           title={`With ${memberNames(live)}`}
           detail="The host plays, pauses and seeks for everyone"
         />
+        {live.engine instanceof MusicGuest && <HostFault guest={live.engine} />}
         <NowPlaying player={live.engine.player} />
         <OwnSound />
       </ToolScreen>

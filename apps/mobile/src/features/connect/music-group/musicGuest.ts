@@ -3,12 +3,14 @@ import { sentenceFor } from '@toolkit/link/errors';
 import { files } from '@/device/files';
 import { report } from '@/device/report';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
+import { Shown } from '../kit/live/observed';
 import { receiveFiles } from '../kit/live/receiveFiles';
-import { GroupPlayer, MUSIC_PURPOSE } from './groupPlayer';
+import { GroupPlayer, MUSIC_PURPOSE, type TrackState } from './groupPlayer';
 
 /** Receives the host's track, and follows its timeline. */
 export class MusicGuest {
   readonly player: GroupPlayer;
+  readonly host = new Shown<{ trackState: TrackState }>({ trackState: 'loading' });
   private fileName?: string;
   private path?: string;
 
@@ -28,6 +30,7 @@ export class MusicGuest {
       player.expect(title);
       this.discardFile();
     });
+    meeting.on('track-state', ({ state }) => this.host.set({ trackState: state }));
     meeting.on('play', (moment) => player.setTimeline({ ...moment, playing: true }));
     meeting.on('pause', (moment) => player.setTimeline({ ...moment, playing: false }));
     meeting.on('seek', (timeline) => player.setTimeline(timeline));

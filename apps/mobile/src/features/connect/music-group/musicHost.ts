@@ -34,6 +34,12 @@ export class MusicHost {
       if (fileName === this.track?.fileName) this.guests.set({ [peer.id]: state });
     });
     meeting.onEnd(() => this.dropTrack());
+    meeting.onEnd(
+      this.player.state.subscribe(() => {
+        const state = this.player.state.get().trackState;
+        meeting.send('track-state', { fileName: this.track?.fileName ?? '', state });
+      }),
+    );
     // A guest that leaves and comes back has lost the file with its meeting.
     meeting.onEnd(
       meeting.state.subscribe(() => {
