@@ -15,8 +15,9 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
-// These are written into the code as it is transformed, but are no part of the cache's key.
+// These, and a DOM component's absolute path, are written into the code as it is transformed, but
+// are no part of the key of the cache, which every checkout on a machine shares.
 const { EXPO_PUBLIC_SENTRY_DSN = '', EXPO_PUBLIC_SPEED_TEST_URL = '' } = process.env;
-config.cacheVersion += EXPO_PUBLIC_SENTRY_DSN + EXPO_PUBLIC_SPEED_TEST_URL;
+config.cacheVersion += __dirname + EXPO_PUBLIC_SENTRY_DSN + EXPO_PUBLIC_SPEED_TEST_URL;
 
 module.exports = config;
