@@ -232,8 +232,10 @@ test('the converter and the speed calculator take numbers as people type them', 
   await button(page, 'Swap').click();
   await expect(reading(page)).toHaveText('2.555555556');
   await shoot(page, 'converter');
-  await field(page, 'Value').fill('1,234');
-  await expect(page.getByRole('alert')).toContainText('could be either');
+  await field(page, 'Value').fill('5,432');
+  await expect(reading(page)).toHaveText('3,000');
+  await field(page, 'Value').fill('1.2.3');
+  await expect(page.getByRole('alert')).toContainText('Enter a number');
 
   await page.goto('/tool/speed-calculator');
   await field(page, 'Distance').fill('1 500');

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { NumberRules } from '@/core/numbers/parseNumber';
-import { decimalMark } from '@/device/locale';
+import { shownNumber } from '../kit/shownNumber';
 import type { Bill, BillLine } from './billing.records';
 
 export const PRICE: NumberRules = { min: 0, max: 999_999_999, places: 4 };
@@ -28,18 +28,16 @@ export function totalsOf(lines: readonly BillLine[]): Totals {
   };
 }
 
-const localised = (decimal: string): string => decimal.replace('.', decimalMark());
-
 /** Two places, or as many more as it has. A sign such as ₹ touches the digits; a code does not. */
 export function formatMoney(amount: Big | string, currency = ''): string {
   const exact = Big(amount);
-  const digits = localised(exact.round(2).eq(exact) ? exact.toFixed(2) : exact.toFixed());
+  const digits = shownNumber(exact.round(2).eq(exact) ? exact.toFixed(2) : exact.toFixed());
   return currency === '' || /[$¢-¥฿₠-⃀]$/.test(currency)
     ? currency + digits
     : `${currency}\u00a0${digits}`;
 }
 
-export const formatRate = (taxRatePct: string): string => `${localised(taxRatePct)}%`;
+export const formatRate = (taxRatePct: string): string => `${shownNumber(taxRatePct)}%`;
 
 export function labelledTotals(
   totals: Totals,

@@ -18,7 +18,7 @@ import { Row } from '@/ui/Row';
 import { Segments } from '@/ui/Segments';
 import { EmptyState, EstimateLabel } from '@/ui/states';
 import { Text } from '@/ui/Text';
-import { bmiRange, bodyMassIndex, describeBody } from './bmi';
+import { bmiRange, bodyMassIndex, describeBody, formatBmi } from './bmi';
 import { bmiEntries } from './bmi.records';
 import { useBodyInput } from './useBodyInput';
 
@@ -69,9 +69,9 @@ export default function BmiScreen(): ReactElement {
         header={
           <>
             <Segments label="Units" options={SYSTEMS} value={imperial} onChange={changeSystem} />
-            <Reading value={bmi?.toFixed(1) ?? '–'} unit="kg/m²" />
+            <Reading value={bmi ? formatBmi(bmi) : '–'} unit="kg/m²" />
             <Text variant="strong" tone={bmi ? 'main' : 'faint'} center>
-              {bmi ? bmiRange(bmi) : 'Healthy for adults: 18.5 to 24.9'}
+              {bmi ? bmiRange(bmi) : `Healthy for adults: ${formatBmi(18.5)} to ${formatBmi(24.9)}`}
             </Text>
             <Across style={{ alignItems: 'flex-start' }}>
               <NumberField grow label="Height" input={imperial ? body.feet : body.cm} />
@@ -92,7 +92,7 @@ export default function BmiScreen(): ReactElement {
         }
         row={(entry) => (
           <Row
-            title={`${entry.bmi.toFixed(1)} · ${bmiRange(entry.bmi)}`}
+            title={`${formatBmi(entry.bmi)} · ${bmiRange(entry.bmi)}`}
             subtitle={`${describeBody(entry.heightCm, entry.weightKg, imperial)}\n${formatMoment(entry.at)}`}
             trailing={
               <IconButton

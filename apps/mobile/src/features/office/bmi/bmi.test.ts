@@ -1,5 +1,12 @@
 import { mass } from '@/core/units';
-import { bmiRange, bodyMassIndex, describeBody, fromFeetAndInches, WEIGHT_LB } from './bmi';
+import {
+  bmiRange,
+  bodyMassIndex,
+  describeBody,
+  formatBmi,
+  fromFeetAndInches,
+  WEIGHT_LB,
+} from './bmi';
 
 test('metric and imperial give the same index', () => {
   expect(bodyMassIndex(180, 81)).toBeCloseTo(25, 10);
@@ -15,6 +22,11 @@ test('the imperial limits lie just inside the metric ones', () => {
 
 test('a height just under six feet is not 5 ft 12 in', () => {
   expect(describeBody(182.85, 81, true)).toBe('6 ft 0 in, 178.6 lb');
+});
+
+test('an exact half rounds up', () => {
+  const bmi = bodyMassIndex(200, 99.8);
+  expect([formatBmi(bmi), bmiRange(bmi)]).toEqual(['25.0', 'Overweight']);
 });
 
 test('the range agrees with the figure shown', () => {

@@ -1,4 +1,5 @@
 import { length, mass } from '@/core/units';
+import { shownNumber } from '../kit/shownNumber';
 
 export const HEIGHT_CM = { min: 50, max: 250 };
 export const WEIGHT_KG = { min: 10, max: 300 };
@@ -13,7 +14,8 @@ export const WEIGHT_LB = {
   max: tenths(mass.lb.fromBase(WEIGHT_KG.max), Math.floor),
 };
 
-export const HEIGHT_RANGE_IMPERIAL = '1 ft 7.7 in to 8 ft 2.4 in';
+export const imperialHeightRange = (): string =>
+  `1 ft ${shownNumber(7.7)} in to 8 ft ${shownNumber(2.4)} in`;
 
 /** Null outside the allowed range. */
 export function fromFeetAndInches(feet: number, inches: number): number | null {
@@ -27,18 +29,23 @@ export function toFeetAndInches(cm: number): { feet: number; inches: number } {
 }
 
 export function describeBody(heightCm: number, weightKg: number, imperial: boolean): string {
-  if (!imperial) return `${tenths(heightCm)} cm, ${tenths(weightKg)} kg`;
+  if (!imperial) return `${shownNumber(tenths(heightCm))} cm, ${shownNumber(tenths(weightKg))} kg`;
   const { feet, inches } = toFeetAndInches(heightCm);
-  return `${feet} ft ${inches} in, ${toPounds(weightKg)} lb`;
+  return `${feet} ft ${shownNumber(inches)} in, ${shownNumber(toPounds(weightKg))} lb`;
 }
 
 export function bodyMassIndex(heightCm: number, weightKg: number): number {
   return weightKg / (heightCm / 100) ** 2;
 }
 
+/** Half up, as on paper: 200 cm and 99.8 kg make 24.95, which a float holds as a little less. */
+const rounded = (bmi: number): number => tenths(bmi + 1e-9);
+
+export const formatBmi = (bmi: number): string => shownNumber(rounded(bmi).toFixed(1));
+
 /** The World Health Organization's adult ranges, judged on the value as shown. */
 export function bmiRange(bmi: number): string {
-  const shown = Number(bmi.toFixed(1));
+  const shown = rounded(bmi);
   if (shown < 18.5) return 'Underweight';
   if (shown < 25) return 'Healthy weight';
   return shown < 30 ? 'Overweight' : 'Obese';

@@ -3,7 +3,7 @@ import { useNumberInput, type NumberInput } from '@/ui/NumberField';
 import {
   fromFeetAndInches,
   HEIGHT_CM,
-  HEIGHT_RANGE_IMPERIAL,
+  imperialHeightRange,
   toFeetAndInches,
   toPounds,
   WEIGHT_KG,
@@ -35,7 +35,7 @@ export function useBodyInput(imperial: boolean): BodyInput {
   return {
     cm,
     kg,
-    feet: given && !imperialCm ? { ...feet, error: `Enter ${HEIGHT_RANGE_IMPERIAL}` } : feet,
+    feet: given && !imperialCm ? { ...feet, error: `Enter ${imperialHeightRange()}` } : feet,
     inches,
     pounds,
     heightCm,

@@ -1,5 +1,6 @@
 import { formatSignificant } from '@/core/numbers/format';
 import type { Unit } from '@/core/units';
+import { shownNumber } from '../kit/shownNumber';
 
 /** In metres a second. Null unless the time is above 0 and the answer can be held. */
 export function averageSpeed(metres: number, seconds: number): number | null {
@@ -11,5 +12,5 @@ export function averageSpeed(metres: number, seconds: number): number | null {
 export function formatSpeed(metresPerSecond: number | null, unit: Unit): string {
   if (metresPerSecond === null) return '–';
   const value = unit.fromBase(metresPerSecond);
-  return value < 1 ? formatSignificant(value, 3) : String(Number(value.toFixed(2)));
+  return shownNumber(value < 1 ? formatSignificant(value, 3) : Number(value.toFixed(2)));
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import * as v from 'valibot';
 import type { Unit } from '@/core/units';
+import { decimalMark } from '@/device/locale';
 import { definePreference } from '@/records/preferences';
 import { ToolScreen } from '@/runtime/ToolScreen';
 import { usePreference } from '@/runtime/usePreference';
@@ -11,6 +12,7 @@ import { Across, Section } from '@/ui/layout';
 import { NumberField, useNumberInput } from '@/ui/NumberField';
 import { Reading } from '@/ui/Reading';
 import { Hint } from '@/ui/states';
+import { shownNumber } from '../kit/shownNumber';
 import { unitOptions } from '../kit/unitOptions';
 import { CATEGORIES, convert, inputRules, type Category } from './conversion';
 
@@ -50,12 +52,12 @@ export default function ConverterScreen(): ReactElement {
             icon="copy-outline"
             label="Copy"
             disabled={!result}
-            onPress={() => result && copyText(result)}
+            onPress={() => result && copyText(result.replace('.', decimalMark()))}
           />
         </Across>
       }
     >
-      <Reading value={result ?? '–'} unit={to.symbol} />
+      <Reading value={result ? shownNumber(result) : '–'} unit={to.symbol} />
       <NumberField label="Value" input={input} selectTextOnFocus />
       {result === null && <Hint tone="danger">The result is too large to show.</Hint>}
       <Section>
