@@ -1,5 +1,6 @@
 import { cellMeans, greyLevels, greyOf, meanColor, type Pixels } from '@/core/images/pixels';
-import { MEASURE_S, pulseRate, pulseWave, type Trace } from './pulse';
+import { MEASURE_S, pulseRate } from './pulse';
+import { pulseWave, type Trace } from './wave';
 
 const DARKEST = 4;
 const BRIGHTEST = 252;

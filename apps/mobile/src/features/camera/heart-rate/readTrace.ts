@@ -1,9 +1,10 @@
 import { UserError } from '@/core/errors';
 import { greyOf } from '@/core/images/pixels';
+import { meanRate } from '@/core/signal/resample';
 import type { TableSource } from '@/core/tables/lines';
-import { readSeries, valueColumns } from '@/core/tables/series';
+import { readSeries, statesTimeUnit, valueColumns } from '@/core/tables/series';
 import { findColumn, listColumns, numberField, openTable } from '@/core/tables/table';
-import type { Trace } from './pulse';
+import type { Trace } from './wave';
 
 const CHANNELS = ['red', 'green', 'blue'];
 
@@ -31,5 +32,9 @@ export async function readTrace(source: TableSource): Promise<Trace> {
       }
     },
   );
+  if (meanRate(trace.times) <= 1 && !statesTimeUnit(table))
+    throw new UserError(
+      'These times are too far apart to be in seconds. Head their column with its unit, such as "Time (ms)".',
+    );
   return trace;
 }
