@@ -28,6 +28,7 @@ export const nativeRecognizer = nativeModule({
   supportsOnDeviceRecognition: jest.fn(() => true),
   getSupportedLocales: jest.fn(async () => ({ locales: [], installedLocales: ['de-DE', 'en-US'] })),
   start: jest.fn(),
+  stop: jest.fn(),
   abort: jest.fn(),
 });
 

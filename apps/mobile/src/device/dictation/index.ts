@@ -1,5 +1,6 @@
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
+import { sleep } from '@/core/async';
 import { UserError } from '@/core/errors';
 import { languageMatch } from '@/core/languages';
 import { waitForMicrophone } from '../audio/microphone/capture';
@@ -10,6 +11,7 @@ import type { Dictation } from './types';
 
 const NO_MODEL =
   'This phone has no offline speech model for your language. Add one in its settings, under speech or dictation.';
+const LAST_WORDS_MS = 1500;
 const NOTHING_HEARD = 'No speech was heard.';
 const PROBLEMS: Partial<Record<string, string>> = {
   'no-speech': NOTHING_HEARD,
@@ -46,12 +48,18 @@ export const dictation: Dictation = {
     const refusal = obstacle();
     if (refusal) throw new UserError(refusal);
     const lang = await installedLanguage();
-    return holdAudio(
+    let isLost = false;
+    const held = await holdAudio(
       'dictation',
-      (loss) => onEnd(LOSS_MESSAGES[loss]),
+      (loss) => {
+        isLost = true;
+        onEnd(LOSS_MESSAGES[loss]);
+      },
       async (defer) => {
         await waitForMicrophone(defer);
         let [settled, heard, started] = ['', '', false];
+        let onEnded = (): void => undefined;
+        const ended = new Promise<void>((resolve) => (onEnded = resolve));
         const subscriptions = [
           recognizer.addListener('start', () => (started = true)),
           recognizer.addListener('result', ({ isFinal, results }) => {
@@ -64,7 +72,11 @@ export const dictation: Dictation = {
           recognizer.addListener('error', ({ error, message }) => {
             if (error !== 'aborted') onEnd(PROBLEMS[error] ?? `Dictation stopped. ${message}`);
           }),
-          recognizer.addListener('end', () => started && onEnd()),
+          recognizer.addListener('end', () => {
+            if (!started) return;
+            onEnded();
+            onEnd();
+          }),
         ];
         defer(() => {
           for (const subscription of subscriptions) subscription.remove();
@@ -78,8 +90,18 @@ export const dictation: Dictation = {
           addsPunctuation: true,
           maxAlternatives: 1,
         });
-        return {};
+        return { ended };
       },
     );
+    return {
+      // The text trails the voice, so the last words come only after the stop.
+      async close() {
+        if (!isLost) {
+          recognizer.stop();
+          await Promise.race([held.ended, sleep(LAST_WORDS_MS)]);
+        }
+        await held.close();
+      },
+    };
   },
 };

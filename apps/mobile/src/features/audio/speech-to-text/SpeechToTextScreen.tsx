@@ -24,7 +24,14 @@ export default function SpeechToTextScreen(): ReactElement {
   const obstacle = dictation.obstacle();
   const run = useRun((end) => {
     const before = /\S$/.test(text) ? `${text} ` : text;
-    return dictation.start({ onText: (spoken) => setText(before + spoken), onEnd: end });
+    let written = text;
+    function onText(spoken: string): void {
+      // The last words come after Stop, and must not undo what the user has done since.
+      if (draft.get() !== written) return;
+      written = before + spoken;
+      setText(written);
+    }
+    return dictation.start({ onText, onEnd: end });
   });
   const idleWithText = text.trim() !== '' && !run.on;
 
