@@ -44,6 +44,18 @@ test('a phone call pauses a recording, and all that was heard is kept', async ()
   expect([...samples.subarray(47_999, 48_001)]).toEqual([16_384, -8192]);
 });
 
+test('a recording being heard keeps its place behind another screen', async () => {
+  await renderApp('/tool/recorder');
+  await press('Record');
+  await happen(() => phoneAudio.hear(() => 0.5, 0.1));
+  await press('Stop');
+  await happen(() => fireEvent.press(screen.getAllByRole('button', { name: /^Recording 2/ })[0]));
+  const native = phoneAudio.players.at(-1);
+  expect(native.playing).toBe(true);
+  await happen(() => router.push('/tool/morse'));
+  expect([native.playing, native.released]).toEqual([false, false]);
+});
+
 test('music follows the lock screen, and goes on past a track that will not play', async () => {
   const notification = audioApi.PlaybackNotificationManager;
   const shown = () => notification.show.mock.lastCall[0];
@@ -173,9 +185,17 @@ test('dictation stays on the device, keeps its words through a call, and saves a
   await happen(phoneAudio.ring);
   expect(nativeRecognizer.abort).toHaveBeenCalledTimes(1);
   await press('Dictate');
-  await say('today', false);
+  await say('to', false);
   await press('Stop');
+  expect(nativeRecognizer.stop).toHaveBeenCalledTimes(1);
+  await say('today', false);
   await press('Save to notes');
+  await say('today.', true);
+  await pass(2000);
+  expect([
+    screen.getByLabelText('Text').props.value,
+    nativeRecognizer.listenerCount('result'),
+  ]).toEqual(['', 0]);
   expect(await notes.all()).toMatchObject([{ body: 'Buy milk. And eggs today' }]);
 });
 

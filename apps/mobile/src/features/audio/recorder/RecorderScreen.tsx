@@ -13,7 +13,7 @@ import { Across, Card, SectionTitle } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { Segments } from '@/ui/Segments';
 import { EmptyState, Hint } from '@/ui/states';
-import { useActive } from '@/ui/useActive';
+import { useActive, useAwake } from '@/ui/useActive';
 import { Listening } from '../kit/Listening';
 import { SeekBar } from '../kit/SeekBar';
 import { LiveWaveform } from './LiveWaveform';
@@ -37,7 +37,9 @@ export default function RecorderScreen(): ReactElement {
   const { item: heard, playing } = useAtomValue(playback.stateAtom);
   const [mode, setMode] = usePreference(chosenMode);
   const active = useActive();
-  useEffect(() => (active ? playback.stop : undefined), [active]);
+  useAwake(playing);
+  useEffect(() => (active ? playback.pause : undefined), [active]);
+  useEffect(() => playback.stop, []);
 
   function start(): Promise<void> {
     playback.stop();
