@@ -15,7 +15,7 @@ import { Hint } from '@/ui/states';
 import { TextField } from '@/ui/TextField';
 import { RunButton } from '../kit/RunButton';
 import { useRun } from '../kit/useRun';
-import { encode, MAX_CHARACTERS, parse, timeline, toMorse, toText } from './morse';
+import { encode, isPlayable, MAX_CHARACTERS, parse, timeline, toMorse, toText } from './morse';
 import { sendMarks } from './signal';
 
 // In a proportional font, the gap between letters is lost among the dots.
@@ -42,8 +42,7 @@ export default function MorseScreen(): ReactElement {
   const { message, longDash } = side === 'morse' ? parse(source) : { message: encode(source) };
   const text = side === 'text' ? value : toText(message);
   const morse = side === 'morse' ? value : toMorse(message);
-  const marks = timeline(message, wordsPerMinute);
-  const run = useRun((end) => sendMarks(marks, { sound, torch }, end));
+  const run = useRun((end) => sendMarks(timeline(message, wordsPerMinute), { sound, torch }, end));
 
   return (
     <ToolScreen
@@ -56,7 +55,7 @@ export default function MorseScreen(): ReactElement {
             disabled={message.length === 0}
             onPress={() => copyText(side === 'text' ? morse : text)}
           />
-          <RunButton run={run} label="Play" disabled={marks.length === 0 || !(sound || torch)} />
+          <RunButton run={run} label="Play" disabled={!isPlayable(message) || !(sound || torch)} />
         </Across>
       }
     >

@@ -37,6 +37,9 @@ export const toMorse = (message: Message): string =>
 export const toText = (message: Message): string =>
   message.map((word) => word.map((code) => CHARACTERS.get(code) ?? UNKNOWN).join('')).join(' ');
 
+export const isPlayable = (message: Message): boolean =>
+  message.some((word) => word.some((code) => CHARACTERS.has(code)));
+
 function split(morse: string, longDash: string): Message {
   return morse
     .replace(/…/g, '...')
