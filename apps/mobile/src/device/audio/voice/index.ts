@@ -79,12 +79,7 @@ export const openVoice: OpenVoice = ({ onFrame, maxQueuedMs, speaker, onLost }) 
           ? listenInBackground('Talking', (undo) => notice.push(undo), lose)
           : hideNotice());
       },
-      play(samples) {
-        // Android drops whole pieces from a full queue, so none may be longer than a frame.
-        for (let at = 0; open && at < samples.length; at += VOICE_FRAME) {
-          native.playPCMData(new Uint8Array(samples.slice(at, at + VOICE_FRAME).buffer));
-        }
-      },
+      play: (samples) => open && native.playPCMData(new Uint8Array(samples.slice().buffer)),
       queuedMs: () => (native.queuedSamples() * 1000) / VOICE_RATE,
       setSpeaker: (on) => open && native.setSpeaker(on),
     };
