@@ -1,4 +1,6 @@
+import fc from 'fast-check';
 import { gather } from '@/testing/meetings';
+import { counterpartOf, inputOf, isGroupMode } from './modes';
 
 const names = (meeting) => meeting.state.get().members.map(({ name }) => name);
 
@@ -72,16 +74,34 @@ test.each([
   expect(call.state.get()).toMatchObject({ ended: true, note });
 });
 
-test('an unanswered call stops ringing at both ends', async () => {
-  const {
-    host,
-    guests: [guest],
-    clock,
-  } = await gather('Ann');
-  const call = host.open('wifi-call');
-  await clock.pass(46_000);
-  expect(call.state.get().note).toBe('Ann did not answer.');
-  expect(guest.desk.invites.get()).toEqual([]);
+test.each(['wifi-call', 'walkie-talkie', 'music-group'])(
+  'an unanswered invitation to %s lapses at both ends',
+  async (mode) => {
+    const {
+      host,
+      guests: [guest],
+      clock,
+    } = await gather('Ann');
+    const meeting = host.open(mode);
+    await clock.pass(46_000);
+    expect(meeting.state.get()).toMatchObject({
+      awaited: [],
+      note: 'Ann did not answer.',
+      ended: mode !== 'music-group',
+    });
+    expect(guest.desk.invites.get()).toEqual([]);
+  },
+);
+
+test('of two who ring at once, the one not taken is told so', async () => {
+  const { host, guests, settle } = await gather('Ann', 'Ben');
+  const [, bens] = guests.map((guest) => guest.open('wifi-call'));
+  await settle();
+  const [{ seat, peerId }] = host.desk.invites.get();
+  host.desk.open(seat, [peerId], () => undefined);
+  await settle();
+  expect(host.desk.invites.get()).toEqual([]);
+  expect(bens.state.get().note).toBe('Host is busy with another mode.');
 });
 
 test('when both ask for control at once, accepting one request withdraws the other', async () => {
@@ -128,6 +148,29 @@ test('a short outage keeps a meeting, a hang-up made during one arrives, and a l
     'The connection to Ann was lost.',
     'The connection to Host was lost.',
   ]);
+});
+
+test('a hang-up lost in an outage that the host never noticed still turns the camera off', async () => {
+  const {
+    world,
+    host,
+    guests: [guest],
+    clock,
+    settle,
+  } = await gather('Ann');
+  const camera = guest.open('cctv', 'camera');
+  const viewer = host.open('cctv', 'viewer');
+  await settle();
+  await clock.pass(1500);
+  camera.send('frame', { sequence: 0, width: 1, height: 1 });
+  await settle();
+  const states = new Set();
+  host.link.session.subscribe(() => states.add(host.session().state));
+  world.wifi.switchOff();
+  world.wifi.switchOn();
+  viewer.end();
+  await clock.pass(6000);
+  expect([[...states], camera.state.get().note]).toEqual([['connected'], 'Host left.']);
 });
 
 test('a group outlasts a guest, invites a late one, and ends with its host', async () => {
@@ -186,25 +229,86 @@ test('a phone that slept through a lost connection is told on its return', async
   expect(camera.state.get().note).toBe('The connection to Ann was lost.');
 });
 
-test('a reconnection while it rings does not repeat the last call’s hang-up', async () => {
-  const {
-    world,
-    host,
-    guests: [guest],
-    clock,
-    settle,
-  } = await gather('Ann');
-  host.open('wifi-call');
-  const first = guest.open('wifi-call');
-  await settle();
-  first.end();
-  await settle();
-  const second = host.open('wifi-call');
-  await settle();
-  world.wifi.switchOff();
-  await clock.pass(5000);
-  world.wifi.switchOn();
-  await clock.pass(8000);
-  expect(second.state.get()).toMatchObject({ ended: false, awaited: ['Ann'] });
-  expect(guest.desk.invites.get()).toHaveLength(1);
-});
+test.each(['before', 'during'])(
+  'a call made %s an outage is not ended by the last call’s hang-up',
+  async (when) => {
+    const {
+      world,
+      host,
+      guests: [guest],
+      clock,
+      settle,
+    } = await gather('Ann');
+    host.open('wifi-call');
+    const first = guest.open('wifi-call');
+    await settle();
+    first.end();
+    await settle();
+    if (when === 'during') world.wifi.switchOff();
+    const second = host.open('wifi-call');
+    await settle();
+    world.wifi.switchOff();
+    await clock.pass(5000);
+    world.wifi.switchOn();
+    await clock.pass(8000);
+    expect(second.state.get()).toMatchObject({ ended: false, awaited: ['Ann'] });
+    expect(guest.desk.invites.get()).toHaveLength(1);
+  },
+);
+
+test('whatever three owners and the Wi-Fi do, the phones come to agree on who is in', async () => {
+  const seats = [
+    { mode: 'wifi-call', part: 'member' },
+    { mode: 'walkie-talkie', part: 'member' },
+    { mode: 'music-group', part: 'member' },
+    { mode: 'cctv', part: 'camera' },
+    { mode: 'cctv', part: 'viewer' },
+  ];
+  const step = fc.record({
+    who: fc.nat(2),
+    deed: fc.constantFrom('open', 'open', 'accept', 'accept', 'decline', 'end', 'blink'),
+    seat: fc.constantFrom(...seats),
+    which: fc.nat(1),
+    waitMs: fc.constantFrom(0, 5, 15, 100, 100, 6000),
+  });
+  const agree = fc.asyncProperty(fc.array(step, { maxLength: 14, size: 'max' }), async (steps) => {
+    const { world, host, guests, clock } = await gather('Ann', 'Ben');
+    const phones = [host, ...guests];
+    const meetings = [];
+    for (const { who, deed, seat, which, waitMs } of steps) {
+      const { desk, session } = phones[who];
+      const ids = session().peers.map(({ id }) => id);
+      const sit = (own, id) =>
+        desk.open(own, isGroupMode(own.mode) ? ids : [id], (meeting) => (meetings[who] = meeting));
+      const invite = desk.invites.get().at(-which);
+      if (deed === 'open') sit(seat, ids.at(-which));
+      if (deed === 'accept' && invite) sit(counterpartOf(invite.seat), invite.peerId);
+      if (deed === 'decline' && invite) desk.decline(invite);
+      if (deed === 'end') meetings[who]?.end();
+      if (deed === 'blink') world.wifi.switchOff();
+      world.wifi.switchOn();
+      await clock.pass(waitMs);
+    }
+    await clock.pass(12_000);
+
+    const NAMES = ['Host', 'Ann', 'Ben'];
+    const stateOf = (who) => meetings[who]?.state.get() ?? { members: [], awaited: [] };
+    const view = (who, other) => ({
+      mode:
+        stateOf(who).members.some(({ name }) => name === NAMES[other]) && meetings[who].seat.mode,
+      asks: stateOf(who).awaited.includes(NAMES[other]),
+      asked: phones[who].desk.invites.get().some(({ peerName }) => peerName === NAMES[other]),
+    });
+    for (const guest of [1, 2]) {
+      const { mode, asks, asked } = view(0, guest);
+      expect(view(guest, 0)).toEqual({ mode, asks: asked, asked: asks });
+    }
+    const alone = meetings.filter(({ seat, state }) => {
+      const { members, awaited, ended } = state.get();
+      return inputOf(seat) && !ended && members.length + awaited.length === 0;
+    });
+    expect(alone).toHaveLength(0);
+    world.wifi.shutDown();
+  });
+  await fc.assert(agree, { seed: 6, numRuns: 30 });
+}, 30_000);

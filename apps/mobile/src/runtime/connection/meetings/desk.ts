@@ -7,6 +7,7 @@ import {
   inputOf,
   isGroupMode,
   isRealSeat,
+  isRefusal,
   sameSeat,
   type EndReason,
   type Seat,
@@ -30,8 +31,7 @@ export class MeetingDesk {
   readonly invites = new Derived<Invite[]>(() => [...this.waiting.values()]);
 
   private readonly waiting = new Map<string, Invite>();
-  /** The last thing said to each peer, said again after a reconnection. */
-  private readonly lastWord = new Map<string, () => void>();
+  private readonly partings = new WeakMap<Peer, LivePayload<'hangup'>>();
   private known = new Map<string, PeerStatus>();
   private current?: Meeting;
 
@@ -48,15 +48,14 @@ export class MeetingDesk {
   /** Ends any other meeting. `attach` runs before anyone is told, so that it misses no message. */
   open<T>(seat: Seat, peerIds: string[], attach: (meeting: Meeting) => T): T {
     this.current?.end();
-    const meeting: Meeting = new Meeting(this.link, seat, (peers, reason) => {
-      if (this.current === meeting) this.current = undefined;
-      for (const peer of peers) this.sayOut(peer, seat, reason);
+    const meeting = new Meeting(this.link, seat, (peer, reason) => {
+      this.partings.set(peer, { ...seat, reason });
+      this.tellStanding(peer);
     });
     this.current = meeting;
+    meeting.onEnd(() => (this.current = undefined));
     const attached = attach(meeting);
     for (const id of peerIds) this.invite(meeting, id);
-    if (!isGroupMode(seat.mode))
-      meeting.onEnd(this.clock.after(RING_MS, () => this.giveUp(meeting)));
     return attached;
   }
 
@@ -65,89 +64,81 @@ export class MeetingDesk {
     if (!peer || meeting !== this.current || meeting.includes(peerId)) return;
     if (sameSeat(this.waiting.get(peerId)?.seat, counterpartOf(meeting.seat)))
       return this.meet(meeting, peer);
-    meeting.expect(peer);
-    this.say(peer, () => peer.send('invite', { ...meeting.seat, reply: false }));
+    meeting.expect(
+      peer,
+      this.clock.after(RING_MS, () => this.lose(peerId, 'no-answer')),
+    );
+    this.tellStanding(peer);
   }
 
   decline({ peerId, seat }: Invite, reason: EndReason = 'declined'): void {
-    const peer = this.link.peer(peerId);
-    if (peer && this.withdraw(peerId, seat))
-      peer.send('hangup', { ...counterpartOf(seat), reason });
+    if (!sameSeat(this.waiting.get(peerId)?.seat, seat)) return;
+    this.withdraw(peerId);
+    this.link.peer(peerId)?.send('hangup', { ...counterpartOf(seat), reason });
   }
 
-  private say(peer: Peer, word: () => void): void {
-    this.lastWord.set(peer.id, word);
-    word();
-  }
-
-  private sayOut(peer: Peer, seat: Seat, reason: EndReason): void {
-    this.say(peer, () => peer.send('hangup', { ...seat, reason }));
+  /**
+   * Said at each change, and again on each new connection. It replaces all that was said before, so
+   * it does not matter what an outage lost.
+   */
+  private tellStanding(peer: Peer): void {
+    const meeting = this.current;
+    const parting = this.partings.get(peer);
+    if (meeting?.includes(peer.id))
+      peer.send('invite', { ...meeting.seat, reply: meeting.isMember(peer.id) });
+    else if (parting) peer.send('hangup', parting);
   }
 
   private meet(meeting: Meeting, peer: Peer, answer = true): void {
-    const reply = (): unknown => peer.send('invite', { ...meeting.seat, reply: true });
+    const { seat } = meeting;
     this.withdraw(peer.id);
-    this.lastWord.set(peer.id, reply);
-    if (answer) reply();
+    if (answer) peer.send('invite', { ...seat, reply: true });
     meeting.admit(peer);
+    for (const other of this.invites.get())
+      if (!isGroupMode(seat.mode) || other.seat.mode !== seat.mode) this.decline(other, 'busy');
   }
 
-  private withdraw(peerId: string, seat?: Seat): boolean {
-    const invite = this.waiting.get(peerId);
-    if (!invite || (seat && !sameSeat(invite.seat, seat))) return false;
-    this.waiting.delete(peerId);
-    this.invites.changed();
-    return true;
-  }
-
-  private giveUp(meeting: Meeting): void {
-    const [name] = meeting.state.get().awaited;
-    if (name !== undefined) meeting.end('no-answer', endWords('no-answer', meeting.seat, name));
+  private withdraw(peerId: string): void {
+    if (this.waiting.delete(peerId)) this.invites.changed();
   }
 
   private onInvite({ reply, ...seat }: LivePayload<'invite'>, peer: Peer): void {
     if (!isRealSeat(seat)) return;
     const meeting = this.current;
     const mine = counterpartOf(seat);
-    if (
-      meeting &&
-      sameSeat(meeting.seat, mine) &&
-      (isGroupMode(seat.mode) || meeting.includes(peer.id))
-    ) {
+    const isWelcome = meeting?.includes(peer.id) || (isGroupMode(seat.mode) && !reply);
+    if (meeting && isWelcome && sameSeat(meeting.seat, mine))
       return this.meet(meeting, peer, !reply);
-    }
-    // A peer that invites us to something else has left whatever it was in.
-    if (!reply && meeting?.isMember(peer.id)) this.lose(peer.id, 'left');
+    // A peer that speaks of another seat has left whatever it was in.
+    if (meeting?.isMember(peer.id)) this.lose(peer.id, 'left');
     if (reply || this.current?.members().length) {
-      peer.send('hangup', { ...mine, reason: reply ? 'left' : 'busy' });
+      this.withdraw(peer.id);
+      if (!reply) peer.send('hangup', { ...mine, reason: 'busy' });
     } else if (!sameSeat(this.waiting.get(peer.id)?.seat, seat)) {
-      // An earlier hang-up, said again after a reconnection, would end this new invitation.
-      if (!this.current?.includes(peer.id)) this.lastWord.delete(peer.id);
       this.waiting.set(peer.id, { peerId: peer.id, peerName: peer.status.get().name, seat });
       this.invites.changed();
     }
   }
 
+  /** Only a refusal answers an invitation: any other hang-up that crosses one is of an earlier meeting. */
   private onHangup({ reason, ...seat }: LivePayload<'hangup'>, peer: Peer): void {
-    this.withdraw(peer.id, seat);
-    if (sameSeat(this.current?.seat, counterpartOf(seat))) this.lose(peer.id, reason);
+    const meeting = this.current;
+    if (isRefusal(reason)) {
+      if (sameSeat(meeting?.seat, counterpartOf(seat))) this.lose(peer.id, reason);
+      return;
+    }
+    this.withdraw(peer.id);
+    if (meeting?.isMember(peer.id)) this.lose(peer.id, reason);
   }
 
   private lose(peerId: string, reason: EndReason): void {
     const meeting = this.current;
     if (!meeting?.includes(peerId)) return;
-    const note = endWords(
-      reason,
-      counterpartOf(meeting.seat),
-      this.known.get(peerId)?.name ?? 'The other phone',
-    );
     const { seat } = meeting;
+    const name = this.known.get(peerId)?.name ?? 'The other phone';
+    const note = endWords(reason, counterpartOf(seat), name);
     const wasMember = meeting.isMember(peerId);
-    const peer = this.link.peer(peerId);
-    // A phone whose timers were paused has not noticed the silence, and must be told on its return.
-    if (peer && reason === 'lost') this.sayOut(peer, seat, reason);
-    else this.lastWord.delete(peerId);
-    meeting.drop(peerId, note);
+    meeting.drop(peerId, reason === 'lost' ? reason : 'left', note);
     const { members, awaited } = meeting.state.get();
     // A host's music plays on alone, but its microphone must not stay on for nobody.
     const isDeserted = members.length === 0 && (wasMember || awaited.length === 0);
@@ -168,10 +159,12 @@ export class MeetingDesk {
     }
     this.known = present;
     if (state === 'idle') this.current?.end();
-    for (const peer of present.values()) {
+    for (const status of present.values()) {
+      const peer = this.link.peer(status.id);
+      // A guest may redial before the host has missed it, and then only the status object is new.
+      if (!peer || status.state !== 'connected' || status === before.get(status.id)) continue;
+      this.tellStanding(peer);
       const meeting = this.current;
-      if (peer.state !== 'connected' || before.get(peer.id)?.state === 'connected') continue;
-      this.lastWord.get(peer.id)?.();
       if (!before.has(peer.id) && meeting?.isHost && isGroupMode(meeting.seat.mode))
         this.invite(meeting, peer.id);
     }

@@ -15,12 +15,12 @@ export interface MeetingState {
 export class Meeting {
   readonly state = new Derived<MeetingState>(() => ({
     members: this.members().map((peer) => ({ id: peer.id, name: peer.status.get().name })),
-    awaited: [...this.invited.values()].map((peer) => peer.status.get().name),
+    awaited: [...this.invited.values()].map(({ peer }) => peer.status.get().name),
     note: this.note,
     ended: this.ended,
   }));
 
-  private readonly invited = new Map<string, Peer>();
+  private readonly invited = new Map<string, { peer: Peer; stopWaiting: () => void }>();
   private readonly joined = new Map<string, Peer>();
   private readonly synced = new Signal<[Peer]>();
   private readonly cleanups: Unsubscribe[] = [];
@@ -30,7 +30,7 @@ export class Meeting {
   constructor(
     readonly link: Link,
     readonly seat: Seat,
-    private readonly tellOthers: (peers: Peer[], reason: EndReason) => void,
+    private readonly tellParted: (peer: Peer, reason: EndReason) => void,
   ) {}
 
   get isHost(): boolean {
@@ -78,33 +78,44 @@ export class Meeting {
 
   end(reason: EndReason = 'left', note: string | null = null): void {
     if (this.ended) return;
-    const peers = [...this.joined.values(), ...this.invited.values()];
     this.ended = true;
     this.note = note;
-    this.joined.clear();
-    this.invited.clear();
-    this.tellOthers(peers, reason);
+    for (const id of [...this.joined.keys(), ...this.invited.keys()]) this.part(id, reason);
     for (const cleanup of this.cleanups.splice(0).reverse()) cleanup();
     this.state.changed();
   }
 
-  expect(peer: Peer): void {
-    this.invited.set(peer.id, peer);
+  expect(peer: Peer, stopWaiting: () => void): void {
+    this.invited.set(peer.id, { peer, stopWaiting });
+    this.note = null;
     this.state.changed();
   }
 
   admit(peer: Peer): void {
-    this.invited.delete(peer.id);
-    this.joined.set(peer.id, peer);
+    this.uninvite(peer.id);
     this.note = null;
+    this.joined.set(peer.id, peer);
     this.state.changed();
     this.synced.emit(peer);
   }
 
-  drop(peerId: string, note: string): void {
-    this.invited.delete(peerId);
-    this.joined.delete(peerId);
+  /** The peer is told `reason`, and this phone's owner reads `note`. */
+  drop(peerId: string, reason: EndReason, note: string): void {
+    this.part(peerId, reason);
     this.note = note;
     this.state.changed();
+  }
+
+  private uninvite(peerId: string): Peer | undefined {
+    const invitation = this.invited.get(peerId);
+    this.invited.delete(peerId);
+    invitation?.stopWaiting();
+    return invitation?.peer;
+  }
+
+  private part(peerId: string, reason: EndReason): void {
+    const peer = this.uninvite(peerId) ?? this.joined.get(peerId);
+    this.joined.delete(peerId);
+    if (peer) this.tellParted(peer, reason);
   }
 }

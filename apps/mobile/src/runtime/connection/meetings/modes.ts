@@ -19,6 +19,10 @@ export const isGroupMode = (mode: Mode): boolean =>
 export const isRealSeat = ({ mode, part }: Seat): boolean =>
   (mode === 'cctv' || mode === 'control-device') === (part !== 'member');
 
+const REFUSALS: EndReason[] = ['declined', 'busy', 'no-permission', 'no-hardware'];
+
+export const isRefusal = (reason: EndReason): boolean => REFUSALS.includes(reason);
+
 /** The hardware, and the permission of the same name, that a seat uses. */
 export function inputOf({ mode, part }: Seat): 'camera' | 'microphone' | null {
   if (part === 'camera') return 'camera';
