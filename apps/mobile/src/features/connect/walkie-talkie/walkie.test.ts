@@ -55,6 +55,24 @@ test('of two who press together one talks, and a talker who falls silent frees t
   expect(host.walkie.state.get().talker).toBeNull();
 });
 
+test('a reply begun while the last talker trails off is heard once the channel is free', async () => {
+  const {
+    phones: [host, ann, ben],
+    settle,
+  } = await onAir();
+  ann.walkie.press();
+  ann.line.say(1);
+  ann.walkie.release();
+  await settle();
+  ben.walkie.press();
+  ben.line.say(2, 3, 4, 5);
+  ann.line.say(...Array(12).fill(1));
+  await settle();
+  ben.line.say(6);
+  await settle();
+  expect([ann.line.heard, host.walkie.state.get().talker]).toEqual([[2, 3, 4, 5, 6], 'Ben']);
+});
+
 test('out of view the microphone is off and the turn is given up, but others are still heard', async () => {
   const {
     phones: [host, ann],

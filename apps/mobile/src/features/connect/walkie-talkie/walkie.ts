@@ -7,6 +7,8 @@ import { asBytes, keepsUp, VoiceChannel } from '../kit/live/voice/voiceChannel';
 /** People start to speak as they press, and let go before they finish. */
 const FRAMES_BEFORE = 2;
 const FRAMES_AFTER = 12;
+/** Of a reply begun before the channel was free: as much as a listener's queue takes at once. */
+const FRAMES_WAITING = 8;
 /** Frees the channel of a talker whose last message was lost. */
 const SILENCE_MS = 1000;
 
@@ -23,6 +25,7 @@ export class Walkie {
   private readonly channel: VoiceChannel;
   private recent: Int16Array[] = [];
   private framesToSend = 0;
+  private held = false;
   private inView = true;
   private floor?: { peerId: string; cancelTimeout: () => void };
 
@@ -39,7 +42,9 @@ export class Walkie {
     meeting.onEnd(() => this.floor?.cancelTimeout());
   }
 
+  /** While another talks, it waits, and takes the next turn if the button is still held. */
   press(): void {
+    this.held = true;
     if (this.floor) return;
     this.framesToSend = Infinity;
     this.state.set({ talking: true });
@@ -48,6 +53,7 @@ export class Walkie {
   }
 
   release(): void {
+    this.held = false;
     this.framesToSend = Math.min(this.framesToSend, FRAMES_AFTER);
     this.state.set({ talking: false });
   }
@@ -72,7 +78,8 @@ export class Walkie {
   private readonly onFrame = (samples: Int16Array): void => {
     if (this.framesToSend > 0)
       this.pass({ talker: this.ownName, last: --this.framesToSend === 0 }, asBytes(samples));
-    else this.recent = [...this.recent, samples].slice(-FRAMES_BEFORE);
+    else
+      this.recent = [...this.recent, samples].slice(this.held ? -FRAMES_WAITING : -FRAMES_BEFORE);
   };
 
   private readonly hear = (
@@ -95,6 +102,8 @@ export class Walkie {
 
   private readonly freeFloor = (): void => {
     this.floor = undefined;
+    this.channel.endTurn();
     this.state.set({ talker: null });
+    if (this.held) this.press();
   };
 }

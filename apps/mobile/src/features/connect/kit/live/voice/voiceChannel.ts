@@ -1,12 +1,15 @@
 import type { Peer } from '@toolkit/link';
 import { messageOf } from '@/core/errors';
-import { LOSS_MESSAGES } from '@/device/audio/session';
+import { LOSS_MESSAGES, type AudioLoss } from '@/device/audio/session';
 import type { OpenVoice, VoiceLine, VoiceOptions } from '@/device/audio/voice/types';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
+import type { EndReason } from '@/runtime/connection/meetings/modes';
 import { JitterBuffer, MOST_QUEUED_MS } from './jitterBuffer';
 
 /** A third of a second of sound. Past it the link has stalled, and more would only arrive late. */
 const MOST_UNCONFIRMED_BYTES = 12_000;
+
+const END_REASONS: Partial<Record<AudioLoss, EndReason>> = { failed: 'failed', paused: 'left' };
 
 export const keepsUp = (peer: Peer): boolean => peer.backlog() < MOST_UNCONFIRMED_BYTES;
 
@@ -28,8 +31,7 @@ export class VoiceChannel {
       const line = await open({
         ...options,
         maxQueuedMs: MOST_QUEUED_MS,
-        onLost: (reason) =>
-          meeting.end(reason === 'failed' ? 'failed' : 'interrupted', LOSS_MESSAGES[reason]),
+        onLost: (loss) => meeting.end(END_REASONS[loss] ?? 'interrupted', LOSS_MESSAGES[loss]),
       });
       meeting.onEnd(() => void line.close());
       this.buffer = new JitterBuffer(line);
@@ -47,6 +49,10 @@ export class VoiceChannel {
   play(bytes: Uint8Array): void {
     if (bytes.length >= 2)
       this.buffer?.push(new Int16Array(new Uint8Array(bytes).buffer, 0, bytes.length >> 1));
+  }
+
+  endTurn(): void {
+    this.buffer?.forget();
   }
 
   private readonly fail = (error: unknown): undefined =>
