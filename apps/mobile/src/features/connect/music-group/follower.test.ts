@@ -1,7 +1,7 @@
 import { VirtualClock } from '@toolkit/link/testing/virtualClock';
 import fc from 'fast-check';
 import { Follower } from './follower';
-import { offsetFrom } from './hostClock';
+import { ClockFit, offsetFrom } from './hostClock';
 
 /** A player that is slow to start, slow to change its rate, and whose crystal is off. */
 function sluggishPlayer(clock, { startUpMs, drift }) {
@@ -53,6 +53,39 @@ test.each([20, 180, 450])(
     expect([player.playing, player.position()]).toEqual([false, 5]);
   },
 );
+
+const fractions = (count) =>
+  fc.sample(fc.noBias(fc.nat(999)), { seed: 6, numRuns: count }).map((n) => n / 1000);
+
+test('a player that reports its position up to 10 ms late is held in step with few changes of rate', async () => {
+  const clock = new VirtualClock();
+  const player = sluggishPlayer(clock, { startUpMs: 120, drift: 60e-6 });
+  const [exact, lateness] = [player.position, fractions(3000)];
+  player.position = () => exact() - lateness.pop() / 100;
+  new Follower(player, clock, clock.now, jest.fn()).follow({ ms: 0, at: 0, playing: true });
+  await clock.pass(20_000);
+  const setRate = jest.spyOn(player, 'setRate');
+  for (let second = 0; second < 120; second++) {
+    await clock.pass(1000);
+    expect(Math.abs(exact() * 1000 - 5 - clock.now())).toBeLessThan(2.5);
+  }
+  expect(setRate.mock.calls.length).toBeLessThan(30);
+});
+
+test('the host’s clock is followed as it drifts, and after a sleep', () => {
+  const [fit, trips] = [new ClockFit(), fractions(2000).map((share) => 5 + 10 * share)];
+  let [now, aheadMs] = [0, 7000];
+  function errorAfter(probes) {
+    for (let count = 0; count < probes; count++, now += 160) {
+      const there = now + trips.pop();
+      fit.add({ sentAt: now, hostAt: aheadMs + there * 1.0001, backAt: there + trips.pop() });
+    }
+    return Math.abs(fit.hostAt(now) - aheadMs - now * 1.0001);
+  }
+  expect(errorAfter(600)).toBeLessThan(0.15);
+  aheadMs += 3000;
+  expect(errorAfter(20)).toBeLessThan(1);
+});
 
 test('the offset is within half the gap between the shortest trips, however slow the others', () => {
   const trip = fc.integer({ min: 5, max: 3000 });

@@ -24,19 +24,34 @@ export interface Player {
 }
 
 const LOOK_EVERY_MS = 50;
-const LOOKS_PER_CORRECTION = 7;
-/** An error shrinks to a third in this time. A player takes up a new rate within half a second. */
-const CORRECTION_MS = 1400;
+const FEWEST_LOOKS = 7;
+const MOST_LOOKS = 100;
+const TOLERANCE_MS = 0.15;
+const SHORTEST_CORRECTION_MS = 500;
+/** A player takes up a new rate within this time. */
+const RATE_LAG_MS = 500;
 /** 2% is a third of a semitone, and needed only for a second or two after a start. */
 const MOST_RATE_CHANGE = 0.02;
-const RATE_STEP = 0.0002;
 const RESTART_PAST_MS = 250;
 /** Time to seek before the moment of starting. */
 const CUE_MS = 300;
 /** A player's position is unsteady just after it starts. */
 const SETTLE_MS = 250;
 
-/** Keeps a streaming player on a timeline: by seeking for a start, and by its rate from then on. */
+/**
+ * The median error, or null while it may be only noise. A phone reports its position in steps of
+ * 10 ms, and would otherwise change its rate several times a second, which can be heard.
+ */
+function clearError(errors: number[]): number | null {
+  const count = errors.length;
+  if (count < FEWEST_LOOKS) return null;
+  const sorted = [...errors].sort((a, b) => a - b);
+  const at = (share: number): number => sorted[Math.floor(count * share)] ?? 0;
+  const noise = (2 * (at(0.9) - at(0.1))) / Math.sqrt(count);
+  return Math.abs(at(0.5)) > Math.max(noise, TOLERANCE_MS) ? at(0.5) : null;
+}
+
+/** Keeps a streaming player on a timeline: by seeking for a start, and by spells at another rate. */
 export class Follower {
   private cancel = (): void => undefined;
   private turn = 0;
@@ -86,25 +101,32 @@ export class Follower {
   private start(timeline: Timeline): void {
     const { turn } = this;
     this.player.play().then(() => {
-      if (turn === this.turn) this.later(SETTLE_MS, () => this.look(timeline, [], null));
+      if (turn === this.turn) this.later(SETTLE_MS, () => this.look(timeline, [], true));
     }, this.onError);
   }
 
-  /** `rate` is null until the first correction since the start. */
-  private look(timeline: Timeline, errors: number[], rate: number | null): void {
+  private look(timeline: Timeline, errors: number[], hasJustStarted = false): void {
     const target = positionAt(timeline, this.hostNow() ?? 0);
     if (target >= this.player.duration() * 1000) return;
     // Paused from a headset. Once it resumes, it is far enough out to be restarted.
     const seen = this.player.playing ? [...errors, this.player.position() * 1000 - target] : [];
-    if (seen.length < LOOKS_PER_CORRECTION)
-      return this.later(LOOK_EVERY_MS, () => this.look(timeline, seen, rate));
+    const aheadMs = clearError(seen);
+    if (aheadMs === null) {
+      const [kept, isStill] = [seen.slice(1 - MOST_LOOKS), hasJustStarted && this.player.playing];
+      return this.later(LOOK_EVERY_MS, () => this.look(timeline, kept, isStill));
+    }
+    if (hasJustStarted) this.startUpMs = clamp(this.startUpMs - aheadMs, 0, 1000);
+    if (Math.abs(aheadMs) > RESTART_PAST_MS) this.follow(timeline);
+    else this.makeUp(aheadMs, timeline);
+  }
 
-    const aheadMs = seen.sort((a, b) => a - b)[seen.length >> 1] ?? 0;
-    if (rate === null) this.startUpMs = clamp(this.startUpMs - aheadMs, 0, 1000);
-    if (Math.abs(aheadMs) > RESTART_PAST_MS) return this.follow(timeline);
-    const change = clamp(-aheadMs / CORRECTION_MS, -MOST_RATE_CHANGE, MOST_RATE_CHANGE);
-    const next = 1 + Math.round(change / RATE_STEP) * RATE_STEP;
-    if (next !== rate) this.player.setRate(next);
-    this.later(LOOK_EVERY_MS, () => this.look(timeline, [], next));
+  /** Both changes of rate take hold equally late, so the spell between them is of the right length. */
+  private makeUp(aheadMs: number, timeline: Timeline): void {
+    const spellMs = Math.max(SHORTEST_CORRECTION_MS, Math.abs(aheadMs) / MOST_RATE_CHANGE);
+    this.player.setRate(1 - aheadMs / spellMs);
+    this.later(spellMs, () => {
+      this.player.setRate(1);
+      this.later(RATE_LAG_MS, () => this.look(timeline, []));
+    });
   }
 }
