@@ -169,8 +169,7 @@ test('Music group: three devices play, seek and pause together, one of them join
   const [early, late] = [await newDevice({ second: true }), await newDevice({ second: true })];
   const ears = await Promise.all([page, early, late].map(listenTo));
   const choose = async (name, buffer) => {
-    await button(page, 'Choose track').click();
-    await pickWith(page, () => button(page, 'Choose a file…').click(), {
+    await pickWith(page, () => button(page, 'Choose track').click(), {
       name,
       buffer,
       mimeType: 'audio/wav',

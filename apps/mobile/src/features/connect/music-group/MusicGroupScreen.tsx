@@ -7,6 +7,7 @@ import { Across, Section } from '@/ui/layout';
 import { Row } from '@/ui/Row';
 import { Hint } from '@/ui/states';
 import { useObserved } from '@/ui/useObserved';
+import { GatherButton, InviteTheRest } from '../kit/live/gathering';
 import { InUse } from '../kit/live/InUse';
 import { defineLiveMode, type Live } from '../kit/live/liveMode';
 import { isUnderWay, Lobby, memberNames } from '../kit/live/Lobby';
@@ -89,6 +90,9 @@ function HostView({
           ))}
         </Section>
       )}
+      <Across>
+        <InviteTheRest meeting={meeting} />
+      </Across>
     </ToolScreen>
   );
 }
@@ -98,39 +102,38 @@ const HOST_FAULTS: Partial<Record<TrackState, string>> = {
   silenced: 'A call or another app took over the host’s sound.',
 };
 
-function HostFault({ guest }: { guest: MusicGuest }): ReactElement | null {
+function GuestView({ guest, live }: { guest: MusicGuest; live: Live<unknown> }): ReactElement {
   const fault = HOST_FAULTS[useObserved(guest.host).trackState];
-  return fault ? <Hint tone="caution">{fault}</Hint> : null;
+  const { fraction } = useObserved(guest.arrival);
+  return (
+    <ToolScreen footer={<Button kind="danger" label="Leave" onPress={() => live.meeting.end()} />}>
+      <InUse
+        meeting={live.meeting}
+        icon="musical-notes-outline"
+        warning={false}
+        title={`With ${memberNames(live)}`}
+        detail="The host plays, pauses and seeks for everyone"
+      />
+      {fault ? <Hint tone="caution">{fault}</Hint> : null}
+      <NowPlaying player={guest.player} arrived={fraction} />
+      <OwnSound />
+    </ToolScreen>
+  );
 }
 
 export default function MusicGroupScreen(): ReactElement {
   const { live, start } = useMusicGroup();
   if (live?.engine instanceof MusicHost && !live.state.ended)
     return <HostView host={live.engine} live={live} />;
-  if (isUnderWay(live)) {
-    return (
-      <ToolScreen
-        footer={<Button kind="danger" label="Leave" onPress={() => live.meeting.end()} />}
-      >
-        <InUse
-          icon="musical-notes-outline"
-          warning={false}
-          title={`With ${memberNames(live)}`}
-          detail="The host plays, pauses and seeks for everyone"
-        />
-        {live.engine instanceof MusicGuest && <HostFault guest={live.engine} />}
-        <NowPlaying player={live.engine.player} />
-        <OwnSound />
-      </ToolScreen>
-    );
-  }
+  if (isUnderWay(live) && live.engine instanceof MusicGuest)
+    return <GuestView guest={live.engine} live={live} />;
   return (
     <Lobby
       live={live}
       title="Play music together"
       message="The host chooses a track, and every phone that accepts plays it in step."
     >
-      <Button grow kind="primary" label="Invite" onPress={() => start('member')} />
+      <GatherButton onPress={() => start('member')} />
     </Lobby>
   );
 }

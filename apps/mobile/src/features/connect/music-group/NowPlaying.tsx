@@ -3,6 +3,7 @@ import { formatClock } from '@/core/numbers/format';
 import { usePreference } from '@/runtime/usePreference';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/layout';
+import { ProgressBar } from '@/ui/ProgressBar';
 import { Slider } from '@/ui/Slider';
 import { EmptyState, Hint } from '@/ui/states';
 import { Text } from '@/ui/Text';
@@ -27,17 +28,27 @@ function Position({
     return () => clearInterval(ticking);
   }, [player, active]);
 
+  const place = `${formatClock((dragged ?? ms) / 1000)} of ${formatClock(durationMs / 1000)}`;
+  if (!onSeek) {
+    return (
+      <>
+        <ProgressBar label="Position" fraction={ms / Math.max(1, durationMs)} />
+        <Text variant="label" tone="soft" center tabular>
+          {place}
+        </Text>
+      </>
+    );
+  }
   return (
     <Slider
       label="Position"
-      valueText={`${formatClock((dragged ?? ms) / 1000)} of ${formatClock(durationMs / 1000)}`}
+      valueText={place}
       value={dragged ?? ms}
       min={0}
       max={Math.max(1, durationMs)}
-      disabled={!onSeek}
       onChange={setDragged}
       onDone={(to) => {
-        onSeek?.(to);
+        onSeek(to);
         setMs(to);
         setDragged(null);
       }}
@@ -45,14 +56,15 @@ function Position({
   );
 }
 
-/** `onSeek` is the host's. */
-export function NowPlaying({
-  player,
-  onSeek,
-}: {
+interface Props {
   player: GroupPlayer;
+  /** The host's. */
   onSeek?: (ms: number) => void;
-}): ReactElement {
+  /** A guest's: how much of the track it has, 0 to 1. */
+  arrived?: number;
+}
+
+export function NowPlaying({ player, onSeek, arrived }: Props): ReactElement {
   const { title, trackState, timeline, fault } = useObserved(player.state);
   if (title === null) {
     return (
@@ -80,6 +92,12 @@ export function NowPlaying({
               ? 'Playing'
               : 'Paused'}
         </Text>
+      )}
+      {trackState === 'loading' && arrived !== undefined && (
+        <ProgressBar label="Getting the track" fraction={arrived} />
+      )}
+      {trackState === 'not-received' && (
+        <Button small label="Try again" onPress={() => player.askAgain()} />
       )}
       {trackState === 'silenced' && (
         <Button small label="Play here again" onPress={() => player.rejoin()} />

@@ -11,10 +11,13 @@ export async function chooseTrack(): Promise<{ file: FileSource; title: string }
     label: track.title,
     detail: track.artist,
   }));
-  const chosen = await askToChoose({
-    title: 'Choose a track',
-    options: [{ value: null, label: 'Choose a file…', icon: 'folder-outline' }, ...library],
-  });
+  const chosen =
+    library.length === 0
+      ? null
+      : await askToChoose({
+          title: 'Choose a track',
+          options: [{ value: null, label: 'Choose a file…', icon: 'folder-outline' }, ...library],
+        });
   if (chosen) return { file: await files.open(chosen.uri, chosen.fileName), title: chosen.title };
   const [file] = chosen === null ? await pick.files({ types: ['audio/*'] }) : [];
   return file && { file, title: file.name.replace(/\.\w+$/, '') };

@@ -1,7 +1,54 @@
 import { audioApi, phoneAudio } from '@/testing/audio';
 import { gather } from '@/testing/meetings';
 import { memorySource } from '@/testing/memory/files';
+import { MusicGuest } from './musicGuest';
 import { MusicHost } from './musicHost';
+
+jest.mock('@/device/files', () => require('@/testing/memory/files'));
+
+async function sendingTrack() {
+  const { world, host: phone, add, clock } = await gather();
+  world.wifi.options.bytesPerSecond = 200e3;
+  const ann = await add('Ann');
+  phone.link.peer(phone.session().peers[0].id).holdLive();
+  const host = phone.open('music-group', 'member', (meeting) => new MusicHost(meeting, clock));
+  const join = () =>
+    ann.open('music-group', 'member', (meeting) => ({
+      meeting,
+      guest: new MusicGuest(meeting, clock),
+    }));
+  const { meeting, guest } = join();
+  await host.choose(memorySource('song.mp3', new Uint8Array(400e3)), 'Song');
+  await clock.pass(500);
+  const inStep = () => clock.until(() => Object.values(host.guests.get())[0] === 'ready');
+  return { world, phone, clock, join, meeting, guest, inStep };
+}
+
+test('a guest whose track did not arrive can ask for it again', async () => {
+  const { phone, clock, guest, inStep } = await sendingTrack();
+  phone.transfers.cancel(phone.transfers.ids.get());
+  await clock.pass(1000);
+  expect(guest.player.state.get().trackState).toBe('not-received');
+  guest.player.askAgain();
+  await inStep();
+  expect([phone.outcomes(), guest.arrival.get().fraction]).toEqual([['cancelled', 'done'], 1]);
+});
+
+test('the track stops going to a guest who leaves, and goes to one who came back unseen', async () => {
+  const { world, phone, clock, join, meeting, inStep } = await sendingTrack();
+  meeting.end();
+  await clock.pass(1000);
+  expect(phone.outcomes()).toEqual(['cancelled']);
+
+  join();
+  await inStep();
+  world.wifi.switchOff();
+  const { guest } = join();
+  world.wifi.switchOn();
+  await clock.pass(12_000);
+  expect(guest.player.state.get().trackState).toBe('ready');
+  expect(phone.outcomes()).toEqual(['cancelled', 'done', 'done']);
+});
 
 test('a seek keeps the session, and a player that the system starts is held to the group', async () => {
   const { host: phone, clock } = await gather('Ann');

@@ -110,6 +110,10 @@ export class GroupPlayer {
     this.follow();
   }
 
+  askAgain(): void {
+    this.state.set({ trackState: 'loading', fault: null });
+  }
+
   fail(trackState: TrackState, fault: string): void {
     this.follower.stop();
     this.player.pause();

@@ -1,4 +1,4 @@
-import type { Clock, Transfer } from '@toolkit/link';
+import type { Clock, Link, Transfer } from '@toolkit/link';
 import { sentenceFor } from '@toolkit/link/errors';
 import { files } from '@/device/files';
 import { report } from '@/device/report';
@@ -11,24 +11,26 @@ import { GroupPlayer, MUSIC_PURPOSE, type TrackState } from './groupPlayer';
 export class MusicGuest {
   readonly player: GroupPlayer;
   readonly host = new Shown<{ trackState: TrackState }>({ trackState: 'loading' });
+  /** How much of the track has arrived, 0 to 1. */
+  readonly arrival = new Shown({ fraction: 0 });
+  private stopWatching?: () => void;
   private fileName?: string;
   private path?: string;
 
   constructor(meeting: Meeting, clock: Clock) {
     const player = (this.player = new GroupPlayer(meeting, clock));
+    // The host sends the file to whoever says that it is loading.
     const tellHost = (): void => {
-      if (this.fileName)
-        meeting.send('track-state', {
-          fileName: this.fileName,
-          state: player.state.get().trackState,
-        });
+      const state = player.state.get().trackState;
+      if (this.fileName && !(state === 'loading' && this.path))
+        meeting.send('track-state', { fileName: this.fileName, state });
     };
 
     meeting.on('track', ({ fileName, title }) => {
       if (fileName === this.fileName) return tellHost();
       this.fileName = fileName;
-      player.expect(title);
       this.discardFile();
+      player.expect(title);
     });
     meeting.on('track-state', ({ state }) => this.host.set({ trackState: state }));
     meeting.on('play', (moment) => player.setTimeline({ ...moment, playing: true }));
@@ -40,10 +42,22 @@ export class MusicGuest {
       receiveFiles(
         meeting.link,
         MUSIC_PURPOSE,
-        ({ peerId, transferIds }) => meeting.isMember(peerId) && transferIds.length === 1,
+        ({ peerId, transferIds: [id, ...others] }) => {
+          if (!id || others.length > 0 || !meeting.isMember(peerId)) return false;
+          this.watch(meeting.link.transfers, id);
+          return true;
+        },
         (transfer) => void this.onArrival(transfer).catch(report),
       ),
     );
+  }
+
+  private watch(transfers: Link['transfers'], id: string): void {
+    this.stopWatching?.();
+    this.stopWatching = transfers.watch(id, () => {
+      const { sent = 0, bytes = 0 } = transfers.get(id) ?? {};
+      this.arrival.set({ fraction: bytes && sent / bytes });
+    });
   }
 
   private async onArrival({ fileName, location, error }: Transfer): Promise<void> {
@@ -60,6 +74,8 @@ export class MusicGuest {
 
   private discardFile(): void {
     if (this.path) files.remove(this.path).catch(report);
-    this.path = undefined;
+    this.stopWatching?.();
+    this.path = this.stopWatching = undefined;
+    this.arrival.set({ fraction: 0 });
   }
 }

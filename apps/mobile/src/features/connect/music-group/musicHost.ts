@@ -20,6 +20,7 @@ export class MusicHost {
     file: FileSource;
     fileName: string;
     title: string;
+    /** By guest. */
     transfers: Map<string, string[]>;
   };
   private cancelEnding = (): void => undefined;
@@ -31,7 +32,9 @@ export class MusicHost {
     this.player = new GroupPlayer(meeting, clock);
     meeting.onSync((peer) => this.bringUp(peer));
     meeting.on('track-state', ({ fileName, state }, _, peer) => {
-      if (fileName === this.track?.fileName) this.guests.set({ [peer.id]: state });
+      if (fileName !== this.track?.fileName) return;
+      this.guests.set({ [peer.id]: state });
+      if (state === 'loading') this.sendTrack(peer);
     });
     meeting.onEnd(() => this.dropTrack());
     meeting.onEnd(
@@ -40,11 +43,10 @@ export class MusicHost {
         meeting.send('track-state', { fileName: this.track?.fileName ?? '', state });
       }),
     );
-    // A guest that leaves and comes back has lost the file with its meeting.
     meeting.onEnd(
       meeting.state.subscribe(() => {
-        for (const id of this.track?.transfers.keys() ?? [])
-          if (!meeting.isMember(id)) this.track?.transfers.delete(id);
+        for (const [peerId, ids] of this.track?.transfers ?? [])
+          if (!meeting.isMember(peerId)) meeting.link.transfers.cancel(ids);
       }),
     );
   }
@@ -92,16 +94,19 @@ export class MusicHost {
 
   private bringUp(peer: Peer): void {
     if (!this.track) return;
-    const { file, fileName, title, transfers } = this.track;
+    const { fileName, title } = this.track;
     peer.send('track', { fileName, title });
     peer.send('seek', this.player.state.get().timeline);
-    if (transfers.has(peer.id)) return;
-    this.guests.set({ [peer.id]: 'loading' });
+  }
+
+  private sendTrack(peer: Peer): void {
+    if (!this.track) return;
+    const { file, fileName, transfers: sent } = this.track;
+    const { transfers } = this.meeting.link;
+    const state = transfers.get(sent.get(peer.id)?.[0] ?? '')?.state;
+    if (state && state !== 'done' && state !== 'failed') return;
     const source = toLinkSource({ ...file, name: fileName, folders: [] });
-    transfers.set(
-      peer.id,
-      this.meeting.link.transfers.send(peer.id, [source], { purpose: MUSIC_PURPOSE }),
-    );
+    sent.set(peer.id, transfers.send(peer.id, [source], { purpose: MUSIC_PURPOSE }));
   }
 
   private dropTrack(): void {

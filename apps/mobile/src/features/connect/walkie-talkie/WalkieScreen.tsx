@@ -7,11 +7,13 @@ import { deviceName } from '@/runtime/deviceName';
 import { ToolScreen } from '@/runtime/ToolScreen';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
+import { Across } from '@/ui/layout';
 import { Hint } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import { useActive } from '@/ui/useActive';
 import { useObserved } from '@/ui/useObserved';
+import { GatherButton, InviteTheRest } from '../kit/live/gathering';
 import { InUse } from '../kit/live/InUse';
 import { defineLiveMode, type Live } from '../kit/live/liveMode';
 import { isUnderWay, Lobby, memberNames } from '../kit/live/Lobby';
@@ -86,9 +88,15 @@ function OnAir({ live }: { live: Live<Walkie> }): ReactElement {
   return (
     <ToolScreen
       scroll={false}
-      footer={<Button kind="danger" label="Leave" onPress={() => live.meeting.end()} />}
+      footer={
+        <Across>
+          <InviteTheRest meeting={live.meeting} />
+          <Button grow kind="danger" label="Leave" onPress={() => live.meeting.end()} />
+        </Across>
+      }
     >
       <InUse
+        meeting={live.meeting}
         icon="mic"
         warning
         title="Your microphone is ready"
@@ -109,16 +117,19 @@ export default function WalkieScreen(): ReactElement {
       title="Talk to the group"
       message="Everyone who accepts hears whoever holds the button."
     >
-      <Button grow kind="primary" label="Invite" onPress={() => start('member')} />
+      <GatherButton onPress={() => start('member')} />
     </Lobby>
   );
 }
 
 const styles = StyleSheet.create({
-  middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly' },
+  middle: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly' },
   talk: {
     width: 220,
     height: 220,
+    // On a short screen it flattens, since a held button cannot be in a scrolling view.
+    flexShrink: 1,
+    overflow: 'hidden',
     borderRadius: 110,
     borderWidth: 3,
     alignItems: 'center',

@@ -61,6 +61,7 @@ function InCall({ live }: { live: Live<Call> }): ReactElement {
       }
     >
       <InUse
+        meeting={meeting}
         icon={muted ? 'mic-off' : 'mic'}
         warning={!muted}
         title={muted ? 'Your microphone is off' : 'Your microphone is on'}

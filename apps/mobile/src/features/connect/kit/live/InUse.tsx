@@ -1,10 +1,21 @@
 import type { ReactElement } from 'react';
+import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { useSession } from '@/runtime/connection/state';
 import type { IconName } from '@/ui/Icon';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/Row';
+import { useObserved } from '@/ui/useObserved';
+
+/** The members whose connection is down. A host's session stays connected while any guest is. */
+export function useAway(meeting: Meeting): string[] {
+  const { members } = useObserved(meeting.state);
+  return useSession()
+    .peers.filter(({ id, state }) => state !== 'connected' && members.some((one) => one.id === id))
+    .map(({ name }) => name);
+}
 
 interface Props {
+  meeting: Meeting;
   icon: IconName;
   title: string;
   /** A camera or microphone of this phone is on. */
@@ -13,15 +24,15 @@ interface Props {
 }
 
 /** The line at the top of a live mode: what is in use, and by whom. */
-export function InUse({ icon, title, warning, detail }: Props): ReactElement {
-  const { state } = useSession();
+export function InUse({ meeting, icon, title, warning, detail }: Props): ReactElement {
+  const away = useAway(meeting);
   return (
     <Section>
       <Row
         icon={icon}
         iconTone={warning ? 'danger' : 'accent'}
         title={title}
-        subtitle={state === 'connected' ? detail : 'Reconnecting…'}
+        subtitle={away.length > 0 ? `Reconnecting to ${away.join(', ')}…` : detail}
       />
     </Section>
   );

@@ -1,5 +1,5 @@
 import { atom, useAtomValue, type PrimitiveAtom } from 'jotai';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { store } from '@/core/store';
 import { keepRunning } from '@/device/background';
 import { keepAwake } from '@/device/keepAwake';
@@ -19,7 +19,7 @@ import { hasCapability } from '@/runtime/capabilities';
 import { ensurePermission } from '@/runtime/permissions';
 import { UserError } from '@/core/errors';
 import { askToChoose } from '@/ui/dialogs';
-import { attempt } from '@/ui/notices';
+import { attempt, notify } from '@/ui/notices';
 import { useActive } from '@/ui/useActive';
 
 export interface LiveMode<Engine> {
@@ -66,6 +66,14 @@ function holdFor<Engine>(meeting: Meeting, { mode, activity, runsOn }: LiveMode<
   meeting.onSync((peer) => meeting.onEnd(peer.holdLive()));
 }
 
+/** The mode's own screen says why it ended. On any other, only its bar would vanish. */
+function tellEndElsewhere(meeting: Meeting): void {
+  meeting.state.subscribe(() => {
+    const { ended, note } = meeting.state.get();
+    if (ended && note && store.get(shownModeAtom) !== meeting.seat.mode) notify(note);
+  });
+}
+
 async function begin<Engine>(
   liveMode: LiveMode<Engine>,
   liveAtom: PrimitiveAtom<Live<Engine> | null>,
@@ -85,6 +93,7 @@ async function begin<Engine>(
   if (peerIds.length === 0 || !screensOpen.has(seat.mode)) return;
   desk?.open(seat, peerIds, (meeting) => {
     holdFor(meeting, liveMode);
+    tellEndElsewhere(meeting);
     const engine = liveMode.engine(meeting);
     const show = (): void => {
       const shown = store.get(liveAtom);
@@ -134,9 +143,11 @@ export function defineLiveMode<Engine>(liveMode: LiveMode<Engine>): () => LiveCo
       return () => store.set(shownModeAtom, (shown) => (shown === mode ? null : shown));
     }, [active]);
 
+    // A screen opened by accepting invites nobody, and no screen does so again after an outage.
+    const mayInvite = useRef(accepted?.seat.mode !== mode);
     const inviteOthers = useEffectEvent(() => {
-      if (opensAs && !store.get(liveAtom) && accepted?.seat.mode !== mode)
-        attempt(() => start(opensAs));
+      if (opensAs && mayInvite.current && !store.get(liveAtom)) attempt(() => start(opensAs));
+      mayInvite.current = false;
     });
     useEffect(() => void (connected && inviteOthers()), [connected]);
 

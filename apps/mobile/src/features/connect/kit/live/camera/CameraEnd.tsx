@@ -83,6 +83,7 @@ export function CameraEnd({ meeting, shared, viewer }: Props): ReactElement {
       }
     >
       <InUse
+        meeting={meeting}
         icon="videocam"
         warning
         title={words}

@@ -12,7 +12,7 @@ import { Hint } from '@/ui/states';
 import { radius, useColors } from '@/ui/theme';
 import { useActive } from '@/ui/useActive';
 import { useObserved } from '@/ui/useObserved';
-import { InUse } from '../InUse';
+import { InUse, useAway } from '../InUse';
 import type { RemoteCamera } from './remoteCamera';
 
 interface Props {
@@ -22,8 +22,9 @@ interface Props {
 }
 
 export function ViewerEnd({ meeting, remote, owner }: Props): ReactElement {
-  const { camera, fault } = useObserved(remote.state);
-  const { ready = false, facing, torch, hasTorch, canSwitch } = camera ?? {};
+  const { camera, fault, photosDue } = useObserved(remote.state);
+  const { facing, torch, hasTorch, canSwitch } = camera ?? {};
+  const ready = useAway(meeting).length === 0 && camera?.ready === true;
   // Out of view nothing is decoded, and a second copy of this screen does not keep the picture.
   const active = useActive();
   const isControl = meeting.seat.mode === 'control-device';
@@ -38,6 +39,7 @@ export function ViewerEnd({ meeting, remote, owner }: Props): ReactElement {
   const detail = [
     facing === 'front' ? 'Front camera' : 'Back camera',
     isControl && (hasTorch ? `torch ${torch ? 'on' : 'off'}` : 'no torch'),
+    photosDue > 0 && 'getting the photo…',
   ];
   return (
     <ToolScreen
@@ -75,6 +77,7 @@ export function ViewerEnd({ meeting, remote, owner }: Props): ReactElement {
       }
     >
       <InUse
+        meeting={meeting}
         icon="videocam-outline"
         warning={false}
         title={ready ? `Live from ${owner}` : `Waiting for the camera on ${owner}`}

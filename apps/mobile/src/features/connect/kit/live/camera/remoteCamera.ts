@@ -34,12 +34,16 @@ async function keepPhoto({ location, error }: Transfer): Promise<void> {
   notify('Photo saved');
 }
 
+interface RemoteState {
+  camera: LivePayload<'camera-state'> | null;
+  fault: string | null;
+  /** Asked for, and not yet here. */
+  photosDue: number;
+}
+
 /** The viewer's end of CCTV and Control device. */
 export class RemoteCamera {
-  readonly state = new Shown<{ camera: LivePayload<'camera-state'> | null; fault: string | null }>({
-    camera: null,
-    fault: null,
-  });
+  readonly state = new Shown<RemoteState>({ camera: null, fault: null, photosDue: 0 });
   private picture: LivePictureHandle | null = null;
   private newest?: Frame;
   private showing = false;
@@ -55,10 +59,17 @@ export class RemoteCamera {
         (transfer) => transfer.error !== 'declined' && attempt(() => keepPhoto(transfer)),
       );
     }
+    meeting.onEnd(
+      link.transfers.onSettled(({ purpose }) => purpose === PHOTO_PURPOSE && this.countDue(-1)),
+    );
+    // A request may have gone down with the old connection.
+    meeting.onSync(() => this.state.set({ photosDue: 0 }));
     meeting.on('camera-state', (camera) => this.state.set({ camera }));
     meeting.on('camera-fault', ({ fault }, _, peer) => {
-      if (fault === 'photo-failed') owe(peer.id, -1);
       this.state.set({ fault: FAULTS[fault] });
+      if (fault !== 'photo-failed') return;
+      owe(peer.id, -1);
+      this.countDue(-1);
     });
     meeting.on('frame', (frame, bytes, peer) => {
       this.newest = { ...frame, bytes, peer };
@@ -78,13 +89,19 @@ export class RemoteCamera {
       const asked = isControl
         ? peer.send('control', { action: 'shutter' })
         : peer.send('snapshot', {});
-      if (asked) owe(peer.id, 1);
+      if (!asked) continue;
+      owe(peer.id, 1);
+      this.countDue(1);
     }
   }
 
   control(action: 'switch' | 'torch'): void {
     this.state.set({ fault: null });
     this.meeting.send('control', { action });
+  }
+
+  private countDue(change: number): void {
+    this.state.set({ photosDue: Math.max(0, this.state.get().photosDue + change) });
   }
 
   private async showNewest(): Promise<void> {

@@ -29,7 +29,7 @@ async function sharing(mode, torch = true) {
   await settle();
   shared.lend(camera);
   const press = async (action) => (viewer.send('control', { action }), settle());
-  return { camera, shared, told, press };
+  return { camera, shared, told, press, viewer, settle };
 }
 
 test('the controller is told the real state of the torch', async () => {
@@ -54,6 +54,14 @@ test('a CCTV viewer cannot work the torch or the other camera', async () => {
   await press('torch');
   await press('switch');
   expect([camera.setTorch.mock.calls, shared.state.get().facing]).toEqual([[], 'back']);
+});
+
+test('a camera that gives no more frames ends the view, so that it is not taken for live', async () => {
+  const { camera, shared, viewer, settle } = await sharing('cctv');
+  const broken = { ...camera, grabJpeg: () => Promise.reject(new Error('Out of memory')) };
+  await shared.sendFrame(broken, new AbortController().signal);
+  await settle();
+  expect(viewer.state.get().note).toBe('The camera on Ann stopped working.');
 });
 
 test('frames wait for the viewer, shrink on a slow link and grow on a quick one', () => {

@@ -62,7 +62,14 @@ export class SharedCamera {
       });
     }
     if (signal.aborted) return;
-    const { bytes, width, height } = await camera.grabJpeg(this.pacer.order());
+    const frame = await camera.grabJpeg(this.pacer.order()).catch((error: unknown) => {
+      if (signal.aborted) return;
+      // The viewer would otherwise take the last frame for a live one.
+      report(error);
+      this.meeting.end('failed', 'The camera stopped working.');
+    });
+    if (!frame) return;
+    const { bytes, width, height } = frame;
     const sequence = this.pacer.sent(this.clock.now());
     for (const peer of this.meeting.members())
       peer.send('frame', { sequence, width, height }, bytes);
