@@ -3,7 +3,7 @@ import { PDFDocument, PDFRawStream, type PDFArray } from '@cantoo/pdf-lib';
 import { frameOf, inkScene, onPaper, pointsOf } from '../kit/export/scene';
 import { svgOf } from '../kit/export/svg';
 import { toPaper } from '../kit/easel/camera';
-import { boxAround, encloses } from '../kit/ink/geometry';
+import { boxAround, distanceToSegment, encloses } from '../kit/ink/geometry';
 import { areaOf } from '../kit/ink/mark';
 import { desk, line, MARKER } from '../kit/testing/desk';
 import { pdfOf } from './pdf';
@@ -46,8 +46,20 @@ test('a PDF is one page of the same frame, with the same points as vectors', asy
   ]);
   const stream = (pdf.getPage(0).node.Contents() as PDFArray).lookup(0, PDFRawStream);
   const operators = inflateSync(stream.contents).toString();
-  for (const { x, y } of content.marks.flatMap(areaOf).flat())
+  for (const { x, y } of content.marks.flatMap(({ rings = [] }) => rings).flat())
     expect(operators).toContain(`\n${x} ${y} `);
+
+  const [edge] = areaOf(content.marks.find(({ rings }) => !rings));
+  const curves = [...operators.matchAll(/(?<=\s(\S+ \S+) [mc]\n)(.*) c$/gm)];
+  expect(curves.length).toBeGreaterThan(50);
+  for (const [, start, rest] of curves) {
+    const numbers = `${start} ${rest}`.split(' ').map(Number);
+    const [x, y] = [0, 1].map((axis) =>
+      [1, 3, 3, 1].reduce((sum, weight, at) => sum + (weight * numbers[2 * at + axis]) / 8, 0),
+    );
+    const gaps = edge.map((to, at) => distanceToSegment({ x, y }, edge.at(at - 1), to));
+    expect(Math.min(...gaps)).toBeLessThan(3);
+  }
 });
 
 test('replay grows each stroke in turn, and never shows erased ink', () => {

@@ -3,7 +3,7 @@ import { loadPdfLibrary } from '@/device/pdf/library';
 import { pointsOf, type Scene } from '../kit/export/scene';
 import { cornersOf, sizeOf, UNIT } from '../kit/ink/geometry';
 import { HIGHLIGHT_OPACITY } from '../kit/ink/mark';
-import { pathOf } from '../kit/ink/outline';
+import { pathOf } from '../kit/ink/paths';
 
 /** The largest page that PDF readers must open, in points. */
 const LONGEST_SIDE = 14_400;
@@ -13,18 +13,40 @@ function rgb(color: string): string {
   return [r, g, b].map((part) => (part / 255).toFixed(4)).join(' ');
 }
 
-/** Turns what `pathOf` writes into PDF's operators. */
-function filled(d: string, color: string): string {
-  const operators = [`${rgb(color)} rg`];
-  for (const ring of d.split('M').slice(1)) {
-    const numbers = ring.slice(0, -1).split(/[ l]/).map(Number);
-    for (let at = 0, x = 0, y = 0; at < numbers.length; at += 2) {
-      x += numbers[at]!;
-      y += numbers[at + 1]!;
-      operators.push(`${x} ${y} ${at === 0 ? 'm' : 'l'}`);
-    }
+/** `numbers` are a start and the steps from it, as `pathOf` writes them. */
+function straightSides(numbers: number[]): string {
+  let operators = '';
+  for (let at = 0, x = 0, y = 0; at < numbers.length; at += 2) {
+    x += numbers[at]!;
+    y += numbers[at + 1]!;
+    operators += `${x} ${y} ${at === 0 ? 'm' : 'l'}\n`;
   }
-  return `${operators.join('\n')}\nf`;
+  return operators;
+}
+
+/** A start, the way to the first corner and the steps, as `roundedPath` writes them. PDF has only cubics. */
+function curvedSides([x = 0, y = 0, aimX = 0, aimY = 0, ...steps]: number[]): string {
+  const along = (share: number): string =>
+    `${Math.round(x + aimX * share)} ${Math.round(y + aimY * share)}`;
+  let operators = `${x} ${y} m\n`;
+  for (let at = 0; at < steps.length; at += 2) {
+    const leaving = along(2 / 3);
+    x += steps[at]!;
+    y += steps[at + 1]!;
+    aimX = steps[at]! - aimX;
+    aimY = steps[at + 1]! - aimY;
+    operators += `${leaving} ${along(-2 / 3)} ${x} ${y} c\n`;
+  }
+  return operators;
+}
+
+function filled(d: string, color: string): string {
+  const rings = d.split('M').slice(1);
+  const operators = rings.map((ring) => {
+    const numbers = ring.slice(0, -1).replace(/[lqt]/g, ' ').split(' ').map(Number);
+    return ring.includes('q') ? curvedSides(numbers) : straightSides(numbers);
+  });
+  return `${rgb(color)} rg\n${operators.join('')}f`;
 }
 
 /** One page of vectors. The operators are written as text: pdf-lib makes objects for each point. */

@@ -5,8 +5,7 @@ import { svgOf } from '../kit/export/svg';
 import { byDepth } from '../kit/ink/batches';
 import { common } from '../kit/ink/cutting';
 import { between, mix } from '../kit/ink/geometry';
-import { makeMark, type InkPoint, type Mark } from '../kit/ink/mark';
-import { outline } from '../kit/ink/outline';
+import { areaOf, makeMark, type InkPoint, type Mark } from '../kit/ink/mark';
 import type { Paper } from '../kit/sketch/paper';
 
 const BETWEEN_STROKES_MS = 150;
@@ -23,7 +22,7 @@ function soFar(mark: Mark, t: number): Mark[] {
   const spine = [...mark.spine.slice(0, next), tip];
   return [
     makeMark(
-      { ...mark, spine, rings: mark.rings && common(mark.rings, [outline(spine)]) },
+      { ...mark, spine, rings: mark.rings && common(mark.rings, areaOf({ spine })) },
       mark.id,
     ),
   ];

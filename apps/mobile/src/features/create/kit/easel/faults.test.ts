@@ -16,7 +16,7 @@ test.each([
   expect(marks()).toHaveLength(1);
   expect(sizeOf(marks()[0].box).width).toBeGreaterThanOrEqual(PEN.size * UNIT);
   expect(inkAt(101, 101)).toBe(true);
-  expect(markPath(marks()[0])).toMatch(/^M[-\d l]+z$/);
+  expect(markPath(marks()[0])).toMatch(/^M[-\d qt]+z$/);
 });
 
 test.each([{ time: 5 }, { ...STYLUS, pressure: 0 }, { ...STYLUS, pressure: NaN }])(
@@ -25,7 +25,7 @@ test.each([{ time: 5 }, { ...STYLUS, pressure: 0 }, { ...STYLUS, pressure: NaN }
     const { draw, marks, inkAt } = desk();
     draw(line(50, 100, 150, 100), contact);
     expect(inkAt(100, 100.4)).toBe(true);
-    expect(markPath(marks()[0])).toMatch(/^M[-\d l]+z$/);
+    expect(markPath(marks()[0])).toMatch(/^M[-\d qt]+z$/);
   },
 );
 

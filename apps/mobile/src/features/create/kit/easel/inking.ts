@@ -8,9 +8,8 @@ import {
   whole,
   type Point,
 } from '../ink/geometry';
-import { areaOf, makeMark, mapSpine, type Ink, type InkPoint } from '../ink/mark';
+import { figurePath, makeMark, mapSpine, type Figure, type Ink, type InkPoint } from '../ink/mark';
 import { Nib, type Sample } from '../ink/Nib';
-import { outline, pathOf } from '../ink/outline';
 import { recognise } from '../ink/shapes';
 import { copiesUnder } from '../ink/symmetry';
 import type { Action } from '../input/Touches';
@@ -62,7 +61,7 @@ export function drawStroke(stage: Stage, tool: PenTool, first: Sample, pixel: nu
 
   function pieceOf(points: InkPoint[]): WetPiece {
     const spines = copies.map((copy) => mapSpine(points, copy));
-    return { d: pathOf(spines.map(outline)), box: boxOf(spines.flat()) };
+    return { d: spines.map((spine) => figurePath({ spine })).join(''), box: boxOf(spines.flat()) };
   }
 
   function show(): void {
@@ -115,7 +114,7 @@ export function drawStroke(stage: Stage, tool: PenTool, first: Sample, pixel: nu
 export function drawFigure(stage: Stage, tool: FigureTool, first: Point): Action {
   const { color, highlight } = tool;
   const r = (tool.size * UNIT) / 2;
-  let figure: Parameters<typeof areaOf>[0] = { spine: [] };
+  let figure: Figure = { spine: [] };
 
   function move(to: Point): void {
     const box = boxOf([first, to]);
@@ -126,12 +125,11 @@ export function drawFigure(stage: Stage, tool: FigureTool, first: Point): Action
       const ring = tool.kind === 'ellipse' ? ellipseIn(box) : cornersOf(box);
       figure = { spine: [], rings: [ring.map(({ x, y }) => ({ x: whole(x), y: whole(y) }))] };
     }
-    const area = areaOf(figure);
     stage.wet.set({
       color,
       highlight,
       laid: [],
-      tip: { d: pathOf(area), box: boxOf(area.flat()) },
+      tip: { d: figurePath(figure), box: boxOf(figure.rings?.flat() ?? figure.spine) },
     });
   }
 

@@ -1,3 +1,4 @@
+import { ramerDouglasPeucker } from 'clipper2-ts';
 import { touchedBy } from '../ink/cutting';
 import {
   boxAround,
@@ -29,9 +30,17 @@ export function carriedPoint({ pivot, scale, shift }: Carry, { x, y }: Point): P
   };
 }
 
+/** How many of a mark's points decide whether it lies mostly inside a loop. */
+const PROBES = 7;
+
 function isCaught({ rings, spine }: Mark, loop: Point[]): boolean {
   const points = rings?.[0] ?? spine;
-  return points.filter((point) => encloses([loop], point)).length * 2 > points.length;
+  const probes = Math.min(PROBES, points.length);
+  let inside = 0;
+  for (let probe = 0.5; probe < probes; probe++) {
+    if (encloses([loop], points[Math.floor((probe * points.length) / probes)]!)) inside++;
+  }
+  return inside * 2 > probes;
 }
 
 function drawLoop(stage: Stage, first: Point, pixel: number): Action {
@@ -43,10 +52,11 @@ function drawLoop(stage: Stage, first: Point, pixel: number): Action {
     },
     finish() {
       const [box, radius] = [boxOf(loop), TAP_REACH * pixel];
+      const corners = ramerDouglasPeucker(loop, pixel);
       stage.selection.set(
         lengthOf(loop) < radius
           ? touchedBy({ path: [first], radius }, stage.marks()).slice(-1)
-          : stage.marks().filter((mark) => overlap(box, mark.box) && isCaught(mark, loop)),
+          : stage.marks().filter((mark) => overlap(box, mark.box) && isCaught(mark, corners)),
       );
       stage.loop.set(null);
     },

@@ -1,4 +1,5 @@
 import { clamp } from '@/core/numbers/format';
+import { curveThrough } from './curve';
 import { distance, mix, side, whole, type Point } from './geometry';
 import type { InkPoint } from './mark';
 
@@ -24,18 +25,17 @@ export interface NibOptions {
 const LEAST_MOVE = 0.5;
 const STEP = 1.5;
 const LONGEST_LAG = 12;
-const STRAY = 0.3;
+const STRAY = 0.15;
+const LONGEST_RUN = 14;
 const PRESSURE_LAG = 3;
-const SPEED_LAG = 24;
+const SPEED_LAG = 16;
 /** In points a millisecond: a finger this fast draws at half pressure. */
 const BRISK = 0.5;
 const SPEED_WINDOW_MS = 4;
 const LONGEST_GAP_MS = 150;
-
-function direction(from: Point, to: Point): Point {
-  const length = distance(from, to) || 1;
-  return { x: (to.x - from.x) / length, y: (to.y - from.y) / length };
-}
+/** A finger that lifts in motion thins the ink of its last moments, down to `tip` at `speed`. */
+const FLICK = { ms: 30, speed: 1.5, tip: 0.3 };
+const TIP_STEPS = 4;
 
 /**
  * Turns samples into a stroke's spine, at a fixed cost for each. It follows a curve through them
@@ -53,15 +53,17 @@ export class Nib {
   /** A point on the straight run since the spine's end, which gives that run's direction. */
   private run?: Point;
   private travelled = 0;
+  /** When the last sample came, whether or not it had moved. */
+  private heardAt = 0;
   private readonly pace = { distance: 0, since: 0, speed: BRISK };
-  private readonly widthLag: number;
+  private readonly bySpeed: boolean;
 
   constructor(
     first: Sample,
     private readonly options: NibOptions,
   ) {
     this.began = first.time;
-    this.widthLag = (first.pressure === undefined ? SPEED_LAG : PRESSURE_LAG) * options.pixel;
+    this.bySpeed = options.varies && first.pressure === undefined;
     const start = { x: first.x, y: first.y, r: this.radiusAt(first), t: 0 };
     this.before = this.from = this.to = this.ink = start;
     this.keep(start);
@@ -70,8 +72,8 @@ export class Nib {
   add(sample: Sample): void {
     const { pace, options } = this;
     const moved = distance(this.to, sample) / options.pixel;
+    const t = (this.heardAt = Math.max(this.heardAt, sample.time - this.began));
     if (!(moved >= LEAST_MOVE)) return;
-    const t = Math.max(this.to.t, sample.time - this.began);
     pace.distance += moved;
     if (t - pace.since >= SPEED_WINDOW_MS) {
       Object.assign(pace, { speed: pace.distance / (t - pace.since), distance: 0, since: t });
@@ -81,47 +83,50 @@ export class Nib {
 
   /** What lies between the spine's end and the pen. */
   tip(): InkPoint[] {
-    return [this.ink, this.from, this.to].map((point) => ({ ...point, r: this.ink.r }));
+    const { ink, before, from, to } = this;
+    const ahead = curveThrough([before, from, to, to], Math.min(TIP_STEPS, this.stepsAhead()));
+    return [ink, ...ahead].map((point) => ({ ...point, r: ink.r }));
   }
 
   finish(): InkPoint[] {
     const { radius, pixel } = this.options;
     this.advance(this.to);
-    // A tap is over before the pressure builds.
-    if (this.travelled < 2 * pixel)
-      return [{ ...this.spine[0]!, r: whole(Math.max(radius, this.to.r)) }];
+    if (this.travelled < 2 * pixel) {
+      // A tap is over before the pressure builds.
+      const r = Math.max(radius * (this.bySpeed ? 1.3 : 1), this.to.r);
+      return [{ ...this.spine[0]!, r: whole(r) }];
+    }
     this.keep(this.ink);
     this.keep({ ...this.to, r: this.ink.r });
+    if (this.bySpeed) this.taper();
     return this.spine;
+  }
+
+  private taper(): void {
+    const { spine, heardAt, pace } = this;
+    const depth = (1 - FLICK.tip) * clamp((pace.speed - BRISK) / (FLICK.speed - BRISK), 0, 1);
+    for (const point of spine) {
+      const share = Math.max(0, 1 - (heardAt - point.t) / FLICK.ms);
+      point.r = whole(point.r * (1 - depth * share * share));
+    }
   }
 
   private radiusAt({ pressure }: Sample): number {
     const { radius, varies } = this.options;
-    const force = pressure ?? 0.25 + (0.5 * BRISK) / (BRISK + this.pace.speed);
+    const force = pressure ?? 0.05 + 0.75 / (1 + this.pace.speed / (1.5 * BRISK));
     return varies ? radius * (0.3 + 1.4 * clamp(force || 0, 0, 1)) : radius;
+  }
+
+  private stepsAhead(): number {
+    return Math.ceil(distance(this.from, this.to) / (STEP * this.options.pixel));
   }
 
   private advance(next: InkPoint): void {
     const { before, from, to } = this;
-    const length = distance(from, to);
-    const [earlier, along, later] = [
-      direction(before, from),
-      direction(from, to),
-      direction(to, next),
-    ];
-    const steps = Math.ceil(length / (STEP * this.options.pixel));
-    for (let step = 1; step <= steps; step++) {
-      // A Hermite curve whose tangents shrink at a sharp turn, so that corners do not overshoot.
-      const share = step / steps;
-      const reach = share * share * (3 - 2 * share);
-      const leave = (length * share * (1 - share) ** 2) / 2;
-      const arrive = (length * share * share * (share - 1)) / 2;
-      const at = (axis: 'x' | 'y'): number =>
-        mix(from[axis], to[axis], reach) +
-        leave * (earlier[axis] + along[axis]) +
-        arrive * (along[axis] + later[axis]);
-      const [r, t] = [mix(from.r, to.r, share), mix(from.t, to.t, share)];
-      this.pull({ x: at('x'), y: at('y'), r, t }, length / steps);
+    let last = from;
+    for (const point of curveThrough([before, from, to, next], this.stepsAhead())) {
+      this.pull(point, distance(last, point));
+      last = point;
     }
     [this.before, this.from, this.to] = [from, to, next];
   }
@@ -130,12 +135,13 @@ export class Nib {
     const { ink, options } = this;
     this.travelled += step;
     // The lag builds with the stroke's length, which leaves small letters their shape.
-    const lag = Math.min(options.smoothing * LONGEST_LAG * options.pixel, this.travelled / 10);
-    const share = 1 - Math.exp(-step / lag);
+    const lag = Math.min(options.smoothing * LONGEST_LAG * options.pixel, this.travelled / 7);
+    const share = lag > 0 ? 1 - Math.exp(-step / lag) : 1;
+    const widthLag = (this.bySpeed ? SPEED_LAG : PRESSURE_LAG) * options.pixel;
     const next = {
       x: mix(ink.x, target.x, share),
       y: mix(ink.y, target.y, share),
-      r: mix(ink.r, target.r, 1 - Math.exp(-step / this.widthLag)),
+      r: mix(ink.r, target.r, 1 - Math.exp(-step / widthLag)),
       t: target.t,
     };
     if (this.leavesRun(next)) this.keep(ink);
@@ -151,7 +157,8 @@ export class Nib {
       run !== undefined &&
       (Math.abs(side(end, run, next)) > stray * distance(end, run) ||
         distance(end, next) < distance(end, ink) ||
-        Math.abs(next.r - end.r) > Math.max(end.r * 0.08, stray / 2) ||
+        distance(end, next) > LONGEST_RUN * this.options.pixel ||
+        Math.abs(next.r - end.r) > Math.max(end.r * 0.08, stray) ||
         next.t - end.t > LONGEST_GAP_MS)
     );
   }

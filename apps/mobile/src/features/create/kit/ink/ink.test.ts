@@ -3,8 +3,8 @@ import { dataPath, describeWithData } from '@/testing/sharedData';
 import { curve, line, through } from '../testing/desk';
 import { googleStroke } from '../testing/realStrokes';
 import { batchesOf } from './batches';
-import { distanceToSegment, encloses, turned, UNIT } from './geometry';
-import { makeMark } from './mark';
+import { boxOf, distanceToSegment, encloses, sizeOf, turned, UNIT } from './geometry';
+import { areaOf, makeMark } from './mark';
 import { Nib } from './Nib';
 import { outline } from './outline';
 import { recognise } from './shapes';
@@ -49,6 +49,45 @@ test('more smoothing steadies a shaky line', () => {
         .map(({ y }) => Math.abs(y)),
     );
   expect(shake(1)).toBeLessThan(shake(0) / 3);
+});
+
+test('a quick loop of eight samples is round, with no facets at the greatest zoom', () => {
+  const samples = curve(16, (t) => ({
+    ...turned({ x: 50, y: 0 }, t * 4 * Math.PI),
+    time: t * 267,
+    pressure: 0.5,
+  }));
+  const spine = spineOf(samples);
+  for (const { x, y } of spine) expect(Math.abs(Math.hypot(x, y) / UNIT - 50)).toBeLessThan(1.2);
+  const [edge] = areaOf({ spine });
+  const outerSide = edge.slice(edge.length * 0.15, edge.length * 0.35);
+  const headings = outerSide
+    .slice(1)
+    .map((to, at) => Math.atan2(to.y - outerSide[at].y, to.x - outerSide[at].x));
+  const bends = headings.slice(1).map((heading, at) => Math.abs(Math.sin(heading - headings[at])));
+  expect(Math.max(...bends)).toBeLessThan(0.07);
+});
+
+test('a flick ends in a point, but a finger that stops first does not', () => {
+  const flick = curve(6, (t) => ({ x: 200 * t, y: 0, time: 100 * t }));
+  const ending = (samples) => spineOf(samples).at(-1).r / radiusNear(spineOf(samples), 100);
+  expect(ending(flick)).toBeLessThan(0.4);
+  expect(ending([...flick, { ...flick[6], time: 180 }])).toBeGreaterThan(0.9);
+});
+
+test('a thick pen that swells faster than it moves leaves no pinhole', () => {
+  const step = fc.integer({ min: 0, max: 300 });
+  const disc = fc.record({ x: step, y: step, r: fc.integer({ min: 400, max: 1200 }) });
+  fc.assert(
+    fc.property(fc.array(disc, { minLength: 3, maxLength: 6 }), (discs) => {
+      const ring = outline(discs);
+      const rims = discs.flatMap((each) =>
+        curve(60, (t) => turned({ x: each.x + each.r - 30, y: each.y }, t * 2 * Math.PI, each)),
+      );
+      expect(rims.filter((point) => !encloses([ring], point))).toEqual([]);
+    }),
+    { seed: 3, numRuns: 60 },
+  );
 });
 
 test('outlines cover what their strokes sweep and no more, alone or sharing a path', () => {
@@ -99,11 +138,42 @@ const arc = (turns, height = 60) =>
 
 test.each([
   ['a line', 'line', line(0, 0, 200, 30)],
+  [
+    'a line that ends in a tremor',
+    'line',
+    [...line(0, 0, 150, 0), { x: 148, y: 3 }, { x: 150, y: 0 }, { x: 148, y: -3 }],
+  ],
   ['an arrow', 'arrow', through([0, 0], [200, 0], [165, -22], [200, 0], [168, 24])],
   [
     'an arrow with a closed head',
     'arrow',
     through([0, 0], [200, 0], [165, -22], [165, 22], [198, 0]),
+  ],
+  [
+    'a long arrow with a small head',
+    'arrow',
+    through([0, 0], [500, 0], [480, -12], [500, 0], [480, 12]),
+  ],
+  [
+    'a bent arrow with a large head',
+    'arrow',
+    through([0, 0], [60, 9], [120, 0], [55, -40], [118, 0], [75, 65]),
+  ],
+  ['an x', undefined, through([0, 0], [100, 110], [100, 0], [0, 110])],
+  ['a long ring round a word', 'ellipse', arc(1.08, 22)],
+  [
+    'a lopsided rectangle',
+    'rectangle',
+    through([0, 12], [4, 110], [150, 112], [124, 4], [60, -8], [22, 0]),
+  ],
+  [
+    'a heart',
+    undefined,
+    curve(60, (t) => {
+      const wave = (times) => Math.cos(times * t * 2 * Math.PI);
+      const y = 13 * wave(1) - 5 * wave(2) - 2 * wave(3) - wave(4);
+      return { x: 96 * Math.sin(t * 2 * Math.PI) ** 3, y: 6 * y };
+    }),
   ],
   ['an ellipse', 'ellipse', arc(1)],
   ['a circle left a little open', 'ellipse', arc(0.95, 100)],
@@ -133,6 +203,16 @@ test.each([
     );
     expect(recognise(drawn, 36)?.kind).toBe(kind);
   }
+});
+
+test('what is nearly level, round or square is made so, and the rest keeps its form', () => {
+  const sizeAfter = (path) => sizeOf(boxOf(recognise(path, 36).path));
+  const aspect = (path) => sizeAfter(path).height / sizeAfter(path).width;
+  expect(aspect(line(0, 0, 200, 7))).toBeCloseTo(0);
+  expect(aspect(line(0, 0, 200, 30))).toBeCloseTo(0.15);
+  expect(aspect(arc(1, 92))).toBeCloseTo(1);
+  expect(aspect(arc(1, 60))).toBeCloseTo(0.6, 1);
+  expect(aspect(through([0, 0], [100, 3], [98, 95], [-2, 92], [0, 4]))).toBeCloseTo(1);
 });
 
 describeWithData('recorded stylus strokes', () => {

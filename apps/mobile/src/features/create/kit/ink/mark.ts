@@ -1,5 +1,6 @@
 import { boxOf, whole, type Box, type Point, type Ring } from './geometry';
-import { outline, pathOf, type Disc } from './outline';
+import { outline, type Disc } from './outline';
+import { pathOf, roundedPath, roundedRing } from './paths';
 
 export interface InkPoint extends Disc {
   /** Milliseconds since the stroke began. */
@@ -40,15 +41,21 @@ export function makeMark(parts: Omit<Mark, 'id' | 'box'>, id = newMarkId()): Mar
   return { id, order, frame, color, highlight, spine, rings, box };
 }
 
-export function areaOf({ rings, spine }: Pick<Mark, 'rings' | 'spine'>): Ring[] {
-  return rings ?? [outline(spine)];
+export type Figure = Pick<Mark, 'rings' | 'spine'>;
+
+export function areaOf({ rings, spine }: Figure): Ring[] {
+  return rings ?? [roundedRing(outline(spine))];
+}
+
+export function figurePath({ rings, spine }: Figure): string {
+  return rings ? pathOf(rings) : roundedPath(outline(spine));
 }
 
 const paths = new WeakMap<Mark, string>();
 
 export function markPath(mark: Mark): string {
   let path = paths.get(mark);
-  if (path === undefined) paths.set(mark, (path = pathOf(areaOf(mark))));
+  if (path === undefined) paths.set(mark, (path = figurePath(mark)));
   return path;
 }
 

@@ -19,12 +19,28 @@ function addArc(ring: Ring, { x, y, r }: Disc, from: number, to: number): void {
   }
 }
 
+function covers(outer: Disc, inner: Disc | undefined): boolean {
+  if (!inner || outer.r < inner.r) return false;
+  return (outer.r - inner.r) ** 2 >= (outer.x - inner.x) ** 2 + (outer.y - inner.y) ** 2;
+}
+
+/** A disc inside its neighbour has no tangent in common with it, and would leave a pinhole. */
+function uncovered(discs: readonly Disc[]): Disc[] {
+  const kept: Disc[] = [];
+  for (const disc of discs) {
+    while (covers(disc, kept[kept.length - 1])) kept.pop();
+    if (kept.length === 0 || !covers(kept[kept.length - 1]!, disc)) kept.push(disc);
+  }
+  return kept;
+}
+
 /**
  * The edge of what a disc of changing size sweeps: out along one side and back along the other.
  * It winds the same way round every point inside it, however the stroke bends or crosses itself,
  * so any number of outlines can share a path, or be cut, without opening holes.
  */
-export function outline(discs: readonly Disc[]): Ring {
+export function outline(sweep: readonly Disc[]): Ring {
+  const discs = uncovered(sweep);
   const ring: Ring = [];
   const outward: number[] = [];
   const back: number[] = [];
@@ -50,17 +66,4 @@ export function outline(discs: readonly Disc[]): Ring {
     addArc(ring, discs[index]!, back[index]!, back[index - 1]!);
   }
   return ring;
-}
-
-/** As SVG path data. */
-export function pathOf(rings: readonly Ring[]): string {
-  let path = '';
-  for (const ring of rings) {
-    const steps: number[] = [];
-    for (let index = 1; index < ring.length; index++) {
-      steps.push(ring[index]!.x - ring[index - 1]!.x, ring[index]!.y - ring[index - 1]!.y);
-    }
-    if (ring[0] && steps.length > 0) path += `M${ring[0].x} ${ring[0].y}l${steps.join(' ')}z`;
-  }
-  return path;
 }

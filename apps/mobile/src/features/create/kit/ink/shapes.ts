@@ -1,3 +1,4 @@
+import { median } from '@/core/signal/stats';
 import {
   between,
   boxOf,
@@ -25,7 +26,11 @@ const DEGREE = Math.PI / 180;
 /** A shape drawn within this of upright is made upright. */
 const UPRIGHT = 8 * DEGREE;
 /** The mean distance between a stroke and its shape, as a share of the shape's size. */
-const LOOSEST_FIT = 0.04;
+const LOOSEST_FIT = 0.046;
+/** A line within this of level or plumb is made so. */
+const LEVEL = 3 * DEGREE;
+/** Sides within this share of each other make a circle or a square. */
+const EQUAL = 0.12;
 
 const mean = (values: number[]): number =>
   values.reduce((sum, each) => sum + each, 0) / values.length;
@@ -52,27 +57,49 @@ function evenly(path: readonly Point[], count = SAMPLES): Point[] {
 }
 
 /** Allows the small hooks with which a pen lands and lifts. */
-function isStraight(points: Point[]): boolean {
+function isStraight(path: readonly Point[], slack = 1): boolean {
+  const points = evenly(path);
   const [start, end] = [points[0]!, points[points.length - 1]!];
   const length = distance(start, end);
-  const strays = points.map((point) => distanceToSegment(point, start, end) / length);
+  const strays = points.map((point) => distanceToSegment(point, start, end) / length / slack);
   return lengthOf(points) < length * 1.2 && Math.max(...strays) < 0.085 && mean(strays) < 0.045;
 }
 
-/** A straight shaft, then a head drawn without lifting, back on both sides of it. */
-function asArrow(points: Point[]): Shape | undefined {
+function levelled(start: Point, end: Point): Point {
+  const angle = Math.atan2(end.y - start.y, end.x - start.x);
+  const correction = Math.round(angle / (90 * DEGREE)) * 90 * DEGREE - angle;
+  return Math.abs(correction) <= LEVEL ? turned(end, correction, start) : end;
+}
+
+function asLine(stroke: readonly Point[]): Shape | undefined {
+  const [start, end] = [stroke[0]!, stroke[stroke.length - 1]!];
+  return isStraight(stroke) ? { kind: 'line', path: [start, levelled(start, end)] } : undefined;
+}
+
+/** A shaft, then a head drawn without lifting, back on both sides of it. */
+function asArrow(points: Point[], smallestHead: number): Shape | undefined {
   const start = points[0]!;
   const reach = points.map((point) => distance(start, point));
   const farthest = Math.max(...reach);
   const tipAt = reach.findIndex(
-    (far, index) => far > farthest * 0.92 && far >= (reach[index + 1] ?? 0),
+    (far, index) => far > farthest * 0.75 && far >= (reach[index + 1] ?? 0),
   );
-  const [tip, shaft, head] = [points[tipAt]!, reach[tipAt]!, points.slice(tipAt)];
-  const sides = head.map((point) => side(start, tip, point) / shaft ** 2);
-  const size = Math.max(...head.map((point) => distance(tip, point)));
-  const barbed = Math.min(...sides) < -0.03 && Math.max(...sides) > 0.03;
-  if (!barbed || size > shaft * 0.55 || !isStraight(points.slice(0, tipAt + 1))) return undefined;
-  const barb = (angle: number): Point => turned(between(tip, start, size / shaft), angle, tip);
+  const [shaft, head] = [points.slice(0, tipAt + 1), points.slice(tipAt)];
+  const apex = points[tipAt]!;
+  const neck = shaft[Math.floor(tipAt / 2)]!;
+  const aside = (point: Point): number => side(neck, apex, point) / distance(neck, apex);
+  const [left, right] = [least(head, aside), least(head, (point) => -aside(point))];
+  const size = Math.max(...head.map((point) => distance(apex, point)));
+  const barbed = Math.min(-aside(left), aside(right)) > Math.max(size * 0.12, smallestHead / 3);
+  // Only a head that goes back to its point between barbs may be large. Any other is an x.
+  const ends = [head.indexOf(left), head.indexOf(right)];
+  const crossing = head.slice(Math.min(...ends), Math.max(...ends));
+  const pointed = crossing.some((point) => distance(apex, point) < size * 0.3);
+  const fits = size < farthest * (pointed ? 0.9 : 0.45) && lengthOf(head) < size * 5;
+  if (size < smallestHead || !barbed || !fits || !isStraight(shaft, 2.2)) return undefined;
+  const tip = levelled(start, apex);
+  const share = Math.min(0.4, (distance(apex, left) + distance(apex, right)) / 2 / farthest);
+  const barb = (angle: number): Point => turned(between(tip, start, share), angle, tip);
   return { kind: 'arrow', path: [start, tip, barb(30 * DEGREE), tip, barb(-30 * DEGREE)] };
 }
 
@@ -99,45 +126,67 @@ function meanDistance(points: Point[], path: Point[]): number {
   );
 }
 
+/** Each side goes through the middle of the points nearest to it, not round the outermost. */
+function boxThrough(points: Point[]): Box {
+  const axes = { left: 'x', top: 'y', right: 'x', bottom: 'y' } as const;
+  const edges = Object.keys(axes) as (keyof Box)[];
+  const box = boxOf(points);
+  const nearest = points.map((point) =>
+    least(edges, (edge) => Math.abs(point[axes[edge]] - box[edge])),
+  );
+  for (const edge of edges) {
+    const own = points.filter((_, index) => nearest[index] === edge);
+    if (own.length > 0) box[edge] = median(own.map((point) => point[axes[edge]]));
+  }
+  return box;
+}
+
+function squaredIfClose(box: Box): Box {
+  const { width, height } = sizeOf(box);
+  const close = Math.abs(width - height) <= Math.max(width, height) * EQUAL;
+  return close ? boxOf([{ ...middleOf(box), r: (width + height) / 4 }]) : box;
+}
+
 function asClosedShape(stroke: Point[]): Shape | undefined {
   const start = stroke[0]!;
   // People overshoot the point where they began.
-  const end = least(stroke.slice(-SAMPLES / 4), (point) => distance(start, point));
-  const points = stroke.slice(0, stroke.lastIndexOf(end) + 1);
-  const boxAt = (angle: number): Box => boxOf(points.map((point) => turned(point, -angle)));
+  const end = least(stroke.slice(-SAMPLES / 3), (point) => distance(start, point));
+  const loop = stroke.slice(0, stroke.lastIndexOf(end) + 1);
+  const seenAt = (angle: number, path = loop): Point[] => path.map((at) => turned(at, -angle));
   const angles = Array.from({ length: 45 }, (_, index) => (index * 2 - 44) * DEGREE);
-  const tilt = least(angles, (angle) => areaOfBox(boxAt(angle)));
-  const upright = Math.abs(tilt) <= UPRIGHT ? 0 : tilt;
-  const box = boxAt(tilt);
-  const { width, height } = sizeOf(box);
-  if (!(distance(start, end) < Math.min(width, height) * 0.4)) return undefined;
+  const tilt = least(angles, (angle) => areaOfBox(boxOf(seenAt(angle))));
+  const points = seenAt(tilt);
+  const boxes = { ellipse: boxOf(points), rectangle: boxThrough(points) };
+  const { width, height } = sizeOf(boxes.ellipse);
+  const size = Math.sqrt(width * height);
+  if (!(distance(start, end) < Math.min(size * 0.45, width * 0.8, height * 0.8))) return undefined;
 
-  const tilted = (ring: Ring): Ring => ring.map((point) => turned(point, tilt));
-  const fits = [
-    { kind: 'ellipse', ring: tilted(ellipseIn(box, 24)) },
-    { kind: 'rectangle', ring: tilted(cornersOf(box)) },
-    { kind: 'triangle', ring: largestTriangle(points) },
-  ] as const;
-  const misfit = ({ ring }: { ring: Ring }): number =>
-    (meanDistance(points, closed(ring)) + meanDistance(evenly(closed(ring)), closed(points))) / 2;
-  const best = least(fits, misfit);
-  const wiggles = lengthOf(points) > lengthOf(closed(best.ring)) * 1.2;
-  if (wiggles || misfit(best) > Math.sqrt(width * height) * LOOSEST_FIT) return undefined;
-
-  if (best.kind === 'triangle') return { kind: best.kind, path: closed(best.ring) };
-  const middle = turned(middleOf(box), tilt);
-  const ring = tilted(best.kind === 'ellipse' ? ellipseIn(box) : cornersOf(box));
-  return {
-    kind: best.kind,
-    path: closed(ring.map((point) => turned(point, upright - tilt, middle))),
+  const rings = {
+    ellipse: ellipseIn(boxes.ellipse, 24),
+    rectangle: cornersOf(boxes.rectangle),
+    triangle: largestTriangle(points),
   };
+  const misfit = (kind: keyof typeof rings): number => {
+    const path = closed(rings[kind]);
+    const strayed = meanDistance(seenAt(tilt, stroke), path);
+    return (strayed + meanDistance(evenly(path), closed(points))) / 2 / size;
+  };
+  const kind = least(['ellipse', 'rectangle', 'triangle'] as const, misfit);
+  const wiggles = lengthOf(points) > lengthOf(closed(rings[kind])) * 1.2;
+  if (wiggles || misfit(kind) > LOOSEST_FIT) return undefined;
+  if (kind === 'triangle') return { kind, path: closed(seenAt(-tilt, rings.triangle)) };
+
+  const box = squaredIfClose(boxes[kind]);
+  const lean = Math.abs(tilt) <= UPRIGHT ? tilt : 0;
+  const ring = kind === 'ellipse' ? ellipseIn(box) : cornersOf(box);
+  const upright = ring.map((point) => turned(point, -lean, middleOf(box)));
+  return { kind, path: closed(seenAt(-tilt, upright)) };
 }
 
 /** The shape that a stroke was meant to be, if any. One smaller than `smallest` is handwriting. */
 export function recognise(stroke: readonly Point[], smallest: number): Shape | undefined {
   const { width, height } = sizeOf(boxOf(stroke));
   if (Math.hypot(width, height) < smallest) return undefined;
-  const points = evenly(stroke);
-  if (isStraight(points)) return { kind: 'line', path: [points[0]!, points[SAMPLES - 1]!] };
-  return asArrow(evenly(stroke, SAMPLES * 2)) ?? asClosedShape(points);
+  const arrow = asArrow(evenly(stroke, SAMPLES * 4), smallest / 3);
+  return arrow ?? asLine(stroke) ?? asClosedShape(evenly(stroke));
 }
