@@ -23,11 +23,13 @@ export interface NibOptions {
 
 // Lengths are in points of the screen.
 const LEAST_MOVE = 0.5;
+const SHORTEST_CHORD = 1.5;
 const STEP = 1.5;
-const LONGEST_LAG = 12;
+const FIRST_LAG = 1.5;
+const LONGEST_LAG = 16;
 const STRAY = 0.15;
 const LONGEST_RUN = 14;
-const PRESSURE_LAG = 3;
+const PRESSURE_LAG = 2;
 const SPEED_LAG = 16;
 /** In points a millisecond: a finger this fast draws at half pressure. */
 const BRISK = 0.5;
@@ -36,6 +38,8 @@ const LONGEST_GAP_MS = 150;
 /** A finger that lifts in motion thins the ink of its last moments, down to `tip` at `speed`. */
 const FLICK = { ms: 30, speed: 1.5, tip: 0.3 };
 const TIP_STEPS = 4;
+/** A sample within this share of the step before it, in both time and distance, came in a burst. */
+const BURST = 0.3;
 
 /**
  * Turns samples into a stroke's spine, at a fixed cost for each. It follows a curve through them
@@ -49,12 +53,12 @@ export class Nib {
   private before: InkPoint;
   private from: InkPoint;
   private to: InkPoint;
+  /** The newest sample, which may be too near `to` to steer the curve. */
+  private pen: InkPoint;
   private ink: InkPoint;
   /** A point on the straight run since the spine's end, which gives that run's direction. */
   private run?: Point;
   private travelled = 0;
-  /** When the last sample came, whether or not it had moved. */
-  private heardAt = 0;
   private readonly pace = { distance: 0, since: 0, speed: BRISK };
   private readonly bySpeed: boolean;
 
@@ -65,31 +69,35 @@ export class Nib {
     this.began = first.time;
     this.bySpeed = options.varies && first.pressure === undefined;
     const start = { x: first.x, y: first.y, r: this.radiusAt(first), t: 0 };
-    this.before = this.from = this.to = this.ink = start;
+    this.before = this.from = this.to = this.pen = this.ink = start;
     this.keep(start);
   }
 
   add(sample: Sample): void {
-    const { pace, options } = this;
-    const moved = distance(this.to, sample) / options.pixel;
-    const t = (this.heardAt = Math.max(this.heardAt, sample.time - this.began));
-    if (!(moved >= LEAST_MOVE)) return;
-    pace.distance += moved;
-    if (t - pace.since >= SPEED_WINDOW_MS) {
+    const { from, to, pace } = this;
+    const { pixel } = this.options;
+    const moved = distance(to, sample);
+    const t = Math.max(this.pen.t, sample.time - this.began);
+    const inBurst = moved < BURST * distance(from, to) && t - to.t < BURST * (to.t - from.t);
+    const steers = moved >= SHORTEST_CHORD * pixel && !inBurst;
+    if (steers) pace.distance += moved / pixel;
+    if (steers && t - pace.since >= SPEED_WINDOW_MS) {
       Object.assign(pace, { speed: pace.distance / (t - pace.since), distance: 0, since: t });
     }
-    this.advance({ x: sample.x, y: sample.y, r: this.radiusAt(sample), t });
+    this.pen = { x: sample.x, y: sample.y, r: this.radiusAt(sample), t };
+    if (steers) this.advance(this.pen);
   }
 
   /** What lies between the spine's end and the pen. */
   tip(): InkPoint[] {
-    const { ink, before, from, to } = this;
+    const { ink, before, from, to, pen } = this;
     const ahead = curveThrough([before, from, to, to], Math.min(TIP_STEPS, this.stepsAhead()));
-    return [ink, ...ahead].map((point) => ({ ...point, r: ink.r }));
+    return [ink, ...ahead, pen].map((point) => ({ ...point, r: ink.r }));
   }
 
   finish(): InkPoint[] {
     const { radius, pixel } = this.options;
+    if (distance(this.to, this.pen) >= LEAST_MOVE * pixel) this.advance(this.pen);
     this.advance(this.to);
     if (this.travelled < 2 * pixel) {
       // A tap is over before the pressure builds.
@@ -103,10 +111,10 @@ export class Nib {
   }
 
   private taper(): void {
-    const { spine, heardAt, pace } = this;
+    const { spine, pen, pace } = this;
     const depth = (1 - FLICK.tip) * clamp((pace.speed - BRISK) / (FLICK.speed - BRISK), 0, 1);
     for (const point of spine) {
-      const share = Math.max(0, 1 - (heardAt - point.t) / FLICK.ms);
+      const share = Math.max(0, 1 - (pen.t - point.t) / FLICK.ms);
       point.r = whole(point.r * (1 - depth * share * share));
     }
   }
@@ -135,7 +143,10 @@ export class Nib {
     const { ink, options } = this;
     this.travelled += step;
     // The lag builds with the stroke's length, which leaves small letters their shape.
-    const lag = Math.min(options.smoothing * LONGEST_LAG * options.pixel, this.travelled / 7);
+    const lag = Math.min(
+      options.smoothing * LONGEST_LAG * options.pixel,
+      Math.max(FIRST_LAG * options.pixel, this.travelled / 7),
+    );
     const share = lag > 0 ? 1 - Math.exp(-step / lag) : 1;
     const widthLag = (this.bySpeed ? SPEED_LAG : PRESSURE_LAG) * options.pixel;
     const next = {

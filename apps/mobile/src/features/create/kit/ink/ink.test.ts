@@ -68,6 +68,15 @@ test('a quick loop of eight samples is round, with no facets at the greatest zoo
   expect(Math.max(...bends)).toBeLessThan(0.07);
 });
 
+test('samples that come in bursts, at whole pixels, still give a round line', () => {
+  const at = (time) => {
+    const { x, y } = turned({ x: 50, y: 0 }, (time / 400) * 2 * Math.PI);
+    return { x: Math.round(x), y: Math.round(y), time };
+  };
+  const spine = spineOf(curve(16, (t) => [at(t * 800), at(t * 800 + 4)]).flat() as never);
+  for (const { x, y } of spine) expect(Math.abs(Math.hypot(x, y) / UNIT - 50)).toBeLessThan(2.5);
+});
+
 test('a flick ends in a point, but a finger that stops first does not', () => {
   const flick = curve(6, (t) => ({ x: 200 * t, y: 0, time: 100 * t }));
   const ending = (samples) => spineOf(samples).at(-1).r / radiusNear(spineOf(samples), 100);
