@@ -20,12 +20,12 @@ const PINGS = 5;
 const LANES = 4;
 const FIRST_BYTES = 2 ** 13;
 const LARGEST_BYTES = 2 ** 23;
-const GROWTH = 8;
-const AIM_S = 1.6;
-/** A shorter round measures TCP's slow start and the link's burst allowance, so it only warms up. */
+const GROWTH = 4;
+const AIM_S = 1.2;
+/** A shorter round measures TCP's slow start, so it only warms up. */
 const LEAST_S = 0.8;
-const ENOUGH_S = 2.5;
-const MOST_ROUNDS = 4;
+/** Their median leaves out the one that used up a link's burst allowance, or met a stall. */
+const ROUNDS = 3;
 
 async function timed(work: () => Promise<unknown>): Promise<number> {
   const start = secondsNow();
@@ -39,21 +39,15 @@ async function throughput(
   roundTripS: number,
   onRound: (mbps: number, fraction: number) => void,
 ): Promise<number> {
-  const counted = { bytes: 0, seconds: 0, rounds: 0 };
+  const counted: number[] = [];
   for (let size = FIRST_BYTES; ;) {
     const taken = await timed(() => Promise.all(Array.from({ length: LANES }, () => move(size))));
-    const round = { bytes: size * LANES, seconds: Math.max(taken - roundTripS, taken / 2, 1e-4) };
-    if (round.seconds >= LEAST_S || size === LARGEST_BYTES) {
-      counted.bytes += round.bytes;
-      counted.seconds += round.seconds;
-      counted.rounds++;
-    }
-    const { bytes, seconds } = counted.rounds > 0 ? counted : round;
-    const mbps = (bytes * 8) / seconds / 1e6;
-    const fraction = Math.max(counted.seconds / ENOUGH_S, counted.rounds / MOST_ROUNDS);
-    if (fraction >= 1) return mbps;
-    onRound(mbps, fraction);
-    const growth = Math.min(GROWTH, AIM_S / round.seconds);
+    const seconds = Math.max(taken - roundTripS, taken / 2, 1e-4);
+    const mbps = (size * LANES * 8) / seconds / 1e6;
+    if (seconds >= LEAST_S || size === LARGEST_BYTES) counted.push(mbps);
+    if (counted.length === ROUNDS) return median(counted);
+    onRound(mbps, counted.length / ROUNDS);
+    const growth = Math.min(GROWTH, AIM_S / seconds);
     size = clamp(Math.round(size * growth), FIRST_BYTES, LARGEST_BYTES);
   }
 }
