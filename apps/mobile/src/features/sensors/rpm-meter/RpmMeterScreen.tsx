@@ -48,15 +48,19 @@ const rpmMethod = definePreference('rpmMethod', v.picklist(NAMES), 'gyroscope');
 function Tachometer({ method, header }: { method: Method; header: ReactNode }): ReactElement {
   const { source, lowest, waiting, placing } = METHODS[method];
   const [highest, setHighest] = useState<number>();
+  const [tooBrief, setTooBrief] = useState<boolean>();
   return (
     <SensorScreen
       source={source}
       sensor={`rpm-meter.${method}`}
       units={UNITS}
       leastSpan={2}
-      waiting={waiting}
+      waiting={tooBrief ? 'Pulses too brief: fix the magnet nearer the axle' : waiting}
       calibration={{ by: 'factor', message: 'While it turns steadily, enter its true speed.' }}
-      onSample={(sample) => setHighest(Math.round(sample.highest / 10) * 10)}
+      onSample={(sample) => {
+        setHighest(Math.round(sample.highest / 10) * 10);
+        setTooBrief(sample.tooBrief);
+      }}
       header={header}
       status={({ sample }) =>
         highest && sample && sample.value > sample.highest ? (

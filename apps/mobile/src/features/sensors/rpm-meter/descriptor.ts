@@ -8,7 +8,7 @@ export default {
   words: ['tachometer', 'revolutions', 'rotation', 'turntable', 'spin', 'rev counter'],
   help: [
     'Measures how fast something turns, in one of two ways. Each shows its range; beyond it, the reading is wrong.',
-    'Gyroscope: fix the phone firmly to a slow part, such as a turntable. Magnet: fix one magnet to the part, and hold the phone still near its path.',
+    'Gyroscope: fix the phone firmly to a slow part, such as a turntable. Magnet: fix one magnet to the part, near its axle, and hold the phone still beside its path.',
   ],
   needs: [['gyroscope', 'magnetometer']],
   screen: () => import('./RpmMeterScreen'),

@@ -36,6 +36,17 @@ test.each([
   expect(highest).toBeCloseTo(1200, -1);
 });
 
+test.each([480, 590, 770, 950])(
+  'at %f rpm, pulses that fall between samples give no reading rather than a slow one',
+  (rpm) => {
+    const readings = sampled(magnet(rpm, 20), { rateHz: 100, seconds: 6, noise: 1 })
+      .map(magnetTachometer())
+      .filter((reading) => reading?.t > 3);
+    expect(readings.filter(({ value }) => Math.abs(value / rpm - 1) > 0.02)).toEqual([]);
+    expect(readings.at(-1).tooBrief).toBe(true);
+  },
+);
+
 test.each([
   ['no magnet', () => ({ x: 20, y: 0, z: -30 })],
   ['a magnet that has stopped', (t) => magnet(120, 4)(Math.min(t, 7.2))],

@@ -9,6 +9,8 @@ export const RPM_PER_RADIAN_S = 60 / (2 * Math.PI);
 export interface RpmSample extends ScalarSample {
   /** The fastest that this way of measuring can follow. */
   highest: number;
+  /** The magnet passes within one sample, so passes are missed and there is no reading. */
+  tooBrief?: boolean;
 }
 
 type Tachometer = (sample: VectorSample) => RpmSample | null;
@@ -46,31 +48,45 @@ const LATEST_S = 2;
 const FEWEST_PULSES = 3;
 /** How far an interval may be from a whole number of turns. */
 const IRREGULARITY = 0.3;
+/** A pulse counts as it rises through the one, if it has been under the other. */
+const [HIGH, LOW] = [0.4, 0.2];
+/** A peak whose neighbours are both under this share of it was caught by luck. */
+const LEAST_SHOULDER = 0.15;
 
-/** The times at which the axis that swings most rises through its upper threshold. */
-function pulseTimes(samples: readonly VectorSample[]): number[] {
+/** The axis that swings most, as 0 at rest and 1 at its furthest. Empty where none swings. */
+function pulseLevels(samples: readonly VectorSample[]): number[] {
   const swings = (['x', 'y', 'z'] as const).map((axis) => {
-    const { min, max } = statsOf(samples.map((sample) => sample[axis]));
-    return { axis, min, swing: max - min };
+    const values = samples.map((sample) => sample[axis]);
+    return { values, min: Math.min(...values), max: Math.max(...values) };
   });
-  const { axis, min, swing } = swings.reduce((a, b) => (b.swing > a.swing ? b : a));
-  if (swing < LEAST_SWING) return [];
-  const [low, high] = [min + 0.4 * swing, min + 0.6 * swing];
+  const { values, min, max } = swings.reduce((a, b) => (b.max - b.min > a.max - a.min ? b : a));
+  if (max - min < LEAST_SWING) return [];
+  const rest = median(values);
+  const peak = max - rest >= rest - min ? max : min;
+  return values.map((value) => (value - rest) / (peak - rest));
+}
+
+function isTooBrief(levels: number[]): boolean {
+  const top = levels.indexOf(1);
+  return [top - 1, top + 1].every((beside) => Math.abs(levels[beside] ?? 0) < LEAST_SHOULDER);
+}
+
+/** The times at which the level rises through its upper threshold. */
+function pulseTimes(samples: readonly VectorSample[], levels: number[]): number[] {
   const times: number[] = [];
   let armed = false;
-  samples.forEach((sample, index) => {
-    const before = samples[index - 1];
-    if (sample[axis] < low) armed = true;
-    if (!armed || !before || sample[axis] < high) return;
+  levels.forEach((level, index) => {
+    if (level < LOW) armed = true;
+    if (!armed || level < HIGH) return;
     armed = false;
-    const share = (high - before[axis]) / (sample[axis] - before[axis]);
-    times.push(before.t + share * (sample.t - before.t));
+    const before = levels[index - 1] ?? NaN;
+    const [from = NaN, to = NaN] = [samples[index - 1]?.t, samples[index]?.t];
+    times.push(from + ((HIGH - before) / (level - before)) * (to - from));
   });
   return times;
 }
 
-function pulsedRpm(samples: readonly VectorSample[], now: number): number {
-  const all = pulseTimes(samples);
+function pulsedRpm(all: number[], now: number): number {
   const times = all.filter((t, index) => t > now - LATEST_S || index >= all.length - FEWEST_PULSES);
   if (times.length < FEWEST_PULSES) return NaN;
   const gaps = times.slice(1).map((t, index) => t - (times[index] ?? NaN));
@@ -85,6 +101,16 @@ function pulsedRpm(samples: readonly VectorSample[], now: number): number {
   return (60 * turns.reduce((sum, each) => sum + Math.round(each), 0)) / (last - first);
 }
 
+function countPulses(
+  samples: readonly VectorSample[],
+  now: number,
+): Pick<RpmSample, 'value' | 'tooBrief'> {
+  const levels = pulseLevels(samples);
+  return isTooBrief(levels)
+    ? { value: NaN, tooBrief: true }
+    : { value: pulsedRpm(pulseTimes(samples, levels), now) };
+}
+
 /** For a still phone that a magnet passes once a turn. NaN without steady pulses. */
 export function magnetTachometer(): Tachometer {
   const recent = new RecentSamples<VectorSample>(WINDOW_S, EVERY_S);
@@ -94,7 +120,8 @@ export function magnetTachometer(): Tachometer {
     const highest = (60 * meanRate(samples.map(({ t }) => t))) / SAMPLES_A_TURN;
     // The last seconds alone where they are enough, so that an earlier, closer pass is forgotten.
     const latest = samples.filter(({ t }) => t > sample.t - LATEST_S);
-    const value = pulsedRpm(latest, sample.t) || pulsedRpm(samples, sample.t);
-    return { t: sample.t, value, highest };
+    const quick = countPulses(latest, sample.t);
+    const found = quick.value || quick.tooBrief ? quick : countPulses(samples, sample.t);
+    return { t: sample.t, highest, ...found };
   };
 }
