@@ -1,6 +1,6 @@
 import { UserError } from '@/core/errors';
 import type { VectorSample } from '@/core/signal/source';
-import { statsOf } from '@/core/signal/stats';
+import { RunningStats } from '@/core/signal/stats';
 import { RecentSamples } from '../kit/recentSamples';
 import { EVERY_S, FAINTEST_MM_S, vibrationOf, WINDOW_S, type Vibration } from './vibration';
 
@@ -10,33 +10,63 @@ export interface VibrationSummary {
   velocityMmS: number | null;
 }
 
-/** The vibration of a whole recording, from the same windows as the live reading. */
+/** A window's result. It stands for the time that is nearer to its middle than to another's. */
+interface Spell extends Vibration {
+  middle: number;
+  from: number;
+  to: number;
+}
+
+/**
+ * The vibration of a whole recording, from the same windows as the live reading. A window's taper
+ * hides its ends, so windows grow from the start of each unbroken stretch and shrink to its end.
+ */
 export class RecordingVibration {
   private readonly recent = new RecentSamples<VectorSample>(WINDOW_S, EVERY_S);
-  private readonly full: Vibration[] = [];
-  /** Stands in where no stretch of the recording fills a window. */
-  private longest: readonly VectorSample[] = [];
+  private readonly spells: Spell[] = [];
+  private previous?: Spell;
 
   add(sample: VectorSample): void {
+    const before = this.recent.held;
     const samples = this.recent.add(sample);
-    if (this.recent.held.length > this.longest.length) this.longest = this.recent.held;
-    if (!samples || sample.t - (samples[0]?.t ?? NaN) < WINDOW_S - EVERY_S / 2) return;
-    const vibration = vibrationOf(samples);
-    if (vibration) this.full.push(vibration);
+    if (samples) this.measure(samples);
+    else if (this.recent.held.length === 1) this.endStretch(before);
   }
 
+  /** Call it once, after the last sample. */
   summary(): VibrationSummary {
-    const windows = this.full.length > 0 ? this.full : [vibrationOf(this.longest) ?? []].flat();
-    if (windows.length === 0) {
+    this.endStretch(this.recent.held);
+    if (this.spells.length === 0) {
       throw new UserError('Vibration needs a second or more of samples, at 8 or more a second.');
     }
-    const velocityMmS = statsOf(windows.map((each) => each.velocityMmS)).rms;
-    if (velocityMmS < FAINTEST_MM_S) return { hz: null, velocityMmS: null };
+    const velocity = new RunningStats();
+    for (const { velocityMmS, from, to } of this.spells) velocity.add(velocityMmS, to - from);
+    if (velocity.rms < FAINTEST_MM_S) return { hz: null, velocityMmS: null };
 
-    // The median of the windows' frequencies, weighted by their energy.
-    let left = (velocityMmS ** 2 * windows.length) / 2;
-    const rising = windows.slice().sort((a, b) => (a.hz ?? 0) - (b.hz ?? 0));
-    const middle = rising.find((each) => (left -= each.velocityMmS ** 2) <= 0);
-    return { hz: middle?.hz ?? null, velocityMmS };
+    // The median of the frequencies, weighted by their energy.
+    let left = (velocity.rms ** 2 * velocity.weight) / 2;
+    const median = this.spells
+      .sort((a, b) => (a.hz ?? 0) - (b.hz ?? 0))
+      .find(({ velocityMmS, from, to }) => (left -= velocityMmS ** 2 * (to - from)) <= 0);
+    return { hz: median?.hz ?? null, velocityMmS: velocity.rms };
+  }
+
+  private measure(samples: readonly VectorSample[]): void {
+    const [first = NaN, last = NaN] = [samples[0]?.t, samples.at(-1)?.t];
+    const { previous } = this;
+    const middle = (first + last) / 2;
+    const vibration = previous && middle <= previous.middle ? null : vibrationOf(samples);
+    if (!vibration) return;
+    if (previous) previous.to = (previous.middle + middle) / 2;
+    this.previous = { ...vibration, middle, from: previous?.to ?? first, to: last };
+    this.spells.push(this.previous);
+  }
+
+  private endStretch(samples: readonly VectorSample[]): void {
+    const end = samples.at(-1)?.t ?? NaN;
+    for (let seconds = WINDOW_S; seconds > 0; seconds -= EVERY_S) {
+      this.measure(samples.filter(({ t }) => t >= end - seconds));
+    }
+    this.previous = undefined;
   }
 }

@@ -45,6 +45,13 @@ test.each([1, 2.5, 20])('a recording of %f s is summed up', (seconds) => {
   expect(summaryOf(sampled(vibrating([30, 2]), { seconds }))).toEqual(near(30, 2));
 });
 
+test.each([0, 3, 7])('3 s of vibration from %f s on counts alike in a recording of 10', (from) => {
+  const burst = (t) => vibrating([30, t > from && t < from + 3 ? 5 : 0])(t);
+  const { hz, velocityMmS } = summaryOf(sampled(burst, { seconds: 10 }));
+  expect(hz).toBeCloseTo(30, 1);
+  expect(velocityMmS / (5 * Math.sqrt(0.3))).toBeCloseTo(1, 1);
+});
+
 test('a pause in a recording changes nothing', () => {
   const part = sampled(vibrating([30, 2]), { seconds: 6 });
   const later = part.map((sample) => ({ ...sample, t: sample.t + 60 }));
