@@ -107,6 +107,7 @@ test('a room survey gives a verdict, a PDF and a CSV', async ({ page }) => {
     ['Shelf', 300],
   ] as const) {
     await shine(lux);
+    await button(page, 'Hold').click();
     await button(page, 'Add point').click();
     await answer(page, 'Name of this point', name);
   }

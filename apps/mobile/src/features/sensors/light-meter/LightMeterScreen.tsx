@@ -148,7 +148,10 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
           </>
         )}
         {view === 'meter' && <MeterOptions unit={unit} />}
-        {view === 'room' && <RoomView unit={unit} reading={reading} />}
+        {view === 'room' && (
+          // A hold that stayed on would give the next point this one's reading.
+          <RoomView unit={unit} reading={reading} onAdded={() => light.setHeld(false)} />
+        )}
         {view === 'photo' && <PhotoView reading={reading} />}
         {view === 'plants' && <PlantsView reading={reading} />}
       </SensorLayout>

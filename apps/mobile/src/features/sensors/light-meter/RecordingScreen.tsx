@@ -13,7 +13,7 @@ import { RecordingDetail, type OpenedRecording } from '../kit/recordings/Recordi
 import { formatIn, type ShownUnit } from '../kit/shownUnit';
 import { useUnit } from '../kit/useUnit';
 import { askForLight } from './askForLight';
-import { dailyLuxHours, percentCovered, type DayDose, type Dose } from './dose';
+import { dailyDose, percentCovered, type DayDose, type Dose } from './dose';
 import { atLeast, formatLight, LIGHT_UNITS } from './lux';
 import { CANNOT_TELL, dailyLightIntegral, LAMPS } from './plants';
 import { LampRow, PlantRanges } from './PlantsView';
@@ -25,6 +25,23 @@ const DAYS_AT_ONCE = 31;
 function isSaturated(recording: Recording | null | undefined, lux: number): boolean {
   const limitLux = recording?.notes.limitLux;
   return typeof limitLux === 'number' && lux >= limitLux;
+}
+
+function ForPlants({ dose }: { dose: Dose }): ReactElement | null {
+  const lamp = usePreferenceValue(chosenLamp);
+  const daily = dailyDose(dose);
+  if (!daily) {
+    return <Hint icon="leaf-outline">Record from dawn to dusk to judge it for plants.</Hint>;
+  }
+  const integral = dailyLightIntegral(daily.luxHours, lamp);
+  if (integral === null) return null;
+  const span = daily.partS ? `in ${formatSpan(daily.partS)}` : 'a day';
+  return (
+    <>
+      <PlantRanges title={`For plants: ${integral.toFixed(1)} ${span}`} integral={integral} />
+      {daily.partS ? <Hint tone="caution">This takes the rest of that day as dark</Hint> : null}
+    </>
+  );
 }
 
 function DoseSummary({
@@ -39,8 +56,6 @@ function DoseSummary({
   const { start, notes } = recording;
   const saturated = isSaturated(recording, dose.maxLux);
   const total = (luxHours: number): string => `${formatIn(unit, luxHours)} ${unit.symbol}·h`;
-  const usualLuxHours = dailyLuxHours(dose);
-  const usualIntegral = usualLuxHours === null ? null : dailyLightIntegral(usualLuxHours, lamp);
 
   async function changeLevel(): Promise<void> {
     const lux = await askForLight('Time above', unit, levelLux);
@@ -110,16 +125,7 @@ function DoseSummary({
           />
         )}
       </Section>
-      {usualIntegral !== null ? (
-        <PlantRanges
-          title={`For plants: a daily mean of ${usualIntegral.toFixed(1)}`}
-          integral={usualIntegral}
-        />
-      ) : (
-        usualLuxHours === null && (
-          <Hint icon="leaf-outline">Record a whole day to compare it with what plants need.</Hint>
-        )
-      )}
+      <ForPlants dose={dose} />
     </>
   );
 }

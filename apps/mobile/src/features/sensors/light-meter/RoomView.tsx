@@ -43,7 +43,11 @@ export function RoomVerdict({ unit, reading }: Props): ReactElement | null {
   );
 }
 
-export function RoomView({ unit, reading }: Props): ReactElement {
+export function RoomView({
+  unit,
+  reading,
+  onAdded,
+}: Props & { onAdded?: () => void }): ReactElement {
   const { survey, task } = useRoom();
 
   async function changeTask(): Promise<void> {
@@ -62,7 +66,11 @@ export function RoomView({ unit, reading }: Props): ReactElement {
           subtitle={describeSurvey(unit, survey)}
           onPress={() => openTool('light-meter', { view: 'survey', item: survey.id })}
           trailing={
-            <Button small label="Add point" onPress={() => addPoint(survey, unit, reading)} />
+            <Button
+              small
+              label="Add point"
+              onPress={() => addPoint(survey, unit, reading, onAdded)}
+            />
           }
         />
       ) : (

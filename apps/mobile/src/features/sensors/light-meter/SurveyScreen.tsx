@@ -64,7 +64,7 @@ function showPointMenu({ id }: Survey, point: SurveyPoint): Promise<void> {
 function OpenSurvey({ survey }: { survey: Survey }): ReactElement {
   const [unit] = useUnit(LIGHT_UNITS);
   const [openId, setOpenId] = usePreference(openSurveyId);
-  const { meanLux, minLux, saturated, uniformity, verdict } = summarise(unit, survey);
+  const { meanLux, minLux, saturated, allSaturated, uniformity, verdict } = summarise(unit, survey);
   const empty = survey.points.length === 0;
   const sharePdf = async (): Promise<void> =>
     shareFile(await pdf.make(surveyDocument(unit, survey), `${survey.name}.pdf`));
@@ -109,7 +109,7 @@ function OpenSurvey({ survey }: { survey: Survey }): ReactElement {
             <StatStrip
               stats={[
                 { label: 'Mean', value: formatLight(unit, meanLux, saturated) },
-                { label: 'Minimum', value: formatLight(unit, minLux) },
+                { label: 'Minimum', value: formatLight(unit, minLux, allSaturated) },
                 { label: 'Uniformity', value: uniformity },
               ]}
             />

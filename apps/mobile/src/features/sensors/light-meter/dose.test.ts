@@ -5,7 +5,7 @@ import { wallClock } from '@/runtime/recordings/wallClock';
 import { memorySource } from '@/testing/memory/files';
 import { dataPath, describeWithData } from '@/testing/sharedData';
 import { Meter } from '../kit/meter';
-import { dailyLuxHours, doseAnalyser, percentCovered } from './dose';
+import { dailyDose, doseAnalyser, percentCovered } from './dose';
 import { importLux } from './importLux';
 
 function doseOf(rows, start = null, level = undefined) {
@@ -53,15 +53,19 @@ test('darkness, and a single sample, give plain numbers', () => {
 test('a value that stands over midnight is shared between its written days', async () => {
   const dose = await imported('time,lux\n2026-03-28 23:00,10\n2026-03-30 02:00,0\n');
   expect(dose.days.map(({ luxHours }) => luxHours)).toEqual([10, 240, 20]);
-  expect(dailyLuxHours(dose)).toBe(240);
+  expect(dailyDose(dose)).toEqual({ luxHours: 240 });
 });
 
 test('a live recording’s days end at local midnight', () => {
   const start = { epochMs: new Date(2026, 5, 1, 18).getTime(), written: false };
   const dose = doseOf([0, 100, 86_400, NaN], start);
   expect(dose.days.map(({ luxHours }) => luxHours)).toEqual([600, 1800]);
-  expect(dailyLuxHours(dose)).toBe(2400);
-  expect(dailyLuxHours(doseOf([0, 100, 40_000, NaN], start))).toBeNull();
+  expect(dailyDose(dose)).toEqual({ luxHours: 2400 });
+});
+
+test('a recording from dawn to dusk is a day’s light, and one of an hour is not', () => {
+  expect(dailyDose(doseOf([0, 100, 36_000, NaN]))).toEqual({ luxHours: 1000, partS: 36_000 });
+  expect(dailyDose(doseOf([0, 100, 3600, NaN]))).toBeNull();
 });
 
 test.each([
@@ -73,6 +77,16 @@ test.each([
   ['t,light\ns,-\n0,10\n1,10', 10],
   ['t,melanopic lux,temp (°C),lux\n0,1,2,10\n1,1,2,10', 10],
   ['0 10\n1 10', 10],
+  ['t,Illuminance ft-c\n0,10\n1,10', 107.639],
+  ['t,Light (lumen/ft²)\n0,10\n1,10', 107.639],
+  ['t,kLux\n0,10\n1,10', 10_000],
+  ['t,"Temp, °F (S/N: 7)","Intensity, lum/ft² (S/N: 7)"\n0,70,10\n1,70,10', 107.639],
+  ['t,Value,Unit\n0,10,Ft cd\n1,107.6,LUX', 107.639],
+  ['Place,t,Ch1_Value,Ch1_Unit,Ch2_Value,Ch2_Unit\n1,0,21,°C,10,LUX\n2,1,21,°C,10,LUX', 10],
+  ['t,lux_min,lux_avg,lux_max\n0,1,10,99\n1,1,10,99', 10],
+  ['t,Screen brightness,Ambient light\n0,255,10\n1,255,10', 10],
+  ['t,Lights on,Desk (lx)\n0,1,10\n1,1,10', 10],
+  ['t,Light (lx),Light (fc)\n0,10,0.93\n1,10,0.93', 10],
 ])('finds the light and its unit in %j', async (content, lux) => {
   expect(await imported(content)).toMatchObject({ meanLux: expect.closeTo(lux), durationS: 1 });
 });
@@ -80,6 +94,9 @@ test.each([
 test.each([
   ['t,Light (W/m²)\n0,1\n1,1', /No column of light/],
   ['t,temperature\n0,1\n1,1', /No column of light/],
+  ['t,Value,Unit\n0,21,°C\n1,21,°C', /No column of light/],
+  ['t,Lux (x100)\n0,1\n1,1', /No column of light/],
+  ['t,Sill (lx),Desk (lx)\n0,1,2\n1,1,2', /Both "Sill \(lx\)" and "Desk \(lx\)"/],
   ['0,1,2\n1,1,2', /no header/],
   ['t,lux\n0,1\n1,-9999', /Line 3.*below zero/],
   ['t,lux\n0,1\n1e15,1', /over 10 years/],

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { statsOf } from '@/core/signal/stats';
 import { DAY_S } from '@/core/tables/dateCells';
 import type { SeriesStart } from '@/core/tables/series';
 import type { RowAnalyser } from '@/runtime/recordings/open';
@@ -104,11 +105,24 @@ export function percentCovered(coveredS: number, wholeS: number): number {
 }
 
 const WHOLE_ENOUGH = 0.95;
+/** A short winter's daylight. */
+const LEAST_PART_S = 6 * 3600;
 
-/** What a day gives: the mean of the whole days, or of a day's span that runs over midnight. */
-export function dailyLuxHours({ days, coveredS, durationS, meanLux }: Dose): number | null {
+export interface DailyDose {
+  luxHours: number;
+  /** Set when it is only the total of this much of a day. */
+  partS?: number;
+}
+
+/** The mean of the whole days, or a day's span over midnight, or else the day most fully covered. */
+export function dailyDose({ days, coveredS, durationS, meanLux }: Dose): DailyDose | null {
   const whole = days.filter((day) => day.coveredS >= WHOLE_ENOUGH * (day.toS - day.fromS));
-  if (whole.length > 0) return whole.reduce((sum, day) => sum + day.luxHours, 0) / whole.length;
-  const isOneDay = coveredS >= WHOLE_ENOUGH * DAY_S && WHOLE_ENOUGH * durationS <= DAY_S;
-  return isOneDay ? meanLux * 24 : null;
+  if (whole.length > 0) return { luxHours: statsOf(whole.map((day) => day.luxHours)).mean };
+  if (coveredS >= WHOLE_ENOUGH * DAY_S && WHOLE_ENOUGH * durationS <= DAY_S) {
+    return { luxHours: meanLux * 24 };
+  }
+  const fullest = days.reduce((a, b) => (b.coveredS > a.coveredS ? b : a));
+  return fullest.coveredS < LEAST_PART_S
+    ? null
+    : { luxHours: fullest.luxHours, partS: fullest.coveredS };
 }

@@ -14,53 +14,90 @@ export const LIGHT_FORMAT: RecordingFormat = {
 };
 
 const LUX_IN: [RegExp, number][] = [
-  [/\b(fc|ftc|ft ?cd|(foot|ft)[ -]?candles?|lm\/ft|lum\/ft)/, illuminance.footCandle.toBase(1)],
-  [/\b(klx|klux|kilolux)\b/, 1000],
-  [/\b(lx|lux|lm\/m)/, 1],
+  [
+    /\b(ft?[ .·-]*cd?|(foot|ft)[ .-]*candles?)\b|\b(lm|lum|lumens?)\/(sq ?)?ft/i,
+    illuminance.footCandle.toBase(1),
+  ],
+  [/\b(k|kilo) ?lu?x\b/i, 1000],
+  [/\b(lx|lux|lm\/m)/i, 1],
 ];
+/** The surest first. */
 const LIGHT_NAMES = [
   /^(lux|lx|illuminance|photopic.*)$/,
-  /illumin|beleuchtung|clairement/,
+  /ill?umin|beleuchtung|clairement/,
   /\b(lux|lx|klx|fc|foot ?candles?)\b/,
-  /light|bright|intensity/,
+  /light|\bals\b/,
+  /bright|intensity|luminosit|helligkeit/,
 ];
 const PLAIN_NAME = /^(|value|reading|level|measurement|data|e|y)$/;
-/** Weighted for the body clock or for plants, though often given in lux. */
-const OTHER_WEIGHTING = /melanopic|\b(m?edi|uv|ir|par|ppfd)\b/;
+/** Weighted for the body clock or for plants, or rescaled, though often headed as lux. */
+const NOT_LUX = /melanopic|\b(m?edi|uv|ir|par|ppfd|log ?10)\b|(\bx|[×*]) ?10/;
+/** What a logger writes beside each interval's mean. */
+const BESIDE_MEAN = /\b(min|max|minimum|maximum|peak|sd|std|stdev|raw)\b/;
 /** A logger's dark offset can dip below zero; further down is a code for "no reading". */
 const LEAST_LUX = -5;
 const LONGEST_YEARS = 10;
 
-const luxIn = (text: string): number | undefined => LUX_IN.find(([unit]) => unit.test(text))?.[1];
+const luxIn = (text = ''): number | undefined => LUX_IN.find(([unit]) => unit.test(text))?.[1];
+const heading = ({ name, unit }: Column): string => `${name} ${unit}`;
+const headedLux = ({ name, unit }: Column): number | undefined => luxIn(unit) ?? luxIn(name);
 
-function lightColumn(table: Table): Column {
-  const columns = valueColumns(table).filter(({ name }) => !OTHER_WEIGHTING.test(name));
-  const possible = columns.filter(({ unit }) => !unit || luxIn(unit));
-  const found =
-    LIGHT_NAMES.flatMap((pattern) => possible.filter(({ name }) => pattern.test(name)))[0] ??
-    possible.find(({ unit }) => unit) ??
-    (columns.length === 1 ? possible.find(({ name }) => PLAIN_NAME.test(name)) : undefined);
-  if (found) return found;
-  throw new UserError(
-    `No column of light was found: head one "Illuminance (lx)" or "Illuminance (fc)". ${listColumns(table)}`,
+/** Handheld meters write each row's unit in the cell after its value. */
+function unitColumn(table: Table, value: Column): Column | undefined {
+  return table.columns.find(
+    ({ index, name, sample: [first] }) =>
+      index === value.index + 1 && (name ? /\bunits?$/.test(name) && first : luxIn(first)),
   );
 }
 
-function lightField(column: Column): Field {
-  const { read } = numberField(column, luxIn(column.unit) ?? luxIn(column.name) ?? 1);
+function lightColumn(table: Table): Column {
+  const columns = valueColumns(table).filter((column) => !NOT_LUX.test(heading(column)));
+  const unitOf = (column: Column): string => unitColumn(table, column)?.sample[0] ?? column.unit;
+  const scaleOf = (column: Column): number | undefined =>
+    luxIn(unitOf(column)) ?? headedLux(column);
+  const possible = columns.filter((column) => !unitOf(column) || scaleOf(column));
+  const stated = possible.filter(scaleOf);
+  const named = (among: Column[]): Column[][] =>
+    LIGHT_NAMES.map((pattern) => among.filter(({ name }) => pattern.test(name)));
+  const lone = columns.length === 1 ? possible.filter(({ name }) => PLAIN_NAME.test(name)) : [];
+  const best =
+    [...named(stated), stated, ...named(possible), lone].find(({ length }) => length) ?? [];
+  const means = best.filter((column) => !BESIDE_MEAN.test(heading(column)));
+  const [found, ...others] = means.length > 0 ? means : best;
+  if (!found) {
+    throw new UserError(
+      `No column of light was found: head one "Illuminance (lx)" or "Illuminance (fc)", above its numbers. ${listColumns(table)}`,
+    );
+  }
+  // The same light in a second unit is no rival.
+  const rival = others.find((column) => scaleOf(column) === scaleOf(found));
+  if (!rival) return found;
+  throw new UserError(
+    `Both "${found.label}" and "${rival.label}" could be the light. Keep only one of these columns.`,
+  );
+}
+
+function lightField(table: Table): Field {
+  const column = lightColumn(table);
+  const units = unitColumn(table, column);
+  const { read } = numberField(column);
+  const usual = headedLux(column) ?? 1;
   return {
     column,
     read(cell, cells) {
-      const lux = read(cell, cells);
-      if (lux < LEAST_LUX) throw new CellError('is below zero. Leave the cell empty to mark a gap');
-      return lux;
+      const value = read(cell, cells);
+      const scale = units && value === value ? luxIn(cells[units.index]) : usual;
+      if (!scale) throw new CellError('has no unit of light beside it');
+      if (value * scale < LEAST_LUX)
+        throw new CellError('is below zero. Leave the cell empty to mark a gap');
+      return value * scale;
     },
   };
 }
 
-/** Lux, unless the header says foot-candles or kilolux. */
+/** Lux, unless the header or a column of units says foot-candles or kilolux. */
 export const importLux: TableImporter = (table, sink) =>
-  readSeries(table, [lightField(lightColumn(table))], (rows, fraction) => {
+  readSeries(table, [lightField(table)], (rows, fraction) => {
     if ((rows[rows.length - 2] ?? 0) > LONGEST_YEARS * 366 * DAY_S) {
       throw new UserError(
         `Its times span over ${LONGEST_YEARS} years. If they are not seconds, put the unit in the header, as in "Time (ms)".`,

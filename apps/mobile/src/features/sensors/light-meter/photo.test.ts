@@ -31,6 +31,7 @@ test.each([
   [160 * 2 ** 0.4, { clicks: 1 }, 'f/8 1 s'],
   [160 * 2 ** 0.4, { clicks: 2 }, 'f/8 0.7 s'],
   [160 * 2 ** 0.4, { clicks: 3 }, 'f/8 0.8 s'],
+  [1.8, {}, 'f/8 Bulb 1 min 29 s'],
   [160, { filter: 10 }, 'f/8 Bulb 17 min'],
   [100_000, { aperture: 0 }, 'Too bright for this aperture and ISO'],
   [10, { priority: 'shutter' }, 'Too dark for this shutter speed and ISO'],

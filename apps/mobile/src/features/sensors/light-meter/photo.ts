@@ -104,9 +104,17 @@ export interface Metering {
   equivalents: ExposurePair[];
 }
 
+/** To the second while that matters: a whole minute would be up to half a stop out. */
+function bulbTime(exactS: number): string {
+  const whole = Math.round(exactS);
+  return whole > 60 && whole < 600 && whole % 60 > 0
+    ? `${Math.floor(whole / 60)} min ${whole % 60} s`
+    : formatSpan(whole);
+}
+
 function shutterMark(stops: number, clicks: Clicks): string | undefined {
   const isBulb = snap(stops, clicks) < SHUTTERS.first && stops >= LONGEST_BULB;
-  return isBulb ? `Bulb ${formatSpan(2 ** -stops)}` : markAt(SHUTTERS, stops, clicks);
+  return isBulb ? `Bulb ${bulbTime(2 ** -stops)}` : markAt(SHUTTERS, stops, clicks);
 }
 
 export function meterExposure(lux: number, settings: PhotoSettings): Metering {

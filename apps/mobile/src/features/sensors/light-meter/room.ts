@@ -57,6 +57,8 @@ export interface SurveySummary {
   minLux: number;
   /** Some point is past the sensor's range, so the mean is only a lower bound. */
   saturated: boolean;
+  /** Every point is, and so the minimum is one too. */
+  allSaturated: boolean;
   /** Minimum ÷ mean to two places. A dash where it has no meaning: one point, or no light. */
   uniformity: string;
   verdict: Verdict;
@@ -65,6 +67,7 @@ export interface SurveySummary {
 export function summarise(unit: ShownUnit, { points, task }: Survey): SurveySummary {
   const { mean, min } = statsOf(points.map(({ lux }) => lux));
   const saturated = points.some((point) => point.saturated);
+  const allSaturated = saturated && points.every((point) => point.saturated);
   const evenness = points.length > 1 && mean > 0 ? (min / mean).toFixed(2) : undefined;
 
   function judge(): Verdict {
@@ -83,5 +86,5 @@ export function summarise(unit: ShownUnit, { points, task }: Survey): SurveySumm
   }
 
   const uniformity = evenness === undefined ? '–' : `${saturated ? '≤' : ''}${evenness}`;
-  return { meanLux: mean, minLux: min, saturated, uniformity, verdict: judge() };
+  return { meanLux: mean, minLux: min, saturated, allSaturated, uniformity, verdict: judge() };
 }

@@ -93,6 +93,12 @@ test.each([
   expect(exported).not.toMatch(/NaN|Infinity/);
 });
 
+test('both exports mark the figures that are only lower bounds', () => {
+  expect(surveyCsv(LX, survey(30_000, 10_000))).toMatch(/Mean,20000,yes\s+Minimum,10000,no/);
+  const { totals } = surveyDocument(LX, survey(30_000, 30_000));
+  expect(totals.map(({ value }) => value)).toEqual(['≥30000 lx', '≥30000 lx', '≤1.00']);
+});
+
 test('a reading that shows as the target meets it', () => {
   expect(
     judgeReading(LX, { lux: 499.7, saturated: false, source: 'sensor' }, DESK_WORK).enough,

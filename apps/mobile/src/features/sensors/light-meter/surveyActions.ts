@@ -52,6 +52,7 @@ export async function addPoint(
   survey: Survey,
   unit: ShownUnit,
   reading: LightReading | null,
+  onAdded?: () => void,
 ): Promise<void> {
   if (!reading) throw new UserError('There is no reading to add yet.');
   const at = Date.now();
@@ -65,4 +66,5 @@ export async function addPoint(
     points: [...points, { ...reading, id: newId(), name, at }],
   }));
   haptic('succeed');
+  onAdded?.();
 }

@@ -11,7 +11,7 @@ export function describeTask(unit: ShownUnit, { lux, uniformity }: Task): string
 }
 
 export function surveyDocument(unit: ShownUnit, survey: Survey): TextDocument {
-  const { meanLux, minLux, saturated, uniformity, verdict } = summarise(unit, survey);
+  const { meanLux, minLux, saturated, allSaturated, uniformity, verdict } = summarise(unit, survey);
   return {
     title: `Light survey: ${survey.name}`,
     lines: [
@@ -33,7 +33,7 @@ export function surveyDocument(unit: ShownUnit, survey: Survey): TextDocument {
     },
     totals: [
       { label: 'Mean', value: formatLight(unit, meanLux, saturated), strong: true },
-      { label: 'Minimum', value: formatLight(unit, minLux) },
+      { label: 'Minimum', value: formatLight(unit, minLux, allSaturated) },
       { label: 'Uniformity (minimum ÷ mean)', value: uniformity },
     ],
     notes: [GUIDANCE, 'These readings are estimates from a phone, not a certified measurement.'],
@@ -41,14 +41,15 @@ export function surveyDocument(unit: ShownUnit, survey: Survey): TextDocument {
 }
 
 export function surveyCsv(unit: ShownUnit, survey: Survey): string {
-  const { meanLux, minLux, uniformity, verdict } = summarise(unit, survey);
+  const summary = summarise(unit, survey);
+  const yesOrNo = (saturated: boolean): string => (saturated ? 'yes' : 'no');
   const shown = (lux: number): number => Number(formatIn(unit, lux));
   return csvFile([
     ['Point', `Illuminance (${unit.symbol})`, 'At the sensor’s limit', 'Source', 'Time'],
     ...survey.points.map(({ name, lux, saturated, source, at }) => [
       name,
       shown(lux),
-      saturated ? 'yes' : 'no',
+      yesOrNo(saturated),
       SOURCE_NAMES[source],
       fileStamp(at).replaceAll('.', ':'),
     ]),
@@ -56,9 +57,9 @@ export function surveyCsv(unit: ShownUnit, survey: Survey): string {
     ['Room', survey.name],
     ['Task', survey.task.label],
     ['Target', shown(survey.task.lux)],
-    ['Mean', shown(meanLux)],
-    ['Minimum', shown(minLux)],
-    ['Uniformity', uniformity],
-    ['Verdict', verdict.words],
+    ['Mean', shown(summary.meanLux), yesOrNo(summary.saturated)],
+    ['Minimum', shown(summary.minLux), yesOrNo(summary.allSaturated)],
+    ['Uniformity', summary.uniformity],
+    ['Verdict', summary.verdict.words],
   ]);
 }
