@@ -1,6 +1,6 @@
 import { meanRate } from '@/core/signal/resample';
 import type { ScalarSample, VectorSample } from '@/core/signal/source';
-import { median, statsOf, VectorStats } from '@/core/signal/stats';
+import { median, VectorStats } from '@/core/signal/stats';
 import { magnitude } from '@/core/signal/vector';
 import { RecentSamples } from '../kit/recentSamples';
 
