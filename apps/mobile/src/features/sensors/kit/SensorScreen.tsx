@@ -72,6 +72,7 @@ export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>
   const meter = useMeter(stored === undefined ? null : source, {
     windowS: props.windowS,
     staleAfterS: props.staleAfterS,
+    decibels: props.decibels,
     drawHz: props.drawHz,
     onSample: props.onSample,
     restartOn: stored?.at,
@@ -128,7 +129,7 @@ export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>
       <StatStrip
         stats={[
           { label: 'Min', value: digitsOf(meter.min) },
-          { label: 'Mean', value: digitsOf(meter.mean) },
+          { label: props.decibels ? 'Leq' : 'Mean', value: digitsOf(meter.mean) },
           { label: 'Max', value: digitsOf(meter.max) },
         ]}
       />

@@ -49,6 +49,17 @@ test('a reset starts from the standing value', () => {
   expect(fed(meter, [[10, 30]]).view(11)).toMatchObject({ min: 10, mean: 20, max: 30 });
 });
 
+test('the mean of decibels is that of their energy', () => {
+  const meter = fed(new Meter({ decibels: true }), [
+    [0, 40],
+    [0.9, 90],
+    [1, 40],
+  ]);
+  expect(meter.view(1).mean).toBeCloseTo(80);
+  meter.resetStats(1);
+  expect(fed(meter, [[2, 40]]).view(2).mean).toBeCloseTo(40);
+});
+
 test('angles pass through north without a jump', () => {
   const view = fed(new Meter({ wrap: 360 }), [
     [0, 356],

@@ -10,6 +10,8 @@ export interface MeterRules {
   staleAfterS?: number;
   /** For angles: 360 makes 359 and 1 neighbours, in the statistics and the chart. */
   wrap?: number;
+  /** For levels in dB: the mean is that of their energy, which is Leq. */
+  decibels?: boolean;
 }
 
 export interface MeterView<S extends ScalarSample = ScalarSample> {
@@ -31,11 +33,13 @@ export const wrapped = (value: number, turn: number): number => ((value % turn) 
 export class Meter<S extends ScalarSample = ScalarSample> {
   private readonly staleAfterS: number;
   private readonly wrap?: number;
+  private readonly decibels?: boolean;
   private readonly trace: Trace;
   private readonly rate = new RateGauge();
   private stats = new RunningStats();
   /** The time-weighted sum of directions, whose angle is the mean of values that wrap. */
   private heading = { sin: 0, cos: 0 };
+  private energy = 0;
   private sample: S | null = null;
   private arrivedAt = 0;
   /** The latest value, with whole turns added so that it never jumps. */
@@ -43,12 +47,13 @@ export class Meter<S extends ScalarSample = ScalarSample> {
   private countedUntil = 0;
 
   constructor(
-    { windowS, staleAfterS, wrap }: MeterRules = {},
+    { windowS, staleAfterS, wrap, decibels }: MeterRules = {},
     private readonly onChange = false,
   ) {
     this.staleAfterS = staleAfterS ?? (onChange ? Infinity : 3);
     this.trace = new Trace(windowS ?? (onChange ? 60 : 10));
     this.wrap = wrap;
+    this.decibels = decibels;
   }
 
   add(sample: S, now: number): void {
@@ -77,6 +82,7 @@ export class Meter<S extends ScalarSample = ScalarSample> {
   resetStats(now: number): void {
     this.stats = new RunningStats();
     this.heading = { sin: 0, cos: 0 };
+    this.energy = 0;
     if (!this.sample) return;
     this.stats.add(this.level, 0);
     this.countedUntil = this.sampleTime(now);
@@ -93,6 +99,7 @@ export class Meter<S extends ScalarSample = ScalarSample> {
     if (wrap && stats.weight > 0) {
       mean = (Math.atan2(heading.sin, heading.cos) * wrap) / (2 * Math.PI);
     }
+    if (this.energy > 0) mean = 10 * Math.log10(this.energy / stats.weight);
     const fullTurn = wrap !== undefined && stats.max - stats.min >= wrap;
     return {
       sample,
@@ -114,6 +121,7 @@ export class Meter<S extends ScalarSample = ScalarSample> {
     const seconds = t - this.countedUntil;
     if (!(seconds > 0)) return;
     this.stats.add(this.level, seconds);
+    if (this.decibels) this.energy += seconds * 10 ** (this.level / 10);
     if (!this.wrap) return;
     const angle = (2 * Math.PI * this.level) / this.wrap;
     this.heading.sin += seconds * Math.sin(angle);

@@ -7,7 +7,7 @@ import { everyTurn } from './turns';
 
 /**
  * Hands over every sample while the screen is in view, and renders nothing for it. Keep `source`
- * in a module or in state: a new one restarts the sensor. Returns why the source failed, if it did.
+ * in a module or in state: a new one restarts the sensor. Returns why it failed, until it sends again.
  */
 export function useSamples<S extends Timed>(
   source: SensorSource<S> | null,
@@ -21,9 +21,15 @@ export function useSamples<S extends Timed>(
 
   useEffect(() => {
     if (!active || !source) return;
+    let failed = false;
     const stop = source.subscribe(
-      (sample) => take(sample),
+      (sample) => {
+        if (failed) setFailure(undefined);
+        failed = false;
+        take(sample);
+      },
       (error) => {
+        failed = true;
         report(error);
         setFailure({ source, message: messageOf(error) });
       },

@@ -66,6 +66,7 @@ export default function SoundLevelScreen(): ReactElement {
       source={sources[weighting]}
       sensor={SENSOR}
       units={UNITS}
+      decibels
       leastSpan={20}
       waiting="Waiting for sound"
       calibration={{
