@@ -36,6 +36,8 @@ const ios = Platform.OS === 'ios';
 const KEEP_EVERY_SAMPLE = -0x7fffffff;
 /** iOS rounds this up to the hardware's shortest interval. */
 const FASTEST_MS = 5;
+/** iOS states no range. Without this, a true peak of 2 or 4 g would be taken for the limit. */
+const LEAST_IPHONE_RANGE_G = 8;
 
 function listen<E, S>(
   sensor: ExpoSensor<E>,
@@ -88,7 +90,7 @@ function ambient(sensor: 'temperature' | 'humidity'): SensorSource {
 
 export const sensors: Sensors = {
   accelerometer: sharedSource(listen(Accelerometer, ios ? negated : asSent), {
-    range: rangeOf('accelerometer', STANDARD_GRAVITY),
+    range: ios ? () => LEAST_IPHONE_RANGE_G : rangeOf('accelerometer', STANDARD_GRAVITY),
   }),
   gyroscope: sharedSource(listen(Gyroscope, asSent), { range: rangeOf('gyroscope') }),
   magnetometer: sharedSource(listen(Magnetometer, onceCalibrated), {

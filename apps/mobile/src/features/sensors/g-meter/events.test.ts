@@ -38,6 +38,18 @@ test('a fall has its duration, and only the impact at the limit is clipped', () 
   expect([peakG, Math.round(rateHz)]).toEqual([10, 100]);
 });
 
+test('a soft catch is an impact, but the same push from rest is none', () => {
+  const push = [0.05, 0, 0, 2.4];
+  expect(kinds(analysed([REST, [0.4, 0, 0, 0], push, REST]))).toEqual(['free-fall', 'impact']);
+  expect(kinds(analysed([REST, push, REST]))).toEqual([]);
+});
+
+test('one light sample of a slow log is no fall', () => {
+  const analyser = new Analyser();
+  analyser.add([0, 0, 0, 1, 0.2, 0, 0, 0.1, 0.4, 0, 0, 1]);
+  expect(analyser.result().events).toEqual([]);
+});
+
 test('a stated range overrules the usual ones, and a long load is no impact', () => {
   const loop = analysed([REST, [3, 0, 0, 4], REST], { range: 16 });
   expect([loop.clipped, kinds(loop)]).toEqual([false, ['high-g']]);

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 import { LowPass } from '@/core/signal/lowPass';
+import type { VectorSample } from '@/core/signal/source';
+import { dot } from '@/core/signal/vector';
 import { clipLevel } from './clipping';
 import { isUpright, roadAxesOf, type Mount, type RoadAxes } from './mount';
 
@@ -44,8 +46,12 @@ const IMPACT: SpellRule = { kind: 'impact', enter: 3, stay: 2.5, leastS: 0, join
 const BRAKING: SpellRule = { kind: 'braking', enter: 0.35, stay: 0.3, ...DRIVING };
 const LAUNCH: SpellRule = { kind: 'acceleration', enter: 0.3, stay: 0.25, ...DRIVING };
 const CORNER: SpellRule = { kind: 'cornering', enter: 0.4, stay: 0.35, ...DRIVING };
+/** This soon after a fall, less counts as an impact: a catch, or a sensor that stops at 2 g. */
+const LANDING = { withinS: 0.25, enter: 1.9 };
 /** A longer one is a sustained load, as in a loop. */
 const LONGEST_IMPACT_S = 0.5;
+/** A spell's last sample stands until the next, but no longer than this, so one sample is no fall. */
+const LONGEST_SAMPLE_S = 0.01;
 /** A silence is a gap when it is this long, and ten times the step before it. */
 const GAP_S = 0.5;
 
@@ -53,8 +59,12 @@ type Found = Omit<GEvent, 'clipped'> & { axis: number };
 
 /** Finds the spells in which one signal is above a level. */
 class Spells {
+  isOpen = false;
+  /** When the last spell that counted ended. */
+  endedAt = -Infinity;
   private start = NaN;
-  /** NaN while the signal is still above the level. */
+  /** The last sample above the level, and the first after it. */
+  private lastAbove = NaN;
   private end = NaN;
   private peak = 0;
   private axis = 0;
@@ -64,24 +74,25 @@ class Spells {
     private readonly found: Found[],
   ) {}
 
-  add(t: number, value: number, axis: number): void {
-    const { enter, stay, joinS } = this.rule;
-    const open = this.start === this.start;
-    if (value > (open ? stay : enter)) {
-      if (!open) this.start = t;
-      this.end = NaN;
+  add(t: number, value: number, axis: number, enter = this.rule.enter): void {
+    if (value > enter || (this.isOpen && value > this.rule.stay)) {
+      if (!this.isOpen) this.start = t;
+      this.isOpen = true;
+      this.lastAbove = this.end = t;
       this.peak = Math.max(this.peak, value);
       this.axis = Math.max(this.axis, axis);
-    } else if (open) {
-      if (this.end !== this.end) this.end = t;
-      if (t - this.end >= joinS) this.close(t);
+    } else if (this.isOpen) {
+      if (this.end === this.lastAbove) this.end = t;
+      if (t - this.end >= this.rule.joinS) this.close();
     }
   }
 
-  close(t: number): void {
-    const durationS = (Number.isNaN(this.end) ? t : this.end) - this.start;
+  close(): void {
     const { kind, leastS } = this.rule;
-    if (durationS >= leastS) {
+    const seenS = this.lastAbove - this.start;
+    const durationS = seenS + Math.min(this.end - this.lastAbove, LONGEST_SAMPLE_S);
+    if (this.isOpen && durationS >= leastS) {
+      this.endedAt = this.lastAbove;
       this.found.push({
         kind: kind === 'impact' && durationS > LONGEST_IMPACT_S ? 'high-g' : kind,
         atS: this.start,
@@ -90,7 +101,7 @@ class Spells {
         axis: this.axis,
       });
     }
-    this.start = this.end = NaN;
+    this.isOpen = false;
     this.peak = this.axis = 0;
   }
 }
@@ -102,7 +113,7 @@ export interface Circumstances {
   range?: number | null;
 }
 
-/** Reads a recording once, in flat memory, and makes no object for a sample. */
+/** Reads a recording once, in flat memory. */
 export class Analyser {
   private readonly found: Found[] = [];
   private readonly fall = new Spells(FALL, this.found);
@@ -133,18 +144,57 @@ export class Analyser {
 
   /** Rows of seconds, x, y and z in g. NaN values mark a gap. */
   add(rows: ArrayLike<number>): void {
-    for (let at = 0; at < rows.length; at += 4) {
-      this.addSample(
-        rows[at] as number,
-        rows[at + 1] as number,
-        rows[at + 2] as number,
-        rows[at + 3] as number,
-      );
+    // Phones have no JIT, so an ordinary sample costs one call and touches few fields.
+    const { fall, impact, road } = this;
+    const [lightest, heaviest] = [-FALL.enter, LANDING.enter];
+    let { last, step, inGap, samples, steps, coveredS, squares, peakG, largestAxis } = this;
+    for (let at = 0, end = rows.length; at < end; at += 4) {
+      const t = rows[at] as number;
+      const x = rows[at + 1] as number;
+      const y = rows[at + 2] as number;
+      const z = rows[at + 3] as number;
+      const square = x * x + y * y + z * z;
+      const silence = t - last;
+      if (square !== square || (silence > GAP_S && silence > 10 * step)) {
+        inGap = true;
+        this.closeSpells();
+        if (square !== square) continue;
+      }
+      if (!inGap) {
+        steps++;
+        coveredS += step = silence;
+      }
+      if (samples++ === 0) this.first = t;
+      inGap = false;
+      last = t;
+
+      const size = Math.sqrt(square);
+      squares += square;
+      if (size > peakG) peakG = size;
+      // Only an axis of 2 g or more can be clipped.
+      const axis = size > heaviest ? Math.max(Math.abs(x), Math.abs(y), Math.abs(z)) : 0;
+      if (axis > largestAxis) largestAxis = axis;
+      if (size < lightest || fall.isOpen) fall.add(t, -size, axis);
+      if (size > heaviest || impact.isOpen) {
+        impact.add(t, size, axis, t - fall.endedAt < LANDING.withinS ? heaviest : IMPACT.enter);
+      }
+      if (road) this.addDriving(road, { t, x, y, z }, axis);
     }
+    Object.assign(this, {
+      last,
+      step,
+      inGap,
+      samples,
+      steps,
+      coveredS,
+      squares,
+      peakG,
+      largestAxis,
+    });
   }
 
   result(): Analysis {
-    this.breakOff();
+    this.closeSpells();
     const level = clipLevel(this.largestAxis, this.range);
     return {
       samples: this.samples,
@@ -159,42 +209,19 @@ export class Analyser {
     };
   }
 
-  private addSample(t: number, x: number, y: number, z: number): void {
-    const square = x * x + y * y + z * z;
-    if (square !== square) return this.breakOff();
-    const step = t - this.last;
-    if (step > GAP_S && step > 10 * this.step) this.breakOff();
-    if (!this.inGap) {
-      this.steps++;
-      this.coveredS += step;
-      this.step = step;
-    }
-    if (this.samples++ === 0) this.first = t;
-    this.inGap = false;
-    this.last = t;
-
-    const size = Math.sqrt(square);
-    const axis = Math.max(Math.abs(x), Math.abs(y), Math.abs(z));
-    this.squares += square;
-    if (size > this.peakG) this.peakG = size;
-    if (axis > this.largestAxis) this.largestAxis = axis;
-    this.fall.add(t, -size, axis);
-    this.impact.add(t, size, axis);
-    if (!this.road) return;
-
-    const { forward, right, up } = this.road;
-    const ahead = this.ahead.next(t, x * forward.x + y * forward.y + z * forward.z);
-    const aside = this.aside.next(t, x * right.x + y * right.y + z * right.z);
-    const driving = isUpright(this.vertical.next(t, x * up.x + y * up.y + z * up.z));
+  private addDriving({ forward, right, up }: RoadAxes, sample: VectorSample, axis: number): void {
+    const { t } = sample;
+    const ahead = this.ahead.next(t, dot(sample, forward));
+    const aside = this.aside.next(t, dot(sample, right));
+    const driving = isUpright(this.vertical.next(t, dot(sample, up)));
     this.braking.add(t, driving ? -ahead : 0, axis);
     this.launch.add(t, driving ? ahead : 0, axis);
     this.corner.add(t, driving ? Math.abs(aside) : 0, axis);
   }
 
-  private breakOff(): void {
-    this.inGap = true;
+  private closeSpells(): void {
     for (const spells of [this.fall, this.impact, this.braking, this.launch, this.corner]) {
-      spells.close(this.last);
+      spells.close();
     }
   }
 }

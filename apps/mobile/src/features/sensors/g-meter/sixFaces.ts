@@ -27,9 +27,9 @@ const SPELLS_A_FACE = 2;
 const ONE_POSE = { degrees: 5, mostSpells: 8 };
 /**
  * Six poses fix only bias and gain. Skew is held towards 0 until further poses show it, by the
- * ratio of a mean's noise (0.001 g) to a usual skew (0.005).
+ * ratio of a pose's error (0.0015 g) to a usual skew (0.005).
  */
-const SKEW_DOUBT = 0.2;
+const SKEW_DOUBT = 0.3;
 const LARGEST_RESIDUAL = 0.01;
 
 function faceOf(mean: Vector): Face | undefined {
