@@ -1,13 +1,16 @@
 import { openTable } from '@/core/tables/table';
 import { Analyser, type Analysis } from '@/features/sensors/g-meter/events';
-import { readAcceleration } from '@/features/sensors/kit/acceleration/readAcceleration';
+import {
+  ACCELERATION_IN_ZIP,
+  readAcceleration,
+} from '@/features/sensors/kit/acceleration/readAcceleration';
 import { openFileSource } from '../lib/fileSource';
 
 const rounded = (value: number, digits: number): number => Number(value.toFixed(digits));
 
 export async function analysisOf(filePath: string): Promise<Analysis> {
   const analyser = new Analyser();
-  const table = await openTable(await openFileSource(filePath));
+  const table = await openTable(await openFileSource(filePath), ACCELERATION_IN_ZIP);
   await readAcceleration(table, (rows) => analyser.add(rows));
   return analyser.result();
 }

@@ -1,5 +1,8 @@
 import { openTable } from '@/core/tables/table';
-import { readAcceleration } from '@/features/sensors/kit/acceleration/readAcceleration';
+import {
+  ACCELERATION_IN_ZIP,
+  readAcceleration,
+} from '@/features/sensors/kit/acceleration/readAcceleration';
 import {
   RecordingVibration,
   type VibrationSummary,
@@ -10,7 +13,8 @@ const rounded = (value: number | null): number | null => value && Number(value.t
 
 export default async function analyse(filePath: string): Promise<VibrationSummary> {
   const recording = new RecordingVibration();
-  await readAcceleration(await openTable(await openFileSource(filePath)), (rows) => {
+  const table = await openTable(await openFileSource(filePath), ACCELERATION_IN_ZIP);
+  await readAcceleration(table, (rows) => {
     for (let at = 0; at < rows.length; at += 4) {
       const [t = NaN, x = NaN, y = NaN, z = NaN] = rows.subarray(at, at + 4);
       if (!Number.isNaN(x)) recording.add({ t, x, y, z });

@@ -1,4 +1,4 @@
-import { openAsBlob } from 'node:fs';
+import { openAsBlob, statSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { mimeTypeOf } from '@/device/files/names';
@@ -9,9 +9,10 @@ export const dataPath = (...parts: string[]): string => path.join(ROOT, '../shar
 
 /** A file on this computer, as the app's importers take it. */
 export async function openFileSource(filePath: string): Promise<FileSource> {
-  const blob = await openAsBlob(filePath).catch(() => {
-    throw new Error(`Cannot open ${filePath}`);
-  });
+  const found = statSync(filePath, { throwIfNoEntry: false });
+  if (!found) throw new Error(`There is no file at ${filePath}`);
+  if (!found.isFile()) throw new Error(`${filePath} is not a file. Name the table itself.`);
+  const blob = await openAsBlob(filePath);
   return {
     name: path.basename(filePath),
     size: blob.size,

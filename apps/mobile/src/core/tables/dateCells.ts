@@ -3,8 +3,11 @@ import { CellError } from './numberCells';
 export const DAY_S = 86_400;
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
-const DATE =
-  /^(?:[a-z]{3,9},? )??(\d{1,4}|[a-z]{3,9})(?:[-/. ]|\. )(\d{1,2}|[a-z]{3,9})(?:[-/. ]|[.,] )(\d{1,4})$/i;
+const MONTH = `(?:${MONTHS.join('|')})[a-z]{0,6}`;
+const DATE = new RegExp(
+  `^(?:[a-z]{3,9},? )??(\\d{1,4}|${MONTH})(?:[-/. ]|\\. )(\\d{1,2}|${MONTH})(?:[-/. ]|[.,] )(\\d{1,4})$`,
+  'i',
+);
 const CLOCK =
   /(?:^|[T\s,]\s*)(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+)?))?\s*([ap]m)?\s*(?:(Z|UTC|GMT)|(?:UTC|GMT)?([+-])(\d\d):?(\d\d)?)?$/i;
 

@@ -21,7 +21,7 @@ export interface Layout {
 }
 
 const JUDGED_LINES = 60;
-const BRACKETED = /\s*(?:[([]([^()[\]]*)[)\]]|\s\/\s*(\S+)|\sin\s+(\S+))\s*$/i;
+const BRACKETED = /\s*(?:[([（]([^()[\]]*)[)\]）]|\s\/\s*(\S+)|\sin\s+(\S+))\s*$/i;
 const UNIT = /^(|-|[([].*[)\]]|[mµun]?s|sec|min|h|g|(m|ft)\/s\S*|lx|lux|fc|%|hz|°?[cf])$/i;
 
 const isValue = (cell: string): boolean => looksLikeNumber(cell) || looksLikeMoment(cell);

@@ -11,15 +11,37 @@ export const SPACES = ' ';
 
 const CHUNK_BYTES = 2 ** 19;
 const LONGEST_LINE = 2 ** 16;
+const [LF, CR] = [10, 13];
 const parsers: Record<string, Papa.Parser> = {};
 
 export function splitLines(text: string): string[] {
   return text.includes('\r') ? text.split(/\r\n?|\n/) : text.split('\n');
 }
 
-export function splitCells(line: string, separator: string): string[] {
+/** The cells of a line, unless its quotes do more than wrap whole cells. Every row passes here. */
+export function plainCells(line: string, separator: string): string[] | null {
   if (separator === SPACES) return line.trim().split(/\s+/);
-  if (!line.includes('"')) return line.split(separator);
+  // This takes half the time of `split` where there is a JIT, and about the same where there is none.
+  const cells: string[] = [];
+  let start = 0;
+  for (let end; (end = line.indexOf(separator, start)) >= 0; start = end + 1) {
+    cells.push(line.slice(start, end));
+  }
+  cells.push(line.slice(start));
+  if (!line.includes('"')) return cells;
+  for (let index = 0; index < cells.length; index++) {
+    const cell = cells[index] as string;
+    const opening = cell.indexOf('"');
+    if (opening < 0) continue;
+    if (opening > 0 || cell.indexOf('"', 1) !== cell.length - 1) return null;
+    cells[index] = cell.slice(1, -1);
+  }
+  return cells;
+}
+
+export function splitCells(line: string, separator: string): string[] {
+  const plain = plainCells(line, separator);
+  if (plain) return plain;
   const tidy = line.replaceAll(`${separator} "`, `${separator}"`).trimEnd();
   const parser = (parsers[separator] ??= new Papa.Parser({ delimiter: separator, newline: '\n' }));
   return (parser.parse(tidy, 0, false) as Papa.ParseResult<string[]>).data[0] ?? [];
@@ -38,17 +60,27 @@ export async function eachChunkOfLines(
   take: (lines: string[], fraction: number) => Promise<void>,
 ): Promise<void> {
   const decoder = new TextDecoder();
-  let rest = '';
-  for (let offset = 0; offset < source.size; offset += CHUNK_BYTES) {
-    const stream = offset + CHUNK_BYTES < source.size;
-    const text = rest + decoder.decode(await source.read(offset, CHUNK_BYTES), { stream });
+  let reading = source.read(0, CHUNK_BYTES);
+  for (let offset = 0; offset < source.size;) {
+    const bytes = await reading;
+    const isLast = offset + bytes.length >= source.size;
     // A CR at the very end may be half of a CR LF.
-    const heldBack = stream && text.endsWith('\r') ? '\r' : '';
-    const lines = splitLines(heldBack ? text.slice(0, -1) : text);
-    rest = stream ? (lines.pop() ?? '') + heldBack : '';
-    if (rest.length > LONGEST_LINE) {
-      throw new UserError('This is not a table: one of its lines is over 65,000 characters long.');
+    const end = isLast ? bytes.length : bytes.lastIndexOf(LF) + 1 || bytes.lastIndexOf(CR, -2) + 1;
+    if (end === 0 || bytes.length - end > LONGEST_LINE) {
+      throw new UserError(
+        bytes.length > LONGEST_LINE
+          ? 'This is not a table: one of its lines is over 65,000 characters long.'
+          : 'The file could not be read to its end. Choose it again.',
+      );
     }
-    await take(lines, Math.min(1, (offset + CHUNK_BYTES) / source.size));
+    offset += end;
+    if (!isLast) {
+      // The next chunk is read during this one's work, which may fail and never await it.
+      reading = source.read(offset, CHUNK_BYTES);
+      reading.catch(() => undefined);
+    }
+    const lines = splitLines(decoder.decode(bytes.subarray(0, end)));
+    if (!isLast) lines.pop();
+    await take(lines, offset / source.size);
   }
 }

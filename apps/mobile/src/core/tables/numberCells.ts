@@ -7,6 +7,7 @@ export class CellError extends Error {}
 
 const MISSING = /^(|-+|—|nan|n\/?a|null|none|#n\/a|gap)$/i;
 const NUMBER = /^[+\-−]?(\d[\d.,\s'’]*|[.,]\d+)(e[+-]?\d+)?$/i;
+const WITH_UNIT = /^([+\-−]?[\d.,]*\d)\s*(?!e[+\-−]?\d*$)([a-zµμ%°]\S*)$/i;
 const EITHER = /^[+\-−]?[1-9]\d{0,2}[.,]\d{3}$/;
 
 export const isMissing = (cell: string): boolean => MISSING.test(cell.trim());
@@ -30,13 +31,19 @@ export function decimalMarkOf(cells: readonly string[]): DecimalMark | undefined
   return undefined;
 }
 
-/** Reads one column's cells as numbers, and a missing value as NaN. */
-export function numberReader(known: DecimalMark | undefined): (cell: string) => number {
-  let mark = known;
+/** Reads one column's cells as numbers times `scale`, and a missing value as NaN. */
+export function numberReader(
+  column: { mark: DecimalMark | undefined; unit: string },
+  scale = 1,
+): (cell: string) => number {
+  let { mark } = column;
 
   function readUnusual(cell: string): number {
     if (isMissing(cell)) return NaN;
-    const text = cell.trim();
+    const [, text = cell.trim(), unit] = WITH_UNIT.exec(cell.trim()) ?? [];
+    if (unit && unit.toLowerCase() !== column.unit) {
+      throw new CellError('is not a plain number. A unit belongs in the heading, in brackets');
+    }
     const shown = markShownBy(text);
     if (mark && shown && shown !== mark) {
       throw new CellError(`has another decimal mark than the "${mark}" of the rows around it`);
@@ -59,6 +66,6 @@ export function numberReader(known: DecimalMark | undefined): (cell: string) => 
     else if (!cell.includes('.')) value = +(mark ? cell.replace(',', '.') : cell);
     // To JavaScript a blank is 0 and "Infinity" is a number.
     const plain = value === 0 ? cell.includes('0') : value - value === 0;
-    return plain ? value : readUnusual(cell);
+    return (plain ? value : readUnusual(cell)) * scale;
   };
 }

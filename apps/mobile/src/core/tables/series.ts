@@ -1,4 +1,5 @@
 import { UserError } from '../errors';
+import { median } from '../signal/stats';
 import {
   dateOrderOf,
   DAY_S,
@@ -13,7 +14,6 @@ import {
   listColumns,
   numberField,
   readRows,
-  sampleNumbers,
   type Column,
   type Field,
   type RowSink,
@@ -39,6 +39,8 @@ interface Clock {
   field: Field;
   columns: Column[];
   dating?: { written: boolean };
+  /** For epoch times, the seconds in one of their units. */
+  epochUnitS?: number;
 }
 
 const TIME_NAME =
@@ -56,6 +58,8 @@ const SECONDS_IN: [RegExp, number][] = [
 const EPOCH = { from: 946_684_800, to: 4_102_444_800 };
 /** Spreadsheets count days from the end of 1899. */
 const SHEET_DAYS_TO_1970 = 25_569;
+/** Phones log a sample this much out of turn now and then. It takes the time of the row above. */
+const LATE_S = 0.1;
 
 const firstCell = ({ sample }: Column): string => sample.find((cell) => !isMissing(cell)) ?? '';
 const isEpoch = (seconds: number): boolean => seconds >= EPOCH.from && seconds < EPOCH.to;
@@ -66,7 +70,7 @@ function statedSeconds({ unit, name }: Column): number | undefined {
 }
 
 function numberClock(column: Column): Clock {
-  const values = sampleNumbers(column);
+  const values = column.numbers;
   const [first = 0] = values;
   const stated = statedSeconds(column);
   const scale = stated ?? [1, 1e-3, 1e-6, 1e-9].find((each) => isEpoch(first * each)) ?? 1;
@@ -77,8 +81,8 @@ function numberClock(column: Column): Clock {
     isEpoch((first - SHEET_DAYS_TO_1970) * DAY_S) &&
     (step < 0.0008 || /\b(date|datetime|local)\b/.test(column.name));
   if (!isDays) {
-    const dating = isEpoch(first * scale) ? { written: false } : undefined;
-    return { field: numberField(column, scale), columns: [column], dating };
+    const epoch = isEpoch(first * scale) && { dating: { written: false }, epochUnitS: scale };
+    return { field: numberField(column, scale), columns: [column], ...epoch };
   }
   const days = numberField(column).read;
   const read: Field['read'] = (cell, cells) =>
@@ -105,8 +109,7 @@ function momentClock(table: Table): Clock | undefined {
 
 /** With no header: the first column that rises from start to end, or else the first of all. */
 function likeliestTime(columns: Column[]): Column[] {
-  const rising = columns.filter((column) => {
-    const values = sampleNumbers(column);
+  const rising = columns.filter(({ numbers: values }) => {
     const neverFalls = values.every((value, row) => value >= (values[row - 1] ?? value));
     return neverFalls && new Set(values).size > Math.max(8, values.length / 2);
   });
@@ -130,17 +133,22 @@ function clocksOf(table: Table): [Clock, ...Clock[]] {
   throw new UserError(`No column of time was found: head one "Time (s)". ${listColumns(table)}`);
 }
 
-/** False where the times are bare numbers, which are taken for seconds. */
-export function statesTimeUnit(table: Table): boolean {
-  const [{ field, dating }] = clocksOf(table);
+/**
+ * For times that are bare numbers, their usual step as written. They are taken for seconds, unless
+ * their size is an epoch's.
+ */
+export function bareTimes(table: Table): { step: number; epochUnitS?: number } | undefined {
+  const [{ field, epochUnitS }] = clocksOf(table);
   const { column } = field;
-  return Boolean(dating ?? statedSeconds(column) ?? looksLikeMoment(firstCell(column)));
+  if (statedSeconds(column) ?? looksLikeMoment(firstCell(column))) return undefined;
+  const steps = column.numbers.map((time, row, times) => time - (times[row - 1] ?? time));
+  return { step: median(steps.filter((step) => step > 0)), epochUnitS };
 }
 
 /** The columns that hold numbers and are not the time, in the file's order. */
 export function valueColumns(table: Table): Column[] {
   const times = clocksOf(table).flatMap(({ columns }) => columns);
-  return table.columns.filter((each) => !times.includes(each) && sampleNumbers(each).length > 0);
+  return table.columns.filter((each) => !times.includes(each) && each.numbers.length > 0);
 }
 
 /**
@@ -156,7 +164,9 @@ export async function readSeries(
   const dated = [clock, ...others].find(({ dating }) => dating);
   const facts: SeriesFacts = { start: null, samples: 0, durationS: 0 };
   const stride = values.length + 1;
+  const readClock = clock.field.read;
   let origin = NaN;
+  let latest = 0;
 
   function startFrom(seconds: number, cells: readonly string[]): void {
     origin = seconds;
@@ -168,25 +178,29 @@ export async function readSeries(
   }
 
   const read: Field['read'] = (cell, cells) => {
-    const seconds = clock.field.read(cell, cells);
+    const seconds = readClock(cell, cells);
     if (seconds !== seconds) throw new CellError('is not a time');
     if (origin !== origin) startFrom(seconds, cells);
     // To the microsecond, which drops the rounding error of a large origin.
     const elapsed = Math.round((seconds - origin) * 1e6) / 1e6;
-    if (elapsed < facts.durationS) {
+    if (elapsed >= latest) return (latest = elapsed);
+    if (elapsed < latest - LATE_S) {
       throw new CellError(
         'is earlier than the row above. Sort the rows oldest first, or split the file where its clock changed',
       );
     }
-    return (facts.durationS = elapsed);
+    return latest;
   };
 
   await readRows(table, [{ column: clock.field.column, read }, ...values], (rows, fraction) => {
-    for (let row = 0; row < rows.length; row += stride) {
+    facts.samples += rows.length / stride;
+    const hasBlanks = rows.includes(NaN);
+    for (let row = 0; hasBlanks && row < rows.length; row += stride) {
       let sum = 0;
       for (let at = row + 1; at < row + stride; at++) sum += rows[at] as number;
-      if (sum === sum) facts.samples++;
-      else rows.fill(NaN, row + 1, row + stride);
+      if (sum === sum) continue;
+      facts.samples--;
+      rows.fill(NaN, row + 1, row + stride);
     }
     return sink(rows, fraction);
   });
@@ -194,5 +208,5 @@ export async function readSeries(
     const labels = values.map(({ column }) => column.label).join(', ');
     throw new UserError(`No row has a value in each of these columns: ${labels}.`);
   }
-  return facts;
+  return { ...facts, durationS: latest };
 }

@@ -1,22 +1,33 @@
 import { UserError } from '../errors';
 import { formatBytes } from '../numbers/format';
 import { layoutOf, type Heading } from './layout';
-import { eachChunkOfLines, endsInQuote, splitCells, splitLines, type TableSource } from './lines';
-import { CellError, decimalMarkOf, numberReader, type DecimalMark } from './numberCells';
+import {
+  eachChunkOfLines,
+  endsInQuote,
+  plainCells,
+  splitCells,
+  splitLines,
+  type TableSource,
+} from './lines';
+import { CellError, decimalMarkOf, isMissing, numberReader, type DecimalMark } from './numberCells';
+import { tableInZip } from './zip';
 
 /** A day of three axes at 400 samples a second is about 1.4 GB of CSV. */
 const LARGEST_TABLE_BYTES = 4e9;
 
 const OPENING_BYTES = 2 ** 17;
+const ZIP_OPENING = 'PK\u0003';
 const LONGEST_QUOTE_LINES = 100;
 /** Blank lines, rules, totals and comments. A spreadsheet's "#REF!" is not a comment. */
 const NOT_DATA =
-  /^[\s",;|=_*-]*$|^\s*"?#(?![A-Z/0]+[!?]|n\/a|#+"?[,;\t])|^[\s",;|]*(grand )?(total|sum|mean|average)s?\b/i;
+  /^[\s",;|=_*`-]*$|^\s*"?#(?![A-Z/0]+[!?]|n\/a|#+"?[,;\t])|^[\s",;|]*(grand )?(total|sum|mean|average)s?\b/i;
 
 export interface Column extends Heading {
   index: number;
   /** Its cells in the file's opening rows. */
   sample: string[];
+  /** The numbers among those cells, less any that are missing or wrong. */
+  numbers: number[];
   mark: DecimalMark | undefined;
 }
 
@@ -40,27 +51,47 @@ export interface Field {
 /** Takes some rows, field after field, and the share of the file read. The array is its to keep. */
 export type RowSink = (rows: Float64Array<ArrayBuffer>, fraction: number) => Promise<void> | void;
 
-async function openingLines(source: TableSource): Promise<string[]> {
+async function openingText(source: TableSource): Promise<string> {
   if (source.size === 0) throw new UserError('This file is empty.');
   if (source.size > LARGEST_TABLE_BYTES) {
     throw new UserError(
       `This file is ${formatBytes(source.size)}, and the limit is ${formatBytes(LARGEST_TABLE_BYTES)}. Split it into parts.`,
     );
   }
-  const text = new TextDecoder().decode(await source.read(0, OPENING_BYTES));
-  if (text.startsWith('PK\u0003')) {
-    throw new UserError('This is a zip file or a workbook. Unpack it, or save it as CSV.');
+  return new TextDecoder().decode(await source.read(0, OPENING_BYTES));
+}
+
+function numbersIn(cells: string[], read: (cell: string) => number): number[] {
+  const numbers: number[] = [];
+  let wrong = 0;
+  for (const cell of cells) {
+    try {
+      const value = read(cell);
+      if (!Number.isNaN(value)) numbers.push(value);
+    } catch {
+      // Throwing for each cell of a column of words would take longer than reading the file.
+      if (++wrong > numbers.length + 20) break;
+    }
+  }
+  return numbers;
+}
+
+/**
+ * Looks at the start of a table as people save it. Its rows are then read with `readRows`. In a
+ * zip of several tables, `zipped` names the one to take, best first.
+ */
+export async function openTable(file: TableSource, zipped: readonly RegExp[] = []): Promise<Table> {
+  let source = file;
+  let text = await openingText(source);
+  if (text.startsWith(ZIP_OPENING)) {
+    source = await tableInZip(file, zipped);
+    text = await openingText(source);
   }
   if (text.slice(0, 16).includes('\0')) {
     throw new UserError('This file is not UTF-8 text. Save it as "CSV UTF-8".');
   }
   const lines = splitLines(text);
-  return source.size > OPENING_BYTES ? lines.slice(0, -1) : lines;
-}
-
-/** Looks at the start of a table as people save it. Its rows are then read with `readRows`. */
-export async function openTable(source: TableSource): Promise<Table> {
-  const lines = await openingLines(source);
+  if (source.size > OPENING_BYTES) lines.pop();
   const { separator, headings, hasHeader, skip } = layoutOf(lines);
   const rows = lines
     .slice(skip)
@@ -71,7 +102,8 @@ export async function openTable(source: TableSource): Promise<Table> {
   const columns = headings
     .map((heading, index) => {
       const sample = rows.map((cells) => cells[index]?.trim() ?? '');
-      return { ...heading, index, sample, mark: decimalMarkOf(sample) ?? usual };
+      const column = { ...heading, index, sample, mark: decimalMarkOf(sample) ?? usual };
+      return { ...column, numbers: numbersIn(sample, numberReader(column)) };
     })
     .filter(({ name, sample }) => name !== '' || sample.some(Boolean));
   return { source, separator, hasHeader, skip, columns, width: headings.length };
@@ -95,21 +127,7 @@ export function listColumns({ columns, hasHeader }: Table): string {
 
 /** A column of numbers, times `scale`. A missing value is NaN. */
 export function numberField(column: Column, scale = 1): Field {
-  const read = numberReader(column.mark);
-  return { column, read: scale === 1 ? read : (cell) => read(cell) * scale };
-}
-
-/** The numbers in a column's opening rows, less any that are missing or wrong. */
-export function sampleNumbers(column: Column): number[] {
-  const read = numberReader(column.mark);
-  return column.sample.flatMap((cell) => {
-    try {
-      const value = read(cell);
-      return Number.isNaN(value) ? [] : value;
-    } catch {
-      return [];
-    }
-  });
+  return { column, read: numberReader(column, scale) };
 }
 
 /** Streams the fields of every row, in flat memory. A wrong cell stops it, naming line and cause. */
@@ -119,31 +137,34 @@ export async function readRows(
   sink: RowSink,
 ): Promise<void> {
   const { separator, skip, width } = table;
-  const isHeaderAgain = (cells: string[]): boolean =>
+  const count = fields.length;
+  const indexes = fields.map(({ column }) => column.index);
+  const readers = fields.map(({ read }) => read);
+  const isBlankOrHeader = (cells: string[]): boolean =>
+    indexes.every((index) => isMissing(cells[index] ?? '')) ||
     fields.every(({ column }) => cells[column.index]?.trim() === column.label);
   let lineNumber = 0;
   let quoted: string[] = [];
 
-  function readLine(line: string, rows: Float64Array, start: number): boolean {
-    const cells = splitCells(line, separator);
+  function readLine(line: string, cells: string[], rows: Float64Array, start: number): boolean {
     if (cells.length > width && cells.slice(width).join('').trim() && !NOT_DATA.test(line)) {
       throw new UserError(
         `Line ${lineNumber} has ${cells.length} cells, but the table has ${width} columns. If commas mark decimals, save it with semicolons between cells.`,
       );
     }
-    let at = start;
+    let field = 0;
     let known = false;
     try {
-      for (; at < start + fields.length; at++) {
-        const { column, read } = fields[at - start] as Field;
-        const value = read(cells[column.index] ?? '', cells);
-        rows[at] = value;
+      for (; field < count; field++) {
+        const read = readers[field] as Field['read'];
+        const value = read(cells[indexes[field] as number] ?? '', cells);
+        rows[start + field] = value;
         known ||= value === value;
       }
     } catch (error) {
       if (!(error instanceof CellError)) throw error;
-      if (NOT_DATA.test(line) || isHeaderAgain(cells)) return false;
-      const { index, label } = (fields[at - start] as Field).column;
+      if (NOT_DATA.test(line) || isBlankOrHeader(cells)) return false;
+      const { index, label } = (fields[field] as Field).column;
       const cell = cells[index]?.trim().slice(0, 40) ?? '';
       throw new UserError(`Line ${lineNumber}, ${label}: "${cell}" ${error.message}.`);
     }
@@ -154,18 +175,21 @@ export async function readRows(
     new UserError(`Line ${lineNumber - quoted.length + 1} opens a quote that is never closed.`);
 
   await eachChunkOfLines(table.source, async (lines, fraction) => {
-    const rows = new Float64Array(lines.length * fields.length);
+    const rows = new Float64Array(lines.length * count);
     let filled = 0;
-    for (let line of lines) {
+    for (let index = 0; index < lines.length; index++) {
       if (++lineNumber <= skip) continue;
-      if (quoted.length > 0 || line.includes('"')) {
+      let line = lines[index] as string;
+      let cells = quoted.length === 0 ? plainCells(line, separator) : null;
+      if (!cells) {
         quoted.push(line);
         line = quoted.join(' ');
         if (quoted.length > LONGEST_QUOTE_LINES) throw unclosed();
         if (endsInQuote(line, separator)) continue;
         quoted = [];
+        cells = splitCells(line, separator);
       }
-      if (line !== '' && readLine(line, rows, filled)) filled += fields.length;
+      if (line !== '' && readLine(line, cells, rows, filled)) filled += count;
     }
     if (filled > 0) await sink(rows.subarray(0, filled), fraction);
   });

@@ -29,6 +29,7 @@ test.each([
   ['another order and text', 'note,lux,t\n"a,\nb",1.5,0\n6" tube,1200.25,10\n,0,20\n'],
   ['a row of units', 'time,lux\nms,lx\n0,1.5\n10000,1200.25\n20000,0\n'],
   ['comments and a total', '# by me\ntime,lux\n0,1.5\n# x\n10,1200.25\n20,0\nTotal,1201.75\n'],
+  ['its unit in each cell', 'time,lux (lx)\n0,1.5 lx\n10,1200.25\n20,0\n'],
   ['a repeated header', 'time,lux\n0,1.5\ntime,lux\n10,1200.25\n20,0\n'],
   ['times of day over midnight', 'time,lux\n23:59:50,1.5\n00:00:00,1200.25\n00:00:10,0\n'],
 ])('reads %s', async (_, content) => {
@@ -72,6 +73,10 @@ test('a row without its value marks a gap', async () => {
   expect(read).toMatchObject({ rows: [0, 5, 1, NaN, 2, NaN, 3, 7], samples: 2 });
 });
 
+test('a sample logged just out of turn takes the time above it', async () => {
+  expect((await series('t,lux\n0,5\n1,6\n0.99,7\n2,8\n')).rows).toEqual([0, 5, 1, 6, 1, 7, 2, 8]);
+});
+
 test('takes name and unit from a heading', async () => {
   const { column } = await series('t,LightLevel [FC]\n0,5\n1,6\n');
   expect(column).toMatchObject({ name: 'light level', unit: 'fc' });
@@ -81,6 +86,7 @@ test.each([
   ['', /empty/],
   ['time,lux\n', /No rows of numbers/],
   ['t,lux\n0,1\n\n1,oops\n2,3\n3,4\n', /Line 4, lux: "oops" is not a number/],
+  ['t,lux\n0,1\n1,2 klx\n2,3\n3,4\n', /Line 3.*A unit belongs in the heading/],
   ['t,lux\n0,1\n1,Infinity\n2,3\n3,4\n', /Line 3/],
   ['t,lux\n0,1\n#REF!,1\n2,1\n3,1\n', /Line 3, t: "#REF!"/],
   ['t,lux\n0,1\n2,1\n1,1\n', /Line 4, t: "1" is earlier/],

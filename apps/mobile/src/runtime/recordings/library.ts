@@ -17,18 +17,23 @@ export type Progress = (fraction: number) => Promise<void> | void;
 
 /** Nothing is kept unless the whole file is read. */
 export async function importRecording(
-  { tool, channels, holds }: RecordingFormat,
+  { tool, channels, holds, zipped }: RecordingFormat & { zipped?: readonly RegExp[] },
   importer: TableImporter,
   source: FileSource,
   progress?: Progress,
 ): Promise<Recording> {
   const id = newId();
   const draft = `tmp/${id}`;
+  let writing = Promise.resolve();
   try {
-    const facts = await importer(await openTable(source), async (rows, fraction) => {
-      await files.append(draft, bytesOf(rows));
+    const facts = await importer(await openTable(source, zipped), async (rows, fraction) => {
+      await writing;
+      // These rows are written while the next are read. A failure shows when it is next awaited.
+      writing = files.append(draft, bytesOf(rows));
+      writing.catch(() => undefined);
       await progress?.(fraction);
     });
+    await writing;
     const recording: Recording = {
       id,
       tool,
@@ -45,6 +50,7 @@ export async function importRecording(
     await recordings.put(recording);
     return recording;
   } catch (error) {
+    await Promise.allSettled([writing]);
     await Promise.all([files.remove(draft), files.remove(rowsPath(id))]);
     throw error;
   }

@@ -1,7 +1,7 @@
 import type { Vector } from '@/core/signal/vector';
 import type { TraceValue } from '@/runtime/recordings/envelope';
 import type { Recording } from '@/runtime/recordings/recording.records';
-import { readAcceleration } from '../kit/acceleration/readAcceleration';
+import { ACCELERATION_IN_ZIP, readAcceleration } from '../kit/acceleration/readAcceleration';
 import type { RecordingKind, Trace } from '../kit/recordings/kind';
 import { Analyser, AnalysisSchema, type Analysis, type Circumstances } from './events';
 import { roadAxesOf } from './mount';
@@ -61,6 +61,7 @@ export const gRecordings: RecordingKind<Analysis> = {
   holds: false,
   traces: tracesOf(),
   importer: readAcceleration,
+  zipped: ACCELERATION_IN_ZIP,
   analyser: ({ notes }) => new Analyser(circumstancesOf(notes)),
   resultSchema: AnalysisSchema,
 };

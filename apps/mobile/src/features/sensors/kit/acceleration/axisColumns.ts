@@ -59,7 +59,7 @@ function namedTriples(columns: Column[]): { stem: string; triple: Triple }[] {
 /** The x, y and z of the accelerometer, also where other sensors share the table. */
 export function axisColumns(table: Table): Triple {
   const columns = valueColumns(table);
-  const named = namedTriples(columns);
+  const named = namedTriples(table.columns);
   const usable = named.filter(
     ({ stem, triple }) => !OTHER_SENSOR.test(stem) && !OTHER_UNIT.test(triple[0].unit),
   );

@@ -1,16 +1,14 @@
+import { strToU8, zipSync } from 'fflate';
 import { openTable } from '@/core/tables/table';
-import { readAcceleration } from './readAcceleration';
+import { memorySource } from '@/testing/memory/files';
+import { ACCELERATION_IN_ZIP, readAcceleration } from './readAcceleration';
 
 const G = 9.80665;
 
-async function read(text) {
-  const bytes = new TextEncoder().encode(text);
-  const source = {
-    size: bytes.length,
-    read: async (at, length) => bytes.subarray(at, at + length),
-  };
+async function read(content) {
+  const opened = await openTable(memorySource('log.csv', content), ACCELERATION_IN_ZIP);
   const rows = [];
-  const facts = await readAcceleration(await openTable(source), (some) => {
+  const facts = await readAcceleration(opened, (some) => {
     for (const value of some) rows.push(Number(value.toFixed(4)));
   });
   return { ...facts, rows };
@@ -81,6 +79,68 @@ test('a phone that is turned over and never rests still has gravity', async () =
   expect((await read(table('t,x (g),y (g),z (g)', turning))).samples).toBe(101);
 });
 
+const wave = (hz, t) => Math.sin(2 * Math.PI * hz * t);
+const drop = (at, fallS) => (t) => [
+  0,
+  0,
+  t < at ? 0 : t < at + fallS ? -1 : t < at + fallS + 0.04 ? 9 : 0,
+];
+
+// Each is sideways, forward and upward acceleration in g, without gravity.
+describe.each([
+  ['a drop', 1, drop(0.3, 0.45)],
+  ['a drop tower', 3, drop(0.5, 2)],
+  ['a walk', 10, (t) => [0.1 * wave(0.9, t), 0.2 * wave(1.8, t + 0.1), 0.3 * wave(1.8, t)]],
+  ['a run', 10, (t) => [0.3 * wave(1.4, t), 0, Math.max(0, wave(2.8, t)) * Math.PI - 1]],
+  ['a skidpad', 15, (t) => [t > 2 ? 0.85 : 0, 0, 0.05 * wave(7, t)]],
+  [
+    'a roller coaster',
+    30,
+    (t) => (t < 3 ? [0, 0, 0] : [0.5 * wave(0.2, t), 0, 0.8 + 1.8 * wave(0.15, t)]),
+  ],
+])('%s', (_, seconds, motion) => {
+  const file = (header, size, gravity) =>
+    Array.from({ length: seconds * 50 }, (_, row) => {
+      const [x, y, z] = motion(row / 50);
+      return `${row ? '' : header}\n${inUnit(size)(row / 50, x, y, z + gravity)}`;
+    }).join('');
+
+  test.each([1, G, G / 0.3048])('shows its unit, where 1 g is %d', async (size) => {
+    const { rows } = await read(file('t,x,y,z', size, 1));
+    expect(rows[3]).toBeCloseTo(1 + motion(0)[2]);
+  });
+
+  test.each(['t,x,y,z', 't,x (m/s²),y (m/s²),z (m/s²)'])(
+    'is refused without gravity, under %s',
+    async (header) => {
+      await expect(read(file(header, G, 0))).rejects.toThrow(/Gravity has been removed/);
+    },
+  );
+});
+
+const logged = (size) =>
+  table('time,seconds_elapsed,z,y,x', (t, x, y, z) =>
+    [17e17 + t * 1e9, t, z * size, y * size, x * size].join(),
+  );
+const zipOf = (tables) =>
+  zipSync(
+    Object.fromEntries(Object.entries<string>(tables).map(([name, text]) => [name, strToU8(text)])),
+  );
+
+test.each([
+  ['phyphox', { 'meta/time.csv': 't,a\n0,1', 'Raw Data.csv': table('t,x,y,z', inUnit(G)) }],
+  [
+    'Sensor Logger on Android',
+    { 'Accelerometer.csv': logged(0.01), 'TotalAcceleration.csv': logged(G) },
+  ],
+  [
+    'Sensor Logger on an iPhone',
+    { 'Gravity.csv': logged(-G), 'AccelerometerUncalibrated.csv': logged(-1) },
+  ],
+])('takes the accelerometer from a zip by %s', async (_, tables) => {
+  expect((await read(zipOf(tables))).rows.slice(0, 4)).toEqual([0, 0.28, -0.96, 0.01]);
+});
+
 const shaken = (t) => [t, 9 * Math.sin(t * 12.6), 0.1, 0].join();
 
 test.each([
@@ -100,11 +160,9 @@ test.each([
     table('t,x,y,z', (t) => [t, 0, 0, t < 0.7 ? 1 : 0].join()),
     /Gravity has been removed/,
   ],
-  [
-    'of a walk without gravity',
-    table('t,x,y,z', (t) => [t, 0, 0, t < 0.5 ? 1 : 2 * Math.sign(t - 1.25)].join()),
-    /Gravity has been removed/,
-  ],
+  ['zipped with another', zipOf({ 'a.csv': logged(G), 'b.csv': logged(G) }), /holds 2 tables/],
+  ['that is a workbook', zipOf({ 'xl/workbook.xml': '<a/>' }), /Save it as CSV/],
+  ['zipped and cut short', zipOf({ 'a.csv': logged(G) }).slice(0, 300), /damaged/],
   ['in counts', table('t,x,y,z', inUnit(2048)), /unit cannot be told/],
   ['of a gyroscope', table('t,x (rad/s),y (rad/s),z (rad/s)', inUnit(1)), /No x, y and z/],
   ['of one axis', table('t,x', (t) => `${t},9.8`), /No x, y and z.*"t", "x"/],
@@ -112,6 +170,16 @@ test.each([
     'timed in bare milliseconds',
     table('t,x,y,z', (t) => `${Math.round(t * 1000)},0,0,1`),
     /about 20 apart/,
+  ],
+  [
+    'timed in nanoseconds since boot',
+    table('t,x,y,z', (t) => `${17e11 + Math.round(t * 1e9)},0,0,1`),
+    /about 20000000 apart/,
+  ],
+  [
+    'with times rounded to the second',
+    table('t,x,y,z', (t) => `10:00:0${Math.floor(t)},0,0,1`),
+    /too coarse/,
   ],
 ])('refuses a file %s', async (_, text, message) => {
   await expect(read(text)).rejects.toThrow(message);

@@ -1,5 +1,5 @@
 import { UserError } from '@/core/errors';
-import { readSeries, statesTimeUnit, type SeriesFacts } from '@/core/tables/series';
+import { bareTimes, readSeries, type SeriesFacts } from '@/core/tables/series';
 import { numberField, type Column, type RowSink, type Table } from '@/core/tables/table';
 import { axisColumns, GRAVITY_REMOVED, statedSize } from './axisColumns';
 import { GravityEvidence } from './gravityEvidence';
@@ -9,7 +9,18 @@ const STRIDE = 4;
 const SHORTEST_GAP_S = 0.25;
 /** No accelerometer is logged this slowly, so bare times this far apart are not seconds. */
 const SLOWEST_STEP = 0.9;
+/** Android's nanoseconds since boot can pass for an epoch in ms or µs, but for steps this large. */
+const NANOSECOND_STEP = 9e5;
+/** Events cannot be timed by a clock that ticks slower than this while samples keep coming. */
+const COARSEST_TICK_S = 0.25;
 const ENOUGH_BLOCKS = 20;
+
+/** The accelerometer's table in a zip from Sensor Logger or phyphox, best first. */
+export const ACCELERATION_IN_ZIP = [
+  /^TotalAcceleration$/,
+  /^AccelerometerUncalibrated$/,
+  /^(Accelerometer|Acceleration( with g)?|Raw Data)$/i,
+];
 
 class Decided extends Error {}
 
@@ -19,12 +30,12 @@ async function sizeFromGravity(table: Table, columns: Column[]): Promise<number>
   const fields = columns.map((column) => numberField(column));
   await readSeries(table, fields, (rows) => {
     evidence.add(rows);
-    if (evidence.blocks >= ENOUGH_BLOCKS && evidence.unitSize(0.8)) throw new Decided();
+    if (evidence.blocks >= ENOUGH_BLOCKS && evidence.unitReadingOne(0.8)) throw new Decided();
   }).catch((error: unknown) => {
     if (!(error instanceof Decided)) throw error;
   });
   evidence.endBlock();
-  const size = evidence.unitSize(0.2);
+  const size = evidence.unitSize;
   if (size) return size;
   const advice = 'add it to the headings, as in "x (g)" or "x (m/s^2)".';
   throw new UserError(
@@ -34,14 +45,46 @@ async function sizeFromGravity(table: Table, columns: Column[]): Promise<number>
   );
 }
 
+/** Sensor Logger writes g only on an iPhone, and then with Apple's signs, the opposite of ours. */
+function signOf({ columns }: Table, size: number): number {
+  const header = columns.map(({ label }) => label).join();
+  return size === 1 && header === 'time,seconds_elapsed,z,y,x' ? -1 : 1;
+}
+
+function checkTimeUnit(table: Table): void {
+  const { step = 0, epochUnitS } = bareTimes(table) ?? {};
+  if (epochUnitS === 1e-9 || !(step > (epochUnitS ? NANOSECOND_STEP : SLOWEST_STEP))) return;
+  throw new UserError(
+    `The times have no unit and are about ${Number(step.toPrecision(2))} apart, which is too far for seconds. Head their column "Time (ms)", "Time (us)", "Time (ns)" or "Time (s)".`,
+  );
+}
+
 /** Counts time from the first sample, and keeps only the blank rows that are real gaps. */
 class RowTidier {
   private origin = NaN;
   private gapAt = NaN;
   lastS = NaN;
+  /** How many different times the samples have. */
+  ticks = 0;
 
-  tidy(rows: Float64Array): Float64Array<ArrayBuffer> {
+  tidy(rows: Float64Array<ArrayBuffer>): Float64Array<ArrayBuffer> {
+    const kept =
+      this.origin === 0 && Number.isNaN(this.gapAt) && !rows.includes(NaN)
+        ? rows
+        : this.withoutBlanks(rows);
+    let { lastS, ticks } = this;
+    for (let at = 0, end = kept.length; at < end; at += STRIDE) {
+      if (kept[at] !== lastS) ticks++;
+      lastS = kept[at] as number;
+    }
+    this.lastS = lastS;
+    this.ticks = ticks;
+    return kept;
+  }
+
+  private withoutBlanks(rows: Float64Array): Float64Array<ArrayBuffer> {
     const kept = new Float64Array(rows.length + STRIDE);
+    let { lastS } = this;
     let filled = 0;
     for (let at = 0; at < rows.length; at += STRIDE) {
       const isBlank = Number.isNaN(rows[at + 1]);
@@ -51,12 +94,12 @@ class RowTidier {
         if (Number.isNaN(this.gapAt)) this.gapAt = t;
         continue;
       }
-      if (this.gapAt === this.gapAt && t - this.lastS > SHORTEST_GAP_S) {
+      if (this.gapAt === this.gapAt && t - lastS > SHORTEST_GAP_S) {
         kept.set([this.gapAt, NaN, NaN, NaN], filled);
         filled += STRIDE;
       }
       this.gapAt = NaN;
-      kept[filled++] = this.lastS = t;
+      kept[filled++] = lastS = t;
       for (let axis = 1; axis < STRIDE; axis++) kept[filled++] = rows[at + axis] as number;
     }
     return kept.subarray(0, filled);
@@ -69,9 +112,11 @@ class RowTidier {
  */
 export async function readAcceleration(table: Table, sink: RowSink): Promise<SeriesFacts> {
   const columns = axisColumns(table);
+  checkTimeUnit(table);
   const stated = columns.map(statedSize);
   const usual = stated.find(Boolean) ?? (await sizeFromGravity(table, columns));
-  const fields = columns.map((column, axis) => numberField(column, stated[axis] ?? usual));
+  const signed = usual * signOf(table, usual);
+  const fields = columns.map((column, axis) => numberField(column, stated[axis] ?? signed));
 
   const evidence = new GravityEvidence();
   const tidier = new RowTidier();
@@ -82,12 +127,12 @@ export async function readAcceleration(table: Table, sink: RowSink): Promise<Ser
   });
   evidence.endBlock();
 
-  const step = tidier.lastS / (facts.samples - 1);
-  if (step > SLOWEST_STEP && !statesTimeUnit(table)) {
+  const { ticks, lastS } = tidier;
+  if (facts.samples > 2 * ticks && lastS >= COARSEST_TICK_S * (ticks - 1)) {
     throw new UserError(
-      `The times have no unit and are about ${Number(step.toPrecision(2))} apart, which is too far for seconds. Head their column "Time (ms)", "Time (us)", "Time (ns)" or "Time (s)".`,
+      `The times are too coarse: about ${Math.round(facts.samples / ticks)} rows share each one. A spreadsheet may have rounded them, so import the file as it was first saved.`,
     );
   }
-  if (evidence.lacksGravity) throw new UserError(GRAVITY_REMOVED);
-  return { ...facts, durationS: tidier.lastS };
+  if (!evidence.hasGravity) throw new UserError(GRAVITY_REMOVED);
+  return { ...facts, durationS: lastS };
 }

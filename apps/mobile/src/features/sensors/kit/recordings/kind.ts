@@ -19,6 +19,8 @@ export interface RecordingKind<Result> extends RecordingFormat {
   /** The chart opens on a logarithmic scale, and offers a linear one. */
   logarithmic?: boolean;
   importer: TableImporter;
+  /** In a zip of several tables, the name of the one to import, best first. */
+  zipped?: readonly RegExp[];
   analyser: (recording: Recording) => RowAnalyser<Result>;
   /** Reads the analyser's result back from a long recording's kept summary. */
   resultSchema: v.GenericSchema<Result>;
