@@ -34,7 +34,7 @@ export const PERMISSION_TEXTS: Record<
   },
   readPhotos: {
     title: 'Photo access is off',
-    why: 'It is needed to show your photos and videos here.',
+    why: 'It is needed to move photos and videos out of your gallery.',
     icon: 'images-outline',
   },
   addPhotos: {
@@ -59,6 +59,13 @@ export async function openPermissionSettings(): Promise<void> {
   });
 }
 
+export async function explainDenial(kind: PermissionKind): Promise<void> {
+  const { title, why } = PERMISSION_TEXTS[kind];
+  if (await askToConfirm({ title, message: why, confirm: 'Open Settings', cancel: 'Not now' })) {
+    await openPermissionSettings();
+  }
+}
+
 /** For an action that needs a permission. If it is denied, says why it is needed and offers Settings. */
 export async function ensurePermission(
   kind: PermissionKind,
@@ -66,9 +73,6 @@ export async function ensurePermission(
 ): Promise<boolean> {
   if (await obtainPermission(kind)) return true;
   onDenied?.();
-  const { title, why } = PERMISSION_TEXTS[kind];
-  if (await askToConfirm({ title, message: why, confirm: 'Open Settings', cancel: 'Not now' })) {
-    await openPermissionSettings();
-  }
+  await explainDenial(kind);
   return false;
 }

@@ -35,21 +35,32 @@ async function saveToGallery(file: FileSource): Promise<boolean> {
   return true;
 }
 
+interface ShareOptions {
+  /** Withdraws the question. */
+  signal?: AbortSignal;
+  /** Runs the step that may put one of the system's screens in front of the app. */
+  outside?: <T>(step: () => Promise<T>) => Promise<T>;
+}
+
 /** The one way out for every export. It asks only when there is more than one place to go. */
-export async function shareFile(source: FileSource, signal?: AbortSignal): Promise<void> {
+export async function shareFile(
+  source: FileSource,
+  { signal, outside = (step) => step() }: ShareOptions = {},
+): Promise<void> {
   const file = { ...source, name: safeFileName(source.name) };
   const phone = store.get(sendToPhoneAtom);
   const { hasShareSheet } = sharing;
+  const share = (): Promise<void> => outside(() => sharing.share(file));
   const ways: MenuItem[] = [
     {
       label: hasShareSheet ? 'Share or save…' : 'Download',
       icon: hasShareSheet ? 'share-outline' : 'download-outline',
-      run: () => sharing.share(file),
+      run: share,
     },
   ];
   if (hasShareSheet && isGalleryType(file.mimeType)) {
     const run = async (): Promise<unknown> =>
-      (await saveToGallery(file)) && notify('Saved to photos');
+      (await outside(() => saveToGallery(file))) && notify('Saved to photos');
     ways.push({ label: 'Save to photos', icon: 'images-outline', run });
   }
   if (phone) {
@@ -59,5 +70,5 @@ export async function shareFile(source: FileSource, signal?: AbortSignal): Promi
       run: () => phone.send([file]),
     });
   }
-  await (ways.length > 1 ? showMenu(file.name, ways, signal) : sharing.share(file));
+  await (ways.length > 1 ? showMenu(file.name, ways, signal) : share());
 }

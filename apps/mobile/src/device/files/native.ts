@@ -84,6 +84,7 @@ export function sourceAt(uri: string, known: Partial<FileSource> = {}): FileSour
     name,
     size: known.size || sizeOf(file),
     mimeType: known.mimeType ?? mimeTypeOf(name),
+    systemType: known.systemType,
     modifiedAt: known.modifiedAt || (dateOf(file) ?? undefined),
     folders: known.folders,
     async read(offset, length) {

@@ -5,6 +5,8 @@ export interface FileSource {
   name: string;
   size: number;
   mimeType: string;
+  /** The type that a picker gave. It knows endings that `mimeType` does not, such as `.dng`. */
+  systemType?: string;
   /** Epoch milliseconds, where known. */
   modifiedAt?: number;
   /** For a file inside a picked folder, the folders above it, outermost first. */

@@ -21,8 +21,8 @@ async function pickFromIosPhotos(): Promise<Original[]> {
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
     shouldDownloadFromNetwork: true,
   });
-  return (assets ?? []).map(({ uri, fileName, assetId }) => ({
-    file: sourceAt(uri, { name: fileName ?? undefined }),
+  return (assets ?? []).map(({ uri, fileName, mimeType, assetId }) => ({
+    file: sourceAt(uri, { name: fileName ?? undefined, systemType: mimeType }),
     handle: assetId ? `ph://${assetId}` : null,
   }));
 }

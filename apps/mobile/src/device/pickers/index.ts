@@ -44,7 +44,9 @@ export const pick: Pickers = {
       copyToCacheDirectory: false,
     });
     // The picker's own date is the present moment wherever it finds none.
-    return (assets ?? []).map(({ uri, name, size }) => sourceAt(uri, { name, size }));
+    return (assets ?? []).map(({ uri, name, size, mimeType }) =>
+      sourceAt(uri, { name, size, systemType: mimeType }),
+    );
   },
   async photos({ videos = false, multiple = false } = {}) {
     if (videos && Platform.OS === 'android')

@@ -13,6 +13,7 @@ export function blobSource(blob: Blob, name: string, folders?: string[]): FileSo
   const source: FileSource = {
     name,
     mimeType,
+    systemType: blob.type,
     folders,
     size: blob.size,
     modifiedAt: blob instanceof File ? blob.lastModified : undefined,

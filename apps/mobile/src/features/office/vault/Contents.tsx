@@ -24,10 +24,17 @@ import { Viewer } from './Viewer';
 
 const TILE_WIDTH = 130;
 
-export function Contents({ vault, door }: { vault: OpenVault; door: VaultDoor }): ReactElement {
+interface Props {
+  vault: OpenVault;
+  door: VaultDoor;
+  /** How the last import went. */
+  outcomes: Outcome[];
+  setOutcomes: (outcomes: Outcome[]) => void;
+}
+
+export function Contents({ vault, door, outcomes, setOutcomes }: Props): ReactElement {
   const [items, setItems] = useState(() => vault.items());
   const [page, setPage] = useState<VaultItem | 'security'>();
-  const [outcomes, setOutcomes] = useState<Outcome[]>([]);
   const { progress, run } = useVaultJob();
   const width = Math.min(useWindowDimensions().width, READABLE_WIDTH);
 

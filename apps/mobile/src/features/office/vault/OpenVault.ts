@@ -15,7 +15,7 @@ const FOLDER = 'vault';
 const SCRATCH = 'tmp/vault';
 const SPARE_BYTES = 20e6;
 
-/** The user cancelled, or the vault locked. It needs no message. */
+/** The user cancelled, or the vault locked. */
 export class Stopped extends UserError {}
 
 export interface PlainFile {
@@ -23,8 +23,10 @@ export interface PlainFile {
   wipe: () => Promise<void>;
 }
 
-export function mediaType({ mimeType }: FileSource): VaultItem['type'] | undefined {
-  return (['image', 'video', 'audio'] as const).find((type) => mimeType.startsWith(`${type}/`));
+export function mediaType({ mimeType, systemType }: FileSource): VaultItem['type'] | undefined {
+  const kindOf = (type: string): VaultItem['type'] | undefined =>
+    (['image', 'video', 'audio'] as const).find((kind) => type.startsWith(`${kind}/`));
+  return kindOf(mimeType) ?? kindOf(systemType ?? '');
 }
 
 async function needRoom(bytes: number): Promise<void> {

@@ -106,7 +106,7 @@ export function Viewer({ vault, door, item, onClose }: Props): ReactElement {
 
   async function exportFile(): Promise<void> {
     exported.current = true;
-    if (plain) await door.autoLock.errand(() => shareFile(plain.file, vault.signal));
+    if (plain) await shareFile(plain.file, { signal: vault.signal, outside: door.autoLock.errand });
   }
 
   async function remove(): Promise<void> {

@@ -15,8 +15,8 @@ export class AutoLock {
     private readonly errandsLeaveApp: boolean,
   ) {}
 
-  /** Runs work that opens one of the system's screens. */
-  async errand<T>(work: () => Promise<T>): Promise<T> {
+  /** Runs work that opens one of the system's screens. The app's own questions do not belong in it. */
+  readonly errand = async <T>(work: () => Promise<T>): Promise<T> => {
     this.errands++;
     try {
       return await work();
@@ -24,7 +24,7 @@ export class AutoLock {
       this.errands--;
       this.dueBackBy = Math.min(this.dueBackBy, Date.now() + RETURN_MS);
     }
-  }
+  };
 
   /** Goes by the clock on return, since timers stand still in the background. */
   appStateChanged(state: string): void {

@@ -7,7 +7,7 @@ import { images } from '@/device/images';
 import { originals } from '@/device/originals';
 import type { Original, Place } from '@/device/originals/types';
 import { videoPoster } from '@/device/poster';
-import { ensurePermission } from '@/runtime/permissions';
+import { explainDenial, obtainPermission } from '@/runtime/permissions';
 import { askToConfirm } from '@/ui/dialogs';
 import type { AutoLock } from './autoLock';
 import { mediaType, Stopped, type OpenVault } from './OpenVault';
@@ -58,7 +58,11 @@ async function copyIn(
       await vault.add(original.file, await thumbnailOf(original.file), job);
       copied.push(original);
     } catch (error) {
-      if (error instanceof Stopped) break;
+      if (error instanceof Stopped) {
+        const why = signal?.aborted ? 'The import was cancelled.' : 'The vault locked first.';
+        failed.set(why, picked.slice(index));
+        break;
+      }
       // Not reported: the system's message may hold the file's name.
       failed.set(messageOf(error), [...(failed.get(messageOf(error)) ?? []), original]);
     }
@@ -112,8 +116,10 @@ export async function importInto(
   place: Place,
   watch: <T>(work: (job: Job) => Promise<T>) => Promise<T>,
 ): Promise<Outcome[]> {
-  if (place === 'gallery' && !(await autoLock.errand(() => ensurePermission('readPhotos'))))
+  if (place === 'gallery' && !(await autoLock.errand(() => obtainPermission('readPhotos')))) {
+    await explainDenial('readPhotos');
     return [];
+  }
   let picked: Original[] = [];
   let result: Awaited<ReturnType<typeof copyIn>>;
   try {

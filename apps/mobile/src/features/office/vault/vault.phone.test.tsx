@@ -58,17 +58,19 @@ async function createVault() {
   await until('The vault is empty');
 }
 
-async function importVideo() {
+async function pickFromGallery(name: string, mimeType: string, meanwhile = () => {}) {
   gallery.add(ASSET);
   new File(pickedUri).parentDirectory.create({ intermediates: true, idempotent: true });
   new File(pickedUri).write('sand and sea');
   mockPicker.mockImplementationOnce(async () => {
     // Android's picker is an activity of its own, so the app leaves the front.
     if (android) ['background', 'active'].forEach(appGoes);
+    meanwhile();
     const asset = {
       uri: pickedUri,
-      name: 'beach.mp4',
-      fileName: 'beach.mp4',
+      name,
+      fileName: name,
+      mimeType,
       size: 12,
       assetId: 'ABC/L0/001',
     };
@@ -76,6 +78,10 @@ async function importVideo() {
   });
   await press('Import');
   await press('Photos and videos');
+}
+
+async function importVideo() {
+  await pickFromGallery('beach.mp4', 'video/mp4');
   await until('Remove 1 original?');
   expect(gallery.has(ASSET)).toBe(true);
 }
@@ -108,6 +114,9 @@ test('a gallery video moves in, plays, and is wiped and locked away on backgroun
   await waitFor(() => expect(screen.getByRole('button', { name: 'Export' })).toBeEnabled());
   const [{ name }] = await files.list('tmp/vault');
   expect(await files.readText(`tmp/vault/${name}/beach.mp4`)).toBe('sand and sea');
+  // The menu is the app's own, and so no reason to stay unlocked.
+  await press('Export');
+  await until('Save to photos');
   act(() => appGoes('background'));
   await until('The vault is locked');
   expect(await files.list('tmp/vault')).toEqual([]);
@@ -137,6 +146,26 @@ test('an original is removed through the gallery, kept on request, and named if 
   await until(/Originals removed/);
   expect(gallery.size).toBe(0);
   spy.mockRestore();
+});
+
+test('a RAW photo goes in, by the type that the system gives it', async () => {
+  await createVault();
+  await pickFromGallery('IMG_1.DNG', 'image/x-adobe-dng');
+  await press('Keep');
+  await screen.findByRole('button', { name: 'IMG_1.DNG' });
+});
+
+test('what a lock kept out is named after the next unlock', async () => {
+  await createVault();
+  await pickFromGallery('beach.mp4', 'video/mp4', () => {
+    appGoes('background');
+    jest.setSystemTime(Date.now() + 10 * 60_000);
+    appGoes('active');
+  });
+  await type('Password', 'secret');
+  await press('Unlock');
+  await until('“beach.mp4”: The vault locked first.');
+  expect(gallery.has(ASSET)).toBe(true);
 });
 
 test('biometrics unlock once chosen, and give way to the password when enrolment changes', async () => {
