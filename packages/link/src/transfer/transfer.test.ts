@@ -87,6 +87,16 @@ describe('offers', () => {
     expect(host.outcomes()).toEqual(['declined', 'done']);
     expect([inbox.files.size, guest.inbox.files.size]).toEqual([1, 0]);
   });
+
+  test('a file with a purpose is no part of the summary, nor of Retry all', async () => {
+    const { host } = await world.pair();
+    const before = host.transfers.summary.get();
+    host.transfers.send(host.peer().id, [fileOf('song.mp3', 9)], { purpose: 'track' });
+    expect(host.transfers.summary.get()).toEqual(before);
+    await world.clock.pass(1000);
+    host.transfers.retryAll();
+    expect([host.outcomes(), host.transfers.summary.get()]).toEqual([['declined'], before]);
+  });
 });
 
 describe('names', () => {

@@ -102,11 +102,11 @@ export class TransferDesk implements Transfers {
   }
 
   retryAll(): void {
-    const wasUnwanted = (id: string): boolean => {
-      const error = this.get(id)?.error;
-      return error === 'cancelled' || error === 'declined';
+    const isWanted = (id: string): boolean => {
+      const { error, purpose } = this.get(id) ?? {};
+      return purpose === null && error !== 'cancelled' && error !== 'declined';
     };
-    this.retry(this.ids.get().filter((id) => !wasUnwanted(id)));
+    this.retry(this.ids.get().filter(isWanted));
   }
 
   forget(ids: readonly string[]): void {

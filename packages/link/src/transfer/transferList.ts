@@ -84,14 +84,14 @@ export class TransferList {
       location: null,
     };
     this.entries.set(id, { live, snapshot: null, noticedAt: 0 });
-    this.totals.offered++;
+    if (purpose === null) this.totals.offered++;
     return id;
   }
 
   remove(id: string): void {
     const transfer = this.get(id);
     if (!transfer) return;
-    this.totals[TALLY[transfer.state]]--;
+    if (transfer.purpose === null) this.totals[TALLY[transfer.state]]--;
     this.entries.delete(id);
     this.watchers.get(id)?.signal.emit();
   }
@@ -116,7 +116,7 @@ export class TransferList {
     const after: Transfer = Object.assign(entry.live, change);
     entry.snapshot = null;
     const phase = this.phase();
-    this.count(before, after);
+    if (after.purpose === null) this.count(before, after);
     const now = this.clock.now();
     const hasMoved = after.state !== before.state;
     if (hasMoved || after.error !== error || now - entry.noticedAt >= NOTICE_MS) {

@@ -37,6 +37,7 @@ export interface Offer {
   readonly transferIds: readonly string[];
 }
 
+/** Of the files that users send each other. One with a purpose is its live mode's affair. */
 export interface TransferSummary {
   /** Counts of files by state; `active` are queued or sending. */
   readonly offered: number;
@@ -77,7 +78,7 @@ export interface Transfers {
   canRetry(id: string): boolean;
   /** Works at either end, and carries on from what the receiver has stored. */
   retry(ids: readonly string[]): void;
-  /** Retries every failed file that nobody cancelled or declined. */
+  /** Retries each of the summary's failed files that nobody cancelled or declined. */
   retryAll(): void;
   /** Drops settled files from the list. */
   forget(ids: readonly string[]): void;
