@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -54,6 +55,19 @@ test('send delivers files and folders to host, and exits 0', async () => {
   host.child.kill('SIGTERM');
   expect((await host.exited).status).toBe(0);
   expect(fs.readdirSync(inbox).sort()).toEqual(['Act1_Scene2.txt', 'Trip']);
+});
+
+test('a folder sent again gains only what is new, and what cannot be read fails alone', async () => {
+  const folder = join(write('Album/a.jpg', 'first'), '..');
+  const host = await command.host(inbox);
+  await host.send(folder).exited;
+  write('Album/b.jpg', 'second');
+  // No user can list a folder whose path is longer than the system allows.
+  execFileSync('mkdir', ['-p', `${'x'.repeat(200)}/`.repeat(25)], { cwd: folder });
+  const sent = await host.send(folder).exited;
+  execFileSync('rm', ['-r', folder]);
+  expect(sent).toMatchObject({ status: 1, lines: [expect.stringContaining('2 of 3 files')] });
+  expect(fs.readdirSync(join(inbox, 'Album'))).toEqual(['a.jpg', 'b.jpg']);
 });
 
 test('wrong codes fail, and the fifth has the host print a new one', async () => {

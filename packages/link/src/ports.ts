@@ -66,7 +66,8 @@ export interface CipherKey {
 /** Native code: a JavaScript loop over every byte would cost Hermes 200 ms a MiB. */
 export interface Cipher {
   randomBytes(length: number): Uint8Array;
-  sha256(bytes: Uint8Array): Promise<Uint8Array>;
+  /** In lower-case hex. */
+  sha256(bytes: Uint8Array): Promise<string>;
   importKey(key: Uint8Array): Promise<CipherKey>;
 }
 
@@ -106,9 +107,16 @@ export interface Part {
   modifiedAt: number;
 }
 
+export interface FinishedFile extends Pick<FileSource, 'size' | 'read'> {
+  /** As `Inbox.finish` would give it. */
+  location: string;
+}
+
 export interface InboxEntry {
   name: string;
   isFolder: boolean;
+  /** Lets the link tell whether a file of this name has arrived before. */
+  open?(): Promise<FinishedFile>;
 }
 
 /** Where a finished file goes. Every name in it is already safe. */

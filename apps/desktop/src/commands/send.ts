@@ -1,5 +1,6 @@
 import { hostname } from 'node:os';
 import { createLink, sentenceFor, type Transfers, type TransferSummary } from '@toolkit/link';
+import type { FileErrorCode } from '@toolkit/link/errors';
 import { parseCode, parseEndpoint } from '@toolkit/link/invitation';
 import { selectFiles } from '../files/sources';
 import { nodePlatform } from '../platform';
@@ -19,6 +20,10 @@ export function progressBar(summary: TransferSummary): string {
   if (bytesPerSecond === 0) return amount;
   const seconds = Math.ceil((bytes - sent) / bytesPerSecond);
   return `${amount}, ${formatBytes(bytesPerSecond)}/s, ${seconds} s left`;
+}
+
+function printFailure(path: string, cause: FileErrorCode): void {
+  console.error(`Failed: ${printable(path)}. ${sentenceFor(cause)}`);
 }
 
 function allSettled({ summary }: Transfers): Promise<void> {
@@ -49,8 +54,9 @@ export async function run(args: string[]): Promise<number> {
   if (code === null) throw new UsageError('The code has six digits.');
   const endpoint = parseEndpoint(values.to);
   if (!mayDial(endpoint, values.lan)) throw new UsageError('Add --lan to reach another device.');
-  const { sources, skipped } = selectFiles(positionals);
+  const { sources, skipped, unreadable } = selectFiles(positionals);
   for (const path of skipped) console.error(`Skipped, as not a plain file: ${printable(path)}`);
+  for (const path of unreadable) printFailure(path, 'source-gone');
   if (sources.length === 0) throw new Error('There are no files to send.');
 
   const link = createLink({ platform: await nodePlatform(values.lan), deviceName: hostname });
@@ -67,14 +73,14 @@ export async function run(args: string[]): Promise<number> {
     const transfer = transfers.get(id);
     const path = sources[index]?.path ?? '';
     if (transfer?.state === 'done') verified++;
-    if (transfer?.error)
-      console.error(`Failed: ${printable(path)}. ${sentenceFor(transfer.error)}`);
+    if (transfer?.error) printFailure(path, transfer.error);
     else if (transfer && transfer.fileName !== path) {
       printLine(`Saved ${printable(path)} as ${transfer.fileName}`);
     }
   }
+  const total = ids.length + unreadable.length;
   printLine(
-    `${peer.status.get().name} verified ${verified} of ${ids.length} ${ids.length === 1 ? 'file' : 'files'}.`,
+    `${peer.status.get().name} verified ${verified} of ${total} ${total === 1 ? 'file' : 'files'}.`,
   );
-  return verified === ids.length ? 0 : 1;
+  return verified === total ? 0 : 1;
 }

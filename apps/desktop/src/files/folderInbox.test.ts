@@ -2,6 +2,7 @@ import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Shelf } from '@toolkit/link/transfer/shelf';
+import { nodeCipher } from '../platform/cipher';
 import { FolderInbox } from './folderInbox';
 
 let root: string;
@@ -14,11 +15,12 @@ afterEach(() => fs.rmSync(root, { recursive: true }));
 
 async function save(shelf: Shelf, path: string) {
   await inbox.writePart('key', 0, Buffer.from('theirs'));
-  return (await shelf.finish('key', path.split('/'), null)).savedAs;
+  const whole = { key: 'key', names: path.split('/'), size: 6, modifiedAt: null };
+  return (await shelf.finish({ ...whole, checksum: '', isOfBatch: true })).savedAs;
 }
 
 test('a file that appeared after the folder was listed is not overwritten', async () => {
-  const shelf = new Shelf(inbox);
+  const shelf = new Shelf(inbox, nodeCipher);
   await save(shelf, 'first');
   fs.writeFileSync(join(root, 'inbox/a.txt'), 'mine');
   expect(await save(shelf, 'a.txt')).toBe('a (1).txt');
@@ -27,7 +29,7 @@ test('a file that appeared after the folder was listed is not overwritten', asyn
 
 test('nothing is written through a symbolic link, or among the parts', async () => {
   fs.symlinkSync(root, join(root, 'inbox/out'));
-  const shelf = new Shelf(inbox);
+  const shelf = new Shelf(inbox, nodeCipher);
   expect(await save(shelf, 'out/x')).toBe('out (1)/x');
   expect(await save(shelf, '.Phone-Toolkit-Parts/x')).toBe('.Phone-Toolkit-Parts (1)/x');
   expect(fs.readdirSync(root)).toEqual(['inbox']);

@@ -1,6 +1,6 @@
 import * as fs from 'node:fs';
 import { join, resolve, sep } from 'node:path';
-import type { Destination, Inbox, InboxEntry, Part } from '@toolkit/link';
+import type { Destination, FinishedFile, Inbox, InboxEntry, Part } from '@toolkit/link';
 import { readAt, writeAt } from './io';
 
 const PARTS = '.phone-toolkit-parts';
@@ -10,6 +10,12 @@ const codeOf = (error: unknown): unknown =>
 
 const entriesOf = (path: string): fs.Dirent[] =>
   fs.existsSync(path) ? fs.readdirSync(path, { withFileTypes: true }) : [];
+
+const finishedFileAt = async (location: string): Promise<FinishedFile> => ({
+  location,
+  size: fs.statSync(location).size,
+  read: (offset, length) => readAt(location, offset, length),
+});
 
 /** Makes the folder only if the work misses it, which saves a system call for most files. */
 async function inFolder<T>(folder: string, work: () => T | Promise<T>): Promise<T> {
@@ -77,9 +83,11 @@ export class FolderInbox implements Inbox {
 
   /** A symbolic link and the parts' folder count as files, so nothing is written into them. */
   async list(folders: readonly string[]): Promise<InboxEntry[]> {
-    const entries = entriesOf(join(this.root, ...folders)).map((entry) => ({
+    const folder = join(this.root, ...folders);
+    const entries = entriesOf(folder).map((entry) => ({
       name: entry.name,
       isFolder: entry.isDirectory(),
+      open: entry.isFile() ? () => finishedFileAt(join(folder, entry.name)) : undefined,
     }));
     return folders.length > 0 ? entries : [...entries, { name: PARTS, isFolder: false }];
   }

@@ -14,21 +14,27 @@ const sourceAt = (file: string, path: string, stats: Stats): FileSource => ({
 
 export interface Selection {
   sources: FileSource[];
-  /** Paths inside folders that are not plain files. */
+  /** Links, special files and empty folders, which have no bytes to send. */
   skipped: string[];
+  unreadable: string[];
 }
 
 /** Inside a folder, symbolic links are not followed: they may loop, or lead to private files. */
 export function selectFiles(paths: readonly string[]): Selection {
-  const selection: Selection = { sources: [], skipped: [] };
+  const selection: Selection = { sources: [], skipped: [], unreadable: [] };
   const walk = (folder: string, prefix: string): void => {
     const entries = readdirSync(folder, { withFileTypes: true });
+    if (entries.length === 0) selection.skipped.push(folder);
     for (const entry of entries.sort((a, b) => (a.name < b.name ? -1 : 1))) {
       const file = join(folder, entry.name);
       const path = prefix + entry.name;
-      if (entry.isDirectory()) walk(file, `${path}/`);
-      else if (entry.isFile()) selection.sources.push(sourceAt(file, path, statSync(file)));
-      else selection.skipped.push(file);
+      try {
+        if (entry.isDirectory()) walk(file, `${path}/`);
+        else if (entry.isFile()) selection.sources.push(sourceAt(file, path, statSync(file)));
+        else selection.skipped.push(file);
+      } catch {
+        selection.unreadable.push(file);
+      }
     }
   };
   for (const given of paths) {

@@ -28,8 +28,8 @@ function joined(pieces: readonly Uint8Array[]): Uint8Array {
 export const nodeCipher: Cipher = {
   randomBytes,
   async sha256(bytes) {
-    if (bytes.length < THREADED_HASH_BYTES) return hash('sha256', bytes, 'buffer');
-    return new Uint8Array(await webcrypto.subtle.digest('SHA-256', bytes));
+    if (bytes.length < THREADED_HASH_BYTES) return hash('sha256', bytes);
+    return Buffer.from(await webcrypto.subtle.digest('SHA-256', bytes)).toString('hex');
   },
   async importKey(bytes) {
     const key = createSecretKey(bytes);

@@ -4,7 +4,7 @@ import type { Cipher } from '../ports';
 /** Uses no other thread, so virtual time never runs ahead of it. */
 export const testCipher: Cipher = {
   randomBytes,
-  sha256: async (bytes) => createHash('sha256').update(bytes).digest(),
+  sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
   importKey: async (key) => ({
     async seal(nonce, associated, plain) {
       const cipher = createCipheriv('aes-256-gcm', key, nonce).setAAD(associated);

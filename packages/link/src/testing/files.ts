@@ -56,7 +56,17 @@ export class MemoryInbox implements Inbox {
     return [...this.files.keys()]
       .filter((path) => path.startsWith(prefix))
       .map((path) => path.slice(prefix.length).split('/'))
-      .map((names) => ({ name: names[0]!, isFolder: names.length > 1 }));
+      .map((names) => ({
+        name: names[0]!,
+        isFolder: names.length > 1,
+        open: () => this.open(prefix + names[0]),
+      }));
+  }
+
+  private async open(path: string) {
+    const { bytes } = this.files.get(path)!;
+    const read = async (offset: number, length: number) => bytes.subarray(offset, offset + length);
+    return { location: `memory:${path}`, size: bytes.length, read };
   }
 
   async finish(key: string, { folders, name, modifiedAt }: Destination) {

@@ -1,4 +1,3 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
 import type { Cipher } from '../ports';
 import { CHUNK_BYTES } from '../wire/messages';
 
@@ -10,12 +9,9 @@ export const chunkCount = (size: number): number => Math.max(1, Math.ceil(size /
 export const chunkLength = (size: number, index: number): number =>
   Math.min(CHUNK_BYTES, size - index * CHUNK_BYTES);
 
-export const checksumOf = async (cipher: Cipher, bytes: Uint8Array): Promise<string> =>
-  bytesToHex(await cipher.sha256(bytes));
-
 /** The checksum of a file, or of its start: a hash over its chunks' checksums, written in hex. */
 export const checksumOfChunks = (cipher: Cipher, checksums: readonly string[]): Promise<string> =>
-  checksumOf(cipher, encoder.encode(checksums.join('')));
+  cipher.sha256(encoder.encode(checksums.join('')));
 
 /** The checksums of a file's first chunks. It stops short once they are no longer wanted. */
 export async function readChecksums(
@@ -27,7 +23,7 @@ export async function readChecksums(
   const checksums: string[] = [];
   while (checksums.length < count && isWanted()) {
     const bytes = await read(checksums.length * CHUNK_BYTES, CHUNK_BYTES);
-    checksums.push(await checksumOf(cipher, bytes));
+    checksums.push(await cipher.sha256(bytes));
   }
   return checksums;
 }

@@ -121,7 +121,7 @@ export class Delivery {
 
   private async claimParts(proposal: Proposal): Promise<void> {
     const { peer, list } = this.context;
-    const { shelf } = proposal;
+    const { shelf, files } = proposal;
     for (const file of this.stillIn(proposal)) {
       const key = await shelf.claim(file.resumeKey ?? file.id, {
         yieldPart: () => {
@@ -143,7 +143,8 @@ export class Delivery {
         owed: 0,
         isOver: false,
         onProgress: (sent, moved) => list.progress(file.id, sent, moved, this.meter),
-        onVerified: (checksum) => void (arrival.isOver || this.finish(file, arrival, checksum)),
+        onVerified: (checksum) =>
+          void (arrival.isOver || this.finish(file, arrival, checksum, files.length > 1)),
         onFailure: (cause) => void (arrival.isOver || this.fail([file], cause)),
       };
       file.arrival = arrival;
@@ -192,13 +193,20 @@ export class Delivery {
   }
 
   /** Runs beside further writes, since moving a large file may mean copying it. */
-  private async finish(file: Incoming, arrival: Arrival, checksum: string): Promise<void> {
+  private async finish(
+    file: Incoming,
+    arrival: Arrival,
+    checksum: string,
+    isOfBatch: boolean,
+  ): Promise<void> {
     const { list } = this.context;
     const { shelf, key } = arrival;
+    const { names, size, modifiedAt } = file;
     this.open.delete(file);
     file.isVerified = true;
     try {
-      const { savedAs, location } = await shelf.finish(key, file.names, file.modifiedAt);
+      const whole = { key, names, size, modifiedAt, checksum, isOfBatch };
+      const { savedAs, location } = await shelf.finish(whole);
       this.verifiedCount++;
       this.detach(file, arrival);
       shelf.release(key);

@@ -1,6 +1,6 @@
 import type { FileErrorCode } from '../errors';
 import { CHUNK_BYTES, type Payload, type SliceHead } from '../wire/messages';
-import { checksumOf, checksumOfChunks, chunkCount, chunkLength } from './chunks';
+import { checksumOfChunks, chunkCount, chunkLength } from './chunks';
 import { MAX_WINDOW_BYTES, SLICE_OVERHEAD_BYTES } from './flowWindow';
 import type { Shelf } from './shelf';
 import type { SideContext } from './side';
@@ -69,7 +69,7 @@ export class Intake {
     const isWanted = arrival && !this.isWhole(arrival);
     const chunk = isWanted ? this.assemble(arrival, head, slice) : null;
     // Hashing starts now, and runs beside the writing of earlier chunks.
-    const checksum = chunk && checksumOf(this.context.cipher, chunk).catch(() => '');
+    const checksum = chunk && this.context.cipher.sha256(chunk).catch(() => '');
     void this.afterWrites(async () => {
       if (isWanted && !arrival.isOver) {
         if (chunk) await this.write(arrival, head, chunk, await checksum);

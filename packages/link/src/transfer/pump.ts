@@ -2,7 +2,7 @@ import type { FileErrorCode } from '../errors';
 import type { Cipher, Clock, FileSource, FileStamp, Unsubscribe } from '../ports';
 import type { PairedPeer } from '../session/pairedPeer';
 import { CHUNK_BYTES, MAX_SLICES_PER_MESSAGE, type SliceHead } from '../wire/messages';
-import { checksumOf, checksumOfChunks, chunkCount, chunkLength } from './chunks';
+import { checksumOfChunks, chunkCount, chunkLength } from './chunks';
 import { FlowWindow, SLICE_OVERHEAD_BYTES } from './flowWindow';
 
 const ACK_TIMEOUT_MS = 15_000;
@@ -158,7 +158,7 @@ export class Pump {
     }
     if (!bytes) return 'source-gone';
     if (!isWhole) return 'source-changed';
-    return { bytes, checksum: await checksumOf(this.context.cipher, bytes) };
+    return { bytes, checksum: await this.context.cipher.sha256(bytes) };
   }
 
   private async sendChunk(loading: Loading): Promise<void> {

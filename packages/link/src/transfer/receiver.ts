@@ -1,7 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { safeFileName, safeRelativePath } from '../fileNames';
 import { CHUNK_BYTES, type Message, type Payload, type SliceHead } from '../wire/messages';
-import { checksumOf } from './chunks';
 import { Delivery, type Incoming, type Proposal } from './delivery';
 import type { Shelf } from './shelf';
 import { inPages, lookUp, MAX_WAITING_FILES } from './side';
@@ -169,7 +168,7 @@ export class Receiver implements Side {
     // Only a file of several chunks can be resumed, so only it needs a key that is found again.
     for (const file of proposal.files.filter(({ size }) => size > CHUNK_BYTES)) {
       const identity = utf8ToBytes(`${file.size}/${file.names.join('/')}`);
-      file.resumeKey = (await checksumOf(cipher, identity)).slice(0, 32);
+      file.resumeKey = (await cipher.sha256(identity)).slice(0, 32);
     }
     const offer = this.describe(`${peer.id}-${this.offerCount++}`, purpose, proposal);
     if (offer.transferIds.length === 0) return;

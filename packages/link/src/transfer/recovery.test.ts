@@ -132,11 +132,7 @@ test('5 GB resumes past 2³²', async () => {
       platform: { ...options.platform, cipher: { ...testCipher, sha256 } },
     }),
   );
-  const key = Buffer.from(await testCipher.sha256(Buffer.from(`${size}/big.iso`))).toString(
-    'hex',
-    0,
-    16,
-  );
+  const key = (await testCipher.sha256(Buffer.from(`${size}/big.iso`))).slice(0, 32);
   const writes: number[][] = [];
   const inbox = Object.assign(new MemoryInbox(), {
     listParts: async () => [{ key, size: stored + 1234, modifiedAt: Date.now() }],

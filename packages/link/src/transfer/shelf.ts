@@ -1,5 +1,6 @@
 import { foldFileName, numberedFileName } from '../fileNames';
-import type { Inbox, InboxEntry } from '../ports';
+import type { Cipher, Inbox, InboxEntry } from '../ports';
+import { checksumOfChunks, chunkCount, readChecksums } from './chunks';
 
 const ABANDONED_AFTER_MS = 3 * 24 * 60 * 60 * 1000;
 // An inbox that calls every name taken must not hold up the rest for ever.
@@ -9,6 +10,17 @@ const MAX_NAME_CLASHES = 100;
 export interface Holder {
   /** Gives the part up if its peer is away, since a restarted app comes back as a new peer. */
   yieldPart(): Promise<unknown> | undefined;
+}
+
+/** A part that is whole and verified. */
+interface Whole {
+  key: string;
+  names: readonly string[];
+  size: number;
+  modifiedAt: number | null;
+  checksum: string;
+  /** A batch that was cut short is sent again whole, and what had arrived must not be doubled. */
+  isOfBatch: boolean;
 }
 
 interface Folder {
@@ -25,7 +37,10 @@ export class Shelf {
   private readonly folders = new Map<string, Folder>();
   private finishing: Promise<unknown> = Promise.resolve();
 
-  constructor(readonly inbox: Inbox) {}
+  constructor(
+    readonly inbox: Inbox,
+    private readonly cipher: Cipher,
+  ) {}
 
   async sweep(): Promise<void> {
     for (const { key, modifiedAt } of await this.inbox.listParts()) {
@@ -65,19 +80,25 @@ export class Shelf {
   }
 
   /** Gives a part its final name, never that of anything already there. */
-  finish(
-    key: string,
-    names: readonly string[],
-    modifiedAt: number | null,
-  ): Promise<{ savedAs: string; location: string }> {
+  finish(whole: Whole): Promise<{ savedAs: string; location: string }> {
+    const { key, names, modifiedAt } = whole;
+    const wanted = names.at(-1) ?? '';
     const finished = this.finishing.then(async () => {
       const folders: string[] = [];
       for (const name of names.slice(0, -1)) {
         folders.push(this.pickName(await this.open(folders), name, true));
       }
       const folder = await this.open(folders);
+      const namesake = folder.entries.get(foldFileName(wanted));
+      if (whole.isOfBatch && namesake?.name === wanted && !namesake.isFolder) {
+        const location = await this.locateIfSame(namesake, whole).catch(() => null);
+        if (location !== null) {
+          await this.inbox.removePart(key);
+          return { savedAs: [...folders, wanted].join('/'), location };
+        }
+      }
       for (let clashes = 0; clashes < MAX_NAME_CLASHES; clashes++) {
-        const name = this.pickName(folder, names.at(-1) ?? '', false);
+        const name = this.pickName(folder, wanted, false);
         const location = await this.inbox.finish(key, { folders, name, modifiedAt });
         if (location !== null) return { savedAs: [...folders, name].join('/'), location };
       }
@@ -85,6 +106,15 @@ export class Shelf {
     });
     this.finishing = finished.catch(() => this.folders.clear());
     return finished;
+  }
+
+  private async locateIfSame(entry: InboxEntry, { size, checksum }: Whole): Promise<string | null> {
+    const file = await entry.open?.();
+    if (file?.size !== size) return null;
+    const read = (offset: number, length: number) =>
+      file.read(offset, Math.min(length, size - offset));
+    const checksums = await readChecksums(this.cipher, chunkCount(size), read, () => true);
+    return (await checksumOfChunks(this.cipher, checksums)) === checksum ? file.location : null;
   }
 
   private async open(folders: readonly string[]): Promise<Folder> {

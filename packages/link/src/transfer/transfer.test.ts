@@ -125,6 +125,26 @@ describe('names', () => {
     expect(host.inbox.files.get('notes')!.bytes.toString()).toBe('mine');
   });
 
+  test('a batch sent again doubles nothing that had arrived, and replaces nothing that differs', async () => {
+    const { host, guest } = await world.pair();
+    const arrived = [fileOf('Trip/film.mp4', 2 * MIB + 1), fileOf('Trip/empty', 0)];
+    const [draft, edited] = [fileOf('Trip/plan.txt', 20), fileOf('Trip/plan.txt', 20)];
+    guest.send(...arrived, draft);
+    await world.settled(host, guest);
+    guest.send(...arrived, edited, fileOf('Trip/new.txt', 5));
+    await world.settled(host, guest);
+    expect(guest.outcomes()).toEqual(Array(7).fill('done'));
+    expect([...host.inbox.files.keys()].map((path) => path.slice(5))).toEqual([
+      'film.mp4',
+      'empty',
+      'plan.txt',
+      'plan (1).txt',
+      'new.txt',
+    ]);
+    expect(host.list()[3]!.location).toBe('memory:Trip/film.mp4');
+    expect([host.inbox.holds('Trip/plan.txt', draft), host.inbox.parts.size]).toEqual([true, 0]);
+  });
+
   test('a path that leads outside the inbox fails alone', async () => {
     const { host, guest } = await world.pair();
     const paths = ['../x', '/etc/x', 'D:\\x', '', 'a/../../x', 'x'.repeat(5000)];

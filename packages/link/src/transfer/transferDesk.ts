@@ -138,7 +138,7 @@ export class TransferDesk implements Transfers {
   private shelfOf(inbox: Inbox): Shelf {
     const known = this.shelves.get(inbox);
     if (known) return known;
-    const shelf = new Shelf(inbox);
+    const shelf = new Shelf(inbox, this.options.cipher);
     this.shelves.set(inbox, shelf);
     shelf.sweep().catch(() => {});
     return shelf;

@@ -1,4 +1,4 @@
-import { concatBytes } from '@noble/hashes/utils.js';
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import type { Cipher } from '@toolkit/link';
 import {
   aesDecryptAsync,
@@ -16,7 +16,9 @@ export const cipher: Cipher = {
   // getRandomBytes may fall back to Math.random in development.
   randomBytes: (length) => getRandomValues(new Uint8Array(length)),
   sha256: async (bytes) =>
-    new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>)),
+    bytesToHex(
+      new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>)),
+    ),
   async importKey(bytes) {
     const key = await AESEncryptionKey.import(bytes);
     return {

@@ -1,4 +1,5 @@
 import { files } from '@/device/files';
+import { entryAt } from './entry';
 import type { Location, Shelf } from './types';
 
 const PREFIX = 'store:';
@@ -10,7 +11,13 @@ export function privatePathOf(location: Location): string | null {
 
 /** In a browser, and on Android until a folder is chosen. */
 export const privateShelf: Shelf = {
-  list: (folders) => files.list(['received', ...folders].join('/')),
+  async list(folders) {
+    const folder = ['received', ...folders].join('/');
+    return (await files.list(folder)).map((entry) => {
+      const path = `${folder}/${entry.name}`;
+      return entryAt(PREFIX + path, entry, () => files.open(path));
+    });
+  },
   async place(path, { folders, name }) {
     const target = ['received', ...folders, name].join('/');
     if ((await files.size(target)) !== null) return null;

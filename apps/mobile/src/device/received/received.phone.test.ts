@@ -61,6 +61,16 @@ test('a photo that the gallery refuses is kept, and nothing is overwritten', asy
   expect(await textAt(location, 'odd.webp')).toBe('first');
 });
 
+test('a finished file opens from its folder’s list, at the place that it was given', async () => {
+  const location = await arrive('notes.txt', { folders: ['Work'] });
+  const [entry] = await receivedFiles.shelf(null).list(['Work']);
+  const file = await entry.open();
+  expect([file.location, new TextDecoder().decode(await file.read(0, file.size))]).toEqual([
+    location,
+    'notes.txt',
+  ]);
+});
+
 onIos(
   'other files show in Files, private ones do not, and the stored place is relative',
   async () => {

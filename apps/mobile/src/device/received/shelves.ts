@@ -2,20 +2,24 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Asset } from 'expo-media-library';
 import { files } from '../files';
 import { isGalleryType, mimeTypeOf } from '../files/names';
-import { fileUnder, nativeFile, uriUnder } from '../files/native';
+import { fileUnder, nativeFile, sourceAt, uriUnder } from '../files/native';
 import { hardware } from '../hardware';
 import { newId } from '../ids';
 import { permissions } from '../permissions';
+import { entryAt } from './entry';
 import type { Shelf } from './types';
 
 /** The app's folder in the iOS Files app. */
 export const documentsShelf: Shelf = {
   async list(folders) {
     const folder = new Directory(uriUnder(Paths.document, folders.join('/')));
-    return (folder.exists ? folder.list() : []).map((entry) => ({
-      name: entry.name,
-      isFolder: entry instanceof Directory,
-    }));
+    return (folder.exists ? folder.list() : []).map((entry) =>
+      entryAt(
+        `documents:${[...folders, entry.name].join('/')}`,
+        { name: entry.name, isFolder: entry instanceof Directory },
+        () => sourceAt(entry.uri),
+      ),
+    );
   },
   async place(path, { folders, name }) {
     const relative = [...folders, name].join('/');
@@ -61,7 +65,7 @@ export function chosenFolderShelf(rootUri: string): Shelf {
         for (const left of entries.filter(({ name }) => DRAFT.test(name)))
           new File(left.uri).delete();
       }
-      return entries;
+      return entries.map((entry) => entryAt(entry.uri, entry, () => sourceAt(entry.uri)));
     },
     async place(path, { folders, name }) {
       const folder = (await folderUri(folders, true)) ?? rootUri;

@@ -1,4 +1,4 @@
-import { concatBytes } from '@noble/hashes/utils.js';
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import type { Cipher } from '@toolkit/link';
 
 const TAG_BYTES = 16;
@@ -27,7 +27,8 @@ const gcm = (nonce: Uint8Array, associated: Uint8Array): AesGcmParams => ({
 
 export const cipher: Cipher = {
   randomBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),
-  sha256: async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', unshared(bytes))),
+  sha256: async (bytes) =>
+    bytesToHex(new Uint8Array(await crypto.subtle.digest('SHA-256', unshared(bytes)))),
   async importKey(bytes) {
     const { subtle } = crypto;
     const key = await subtle.importKey('raw', unshared(bytes), 'AES-GCM', false, [

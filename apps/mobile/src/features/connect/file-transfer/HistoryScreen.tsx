@@ -16,8 +16,17 @@ import { EmptyState } from '@/ui/states';
 import { fileIcon } from './fileIcon';
 import { showFileMenu } from './fileMenu';
 
-async function forget(title: string, entries: readonly PastTransfer[]): Promise<void> {
-  const onlyHere = entries.flatMap(({ location }) => (location && privatePathOf(location)) ?? []);
+async function forget(
+  title: string,
+  entries: readonly PastTransfer[],
+  staying: readonly PastTransfer[] = [],
+): Promise<void> {
+  // A file that was sent twice is stored once, and stays until its last entry goes.
+  const locations = new Set(entries.map(({ location }) => location));
+  for (const { location } of staying) locations.delete(location);
+  const onlyHere = [...locations].flatMap(
+    (location) => (location && privatePathOf(location)) ?? [],
+  );
   const message =
     onlyHere.length > 0
       ? `This deletes ${counted(onlyHere.length, 'received file')} that only this app holds. Save what you want to keep first.`
@@ -27,12 +36,17 @@ async function forget(title: string, entries: readonly PastTransfer[]): Promise<
   await transferHistory.remove(...entries.map(({ id }) => id));
 }
 
-function showEntry(entry: PastTransfer): Promise<void> {
+function showEntry(entry: PastTransfer, all: readonly PastTransfer[]): Promise<void> {
   return showFileMenu(entry, {
     label: 'Remove from history',
     icon: 'trash-outline',
     danger: true,
-    run: () => forget('Remove from history?', [entry]),
+    run: () =>
+      forget(
+        'Remove from history?',
+        [entry],
+        all.filter(({ id }) => id !== entry.id),
+      ),
   });
 }
 
@@ -68,7 +82,7 @@ export default function HistoryScreen(): ReactElement {
             icon={fileIcon(entry.fileName)}
             title={entry.fileName}
             subtitle={`${formatBytes(entry.bytes)} ${entry.direction === 'incoming' ? 'from' : 'to'} ${entry.peerName} · ${formatMoment(entry.at)}`}
-            onPress={() => showEntry(entry)}
+            onPress={() => showEntry(entry, history.records)}
           />
         )}
       />

@@ -1,4 +1,4 @@
-import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
+import { concatBytes } from '@noble/hashes/utils.js';
 import type { CipherKey } from '@toolkit/link';
 import * as v from 'valibot';
 import { UserError } from '@/core/errors';
@@ -99,7 +99,7 @@ export class Container {
   /** Reads the file back, and the source again, and throws unless they hold the same bytes. */
   async verify(source: FileSource, step: Step): Promise<void> {
     const digest = async (bytes: Promise<Uint8Array>): Promise<string> =>
-      bytesToHex(await secrets.cipher.sha256(await bytes));
+      secrets.cipher.sha256(await bytes);
     const count = chunkCount(this.item);
     const compare = async (index: number): Promise<void> => {
       // A byte more at the end shows up a source that is longer than it claimed.
