@@ -106,10 +106,12 @@ export class Follower {
   }
 
   private look(timeline: Timeline, errors: number[], hasJustStarted = false): void {
+    // Read first, since on Android it waits for the main thread.
+    const heardMs = this.player.position() * 1000;
     const target = positionAt(timeline, this.hostNow() ?? 0);
     if (target >= this.player.duration() * 1000) return;
     // Paused from a headset. Once it resumes, it is far enough out to be restarted.
-    const seen = this.player.playing ? [...errors, this.player.position() * 1000 - target] : [];
+    const seen = this.player.playing ? [...errors, heardMs - target] : [];
     const aheadMs = clearError(seen);
     if (aheadMs === null) {
       const [kept, isStill] = [seen.slice(1 - MOST_LOOKS), hasJustStarted && this.player.playing];

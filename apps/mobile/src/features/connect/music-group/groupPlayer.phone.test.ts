@@ -1,6 +1,7 @@
 import { audioApi, phoneAudio } from '@/testing/audio';
 import { gather } from '@/testing/meetings';
-import { memorySource } from '@/testing/memory/files';
+import { files, memorySource } from '@/testing/memory/files';
+import { silentMp3 } from '@/testing/mp3';
 import { MusicGuest } from './musicGuest';
 import { MusicHost } from './musicHost';
 
@@ -48,6 +49,21 @@ test('the track stops going to a guest who leaves, and goes to one who came back
   await clock.pass(12_000);
   expect(guest.player.state.get().trackState).toBe('ready');
   expect(phone.outcomes()).toEqual(['cancelled', 'done', 'done']);
+});
+
+test('an MP3 plays from an exact copy, which goes with its track', async () => {
+  const { host: phone, clock, settle } = await gather('Ann');
+  const meeting = phone.open('music-group');
+  const host = new MusicHost(meeting, clock);
+  const choose = (title) => host.choose(memorySource('song.mp3', silentMp3(2)), title);
+  const copies = async () => (await files.list('tmp')).filter(({ name }) => name.endsWith('.mp3'));
+  await Promise.all([choose('First'), choose('Second')]);
+  await settle();
+  expect(host.player.state.get()).toMatchObject({ title: 'Second', trackState: 'ready' });
+  expect(await copies()).toHaveLength(1);
+  meeting.end();
+  await settle();
+  expect(await copies()).toEqual([]);
 });
 
 test('a seek keeps the session, and a player that the system starts is held to the group', async () => {

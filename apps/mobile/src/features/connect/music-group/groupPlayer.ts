@@ -1,14 +1,18 @@
 import type { Clock, LivePayload } from '@toolkit/link';
 import * as v from 'valibot';
-import { messageOf } from '@/core/errors';
+import { isDiskFull, messageOf } from '@/core/errors';
 import { openLockScreen } from '@/device/audio/lockScreen';
 import type { LockScreen } from '@/device/audio/lockScreen/types';
 import { FilePlayer } from '@/device/audio/player';
 import { LOSS_MESSAGES } from '@/device/audio/session';
+import { files } from '@/device/files';
 import type { FileSource } from '@/device/files/types';
+import { newId } from '@/device/ids';
+import { report } from '@/device/report';
 import { definePreference } from '@/records/preferences';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { Shown } from '../kit/live/observed';
+import { copyAtConstantBitrate } from './constantBitrate';
 import { Follower, positionAt, type Timeline } from './follower';
 import { shareHostClock } from './hostClock';
 
@@ -32,6 +36,8 @@ interface GroupPlayerState {
 /** By then every phone has paused, whatever its speaker's delay. */
 const PAUSED_WITHIN_MS = 500;
 
+const UNPLAYABLE = 'This track cannot be played here. It may be damaged.';
+
 export const AT_START: Timeline = { ms: 0, at: 0, playing: false };
 
 /** This phone's own sound, the same on host and guest: one track, held to the shared timeline. */
@@ -47,6 +53,7 @@ export class GroupPlayer {
   private readonly player: FilePlayer;
   private readonly follower: Follower;
   private lockScreen?: LockScreen;
+  private dropCopy?: () => void;
 
   constructor(meeting: Meeting, clock: Clock) {
     this.hostNow = shareHostClock(meeting, clock);
@@ -79,7 +86,8 @@ export class GroupPlayer {
     this.follower.stop();
     this.player.close();
     this.lockScreen?.close();
-    this.lockScreen = undefined;
+    this.dropCopy?.();
+    this.lockScreen = this.dropCopy = undefined;
     this.state.set({
       title,
       trackState: 'loading',
@@ -91,10 +99,19 @@ export class GroupPlayer {
 
   /** False if it cannot play, or if another track has overtaken it. */
   async load(file: FileSource): Promise<boolean> {
-    const loaded = await this.player
-      .load(file)
-      .catch(() => this.fail('unplayable', 'This track cannot be played here. It may be damaged.'));
-    if (!loaded) return false;
+    const [path, dropped] = [`tmp/${newId()}.mp3`, new AbortController()];
+    const loading = copyAtConstantBitrate(file, path, dropped.signal)
+      .then((isCopied) => (isCopied ? files.open(path) : file))
+      .then((exact) => !dropped.signal.aborted && this.player.load(exact))
+      .catch((error: unknown) => {
+        if (!dropped.signal.aborted)
+          this.fail('unplayable', isDiskFull(error) ? messageOf(error) : UNPLAYABLE);
+      });
+    this.dropCopy = () => {
+      dropped.abort();
+      loading.then(() => files.remove(path)).catch(report);
+    };
+    if (!(await loading) || dropped.signal.aborted) return false;
     this.state.set({ durationMs: this.player.duration() * 1000 });
     this.rejoin();
     return true;
