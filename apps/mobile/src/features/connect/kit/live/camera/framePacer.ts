@@ -1,3 +1,4 @@
+import { clamp } from '@/core/numbers/format';
 import type { JpegOrder } from '@/device/images/types';
 
 export const FRAME_SIDE = 640;
@@ -18,9 +19,18 @@ const STEPS: JpegOrder[] = [
 const MOST_IN_FLIGHT = 2;
 const SLOW_MS = 115;
 const QUICK_MS = 75;
-const QUICK_FRAMES_TO_RISE = 30;
+/** A hiccup of the Wi-Fi delays only the frames in flight, and smaller ones would not help. */
+const FRAMES_TO_FALL = MOST_IN_FLIGHT + 1;
+const FRAMES_TO_RISE = 30;
 /** A frame that is unanswered for this long was lost with its connection. */
 const LOST_MS = 3000;
+
+function stepsDown(tripsMs: number[]): number {
+  if (tripsMs.length < FRAMES_TO_FALL) return 0;
+  const latelyMs = Math.min(...tripsMs.slice(-FRAMES_TO_FALL));
+  if (latelyMs > SLOW_MS) return Math.ceil(Math.log(SLOW_MS / latelyMs) / Math.log(0.75));
+  return tripsMs.filter((ms) => ms < QUICK_MS).length >= FRAMES_TO_RISE * 0.8 ? -1 : 0;
+}
 
 /** Lets a frame go only when the viewer has shown the earlier ones, and fits its size to the link. */
 export class FramePacer {
@@ -28,7 +38,7 @@ export class FramePacer {
   private sequence = 0;
   private step = 1;
   private firstOfStep = 0;
-  private quickFrames = 0;
+  private tripsMs: number[] = [];
 
   order(): JpegOrder {
     return STEPS[this.step] ?? { side: FRAME_SIDE, quality: 0.5 };
@@ -50,11 +60,11 @@ export class FramePacer {
     for (const earlier of this.sentAt.keys()) if (earlier <= sequence) this.sentAt.delete(earlier);
     // Frames from before the last change say nothing of the present step.
     if (sequence < this.firstOfStep) return;
-    this.quickFrames = took < QUICK_MS ? this.quickFrames + 1 : 0;
-    const change = took > SLOW_MS ? 1 : this.quickFrames >= QUICK_FRAMES_TO_RISE ? -1 : 0;
-    if (change === 0 || !STEPS[this.step + change]) return;
-    this.step += change;
+    this.tripsMs = [...this.tripsMs.slice(1 - FRAMES_TO_RISE), took];
+    const step = clamp(this.step + stepsDown(this.tripsMs), 0, STEPS.length - 1);
+    if (step === this.step) return;
+    this.step = step;
     this.firstOfStep = this.sequence + 1;
-    this.quickFrames = 0;
+    this.tripsMs = [];
   }
 }

@@ -76,3 +76,9 @@ test('frames wait for the viewer, shrink on a slow link and grow on a quick one'
   run(400, 30);
   expect(pacer.order().quality).toBeGreaterThanOrEqual(first.quality);
 });
+
+test('Wi-Fi that hiccups each second costs no quality', () => {
+  const pacer = new FramePacer();
+  for (let frame = 0; frame < 300; frame++) pacer.shown(pacer.sent(0), frame % 25 < 2 ? 250 : 40);
+  expect(pacer.order()).toEqual({ side: 640, quality: 0.75 });
+});
