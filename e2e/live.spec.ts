@@ -138,6 +138,9 @@ test('Wi-Fi call: it rings, both are heard, mute is silent, and hanging up frees
   await button(callee.page, 'Back').click();
   await expect(text(callee.page, 'Wi-Fi call in progress')).toBeVisible();
   await shoot(callee.page, 'call-bar');
+  await openFromHub(callee.page, 'Walkie-talkie');
+  await expect(text(callee.page, /only one live mode/)).toBeVisible();
+  await button(callee.page, 'Cancel').click();
   await button(callee.page, 'Stop').click();
   await expect(text(caller.page, /hung up\./)).toBeVisible();
   for (const { page } of [caller, callee]) await expect.poll(() => liveTracks(page)).toBe(0);

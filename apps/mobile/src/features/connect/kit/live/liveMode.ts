@@ -18,7 +18,7 @@ import { linkAtom, useSession } from '@/runtime/connection/state';
 import { hasCapability } from '@/runtime/capabilities';
 import { ensurePermission } from '@/runtime/permissions';
 import { UserError } from '@/core/errors';
-import { askToChoose } from '@/ui/dialogs';
+import { askToChoose, askToConfirm } from '@/ui/dialogs';
 import { attempt, notify } from '@/ui/notices';
 import { useActive } from '@/ui/useActive';
 
@@ -57,8 +57,22 @@ async function whomToInvite(mode: Mode): Promise<string[]> {
   return (await askToChoose({ title: 'Which phone?', options })) ?? [];
 }
 
+/** The bar's words for the mode that this phone is in. */
+let presentMode: string | undefined;
+
+const mayEndPresentMode = async (): Promise<boolean> =>
+  presentMode === undefined ||
+  askToConfirm({
+    title: presentMode,
+    message: 'A phone can be in only one live mode at a time.',
+    confirm: 'End it',
+    danger: true,
+  });
+
 /** Holds the link's small slices, the display and the bar for as long as the meeting lasts. */
 function holdFor<Engine>(meeting: Meeting, { mode, activity, runsOn }: LiveMode<Engine>): void {
+  presentMode = activity.label;
+  meeting.onEnd(() => (presentMode = undefined));
   meeting.onEnd(beginActivity({ ...activity, tool: mode, stop: () => meeting.end() }));
   // Without it Android pauses timers in the background, and a lost link would never close the line.
   if (runsOn || inputOf(meeting.seat) === 'microphone') meeting.onEnd(keepRunning());
@@ -90,7 +104,8 @@ async function begin<Engine>(
     throw new UserError(`${invite.peerName} is no longer waiting.`);
   const peerIds =
     invite && !isGroupMode(seat.mode) ? [invite.peerId] : await whomToInvite(seat.mode);
-  if (peerIds.length === 0 || !screensOpen.has(seat.mode)) return;
+  if (peerIds.length === 0 || !(invite ?? (await mayEndPresentMode()))) return;
+  if (!screensOpen.has(seat.mode)) return;
   desk?.open(seat, peerIds, (meeting) => {
     holdFor(meeting, liveMode);
     tellEndElsewhere(meeting);
