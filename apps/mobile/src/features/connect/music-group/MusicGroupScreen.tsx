@@ -8,7 +8,7 @@ import { Row } from '@/ui/Row';
 import { Hint } from '@/ui/states';
 import { useObserved } from '@/ui/useObserved';
 import { GatherButton, InviteTheRest } from '../kit/live/gathering';
-import { InUse } from '../kit/live/InUse';
+import { InUse, useAway } from '../kit/live/InUse';
 import { defineLiveMode, type Live } from '../kit/live/liveMode';
 import { isUnderWay, Lobby, memberNames } from '../kit/live/Lobby';
 import { chooseTrack } from './chooseTrack';
@@ -25,7 +25,8 @@ const useMusicGroup = defineLiveMode({
   runsOn: true,
 });
 
-const GUEST_STATES: Record<TrackState, string> = {
+const GUEST_STATES: Record<TrackState | 'joined', string> = {
+  joined: 'Joined',
   loading: 'Getting the track…',
   ready: 'In step',
   unplayable: 'Cannot play this track',
@@ -42,6 +43,7 @@ function HostView({
 }): ReactElement {
   const { durationMs, timeline } = useObserved(host.player.state);
   const guests = useObserved(host.guests);
+  const away = useAway(meeting);
 
   async function choose(): Promise<void> {
     const track = await chooseTrack();
@@ -82,7 +84,9 @@ function HostView({
               key={id}
               icon="phone-portrait-outline"
               title={name}
-              subtitle={guests[id] ? GUEST_STATES[guests[id]] : 'Joined'}
+              subtitle={
+                away.includes(name) ? 'Reconnecting…' : GUEST_STATES[guests[id] ?? 'joined']
+              }
             />
           ))}
           {state.awaited.map((name, index) => (

@@ -44,7 +44,13 @@ test('every frame keeps its sound, and lies where its time says', async () => {
   const seekTable = Buffer.alloc(417);
   seekTable.set([0xff, 0xfb, 0x90]);
   seekTable.write('Xing', HEAD);
-  const tagged = [silentMp3(0, 'Title'), Buffer.alloc(9), seekTable, bytes, Buffer.alloc(128, 'TAG')];
+  const tagged = [
+    silentMp3(0, 'Title'),
+    Buffer.alloc(9),
+    seekTable,
+    bytes,
+    Buffer.alloc(128, 'TAG'),
+  ];
   const copy = await copyOf(Buffer.concat(tagged));
 
   const start = Math.floor(lengthAt(40));

@@ -39,7 +39,11 @@ function infoFrame(header: number, frames: number, fileBytes: number): Uint8Arra
  * report the position that was asked for. This writes the same sound to `path` in frames of one
  * length, with no decoding. False if it is stopped, or the file is no MP3.
  */
-export async function copyAtConstantBitrate(file: FileSource, path: string, signal: AbortSignal): Promise<boolean> {
+export async function copyAtConstantBitrate(
+  file: FileSource,
+  path: string,
+  signal: AbortSignal,
+): Promise<boolean> {
   const reservoir = new Uint8Array(MOST_BORROWED + LONGEST_FRAME);
   let [infoHeader, count, written, due] = [0, 0, 0, 0];
 

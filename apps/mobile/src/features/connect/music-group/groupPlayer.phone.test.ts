@@ -22,7 +22,7 @@ async function sendingTrack() {
   await host.choose(memorySource('song.mp3', new Uint8Array(400e3)), 'Song');
   await clock.pass(500);
   const inStep = () => clock.until(() => Object.values(host.guests.get())[0] === 'ready');
-  return { world, phone, clock, join, meeting, guest, inStep };
+  return { world, phone, host, clock, join, meeting, guest, inStep };
 }
 
 test('a guest whose track did not arrive can ask for it again', async () => {
@@ -92,4 +92,15 @@ test('a seek keeps the session, and a player that the system starts is held to t
   await clock.pass(500);
   expect([host.player.state.get().trackState, native.playing]).toEqual(['ready', true]);
   expect(native.currentTime).toBeGreaterThan(30);
+});
+
+test('a guest who joins while the host is silenced is told so', async () => {
+  const { host, join, inStep, clock } = await sendingTrack();
+  await inStep();
+  host.play();
+  await clock.pass(1000);
+  phoneAudio.ring();
+  const { guest } = join();
+  await clock.pass(500);
+  expect(guest.host.get().trackState).toBe('silenced');
 });

@@ -37,12 +37,12 @@ export class MusicHost {
       if (state === 'loading') this.sendTrack(peer);
     });
     meeting.onEnd(() => this.dropTrack());
-    meeting.onEnd(
-      this.player.state.subscribe(() => {
-        const state = this.player.state.get().trackState;
-        meeting.send('track-state', { fileName: this.track?.fileName ?? '', state });
-      }),
-    );
+    const tellOwnState = (): void => {
+      const state = this.player.state.get().trackState;
+      meeting.send('track-state', { fileName: this.track?.fileName ?? '', state });
+    };
+    meeting.onSync(tellOwnState);
+    meeting.onEnd(this.player.state.subscribe(tellOwnState));
     meeting.onEnd(
       meeting.state.subscribe(() => {
         for (const [peerId, ids] of this.track?.transfers ?? [])
