@@ -38,7 +38,7 @@ export const nativeVoice = nativeModule({
   tearDown: jest.fn(),
   toggleRecording: jest.fn((on) => on),
   playPCMData: jest.fn(),
-  setSpeaker: jest.fn(),
+  setRoute: jest.fn(),
   setQueueLimit: jest.fn(),
   queuedSamples: jest.fn(() => 0),
 });

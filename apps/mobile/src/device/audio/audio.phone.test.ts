@@ -21,7 +21,7 @@ const measure = (onLost = jest.fn()) =>
 const call = (options = {}) =>
   openVoice({
     maxQueuedMs: 100,
-    speaker: false,
+    route: 'earpiece',
     onFrame: jest.fn(),
     onLost: jest.fn(),
     ...options,
@@ -87,6 +87,9 @@ test('the voice line gives whole frames only while its microphone is on', async 
   expect(nativeVoice.setQueueLimit).toHaveBeenLastCalledWith(1600);
   nativeVoice.queuedSamples.mockReturnValueOnce(640);
   expect(line.queuedMs()).toBe(40);
+
+  line.setRoute('speaker');
+  expect(nativeVoice.setRoute.mock.calls.slice(-2)).toEqual([['earpiece'], ['speaker']]);
 
   nativeVoice.tearDown.mockClear();
   phoneAudio.ring();

@@ -3,7 +3,7 @@ import { UserError } from '@/core/errors';
 import { listenInBackground, waitForMicrophone } from '../microphone/capture';
 import { MICROPHONE_BUSY } from '../microphone/types';
 import { holdAudio } from '../session';
-import { VOICE_FRAME, VOICE_RATE, type OpenVoice } from './types';
+import { VOICE_FRAME, VOICE_RATE, type OpenVoice, type VoiceRoute } from './types';
 
 /** expo-two-way-audio's native module, with the three functions that our patch adds last. */
 interface TwoWayAudio {
@@ -15,7 +15,7 @@ interface TwoWayAudio {
     (name: 'onMicrophoneData', run: (event: { data: Uint8Array }) => void): { remove: () => void };
     (name: 'onAudioInterruption', run: (event: { data: string }) => void): { remove: () => void };
   };
-  setSpeaker: (on: boolean) => void;
+  setRoute: (route: VoiceRoute) => void;
   setQueueLimit: (samples: number) => void;
   queuedSamples: () => number;
 }
@@ -39,14 +39,14 @@ function frameCutter(
   };
 }
 
-export const openVoice: OpenVoice = ({ onFrame, maxQueuedMs, speaker, onLost }) =>
+export const openVoice: OpenVoice = ({ onFrame, maxQueuedMs, route, onLost }) =>
   holdAudio('voice', onLost, async (defer, lose) => {
     const native = requireNativeModule<TwoWayAudio>('ExpoTwoWayAudio');
     await waitForMicrophone(defer);
     if (!(await native.initialize())) throw new UserError(MICROPHONE_BUSY);
     defer(() => native.tearDown());
     native.setQueueLimit(Math.round((maxQueuedMs * VOICE_RATE) / 1000));
-    native.setSpeaker(speaker);
+    native.setRoute(route);
 
     let cut: ((bytes: Uint8Array) => void) | undefined;
     let open = true;
@@ -81,6 +81,6 @@ export const openVoice: OpenVoice = ({ onFrame, maxQueuedMs, speaker, onLost }) 
       },
       play: (samples) => open && native.playPCMData(new Uint8Array(samples.slice().buffer)),
       queuedMs: () => (native.queuedSamples() * 1000) / VOICE_RATE,
-      setSpeaker: (on) => open && native.setSpeaker(on),
+      setRoute: (next) => open && native.setRoute(next),
     };
   });

@@ -49,6 +49,6 @@ export const openVoice: OpenVoice = ({ onFrame, maxQueuedMs, onLost }) =>
         queue.port.postMessage(samples.slice());
       },
       queuedMs: () => (Math.min(limit, sent - played) * 1000) / VOICE_RATE,
-      setSpeaker: null,
+      setRoute: null,
     };
   });

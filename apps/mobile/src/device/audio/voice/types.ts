@@ -4,13 +4,16 @@ export const VOICE_RATE = 16_000;
 /** Samples in each frame from the microphone: 20 ms. */
 export const VOICE_FRAME = 320;
 
+/** `handsFree` is the loudspeaker too, but like the earpiece it gives way to a headset. */
+export type VoiceRoute = 'earpiece' | 'handsFree' | 'speaker';
+
 export interface VoiceOptions {
   /** Mono frames of `VOICE_FRAME` samples, while the microphone is on. The listener may keep them. */
   onFrame: (samples: Int16Array<ArrayBuffer>) => void;
   /** Past this much waiting output, the oldest is dropped. */
   maxQueuedMs: number;
-  /** The loudspeaker, or else the earpiece. A headset is preferred to the earpiece. */
-  speaker: boolean;
+  /** While the earpiece is in use, the screen goes dark at the ear. */
+  route: VoiceRoute;
   /** The line is already closed by then. */
   onLost: (reason: AudioLoss) => void;
 }
@@ -23,7 +26,7 @@ export interface VoiceLine {
   /** How much of what was given to `play` is still waiting. */
   queuedMs: () => number;
   /** Null in a browser, which has one output. */
-  setSpeaker: ((on: boolean) => void) | null;
+  setRoute: ((route: VoiceRoute) => void) | null;
   close: () => Promise<void>;
 }
 

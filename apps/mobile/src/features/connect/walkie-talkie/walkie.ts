@@ -35,9 +35,14 @@ export class Walkie {
     private readonly clock: Clock,
     private readonly ownName: string,
   ) {
-    this.channel = new VoiceChannel(meeting, open, { speaker: true, onFrame: this.onFrame }, () => {
-      void this.channel.setMicrophone(this.inView).then(() => this.state.set({ ready: true }));
-    });
+    this.channel = new VoiceChannel(
+      meeting,
+      open,
+      { route: 'handsFree', onFrame: this.onFrame },
+      () => {
+        void this.channel.setMicrophone(this.inView).then(() => this.state.set({ ready: true }));
+      },
+    );
     meeting.on('ptt-audio', this.hear);
     meeting.onEnd(() => this.floor?.cancelTimeout());
   }

@@ -29,10 +29,10 @@ export class Call {
     this.channel = new VoiceChannel(
       meeting,
       open,
-      { speaker: false, onFrame: this.transmit },
+      { route: 'earpiece', onFrame: this.transmit },
       (line) => {
         this.line = line;
-        this.state.set({ startedAt: Date.now(), speaker: line.setSpeaker ? false : null });
+        this.state.set({ startedAt: Date.now(), speaker: line.setRoute ? false : null });
         void this.channel.setMicrophone(!this.state.get().muted);
       },
     );
@@ -48,7 +48,7 @@ export class Call {
   }
 
   setSpeaker(speaker: boolean): void {
-    this.line?.setSpeaker?.(speaker);
+    this.line?.setRoute?.(speaker ? 'speaker' : 'earpiece');
     this.state.set({ speaker });
   }
 

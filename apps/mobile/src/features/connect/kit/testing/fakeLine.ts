@@ -11,7 +11,7 @@ export function fakeLine() {
         setMicrophone: async (on) => void (line.microphoneOn = on),
         play: (samples) => samples[0] && line.heard.push(samples[0]),
         queuedMs: () => 15,
-        setSpeaker: null,
+        setRoute: null,
         close: async () => void Object.assign(line, { closed: true, microphoneOn: false }),
       };
     },

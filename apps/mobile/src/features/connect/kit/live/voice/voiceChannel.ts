@@ -24,7 +24,7 @@ export class VoiceChannel {
   constructor(
     private readonly meeting: Meeting,
     open: OpenVoice,
-    options: Pick<VoiceOptions, 'onFrame' | 'speaker'>,
+    options: Pick<VoiceOptions, 'onFrame' | 'route'>,
     onOpen: (line: VoiceLine) => void,
   ) {
     const start = async (): Promise<VoiceLine> => {
