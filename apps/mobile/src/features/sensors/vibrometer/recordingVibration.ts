@@ -10,6 +10,9 @@ export interface VibrationSummary {
   velocityMmS: number | null;
 }
 
+/** A shorter one would take a hand's sway for vibration. */
+const END_WINDOW_S = 2;
+
 /** A window's result. It stands for the time that is nearer to its middle than to another's. */
 interface Spell extends Vibration {
   middle: number;
@@ -29,7 +32,7 @@ export class RecordingVibration {
   add(sample: VectorSample): void {
     const before = this.recent.held;
     const samples = this.recent.add(sample);
-    if (samples) this.measure(samples);
+    if (samples?.[0] && sample.t - samples[0].t >= END_WINDOW_S) this.measure(samples);
     else if (this.recent.held.length === 1) this.endStretch(before);
   }
 
@@ -64,7 +67,7 @@ export class RecordingVibration {
 
   private endStretch(samples: readonly VectorSample[]): void {
     const end = samples.at(-1)?.t ?? NaN;
-    for (let seconds = WINDOW_S; seconds > 0; seconds -= EVERY_S) {
+    for (let seconds = WINDOW_S; seconds >= END_WINDOW_S; seconds -= EVERY_S) {
       this.measure(samples.filter(({ t }) => t >= end - seconds));
     }
     this.previous = undefined;

@@ -4,23 +4,33 @@ import { spectrumOf, type Spectrum } from '@/core/signal/spectrum';
 /** Grid points for each sample. */
 const OVERSAMPLING = 2;
 
+/** How much of each of two shapes an axis holds. */
+interface Mix {
+  values: Float64Array;
+  a: number;
+  b: number;
+}
+
+const powerOf = (tone: Mix[]): number =>
+  tone.reduce((sum, { a, b }) => sum + (a * a + b * b) / 2, 0);
+
 /**
  * Three axes sampled at uneven times. Nothing is interpolated between samples, which would weaken
  * a tone of a few samples a cycle and smear it across the spectrum.
  */
 export class UnevenSignal {
-  private readonly times: Float64Array;
   private readonly axes: Float64Array[];
   /** A Hann window, as the spectrum has. */
   private readonly weights: Float64Array;
-  private readonly span: number;
+  readonly span: number;
 
   constructor(
     samples: readonly VectorSample[],
-    private readonly rateHz: number,
+    /** From 0. */
+    private readonly times: Float64Array,
+    /** Half the sample rate. */
+    readonly highestHz: number,
   ) {
-    const start = samples[0]?.t ?? 0;
-    this.times = Float64Array.from(samples, ({ t }) => t - start);
     this.span = this.times.at(-1) ?? 0;
     this.weights = this.times.map((t) => Math.sin((Math.PI * t) / this.span) ** 2);
     this.axes = (['x', 'y', 'z'] as const).map((axis) =>
@@ -36,7 +46,7 @@ export class UnevenSignal {
   /** Of the three axes together. */
   spectrum(): Spectrum {
     const { times, span } = this;
-    const gridHz = this.rateHz * OVERSAMPLING;
+    const gridHz = 2 * this.highestHz * OVERSAMPLING;
     const points = Math.floor(span * gridHz) + 2;
     const spectra = this.axes.map((values) => {
       const grid = new Float64Array(points);
@@ -49,7 +59,7 @@ export class UnevenSignal {
       }
       return spectrumOf(grid, gridHz);
     });
-    return spectra.reduce((all, { amplitudes }) => {
+    const together = spectra.reduce((all, { amplitudes }) => {
       const sizes = all.amplitudes;
       for (let bin = 0; bin < sizes.length; bin++) {
         const a = sizes[bin] ?? 0;
@@ -58,32 +68,53 @@ export class UnevenSignal {
       }
       return all;
     });
+    // Sharing a sample between two grid points blurs it, which weakens the faster bins.
+    const shares = times.map((t) => (t * gridHz) % 1);
+    const blur = shares.reduce((sum, share) => sum + share * (1 - share), 0) / times.length;
+    const radiansPerBin = (2 * Math.PI * together.hzPerBin) / gridHz;
+    const amplitudes = together.amplitudes
+      .subarray(0, this.highestHz / together.hzPerBin + 2)
+      .map((size, bin) => size / (1 - (blur * (bin * radiansPerBin) ** 2) / 2));
+    return { ...together, amplitudes };
   }
 
-  /** Takes the best-fitting tone of a frequency out of the signal, and gives its mean square. */
+  /** The mean square of the best-fitting tone of a frequency. */
+  tonePower(hz: number): number {
+    return powerOf(this.fit(...this.tone(hz)));
+  }
+
+  /** Takes that tone out of the signal, and gives its mean square. */
   removeTone(hz: number): number {
-    const phases = this.times.map((t) => 2 * Math.PI * hz * t);
-    return this.removeFit(phases.map(Math.cos), phases.map(Math.sin)) / 2;
+    return powerOf(this.removeFit(...this.tone(hz)));
   }
 
-  /** Subtracts the least-squares mix of two shapes, and gives the sum of its squared amounts. */
-  private removeFit(first: Float64Array, second: Float64Array): number {
+  private tone(hz: number): [Float64Array, Float64Array] {
+    const phases = this.times.map((t) => 2 * Math.PI * hz * t);
+    return [phases.map(Math.cos), phases.map(Math.sin)];
+  }
+
+  /** For each axis, the least-squares mix of two shapes. */
+  private fit(first: Float64Array, second: Float64Array): Mix[] {
     const [aa, ab, bb] = [
       this.product(first, first),
       this.product(first, second),
       this.product(second, second),
     ];
-    let squares = 0;
-    for (const values of this.axes) {
+    return this.axes.map((values) => {
       const [va, vb] = [this.product(values, first), this.product(values, second)];
-      const a = (va * bb - vb * ab) / (aa * bb - ab * ab);
-      const b = (vb * aa - va * ab) / (aa * bb - ab * ab);
+      const determinant = aa * bb - ab * ab;
+      return { values, a: (va * bb - vb * ab) / determinant, b: (vb * aa - va * ab) / determinant };
+    });
+  }
+
+  private removeFit(first: Float64Array, second: Float64Array): Mix[] {
+    const mixes = this.fit(first, second);
+    for (const { values, a, b } of mixes) {
       for (let index = 0; index < values.length; index++) {
         values[index] = (values[index] ?? 0) - a * (first[index] ?? 0) - b * (second[index] ?? 0);
       }
-      squares += a * a + b * b;
     }
-    return squares;
+    return mixes;
   }
 
   private product(a: Float64Array, b: Float64Array): number {
