@@ -29,9 +29,13 @@ const LIGHT_NAMES = [
   /light|\bals\b/,
   /bright|intensity|luminosit|helligkeit/,
 ];
-const PLAIN_NAME = /^(|value|reading|level|measurement|data|e|y)$/;
-/** Weighted for the body clock or for plants, or rescaled, though often headed as lux. */
-const NOT_LUX = /melanopic|\b(m?edi|uv|ir|par|ppfd|log ?10)\b|(\bx|[×*]) ?10/;
+const PLAIN_NAME = /^(value|state|reading|level|measurement|data|e|i|y)$/;
+/** Often headed as light or lux, yet weighted for the body clock or plants, summed, or rescaled. */
+const NOT_LUX = [
+  /melanopic|\b(m?edi|uv|ir|par|ppfd)\b/,
+  /\b(dose|cumulative|k?lu?x[ ·*.-]?(h|hrs?|hours?))\b/,
+  /\b(percent|pct|adc|counts?|volts?|voltage|mv|log ?10)\b|%|(\bx|[×*]) ?10/,
+];
 /** What a logger writes beside each interval's mean. */
 const BESIDE_MEAN = /\b(min|max|minimum|maximum|peak|sd|std|stdev|raw)\b/;
 /** A logger's dark offset can dip below zero; further down is a code for "no reading". */
@@ -51,7 +55,9 @@ function unitColumn(table: Table, value: Column): Column | undefined {
 }
 
 function lightColumn(table: Table): Column {
-  const columns = valueColumns(table).filter((column) => !NOT_LUX.test(heading(column)));
+  const columns = valueColumns(table).filter(
+    (column) => !NOT_LUX.some((other) => other.test(heading(column))),
+  );
   const unitOf = (column: Column): string => unitColumn(table, column)?.sample[0] ?? column.unit;
   const scaleOf = (column: Column): number | undefined =>
     luxIn(unitOf(column)) ?? headedLux(column);
@@ -59,9 +65,11 @@ function lightColumn(table: Table): Column {
   const stated = possible.filter(scaleOf);
   const named = (among: Column[]): Column[][] =>
     LIGHT_NAMES.map((pattern) => among.filter(({ name }) => pattern.test(name)));
-  const lone = columns.length === 1 ? possible.filter(({ name }) => PLAIN_NAME.test(name)) : [];
+  const plain = possible.filter(({ name }) =>
+    name ? PLAIN_NAME.test(name) : columns.length === 1,
+  );
   const best =
-    [...named(stated), stated, ...named(possible), lone].find(({ length }) => length) ?? [];
+    [...named(stated), stated, ...named(possible), plain].find(({ length }) => length) ?? [];
   const means = best.filter((column) => !BESIDE_MEAN.test(heading(column)));
   const [found, ...others] = means.length > 0 ? means : best;
   if (!found) {
