@@ -14,12 +14,16 @@ const rounded = (value: number | null): number | null => value && Number(value.t
 export default async function analyse(filePath: string): Promise<VibrationSummary> {
   const recording = new RecordingVibration();
   const table = await openTable(await openFileSource(filePath), ACCELERATION_IN_ZIP);
-  await readAcceleration(table, (rows) => {
-    for (let at = 0; at < rows.length; at += 4) {
-      const [t = NaN, x = NaN, y = NaN, z = NaN] = rows.subarray(at, at + 4);
-      if (!Number.isNaN(x)) recording.add({ t, x, y, z });
-    }
-  });
+  await readAcceleration(
+    table,
+    (rows) => {
+      for (let at = 0; at < rows.length; at += 4) {
+        const [t = NaN, x = NaN, y = NaN, z = NaN] = rows.subarray(at, at + 4);
+        if (!Number.isNaN(x)) recording.add({ t, x, y, z });
+      }
+    },
+    { needsGravity: false },
+  );
   const { hz, velocityMmS } = recording.summary();
   return { hz: rounded(hz), velocityMmS: rounded(velocityMmS) };
 }

@@ -9,7 +9,10 @@ const DATE = new RegExp(
   'i',
 );
 const CLOCK =
-  /(?:^|[T\s,]\s*)(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+)?))?\s*([ap]m)?\s*(?:(Z|UTC|GMT)|(?:UTC|GMT)?([+-])(\d\d):?(\d\d)?)?$/i;
+  /(?:^|[T\s,]\s*)(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+|:\d{3})?))?\s*([ap]m)?\s*(?:(Z|UTC|GMT)|(?:UTC|GMT)?([+-])(\d\d):?(\d\d)?)?$/i;
+
+/** A stopwatch's minutes and seconds, which is also how spreadsheets show any fine time. */
+const STOPWATCH = /^\d\d?:\d\d[.,]\d+$/;
 
 export type DateOrder = 'day-first' | 'month-first';
 
@@ -18,7 +21,7 @@ const datePart = (text: string): string => text.trim().replace(CLOCK, '').replac
 export const hasDate = (cell: string): boolean => DATE.test(datePart(cell));
 export const hasClock = (cell: string): boolean => CLOCK.test(cell.trim());
 export const looksLikeMoment = (cell: string): boolean =>
-  hasDate(cell) || (hasClock(cell) && datePart(cell) === '');
+  hasDate(cell) || (hasClock(cell) && datePart(cell) === '') || STOPWATCH.test(cell.trim());
 
 export function hasZone(cell: string): boolean {
   const clock = CLOCK.exec(cell.trim());
@@ -68,8 +71,19 @@ export function momentReader(order: DateOrder | undefined): (cell: string) => nu
   let midnight = 0;
   let previous = 0;
 
+  /** A clock that starts again has passed the end of its `turn`. */
+  function counted(seconds: number, turn: number): number {
+    if (seconds < previous - turn / 2) midnight += turn;
+    previous = seconds;
+    return midnight + seconds;
+  }
+
   return (cell) => {
     const text = cell.trim();
+    if (STOPWATCH.test(text)) {
+      const [minutes = 0, seconds = 0] = text.replace(',', '.').split(':').map(Number);
+      return counted(minutes * 60 + seconds, 3600);
+    }
     const clock = CLOCK.exec(text);
     const date = clock ? text.slice(0, clock.index) : text;
     if (date !== dateText) {
@@ -81,12 +95,10 @@ export function momentReader(order: DateOrder | undefined): (cell: string) => nu
     const half = clock[4]?.toLowerCase();
     const written = Number(clock[1]);
     const hour = half ? (written % 12) + (half === 'pm' ? 12 : 0) : written;
-    const [minute, second] = [Number(clock[2]), Number(clock[3]?.replace(',', '.') ?? 0)];
+    const [minute, second] = [Number(clock[2]), Number(clock[3]?.replace(/[,:]/, '.') ?? 0)];
     if (minute > 59 || second >= 61 || (date && hour > 24)) throw new CellError('is not a time');
     const zone = clock[6] ? Number(clock[7]) * 3600 + Number(clock[8] ?? 0) * 60 : 0;
     const ofDay = hour * 3600 + minute * 60 + second - (clock[6] === '-' ? -zone : zone);
-    if (!date && ofDay < previous - DAY_S / 2) midnight += DAY_S;
-    previous = ofDay;
-    return midnight + ofDay;
+    return date ? midnight + ofDay : counted(ofDay, DAY_S);
   };
 }

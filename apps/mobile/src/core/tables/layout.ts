@@ -16,12 +16,16 @@ export interface Layout {
   separator: string;
   headings: Heading[];
   hasHeader: boolean;
+  title: string;
   /** How many lines come before the first row of data. */
   skip: number;
 }
 
 const JUDGED_LINES = 60;
-const BRACKETED = /\s*(?:[([（]([^()[\]]*)[)\]）]|\s\/\s*(\S+)|\sin\s+(\S+))\s*$/i;
+const LONGEST_TITLE = 3;
+/** The unit in "t (s)", "t/s" and "t in s". */
+const BRACKETED =
+  /[\s/]*(?:[([（]([^()[\]]*)[)\]）]|(?:\s|(?<=^[a-z]+))\/\s*([^\s()]+)|\sin\s+(\S+))\s*$/i;
 const UNIT = /^(|-|[([].*[)\]]|[mµun]?s|sec|min|h|g|(m|ft)\/s\S*|lx|lux|fc|%|hz|°?[cf])$/i;
 
 const isValue = (cell: string): boolean => looksLikeNumber(cell) || looksLikeMoment(cell);
@@ -65,16 +69,28 @@ export function layoutOf(lines: readonly string[]): Layout {
   });
   const enough = Math.min(2, valueColumns.length);
 
+  const filledIn = (cells: string[]): string[] =>
+    valueColumns.map((column) => cells[column] ?? '').filter((cell) => !isMissing(cell));
+
   const above: { cells: string[]; line: number; words: number }[] = [];
-  let firstData = -1;
-  for (let line = 0; line < lines.length && firstData < 0 && enough > 0; line++) {
+  let doubtful: number[] = [];
+  let firstData: number | undefined;
+  for (let line = 0; line < lines.length && firstData === undefined && enough > 0; line++) {
     const cells = splitCells(lines[line] ?? '', separator);
-    const filled = valueColumns.map((column) => cells[column] ?? '').filter((c) => !isMissing(c));
+    const filled = filledIn(cells);
     const values = count(filled, isValue);
-    if (values >= enough && !cells[0]?.startsWith('#')) firstData = line;
-    else if (values === 0 && filled.length > 0) above.push({ cells, line, words: filled.length });
+    if (values === 0 && filled.length > 0) {
+      above.push({ cells, line, words: filled.length });
+      if (filled.length === valueColumns.length) doubtful = [];
+    } else if (values >= enough && !cells[0]?.startsWith('#')) {
+      // A title may hold a date or a number too, but is seldom a whole row of them, or many rows.
+      doubtful.push(line);
+      if (doubtful.length > LONGEST_TITLE) firstData = doubtful[0];
+      else if (values === valueColumns.length) firstData = line;
+    }
   }
-  if (firstData < 0) {
+  firstData ??= doubtful[0];
+  if (firstData === undefined) {
     throw new UserError('No rows of numbers were found. Choose a table saved as CSV or text.');
   }
 
@@ -86,18 +102,23 @@ export function layoutOf(lines: readonly string[]): Layout {
   const header = above.findLast(
     ({ words, cells }) => words === fullest && (separator !== SPACES || cells.length === width),
   );
+  const title = lines
+    .slice(0, header?.line ?? firstData)
+    .join('\n')
+    .trim();
   if (!header) {
     const headings = Array.from({ length: width }, (_, column) => ({
       label: `column ${column + 1}`,
       name: '',
       unit: '',
     }));
-    return { separator, headings, hasHeader: false, skip: firstData };
+    return { separator, headings, hasHeader: false, title, skip: firstData };
   }
   return {
     separator,
     headings: header.cells.map((cell, column) => headingOf(cell, units?.cells[column])),
     hasHeader: true,
+    title,
     skip: (units ?? header).line + 1,
   };
 }

@@ -5,7 +5,7 @@ export type DecimalMark = '.' | ',';
 /** What is wrong with one cell. The reader adds its line and column. */
 export class CellError extends Error {}
 
-const MISSING = /^(|-+|—|nan|n\/?a|null|none|#n\/a|gap)$/i;
+const MISSING = /^(|-+|—|nan|n\/?a|null|none|#n\/a|gap|unknown|unavailable)$/i;
 const NUMBER = /^[+\-−]?(\d[\d.,\s'’]*|[.,]\d+)(e[+-]?\d+)?$/i;
 const WITH_UNIT = /^([+\-−]?[\d.,]*\d)\s*(?!e[+\-−]?\d*$)([a-zµμ%°]\S*)$/i;
 const EITHER = /^[+\-−]?[1-9]\d{0,2}[.,]\d{3}$/;

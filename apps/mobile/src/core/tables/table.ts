@@ -20,7 +20,8 @@ const ZIP_OPENING = 'PK\u0003';
 const LONGEST_QUOTE_LINES = 100;
 /** Blank lines, rules, totals and comments. A spreadsheet's "#REF!" is not a comment. */
 const NOT_DATA =
-  /^[\s",;|=_*`-]*$|^\s*"?#(?![A-Z/0]+[!?]|n\/a|#+"?[,;\t])|^[\s",;|]*(grand )?(total|sum|mean|average)s?\b/i;
+  /^[\s",;|=_*`-]*$|^\s*"?#(?![A-Z/0]+[!?]|n\/a|#+"?[,;\t])|^[\s",;|]*(grand )?(total|sum|mean|average|median|(min|max)(imum)?)s?\b/i;
+const NOTE = /^\s*[a-z]{3,} /i;
 
 export interface Column extends Heading {
   index: number;
@@ -35,6 +36,8 @@ export interface Table {
   source: TableSource;
   separator: string;
   hasHeader: boolean;
+  /** The lines above the header. */
+  title: string;
   /** How many lines come before the first row of data. */
   skip: number;
   /** Every column that has a heading or a value. */
@@ -92,7 +95,8 @@ export async function openTable(file: TableSource, zipped: readonly RegExp[] = [
   }
   const lines = splitLines(text);
   if (source.size > OPENING_BYTES) lines.pop();
-  const { separator, headings, hasHeader, skip } = layoutOf(lines);
+  const { headings, ...layout } = layoutOf(lines);
+  const { separator, skip } = layout;
   const rows = lines
     .slice(skip)
     .filter((line) => !NOT_DATA.test(line))
@@ -106,7 +110,7 @@ export async function openTable(file: TableSource, zipped: readonly RegExp[] = [
       return { ...column, numbers: numbersIn(sample, numberReader(column)) };
     })
     .filter(({ name, sample }) => name !== '' || sample.some(Boolean));
-  return { source, separator, hasHeader, skip, columns, width: headings.length };
+  return { ...layout, source, columns, width: headings.length };
 }
 
 /** The first column whose name fits, trying each pattern in turn. */
@@ -140,8 +144,9 @@ export async function readRows(
   const count = fields.length;
   const indexes = fields.map(({ column }) => column.index);
   const readers = fields.map(({ read }) => read);
-  const isBlankOrHeader = (cells: string[]): boolean =>
+  const holdsNoValue = (cells: string[]): boolean =>
     indexes.every((index) => isMissing(cells[index] ?? '')) ||
+    (NOTE.test(cells[0] ?? '') && width > 1 && cells.slice(1).every(isMissing)) ||
     fields.every(({ column }) => cells[column.index]?.trim() === column.label);
   let lineNumber = 0;
   let quoted: string[] = [];
@@ -163,7 +168,7 @@ export async function readRows(
       }
     } catch (error) {
       if (!(error instanceof CellError)) throw error;
-      if (NOT_DATA.test(line) || isBlankOrHeader(cells)) return false;
+      if (NOT_DATA.test(line) || holdsNoValue(cells)) return false;
       const { index, label } = (fields[field] as Field).column;
       const cell = cells[index]?.trim().slice(0, 40) ?? '';
       throw new UserError(`Line ${lineNumber}, ${label}: "${cell}" ${error.message}.`);

@@ -30,6 +30,13 @@ test.each([
   ['a row of units', 'time,lux\nms,lx\n0,1.5\n10000,1200.25\n20000,0\n'],
   ['comments and a total', '# by me\ntime,lux\n0,1.5\n# x\n10,1200.25\n20,0\nTotal,1201.75\n'],
   ['its unit in each cell', 'time,lux (lx)\n0,1.5 lx\n10,1200.25\n20,0\n'],
+  ['a title of numbers', '2024-05-06,10:00\nRun,3,2024\nt,lux,a\n0,1.5,1\n10,1200.25,1\n20,0,1\n'],
+  ['notes beneath', 't,lux\n0,1.5\n10,1200.25\n20,0\n\nMax,1200.25\nSaved by my meter\n'],
+  ['a physicist’s headings', 't/ms,lux/lx\n0,1.5\n10000,1200.25\n20000,0\n'],
+  ['time in another language', 'Tijd (s),lux\n0,1.5\n10,1200.25\n20,0\n'],
+  ['an Arduino’s millis', 'millis,lux\n0,1.5\n10000,1200.25\n20000,0\n'],
+  ['a stopwatch passing the hour', 't,lux\n59:50.5,1.5\n00:00.5,1200.25\n00:10.5,0\n'],
+  ['milliseconds after a colon', 't,lux\n9:00:00:250,1.5\n9:00:10:250,1200.25\n9:00:20:250,0\n'],
   ['a repeated header', 'time,lux\n0,1.5\ntime,lux\n10,1200.25\n20,0\n'],
   ['times of day over midnight', 'time,lux\n23:59:50,1.5\n00:00:00,1200.25\n00:00:10,0\n'],
 ])('reads %s', async (_, content) => {
@@ -75,6 +82,16 @@ test('a row without its value marks a gap', async () => {
 
 test('a sample logged just out of turn takes the time above it', async () => {
   expect((await series('t,lux\n0,5\n1,6\n0.99,7\n2,8\n')).rows).toEqual([0, 5, 1, 6, 1, 7, 2, 8]);
+});
+
+test('a log that is newest first is turned round, and keeps its title', async () => {
+  const log =
+    'Porch\ntime,lux\n2023-08-28 20:00:20,0\n2023-08-28 20:00:10,unavailable\n2023-08-28 20:00:00,5\n';
+  expect(await series(log)).toMatchObject({
+    rows: [0, 5, 10, NaN, 20, 0],
+    start: { epochMs: Date.UTC(2023, 7, 28, 20) },
+  });
+  expect((await openTable(memorySource('log.csv', log))).title).toBe('Porch');
 });
 
 test('takes name and unit from a heading', async () => {

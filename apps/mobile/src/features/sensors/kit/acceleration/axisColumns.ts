@@ -6,19 +6,21 @@ import { acceleration } from '@/core/units';
 export const GRAVITY_REMOVED =
   'Gravity has been removed from this file. Export "Acceleration with g" from phyphox, or "Total Acceleration" or "Accelerometer Uncalibrated" from Sensor Logger.';
 
+const perSecondSquared = (length: string): RegExp =>
+  new RegExp(`^${length}[/p.·*]?s(ec)?(\\^|\\*\\*)?([-⁻]?[2²]|[/p]?s(ec)?)$`);
+
 /** Each unit's size in g, and how a heading spells it once spaces and brackets are gone. */
-export const FILE_UNITS = [
+export const USUAL_UNITS = [
   { size: 1, spelling: /^(g|gs|gn|g-?force)$/ },
-  {
-    size: acceleration.ms2.toBase(1),
-    spelling: /^m[/p.·*]?s(ec)?(\^|\*\*)?([-⁻]?[2²]|[/p]?s(ec)?)$/,
-  },
-  {
-    size: acceleration.fts2.toBase(1),
-    spelling: /^ft?[/p.·*]?s(ec)?(\^|\*\*)?([-⁻]?[2²]|[/p]?s(ec)?)$/,
-  },
-  { size: 0.001, spelling: /^(mg|milli-?g)$/ },
+  { size: acceleration.ms2.toBase(1), spelling: perSecondSquared('m') },
+  { size: acceleration.fts2.toBase(1), spelling: perSecondSquared('ft?') },
 ] as const;
+/** Gravity's size cannot tell the last two apart, or either from 1024 counts. */
+const FILE_UNITS = [
+  ...USUAL_UNITS,
+  { size: 0.001, spelling: /^(mg|milli-?g)$/ },
+  { size: acceleration.ms2.toBase(0.01), spelling: perSecondSquared('cm') },
+];
 
 const OTHER_SENSOR = /gyr|mag|rot|orient|angul|quat|\bpos|vel|bias|drift|^grav(ity)?$|^[wbm]$/;
 const OTHER_UNIT = /rad|deg|°|dps|[µμu]t|gauss|^m\/s$|^m$/;
@@ -57,7 +59,7 @@ function namedTriples(columns: Column[]): { stem: string; triple: Triple }[] {
 }
 
 /** The x, y and z of the accelerometer, also where other sensors share the table. */
-export function axisColumns(table: Table): Triple {
+export function axisColumns(table: Table, needsGravity: boolean): Triple {
   const columns = valueColumns(table);
   const named = namedTriples(table.columns);
   const usable = named.filter(
@@ -67,7 +69,8 @@ export function axisColumns(table: Table): Triple {
   const best =
     withGravity.find(({ stem }) => WITH_GRAVITY.test(stem)) ??
     withGravity.find(({ stem }) => ACCELEROMETER.test(stem)) ??
-    withGravity[0];
+    withGravity[0] ??
+    (needsGravity ? undefined : usable[0]);
   if (best) return best.triple;
   if (usable.length > 0) throw new UserError(GRAVITY_REMOVED);
 

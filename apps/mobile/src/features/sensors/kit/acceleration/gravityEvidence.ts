@@ -1,5 +1,6 @@
 import { add, magnitude, scale, ZERO, type Vector } from '@/core/signal/vector';
-import { FILE_UNITS } from './axisColumns';
+import { STANDARD_GRAVITY } from '@/core/units';
+import { USUAL_UNITS } from './axisColumns';
 
 /** Averaging over a block takes out vibration, and over a stretch of them, steps and jumps too. */
 const BLOCK_S = 0.25;
@@ -20,7 +21,7 @@ const isNearOne = (g: number, within = NEAR): boolean => Math.abs(g - 1) < withi
 export class GravityEvidence {
   blocks = 0;
   /** For each unit: the blocks near 1 g and near 0, and the stretches of lasting load. */
-  private readonly tallies = FILE_UNITS.map(({ size }) => ({
+  private readonly tallies = USUAL_UNITS.map(({ size }) => ({
     size,
     near: 0,
     light: 0,
@@ -136,6 +137,18 @@ export class GravityEvidence {
       lasting > this.blocks / 3 ||
       near > 0.8 * this.blocks
     );
+  }
+
+  /** For rows in g: what a phone at rest reads, if that betrays another unit than the one taken. */
+  get misreadRest(): number | undefined {
+    const ratios = [STANDARD_GRAVITY, 1 / STANDARD_GRAVITY];
+    const fits = (ratio: number): boolean =>
+      this.opensAtRestIn(ratio) && isNearOne(this.meanSize * ratio, 2 * NEAR);
+    return ratios.some(fits) ? this.opening.size : undefined;
+  }
+
+  get largest(): number {
+    return this.peak.size;
   }
 
   /** For rows in an unknown unit: they open or stay near 0, or point no way more than another. */

@@ -1,5 +1,6 @@
 import { UserError } from '@/core/errors';
-import { bareTimes, readSeries, type SeriesFacts } from '@/core/tables/series';
+import { bareTimes } from '@/core/tables/clocks';
+import { readSeries, type SeriesFacts } from '@/core/tables/series';
 import { numberField, type Column, type RowSink, type Table } from '@/core/tables/table';
 import { axisColumns, GRAVITY_REMOVED, statedSize } from './axisColumns';
 import { GravityEvidence } from './gravityEvidence';
@@ -14,6 +15,7 @@ const NANOSECOND_STEP = 9e5;
 /** Events cannot be timed by a clock that ticks slower than this while samples keep coming. */
 const COARSEST_TICK_S = 0.25;
 const ENOUGH_BLOCKS = 20;
+const HARDEST_SHOCK_G = 1e5;
 
 /** The accelerometer's table in a zip from Sensor Logger or phyphox, best first. */
 export const ACCELERATION_IN_ZIP = [
@@ -45,10 +47,31 @@ async function sizeFromGravity(table: Table, columns: Column[]): Promise<number>
   );
 }
 
+const headerOf = ({ columns }: Table): string =>
+  columns.map(({ label }) => label.toLowerCase()).join();
+
 /** Sensor Logger writes g only on an iPhone, and then with Apple's signs, the opposite of ours. */
-function signOf({ columns }: Table, size: number): number {
-  const header = columns.map(({ label }) => label).join();
-  return size === 1 && header === 'time,seconds_elapsed,z,y,x' ? -1 : 1;
+function signOf(table: Table, size: number): number {
+  return size === 1 && headerOf(table) === 'time,seconds_elapsed,z,y,x' ? -1 : 1;
+}
+
+/** It holds gravity whatever it reads, so even a recording of nothing but a fall comes back. */
+const isOwnExport = (table: Table): boolean =>
+  /acceleration z \(g\),(date,)?mark$/.test(headerOf(table));
+
+function checkLoads(
+  { largest, misreadRest, hasGravity }: GravityEvidence,
+  needsGravity: boolean,
+): void {
+  if (largest > HARDEST_SHOCK_G) {
+    throw new UserError('A row reads over 100,000 g, which no sensor does. Mend or remove it.');
+  }
+  if (misreadRest) {
+    throw new UserError(
+      `The unit in the headings cannot be right: a phone at rest would read ${misreadRest.toPrecision(2)} g. Head the columns "x (${misreadRest > 1 ? 'm/s^2' : 'g'})" and so on.`,
+    );
+  }
+  if (needsGravity && !hasGravity) throw new UserError(GRAVITY_REMOVED);
 }
 
 function checkTimeUnit(table: Table): void {
@@ -110,8 +133,12 @@ class RowTidier {
  * Streams an accelerometer's table as rows of seconds, x, y and z in g, with gravity. NaN values
  * mark a gap. A refusal can come after the last row, so keep nothing until this resolves.
  */
-export async function readAcceleration(table: Table, sink: RowSink): Promise<SeriesFacts> {
-  const columns = axisColumns(table);
+export async function readAcceleration(
+  table: Table,
+  sink: RowSink,
+  { needsGravity = true } = {},
+): Promise<SeriesFacts> {
+  const columns = axisColumns(table, needsGravity);
   checkTimeUnit(table);
   const stated = columns.map(statedSize);
   const usual = stated.find(Boolean) ?? (await sizeFromGravity(table, columns));
@@ -133,6 +160,6 @@ export async function readAcceleration(table: Table, sink: RowSink): Promise<Ser
       `The times are too coarse: about ${Math.round(facts.samples / ticks)} rows share each one. A spreadsheet may have rounded them, so import the file as it was first saved.`,
     );
   }
-  if (!evidence.hasGravity) throw new UserError(GRAVITY_REMOVED);
+  if (!isOwnExport(table)) checkLoads(evidence, needsGravity || !stated.some(Boolean));
   return { ...facts, durationS: lastS };
 }
