@@ -11,7 +11,7 @@ import { ViewerEnd } from './ViewerEnd';
 export function cameraEngine(meeting: Meeting): SharedCamera | RemoteCamera {
   return meeting.seat.part === 'camera'
     ? new SharedCamera(meeting, systemClock)
-    : new RemoteCamera(meeting);
+    : new RemoteCamera(meeting, systemClock);
 }
 
 export function CameraMeeting({ live }: { live: Live<SharedCamera | RemoteCamera> }): ReactElement {

@@ -22,9 +22,10 @@ interface Props {
 }
 
 export function ViewerEnd({ meeting, remote, owner }: Props): ReactElement {
-  const { camera, fault, photosDue } = useObserved(remote.state);
+  const { camera, fault, photosDue, isFresh } = useObserved(remote.state);
   const { facing, torch, hasTorch, canSwitch } = camera ?? {};
   const ready = useAway(meeting).length === 0 && camera?.ready === true;
+  const isLive = ready && isFresh;
   // Out of view nothing is decoded, and a second copy of this screen does not keep the picture.
   const active = useActive();
   const isControl = meeting.seat.mode === 'control-device';
@@ -67,6 +68,7 @@ export function ViewerEnd({ meeting, remote, owner }: Props): ReactElement {
           {isControl && (
             <Button
               grow
+              kind={torch ? 'primary' : 'plain'}
               icon={torch ? 'flashlight' : 'flashlight-outline'}
               label={torch ? 'Torch off' : 'Torch on'}
               disabled={!ready}
@@ -80,7 +82,7 @@ export function ViewerEnd({ meeting, remote, owner }: Props): ReactElement {
         meeting={meeting}
         icon="videocam-outline"
         warning={false}
-        title={ready ? `Live from ${owner}` : `Waiting for the camera on ${owner}`}
+        title={isLive ? `Live from ${owner}` : `Waiting for the camera on ${owner}`}
         detail={ready ? detail.filter(Boolean).join(' · ') : 'The app must be open on its screen'}
       />
       {fault ? <Hint tone="caution">{fault}</Hint> : null}
@@ -88,7 +90,7 @@ export function ViewerEnd({ meeting, remote, owner }: Props): ReactElement {
         accessible
         role="img"
         aria-label="Live picture"
-        style={[styles.picture, { borderColor: hairline }, !ready && styles.stale]}
+        style={[styles.picture, { borderColor: hairline }, !isLive && styles.stale]}
       >
         {active && <LivePicture ref={(picture) => remote.showOn(picture)} />}
       </View>

@@ -1,4 +1,4 @@
-import type { Link, LivePayload, Peer, Transfer } from '@toolkit/link';
+import type { Clock, Link, LivePayload, Peer, Transfer } from '@toolkit/link';
 import { sentenceFor } from '@toolkit/link/errors';
 import { UserError } from '@/core/errors';
 import { files } from '@/device/files';
@@ -11,6 +11,8 @@ import { receiveFiles } from '../receiveFiles';
 import { PHOTO_PURPOSE } from './sharedCamera';
 
 type Frame = LivePayload<'frame'> & { bytes: Uint8Array; peer: Peer };
+
+const STALE_MS = 2000;
 
 const FAULTS = {
   'no-torch': 'That camera has no torch.',
@@ -39,16 +41,26 @@ interface RemoteState {
   fault: string | null;
   /** Asked for, and not yet here. */
   photosDue: number;
+  /** False once frames stop coming, whatever the cause. */
+  isFresh: boolean;
 }
 
 /** The viewer's end of CCTV and Control device. */
 export class RemoteCamera {
-  readonly state = new Shown<RemoteState>({ camera: null, fault: null, photosDue: 0 });
+  readonly state = new Shown<RemoteState>({
+    camera: null,
+    fault: null,
+    photosDue: 0,
+    isFresh: false,
+  });
   private picture: LivePictureHandle | null = null;
   private newest?: Frame;
   private showing = false;
 
-  constructor(private readonly meeting: Meeting) {
+  constructor(
+    private readonly meeting: Meeting,
+    clock: Clock,
+  ) {
     const { link } = meeting;
     if (!routed.has(link)) {
       routed.add(link);
@@ -71,7 +83,12 @@ export class RemoteCamera {
       owe(peer.id, -1);
       this.countDue(-1);
     });
+    let cancelAgeing = (): void => undefined;
+    meeting.onEnd(() => cancelAgeing());
     meeting.on('frame', (frame, bytes, peer) => {
+      cancelAgeing();
+      cancelAgeing = clock.after(STALE_MS, () => this.state.set({ isFresh: false }));
+      if (!this.state.get().isFresh) this.state.set({ isFresh: true });
       this.newest = { ...frame, bytes, peer };
       if (!this.showing) void this.showNewest();
     });

@@ -1,9 +1,12 @@
 import { memorySource } from '@/testing/memory/files';
 import { gather } from '@/testing/meetings';
 import { FramePacer } from './framePacer';
+import { RemoteCamera } from './remoteCamera';
 import { SharedCamera } from './sharedCamera';
 
 jest.mock('@/ui/dialogs', () => ({}));
+jest.mock('@/ui/notices', () => ({}));
+jest.mock('@/device/sharing', () => ({}));
 
 async function sharing(mode, torch = true) {
   const {
@@ -29,7 +32,7 @@ async function sharing(mode, torch = true) {
   await settle();
   shared.lend(camera);
   const press = async (action) => (viewer.send('control', { action }), settle());
-  return { camera, shared, told, press, viewer, settle };
+  return { camera, shared, told, press, viewer, settle, clock };
 }
 
 test('the controller is told the real state of the torch', async () => {
@@ -56,7 +59,18 @@ test('a CCTV viewer cannot work the torch or the other camera', async () => {
   expect([camera.setTorch.mock.calls, shared.state.get().facing]).toEqual([[], 'back']);
 });
 
-test('a camera that gives no more frames ends the view, so that it is not taken for live', async () => {
+test('a picture that has stood still for 2 s is no longer shown as live', async () => {
+  const { camera, shared, viewer, settle, clock } = await sharing('cctv');
+  const remote = new RemoteCamera(viewer, clock);
+  const grabJpeg = async () => ({ bytes: new Uint8Array(9), width: 4, height: 3 });
+  await shared.sendFrame({ ...camera, grabJpeg }, new AbortController().signal);
+  await settle();
+  expect(remote.state.get().isFresh).toBe(true);
+  await clock.pass(2000);
+  expect(remote.state.get().isFresh).toBe(false);
+});
+
+test('a camera that fails ends the view', async () => {
   const { camera, shared, viewer, settle } = await sharing('cctv');
   const broken = { ...camera, grabJpeg: () => Promise.reject(new Error('Out of memory')) };
   await shared.sendFrame(broken, new AbortController().signal);

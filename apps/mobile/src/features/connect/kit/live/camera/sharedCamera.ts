@@ -64,7 +64,6 @@ export class SharedCamera {
     if (signal.aborted) return;
     const frame = await camera.grabJpeg(this.pacer.order()).catch((error: unknown) => {
       if (signal.aborted) return;
-      // The viewer would otherwise take the last frame for a live one.
       report(error);
       this.meeting.end('failed', 'The camera stopped working.');
     });
