@@ -43,7 +43,7 @@ function HostView({
 }): ReactElement {
   const { durationMs, timeline } = useObserved(host.player.state);
   const guests = useObserved(host.guests);
-  const away = useAway(meeting);
+  const away = useAway(meeting).map(({ id }) => id);
 
   async function choose(): Promise<void> {
     const track = await chooseTrack();
@@ -84,9 +84,7 @@ function HostView({
               key={id}
               icon="phone-portrait-outline"
               title={name}
-              subtitle={
-                away.includes(name) ? 'Reconnecting…' : GUEST_STATES[guests[id] ?? 'joined']
-              }
+              subtitle={away.includes(id) ? 'Reconnecting…' : GUEST_STATES[guests[id] ?? 'joined']}
             />
           ))}
           {state.awaited.map((name, index) => (

@@ -136,6 +136,7 @@ export function OwnSound(): ReactElement {
           setDragged(null);
         }}
       />
+      <Hint>About 200 ms for a Bluetooth speaker</Hint>
     </Card>
   );
 }

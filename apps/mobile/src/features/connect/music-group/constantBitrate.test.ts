@@ -13,7 +13,8 @@ const lengthAt = (kbps) => (144_000 * kbps) / 44_100;
 
 async function copyOf(bytes, signal = new AbortController().signal) {
   await files.remove('copy.mp3');
-  const isCopied = await copyAtConstantBitrate(memorySource('a.mp3', bytes), 'copy.mp3', signal);
+  const writeAt = (at, part) => files.writeAt('copy.mp3', at, part);
+  const isCopied = await copyAtConstantBitrate(memorySource('a.mp3', bytes), writeAt, signal);
   return isCopied && Buffer.from(await files.read('copy.mp3'));
 }
 

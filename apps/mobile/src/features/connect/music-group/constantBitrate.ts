@@ -1,4 +1,3 @@
-import { files } from '@/device/files';
 import type { FileSource } from '@/device/files/types';
 import {
   atBitrate,
@@ -36,12 +35,12 @@ function infoFrame(header: number, frames: number, fileBytes: number): Uint8Arra
 
 /**
  * Players seek in an MP3 by proportion. Where its bitrate varies they land up to a second out, and
- * report the position that was asked for. This writes the same sound to `path` in frames of one
+ * report the position that was asked for. This writes the same sound in frames of one
  * length, with no decoding. False if it is stopped, or the file is no MP3.
  */
 export async function copyAtConstantBitrate(
   file: FileSource,
-  path: string,
+  writeAt: (offset: number, bytes: Uint8Array) => Promise<void>,
   signal: AbortSignal,
 ): Promise<boolean> {
   const reservoir = new Uint8Array(MOST_BORROWED + LONGEST_FRAME);
@@ -78,9 +77,9 @@ export async function copyAtConstantBitrate(
       reservoir.set(room, MOST_BORROWED);
       reservoir.set(reservoir.subarray(room.length, room.length + MOST_BORROWED));
     }
-    await files.writeAt(path, from, batch.subarray(from - origin, written - origin));
+    await writeAt(from, batch.subarray(from - origin, written - origin));
   });
   if (!isMp3 || count === 0) return false;
-  await files.writeAt(path, 0, infoFrame(infoHeader, count, written));
+  await writeAt(0, infoFrame(infoHeader, count, written));
   return true;
 }

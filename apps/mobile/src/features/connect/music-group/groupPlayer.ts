@@ -100,7 +100,11 @@ export class GroupPlayer {
   /** False if it cannot play, or if another track has overtaken it. */
   async load(file: FileSource): Promise<boolean> {
     const [path, dropped] = [`tmp/${newId()}.mp3`, new AbortController()];
-    const loading = copyAtConstantBitrate(file, path, dropped.signal)
+    const loading = copyAtConstantBitrate(
+      file,
+      (at, bytes) => files.writeAt(path, at, bytes),
+      dropped.signal,
+    )
       .then((isCopied) => (isCopied ? files.open(path) : file))
       .then((exact) => !dropped.signal.aborted && this.player.load(exact))
       .catch((error: unknown) => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Meeting } from '@/runtime/connection/meetings/meeting';
+import type { Meeting, MeetingState } from '@/runtime/connection/meetings/meeting';
 import { useSession } from '@/runtime/connection/state';
 import type { IconName } from '@/ui/Icon';
 import { Section } from '@/ui/layout';
@@ -7,11 +7,10 @@ import { Row } from '@/ui/Row';
 import { useObserved } from '@/ui/useObserved';
 
 /** The members whose connection is down. A host's session stays connected while any guest is. */
-export function useAway(meeting: Meeting): string[] {
+export function useAway(meeting: Meeting): MeetingState['members'] {
   const { members } = useObserved(meeting.state);
-  return useSession()
-    .peers.filter(({ id, state }) => state !== 'connected' && members.some((one) => one.id === id))
-    .map(({ name }) => name);
+  const { peers } = useSession();
+  return members.filter(({ id }) => peers.find((peer) => peer.id === id)?.state !== 'connected');
 }
 
 interface Props {
@@ -25,7 +24,7 @@ interface Props {
 
 /** The line at the top of a live mode: what is in use, and by whom. */
 export function InUse({ meeting, icon, title, warning, detail }: Props): ReactElement {
-  const away = useAway(meeting);
+  const away = useAway(meeting).map(({ name }) => name);
   return (
     <Section>
       <Row
