@@ -26,9 +26,9 @@ const patches = (x: number, y: number) => 40 + (((x >> 4) * 73 + (y >> 4) * 151)
 const grey = (level: number) => [level, level, level] as const;
 
 /** Black print on a clear ground, or under a shadow. */
-async function printed(page: Page, style = '') {
+async function printed(page: Page, style = '', slant = 0) {
   await page.setContent(
-    `<div style="width:300px;padding:30px;font:28px/1.4 sans-serif;${style}">${LINES}</div>`,
+    `<div style="width:300px;padding:30px;font:28px/1.4 sans-serif;${style}"><p style="rotate:${slant}deg">${LINES}</p></div>`,
   );
   return page.locator('div').screenshot({ omitBackground: true });
 }
@@ -77,8 +77,8 @@ test('acceptance 12: text from a picked image is saved as a note', async ({ page
   await expect(button(page, /The quick brown/).first()).toBeVisible();
 });
 
-test('text is read live, through a shadow', async ({ page: paper, newDevice }) => {
-  const shaded = await printed(paper, 'background:linear-gradient(90deg,#fff,#555)');
+test('text is read live, at a slant and through a shadow', async ({ page: paper, newDevice }) => {
+  const shaded = await printed(paper, 'background:linear-gradient(90deg,#fff,#555)', 9);
   const page = await newDevice({ camera: pictureFeed(shaded, 0) });
   await page.goto('/tool/text-recognition');
   await expect(page.getByTestId('recognised-text')).toHaveText(LINES, SLOW);

@@ -4,14 +4,13 @@ import createCore, {
 } from 'tesseract.js-core/tesseract-core-simd-lstm.js';
 import type { Bytes } from '@/device/files/types';
 import type { JobTools } from '@/device/hiddenPage/types';
-import { readAnyWayUp } from '../anyWayUp';
+import { decodePixels } from '@/device/images/dom/canvas';
+import type { Plane } from '../ink';
+import { readPage, type Recognise } from '../readPage';
 
 const NEURAL_ENGINE = 1;
-const WHOLE_PAGE_LAYOUT = '3';
-/** A threshold for each part of the page, so that a shadow does not black out its lines. */
-const SAUVOLA_THRESHOLD = '2';
-/** The EXIF orientation for each number of quarter turns clockwise. */
-const EXIF_BY_TURNS = [1, 6, 3, 8];
+const SEGMENTATION_MODES = { columns: '3', rows: '6' };
+const EXIF_UPRIGHT = 1;
 
 let engine: { core: Core; tesseract: Tesseract } | undefined;
 let onPercent = (_percent: number): void => undefined;
@@ -38,22 +37,31 @@ async function startEngine(asset: JobTools['asset']): Promise<NonNullable<typeof
   const tesseract = new core.TessBaseAPI();
   if (tesseract.Init(null, 'eng', NEURAL_ENGINE) !== 0)
     throw new Error('Text recognition could not start.');
-  tesseract.SetVariable('tessedit_pageseg_mode', WHOLE_PAGE_LAYOUT);
-  tesseract.SetVariable('thresholding_method', SAUVOLA_THRESHOLD);
   return { core, tesseract };
+}
+
+/** Black on white, in the simplest format that the library reads. */
+function asPgm({ levels, width, height }: Plane): Uint8Array {
+  const head = new TextEncoder().encode(`P5\n${width} ${height}\n255\n`);
+  const file = new Uint8Array(head.length + levels.length);
+  file.set(head);
+  for (let at = 0; at < levels.length; at++) file[head.length + at] = 255 - levels[at]!;
+  return file;
 }
 
 export const jobs = {
   async read({ image }: { image: Bytes }, { asset, progress }: JobTools): Promise<string> {
     const { core, tesseract } = (engine ??= await startEngine(asset));
-    core.FS.writeFile('/input', image);
-    return readAnyWayUp((turns, onProgress) => {
+    const recognise: Recognise = (ink, layout, onProgress) => {
       // Finding the lines counts as its first 30%, and is not reported.
       onPercent = (percent) => onProgress(percent / 100);
-      if (tesseract.SetImageFile(EXIF_BY_TURNS[turns] ?? 1, 0) !== 0)
+      tesseract.SetVariable('tessedit_pageseg_mode', SEGMENTATION_MODES[layout]);
+      core.FS.writeFile('/input', asPgm(ink));
+      if (tesseract.SetImageFile(EXIF_UPRIGHT, 0) !== 0)
         throw new Error('The picture could not be read.');
       tesseract.Recognize(null);
       return { text: tesseract.GetUTF8Text(), confidence: tesseract.MeanTextConf() };
-    }, progress);
+    };
+    return readPage(await decodePixels(image), recognise, progress);
   },
 };
