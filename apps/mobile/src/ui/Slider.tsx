@@ -1,9 +1,13 @@
 import NativeSlider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Across } from './layout';
 import { Text } from './Text';
 import { TARGET, useColors } from './theme';
+
+const OWN_TRACK = 10;
+/** Android's thumb stops short of the slider's ends. */
+const THUMB_INSET = Platform.OS === 'android' ? 12 : 2;
 
 interface Props {
   label: string;
@@ -15,6 +19,8 @@ interface Props {
   max: number;
   step?: number;
   disabled?: boolean;
+  /** Drawn in place of the plain track, such as the colours to choose among. */
+  track?: ReactNode;
   onChange?: (value: number) => void;
   /** When the thumb is let go. */
   onDone?: (value: number) => void;
@@ -30,6 +36,7 @@ export function Slider({
   max,
   step,
   disabled,
+  track,
   onChange,
   onDone,
   style,
@@ -46,6 +53,11 @@ export function Slider({
             {valueText}
           </Text>
         </Across>
+      )}
+      {track && (
+        <View aria-hidden style={styles.ownTrack}>
+          {track}
+        </View>
       )}
       <NativeSlider
         aria-label={label}
@@ -65,9 +77,9 @@ export function Slider({
         onValueChange={onChange}
         onSlidingComplete={onDone}
         tapToSeek
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.hairline}
-        thumbTintColor={colors.accent}
+        minimumTrackTintColor={track ? 'transparent' : colors.accent}
+        maximumTrackTintColor={track ? 'transparent' : colors.hairline}
+        thumbTintColor={track ? colors.main : colors.accent}
         style={styles.track}
       />
     </View>
@@ -77,4 +89,13 @@ export function Slider({
 const styles = StyleSheet.create({
   caption: { justifyContent: 'space-between', paddingHorizontal: 4 },
   track: { height: TARGET, flexGrow: 0, flexBasis: 'auto' },
+  ownTrack: {
+    position: 'absolute',
+    left: THUMB_INSET,
+    right: THUMB_INSET,
+    bottom: (TARGET - OWN_TRACK) / 2,
+    height: OWN_TRACK,
+    borderRadius: OWN_TRACK / 2,
+    overflow: 'hidden',
+  },
 });

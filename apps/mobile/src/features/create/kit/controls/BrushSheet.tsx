@@ -11,7 +11,7 @@ import { makeMark, type Mark } from '../ink/mark';
 import { Nib, type Sample } from '../ink/Nib';
 import { paperColor, type Paper } from '../sketch/paper';
 import { MarkPaths } from '../view/InkLayers';
-import { colorOf, PALETTE, toolOf, TOOLS, withColor, type Brush } from './brush';
+import { colorOf, PALETTE, toolOf, TOOLS, type Brush } from './brush';
 import { ColorMixer } from './ColorMixer';
 import { SizeSlider } from './SizeSlider';
 import { Swatch } from './Swatch';
@@ -49,17 +49,17 @@ interface Props {
   /** Offers smoothing. */
   full?: boolean;
   onChange: (brush: Brush) => void;
+  onColor: (color: string) => void;
   onClose: () => void;
 }
 
-function Colors({ brush, paper, onChange }: Omit<Props, 'onClose'>): ReactElement {
+function Colors({ brush, paper, onColor }: Omit<Props, 'onClose'>): ReactElement {
   const [mixing, setMixing] = useState(false);
   const color = colorOf(brush);
-  const choose = (chosen: string): void => onChange(withColor(brush, chosen));
   const swatches = (label: string, colors: string[]): ReactElement => (
     <Card role="radiogroup" aria-label={label} style={styles.swatches}>
       {colors.map((each) => (
-        <Swatch key={each} color={each} paper={paper} chosen={each === color} onPress={choose} />
+        <Swatch key={each} color={each} paper={paper} chosen={each === color} onPress={onColor} />
       ))}
     </Card>
   );
@@ -75,7 +75,7 @@ function Colors({ brush, paper, onChange }: Omit<Props, 'onClose'>): ReactElemen
         onChange={setMixing}
       />
       {mixing ? (
-        <ColorMixer color={color} onChange={choose} />
+        <ColorMixer color={color} onChange={onColor} />
       ) : (
         <>
           {swatches('Palette', Object.values(PALETTE))}

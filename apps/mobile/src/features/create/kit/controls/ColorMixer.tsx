@@ -1,5 +1,6 @@
 import { colord, type HslColor } from 'colord';
 import { useState, type ReactElement } from 'react';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Card } from '@/ui/layout';
 import { Slider } from '@/ui/Slider';
 import { TextField } from '@/ui/TextField';
@@ -11,6 +12,30 @@ const CHANNELS = [
 ] as const;
 
 const HEX = /^#?([0-9a-f]{3}|[0-9a-f]{6})$/i;
+
+const RAMP_STOPS = [0, 1, 2, 3, 4, 5, 6].map((sixth) => sixth / 6);
+
+/** A grey has no hue to turn, so choosing one starts from a clear colour. */
+function slidTo(hsl: HslColor, key: keyof HslColor, value: number): HslColor {
+  const grey = key === 'h' && (hsl.s < 15 || hsl.l < 12 || hsl.l > 95);
+  return { ...(grey ? { h: 0, s: 75, l: 50 } : hsl), [key]: value };
+}
+
+/** The colour that each place along a slider gives. */
+function Ramp({ id, colorAt }: { id: string; colorAt: (share: number) => HslColor }): ReactElement {
+  return (
+    <Svg width="100%" height="100%">
+      <Defs>
+        <LinearGradient id={id}>
+          {RAMP_STOPS.map((share) => (
+            <Stop key={share} offset={share} stopColor={colord(colorAt(share)).toHex()} />
+          ))}
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${id})`} />
+    </Svg>
+  );
+}
 
 /** Any colour, by sliders or by its hex code. */
 export function ColorMixer({
@@ -27,8 +52,7 @@ export function ColorMixer({
   const text = typed?.color === color ? typed.text : color;
 
   function slide(key: keyof HslColor, value: number): void {
-    const grey = key === 'h' && (hsl.s < 15 || hsl.l < 12 || hsl.l > 95);
-    const next = { ...(grey ? { h: 0, s: 75, l: 50 } : hsl), [key]: value };
+    const next = slidTo(hsl, key, value);
     setSlid(next);
     onChange(colord(next).toHex());
   }
@@ -51,6 +75,7 @@ export function ColorMixer({
           min={0}
           max={max}
           step={1}
+          track={<Ramp id={label} colorAt={(share) => slidTo(hsl, key, share * max)} />}
           onChange={(value) => slide(key, value)}
         />
       ))}

@@ -75,12 +75,12 @@ function SizePreview({ easel, brush }: { easel: Easel; brush: Brush }): ReactEle
 export function Dock({ easel, preference, tools, full, children }: Props): ReactElement {
   const [brush, setBrush] = usePreference(preference);
   const { paper } = useObserved(easel.sketch.content).setup;
-  const [tuning, setTuning] = useState<{ colorBefore: string }>();
+  const [tuning, setTuning] = useState<{ dipped: boolean }>();
   const [sizing, setSizing] = useState(false);
   const room = Math.min(useWindowDimensions().width - 2 * GUTTER, DOCK_WIDTH) - 2 * PADDING;
   const swatches = brush.recent.slice(0, Math.floor((room - SLIDER_WIDTH) / TARGET) - 1);
   const color = colorOf(brush);
-  const tune = (): void => setTuning({ colorBefore: color });
+  const tune = (): void => setTuning({ dipped: false });
 
   useEffect(
     () => easel.pickUp(toolOf(brush, full ? () => haptic('choose') : undefined)),
@@ -101,7 +101,7 @@ export function Dock({ easel, preference, tools, full, children }: Props): React
 
   function closeSheet(): void {
     setTuning(undefined);
-    if (color === tuning?.colorBefore) return;
+    if (!tuning?.dipped) return;
     setBrush(remembering(brush, color));
     recolorSelection(easel, color);
   }
@@ -172,6 +172,10 @@ export function Dock({ easel, preference, tools, full, children }: Props): React
           paper={paper}
           full={full}
           onChange={setBrush}
+          onColor={(chosen) => {
+            setTuning({ dipped: true });
+            setBrush(withColor(brush, chosen));
+          }}
           onClose={closeSheet}
         />
       )}
