@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 // Each stand-in sits at the native boundary, so the libraries' own JavaScript runs.
 jest.mock('@/device/hardware', () => ({ hardware: () => require('./hardware').fakeHardware }));
+jest.mock('@/device/keys', () => ({ watchKeys: jest.fn(() => jest.fn()) }));
 jest.mock('@/device/ids', () => require('./memory/ids'));
 require('react-native-mmkv-storage/jest/dist/jest/memoryStore').mock();
 jest.mock(

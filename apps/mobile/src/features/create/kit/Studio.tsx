@@ -15,12 +15,20 @@ import type { OpenDrawing } from './sketch/OpenDrawing';
 
 type Editor = ComponentType<{ easel: Easel }>;
 
+function offerFingers({ touches }: Easel): void {
+  notify('Only the stylus draws, so your hand can rest.', {
+    label: 'Use a finger',
+    run: () => touches.letFingersDraw(),
+  });
+}
+
 function Opened({ drawing, Editor }: { drawing: OpenDrawing; Editor: Editor }): ReactElement {
   const [easel] = useState(() => new Easel(drawing));
   useEffect(() => {
     if (drawing.damaged === 0) return;
     notify(`${counted(drawing.damaged, 'saved change')} could not be read. Nothing was deleted.`);
   }, [drawing]);
+  useEffect(() => easel.fingerRefused.subscribe(() => offerFingers(easel)), [easel]);
   return <Editor easel={easel} />;
 }
 

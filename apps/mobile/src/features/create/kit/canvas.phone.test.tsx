@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { watchKeys } from '@/device/keys';
 import { fakeHardware } from '@/testing/hardware';
 import { renderApp } from '@/testing/renderApp';
 import { onEasel } from './sketch/library';
@@ -40,7 +41,7 @@ test('a stylus draws by its pressure past a resting palm, from the very edge', a
   layOut('canvas');
   await send('Down', { x: 300, y: 600, time: 0 });
   const pen = { id: 1, stylus: true };
-  await send('Down', { ...pen, x: 1, pressure: 0.1, time: 20 }, 2);
+  await send('Down', { ...pen, x: 1, pressure: 0.01, time: 20 }, 2);
   await send('Move', { ...pen, x: 100, pressure: 0.9, time: 60 }, 2);
   await send('Move', { x: 320, y: 640, time: 70 }, 2);
   await send('Up', { ...pen, x: 200, pressure: 0, time: 90 });
@@ -69,6 +70,27 @@ test('a stylus draws by its pressure past a resting palm, from the very edge', a
   expect(fakeHardware.claimEdges.mock.lastCall).toEqual(
     Platform.OS === 'android' ? [false] : undefined,
   );
+});
+
+test('an ordinary touch of the stylus gives the set width; keys undo it, and the wheel zooms', async () => {
+  const app = await renderApp('/tool/scribbler');
+  await screen.findByTestId('canvas');
+  layOut('canvas');
+  const pen = { stylus: true, pressure: Platform.OS === 'ios' ? 0.25 : 0.5 };
+  await send('Down', { ...pen, x: 100, time: 0 });
+  await send('Up', { ...pen, x: 200, time: 50 }, 0);
+  const drawing = onEasel.scribble.get();
+  expect(drawing.sketch.content.get().marks[0].spine[0].r).toBe(200);
+
+  const { lastCall, results } = jest.mocked(watchKeys).mock;
+  const [press, turn] = lastCall;
+  act(() => press('undo'));
+  expect(drawnPaths()).toEqual([]);
+  jest.spyOn(View.prototype, 'measure').mockImplementation((give) => give(0, 0, 390, 800, 0, 44));
+  act(() => turn({ x: 195, y: 444, dx: 0, dy: -350, shift: false }));
+  app.unmount();
+  expect(drawing.record().camera).toEqual({ x: 0, y: 0, zoom: 2 });
+  expect(results.at(-1).value).toHaveBeenCalled();
 });
 
 test.each([

@@ -16,7 +16,7 @@ import { Dock, LIFT } from '../kit/controls/Dock';
 import { HistoryButton } from '../kit/controls/HistoryButton';
 import { clearItem, libraryItems } from '../kit/controls/menu';
 import { SaveWarning } from '../kit/controls/SaveWarning';
-import type { Easel } from '../kit/easel/Easel';
+import { isOutOfSight, type Easel } from '../kit/easel/Easel';
 import { Studio } from '../kit/Studio';
 import { Canvas } from '../kit/view/Canvas';
 import { choosePaper } from './choosePaper';
@@ -38,6 +38,20 @@ function ZoomChip({ easel }: { easel: Easel }): ReactElement | null {
       aria-label={`Zoom ${percent}%, back to 100%`}
       style={styles.zoom}
       onPress={() => easel.actualSize()}
+    />
+  );
+}
+
+function WayBack({ easel }: { easel: Easel }): ReactElement | null {
+  const lost = isOutOfSight(useObserved(easel.sketch.content), useObserved(easel.restingCamera));
+  if (!lost) return null;
+  return (
+    <Button
+      small
+      icon="scan-outline"
+      label="Back to the drawing"
+      style={styles.wayBack}
+      onPress={() => easel.fit()}
     />
   );
 }
@@ -116,6 +130,7 @@ function Editor({ easel }: { easel: Easel }): ReactElement {
           onLayout={keepClear}
           style={[styles.over, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}
         >
+          <WayBack easel={easel} />
           <SelectionBar easel={easel} />
           {showing === 'replay' ? (
             <ReplayBar easel={easel} onDone={close} />
@@ -141,5 +156,6 @@ const styles = StyleSheet.create({
   over: { pointerEvents: 'box-none', gap: 8 },
   bar: { flexDirection: 'row' },
   round: { borderRadius: TARGET / 2, boxShadow: LIFT },
+  wayBack: { alignSelf: 'center' },
   zoom: { alignSelf: 'flex-end' },
 });

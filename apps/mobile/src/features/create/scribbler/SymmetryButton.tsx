@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
+import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Section } from '@/ui/layout';
 import { SwitchRow } from '@/ui/Row';
 import { Segments } from '@/ui/Segments';
 import { Sheet } from '@/ui/Sheet';
 import { Slider } from '@/ui/Slider';
-import { Hint } from '@/ui/states';
 import { useObserved } from '@/ui/useObserved';
 import type { Easel } from '../kit/easel/Easel';
-import { MOST_SPOKES, type Symmetry } from '../kit/ink/symmetry';
+import { makesCopies, MOST_SPOKES } from '../kit/ink/symmetry';
 
 const MODES = {
-  Off: null,
+  Off: { spokes: 1, mirror: false },
   Mirror: { spokes: 1, mirror: true },
   Radial: { spokes: 8, mirror: false },
 };
@@ -20,20 +20,17 @@ type Mode = keyof typeof MODES;
 export function SymmetryButton({ easel }: { easel: Easel }): ReactElement {
   const symmetry = useObserved(easel.symmetry);
   const [open, setOpen] = useState(false);
-  const mode: Mode = !symmetry ? 'Off' : symmetry.spokes > 1 ? 'Radial' : 'Mirror';
-
-  function change(next: Omit<Symmetry, 'centre'> | null): void {
-    const { x, y } = symmetry?.centre ?? easel.camera.get();
-    easel.symmetry.set(next && { ...next, centre: { x, y } });
-  }
+  const { x, y } = useObserved(easel.restingCamera);
+  const on = symmetry !== null && makesCopies(symmetry);
+  const mode: Mode = !on ? 'Off' : symmetry.spokes > 1 ? 'Radial' : 'Mirror';
 
   return (
     <>
       <IconButton
-        icon={symmetry ? 'flower' : 'flower-outline'}
-        label={symmetry ? `Symmetry: ${mode.toLowerCase()}` : 'Symmetry'}
+        icon={on ? 'flower' : 'flower-outline'}
+        label={on ? `Symmetry: ${mode.toLowerCase()}` : 'Symmetry'}
         look="bare"
-        tone={symmetry ? 'accent' : undefined}
+        tone={on ? 'accent' : undefined}
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} title="Symmetry" onClose={() => setOpen(false)}>
@@ -41,7 +38,7 @@ export function SymmetryButton({ easel }: { easel: Easel }): ReactElement {
           label="Symmetry"
           options={(Object.keys(MODES) as Mode[]).map((value) => ({ value, label: value }))}
           value={mode}
-          onChange={(chosen) => change(MODES[chosen])}
+          onChange={(chosen) => easel.setSymmetry(MODES[chosen])}
         />
         {symmetry && mode === 'Radial' && (
           <>
@@ -52,18 +49,24 @@ export function SymmetryButton({ easel }: { easel: Easel }): ReactElement {
               min={2}
               max={MOST_SPOKES}
               step={1}
-              onChange={(spokes) => change({ ...symmetry, spokes })}
+              onChange={(spokes) => easel.setSymmetry({ ...symmetry, spokes })}
             />
             <Section>
               <SwitchRow
                 title="Mirror each copy"
                 value={symmetry.mirror}
-                onChange={(mirror) => change({ ...symmetry, mirror })}
+                onChange={(mirror) => easel.setSymmetry({ ...symmetry, mirror })}
               />
             </Section>
           </>
         )}
-        <Hint>It centres on the middle of the screen as you turn it on.</Hint>
+        {on && (symmetry.centre.x !== x || symmetry.centre.y !== y) && (
+          <Button
+            icon="locate-outline"
+            label="Centre on the screen"
+            onPress={() => easel.setSymmetry({ ...symmetry, centre: { x, y } })}
+          />
+        )}
       </Sheet>
     </>
   );

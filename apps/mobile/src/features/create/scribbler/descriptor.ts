@@ -21,7 +21,7 @@ export default {
     'Two fingers move and zoom the paper. Tap with two to undo, and with three to redo.',
     'Pause at the end of a stroke to make it a line, arrow, ellipse, rectangle or triangle. Tap the tool in hand for its size, smoothing and colours.',
     'The lasso selects what you circle or tap. Drag it to move it, drag its corner to resize it, or tap a colour.',
-    'A resting hand leaves no ink while you use a stylus; a finger draws again two seconds after.',
+    'Once you use a stylus, a resting hand leaves no ink. To go back, draw with a finger and tap Use a finger.',
   ],
   screen: () => import('./ScribblerScreen'),
   views: { gallery: { screen: () => import('./GalleryScreen') } },

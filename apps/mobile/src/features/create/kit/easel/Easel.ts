@@ -1,12 +1,15 @@
+import { Signal } from '@toolkit/link/observable';
 import type { Size } from '@/core/images/pixels';
+import type { Wheel } from '@/device/keys';
 import { Cell } from '../cell';
-import { boxAround, overlap, UNIT, type Box, type Point } from '../ink/geometry';
+import { boxAround, boxOf, overlap, UNIT, type Box, type Point } from '../ink/geometry';
 import type { Mark } from '../ink/mark';
 import type { Sample } from '../ink/Nib';
+import type { Symmetry } from '../ink/symmetry';
 import { Touches, type Action } from '../input/Touches';
 import { KINDS } from '../sketch/kinds';
 import type { OpenDrawing } from '../sketch/OpenDrawing';
-import type { Edit } from '../sketch/Sketch';
+import type { Content, Edit } from '../sketch/Sketch';
 import { dragged, fitted, inView, OVERSCAN, toPaper, type Camera } from './camera';
 import { erase, type EraserTool } from './erasing';
 import { drawFigure, drawStroke, type FigureTool, type PenTool } from './inking';
@@ -22,6 +25,17 @@ const QUICK_TO_DRAW = 600;
 /** The points that the floating controls take from the canvas. */
 const CONTROLS: Size = { width: 48, height: 300 };
 const FIT_ZOOM = 3;
+const WHEEL_TO_DOUBLE = 350;
+
+function thingsIn({ marks, setup }: Content): readonly { box: Box }[] {
+  return setup.photo ? [setup.photo, ...marks] : marks;
+}
+
+/** Whether there is a drawing, and none of it in view. */
+export function isOutOfSight(content: Content, camera: Camera): boolean {
+  const [things, view] = [thingsIn(content), inView(camera)];
+  return camera.width > 0 && things.length > 0 && !things.some(({ box }) => overlap(view, box));
+}
 
 /** A drawing on screen: turns touches into edits, and holds the camera. */
 export class Easel extends Stage {
@@ -32,6 +46,7 @@ export class Easel extends Stage {
   /** Shown in place of the drawing, which then takes no edits. */
   readonly playing = new Cell<readonly Mark[] | null>(null);
   readonly page?: Box;
+  readonly fingerRefused = new Signal();
   readonly touches = new Touches({
     begin: (sample) => this.begin(sample),
     drag: (from, to, factor) => this.drag(from, to, factor),
@@ -40,13 +55,15 @@ export class Easel extends Stage {
       if (fingers === 2) this.undo();
       if (fingers === 3) this.redo();
     },
+    refuse: () => this.fingerRefused.emit(),
   });
   private tool?: Tool;
   private restTimer?: ReturnType<typeof setTimeout>;
 
   constructor(readonly drawing: OpenDrawing) {
     super(drawing.sketch);
-    const { kind, camera = { x: 0, y: 0, zoom: 1 } } = drawing.record();
+    const { kind, symmetry, camera = { x: 0, y: 0, zoom: 1 } } = drawing.record();
+    this.symmetry.set(symmetry ?? null);
     this.page = KINDS[kind].page;
     this.camera = new Cell({ ...camera, width: 0, height: 0 });
     this.restingCamera = new Cell(this.camera.get());
@@ -62,6 +79,16 @@ export class Easel extends Stage {
     if (tool.kind !== 'lasso') this.selection.set([]);
   }
 
+  /** Its centre stays put for as long as that is in view, so that a mandala can be taken up again. */
+  setSymmetry(change: Omit<Symmetry, 'centre'> & Partial<Symmetry>): void {
+    const camera = this.camera.get();
+    const last = this.symmetry.get()?.centre;
+    const { x, y } = last && overlap(inView(camera), boxOf([last])) ? last : camera;
+    const symmetry = { centre: { x, y }, ...change };
+    this.symmetry.set(symmetry);
+    this.drawing.note({ symmetry });
+  }
+
   /** The middle of the view stays where it is, as when the phone is turned. */
   resize({ width, height }: Size): void {
     const before = this.camera.get();
@@ -69,16 +96,13 @@ export class Easel extends Stage {
     this.touches.interrupt();
     const camera = { ...before, width, height };
     this.look(this.page ? fitted(camera, this.page) : camera);
-    const view = inView(camera);
-    const lost = !before.width && !this.marks().some(({ box }) => overlap(view, box));
-    if (lost && this.marks().length > 0) this.fit();
+    if (!before.width && isOutOfSight(this.sketch.content.get(), camera)) this.fit();
   }
 
   fit(): void {
     if (this.page) return;
     const camera = this.camera.get();
-    const { marks, setup } = this.sketch.content.get();
-    const things = setup.photo ? [...marks, setup.photo] : marks;
+    const things = thingsIn(this.sketch.content.get());
     const room = {
       width: camera.width - CONTROLS.width,
       height: Math.max(camera.height - CONTROLS.height, camera.height / 2),
@@ -104,6 +128,12 @@ export class Easel extends Stage {
     if (bare && this.sketch.content.get().marks.length <= QUICK_TO_DRAW) return this.rest();
     clearTimeout(this.restTimer);
     this.restTimer = setTimeout(() => this.rest(), REST_MS);
+  }
+
+  /** Zooms about the pointer. Sideways, or with Shift, it pans. */
+  turnWheel({ x, y, dx, dy, shift }: Wheel): void {
+    if (shift || Math.abs(dx) > Math.abs(dy)) this.drag({ x, y }, { x: x - dx, y: y - dy }, 1);
+    else this.drag({ x, y }, { x, y }, 2 ** (-dy / WHEEL_TO_DOUBLE));
   }
 
   undo(): void {
@@ -146,7 +176,8 @@ export class Easel extends Stage {
   private rest(): void {
     clearTimeout(this.restTimer);
     this.restingCamera.set(this.camera.get());
-    this.drawing.noteCamera(this.camera.get());
+    const { x, y, zoom } = this.camera.get();
+    this.drawing.note({ camera: { x, y, zoom } });
   }
 
   private begin(sample: Sample): Action {

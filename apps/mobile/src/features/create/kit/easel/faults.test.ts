@@ -103,6 +103,14 @@ describe('a resting palm leaves no ink, and no line to the stylus', () => {
       },
     ],
     [
+      'settling after a long think',
+      ({ draw, send }) => {
+        draw(writing, STYLUS);
+        send('down', palm[0], 60_000);
+        send('up', palm[10]);
+      },
+    ],
+    [
       'cancelled by the system',
       ({ press, draw, send }) => {
         press(palm);
@@ -118,11 +126,18 @@ describe('a resting palm leaves no ink, and no line to the stylus', () => {
     expect(hands.easel.camera.get()).toMatchObject({ x: 0, y: 0, zoom: 1 });
   });
 
-  test('and a finger draws again once the stylus is put down', () => {
-    const { draw, send, marks } = desk();
+  test('but a finger that tries a stroke later is told, and draws once let', () => {
+    const { easel, draw, send, marks } = desk();
+    const told = jest.fn();
+    easel.fingerRefused.subscribe(told);
     draw(writing, STYLUS);
+    draw(palm);
+    expect(told).not.toHaveBeenCalled();
     send('down', palm[0], 3000);
     send('up', palm[10]);
+    expect(told).toHaveBeenCalledTimes(1);
+    easel.touches.letFingersDraw();
+    draw(palm);
     expect(marks()).toHaveLength(2);
   });
 });

@@ -1,3 +1,4 @@
+import { median } from '@/core/signal/stats';
 import {
   boxOf,
   cornersOf,
@@ -77,7 +78,7 @@ export function drawStroke(stage: Stage, tool: PenTool, first: Sample, pixel: nu
     const stroke = [...nib.spine, ...nib.tip()];
     const shape = recognise(stroke, SMALLEST_SHAPE * pixel);
     if (!shape) return;
-    snapped = evenSpine(shape.path, radius, stroke[stroke.length - 1]!.t);
+    snapped = evenSpine(shape.path, median(stroke.map(({ r }) => r)), stroke[stroke.length - 1]!.t);
     show();
     onSnap?.();
   }

@@ -10,6 +10,9 @@ export interface Symmetry {
 
 export const MOST_SPOKES = 12;
 
+/** Symmetry that was turned off makes none, but keeps its centre. */
+export const makesCopies = ({ spokes, mirror }: Symmetry): boolean => mirror || spokes > 1;
+
 export function spokeAngles({ spokes }: Symmetry): number[] {
   return Array.from({ length: spokes }, (_, spoke) => (2 * Math.PI * spoke) / spokes);
 }

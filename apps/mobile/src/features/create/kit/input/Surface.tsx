@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   Gesture,
   GestureDetector,
@@ -8,6 +8,7 @@ import {
   type TouchData,
 } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
+import { watchKeys } from '@/device/keys';
 import type { Phase } from './Touches';
 import type { SurfaceProps } from './types';
 import { useEdges } from './useEdges';
@@ -15,14 +16,28 @@ import { useEdges } from './useEdges';
 /** With the fields that `patches/react-native-gesture-handler` adds to each touch. */
 type Touch = TouchData & { stylus: boolean; pressure: number; time: number };
 
-export function Surface({ active, onContact }: SurfaceProps): ReactElement {
+/** An Apple Pencil's ordinary touch is a quarter of its greatest force, where others' is half. */
+const evened = (pressure: number): number =>
+  Platform.OS === 'ios' ? Math.sqrt(pressure) : pressure;
+
+export function Surface({ active, onContact, onWheel, onKey }: SurfaceProps): ReactElement {
   const noteTouch = useEdges(active);
+  const paper = useRef<View>(null);
+
+  const listen = useEffectEvent(() =>
+    watchKeys(onKey, (wheel) =>
+      paper.current?.measure((_x, _y, _width, _height, left, top) =>
+        onWheel({ ...wheel, x: wheel.x - left, y: wheel.y - top }),
+      ),
+    ),
+  );
+  useEffect(() => (active ? listen() : undefined), [active]);
 
   function hear(phase: Phase, touches: TouchData[]): void {
     for (const { id, x, y, absoluteX, stylus, pressure, time } of touches as Touch[]) {
       if (phase === 'down') noteTouch(absoluteX);
       const kind = stylus ? 'stylus' : 'finger';
-      onContact(phase, { id, kind, x, y, time, pressure: stylus ? pressure : undefined });
+      onContact(phase, { id, kind, x, y, time, pressure: stylus ? evened(pressure) : undefined });
     }
   }
 
@@ -50,6 +65,7 @@ export function Surface({ active, onContact }: SurfaceProps): ReactElement {
   return (
     <GestureDetector gesture={gesture}>
       <View
+        ref={paper}
         accessible
         role="img"
         aria-label="Paper"

@@ -50,10 +50,9 @@ export function Surface({ active, onContact, onWheel, onKey }: SurfaceProps): Re
       event.preventDefault();
       const scale = event.deltaMode === WheelEvent.DOM_DELTA_PIXEL ? 1 : LINE_HEIGHT;
       const [dx, dy] = [event.deltaX * scale, event.deltaY * scale];
-      const from = { x: event.offsetX, y: event.offsetY };
-      if (event.shiftKey) return onWheel(from, { x: from.x - dx, y: from.y - dy }, 1);
       // A trackpad's pinch comes as small steps with the control key down.
-      onWheel(from, from, Math.exp(-dy / (event.ctrlKey && Math.abs(dy) < 50 ? 100 : 500)));
+      const gain = event.ctrlKey && Math.abs(dy) < 50 ? 5 : 1;
+      onWheel({ x: event.offsetX, y: event.offsetY, dx, dy: dy * gain, shift: event.shiftKey });
     }
 
     function press(event: KeyboardEvent): void {

@@ -24,6 +24,8 @@ export interface TouchTarget {
   drag: (from: Point, to: Point, factor: number) => void;
   release: () => void;
   tap: (fingers: number) => void;
+  /** A finger seems to have meant a stroke, which it may not draw while a stylus is in use. */
+  refuse: () => void;
 }
 
 interface Track {
@@ -39,7 +41,7 @@ const YOUNG = { ms: 200, reach: 32 };
 const TAP_MS = 350;
 /** A finger that lands this shortly before the drawing one lifts is the next stroke. */
 const OVERLAP_MS = 150;
-/** How long after the stylus lifts that a touch is taken for the hand that holds it. */
+/** For this long after the stylus lifts, a touch is surely the hand that holds it. */
 const PALM_MS = 2000;
 
 /** Decides what each pointer is doing: drawing, moving the paper, tapping, or only resting. */
@@ -48,8 +50,9 @@ export class Touches {
   private drawing?: { track: Track; action: Action };
   private moving?: { tracks: Track[]; began: number; most: number; moved: boolean };
   private waiting?: { track: Track; samples: Contact[] };
-  /** A touch that came just after the stylus: it can join a pinch, but does not draw. */
+  /** A touch while a stylus is in use: it can join a pinch, but does not draw. */
   private resting?: Track;
+  /** When a stylus last lifted, if one is in use. */
   private stylusAt = -Infinity;
 
   constructor(private readonly target: TouchTarget) {}
@@ -75,6 +78,10 @@ export class Touches {
     this.tracks.clear();
   }
 
+  letFingersDraw(): void {
+    this.stylusAt = -Infinity;
+  }
+
   private land(contact: Contact): void {
     const track = { first: contact, last: contact, reach: 0 };
     const { drawing, moving, resting } = this;
@@ -88,7 +95,7 @@ export class Touches {
     } else if (resting) {
       this.startMoving([resting, track]);
     } else if (!drawing) {
-      if (contact.time - this.stylusAt < PALM_MS) this.resting = track;
+      if (this.stylusAt > -Infinity) this.resting = track;
       else this.startDrawing(track);
     } else if (drawing.track.first.kind === 'finger') {
       const { first, reach } = drawing.track;
@@ -138,7 +145,11 @@ export class Touches {
     const { id, kind, time } = track.last;
     this.tracks.delete(id);
     if (kind === 'stylus') this.stylusAt = time;
-    if (this.resting === track) this.resting = undefined;
+    if (this.resting === track) {
+      this.resting = undefined;
+      const meant = track.reach > SLOP && track.first.time - this.stylusAt > PALM_MS;
+      if (meant && phase === 'up') this.target.refuse();
+    }
     if (waiting?.track === track) this.waiting = undefined;
 
     if (drawing?.track === track) {

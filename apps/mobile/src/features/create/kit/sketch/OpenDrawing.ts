@@ -11,7 +11,7 @@ export class OpenDrawing {
   /** Why the last save failed. The changes wait in memory for the next try. */
   readonly failure = new Cell<Error | null>(null);
   private readonly unsaved: Edit[] = [];
-  private camera: Drawing['camera'];
+  private noted: Pick<Drawing, 'camera' | 'symmetry'> = {};
   private work = Promise.resolve();
 
   constructor(
@@ -20,7 +20,6 @@ export class OpenDrawing {
     /** How many of the journal's entries could not be read. */
     readonly damaged = 0,
   ) {
-    this.camera = opened.camera;
     this.sketch = new Sketch(content, (edit) => {
       this.unsaved.push(edit);
       void this.save();
@@ -28,15 +27,16 @@ export class OpenDrawing {
   }
 
   record(): Drawing {
-    return { ...(drawings.peek(this.opened.id) ?? this.opened), camera: this.camera };
+    return { ...(drawings.peek(this.opened.id) ?? this.opened), ...this.noted };
   }
 
   isSaved(): boolean {
     return this.unsaved.length === 0;
   }
 
-  noteCamera({ x, y, zoom }: NonNullable<Drawing['camera']>): void {
-    this.camera = { x, y, zoom };
+  /** Saved with the next edit. */
+  note(change: typeof this.noted): void {
+    this.noted = { ...this.noted, ...change };
   }
 
   /** Never rejects: see `failure`. */

@@ -9,6 +9,13 @@ const DrawingSchema = v.object({
   updatedAt: v.number(),
   /** Where the paper was at the last edit. */
   camera: v.optional(v.object({ x: v.number(), y: v.number(), zoom: v.number() })),
+  symmetry: v.optional(
+    v.object({
+      centre: v.object({ x: v.number(), y: v.number() }),
+      spokes: v.number(),
+      mirror: v.boolean(),
+    }),
+  ),
   /** A deleted drawing keeps its files until the next launch, so that it can be brought back. */
   deleted: v.optional(v.boolean()),
 });

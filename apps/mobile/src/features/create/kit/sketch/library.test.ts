@@ -127,6 +127,22 @@ test('a copy is its own drawing, and a deleted one can come back until the next 
   expect(await files.readText(journalOf(copy.id))).toContain('"spine"');
 });
 
+test('a mandala keeps its centre through a pan, a pause and a kill, until it is out of view', async () => {
+  const radial = { spokes: 6, mirror: false };
+  const before = await newDesk();
+  before.easel.setSymmetry(radial);
+  before.easel.drag({ x: 0, y: 0 }, { x: 70, y: 30 }, 1);
+  before.easel.setSymmetry({ spokes: 1, mirror: false });
+  before.draw(line(50, 50, 150, 50));
+  const { easel, marks } = await relaunch();
+  expect(marks()).toHaveLength(1);
+  easel.setSymmetry(radial);
+  expect(easel.symmetry.get().centre).toEqual({ x: 0, y: 0 });
+  easel.drag({ x: 0, y: 0 }, { x: 330, y: 0 }, 1);
+  easel.setSymmetry(radial);
+  expect(easel.symmetry.get().centre).toEqual({ x: -40_000, y: -3000 });
+});
+
 test('a journal of format 1 opens', () => {
   const fixture = samplePath('files/drawings/d1/marks.jsonl');
   const { content, damaged } = readJournal(readFileSync(fixture, 'utf8'), KINDS.scribble.setup);

@@ -110,7 +110,7 @@ export async function duplicateDrawing(drawing: Drawing): Promise<void> {
     await files.copyIn(source, `${folderOf(copy.id)}/${photo}`);
   }
   await files.write(journalOf(copy.id), wholeJournal(content));
-  await drawings.put({ ...copy, camera: drawing.camera });
+  await drawings.put({ ...drawing, ...copy });
 }
 
 /** Resolves to what brings it back. */

@@ -105,7 +105,7 @@ export function Canvas({ easel, ghost, style }: Props): ReactElement {
       <Surface
         active={active}
         onContact={(phase, contact) => easel.touches.handle(phase, contact)}
-        onWheel={(from, to, factor) => easel.drag(from, to, factor)}
+        onWheel={(wheel) => easel.turnWheel(wheel)}
         onKey={(command) => easel[command]()}
       />
     </View>

@@ -10,7 +10,7 @@ import type { Stage } from '../easel/stage';
 import { byDepth } from '../ink/batches';
 import { boxAround, boxOf, distance, grown, turned, UNIT, type Box } from '../ink/geometry';
 import type { Mark } from '../ink/mark';
-import { spokeAngles } from '../ink/symmetry';
+import { makesCopies, spokeAngles } from '../ink/symmetry';
 import type { Paper } from '../sketch/paper';
 import { DryInk } from './InkLayers';
 import { Layer, placed } from './Layer';
@@ -49,7 +49,7 @@ function Dashes({ d, box, camera, paper, opacity }: DashesProps): ReactElement {
 
 export function SymmetryGuide({ stage, ...rest }: Props): ReactElement | null {
   const symmetry = useObserved(stage.symmetry);
-  if (!symmetry) return null;
+  if (!symmetry || !makesCopies(symmetry)) return null;
   const { centre, spokes } = symmetry;
   const box = inView(rest.camera, OVERSCAN);
   const reach = distance(centre, rest.camera) + distance(rest.camera, { x: box.left, y: box.top });
