@@ -6,7 +6,8 @@ import type { Shelf } from './shelf';
 import { tellFailure, type SideContext } from './side';
 import { SpeedMeter } from './speedMeter';
 
-const VERDICTS_PER_MESSAGE = 50;
+// So many of the longest paths still fit one frame.
+const VERDICTS_PER_MESSAGE = 100;
 const PART_IS_USELESS: readonly FileErrorCode[] = ['cancelled', 'source-changed', 'damaged'];
 
 /** A file as one offer described it. */

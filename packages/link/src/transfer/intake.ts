@@ -1,5 +1,5 @@
 import type { FileErrorCode } from '../errors';
-import { CHUNK_BYTES, type Payload, type SliceHead } from '../wire/messages';
+import { CHUNK_BYTES, type SliceHead } from '../wire/messages';
 import { checksumOfChunks, chunkCount, chunkLength } from './chunks';
 import { MAX_WINDOW_BYTES, SLICE_OVERHEAD_BYTES } from './flowWindow';
 import type { Shelf } from './shelf';
@@ -7,7 +7,6 @@ import type { SideContext } from './side';
 
 // An honest sender has one window in flight, and one more after a resend or a reconnection.
 const MAX_UNWRITTEN_BYTES = 5 * MAX_WINDOW_BYTES;
-const ACK_EVERY_BYTES = 128 * 1024;
 
 /** One attempt at receiving one accepted file. */
 export interface Arrival {
@@ -42,8 +41,6 @@ export class Intake {
   private queue: Promise<unknown> = Promise.resolve();
   private assembly: { arrival: Arrival; bytes: Uint8Array; filled: number } | null = null;
   private unwrittenBytes = 0;
-  private unconfirmed: Payload<'chunk-ack'> | null = null;
-  private unconfirmedBytes = 0;
 
   constructor(private readonly context: SideContext) {}
 
@@ -60,7 +57,7 @@ export class Intake {
     void this.afterWrites(() => !arrival.isOver && arrival.onProgress(sent, 0));
   }
 
-  /** A slice of a file that is over, or whole already, is only confirmed. */
+  /** A slice of a file that is over, or whole already, is dropped. */
   take(arrival: Arrival | undefined, head: SliceHead, slice: Uint8Array): void {
     const cost = slice.length + SLICE_OVERHEAD_BYTES;
     this.unwrittenBytes += cost;
@@ -77,8 +74,16 @@ export class Intake {
         if (!arrival.isOver) arrival.onProgress(sent, slice.length);
       }
       this.unwrittenBytes -= cost;
-      this.confirm(head, cost);
     });
+  }
+
+  /** Confirms every slice up to this one, once they are written. */
+  confirm({ transferId, index, serial }: SliceHead): void {
+    void this.afterWrites(() => this.context.peer.post('chunk-ack', { transferId, index, serial }));
+  }
+
+  whenCaughtUp(step: () => void): void {
+    void this.context.peer.caughtUp().then(() => this.afterWrites(step));
   }
 
   private isWhole(arrival: Arrival): boolean {
@@ -131,24 +136,5 @@ export class Intake {
     } catch (error) {
       arrival.onFailure(await causeOfWriteFailure(error, arrival));
     }
-  }
-
-  /** Small slices that arrived together share one confirmation. */
-  private confirm({ transferId, index, serial }: SliceHead, cost: number): void {
-    const isFirst = this.unconfirmed === null;
-    this.unconfirmed = { transferId, index, serial };
-    this.unconfirmedBytes += cost;
-    if (this.unconfirmedBytes >= ACK_EVERY_BYTES) this.sendConfirmation();
-    else if (isFirst) this.whenCaughtUp(() => this.sendConfirmation());
-  }
-
-  whenCaughtUp(step: () => void): void {
-    void this.context.peer.caughtUp().then(() => this.afterWrites(step));
-  }
-
-  private sendConfirmation(): void {
-    if (this.unconfirmed) this.context.peer.post('chunk-ack', this.unconfirmed);
-    this.unconfirmed = null;
-    this.unconfirmedBytes = 0;
   }
 }

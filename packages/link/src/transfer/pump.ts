@@ -8,7 +8,6 @@ import { FlowWindow, SLICE_OVERHEAD_BYTES } from './flowWindow';
 const ACK_TIMEOUT_MS = 15_000;
 const READ_AHEAD_CHUNKS = 32;
 const READ_AHEAD_BYTES = 3 * CHUNK_BYTES;
-const SHARED_MESSAGE_BYTES = 256 * 1024;
 const CHUNKS_BETWEEN_STATS = 16;
 
 /** One attempt at sending one accepted file. */
@@ -196,7 +195,7 @@ export class Pump {
 
   /** Sealing and framing cost more than a small file's bytes, so those share a message. */
   private gather(slice: Gathered): void {
-    const limit = Math.min(this.window.sliceBytes, SHARED_MESSAGE_BYTES);
+    const limit = this.window.sliceBytes;
     if (this.gatheredBytes + slice.bytes.length > limit) this.flush();
     this.gathered.push(slice);
     this.gatheredBytes += slice.bytes.length;

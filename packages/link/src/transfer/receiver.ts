@@ -96,6 +96,7 @@ export class Receiver implements Side {
     for (const head of last.before ?? [])
       take(head, bytes.subarray(offset, (offset += head.length)));
     take(last, bytes.subarray(offset));
+    this.delivery.intake.confirm(last);
   }
 
   private onFailure({ offerId, transferIds, cause }: Payload<'file-failed'>): void {

@@ -117,11 +117,12 @@ export class TransferList {
     entry.snapshot = null;
     const phase = this.phase();
     if (after.purpose === null) this.count(before, after);
-    const now = this.clock.now();
     const hasMoved = after.state !== before.state;
-    if (hasMoved || after.error !== error || now - entry.noticedAt >= NOTICE_MS) {
-      entry.noticedAt = now;
-      this.watchers.get(id)?.signal.emit();
+    const watched = this.watchers.get(id);
+    const isNews = hasMoved || after.error !== error;
+    if (watched && (isNews || this.clock.now() - entry.noticedAt >= NOTICE_MS)) {
+      entry.noticedAt = this.clock.now();
+      watched.signal.emit();
     }
     const isSettled = after.state === 'done' || after.state === 'failed';
     const outcome = hasMoved && isSettled && this.get(id);
@@ -150,9 +151,10 @@ export class TransferList {
   }
 
   private summarise(atOnce: boolean): void {
+    if (!atOnce && this.cancelSummary) return;
     const wait = this.summaryAt + NOTICE_MS - this.clock.now();
     if (!atOnce && wait > 0) {
-      this.cancelSummary ??= this.clock.after(wait, () => this.summarise(true));
+      this.cancelSummary = this.clock.after(wait, () => this.summarise(true));
       return;
     }
     this.cancelSummary?.();

@@ -5,7 +5,7 @@ import { liveEvents } from '../liveEvents';
 
 export const PROTOCOL_VERSION = 1;
 export const CHUNK_BYTES = 2 ** 20;
-export const MAX_SLICES_PER_MESSAGE = 64;
+export const MAX_SLICES_PER_MESSAGE = 128;
 const MAX_NAME_CHARACTERS = 40;
 
 /** A device's name as others see it. A terminal would act on control characters. */
