@@ -131,7 +131,8 @@ test('offers are declined, retried and accepted, names are made safe, and the hi
   await send(guest, [smallFile('Act1:Scene2.txt')]);
   await expect(text(page, /offers 1 file/).first()).toBeVisible();
   await shoot(page, 'offer');
-  await button(page, 'Decline').click();
+  await page.keyboard.press('Escape');
+  await button(page, 'Decline these files').click();
   await expect(text(guest, /The receiver declined this file/)).toBeVisible();
 
   await button(guest, /^Retry Act1/).click();

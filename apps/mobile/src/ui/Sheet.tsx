@@ -12,9 +12,7 @@ import {
   type ReactNode,
 } from 'react';
 import {
-  BackHandler,
   Keyboard,
-  Platform,
   Pressable,
   StyleSheet,
   useWindowDimensions,
@@ -23,6 +21,7 @@ import {
 } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { takeBackKey } from '@/device/backKey';
 import { IconButton } from './IconButton';
 import { Across } from './layout';
 import { Text } from './Text';
@@ -109,16 +108,10 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'open'>): ReactElem
     mounted.current = true;
     Keyboard.dismiss();
     modal.current?.present();
-    const back =
-      Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', () => {
-            close();
-            return true;
-          })
-        : undefined;
+    const releaseBackKey = takeBackKey(() => close());
     return () => {
       mounted.current = false;
-      back?.remove();
+      releaseBackKey();
     };
   }, []);
 

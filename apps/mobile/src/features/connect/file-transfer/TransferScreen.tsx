@@ -57,7 +57,7 @@ function showOptions(link: Link | null, listed: readonly { id: string }[]): Prom
     },
     done + failed > 0 && {
       label: 'Clear finished',
-      detail: 'They stay in the history',
+      detail: 'Verified files stay in the history',
       icon: 'list-outline',
       run: () => link?.transfers.forget(ids),
     },

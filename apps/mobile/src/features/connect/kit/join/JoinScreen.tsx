@@ -32,8 +32,6 @@ export default function JoinScreen(): ReactElement {
   const lastScanned = useRef('');
 
   async function join(invitation: () => Invitation): Promise<void> {
-    setJoining(true);
-    setFailure(undefined);
     const link = await loadLink();
     try {
       await link.join(invitation());
@@ -42,10 +40,16 @@ export default function JoinScreen(): ReactElement {
       else openConnect({ replace: true });
     } catch (error) {
       haptic('fail');
-      setFailure(messageOf(error));
       // The failure is shown here, so the rest of the app need not speak of a closed session.
       if (link.session.get().error === error) await link.leave();
+      throw error;
     }
+  }
+
+  async function joinOrSayWhy(invitation: () => Invitation): Promise<void> {
+    setJoining(true);
+    setFailure(undefined);
+    await join(invitation).catch((error: unknown) => setFailure(messageOf(error)));
     setJoining(false);
   }
 
@@ -53,7 +57,7 @@ export default function JoinScreen(): ReactElement {
     // Each try counts against the host's code, so one QR is tried once.
     if (joining || text === lastScanned.current) return;
     lastScanned.current = text;
-    void join(() => parseInvitationLink(text));
+    void joinOrSayWhy(() => parseInvitationLink(text));
   }
 
   const failed = failure ? <Hint tone="danger">{failure}</Hint> : null;
@@ -67,7 +71,7 @@ export default function JoinScreen(): ReactElement {
           <Button
             kind="primary"
             label="Join this host"
-            onPress={() => join(() => parseInvitationQuery(params))}
+            onPress={() => joinOrSayWhy(() => parseInvitationQuery(params))}
           />
         }
       >
@@ -85,7 +89,6 @@ export default function JoinScreen(): ReactElement {
   return (
     <Screen title="Join">
       {camera && <Segments label="How to join" options={WAYS} value={way} onChange={setWay} />}
-      {failed}
       {way === 'type' ? (
         <TypedCode onInvitation={(invitation) => join(() => invitation)} />
       ) : (
@@ -93,6 +96,7 @@ export default function JoinScreen(): ReactElement {
           <View style={styles.viewfinder}>
             {joining ? <Loading label="Connecting" /> : <CodeReaderView onCode={onCode} />}
           </View>
+          {failed}
           {failure ? (
             <Button
               label="Scan again"

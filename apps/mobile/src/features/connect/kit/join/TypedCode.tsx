@@ -1,12 +1,17 @@
 import type { Invitation } from '@toolkit/link';
+import { LinkError } from '@toolkit/link/errors';
 import { parseCode, parseEndpoint } from '@toolkit/link/invitation';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { messageOf } from '@/core/errors';
 import { loadLink } from '@/runtime/connection/loadLink';
 import { Button } from '@/ui/Button';
 import { askToChoose } from '@/ui/dialogs';
+import { Card } from '@/ui/layout';
 import { attempt } from '@/ui/notices';
+import { Hint } from '@/ui/states';
+import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
+import { CodeField } from './CodeField';
 import { watchHosts } from './findHosts';
 
 const NO_HOST =
@@ -19,7 +24,7 @@ interface Props {
 export function TypedCode({ onInvitation }: Props): ReactElement {
   const [codeText, setCodeText] = useState('');
   const [addressText, setAddressText] = useState<string | null>(null);
-  const [errors, setErrors] = useState<{ code?: string; address?: string }>({});
+  const [errors, setErrors] = useState<{ code?: string; address?: string; joining?: string }>({});
   const search = useRef<Promise<ReturnType<typeof watchHosts>>>(undefined);
 
   useEffect(() => {
@@ -53,22 +58,34 @@ export function TypedCode({ onInvitation }: Props): ReactElement {
       setAddressText(addressText ?? '');
       setErrors({ address: messageOf(error) });
     });
-    if (host) await onInvitation({ code, port: host.port, addresses: host.addresses });
+    if (!host) return;
+    await onInvitation({ code, port: host.port, addresses: host.addresses }).catch(
+      (error: unknown) => {
+        const isWrongCode = error instanceof LinkError && error.code === 'wrong-code';
+        setErrors({ [isWrongCode ? 'code' : 'joining']: messageOf(error) });
+      },
+    );
   }
 
   return (
     <>
-      <TextField
-        label="Code"
-        placeholder="123 456"
-        keyboardType="number-pad"
-        autoComplete="off"
-        value={codeText}
-        error={errors.code}
-        onChangeText={setCodeText}
-        onSubmitEditing={() => attempt(submit)}
-        style={{ fontSize: 28, fontWeight: '600', letterSpacing: 2, textAlign: 'center' }}
-      />
+      <Card style={{ gap: 12, paddingVertical: 16 }}>
+        <Text variant="helper" tone="faint" center>
+          On the other phone choose Host, then type its code here. Both need the same Wi-Fi or
+          hotspot.
+        </Text>
+        <CodeField
+          digits={codeText}
+          refused={errors.code !== undefined}
+          onChange={(digits) => {
+            setCodeText(digits);
+            setErrors({ address: errors.address });
+          }}
+          onSubmit={() => attempt(submit)}
+        />
+        {errors.code ? <Hint tone="danger">{errors.code}</Hint> : null}
+      </Card>
+      {errors.joining ? <Hint tone="danger">{errors.joining}</Hint> : null}
       {addressText !== null && (
         <TextField
           label="Host’s address"
