@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { hardware } from '../hardware';
 import { lastPart, toBytes } from './names';
 import { nativeFile, privateRoot, readRange, sourceAt, uriUnder, writeRange } from './native';
@@ -46,6 +47,14 @@ async function fillDraft(path: string, fill: (draft: File) => Promise<void> | vo
   replaceWith(draft, path);
 }
 
+/** Where MMKV keeps the records. */
+const recordsFolder = (): Directory =>
+  Platform.OS === 'ios'
+    ? new Directory(Paths.document.parentDirectory, 'Library', 'mmkv')
+    : new Directory(Paths.document, 'mmkv');
+
+const sizeOf = (folder: Directory): number => (folder.exists ? (folder.size ?? 0) : 0);
+
 export const files: FileStore = {
   write: (path, content) => fillDraft(path, (draft) => writeRange(draft, 0, toBytes(content))),
   writeAt: async (path, offset, bytes) => writeRange(nativeFile(path), offset, bytes),
@@ -86,5 +95,5 @@ export const files: FileStore = {
     );
   },
   freeBytes: async () => Paths.availableDiskSpace,
-  usedBytes: async () => privateRoot().size ?? 0,
+  usedBytes: async () => sizeOf(privateRoot()) + sizeOf(recordsFolder()),
 };
