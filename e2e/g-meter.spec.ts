@@ -231,11 +231,12 @@ test('without the sensor, an imported drive gives events and a picture', async (
   await importCsv('TIME;X;Y;Z');
   await expect(button(page, /Free fall/)).toContainText('400 ms');
   await expect(button(page, /Impact/)).toContainText('6.50 g');
-  await button(page, /Find driving events/).click();
+  await button(page, /Find driving or ride loads/).click();
   await choose(page, 'The first launch');
   await expect(button(page, /Hard acceleration/)).toContainText('0.4');
   await expect(button(page, /Hard cornering/)).toContainText('0.6');
   await expect(button(page, /Hard braking/)).toContainText('0.8');
+  await expectNear(stat(page, 'Right'), 0.6);
   await showView(page, 'Forward');
   await expect(text(page, '-0.80 g to 0.40 g')).toBeVisible();
   await shoot(page, 'detail');

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { clamp } from '@/core/numbers/format';
 import { Across, Card } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
@@ -16,19 +15,41 @@ const AXES = [
   { axis: 'y', label: 'Y', towards: 'Top' },
   { axis: 'z', label: 'Z', towards: 'Screen' },
 ] as const;
-const FULL_SCALE_G = 2;
+/** The smallest that holds every axis's extremes is used. */
+const FULL_SCALES_G = [1.25, 2.5, 5, 10, 20, 40];
+
+/** Each is a share of the full scale, from −1 to 1. */
+interface SpanProps {
+  from: number;
+  to: number;
+  color: string;
+}
+
+/** Sized by a transform, which lays out nothing again. */
+function Span({ from, to, color }: SpanProps): ReactElement {
+  const transform = [
+    { translateX: `${25 * (from + to)}%` as const },
+    { scaleX: Math.abs(to - from) / 2 || 0.001 },
+  ];
+  return <View style={[StyleSheet.absoluteFill, { backgroundColor: color, transform }]} />;
+}
+
+/** A value as text, and as a share of the full scale. */
+interface Mark {
+  text: string;
+  share: number;
+}
 
 interface BarProps {
   label: string;
   towards: string;
-  text: string;
-  /** From −100 to 100. */
-  percent: number;
+  now: Mark;
+  low: Mark;
+  high: Mark;
 }
 
-function Bar({ label, towards, text, percent }: BarProps): ReactElement {
-  const { field, accent, faint } = useColors();
-  const fill = [{ scaleX: percent / 100 || 0.001 }];
+function Bar({ label, towards, now, low, high }: BarProps): ReactElement {
+  const { field, accent, accentWash, faint } = useColors();
   return (
     <Across accessible style={styles.row}>
       <View style={styles.name}>
@@ -39,39 +60,50 @@ function Bar({ label, towards, text, percent }: BarProps): ReactElement {
           {towards}
         </Text>
       </View>
-      <View style={[styles.track, { backgroundColor: field }]}>
-        <View style={[styles.fill, { backgroundColor: accent, transform: fill }]} />
-        <View style={[styles.zero, { backgroundColor: faint }]} />
+      <View style={styles.gauge}>
+        <View style={[styles.track, { backgroundColor: field }]}>
+          <Span from={low.share} to={high.share} color={accentWash} />
+          <Span from={0} to={now.share} color={accent} />
+          <View style={[styles.zero, { backgroundColor: faint }]} />
+        </View>
+        <Text variant="label" tone="faint" center tabular maxFontSizeMultiplier={1}>
+          {`${low.text} to ${high.text}`}
+        </Text>
       </View>
       <Text
         testID={`axis-${label}`}
-        variant="title"
+        variant="display"
         tabular
         maxFontSizeMultiplier={1}
         style={styles.value}
       >
-        {text}
+        {now.text}
       </Text>
     </Across>
   );
 }
 
 export function AxisBars({ feed, unit }: { feed: Feed<TotalView>; unit: ShownUnit }): ReactElement {
-  const { axes, sample, clipping } = useFeed(feed, 10);
+  const { axes, lowest, highest, sample, clipping, clipped } = useFeed(feed, 10);
   const minHeight = useDialSize();
-  const largest = largestAxis(axes);
+  const furthest = Math.max(largestAxis(lowest), largestAxis(highest));
+  const fullScale = FULL_SCALES_G.find((g) => !(furthest > g)) ?? furthest;
+  const markOf = (g: number, isBound: boolean): Mark => ({
+    text: formatLoad(unit, g, isBound),
+    share: Math.round((100 * g) / fullScale) / 100 || 0,
+  });
   return (
     <Card style={[styles.card, { minHeight }]}>
       {AXES.map(({ axis, ...names }) => (
         <Bar
           key={axis}
           {...names}
-          text={formatLoad(
-            unit,
-            sample ? axes[axis] : undefined,
-            clipping && Math.abs(axes[axis]) > 0.9 * largest,
+          now={markOf(
+            sample ? axes[axis] : NaN,
+            clipping && Math.abs(axes[axis]) > 0.9 * largestAxis(axes),
           )}
-          percent={sample ? Math.round(100 * clamp(axes[axis] / FULL_SCALE_G, -1, 1)) : 0}
+          low={markOf(lowest[axis], clipped && lowest[axis] < -0.5 * furthest)}
+          high={markOf(highest[axis], clipped && highest[axis] > 0.5 * furthest)}
         />
       ))}
     </Card>
@@ -82,8 +114,8 @@ const styles = StyleSheet.create({
   card: { alignSelf: 'stretch', gap: 4 },
   row: { flexGrow: 1, minHeight: 52 },
   name: { width: 44 },
-  track: { flex: 1, height: 16, borderRadius: 8, overflow: 'hidden' },
-  fill: { position: 'absolute', left: '50%', right: 0, top: 0, bottom: 0, transformOrigin: 'left' },
+  gauge: { flex: 1, gap: 2 },
+  track: { height: 20, borderRadius: 6, overflow: 'hidden' },
   zero: { position: 'absolute', left: '50%', top: 0, bottom: 0, width: 1 },
-  value: { minWidth: 84, textAlign: 'right', fontWeight: '600' },
+  value: { minWidth: 88, textAlign: 'right' },
 });

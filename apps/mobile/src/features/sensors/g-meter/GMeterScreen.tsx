@@ -3,6 +3,7 @@ import { usePreferenceValue } from '@/records/preferences';
 import { usePreference } from '@/runtime/usePreference';
 import { Button } from '@/ui/Button';
 import type { MenuItem } from '@/ui/dialogs';
+import { IconButton } from '@/ui/IconButton';
 import { Segments } from '@/ui/Segments';
 import { EmptyState } from '@/ui/states';
 import { CalibrateButton, HoldButton } from '../kit/controls';
@@ -47,6 +48,8 @@ export default function GMeterScreen(): ReactElement {
   const limits = usePreferenceValue(settings.flightLimits);
   const gauges = useGauges(view);
   const close = (): void => setSheet(null);
+  const level = (): void => setSheet(view === 'drive' ? 'drive' : 'flight');
+  const mounts = { total: null, drive: mount, flight: up && { up } };
 
   const views: Record<settings.ViewName, ViewParts> = {
     total: {
@@ -104,14 +107,19 @@ export default function GMeterScreen(): ReactElement {
       label: view === 'drive' ? 'Set the mount' : 'Level',
       detail: 'After the phone or its mount has been moved',
       icon: 'navigate-outline',
-      run: () => setSheet(view === 'drive' ? 'drive' : 'flight'),
+      run: level,
     },
   ];
 
   return (
     <>
       <SensorLayout
-        actions={<RecordingsButton />}
+        actions={
+          <>
+            {!setUp && <IconButton icon="refresh" label="Reset peaks" onPress={gauges.reset} />}
+            <RecordingsButton />
+          </>
+        }
         header={<Segments label="View" options={settings.VIEWS} value={view} onChange={setView} />}
         reading={
           setUp || (
@@ -140,7 +148,7 @@ export default function GMeterScreen(): ReactElement {
                 offerCalibration(settings.SENSOR, view === 'total' ? ways : [...relevel, ...ways])
               }
             />
-            <RecordButton plan={() => recordingPlan(correction, view === 'drive' ? mount : null)} />
+            <RecordButton plan={() => recordingPlan(correction, mounts[view])} />
           </>
         }
       >
@@ -148,12 +156,7 @@ export default function GMeterScreen(): ReactElement {
           <>
             {peaks}
             <History key={`${view} chart`} feed={gauges[view]} corner={corner} />
-            <Tuning
-              view={view}
-              unit={unit}
-              onReset={gauges.reset}
-              onMount={() => setSheet('drive')}
-            />
+            <Tuning view={view} unit={unit} onMount={level} />
           </>
         )}
       </SensorLayout>

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { svgToPng } from '@/device/raster';
 import { useRecord } from '@/records/useRecords';
 import type { ToolScreenProps } from '@/runtime/descriptor';
 import { traceRecording } from '@/runtime/recordings/open';
-import { recordings, type Recording } from '@/runtime/recordings/recording.records';
-import { scanRows } from '@/runtime/recordings/rows';
+import { recordings } from '@/runtime/recordings/recording.records';
 import { shareFile, temporaryFile } from '@/runtime/share';
 import { Button } from '@/ui/Button';
 import { askToChoose } from '@/ui/dialogs';
@@ -17,13 +17,18 @@ import { formatPlace } from '../kit/recordings/chartScale';
 import { RecordingDetail, type OpenedRecording } from '../kit/recordings/RecordingDetail';
 import type { ShownUnit } from '../kit/shownUnit';
 import { useUnit } from '../kit/useUnit';
-import type { Analysis, GEvent } from './events';
+import type { Analysis } from './events';
 import { EVENT_NAMES, eventFigure, formatDuration, highlightsOf } from './eventText';
-import { MountFinder } from './findMount';
-import { EDGES, type Edge } from './mount';
+import { asStats, gripFigures, tellTaleFigures } from './figures';
+import { findMount, type Heading } from './findMount';
+import { GripCircle } from './GripCircle';
+import { EDGES } from './mount';
 import { circumstancesOf, gRecordings, notesOf, totalAt, tracesOf } from './recordingKind';
+import { filterName } from './settings';
+import type { GEvent } from './spells';
 import { summarySvg } from './summaryPicture';
 import { formatLoad, UNITS } from './units';
+import { DRIVE_CORNER_HZ, FLIGHT_CORNER_HZ } from './vehicleLoads';
 
 type Opened = OpenedRecording<Analysis> & { unit: ShownUnit };
 
@@ -36,10 +41,14 @@ const ICONS: Record<GEvent['kind'], IconName> = {
   cornering: 'mc:steering',
 };
 const PAGE = 20;
+const CIRCLE_SIZE = 240;
 const PICTURE_SCALE = 3;
 
-async function sharePicture({ recording, result, unit }: Opened): Promise<void> {
-  const outline = await traceRecording(recording, totalAt);
+async function sharePicture({ recording, result, unit, run }: Opened): Promise<void> {
+  const outline = await run('Drawing the picture', (progress) =>
+    traceRecording(recording, totalAt, { progress }),
+  );
+  if (!outline) return;
   const { svg, width, height } = summarySvg({
     name: recording.name,
     analysis: result,
@@ -50,27 +59,53 @@ async function sharePicture({ recording, result, unit }: Opened): Promise<void> 
   await shareFile(await temporaryFile(`${recording.name}.png`, png));
 }
 
-async function askForMount(recording: Recording): Promise<void> {
-  const edge = await askToChoose<Edge | null>({
+async function askForMount({ recording, run }: Opened): Promise<void> {
+  const heading = await askToChoose<Heading>({
     title: 'Which way was forward?',
     message: 'The recording is levelled on its first two still seconds.',
     options: [
       {
-        value: null,
+        value: 'launch',
         label: 'The first launch',
         detail: 'The car pulled away straight after resting',
       },
+      { value: 'none', label: 'Only the vertical load', detail: 'For a flight, a ride or a lift' },
       ...EDGES.map((value) => ({ value, label: value.label })),
     ],
   });
-  if (edge === undefined) return;
-  const finder = new MountFinder(edge);
-  await scanRows(recording, (rows) => finder.add(rows));
-  const notes = { ...recording.notes, ...notesOf({ mount: finder.result() }) };
+  const mount =
+    heading && (await run('Levelling', (progress) => findMount(recording, heading, progress)));
+  if (!mount) return;
+  const notes = notesOf({ ...circumstancesOf(recording.notes), mount });
   await recordings.put({ ...recording, notes });
 }
 
-function Findings({ recording, result, show, unit }: Opened): ReactElement {
+function VehicleLoads({ result: { drive, flight }, unit }: Opened): ReactElement | null {
+  if (drive) {
+    return (
+      <Section
+        title="Grip used"
+        note={`In ${unit.symbol}, through a ${filterName(DRIVE_CORNER_HZ)}, as are the driving events.`}
+      >
+        <View style={styles.circle}>
+          <GripCircle size={CIRCLE_SIZE} envelope={drive.envelope} />
+        </View>
+        <StatStrip stats={asStats(gripFigures(drive), unit)} />
+      </Section>
+    );
+  }
+  return flight ? (
+    <Section
+      title="Vertical load"
+      note={`In ${unit.symbol}, through a ${filterName(FLIGHT_CORNER_HZ)}.`}
+    >
+      <StatStrip stats={asStats(tellTaleFigures(flight), unit)} />
+    </Section>
+  ) : null;
+}
+
+function Findings(opened: Opened): ReactElement {
+  const { recording, result, show, unit } = opened;
   const [listed, setListed] = useState(PAGE);
   const { peakG, rmsG, rateHz, clipped, events } = result;
   const hasMount = Boolean(circumstancesOf(recording.notes).mount);
@@ -102,13 +137,11 @@ function Findings({ recording, result, show, unit }: Opened): ReactElement {
         ]}
       />
       {clipped && <Hint>An axis reached the sensor’s limit, so the true peak may be higher.</Hint>}
+      <VehicleLoads {...opened} />
       {events.length > PAGE && (
         <Section title="Biggest">{highlightsOf(result).map(({ best }) => row(best))}</Section>
       )}
-      <Section
-        title={`Events · ${events.length}`}
-        note={hasMount ? 'Driving events are measured through a 2 Hz filter.' : undefined}
-      >
+      <Section title={`Events · ${events.length}`}>
         {events.slice(0, listed).map(row)}
         {events.length === 0 && <Row title="None found" tone="faint" />}
         {events.length > listed && (
@@ -123,9 +156,9 @@ function Findings({ recording, result, show, unit }: Opened): ReactElement {
       <Section>
         <Row
           icon="car-sport-outline"
-          title={hasMount ? 'Change the forward direction' : 'Find driving events'}
+          title={hasMount ? 'Change the forward direction' : 'Find driving or ride loads'}
           subtitle={hasMount ? undefined : 'Say which way was forward'}
-          onPress={() => askForMount(recording)}
+          onPress={() => askForMount(opened)}
         />
       </Section>
     </>
@@ -156,3 +189,5 @@ export default function RecordingScreen({ item }: ToolScreenProps): ReactElement
     </RecordingDetail>
   );
 }
+
+const styles = StyleSheet.create({ circle: { alignItems: 'center', paddingVertical: 8 } });

@@ -85,18 +85,16 @@ function chooseLimits(): Promise<void> {
 interface Props {
   view: settings.ViewName;
   unit: ShownUnit;
-  onReset: () => void;
   onMount: () => void;
 }
 
 /** The settings of one view, as pills. */
-export function Tuning({ view, unit, onReset, onMount }: Props): ReactElement {
+export function Tuning({ view, unit, onMount }: Props): ReactElement {
   const alarm = usePreferenceValue(settings.alarms)[view];
   const withGravity = usePreferenceValue(settings.gravityShown);
   const level = typeof alarm === 'number' ? `${formatIn(unit, alarm)} ${unit.symbol}` : 'on';
   return (
     <Across style={styles.pills}>
-      <Button small grow label="Reset" aria-label="Reset peaks" onPress={onReset} />
       <Button small grow label="Filter" onPress={() => chooseFilter(view)} />
       <Button
         small
@@ -114,6 +112,7 @@ export function Tuning({ view, unit, onReset, onMount }: Props): ReactElement {
       )}
       {view === 'drive' && <Button small grow label="Mount" onPress={onMount} />}
       {view === 'flight' && <Button small grow label="Limits" onPress={chooseLimits} />}
+      {view === 'flight' && <Button small grow label="Level" onPress={onMount} />}
     </Across>
   );
 }

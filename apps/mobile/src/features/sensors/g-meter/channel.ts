@@ -1,7 +1,7 @@
-import { VectorLowPass } from '@/core/signal/lowPass';
 import type { Vector } from '@/core/signal/vector';
 import { Meter, type MeterView } from '../kit/meter';
 import { clipLevel } from './clipping';
+import { SettledFilter } from './settledFilter';
 
 /** One calibrated sample, as every gauge takes it. */
 export interface Felt {
@@ -25,12 +25,14 @@ export interface ChannelView extends MeterView {
   clipping: boolean;
   /** One has been since the last reset, so the peaks are lower bounds. */
   clipped: boolean;
+  /** The phone rests at another angle than it was levelled at. */
+  moved?: boolean;
 }
 
 /** What each gauge has: a filter, a meter for its main reading, and a watch for clipping. */
 export class Channel {
   readonly meter = new Meter();
-  private readonly lowPass: VectorLowPass;
+  private readonly lowPass: SettledFilter;
   /** The largest ever, which gives away the range, and the largest since the last reset. */
   private largest = 0;
   private largestLately = 0;
@@ -39,10 +41,11 @@ export class Channel {
   private t = 0;
 
   constructor(private readonly setup: ChannelSetup) {
-    this.lowPass = new VectorLowPass(setup.cornerHz);
+    this.lowPass = new SettledFilter(setup.cornerHz);
   }
 
-  filter({ t, g, rawAxis }: Felt): Vector {
+  /** Null while the filter settles. */
+  filter({ t, g, rawAxis }: Felt): Vector | null {
     if (rawAxis > this.largest) {
       this.largest = rawAxis;
       this.level = clipLevel(rawAxis, this.setup.range);

@@ -1,5 +1,6 @@
 import type { ShownUnit } from '../kit/shownUnit';
-import type { Analysis, GEvent } from './events';
+import type { Analysis } from './events';
+import type { GEvent } from './spells';
 import { formatLoad } from './units';
 
 export const EVENT_NAMES: Record<GEvent['kind'], string> = {

@@ -70,6 +70,24 @@ test('driving events need a mount, and a jolt or a phone picked up is none', () 
   ).toEqual([]);
 });
 
+test('a drive has its grip, which a phone tilted in the hand does not swell', () => {
+  const tilted = [3, 0, 0.6, 0.8];
+  const result = analysed([REST, [2, -0.6, 0, 1], REST, tilted], { mount: FLAT });
+  expect(kinds(result)).toEqual(['cornering']);
+  expect(result.drive.peaks.left).toBeCloseTo(0.62, 1.5);
+  expect(result.drive.peaks.accelerating).toBeLessThan(0.35);
+});
+
+test('a flight has its signed extremes', () => {
+  const { flight, drive } = analysed([REST, [2, 0, 0, 3], REST, [2, 0, 0, -1]], {
+    mount: { up: FLAT.up },
+  });
+  expect([flight, drive]).toEqual([
+    { min: expect.closeTo(-1.09, 1), max: expect.closeTo(3.09, 1), clipped: false },
+    undefined,
+  ]);
+});
+
 test('a name stays text in the picture', () => {
   const outline = new Envelope({ from: 0, to: 1 }, 8);
   const { svg } = summarySvg({

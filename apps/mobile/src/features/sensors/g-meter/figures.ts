@@ -1,8 +1,14 @@
+import type { Stat } from '@/ui/Reading';
+import type { ShownUnit } from '../kit/shownUnit';
 import type { ChannelView } from './channel';
 import type { DriveView } from './driveGauge';
+import { formatLoad } from './units';
 
 /** A figure in g, and whether clipping makes it only a bound. */
 export type Figure = [label: string, g: number, isBound: boolean];
+
+export const asStats = (figures: Figure[], unit: ShownUnit): Stat[] =>
+  figures.map(([label, g, isBound]) => ({ label, value: formatLoad(unit, g, isBound) }));
 
 export function totalFigures({ min, mean, rms, max, clipped }: ChannelView): Figure[] {
   return [
@@ -13,20 +19,32 @@ export function totalFigures({ min, mean, rms, max, clipped }: ChannelView): Fig
   ];
 }
 
-export function driveFigures({ peaks, clipped, max }: DriveView): Figure[] {
-  const figure = (label: string, g: number): Figure => [label, max >= 0 ? g : NaN, clipped];
+export function gripFigures({ peaks, clipped }: Pick<DriveView, 'peaks' | 'clipped'>): Figure[] {
   return [
-    figure('Brake', peaks.braking),
-    figure('Accel.', peaks.accelerating),
-    figure('Left', peaks.left),
-    figure('Right', peaks.right),
+    ['Brake', peaks.braking, clipped],
+    ['Accel.', peaks.accelerating, clipped],
+    ['Left', peaks.left, clipped],
+    ['Right', peaks.right, clipped],
   ];
 }
 
-export function flightFigures({ min, mean, max, clipped }: ChannelView): Figure[] {
+/** Before the first sample there are no peaks, not peaks of 0. */
+export function driveFigures(view: DriveView): Figure[] {
+  return gripFigures(view).map(([label, g, isBound]) => [label, view.max >= 0 ? g : NaN, isBound]);
+}
+
+export function tellTaleFigures({
+  min,
+  max,
+  clipped,
+}: Pick<ChannelView, 'min' | 'max' | 'clipped'>): [Figure, Figure] {
   return [
     ['Min', min, clipped && min < 0],
-    ['Mean', mean, false],
     ['Max', max, clipped && max > 0],
   ];
+}
+
+export function flightFigures(view: ChannelView): Figure[] {
+  const [min, max] = tellTaleFigures(view);
+  return [min, ['Mean', view.mean, false], max];
 }

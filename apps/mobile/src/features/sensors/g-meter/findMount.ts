@@ -1,40 +1,45 @@
 import { UserError } from '@/core/errors';
-import type { Vector } from '@/core/signal/vector';
-import { forwardFromEdge, LaunchFinder, Leveller, type Edge, type Mount } from './mount';
+import type { Progress } from '@/runtime/recordings/library';
+import type { Recording } from '@/runtime/recordings/recording.records';
+import { countRows, readRowsAt } from '@/runtime/recordings/rows';
+import { forwardFromEdge, LaunchFinder, Leveller, type Edge, type Levelled } from './mount';
 
-/** Sets a mount from rows as the sheet does live: the first rest, then the edge or the next launch. */
-export class MountFinder {
-  private readonly leveller = new Leveller();
-  private launch: LaunchFinder | null = null;
-  private forward: Vector | null = null;
+/** Where forward comes from. A flight or a ride has none. */
+export type Heading = Edge | 'launch' | 'none';
 
-  constructor(private readonly edge: Edge | null) {}
+const BLOCK_ROWS = 2 ** 13;
 
-  add(rows: Float64Array): void {
-    for (let at = 0; at < rows.length && !this.forward && !(this.launch && this.edge); at += 4) {
+function headed({ up }: LaunchFinder, heading: Edge | 'none'): Levelled {
+  if (heading === 'none') return { up };
+  const forward = forwardFromEdge(heading, up);
+  if (!forward) throw new UserError(`${heading.label} pointed up or down. Choose another side.`);
+  return { up, forward };
+}
+
+/** Sets a mount as the sheet does live: the first rest, then the edge or the next launch. */
+export async function findMount(
+  recording: Recording,
+  heading: Heading,
+  progress: Progress,
+): Promise<Levelled> {
+  const count = await countRows(recording);
+  const leveller = new Leveller();
+  let launch: LaunchFinder | undefined;
+  for (let first = 0; first < count; first += BLOCK_ROWS) {
+    const rows = await readRowsAt(recording, first, Math.min(BLOCK_ROWS, count - first));
+    for (let at = 0; at < rows.length; at += 4) {
       const [t = NaN, x = NaN, y = NaN, z = NaN] = rows.subarray(at, at + 4);
-      if (Number.isNaN(x)) continue;
-      if (this.launch) {
-        this.forward = this.launch.add({ t, x, y, z });
-      } else {
-        const up = this.leveller.add({ t, x, y, z });
-        this.launch = up && new LaunchFinder(up);
-      }
+      const found = Number.isNaN(x) ? null : (launch ?? leveller).add({ t, x, y, z });
+      if (!found) continue;
+      if (launch) return { up: launch.up, forward: found };
+      launch = new LaunchFinder(found);
+      if (heading !== 'launch') return headed(launch, heading);
     }
+    await progress(first / count);
   }
-
-  result(): Mount {
-    const { edge, launch } = this;
-    if (!launch)
-      throw new UserError(
-        'The phone is never still for two seconds in this recording, so it cannot be levelled.',
-      );
-    const forward = edge ? forwardFromEdge(edge, launch.up) : this.forward;
-    if (forward) return { up: launch.up, forward };
-    throw new UserError(
-      edge
-        ? `${edge.label} pointed up or down. Choose another side.`
-        : 'No straight launch follows the first rest. Choose the side that faced forward.',
-    );
-  }
+  throw new UserError(
+    launch
+      ? 'No straight launch follows the first rest. Choose the side that faced forward.'
+      : 'The phone is never still for two seconds in this recording, so it cannot be levelled.',
+  );
 }

@@ -1,5 +1,6 @@
 import { dot, type Vector } from '@/core/signal/vector';
 import { Channel, type ChannelSetup, type ChannelView, type Felt } from './channel';
+import { MountWatch } from './mount';
 
 export interface LoadLimits {
   positive: number;
@@ -21,6 +22,7 @@ export const isBeyond = (load: number, { positive, negative }: LoadLimits): bool
 /** The signed load along "up". Its minimum and maximum are the tell-tales. */
 export class FlightGauge {
   readonly channel: Channel;
+  private readonly watch = new MountWatch();
 
   constructor(
     setup: ChannelSetup,
@@ -30,7 +32,11 @@ export class FlightGauge {
   }
 
   add(felt: Felt): number {
-    return this.up ? this.channel.measure(felt, dot(this.channel.filter(felt), this.up)) : NaN;
+    const { up } = this;
+    const g = up && this.channel.filter(felt);
+    if (!g) return NaN;
+    this.watch.add(felt.t, felt.g, up);
+    return this.channel.measure(felt, dot(g, up));
   }
 
   reset(now: number): void {
@@ -38,6 +44,8 @@ export class FlightGauge {
   }
 
   view(now: number): ChannelView {
-    return this.channel.view(now);
+    const view = this.channel.view(now);
+    // Steady inverted flight is the one other way to rest at 1 g.
+    return { ...view, moved: this.watch.moved && (view.sample?.value ?? 0) > -0.9 };
   }
 }

@@ -37,6 +37,38 @@ test('a corner of a minute is still a corner', () => {
   expect(moved).toBe(false);
 });
 
+test('an engine’s shaking leaves no filtered peak, at the start or after a pause', () => {
+  const gauge = new DriveGauge({ ...RAW, cornerHz: 2 }, MOUNT);
+  const idling = (t) => inCar(0.4 * Math.cos(170 * t), 0);
+  feed(gauge, 2, idling);
+  now += 30;
+  feed(gauge, 2, idling);
+  expect(gauge.view(now).max).toBeLessThan(0.03);
+});
+
+test('Flight notices a phone laid down another way, but not inverted flight', () => {
+  const gauge = new FlightGauge(RAW, flat(1));
+  const movedAfter = (g) => (feed(gauge, 5, g), gauge.view(now).moved);
+  expect([flat(2), MOUNT.up, flat(-1), flat(1)].map(movedAfter)).toEqual([
+    false,
+    true,
+    false,
+    false,
+  ]);
+});
+
+test('each axis keeps its extremes until a reset', () => {
+  const gauge = new TotalGauge(RAW, true);
+  for (const g of [{ x: -3, y: 0.5, z: 0 }, flat(1)]) feed(gauge, 0.01, g);
+  expect(gauge.view(now)).toMatchObject({
+    lowest: { x: -3, y: 0, z: 0 },
+    highest: { x: 0, y: 0.5, z: 1 },
+  });
+  gauge.reset(now);
+  feed(gauge, 0.01, flat(1));
+  expect(gauge.view(now).lowest).toEqual(flat(1));
+});
+
 test('levelling ignores an engine, and a launch must be straight', () => {
   const leveller = new Leveller();
   expect(find(leveller, 5, (t) => inCar(0.3 * Math.sin(3 * t), 0))).toBeUndefined();

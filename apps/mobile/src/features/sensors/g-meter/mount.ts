@@ -22,6 +22,9 @@ export interface Mount {
   forward: Vector;
 }
 
+/** A flight or a ride needs no forward. */
+export type Levelled = Pick<Mount, 'up'> & Partial<Mount>;
+
 export interface Edge {
   label: string;
   points: Vector;
@@ -98,18 +101,33 @@ export class LaunchFinder {
 }
 
 /** A vertical load far from 1 g means that the phone was picked up, or the wheels left the road. */
-export const isUpright = (verticalG: number): boolean => Math.abs(verticalG - 1) < 0.25;
+const isUpright = (verticalG: number): boolean => Math.abs(verticalG - 1) < 0.25;
+
+/** A phone tilted in the hand reads a level load too, but loses weight by it, as no car does. */
+export function isDriving(verticalG: number, levelSquare: number): boolean {
+  const isTilted = levelSquare > 0.1 && verticalG < Math.min(0.93, 1 - levelSquare / 3);
+  return !isTilted && isUpright(verticalG);
+}
 
 /** Forward is positive when speeding up, and right in a right turn. */
 export interface RoadAxes extends Mount {
   right: Vector;
 }
 
-export function roadAxesOf(mount: Mount | null | undefined): RoadAxes | null {
-  return mount ? { ...mount, right: cross(mount.forward, mount.up) } : null;
+export function roadAxesOf(mount: Levelled | null | undefined): RoadAxes | null {
+  if (!mount?.forward) return null;
+  const { up, forward } = mount;
+  return { up, forward, right: cross(forward, up) };
 }
 
-/** A steady 1 g from another direction is a tilt: a corner that far off "up" would weigh more. */
-export function hasLeftMount(steadyMean: Vector, up: Vector): boolean {
-  return degreesBetween(steadyMean, up) > 20 && Math.abs(magnitude(steadyMean) - 1) < 0.04;
+/** Tells when the phone has come to rest at another angle than it was levelled at. */
+export class MountWatch {
+  moved = false;
+  private readonly steadiness = new Steadiness(IN_A_VEHICLE);
+
+  add(t: number, { x, y, z }: Vector, up: Vector): void {
+    const mean = this.steadiness.add({ t, x, y, z });
+    // A steady 1 g from another direction is a tilt: a corner that far off "up" would weigh more.
+    if (mean) this.moved = degreesBetween(mean, up) > 20 && Math.abs(magnitude(mean) - 1) < 0.04;
+  }
 }

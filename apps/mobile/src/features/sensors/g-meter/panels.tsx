@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StatStrip, type Stat } from '@/ui/Reading';
+import { StatStrip } from '@/ui/Reading';
 import { Hint } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { LiveChart } from '../kit/LiveChart';
@@ -8,7 +8,7 @@ import { LiveReading } from '../kit/LiveReading';
 import type { ShownUnit } from '../kit/shownUnit';
 import { usePolled } from '../kit/useSamples';
 import type { ChannelView } from './channel';
-import type { Figure } from './figures';
+import { asStats, type Figure } from './figures';
 import { filterName } from './settings';
 import { formatLoad } from './units';
 import { useFeed, type Feed, type Gauges } from './useGauges';
@@ -18,7 +18,7 @@ const PEAKS_HZ = 3;
 const CHART_HZ = 5;
 
 interface HeadlineProps {
-  feed: Feed<ChannelView & { moved?: boolean }>;
+  feed: Feed<ChannelView>;
   gauges: Gauges;
   unit: ShownUnit;
   onPressUnit?: () => void;
@@ -56,7 +56,7 @@ export function Headline({
           {alarming ? (
             <Hint tone="danger">{warning}</Hint>
           ) : moved ? (
-            <Hint tone="caution">The phone has moved. Set the mount again.</Hint>
+            <Hint tone="caution">The phone has moved. Level it again.</Hint>
           ) : (
             <Text variant="helper" tone="faint" center>
               {caption}
@@ -75,11 +75,7 @@ interface PeaksProps<View> {
 }
 
 export function Peaks<View>({ feed, unit, figures }: PeaksProps<View>): ReactElement {
-  const stats = figures(useFeed(feed, PEAKS_HZ)).map(([label, g, isBound]): Stat => ({
-    label,
-    value: formatLoad(unit, g, isBound),
-  }));
-  return <StatStrip stats={stats} />;
+  return <StatStrip stats={asStats(figures(useFeed(feed, PEAKS_HZ)), unit)} />;
 }
 
 /** Its caption names the filter, right beneath the peaks that it shaped. */

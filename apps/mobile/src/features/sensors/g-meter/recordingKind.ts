@@ -12,7 +12,8 @@ export function notesOf({ mount, range }: Circumstances): Notes {
   const listed = ({ x, y, z }: Vector): number[] => [x, y, z];
   return {
     ...(range ? { range } : null),
-    ...(mount && { up: listed(mount.up), forward: listed(mount.forward) }),
+    ...(mount && { up: listed(mount.up) }),
+    ...(mount?.forward && { forward: listed(mount.forward) }),
   };
 }
 
@@ -20,10 +21,9 @@ export function circumstancesOf({ range, up, forward }: Notes): Circumstances {
   const vector = ([x = 0, y = 0, z = 0]: number[]): Vector => ({ x, y, z });
   return {
     range: typeof range === 'number' ? range : null,
-    mount:
-      Array.isArray(up) && Array.isArray(forward)
-        ? { up: vector(up), forward: vector(forward) }
-        : null,
+    mount: Array.isArray(up)
+      ? { up: vector(up), ...(Array.isArray(forward) && { forward: vector(forward) }) }
+      : null,
   };
 }
 
@@ -44,15 +44,16 @@ function along(label: string, { x, y, z }: Vector): Trace {
 
 /** A drive is charted along the car's axes, and anything else along the phone's. */
 export function tracesOf(notes: Notes = {}): [Trace, ...Trace[]] {
-  const road = roadAxesOf(circumstancesOf(notes).mount);
+  const { mount } = circumstancesOf(notes);
+  const road = roadAxesOf(mount);
   const axes = road
-    ? [along('Forward', road.forward), along('Right', road.right), along('Up', road.up)]
+    ? [along('Forward', road.forward), along('Right', road.right)]
     : [
         along('X', { x: 1, y: 0, z: 0 }),
         along('Y', { x: 0, y: 1, z: 0 }),
         along('Z', { x: 0, y: 0, z: 1 }),
       ];
-  return [{ label: 'Total', value: totalAt }, ...axes];
+  return [{ label: 'Total', value: totalAt }, ...axes, ...(mount ? [along('Up', mount.up)] : [])];
 }
 
 export const gRecordings: RecordingKind<Analysis> = {

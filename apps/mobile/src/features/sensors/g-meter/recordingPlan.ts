@@ -2,12 +2,12 @@ import type { VectorSample } from '@/core/signal/source';
 import { sensors } from '@/device/sensors';
 import type { RecordingPlan } from '@/runtime/recordings/running';
 import { storedAxes, type AxisCorrection } from './correction';
-import type { Mount } from './mount';
+import type { Levelled } from './mount';
 import { gRecordings, notesOf } from './recordingKind';
 
 export function recordingPlan(
   correction: AxisCorrection,
-  mount: Mount | null,
+  mount: Levelled | null,
 ): RecordingPlan<VectorSample> {
   const range = sensors.accelerometer.range?.() ?? null;
   return {

@@ -32,7 +32,7 @@ import { EmptyState, EstimateLabel, Hint, Loading } from '@/ui/states';
 import { spanAround } from './chartScale';
 import type { RecordingKind, Trace } from './kind';
 import { RecordingChart } from './RecordingChart';
-import { runBreathing, useLongWork } from './useLongWork';
+import { runBreathing, useLongWork, type LongWork } from './useLongWork';
 
 export interface OpenedRecording<Result> {
   recording: Recording;
@@ -40,6 +40,8 @@ export interface OpenedRecording<Result> {
   result: Result;
   /** Zooms the chart to these seconds, and scrolls up to it. */
   show: (fromS: number, toS: number) => void;
+  /** For work that reads the recording again: it shows progress and Cancel. */
+  run: LongWork['run'];
 }
 
 interface Props<Result> {
@@ -176,7 +178,7 @@ function OpenRecording<Result>({
       { label: 'Rename', icon: 'pencil-outline', run: () => rename(recording) },
       { label: 'Delete', icon: 'trash-outline', danger: true, run: () => askToDelete(recording) },
     ]);
-  const opened = scanned && { recording, result: scanned.result, show };
+  const opened = scanned && { recording, result: scanned.result, show, run: work.run };
 
   return (
     <ToolScreen

@@ -37,7 +37,7 @@ export async function runBreathing<T>(
   }
 }
 
-interface LongWork {
+export interface LongWork {
   /** Undefined if the user cancels, or leaves the screen. */
   run: <T>(label: string, work: (progress: Progress) => Promise<T>) => Promise<T | undefined>;
   /** A card with a bar and Cancel, while something runs. */
