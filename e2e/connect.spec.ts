@@ -80,6 +80,9 @@ test('a wrong code and an unreachable host get different messages', async ({ pag
   await joinByCode(guest, code === '000000' ? '000001' : '000000');
   await expect(text(guest, 'Code not recognised')).toBeVisible();
   await shoot(guest, 'join');
+  await field(guest, 'Code').press('End');
+  await guest.keyboard.type('123 456');
+  await expect(field(guest, 'Code')).toHaveValue('123456');
 
   const address = await page.getByTestId('pairing-address').innerText();
   await button(page, 'Stop hosting').click();

@@ -3,6 +3,7 @@ import { sentenceFor } from '@toolkit/link/errors';
 import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatBytes } from '@/core/numbers/format';
+import { useSession } from '@/runtime/connection/state';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Icon } from '@/ui/Icon';
@@ -14,17 +15,18 @@ import { fileIcon } from './fileIcon';
 import { showFileMenu } from './fileMenu';
 import { paceOf } from './pace';
 
-function statusOf(transfer: Transfer): ReactNode {
+function statusOf(transfer: Transfer, withOnlyPeer: boolean): ReactNode {
   const { state, bytes, sent, error, direction, peerName } = transfer;
   const size = formatBytes(bytes);
-  const party = `${direction === 'incoming' ? 'from' : 'to'} ${peerName}`;
+  const [towards, moved] = direction === 'incoming' ? ['from', 'received'] : ['to', 'sent'];
+  const party = withOnlyPeer ? '' : ` ${towards} ${peerName}`;
   switch (state) {
     case 'offered':
       return direction === 'incoming'
         ? `Offered · ${size}`
         : `Waiting for ${peerName} to accept · ${size}`;
     case 'queued':
-      return `Queued · ${size} ${party}`;
+      return `Queued · ${size}${party}`;
     case 'sending':
       return [`${formatBytes(sent)} of ${size}`, ...paceOf(transfer).slice(1)].join(' · ');
     case 'done':
@@ -33,7 +35,8 @@ function statusOf(transfer: Transfer): ReactNode {
           <Text variant="helper" tone="good">
             Verified
           </Text>{' '}
-          · {size} {party}
+          · {size}
+          {party || ` ${moved}`}
         </>
       );
     case 'failed':
@@ -59,9 +62,15 @@ export function TransferRow({
     (listener) => transfers.watch(id, listener),
     () => transfers.get(id),
   );
+  const { peers } = useSession();
   if (!transfer) return null;
+  const withOnlyPeer = peers.length === 1 && peers[0]?.id === transfer.peerId;
   const { fileName, state, checksum, location, sent, bytes } = transfer;
-  const row = { icon: fileIcon(fileName), title: fileName, subtitle: statusOf(transfer) };
+  const row = {
+    icon: fileIcon(fileName),
+    title: fileName,
+    subtitle: statusOf(transfer, withOnlyPeer),
+  };
 
   if (checksum !== null) {
     const mark = (

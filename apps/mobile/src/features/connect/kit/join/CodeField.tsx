@@ -19,6 +19,14 @@ export function CodeField({ digits, refused, onChange, onSubmit }: Props): React
   const next = focused ? Math.min(digits.length, PLACES.length - 1) : -1;
   const edgeAt = (place: number): string =>
     refused ? colors.danger : place === next ? colors.accent : colors.hairline;
+
+  function take(text: string): void {
+    const typed = text.normalize('NFKC').replace(/\D/g, '');
+    // Typing on after a refused code starts the next one.
+    const start = refused && typed.length > PLACES.length ? PLACES.length : 0;
+    onChange(typed.slice(start, start + PLACES.length));
+  }
+
   return (
     <View style={styles.field}>
       <View aria-hidden style={styles.boxes}>
@@ -44,9 +52,7 @@ export function CodeField({ digits, refused, onChange, onSubmit }: Props): React
         inputMode="numeric"
         autoComplete="off"
         value={digits}
-        onChangeText={(text) =>
-          onChange(text.normalize('NFKC').replace(/\D/g, '').slice(0, PLACES.length))
-        }
+        onChangeText={take}
         onSubmitEditing={onSubmit}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
