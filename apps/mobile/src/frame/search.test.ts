@@ -14,6 +14,12 @@ test.each([
   ['walky talky', 'walkie-talkie'],
   ['remindres', 'reminders'],
   ['invoice', 'billing'],
+  ['painting', 'paint'],
+  ['lightmeter', 'light-meter'],
+  ['send files', 'file-transfer'],
+  ['heart rate monitor', 'heart-rate'],
+  ['night mode camera', 'night-cam'],
+  ['my spirit levle', 'leveler'],
 ])('searching for %j finds %s first', (query, id) => expect(first(query)).toBe(id));
 
 test('each tool is the first result for its own title, and nonsense finds nothing', () => {
