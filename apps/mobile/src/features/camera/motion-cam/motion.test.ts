@@ -24,6 +24,21 @@ test.each([
   }
 });
 
+test('a brighter exposure is not motion where it burns out one colour only', () => {
+  const painted = (gain) =>
+    frameOf((x, y) => (x < 20 ? [250, 60 * gain, 40 * gain] : 0.7 * gain * room(x, y)));
+  expect(hasMoved(painted(1), painted(1.6), 1)).toBe(false);
+});
+
+test.each([
+  ['a dark coat', () => 30],
+  ['a patterned one', (x, y) => room(x + 90, y, 5)],
+])('%s that suddenly fills most of the picture is motion', (_title, coat) => {
+  const wall = (_x, y) => 130 + y;
+  const hidden = (x, y) => (x < 44 ? coat(x, y) : wall(x, y));
+  expect(hasMoved(seen(wall), seen(hidden), 0.3)).toBe(true);
+});
+
 test('a large thing always counts, and a small one only at high sensitivity', () => {
   const moved = (size, sensitivity, gain = 1) =>
     hasMoved(
