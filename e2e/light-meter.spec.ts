@@ -142,10 +142,14 @@ test('photo and plants follow the sensor, and no view breaks in the dark', async
   await choose(page, /^ND filter/, /^ND4\D*2 stops/);
   await expect(page.getByTestId('exposure')).toHaveText('f/4 at 1/125 s');
   await expect(page.getByTestId('equivalent').first()).toHaveText('f/11/2000 s');
+  await button(page, 'Use f/2 at 1/500 s').click();
+  await expect(page.getByTestId('exposure')).toHaveText('f/2 at 1/500 s');
 
   await view(page, 'Plants');
   await expect(stat(page, 'PPFD, µmol/m²/s')).toHaveText('100');
   await expect(stat(page, 'Daily, mol/m²')).toHaveText('4.3');
+  await expect(text(page, 'Suits plants that like low light')).toBeVisible();
+  await expect(text(page, 'Needs 17 h')).toBeVisible();
   await expectSound(page, 'plants');
 
   await shine(0);

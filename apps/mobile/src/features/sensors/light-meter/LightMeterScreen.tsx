@@ -24,17 +24,18 @@ import { DelayedHoldButton } from './DelayedHoldButton';
 import { LIGHT_FORMAT } from './importLux';
 import {
   atLeast,
-  comparison,
   isSteady,
   LIGHT_UNITS,
+  sceneLike,
   SOURCE_NAMES,
   type LightSample,
   type LiveSourceId,
 } from './lux';
+import { LuxFan } from './LuxFan';
 import { LuxGauge } from './LuxGauge';
 import { describeAlert, MeterOptions } from './MeterOptions';
 import { PhotoView } from './PhotoView';
-import { PlantsView } from './PlantsView';
+import { PlantsVerdict, PlantsView } from './PlantsView';
 import { alertLevel, chosenCamera, chosenView } from './preferences';
 import type { Profile } from './profile.records';
 import { RoomVerdict, RoomView, useRoom } from './RoomView';
@@ -67,7 +68,7 @@ function Steadiness({
   const state = held ? 'held' : steady ? 'steady' : 'changing';
   return (
     <Hint tone={steady ? 'good' : 'caution'} icon={steady ? undefined : 'pulse'}>
-      {comparison(sample.value)} · {state}
+      {sceneLike(sample.value).words} · {state}
     </Hint>
   );
 }
@@ -98,6 +99,15 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
         header={<Segments label="View" options={ALL_VIEWS} value={view} onChange={setView} />}
         reading={
           <>
+            {view === 'meter' && (
+              <LuxFan
+                unit={unit}
+                lux={sample?.value}
+                minLux={light.min}
+                maxLux={light.max}
+                alertLux={alertLux}
+              />
+            )}
             <LiveReading
               value={sample && figure(sample.value, sample.saturated)}
               unit={unit.symbol}
@@ -107,6 +117,7 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
             />
             {view === 'meter' && <Steadiness light={light} />}
             {view === 'room' && <RoomVerdict unit={unit} reading={reading} />}
+            {view === 'plants' && <PlantsVerdict reading={reading} />}
             {light.alerting && (
               <Hint tone="danger" icon="notifications">
                 {describeAlert(unit, alert)}
@@ -127,12 +138,7 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
         {source !== 'sensor' && <CameraAim facing={source} />}
         {(view === 'meter' || view === 'room') && (
           <>
-            <LuxGauge
-              unit={unit}
-              lux={sample?.value}
-              markLux={view === 'room' ? task.lux : alertLux}
-              named={view === 'meter'}
-            />
+            {view === 'room' && <LuxGauge unit={unit} lux={sample?.value} targetLux={task.lux} />}
             <StatStrip
               stats={[
                 { label: 'Min', value: figure(light.min, light.min >= ceilingLux) },

@@ -3,15 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { formatFixed } from '@/core/numbers/format';
 import { usePreference } from '@/runtime/usePreference';
 import { ChoiceRow } from '@/ui/ChoiceRow';
-import { Across, Card, Section } from '@/ui/layout';
+import { Across, Section } from '@/ui/layout';
 import { StatStrip } from '@/ui/Reading';
 import { Segments } from '@/ui/Segments';
 import { Hint } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { NO_VALUE } from '../kit/shownUnit';
+import { ExposureCard } from './ExposureCard';
 import { atLeast, type LightReading } from './lux';
 import {
   APERTURES,
+  choosing,
   clickAlong,
   FILTERS,
   formatStops,
@@ -52,21 +54,19 @@ export function PhotoView({ reading }: { reading: LightReading | null }): ReactE
   const { priority, clicks, iso, filter, compensation } = settings;
   const scale = priority === 'aperture' ? APERTURES : SHUTTERS;
   const metering = reading && meterExposure(reading.lux, settings);
-  const pair = metering?.pair;
   const ev = (value?: number | null): string =>
     value == null ? NO_VALUE : atLeast(formatFixed(value, 1), reading?.saturated ?? false);
 
   return (
     <>
-      <Card>
-        <Text testID="exposure" variant="display" tone={pair ? 'main' : 'faint'} center tabular>
-          {pair ? `${pair.aperture} at ${pair.shutter}` : NO_VALUE}
-        </Text>
-        {metering?.trouble ? <Hint tone="caution">{metering.trouble}</Hint> : null}
-        {reading?.saturated && (
-          <Hint tone="caution">The light may be stronger, so this may overexpose</Hint>
-        )}
-      </Card>
+      <ExposureCard
+        metering={metering}
+        priority={priority}
+        onChoose={(pair) => setSettings(choosing(pair, settings))}
+      />
+      {reading?.saturated && (
+        <Hint tone="caution">The light may be stronger, so this may overexpose</Hint>
+      )}
       <StatStrip
         stats={[
           { label: 'EV100', value: ev(metering?.ev100) },
@@ -113,14 +113,14 @@ export function PhotoView({ reading }: { reading: LightReading | null }): ReactE
       </Section>
       {metering && metering.equivalents.length > 0 && (
         <Section title="Equivalent pairs">
-          {metering.equivalents.map(({ aperture, shutter, chosen }) => (
+          {metering.equivalents.map(({ aperture, shutter, away }) => (
             <View key={aperture} accessible testID="equivalent">
               <Across style={styles.pair}>
                 {[aperture, shutter].map((mark) => (
                   <Text
                     key={mark}
-                    variant={chosen ? 'heading' : 'body'}
-                    tone={chosen ? 'accent' : 'soft'}
+                    variant={away === 0 ? 'heading' : 'body'}
+                    tone={away === 0 ? 'accent' : 'soft'}
                     tabular
                   >
                     {mark}

@@ -12,10 +12,12 @@ import { atLeast, type LightReading } from './lux';
 import {
   CANNOT_TELL,
   dailyLightIntegral,
+  hoursToSuit,
   LAMP_IDS,
   LAMPS,
   photonFlux,
   PLANT_GROUPS,
+  plantsVerdict,
   suitability,
 } from './plants';
 import { chosenLamp, lightHours } from './preferences';
@@ -33,25 +35,28 @@ export function LampRow(): ReactElement {
   return <ChoiceRow title="Light source" options={LAMP_OPTIONS} value={lamp} onChange={setLamp} />;
 }
 
-/** How a daily light integral suits each group of plants. */
-export function PlantRanges({
-  title,
-  integral,
-}: {
+interface RangesProps {
   title: string;
   integral: number | null;
-}): ReactElement {
+  /** Of a steady light that gives this integral, so that more of them can be advised. */
+  hours?: number;
+}
+
+/** How a daily light integral suits each group of plants. */
+export function PlantRanges({ title, integral, hours }: RangesProps): ReactElement {
   return (
     <Section title={title} note="Ranges are usual guidance, in mol/m² a day.">
       {PLANT_GROUPS.map((group) => {
         const fit = integral === null ? undefined : suitability(group, integral);
+        const needed =
+          fit === 'Too little' && integral && hours && hoursToSuit(group, integral / hours);
         return (
           <Row
             key={group.label}
             {...(fit ? FITS[fit] : { icon: 'leaf-outline' })}
             title={group.label}
             subtitle={`${group.from} to ${group.to} · ${group.examples}`}
-            value={fit}
+            value={needed ? `Needs ${needed} h` : fit}
           />
         );
       })}
@@ -59,11 +64,29 @@ export function PlantRanges({
   );
 }
 
+function useIntegral(reading: LightReading | null): number | null {
+  const [lamp] = usePreference(chosenLamp);
+  const [hours] = usePreference(lightHours);
+  return reading && dailyLightIntegral(reading.lux * hours, lamp);
+}
+
+export function PlantsVerdict({ reading }: { reading: LightReading | null }): ReactElement | null {
+  const integral = useIntegral(reading);
+  if (integral === null) return null;
+  if (reading?.saturated) return <Hint tone="caution">There may be more light than this</Hint>;
+  const { suits, words } = plantsVerdict(integral);
+  return (
+    <Hint tone={suits ? 'good' : 'caution'} icon="leaf">
+      {words}
+    </Hint>
+  );
+}
+
 export function PlantsView({ reading }: { reading: LightReading | null }): ReactElement {
   const [lamp] = usePreference(chosenLamp);
   const [hours, setHours] = usePreference(lightHours);
   const flux = reading && photonFlux(reading.lux, lamp);
-  const integral = reading && dailyLightIntegral(reading.lux * hours, lamp);
+  const integral = useIntegral(reading);
   const figure = (value: number | null, digits: number): string =>
     value === null ? NO_VALUE : atLeast(value.toFixed(digits), reading?.saturated ?? false);
   return (
@@ -83,7 +106,7 @@ export function PlantsView({ reading }: { reading: LightReading | null }): React
           onStep={(by) => setHours(clamp(hours + by, 1, 24))}
         />
       </Section>
-      <PlantRanges title="Daily light integral" integral={integral} />
+      <PlantRanges title="Daily light integral" integral={integral} hours={hours} />
       <Section>
         <Row
           icon="time-outline"

@@ -13,6 +13,7 @@ import { RecordingDetail, type OpenedRecording } from '../kit/recordings/Recordi
 import { formatIn, type ShownUnit } from '../kit/shownUnit';
 import { useUnit } from '../kit/useUnit';
 import { askForLight } from './askForLight';
+import { BarRow } from './BarRow';
 import { dailyDose, percentCovered, type DayDose, type Dose } from './dose';
 import { atLeast, formatLight, LIGHT_UNITS } from './lux';
 import { CANNOT_TELL, dailyLightIntegral, LAMPS } from './plants';
@@ -56,6 +57,8 @@ function DoseSummary({
   const { start, notes } = recording;
   const saturated = isSaturated(recording, dose.maxLux);
   const total = (luxHours: number): string => `${formatIn(unit, luxHours)} ${unit.symbol}·h`;
+
+  const brightestDay = Math.max(...dose.days.map(({ luxHours }) => luxHours));
 
   async function changeLevel(): Promise<void> {
     const lux = await askForLight('Time above', unit, levelLux);
@@ -104,8 +107,9 @@ function DoseSummary({
       {LAMPS[lamp].luxPerMicromole === null && <Hint tone="caution">{CANNOT_TELL}</Hint>}
       <Section title="Each day">
         {dose.days.slice(0, daysShown).map((day, index) => (
-          <Row
+          <BarRow
             key={day.fromS}
+            bar={{ share: day.luxHours / brightestDay }}
             title={
               start
                 ? formatWallDay(wallClock(start, (day.fromS + day.toS) / 2))

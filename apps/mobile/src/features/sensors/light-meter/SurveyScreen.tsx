@@ -16,7 +16,8 @@ import { StatStrip } from '@/ui/Reading';
 import { Row, SwitchRow } from '@/ui/Row';
 import { EmptyState, Hint, Loading } from '@/ui/states';
 import { useUnit } from '../kit/useUnit';
-import { formatLight, LIGHT_UNITS, SOURCE_NAMES } from './lux';
+import { BarRow } from './BarRow';
+import { formatLight, LIGHT_UNITS, reaches, SOURCE_NAMES } from './lux';
 import { openSurveyId } from './preferences';
 import { summarise } from './room';
 import { surveys, type Survey, type SurveyPoint } from './survey.records';
@@ -66,6 +67,7 @@ function OpenSurvey({ survey }: { survey: Survey }): ReactElement {
   const [openId, setOpenId] = usePreference(openSurveyId);
   const { meanLux, minLux, saturated, allSaturated, uniformity, verdict } = summarise(unit, survey);
   const empty = survey.points.length === 0;
+  const fullLux = Math.max(1.25 * survey.task.lux, ...survey.points.map(({ lux }) => lux));
   const sharePdf = async (): Promise<void> =>
     shareFile(await pdf.make(surveyDocument(unit, survey), `${survey.name}.pdf`));
   const shareCsv = async (): Promise<void> =>
@@ -137,15 +139,25 @@ function OpenSurvey({ survey }: { survey: Survey }): ReactElement {
             message="In the Room view, press Add point at each place."
           />
         }
-        row={(point) => (
-          <Row
-            title={point.name}
-            subtitle={SOURCE_NAMES[point.source]}
-            value={formatLight(unit, point.lux, point.saturated)}
-            mark="ellipsis-horizontal"
-            onPress={() => showPointMenu(survey, point)}
-          />
-        )}
+        row={(point) => {
+          const enough = reaches(unit, point.lux, survey.task.lux);
+          return (
+            <BarRow
+              title={point.name}
+              subtitle={
+                SOURCE_NAMES[point.source] + (enough || point.saturated ? '' : ' · below target')
+              }
+              value={formatLight(unit, point.lux, point.saturated)}
+              mark="ellipsis-horizontal"
+              bar={{
+                share: point.lux / fullLux,
+                mark: survey.task.lux / fullLux,
+                tone: enough ? 'accent' : 'caution',
+              }}
+              onPress={() => showPointMenu(survey, point)}
+            />
+          );
+        }}
       />
     </ToolScreen>
   );

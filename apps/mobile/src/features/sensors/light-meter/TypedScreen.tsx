@@ -12,7 +12,7 @@ import { lightRules } from './askForLight';
 import { LIGHT_UNITS, type LightReading } from './lux';
 import { LuxGauge } from './LuxGauge';
 import { PhotoView } from './PhotoView';
-import { PlantsView } from './PlantsView';
+import { PlantsVerdict, PlantsView } from './PlantsView';
 import { chosenView } from './preferences';
 import { RoomVerdict, RoomView, useRoom } from './RoomView';
 import { APPLIED_VIEWS } from './views';
@@ -54,12 +54,17 @@ export default function TypedScreen(): ReactElement {
       {view === 'room' && (
         <>
           <RoomVerdict unit={unit} reading={reading} />
-          <LuxGauge unit={unit} lux={reading?.lux} markLux={task.lux} />
+          <LuxGauge unit={unit} lux={reading?.lux} targetLux={task.lux} />
           <RoomView unit={unit} reading={reading} />
         </>
       )}
       {view === 'photo' && <PhotoView reading={reading} />}
-      {view === 'plants' && <PlantsView reading={reading} />}
+      {view === 'plants' && (
+        <>
+          <PlantsVerdict reading={reading} />
+          <PlantsView reading={reading} />
+        </>
+      )}
     </ToolScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { clamp } from '@/core/numbers/format';
 import type { ScalarSample } from '@/core/signal/source';
 import { illuminance } from '@/core/units';
+import type { IconName } from '@/ui/Icon';
 import { formatIn, type ShownUnit, type UnitTable } from '../kit/shownUnit';
 
 export const SOURCE_NAMES = {
@@ -51,36 +52,46 @@ export function reaches(unit: ShownUnit, lux: number, targetLux: number): boolea
   return Number(formatIn(unit, lux)) >= Number(formatIn(unit, targetLux));
 }
 
-const SCENES: [belowLux: number, words: string][] = [
-  [0.05, 'Too dark to measure'],
-  [1, 'Like moonlight'],
-  [10, 'Like deep twilight'],
-  [50, 'Like a lit street at night'],
-  [150, 'Like a dim room'],
-  [300, 'Like a living room'],
-  [750, 'Like an office'],
-  [2000, 'Like a bright shop'],
-  [10_000, 'Like an overcast day'],
-  [32_000, 'Like daylight in the shade'],
-];
-
-export function comparison(lux: number): string {
-  return SCENES.find(([below]) => lux < below)?.[1] ?? 'Like direct sun';
+interface Scene {
+  words: string;
+  icon: IconName;
 }
 
-const GAUGE_DECADES = 6;
+const SCENES: (Scene & { belowLux: number })[] = [
+  { belowLux: 0.05, words: 'Too dark to measure', icon: 'eye-off-outline' },
+  { belowLux: 1, words: 'Like moonlight', icon: 'moon-outline' },
+  { belowLux: 10, words: 'Like deep twilight', icon: 'cloudy-night-outline' },
+  { belowLux: 50, words: 'Like a lit street at night', icon: 'business-outline' },
+  { belowLux: 150, words: 'Like a dim room', icon: 'bulb-outline' },
+  { belowLux: 300, words: 'Like a living room', icon: 'home-outline' },
+  { belowLux: 750, words: 'Like an office', icon: 'desktop-outline' },
+  { belowLux: 2000, words: 'Like a bright shop', icon: 'storefront-outline' },
+  { belowLux: 10_000, words: 'Like an overcast day', icon: 'cloudy-outline' },
+  { belowLux: 32_000, words: 'Like daylight in the shade', icon: 'partly-sunny-outline' },
+];
+const DIRECT_SUN: Scene = { words: 'Like direct sun', icon: 'sunny-outline' };
+
+export const sceneLike = (lux: number): Scene =>
+  SCENES.find(({ belowLux }) => lux < belowLux) ?? DIRECT_SUN;
+
+export const GAUGE_DECADES = 6;
 const MOONLIGHT_LUX = 0.1;
 
+const firstDecade = (unit: ShownUnit): number =>
+  Math.round(Math.log10(unit.fromBase(MOONLIGHT_LUX)));
+
 /** The powers of ten from moonlight to direct sun, in this unit. */
-export function gaugeMarks(unit: ShownUnit): number[] {
-  const first = Math.round(Math.log10(unit.fromBase(MOONLIGHT_LUX)));
-  return Array.from({ length: GAUGE_DECADES + 1 }, (_, step) => Number(`1e${first + step}`));
+export function gaugeMarks(unit: ShownUnit): string[] {
+  return Array.from({ length: GAUGE_DECADES + 1 }, (_, step) => {
+    const mark = Number(`1e${firstDecade(unit) + step}`);
+    return mark >= 1000 ? `${mark / 1000}k` : String(mark);
+  });
 }
 
 /** From 0 to 1 along `gaugeMarks`. */
 export function gaugePlace(unit: ShownUnit, lux: number): number {
-  const [first = 1] = gaugeMarks(unit);
-  return lux > 0 ? clamp(Math.log10(unit.fromBase(lux) / first) / GAUGE_DECADES, 0, 1) : 0;
+  const decades = Math.log10(unit.fromBase(lux)) - firstDecade(unit);
+  return lux > 0 ? clamp(decades / GAUGE_DECADES, 0, 1) : 0;
 }
 
 const STEADY_POINTS = 4;

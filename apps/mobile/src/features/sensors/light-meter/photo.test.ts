@@ -1,4 +1,13 @@
-import { APERTURES, clickAlong, formatStops, markAt, meterExposure, SHUTTERS } from './photo';
+import {
+  APERTURES,
+  choosing,
+  clickAlong,
+  formatStops,
+  markAt,
+  meterExposure,
+  nearestPairs,
+  SHUTTERS,
+} from './photo';
 
 const BASE = {
   priority: 'aperture',
@@ -49,6 +58,20 @@ test('equivalent pairs trade a stop for a stop', () => {
     'f/8 1 s',
     'f/11 2 s',
   ]);
+});
+
+test.each([
+  [5400, {}],
+  [5400, { priority: 'shutter', clicks: 2 }],
+  [100_000, { aperture: 1 / 3 }],
+  [10, { priority: 'shutter' }],
+])('at %d lx with %j, each of five pairs is what choosing it gives', (lux, changes) => {
+  const settings = { ...BASE, ...changes } as any;
+  const near = nearestPairs(meterExposure(lux, settings).equivalents, 5);
+  expect(near).toHaveLength(5);
+  for (const pair of near) {
+    expect(pairAt(lux, choosing(pair, settings))).toBe(`${pair.aperture} ${pair.shutter}`);
+  }
 });
 
 test.each([2, 3] as const)(

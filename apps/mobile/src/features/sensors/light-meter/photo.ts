@@ -89,8 +89,8 @@ export function markAt(scale: Scale, stops: number, clicks: Clicks): string | un
 export interface ExposurePair {
   aperture: string;
   shutter: string;
-  /** The pair that the settings ask for. */
-  chosen: boolean;
+  /** Whole stops narrower than the aperture that the settings ask for. */
+  away: number;
 }
 
 export interface Metering {
@@ -140,12 +140,26 @@ export function meterExposure(lux: number, settings: PhotoSettings): Metering {
   for (let away = -Math.floor(chosenAperture); chosenAperture + away <= APERTURES.last; away++) {
     const aperture = markAt(APERTURES, chosenAperture + away, clicks);
     const shutter = shutterMark(sum - chosenAperture - away, clicks);
-    if (aperture && shutter) equivalents.push({ aperture, shutter, chosen: away === 0 });
+    if (aperture && shutter) equivalents.push({ aperture, shutter, away });
   }
-  const pair = equivalents.find(({ chosen }) => chosen) ?? null;
+  const pair = equivalents.find(({ away }) => away === 0) ?? null;
   const dial = priority === 'aperture' ? 'aperture' : 'shutter speed';
   const trouble = `Too ${ev > fixed ? 'bright' : 'dark'} for this ${dial} and ISO`;
   return { ev100, evAtIso, pair, equivalents, trouble: pair ? undefined : trouble };
+}
+
+/** A run of pairs around the chosen one, or the nearest to it that the scales have. */
+export function nearestPairs(pairs: ExposurePair[], count: number): ExposurePair[] {
+  const wider = pairs.filter(({ away }) => away < 0).length;
+  const first = Math.max(0, Math.min(wider - Math.floor(count / 2), pairs.length - count));
+  return pairs.slice(first, first + count);
+}
+
+/** The settings under which an equivalent pair is the chosen one. */
+export function choosing({ away }: ExposurePair, settings: PhotoSettings): PhotoSettings {
+  const { priority, clicks } = settings;
+  const [scale, stops] = priority === 'aperture' ? [APERTURES, away] : [SHUTTERS, -away];
+  return { ...settings, [priority]: clickAlong(scale, settings[priority], clicks, stops * clicks) };
 }
 
 const FRACTIONS: Record<number, string> = { 2: '⅓', 3: '½', 4: '⅔' };

@@ -51,3 +51,19 @@ export function suitability(
   if (shown < from) return 'Too little';
   return shown > to ? 'Too much' : 'Suits';
 }
+
+/** Which plants this much light a day is for. */
+export function plantsVerdict(integral: number): { suits: boolean; words: string } {
+  const fits = PLANT_GROUPS.map((group) => suitability(group, integral));
+  const group = PLANT_GROUPS[fits.lastIndexOf('Suits')];
+  return group
+    ? { suits: true, words: `Suits plants that like ${group.label.toLowerCase()}` }
+    : { suits: false, words: `${fits[0] ?? ''} light for most plants` };
+}
+
+/** The fewest whole hours that suit a group, at this integral an hour. Undefined if none do. */
+export function hoursToSuit(group: PlantGroup, anHour: number): number | undefined {
+  return Array.from({ length: 24 }, (_, hour) => hour + 1).find(
+    (hours) => suitability(group, anHour * hours) === 'Suits',
+  );
+}

@@ -2,7 +2,14 @@ import { calibrated, doubtAbout, rawForDark, rawForGain } from './calibration';
 import { estimateLux } from './cameraEstimate';
 import { isAlerting } from './levelAlert';
 import { formatLight, gaugePlace, isSteady, LIGHT_UNITS } from './lux';
-import { dailyLightIntegral, photonFlux, PLANT_GROUPS, suitability } from './plants';
+import {
+  dailyLightIntegral,
+  hoursToSuit,
+  photonFlux,
+  PLANT_GROUPS,
+  plantsVerdict,
+  suitability,
+} from './plants';
 import { DESK_WORK, judgeReading, summarise } from './room';
 import { surveyCsv, surveyDocument } from './surveyReport';
 
@@ -122,4 +129,17 @@ test('plants: PPFD by lamp, and the daily integral', () => {
     'Suits',
     'Too little',
   ]);
+});
+
+test.each([
+  [0, 'Too little light for most plants'],
+  [4.3, 'Suits plants that like low light'],
+  [12, 'Suits plants that like high light'],
+  [45, 'Too much light for most plants'],
+])('%f mol/m² a day: %s', (integral, words) => {
+  expect(plantsVerdict(integral).words).toBe(words);
+});
+
+test('longer hours are advised only where a day has enough of them', () => {
+  expect(PLANT_GROUPS.map((group) => hoursToSuit(group, 0.36))).toEqual([6, 17, undefined]);
 });
