@@ -46,6 +46,12 @@ const luxIn = (text = ''): number | undefined => LUX_IN.find(([unit]) => unit.te
 const heading = ({ name, unit }: Column): string => `${name} ${unit}`;
 const headedLux = ({ name, unit }: Column): number | undefined => luxIn(unit) ?? luxIn(name);
 
+/** Only where the title calls it a unit, since a meter's name may hold "FC" too. */
+function titledLux({ title }: Table): number | undefined {
+  const phrases = title.match(/(\bunits?\b\W*|\bin |[([])(f(oo)?t\W)?[\w/²]+/gi);
+  return phrases?.map((phrase) => luxIn(phrase)).find(Boolean);
+}
+
 /** Handheld meters write each row's unit in the cell after its value. */
 function unitColumn(table: Table, value: Column): Column | undefined {
   return table.columns.find(
@@ -54,8 +60,16 @@ function unitColumn(table: Table, value: Column): Column | undefined {
   );
 }
 
+/** Others write it in the same cell, as "412 lx". */
+function suffixedColumns(table: Table): Column[] {
+  return table.columns.flatMap((column) => {
+    const unit = /^[\d.,]+\s*([a-z]+)$/i.exec(column.sample[0] ?? '')?.[1]?.toLowerCase();
+    return unit && luxIn(unit) && column.numbers.length === 0 ? { ...column, unit } : [];
+  });
+}
+
 function lightColumn(table: Table): Column {
-  const columns = valueColumns(table).filter(
+  const columns = [...valueColumns(table), ...suffixedColumns(table)].filter(
     (column) => !NOT_LUX.some((other) => other.test(heading(column))),
   );
   const unitOf = (column: Column): string => unitColumn(table, column)?.sample[0] ?? column.unit;
@@ -89,7 +103,7 @@ function lightField(table: Table): Field {
   const column = lightColumn(table);
   const units = unitColumn(table, column);
   const { read } = numberField(column);
-  const usual = headedLux(column) ?? 1;
+  const usual = headedLux(column) ?? titledLux(table) ?? 1;
   return {
     column,
     read(cell, cells) {
@@ -103,7 +117,7 @@ function lightField(table: Table): Field {
   };
 }
 
-/** Lux, unless the header or a column of units says foot-candles or kilolux. */
+/** Lux, unless the file says foot-candles or kilolux. */
 export const importLux: TableImporter = (table, sink) =>
   readSeries(table, [lightField(table)], (rows, fraction) => {
     if ((rows[rows.length - 2] ?? 0) > LONGEST_YEARS * 366 * DAY_S) {
