@@ -11,8 +11,8 @@ import {
 import type { TextDocument } from './types';
 
 /** The web view wraps the text in its own font, so this only has to err on the wide side. */
-const roughWidth: Measure = (text, { size }) =>
-  size * (0.6 * text.length + 0.45 * (text.match(/[^\u0020-\u1fff]/g)?.length ?? 0));
+const roughWidth: Measure = (text, { size, bold }) =>
+  size * ((bold ? 0.7 : 0.6) * text.length + 0.45 * (text.match(/[^\u0020-\u1fff]/g)?.length ?? 0));
 /** WebKit prints a point a little larger than it is. */
 const PAGE_SHARE = 0.9;
 

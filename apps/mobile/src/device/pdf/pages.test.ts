@@ -1,5 +1,5 @@
 import { documentHtml } from './html';
-import { heightOf, paginate } from './pages';
+import { heightOf, paginate, TEXT_WIDTH } from './pages';
 
 const measure = (text, { size }) => text.length * size * 0.5;
 const columns = [{ heading: 'Item', width: 3 }, { heading: 'Price' }];
@@ -17,13 +17,33 @@ test('a long table runs over pages with its header on each, and loses no row', (
   expect(pages.flatMap(wordsOn).filter((line) => /^Row/.test(line))).toEqual(
     rows.map(([name]) => name),
   );
-  expect(wordsOn(pages.at(-1)).slice(-2)).toEqual(['Total', '200.00']);
+  expect(wordsOn(pages.at(-1)).slice(-3)).toEqual([
+    'Total',
+    '200.00',
+    `Page ${pages.length} of ${pages.length}`,
+  ]);
+});
+
+test('a long figure takes room from the first column, and stays whole', () => {
+  const [price, value] = ['999,998,999,000,001.0001', 'IDR 1,999,997,998,000,002.00'];
+  const table = {
+    columns: [columns[0], { heading: 'Price', align: 'right' as const }],
+    rows: [['Tea', price]],
+  };
+  const [page] = paginate(
+    { title: '', table, totals: [{ label: 'Total', value, strong: true }] },
+    measure,
+    700,
+  );
+  expect(wordsOn(page)).toEqual(expect.arrayContaining([price, value]));
+  for (const { cells } of page)
+    expect(cells.reduce((sum, { width }) => sum + width, 0)).toBeCloseTo(TEXT_WIDTH);
 });
 
 test('a cell taller than a page is wrapped and carried over whole', () => {
   const long = `${'word '.repeat(900)}${'x'.repeat(500)}`;
   const pages = paginate({ title: '', table: { columns, rows: [[long, '']] } }, measure, 700);
-  const lines = pages.flatMap(wordsOn).filter((line) => !/Item|Price/.test(line));
+  const lines = pages.flatMap(wordsOn).filter((line) => !/Item|Price|Page/.test(line));
   expect(lines.join('').replace(/ /g, '')).toBe(long.replace(/ /g, ''));
   expect(Math.max(...lines.map((line) => measure(line, { size: 10.5 })))).toBeLessThan(375);
 });

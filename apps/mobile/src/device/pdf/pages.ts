@@ -30,13 +30,16 @@ export interface Band extends Face {
 }
 
 type Style = Omit<Band, 'cells'>;
+type Column = Pick<Cell, 'width' | 'align'>;
 
 const TITLE: Style = { size: 20, bold: true, padding: 4 };
 const TEXT: Style = { size: 10.5, padding: 0 };
 const ROW: Style = { size: 10.5, padding: 4, ruled: true };
 const TOTAL: Style = { size: 10.5, padding: 2 };
+const STRONG_TOTAL: Style = { ...TOTAL, size: 12, bold: true };
 const NOTE: Style = { size: 8.5, padding: 1 };
-const WHOLE: DocumentColumn[] = [{ heading: '' }];
+const PAGE_NUMBER: Style = { ...NOTE, padding: 6 };
+const WHOLE: Column[] = [{ width: TEXT_WIDTH, align: 'left' }];
 const TOTAL_COLUMNS: DocumentColumn[] = [
   { heading: '', width: 3, align: 'right' },
   { heading: '', align: 'right' },
@@ -67,14 +70,34 @@ function wrap(text: string, fits: (line: string) => boolean): string[] {
   });
 }
 
-/** Lays a document out in pages of `height`, repeating the table's header on each. */
+/** The first column gives up to half its width, so that no figure breaks between its digits. */
+function fitted(
+  columns: DocumentColumn[],
+  rows: string[][],
+  widthOf: (text: string) => number,
+): Column[] {
+  const shares = columns.reduce((sum, { width = 1 }) => sum + width, 0);
+  const given = columns.map(({ width: share = 1, align = 'left' }, index) => {
+    const width = (TEXT_WIDTH * share) / shares;
+    const figures = align === 'right' ? rows.map((row) => row[index] ?? '') : [];
+    const widest = figures.reduce((most, figure) => Math.max(most, widthOf(figure)), 0);
+    return { width, align, lack: Math.max(0, Math.ceil(widest + CELL_GAP - width)) };
+  });
+  const lacking = given.reduce((sum, { lack }) => sum + lack, 0);
+  const granted = Math.min(1, (given[0]?.width ?? 0) / 2 / lacking);
+  return given.map(({ width, align, lack }, index) => ({
+    align,
+    width: width + granted * (index === 0 ? lack - lacking : lack),
+  }));
+}
+
+/** Lays a document out in pages of `height`. Each of several has the table's header and a number. */
 export function paginate(document: TextDocument, measure: Measure, height: number): Band[][] {
   const { title, lines = [], table, totals = [], notes = [] } = document;
 
   function bands(texts: string[], style: Style, columns = WHOLE): Band[] {
-    const shares = columns.reduce((sum, { width = 1 }) => sum + width, 0);
-    const cells = columns.map(({ width: share = 1, align = 'left' }, index): Cell => {
-      const [text, width] = [texts[index] ?? '', (TEXT_WIDTH * share) / shares];
+    const cells = columns.map(({ width, align }, index): Cell => {
+      const text = texts[index] ?? '';
       const fits = (line: string): boolean => measure(line, style) <= width - CELL_GAP;
       return { text, width, align, lines: wrap(text, fits) };
     });
@@ -95,7 +118,7 @@ export function paginate(document: TextDocument, measure: Measure, height: numbe
   /** Keeps a group on one page, opening a new one with `header` if need be. */
   function place(group: Band[], header: Band[] = []): void {
     const fresh = total(group) > room;
-    if (fresh) [room, pages[pages.length]] = [height, []];
+    if (fresh) [room, pages[pages.length]] = [height - heightOf({ ...PAGE_NUMBER, cells: [] }), []];
     const placed = fresh ? [...header, ...group] : group;
     pages.at(-1)?.push(...placed);
     room -= total(placed);
@@ -106,13 +129,16 @@ export function paginate(document: TextDocument, measure: Measure, height: numbe
   for (const band of [...opening, ...space]) place([band]);
   if (table) {
     const headings = table.columns.map(({ heading }) => heading);
-    const header = bands(headings, { ...ROW, bold: true }, table.columns);
-    const rows = table.rows.flatMap((row) => bands(row, ROW, table.columns));
+    const columns = fitted(table.columns, table.rows, (text) => measure(text, ROW));
+    const header = bands(headings, { ...ROW, bold: true }, columns);
+    const rows = table.rows.flatMap((row) => bands(row, ROW, columns));
     place([...header, ...rows.slice(0, 1)]);
     for (const row of rows.slice(1)) place([row], header);
   }
+  const amounts = totals.map(({ value }) => ['', value]);
+  const sumColumns = fitted(TOTAL_COLUMNS, amounts, (text) => measure(text, STRONG_TOTAL));
   const sums = totals.flatMap(({ label, value, strong }) =>
-    bands([label, value], strong ? { ...TOTAL, size: 12, bold: true } : TOTAL, TOTAL_COLUMNS),
+    bands([label, value], strong ? STRONG_TOTAL : TOTAL, sumColumns),
   );
   if (sums.length > 0) {
     const keptTogether = total(sums) < height / 2;
@@ -121,5 +147,9 @@ export function paginate(document: TextDocument, measure: Measure, height: numbe
   }
   const smallPrint = notes.flatMap((note) => bands([note], NOTE));
   if (smallPrint.length > 0) for (const band of [...space, ...smallPrint]) place([band]);
-  return pages;
+  if (pages.length === 1) return pages;
+  return pages.map((page, index) => [
+    ...page,
+    ...bands([`Page ${index + 1} of ${pages.length}`], PAGE_NUMBER),
+  ]);
 }

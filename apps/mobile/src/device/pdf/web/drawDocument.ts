@@ -31,7 +31,8 @@ function browserPen(
 async function pictureOf(text: string, face: Face, width: number): Promise<ArrayBuffer> {
   const pixels = (points: number): number => Math.max(1, Math.ceil(points * PIXELS_A_POINT));
   const canvas = new OffscreenCanvas(pixels(width), pixels(face.size * LINE_HEIGHT));
-  browserPen(face, canvas).fillText(text, 0, pixels(face.size * BASELINE));
+  // The isolating marks let the line's first letter set its direction.
+  browserPen(face, canvas).fillText(`\u2068${text}\u2069`, 0, pixels(face.size * BASELINE));
   return (await canvas.convertToBlob()).arrayBuffer();
 }
 
