@@ -1,15 +1,26 @@
+/** A local time as if it were UTC, so that a kept formatter outlives a change of time zone. */
+const wallClock = (epochMs: number): number =>
+  epochMs - new Date(epochMs).getTimezoneOffset() * 60_000;
+
 let moments: Intl.DateTimeFormat | undefined;
 
 /** A date and time in the user's locale. The formatter is kept, as making one is slow in Hermes. */
 export function formatMoment(epochMs: number): string {
-  moments ??= new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeStyle: 'short' });
-  return moments.format(epochMs);
+  moments ??= new Intl.DateTimeFormat(undefined, {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+    timeZone: 'UTC',
+  });
+  return moments.format(wallClock(epochMs));
 }
 
 /** "2027-03-13 14.05.09" in local time, for the names of exported files. */
 export function fileStamp(epochMs: number): string {
-  const local = new Date(epochMs - new Date(epochMs).getTimezoneOffset() * 60_000);
-  return local.toISOString().slice(0, 19).replace('T', ' ').replace(/:/g, '.');
+  return new Date(wallClock(epochMs))
+    .toISOString()
+    .slice(0, 19)
+    .replace('T', ' ')
+    .replace(/:/g, '.');
 }
 
 let days: Intl.DateTimeFormat | undefined;
