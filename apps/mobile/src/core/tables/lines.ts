@@ -21,20 +21,21 @@ export function splitLines(text: string): string[] {
 /** The cells of a line, unless its quotes do more than wrap whole cells. Every row passes here. */
 export function plainCells(line: string, separator: string): string[] | null {
   if (separator === SPACES) return line.trim().split(/\s+/);
+  const hasQuotes = line.includes('"');
   // This takes half the time of `split` where there is a JIT, and about the same where there is none.
   const cells: string[] = [];
-  let start = 0;
-  for (let end; (end = line.indexOf(separator, start)) >= 0; start = end + 1) {
-    cells.push(line.slice(start, end));
-  }
-  cells.push(line.slice(start));
-  if (!line.includes('"')) return cells;
-  for (let index = 0; index < cells.length; index++) {
-    const cell = cells[index] as string;
-    const opening = cell.indexOf('"');
-    if (opening < 0) continue;
-    if (opening > 0 || cell.indexOf('"', 1) !== cell.length - 1) return null;
-    cells[index] = cell.slice(1, -1);
+  for (let start = 0, end; start <= line.length; start = end + 1) {
+    if (hasQuotes && line[start] === '"') {
+      end = line.indexOf('"', start + 1) + 1;
+      if (end === 0 || (line[end] ?? separator) !== separator) return null;
+      cells.push(line.slice(start + 1, end - 1));
+    } else {
+      end = line.indexOf(separator, start);
+      if (end < 0) end = line.length;
+      const cell = line.slice(start, end);
+      if (hasQuotes && cell.includes('"')) return null;
+      cells.push(cell);
+    }
   }
   return cells;
 }

@@ -157,6 +157,7 @@ export async function readRows(
         `Line ${lineNumber} has ${cells.length} cells, but the table has ${width} columns. If commas mark decimals, save it with semicolons between cells.`,
       );
     }
+    if (cells[0] === '' && holdsNoValue(cells)) return false;
     let field = 0;
     let known = false;
     try {
