@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from '@/core/numbers/format';
 import { Across, Card } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
@@ -15,8 +16,8 @@ const AXES = [
   { axis: 'y', label: 'Y', towards: 'Top' },
   { axis: 'z', label: 'Z', towards: 'Screen' },
 ] as const;
-/** The smallest that holds every axis's extremes is used. */
-const FULL_SCALES_G = [1.25, 2.5, 5, 10, 20, 40];
+/** The smallest that holds every axis's extremes is used. A knock must not shrink 1 g to nothing. */
+const FULL_SCALES_G = [1.25, 2.5, 5];
 
 /** Each is a share of the full scale, from −1 to 1. */
 interface SpanProps {
@@ -87,10 +88,10 @@ export function AxisBars({ feed, unit }: { feed: Feed<TotalView>; unit: ShownUni
   const { axes, lowest, highest, sample, clipping, clipped } = useFeed(feed, 10);
   const minHeight = useDialSize();
   const furthest = Math.max(largestAxis(lowest), largestAxis(highest));
-  const fullScale = FULL_SCALES_G.find((g) => !(furthest > g)) ?? furthest;
+  const fullScale = FULL_SCALES_G.reduce((least, next) => (furthest > least ? next : least));
   const markOf = (g: number, isBound: boolean): Mark => ({
     text: formatLoad(unit, g, isBound),
-    share: Math.round((100 * g) / fullScale) / 100 || 0,
+    share: Math.round(100 * clamp(g / fullScale, -1, 1)) / 100 || 0,
   });
   return (
     <Card style={[styles.card, { minHeight }]}>

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useColors } from '@/ui/theme';
 import { useDialSize } from '../kit/SensorLayout';
-import { lineThrough, placeOf, reachOf } from './circleGeometry';
+import { placeOf, reachOf, taperThrough } from './circleGeometry';
 import type { DriveView } from './driveGauge';
 import { GripCircle, scaleOf } from './GripCircle';
 import { useFeed, type Feed } from './useGauges';
 
-const DRAW_HZ = 30;
-const FADES = 5;
+const DRAW_HZ = 25;
+const FRESH_POINTS = 18;
 
 interface TrailProps {
   feed: Feed<DriveView>;
@@ -27,18 +27,12 @@ function Trail({ feed, size, reach }: TrailProps): ReactElement | null {
   const [cx, cy] = placeOf(present, scale);
   return (
     <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
-      {Array.from({ length: FADES }, (_, age) => (
-        <Path
-          key={age}
-          d={lineThrough(trail.slice(Math.floor((age * trail.length) / FADES)), scale)}
-          fill="none"
-          stroke={accent}
-          strokeOpacity={0.14 + age * 0.08}
-          strokeWidth={2 + age}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      ))}
+      <Path d={taperThrough(trail, scale, 11)} fill={accent} fillOpacity={0.35} />
+      <Path
+        d={taperThrough(trail.slice(-FRESH_POINTS), scale, 8)}
+        fill={accent}
+        fillOpacity={0.7}
+      />
       <Circle testID="drive-dot" cx={cx} cy={cy} r={9} fill={accent} />
     </Svg>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useColors } from '@/ui/theme';
-import { lineThrough, reachOf, ringLabel, RINGS, type CircleScale } from './circleGeometry';
+import { outlineOf, reachOf, ringLabel, RINGS, type CircleScale } from './circleGeometry';
 import { DialLabel } from './DialLabel';
 import type { RoadPoint } from './grip';
 
@@ -89,7 +89,7 @@ export function GripCircle({
       aria-label="Friction circle. Braking is up, and a right turn is to the right."
       style={{ width: size, height: size }}
     >
-      <Rings size={size} outline={`${lineThrough(envelope, scaleOf(size, reach))}Z`} />
+      <Rings size={size} outline={outlineOf(envelope, scaleOf(size, reach))} />
       <Labels size={size} reach={reach} />
     </View>
   );

@@ -64,8 +64,9 @@ export class Analyser {
 
   /** Rows of seconds, x, y and z in g. NaN values mark a gap. */
   add(rows: ArrayLike<number>): void {
+    this.vehicle?.add(rows);
     // Phones have no JIT, so an ordinary sample costs one call and touches few fields.
-    const { fall, impact, vehicle } = this;
+    const { fall, impact } = this;
     const [lightest, heaviest] = [-FALL.enter, LANDING.enter];
     let { last, step, inGap, samples, steps, coveredS, squares, peakG, largestAxis } = this;
     for (let at = 0, end = rows.length; at < end; at += 4) {
@@ -98,7 +99,6 @@ export class Analyser {
       if (size > heaviest || impact.isOpen) {
         impact.add(t, size, axis, t - fall.endedAt < LANDING.withinS ? heaviest : IMPACT.enter);
       }
-      vehicle?.add(t, { x, y, z }, axis);
     }
     Object.assign(this, {
       last,
@@ -116,6 +116,7 @@ export class Analyser {
   result(): Analysis {
     this.closeSpells();
     const level = clipLevel(this.largestAxis, this.range);
+    const loads = this.vehicle?.finish(level);
     return {
       samples: this.samples,
       durationS: this.last - this.first || 0,
@@ -126,13 +127,12 @@ export class Analyser {
       events: this.found
         .map(({ axis, ...event }) => ({ ...event, clipped: axis >= level }))
         .sort((a, b) => a.atS - b.atS),
-      ...this.vehicle?.loads(level),
+      ...loads,
     };
   }
 
   private closeSpells(): void {
-    for (const spells of [this.fall, this.impact, ...(this.vehicle?.spells ?? [])]) {
-      spells.close();
-    }
+    this.fall.close();
+    this.impact.close();
   }
 }

@@ -5,7 +5,7 @@ import { palettes } from '@/ui/palette';
 import type { Stat } from '@/ui/Reading';
 import { bandPath, extentOf, linearScale } from '../kit/recordings/chartScale';
 import type { ShownUnit } from '../kit/shownUnit';
-import { lineThrough, reachOf, ringLabel, RINGS } from './circleGeometry';
+import { outlineOf, reachOf, ringLabel, RINGS } from './circleGeometry';
 import type { Analysis } from './events';
 import { EVENT_NAMES, eventFigure, formatDuration, highlightsOf } from './eventText';
 import { asStats, gripFigures, tellTaleFigures } from './figures';
@@ -69,7 +69,7 @@ function grip(drive: NonNullable<Analysis['drive']>, unit: ShownUnit): string {
     `<g transform="translate(${EDGE + GRIP.height / 2} ${GRIP.top + GRIP.height / 2})">`,
     ...RINGS.map((ring) => `<circle r="${(radius * ring) / 3}" fill="none" ${RULE}/>`),
     `<path d="M${-radius} 0H${radius}M0 ${-radius}V${radius}" ${RULE}/>`,
-    `<path d="${lineThrough(drive.envelope, scale)}Z" fill="${colors.accent}" fill-opacity="0.25" stroke="${colors.accent}" stroke-width="1.4" stroke-linejoin="round"/>`,
+    `<path d="${outlineOf(drive.envelope, scale)}" fill="${colors.accent}" fill-opacity="0.25" stroke="${colors.accent}" stroke-width="1.4" stroke-linejoin="round"/>`,
     text(4, radius - 8, 11, colors.faint, ringLabel(3, reach)),
     '</g>',
     ...asStats(gripFigures(drive), unit).map((stat, index) =>

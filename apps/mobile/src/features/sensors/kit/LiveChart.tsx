@@ -54,6 +54,9 @@ export function LiveChart({ caption, points, leastSpan = 0 }: Props): ReactEleme
               yAxisThickness={0}
               yAxisExtraHeight={0}
               xAxisThickness={0}
+              // Even with no animation asked for, it runs five unseen ones in turn, for 4 s in all.
+              animateTogether
+              animationDuration={1}
               hideAxesAndRules
               hideDataPoints
               disableScroll

@@ -74,6 +74,13 @@ test('a marked gap stays one', async () => {
   expect(rows).toEqual([0, 0, 0, 1, 0.1, NaN, NaN, NaN, 9, 0, 0, 1]);
 });
 
+test('a long silence becomes a gap, but the steps of a slow log do not', async () => {
+  const at = async (...times) =>
+    (await read(`t (s),x (g),y,z\n${times.join(',0,0,1\n')},0,0,1`)).rows;
+  expect((await at(0, 0.1, 60)).slice(8)).toEqual([0.1, NaN, NaN, NaN, 60, 0, 0, 1]);
+  expect(await at(0, 60, 120)).toHaveLength(12);
+});
+
 test('our own export comes back even if it is all a fall', async () => {
   const header = 'Time (s),Acceleration x (g),Acceleration y (g),Acceleration z (g),Mark';
   expect((await read(table(header, (t) => `${t},0,0,0.01,`))).samples).toBe(101);

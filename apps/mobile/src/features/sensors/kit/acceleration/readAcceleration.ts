@@ -4,10 +4,8 @@ import { readSeries, type SeriesFacts } from '@/core/tables/series';
 import { numberField, type Column, type RowSink, type Table } from '@/core/tables/table';
 import { axisColumns, GRAVITY_REMOVED, statedSize } from './axisColumns';
 import { GravityEvidence } from './gravityEvidence';
+import { RowTidier } from './rowTidier';
 
-const STRIDE = 4;
-/** Loggers that share a table between sensors leave blank rows. Only a longer blank is a gap. */
-const SHORTEST_GAP_S = 0.25;
 /** No accelerometer is logged this slowly, so bare times this far apart are not seconds. */
 const SLOWEST_STEP = 0.9;
 /** Android's nanoseconds since boot can pass for an epoch in ms or µs, but for steps this large. */
@@ -80,53 +78,6 @@ function checkTimeUnit(table: Table): void {
   throw new UserError(
     `The times have no unit and are about ${Number(step.toPrecision(2))} apart, which is too far for seconds. Head their column "Time (ms)", "Time (us)", "Time (ns)" or "Time (s)".`,
   );
-}
-
-/** Counts time from the first sample, and keeps only the blank rows that are real gaps. */
-class RowTidier {
-  private origin = NaN;
-  private gapAt = NaN;
-  lastS = NaN;
-  /** How many different times the samples have. */
-  ticks = 0;
-
-  tidy(rows: Float64Array<ArrayBuffer>): Float64Array<ArrayBuffer> {
-    const kept =
-      this.origin === 0 && Number.isNaN(this.gapAt) && !rows.includes(NaN)
-        ? rows
-        : this.withoutBlanks(rows);
-    let { lastS, ticks } = this;
-    for (let at = 0, end = kept.length; at < end; at += STRIDE) {
-      if (kept[at] !== lastS) ticks++;
-      lastS = kept[at] as number;
-    }
-    this.lastS = lastS;
-    this.ticks = ticks;
-    return kept;
-  }
-
-  private withoutBlanks(rows: Float64Array): Float64Array<ArrayBuffer> {
-    const kept = new Float64Array(rows.length + STRIDE);
-    let { lastS } = this;
-    let filled = 0;
-    for (let at = 0; at < rows.length; at += STRIDE) {
-      const isBlank = Number.isNaN(rows[at + 1]);
-      if (!isBlank && this.origin !== this.origin) this.origin = rows[at] as number;
-      const t = (rows[at] as number) - this.origin;
-      if (isBlank) {
-        if (Number.isNaN(this.gapAt)) this.gapAt = t;
-        continue;
-      }
-      if (this.gapAt === this.gapAt && t - lastS > SHORTEST_GAP_S) {
-        kept.set([this.gapAt, NaN, NaN, NaN], filled);
-        filled += STRIDE;
-      }
-      this.gapAt = NaN;
-      kept[filled++] = lastS = t;
-      for (let axis = 1; axis < STRIDE; axis++) kept[filled++] = rows[at + axis] as number;
-    }
-    return kept.subarray(0, filled);
-  }
 }
 
 /**
