@@ -23,7 +23,7 @@ export default {
     'Measures the forces on the phone: 1 g at rest, and 0 in free fall. It is not a flight instrument, and it cannot see past the sensor’s limit, where it shows “≥”.',
     'Drive and Flight work from any rigid mount, once levelled. The frame then stays fixed, so a hill or a leaning body reads as a small load: a 5% slope is 0.05 g.',
     'Peaks depend on the filter, which is named beneath them. Recordings are never filtered. The alarm watches the view that is on screen.',
-    'Record can start after a delay, with the screen dimmed and locked, for a pocket or a ride. A recording lists free falls, impacts and hard driving. Set everything up before you move.',
+    'Record can start after a delay, with the screen dimmed and locked, for a pocket or a ride. A recording lists free falls and impacts. Started in Drive or Flight, it keeps that view’s peaks too. Set everything up before you move.',
   ],
   needs: ['accelerometer'],
   screen: () => import('./GMeterScreen'),

@@ -35,6 +35,8 @@ test('the same pose reads the same on both platforms, in every view', async () =
 
   await feel(0.5, 0.36, -0.48, 0.8);
   expect(shown('reading', 'axis-X', 'axis-Y', 'axis-Z')).toEqual(['1.00', '0.36', '-0.48', '0.80']);
+  await feel(0.5, 0, 0, 4);
+  expect(shown('reading')).toEqual(['4.00']);
   await feel(0.02, 0, 0, 8);
   await feel(0.5, 0, 0, 0);
   expect(shown('reading', 'stat-Peak')).toEqual(['0.00', '≥8.00']);
