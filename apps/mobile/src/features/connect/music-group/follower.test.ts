@@ -26,20 +26,27 @@ function sluggishPlayer(clock, { startUpMs, drift }) {
   return player;
 }
 
+function follow(player, clock, hostNow, timeline, learnt = { ms: 50 }) {
+  const startUpMs = { get: () => learnt.ms, set: (ms) => (learnt.ms = ms) };
+  const fail = (error) => {
+    throw error;
+  };
+  const follower = new Follower(player, clock, hostNow, fail, startUpMs);
+  follower.follow(timeline);
+  return follower;
+}
+
+const FROM_START = { ms: 0, at: 0, playing: true };
+
 test.each([20, 180, 450])(
   'a late phone whose player takes %i ms to start falls into step and stays there',
   async (startUpMs) => {
     const clock = new VirtualClock();
     const player = sluggishPlayer(clock, { startUpMs, drift: 200e-6 });
-    const follower = new Follower(
-      player,
-      clock,
-      () => clock.now() + 70_000,
-      (error) => {
-        throw error;
-      },
-    );
-    follower.follow({ ms: 0, at: 10_000, playing: true });
+    const follower = follow(player, clock, () => clock.now() + 70_000, {
+      ...FROM_START,
+      at: 10_000,
+    });
     await clock.pass(15_000);
     for (let second = 0; second < 60; second++) {
       await clock.pass(1000);
@@ -54,6 +61,16 @@ test.each([20, 180, 450])(
   },
 );
 
+test('a phone that has learnt its player’s slowness starts in step', async () => {
+  const [clock, learnt] = [new VirtualClock(), { ms: 50 }];
+  const [first, second] = [0, 1].map(() => sluggishPlayer(clock, { startUpMs: 200, drift: 0 }));
+  follow(first, clock, clock.now, FROM_START, learnt);
+  await clock.pass(2000);
+  follow(second, clock, clock.now, FROM_START, learnt);
+  await clock.pass(600);
+  expect(second.position() * 1000).toBeCloseTo(clock.now(), 0);
+});
+
 const fractions = (count) =>
   fc.sample(fc.noBias(fc.nat(999)), { seed: 6, numRuns: count }).map((n) => n / 1000);
 
@@ -62,12 +79,12 @@ test('a player that reports its position up to 10 ms late is held in step with f
   const player = sluggishPlayer(clock, { startUpMs: 120, drift: 60e-6 });
   const [exact, lateness] = [player.position, fractions(3000)];
   player.position = () => exact() - lateness.pop() / 100;
-  new Follower(player, clock, clock.now, jest.fn()).follow({ ms: 0, at: 0, playing: true });
+  follow(player, clock, clock.now, FROM_START);
   await clock.pass(20_000);
   const setRate = jest.spyOn(player, 'setRate');
   for (let second = 0; second < 120; second++) {
     await clock.pass(1000);
-    expect(Math.abs(exact() * 1000 - 5 - clock.now())).toBeLessThan(2.5);
+    expect(Math.abs(exact() * 1000 - 5 - clock.now())).toBeLessThan(1);
   }
   expect(setRate.mock.calls.length).toBeLessThan(30);
 });

@@ -1,5 +1,6 @@
 import type { Clock } from '@toolkit/link';
 import { clamp } from '@/core/numbers/format';
+import { LeadEstimate } from './leadEstimate';
 
 /** The track is `ms` in when the host's clock reads `at`, and runs on from there if it is playing. */
 export interface Timeline {
@@ -24,9 +25,6 @@ export interface Player {
 }
 
 const LOOK_EVERY_MS = 50;
-const FEWEST_LOOKS = 7;
-const MOST_LOOKS = 100;
-const TOLERANCE_MS = 0.15;
 const SHORTEST_CORRECTION_MS = 500;
 /** A player takes up a new rate within this time. */
 const RATE_LAG_MS = 500;
@@ -38,25 +36,11 @@ const CUE_MS = 300;
 /** A player's position is unsteady just after it starts. */
 const SETTLE_MS = 250;
 
-/**
- * The median error, or null while it may be only noise. A phone reports its position in steps of
- * 10 ms, and would otherwise change its rate several times a second, which can be heard.
- */
-function clearError(errors: number[]): number | null {
-  const count = errors.length;
-  if (count < FEWEST_LOOKS) return null;
-  const sorted = [...errors].sort((a, b) => a - b);
-  const at = (share: number): number => sorted[Math.floor(count * share)] ?? 0;
-  const noise = (2 * (at(0.9) - at(0.1))) / Math.sqrt(count);
-  return Math.abs(at(0.5)) > Math.max(noise, TOLERANCE_MS) ? at(0.5) : null;
-}
-
 /** Keeps a streaming player on a timeline: by seeking for a start, and by spells at another rate. */
 export class Follower {
   private cancel = (): void => undefined;
   private turn = 0;
-  /** How long this player takes from being told to play until it is heard, learnt from each start. */
-  private startUpMs = 50;
+  private readonly lead = new LeadEstimate();
 
   constructor(
     private readonly player: Player,
@@ -64,6 +48,8 @@ export class Follower {
     /** Read ahead by the speaker's delay, so that a late speaker starts early. */
     private readonly hostNow: () => number | null,
     private readonly onError: (error: unknown) => void,
+    /** How long this player takes from being told to play until it is heard, learnt from each start. */
+    private readonly startUpMs: { get: () => number; set: (ms: number) => void },
   ) {}
 
   follow(timeline: Timeline): void {
@@ -72,7 +58,7 @@ export class Follower {
     if (now === null) return this.later(LOOK_EVERY_MS, () => this.follow(timeline));
     // A pause waits for its moment too, so that every phone stops on the same note.
     if (!timeline.playing) return this.later(timeline.at - now, () => this.rest(timeline.ms));
-    const startAt = Math.max(timeline.at, now + CUE_MS + this.startUpMs);
+    const startAt = Math.max(timeline.at, now + CUE_MS + this.startUpMs.get());
     const ms = positionAt(timeline, startAt);
     if (ms >= this.player.duration() * 1000) return this.player.pause();
     const { turn } = this;
@@ -80,7 +66,9 @@ export class Follower {
     this.player.setRate(1);
     this.player.seek(ms / 1000).then(() => {
       if (turn === this.turn)
-        this.later(startAt - (this.hostNow() ?? now) - this.startUpMs, () => this.start(timeline));
+        this.later(startAt - (this.hostNow() ?? now) - this.startUpMs.get(), () =>
+          this.start(timeline),
+        );
     }, this.onError);
   }
 
@@ -100,24 +88,23 @@ export class Follower {
 
   private start(timeline: Timeline): void {
     const { turn } = this;
+    this.lead.restart();
     this.player.play().then(() => {
-      if (turn === this.turn) this.later(SETTLE_MS, () => this.look(timeline, [], true));
+      if (turn === this.turn) this.later(SETTLE_MS, () => this.look(timeline, true));
     }, this.onError);
   }
 
-  private look(timeline: Timeline, errors: number[], hasJustStarted = false): void {
+  private look(timeline: Timeline, hasJustStarted = false): void {
     // Read first, since on Android it waits for the main thread.
     const heardMs = this.player.position() * 1000;
     const target = positionAt(timeline, this.hostNow() ?? 0);
     if (target >= this.player.duration() * 1000) return;
     // Paused from a headset. Once it resumes, it is far enough out to be restarted.
-    const seen = this.player.playing ? [...errors, heardMs - target] : [];
-    const aheadMs = clearError(seen);
-    if (aheadMs === null) {
-      const [kept, isStill] = [seen.slice(1 - MOST_LOOKS), hasJustStarted && this.player.playing];
-      return this.later(LOOK_EVERY_MS, () => this.look(timeline, kept, isStill));
-    }
-    if (hasJustStarted) this.startUpMs = clamp(this.startUpMs - aheadMs, 0, 1000);
+    const { playing } = this.player;
+    const aheadMs = playing ? this.lead.add(heardMs - target) : null;
+    if (aheadMs === null)
+      return this.later(LOOK_EVERY_MS, () => this.look(timeline, hasJustStarted && playing));
+    if (hasJustStarted) this.startUpMs.set(clamp(this.startUpMs.get() - aheadMs, 0, 1000));
     if (Math.abs(aheadMs) > RESTART_PAST_MS) this.follow(timeline);
     else this.makeUp(aheadMs, timeline);
   }
@@ -126,9 +113,10 @@ export class Follower {
   private makeUp(aheadMs: number, timeline: Timeline): void {
     const spellMs = Math.max(SHORTEST_CORRECTION_MS, Math.abs(aheadMs) / MOST_RATE_CHANGE);
     this.player.setRate(1 - aheadMs / spellMs);
+    this.lead.subtract(aheadMs);
     this.later(spellMs, () => {
       this.player.setRate(1);
-      this.later(RATE_LAG_MS, () => this.look(timeline, []));
+      this.later(RATE_LAG_MS, () => this.look(timeline));
     });
   }
 }

@@ -21,6 +21,7 @@ export const DELAY_RANGE = { min: -200, max: 500 };
 
 export const speakerDelayMs = definePreference('musicGroup.delayMs', v.number(), 0);
 export const groupVolume = definePreference('musicGroup.volume', v.number(), 1);
+const startUpMs = definePreference('musicGroup.startUpMs', v.number(), 50);
 
 export type TrackState = LivePayload<'track-state'>['state'];
 
@@ -66,8 +67,12 @@ export class GroupPlayer {
       const now = this.hostNow();
       return now === null ? null : now + speakerDelayMs.get();
     };
-    this.follower = new Follower(this.player, clock, heardNow, (error) =>
-      this.fail('silenced', messageOf(error)),
+    this.follower = new Follower(
+      this.player,
+      clock,
+      heardNow,
+      (error) => this.fail('silenced', messageOf(error)),
+      { get: startUpMs.get, set: (ms) => void startUpMs.set(ms).catch(report) },
     );
     const applyVolume = (): void => this.player.setVolume(groupVolume.get());
     applyVolume();
