@@ -21,7 +21,7 @@ const DRAW_EVERY_S = 0.1;
 const TRACE = { points: 150, height: 100 };
 
 const MESSAGES = {
-  idle: ['faint', 'Tap Start, then cover the back lens with a fingertip'],
+  idle: ['faint', 'Tap Start, then rest a fingertip on the back lens and torch'],
   waiting: ['caution', 'No finger yet. Cover the whole lens, lightly.'],
   measuring: ['faint', 'Keep still for 15 seconds'],
   noFinger: ['danger', 'No finger was seen. Cover the whole back lens, and start again.'],

@@ -78,7 +78,9 @@ export function steadyRate(slope: Float64Array, frameHz: number): number | null 
 
   const mayBeHarmonic = family.length === 1 && lineAt(hz / 2, 1, DOUBTFUL);
   // With few frames a second, a faster pulse's harmonic folds down to here.
-  const mayBeFolded = frameHz - hz < 2 * HIGH_HZ && lineAt((frameHz - hz) / 2, 1);
+  const faster = frameHz - hz < 2 * HIGH_HZ && lineAt((frameHz - hz) / 2, 1);
+  const mayBeFolded =
+    faster && faster !== top && STRONGEST_HARMONIC * faster.amplitude > top.amplitude;
   const hasRival = present.some(
     (line) =>
       !family.includes(line) &&
