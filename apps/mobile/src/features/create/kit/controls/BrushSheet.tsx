@@ -25,7 +25,8 @@ function sampleStroke(brush: Brush): Mark {
   const sample = (share: number): Sample => ({
     x: (36 + share * (PREVIEW.width - 72)) * UNIT,
     y:
-      (PREVIEW.height / 2 - 12 * Math.sin(share * 2 * Math.PI) + 1.2 * Math.sin(share * 95)) * UNIT,
+      (PREVIEW.height / 2 - 12 * Math.sin(share * 2 * Math.PI) + 0.5 * Math.sin(share * 170)) *
+      UNIT,
     pressure: 0.1 + 0.7 * Math.sin(share * Math.PI),
     time: share * 1000,
   });

@@ -19,6 +19,9 @@ import { SizeSlider } from './SizeSlider';
 import { Swatch } from './Swatch';
 
 const DOCK_WIDTH = 440;
+/** With room for this, the dock is one row, which leaves a turned phone more of its paper. */
+const ONE_ROW_WIDTH = 680;
+const TOOLS_WIDTH = 6 * TARGET;
 const PADDING = 8;
 const SLIDER_WIDTH = 84;
 const ERASERS = [
@@ -77,7 +80,10 @@ export function Dock({ easel, preference, tools, full, children }: Props): React
   const { paper } = useObserved(easel.sketch.content).setup;
   const [tuning, setTuning] = useState<{ dipped: boolean }>();
   const [sizing, setSizing] = useState(false);
-  const room = Math.min(useWindowDimensions().width - 2 * GUTTER, DOCK_WIDTH) - 2 * PADDING;
+  const width = useWindowDimensions().width - 2 * GUTTER;
+  const oneRow = !easel.page && width >= ONE_ROW_WIDTH;
+  const room =
+    (oneRow ? ONE_ROW_WIDTH - TOOLS_WIDTH - GUTTER : Math.min(width, DOCK_WIDTH)) - 2 * PADDING;
   const swatches = brush.recent.slice(0, Math.floor((room - SLIDER_WIDTH) / TARGET) - 1);
   const color = colorOf(brush);
   const tune = (): void => setTuning({ dipped: false });
@@ -109,7 +115,7 @@ export function Dock({ easel, preference, tools, full, children }: Props): React
   return (
     <View style={styles.place}>
       {sizing && <SizePreview easel={easel} brush={brush} />}
-      <Floating style={dockFace}>
+      <Floating style={[dockFace, oneRow && styles.oneRow]}>
         <View style={styles.tools}>
           {tools.map((tool) => (
             <IconButton
@@ -125,7 +131,7 @@ export function Dock({ easel, preference, tools, full, children }: Props): React
           ))}
           {children}
         </View>
-        <Across style={styles.settings}>
+        <Across style={[styles.settings, oneRow && styles.beside]}>
           {full && brush.tool === 'eraser' ? (
             <View style={styles.erasers}>
               <Segments
@@ -186,7 +192,9 @@ export function Dock({ easel, preference, tools, full, children }: Props): React
 const styles = StyleSheet.create({
   place: { pointerEvents: 'box-none' },
   tools: { flexDirection: 'row', justifyContent: 'space-between' },
+  oneRow: { flexDirection: 'row', maxWidth: ONE_ROW_WIDTH, gap: GUTTER },
   settings: { gap: 0 },
+  beside: { flex: 1 },
   erasers: { width: 190 },
   slider: { flex: 1, paddingHorizontal: 6 },
   preview: {

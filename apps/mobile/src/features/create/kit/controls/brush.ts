@@ -69,7 +69,7 @@ export type Brush = v.InferOutput<typeof BrushSchema>;
 export function defineBrush(id: string, tool: ToolName): Preference<Brush> {
   return definePreference(`${id}.brush`, BrushSchema, {
     tool,
-    sizes: { pen: 4, marker: 8, highlighter: 22, eraser: 24 },
+    sizes: { pen: 3, marker: 8, highlighter: 22, eraser: 24 },
     color: BLACK_INK,
     highlightColor: PALETTE.Yellow,
     recent: [BLACK_INK, PALETTE.Indigo, PALETTE.Red, PALETTE.Yellow, PALETTE.Green],

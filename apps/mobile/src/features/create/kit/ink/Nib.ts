@@ -36,7 +36,7 @@ const BRISK = 0.5;
 const SPEED_WINDOW_MS = 4;
 const LONGEST_GAP_MS = 150;
 /** A finger that lifts in motion thins the ink of its last moments, down to `tip` at `speed`. */
-const FLICK = { ms: 30, speed: 1.5, tip: 0.3 };
+const FLICK = { ms: 30, reach: 48, speed: 1.5, tip: 0.3 };
 const TIP_STEPS = 4;
 /** A sample within this share of the step before it, in both time and distance, came in a burst. */
 const BURST = 0.3;
@@ -113,15 +113,17 @@ export class Nib {
   private taper(): void {
     const { spine, pen, pace } = this;
     const depth = (1 - FLICK.tip) * clamp((pace.speed - BRISK) / (FLICK.speed - BRISK), 0, 1);
+    const reach = FLICK.reach * this.options.pixel;
     for (const point of spine) {
-      const share = Math.max(0, 1 - (pen.t - point.t) / FLICK.ms);
+      const far = Math.max((pen.t - point.t) / FLICK.ms, distance(point, pen) / reach);
+      const share = Math.max(0, 1 - far);
       point.r = whole(point.r * (1 - depth * share * share));
     }
   }
 
   private radiusAt({ pressure }: Sample): number {
     const { radius, varies } = this.options;
-    const force = pressure ?? 0.05 + 0.75 / (1 + this.pace.speed / (1.5 * BRISK));
+    const force = pressure ?? 0.15 + 0.7 / (1 + this.pace.speed / (1.5 * BRISK));
     return varies ? radius * (0.3 + 1.4 * clamp(force || 0, 0, 1)) : radius;
   }
 

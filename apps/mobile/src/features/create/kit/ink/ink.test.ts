@@ -82,6 +82,8 @@ test('a flick ends in a point, but a finger that stops first does not', () => {
   const ending = (samples) => spineOf(samples).at(-1).r / radiusNear(spineOf(samples), 100);
   expect(ending(flick)).toBeLessThan(0.4);
   expect(ending([...flick, { ...flick[6], time: 180 }])).toBeGreaterThan(0.9);
+  const dash = spineOf(flick.map((at) => ({ ...at, time: at.time / 4 })) as never);
+  expect(radiusNear(dash, 150) / radiusNear(dash, 100)).toBeGreaterThan(0.9);
 });
 
 test('a thick pen that swells faster than it moves leaves no pinhole', () => {
@@ -222,6 +224,10 @@ test('what is nearly level, round or square is made so, and the rest keeps its f
   expect(aspect(arc(1, 92))).toBeCloseTo(1);
   expect(aspect(arc(1, 60))).toBeCloseTo(0.6, 1);
   expect(aspect(through([0, 0], [100, 3], [98, 95], [-2, 92], [0, 4]))).toBeCloseTo(1);
+  const corners = recognise(through([0, 0], [140, 8], [70, -110], [3, -5]), 36).path.slice(1);
+  const [left, right] = corners.filter(({ y }) => y > -50);
+  expect(left.y).toBeCloseTo(right.y);
+  expect(Math.abs(left.x - right.x)).toBeGreaterThan(138);
 });
 
 describeWithData('recorded stylus strokes', () => {

@@ -65,9 +65,14 @@ function isStraight(path: readonly Point[], slack = 1): boolean {
   return lengthOf(points) < length * 1.2 && Math.max(...strays) < 0.085 && mean(strays) < 0.045;
 }
 
-function levelled(start: Point, end: Point): Point {
+/** The turn that would make a line level or plumb. */
+function offLevel(start: Point, end: Point): number {
   const angle = Math.atan2(end.y - start.y, end.x - start.x);
-  const correction = Math.round(angle / (90 * DEGREE)) * 90 * DEGREE - angle;
+  return Math.round(angle / (90 * DEGREE)) * 90 * DEGREE - angle;
+}
+
+function levelled(start: Point, end: Point): Point {
+  const correction = offLevel(start, end);
   return Math.abs(correction) <= LEVEL ? turned(end, correction, start) : end;
 }
 
@@ -117,6 +122,12 @@ function largestTriangle(points: Point[]): Ring {
   return corners;
 }
 
+function standing(triangle: Ring): Ring {
+  const turns = triangle.map((corner, at) => offLevel(corner, triangle[(at + 1) % 3]!));
+  const [turn, middle] = [least(turns, Math.abs), middleOf(boxOf(triangle))];
+  return Math.abs(turn) <= UPRIGHT ? triangle.map((at) => turned(at, turn, middle)) : triangle;
+}
+
 function meanDistance(points: Point[], path: Point[]): number {
   const edges = path.slice(1);
   return mean(
@@ -147,7 +158,8 @@ function squaredIfClose(box: Box): Box {
   return close ? boxOf([{ ...middleOf(box), r: (width + height) / 4 }]) : box;
 }
 
-function asClosedShape(stroke: Point[]): Shape | undefined {
+function asClosedShape(drawn: readonly Point[]): Shape | undefined {
+  const stroke = evenly(drawn);
   const start = stroke[0]!;
   // People overshoot the point where they began.
   const end = least(stroke.slice(-SAMPLES / 3), (point) => distance(start, point));
@@ -174,7 +186,8 @@ function asClosedShape(stroke: Point[]): Shape | undefined {
   const kind = least(['ellipse', 'rectangle', 'triangle'] as const, misfit);
   const wiggles = lengthOf(points) > lengthOf(closed(rings[kind])) * 1.2;
   if (wiggles || misfit(kind) > LOOSEST_FIT) return undefined;
-  if (kind === 'triangle') return { kind, path: closed(seenAt(-tilt, rings.triangle)) };
+  if (kind === 'triangle')
+    return { kind, path: closed(standing(largestTriangle(evenly(drawn, SAMPLES * 8)))) };
 
   const box = squaredIfClose(boxes[kind]);
   const lean = Math.abs(tilt) <= UPRIGHT ? tilt : 0;
@@ -188,5 +201,5 @@ export function recognise(stroke: readonly Point[], smallest: number): Shape | u
   const { width, height } = sizeOf(boxOf(stroke));
   if (Math.hypot(width, height) < smallest) return undefined;
   const arrow = asArrow(evenly(stroke, SAMPLES * 4), smallest / 3);
-  return arrow ?? asLine(stroke) ?? asClosedShape(evenly(stroke));
+  return arrow ?? asLine(stroke) ?? asClosedShape(stroke);
 }
