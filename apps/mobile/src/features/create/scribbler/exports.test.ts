@@ -67,6 +67,8 @@ test('replay grows each stroke in turn, and never shows erased ink', () => {
   const replay = new Replay(content.marks);
   const gap = toPaper(easel.camera.get(), { x: 200, y: 100 });
   const shownAt = (ms) => Object.values(replay.at(ms)).flat();
+  const coversGap = (mark) =>
+    encloses(areaOf(mark), gap) && (!mark.within || coversGap(mark.within));
   expect(shownAt(0)).toEqual([]);
   expect(boxAround(shownAt(350)).right).toBeCloseTo(
     toPaper(easel.camera.get(), { x: 135, y: 0 }).x,
@@ -75,8 +77,11 @@ test('replay grows each stroke in turn, and never shows erased ink', () => {
   expect(shownAt(900).some(({ highlight }) => highlight)).toBe(false);
   expect(shownAt(replay.durationMs)).toEqual(content.marks);
   for (let ms = 0; ms < replay.durationMs; ms += 20) {
-    expect(encloses(shownAt(ms).flatMap(areaOf), gap)).toBe(false);
+    expect(shownAt(ms).some(coversGap)).toBe(false);
   }
+  expect(svgOf(inkScene(frameOf(content), shownAt(350), 'plain'))).toMatch(
+    /<clipPath id="(\w+)">.*clip-path="url\(#\1\)"/,
+  );
 });
 
 test('a long replay is sped up, and its GIF draws each finished mark once', () => {

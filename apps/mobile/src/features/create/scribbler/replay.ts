@@ -3,9 +3,8 @@ import type { GifFrame, GifOrder } from '@/device/raster/types';
 import { inkScene, pointsOf, type Scene } from '../kit/export/scene';
 import { svgOf } from '../kit/export/svg';
 import { byDepth } from '../kit/ink/batches';
-import { common } from '../kit/ink/cutting';
-import { between, mix } from '../kit/ink/geometry';
-import { areaOf, makeMark, type InkPoint, type Mark } from '../kit/ink/mark';
+import { between, boxOf, mix } from '../kit/ink/geometry';
+import type { InkPoint, Mark } from '../kit/ink/mark';
 import type { Paper } from '../kit/sketch/paper';
 
 const BETWEEN_STROKES_MS = 150;
@@ -20,12 +19,7 @@ function soFar(mark: Mark, t: number): Mark[] {
   const share = (t - from.t) / (to.t - from.t);
   const tip: InkPoint = { ...between(from, to, share), r: mix(from.r, to.r, share), t };
   const spine = [...mark.spine.slice(0, next), tip];
-  return [
-    makeMark(
-      { ...mark, spine, rings: mark.rings && common(mark.rings, areaOf({ spine })) },
-      mark.id,
-    ),
-  ];
+  return [{ ...mark, spine, box: boxOf(spine), rings: undefined, within: mark.rings && mark }];
 }
 
 /** A drawing's strokes in turn, each at its own pace. A long drawing is sped up. */

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
-import { distanceToSegment, sizeOf, UNIT } from '../ink/geometry';
+import { distanceToSegment, encloses, sizeOf, UNIT } from '../ink/geometry';
+import { areaOf } from '../ink/mark';
 import { journalEntry, readJournal } from '../sketch/journal';
 import { Sketch } from '../sketch/Sketch';
 import { curve, desk, line, MARKER, PEN, through } from '../testing/desk';
+import { isOutOfSight } from './Easel';
 import { deleteSelection, duplicateSelection, recolorSelection } from './selecting';
 
 const eraser = (wholeStrokes) => ({ kind: 'eraser', size: 20, wholeStrokes }) as const;
@@ -191,6 +193,48 @@ test('a slow erase cuts as it goes, and leaves exactly what it did not cover', (
     const gap = Math.min(...path.slice(1).map((to, at) => distanceToSegment(point, path[at], to)));
     if (Math.abs(gap - 10) > 0.2) expect(inkAt(point.x, point.y)).toBe(gap > 10);
   }
+});
+
+test('a long scrawl, cut and then cut in two, keeps the rest of its ink and all its gaps', () => {
+  const { easel, draw, marks } = desk();
+  draw(
+    curve(500, (share) => ({
+      x: 200 + 90 * Math.cos(share * 44),
+      y: 200 + 90 * Math.sin(share * 31),
+    })),
+  );
+  const before = marks().flatMap(areaOf);
+  easel.pickUp(eraser(false));
+  draw(line(200, 90, 200, 150, 1));
+  draw(line(200, 150, 200, 310, 1));
+  const pieces = marks().map(areaOf);
+  expect(pieces.filter((rings) => rings.length > 5)).toHaveLength(2);
+  const probes = curve(1500, (share) => ({
+    x: (((share * 249_105) % 200) - 100) * UNIT,
+    y: (((share * 188_041) % 200) - 100) * UNIT,
+  }));
+  const wrong = probes.filter(
+    (point) =>
+      pieces.some((rings) => encloses(rings, point)) !==
+      (Math.abs(point.x) > 10 * UNIT && encloses(before, point)),
+  );
+  const gapToEdge = (point) =>
+    Math.min(...before[0].map((to, at) => distanceToSegment(point, before[0].at(at - 1), to)));
+  expect(wrong.filter((point) => gapToEdge(point) > UNIT / 10)).toEqual([]);
+});
+
+test('the wheel zooms about the pointer, and a drawing panned out of sight can be found', () => {
+  const { easel, draw, inkAt } = desk();
+  const lost = () => isOutOfSight(easel.sketch.content.get(), easel.camera.get());
+  const wheel = { x: 50, y: 50, dx: 0, dy: 0, shift: false };
+  expect(lost()).toBe(false);
+  draw([wheel]);
+  easel.turnWheel({ ...wheel, dy: -700 });
+  expect([easel.camera.get().zoom, inkAt(50, 50), lost()]).toEqual([4, true, false]);
+  easel.turnWheel({ ...wheel, dx: 900 });
+  expect(lost()).toBe(true);
+  easel.fit();
+  expect(lost()).toBe(false);
 });
 
 test('a selection deleted in mid-drag stays deleted', () => {

@@ -3,6 +3,7 @@ import { markPath, type Ink, type Mark } from './mark';
 
 export interface InkPath extends Ink {
   d: string;
+  clip?: { id: string; d: string };
 }
 
 /** Marks drawn at about the same time. It stays the same object while they are unchanged. */
@@ -34,14 +35,19 @@ export function batchesOf(marks: readonly Mark[]): Batch[] {
   return [...groups].map(([key, members]) => batchOf(key, members));
 }
 
-/** Neighbours of one colour share a path. Highlights never do, so that two of them darken. */
+/** A highlight keeps its own path, so that two of them darken. */
+const canShare = ({ highlight, clip }: InkPath): boolean => !highlight && !clip;
+
+/** Neighbours of one colour share a path. */
 export function inkPaths(marks: readonly Mark[]): InkPath[] {
   const paths: InkPath[] = [];
   for (const mark of marks) {
-    const { color, highlight } = mark;
+    const { color, highlight, within } = mark;
+    const clip = within && { id: `cut${within.id}`, d: markPath(within) };
+    const path = { color, highlight, d: markPath(mark), clip };
     const last = paths[paths.length - 1];
-    if (last?.color === color && !last.highlight && !highlight) last.d += markPath(mark);
-    else paths.push({ color, highlight, d: markPath(mark) });
+    if (last?.color === color && canShare(last) && canShare(path)) last.d += path.d;
+    else paths.push(path);
   }
   return paths;
 }

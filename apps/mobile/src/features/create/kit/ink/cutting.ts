@@ -3,11 +3,12 @@ import {
   booleanOpWithPolyTree,
   ClipType,
   FillRule,
-  intersect,
   PolyTree64,
+  union,
   type PolyPath64,
 } from 'clipper2-ts';
 import {
+  between,
   boxOf,
   distanceToSegment,
   encloses,
@@ -29,6 +30,19 @@ export interface Sweep {
 
 /** Square paper units. A speck this small cannot be seen at any zoom. */
 const DUST = 40;
+
+const POINTS_AT_ONCE = 64;
+
+/**
+ * Joins a long stroke's quarters, and theirs in turn. Colouring in crosses itself so often that
+ * clipping it whole takes seconds, but most of those crossings are inside a quarter.
+ */
+function swept(spine: Mark['spine']): Ring[] {
+  if (spine.length <= POINTS_AT_ONCE) return areaOf({ spine });
+  const length = Math.ceil(spine.length / 4);
+  const parts = [0, 1, 2, 3].map((part) => spine.slice(part * length, (part + 1) * length + 1));
+  return union(parts.flatMap(swept), FillRule.NonZero);
+}
 
 const areas = new WeakMap<Mark, Ring[]>();
 
@@ -101,13 +115,20 @@ function stretchWithin(spine: Mark['spine'], box: Box): Mark['spine'] {
 export function cut(mark: Mark, { path, radius: r }: Sweep): Mark[] {
   const tree = new PolyTree64();
   const eraser = outline(path.map(({ x, y }) => ({ x, y, r })));
-  booleanOpWithPolyTree(ClipType.Difference, knownArea(mark), [eraser], tree, FillRule.NonZero);
-  return piecesIn(tree).flatMap((rings) => {
-    if (area(rings[0]!) < DUST) return [];
-    return makeMark({ ...mark, spine: stretchWithin(mark.spine, boxOf(rings[0]!)), rings });
+  const reach = boxOf(eraser);
+  // A scrawl has thousands of holes, and those out of reach need no clipping.
+  const near: Ring[] = [];
+  const farHoles: Ring[] = [];
+  for (const ring of mark.rings ?? swept(mark.spine)) {
+    (!overlap(reach, boxOf(ring)) && area(ring) < 0 ? farHoles : near).push(ring);
+  }
+  booleanOpWithPolyTree(ClipType.Difference, near, [eraser], tree, FillRule.NonZero);
+  const pieces = piecesIn(tree).filter(([edge]) => area(edge!) >= DUST);
+  return pieces.map((rings) => {
+    const holes = farHoles.filter(
+      ([a, b]) => pieces.length === 1 || encloses(rings, between(a!, b!, 0.5)),
+    );
+    const spine = stretchWithin(mark.spine, boxOf(rings[0]!));
+    return makeMark({ ...mark, spine, rings: [...rings, ...holes] });
   });
-}
-
-export function common(a: Ring[], b: Ring[]): Ring[] {
-  return intersect(a, b, FillRule.NonZero);
 }

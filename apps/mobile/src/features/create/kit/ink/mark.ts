@@ -28,6 +28,8 @@ export interface Mark extends Ink {
   /** Its area, where that is no longer all that the spine sweeps. */
   rings?: Ring[];
   box: Box;
+  /** In a replay: the cut mark that this one grows into, and shows only within. */
+  within?: Mark;
 }
 
 // Counted from the clock, so that two tabs on one drawing do not use the same ids.

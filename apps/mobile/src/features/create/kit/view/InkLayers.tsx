@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Path } from 'react-native-svg';
+import { ClipPath, Defs, Path } from 'react-native-svg';
 import { useObserved } from '@/ui/useObserved';
 import { type Cell } from '../cell';
 import { inView, OVERSCAN, type Camera } from '../easel/camera';
@@ -25,13 +25,22 @@ export function MarkPaths({
 }): ReactElement {
   return (
     <>
-      {inkPaths(marks).map(({ d, color, highlight }, index) => (
-        <Path
-          key={index}
-          d={d}
-          fill={inkOn(paper, color)}
-          fillOpacity={highlight ? HIGHLIGHT_OPACITY : 1}
-        />
+      {inkPaths(marks).map(({ d, color, highlight, clip }, index) => (
+        <Fragment key={clip?.id ?? index}>
+          {clip && (
+            <Defs>
+              <ClipPath id={clip.id}>
+                <Path d={clip.d} />
+              </ClipPath>
+            </Defs>
+          )}
+          <Path
+            d={d}
+            fill={inkOn(paper, color)}
+            fillOpacity={highlight ? HIGHLIGHT_OPACITY : 1}
+            clipPath={clip && `url(#${clip.id})`}
+          />
+        </Fragment>
       ))}
     </>
   );
