@@ -223,6 +223,18 @@ test('a long scrawl, cut and then cut in two, keeps the rest of its ink and all 
   expect(wrong.filter((point) => gapToEdge(point) > UNIT / 10)).toEqual([]);
 });
 
+test('a crowded page is painted over while the eraser moves, and cut as it lifts', () => {
+  const { easel, draw, press, send, marks, inkAt } = desk();
+  easel.setSymmetry({ spokes: 12, mirror: true });
+  for (let x = 0; x < 26; x++) draw([{ x, y: 200 }]);
+  easel.pickUp(eraser(false));
+  press(line(0, 200, 40, 200));
+  expect(easel.draft.get()).toBeNull();
+  expect(sizeOf(easel.wet.get().tip.box)).toEqual({ width: 60 * UNIT, height: 20 * UNIT });
+  send('up', { x: 40, y: 200 });
+  expect([easel.wet.get(), marks().length, inkAt(20, 200)]).toEqual([null, 26 * 22, false]);
+});
+
 test('the wheel zooms about the pointer, and a drawing panned out of sight can be found', () => {
   const { easel, draw, inkAt } = desk();
   const lost = () => isOutOfSight(easel.sketch.content.get(), easel.camera.get());

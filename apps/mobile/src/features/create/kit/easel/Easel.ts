@@ -14,14 +14,12 @@ import { dragged, fitted, inView, OVERSCAN, toPaper, type Camera } from './camer
 import { erase, type EraserTool } from './erasing';
 import { drawFigure, drawStroke, type FigureTool, type PenTool } from './inking';
 import { lasso } from './selecting';
-import { Stage } from './stage';
+import { QUICK_TO_DRAW, Stage } from './stage';
 
 export type Tool = PenTool | FigureTool | EraserTool | { kind: 'lasso' };
 
 const NO_ACTION: Action = { move() {}, finish() {}, withdraw() {} };
 const REST_MS = 150;
-/** A drawing of more marks is redrawn only when the paper comes to rest. */
-const QUICK_TO_DRAW = 600;
 /** The points that the floating controls take from the canvas. */
 const CONTROLS: Size = { width: 48, height: 300 };
 const FIT_ZOOM = 3;
@@ -192,7 +190,7 @@ export class Easel extends Stage {
     if (!tool || this.playing.get()) return NO_ACTION;
     switch (tool.kind) {
       case 'pen':
-        return drawStroke(this, tool, first, this.pixel());
+        return drawStroke(this, tool, first, this.pixel(), this.symmetry.get());
       case 'eraser':
         return erase(this, tool, first, this.pixel());
       case 'lasso':

@@ -1,8 +1,11 @@
 import { cut, touchedBy } from '../ink/cutting';
-import { distance, type Point } from '../ink/geometry';
+import { distance, UNIT } from '../ink/geometry';
 import type { Mark } from '../ink/mark';
+import type { Sample } from '../ink/Nib';
 import type { Action } from '../input/Touches';
-import type { Stage } from './stage';
+import { paperColor } from '../sketch/paper';
+import { drawStroke } from './inking';
+import { QUICK_TO_DRAW, type Stage } from './stage';
 
 export interface EraserTool {
   kind: 'eraser';
@@ -14,11 +17,26 @@ export interface EraserTool {
 /** Cutting takes at most a third of the time, so that the cursor keeps up however dense the ink. */
 const REST_PER_CUT = 2;
 
-export function erase(stage: Stage, tool: EraserTool, first: Point, pixel: number): Action {
+/** Paints the eraser's trail in the paper's colour, to stand in for the cut ink until it lifts. */
+function paintOver(stage: Stage, radius: number, first: Sample, pixel: number): Action {
+  const color = paperColor(stage.sketch.content.get().setup.paper);
+  const ink = { color, highlight: false, size: (2 * radius) / UNIT };
+  return drawStroke(
+    stage,
+    { kind: 'pen', ...ink, varies: false, smoothing: 0 },
+    first,
+    pixel,
+    null,
+  );
+}
+
+export function erase(stage: Stage, tool: EraserTool, first: Sample, pixel: number): Action {
   const radius = (tool.size * pixel) / 2;
   const untouched = new Set(stage.marks());
   const pieces = new Set<Mark>();
   const remove: Mark[] = [];
+  const crowded = untouched.size > QUICK_TO_DRAW && !tool.wholeStrokes;
+  const trail = crowded ? paintOver(stage, radius, first, pixel) : undefined;
   /** From the last point that was cut. */
   let path = [first];
   let resting: ReturnType<typeof setTimeout> | undefined;
@@ -32,7 +50,7 @@ export function erase(stage: Stage, tool: EraserTool, first: Point, pixel: numbe
       pieces.delete(mark);
       if (!tool.wholeStrokes) for (const piece of cut(mark, swept)) pieces.add(piece);
     }
-    if (touched.length > 0) stage.draft.set({ remove: [...remove], add: [...pieces] });
+    if (touched.length > 0 && !trail) stage.draft.set({ remove: [...remove], add: [...pieces] });
   }
 
   function sweepThenRest(): void {
@@ -49,6 +67,7 @@ export function erase(stage: Stage, tool: EraserTool, first: Point, pixel: numbe
 
   function withdraw(): void {
     clearTimeout(resting);
+    trail?.withdraw();
     stage.draft.set(null);
     stage.eraser.set(null);
   }
@@ -59,6 +78,7 @@ export function erase(stage: Stage, tool: EraserTool, first: Point, pixel: numbe
     move(to) {
       stage.eraser.set({ x: to.x, y: to.y, r: radius });
       if (distance(path[path.length - 1]!, to) < pixel / 4) return;
+      trail?.move(to);
       path.push(to);
       if (resting === undefined) sweepThenRest();
     },

@@ -12,7 +12,7 @@ import {
 import { figurePath, makeMark, mapSpine, type Figure, type Ink, type InkPoint } from '../ink/mark';
 import { Nib, type Sample } from '../ink/Nib';
 import { recognise } from '../ink/shapes';
-import { copiesUnder } from '../ink/symmetry';
+import { copiesUnder, type Symmetry } from '../ink/symmetry';
 import type { Action } from '../input/Touches';
 import type { Stage, WetPiece } from './stage';
 
@@ -49,11 +49,17 @@ function evenSpine(path: readonly Point[], r: number, durationMs: number): InkPo
 }
 
 /** `pixel` is the paper units in a point of the screen. */
-export function drawStroke(stage: Stage, tool: PenTool, first: Sample, pixel: number): Action {
+export function drawStroke(
+  stage: Stage,
+  tool: PenTool,
+  first: Sample,
+  pixel: number,
+  symmetry: Symmetry | null,
+): Action {
   const { color, highlight, varies, smoothing, onSnap } = tool;
   const radius = (tool.size * UNIT) / 2;
   const nib = new Nib(first, { radius, varies, smoothing, pixel });
-  const copies = copiesUnder(stage.symmetry.get());
+  const copies = copiesUnder(symmetry);
   let laid: WetPiece[] = [];
   let laidTo = 0;
   let restedAt: Point = first;

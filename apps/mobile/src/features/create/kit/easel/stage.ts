@@ -4,6 +4,9 @@ import type { Ink, Mark } from '../ink/mark';
 import type { Symmetry } from '../ink/symmetry';
 import type { Edit, Sketch } from '../sketch/Sketch';
 
+/** A drawing of more marks is not redrawn in the course of a pan or an erase. */
+export const QUICK_TO_DRAW = 600;
+
 export interface WetPiece {
   d: string;
   box: Box;
