@@ -8,7 +8,7 @@ export default {
   words: ['speed test', 'bandwidth', 'download', 'upload', 'ping', 'latency', 'wifi', 'mbps'],
   help: [
     'Measures download, upload and ping between this device and the toolkit’s own test server, and keeps each result. A server on your own network measures only that network.',
-    'A test takes about ten seconds. It moves about 6 MB at 5 Mbit/s, 120 MB at 100 Mbit/s and at most 400 MB, all of it filler.',
+    'A test takes about ten seconds. It moves about 5 MB at 5 Mbit/s, 110 MB at 100 Mbit/s and 230 MB on the fastest links, all of it filler.',
   ],
   screen: () => import('./InternetSpeedScreen'),
 } satisfies ToolDescriptor;

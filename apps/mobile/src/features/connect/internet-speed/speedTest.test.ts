@@ -41,7 +41,7 @@ describe('on a link with fixed timings', () => {
     expect(speeds.pingMs).toBe(pingMs);
     expect(speeds.downMbps / down).toBeCloseTo(1, 1);
     expect(speeds.upMbps / up).toBeCloseTo(1, 1);
-    expect(download.total + upload.total).toBeLessThan(400e6);
+    expect(download.total + upload.total).toBeLessThan(230e6);
   });
 });
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { haptic } from '@/device/haptics';
 import { Across, Card } from '@/ui/layout';
 import { Hint } from '@/ui/states';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
-import { useColors } from '@/ui/theme';
+import { typeScale, useColors } from '@/ui/theme';
 import { NO_VALUE } from '../kit/shownUnit';
 import { nearestPairs, type ExposurePair, type Metering, type PhotoSettings } from './photo';
 
@@ -29,7 +29,9 @@ export function ExposureCard({ metering, priority, onChoose }: Props): ReactElem
   return (
     <Card>
       {metering?.trouble ? (
-        <Hint tone="caution">{metering.trouble}</Hint>
+        <View style={styles.trouble}>
+          <Hint tone="caution">{metering.trouble}</Hint>
+        </View>
       ) : (
         <Text testID="exposure" variant="display" tone="faint" center tabular>
           {pair ? (
@@ -74,6 +76,7 @@ export function ExposureCard({ metering, priority, onChoose }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
+  trouble: { minHeight: typeScale.display.lineHeight, justifyContent: 'center' },
   at: { fontSize: 17, fontWeight: '400' },
   ring: { gap: 0, alignItems: 'stretch' },
   pair: {

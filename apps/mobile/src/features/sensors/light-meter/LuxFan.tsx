@@ -14,7 +14,9 @@ const LAST_RAY = GAUGE_DECADES * RAYS_A_DECADE;
 const END_DEGREES = 68;
 /** The part of the drawing that shows. The fan's centre, at 0 0, lies behind the reading. */
 const BOX = { x: -190, y: -194, width: 380, height: 146 };
-const RADIUS = { scene: 88, range: 135, ray: 144, tip: 162, decadeTip: 168, label: 185 };
+const RADIUS = { scene: 88, range: 135, ray: 144, tip: 162, decadeTip: 168, label: 181 };
+/** A label at the side stands further out by half its width. */
+const LETTER_WIDTH = 6;
 const SUNLIGHT = '#F5A623';
 
 const angleOf = (ray: number): number => ((2 * ray) / LAST_RAY - 1) * END_DEGREES;
@@ -37,7 +39,7 @@ function Rays({ now, least, most, alert }: RayProps): ReactElement {
   return (
     <Svg width="100%" height="100%" viewBox={Object.values(BOX).join(' ')}>
       <Defs>
-        <LinearGradient id={`${id}day`} gradientUnits="userSpaceOnUse" x1={-110} x2={110}>
+        <LinearGradient id={`${id}day`} gradientUnits="userSpaceOnUse" x1={-70} x2={140}>
           <Stop offset={0} stopColor={colors.accent} />
           <Stop offset={1} stopColor={SUNLIGHT} />
         </LinearGradient>
@@ -100,7 +102,13 @@ export function LuxFan({ unit, lux, minLux, maxLux, alertLux }: Props): ReactEle
     <View aria-hidden style={styles.fan}>
       <Rays now={rayAt(lux)} least={rayAt(minLux)} most={rayAt(maxLux)} alert={rayAt(alertLux)} />
       {gaugeMarks(unit).map((mark, decade) => (
-        <Placed key={mark} ray={decade * RAYS_A_DECADE} radius={RADIUS.label}>
+        <Placed
+          key={mark}
+          ray={decade * RAYS_A_DECADE}
+          radius={
+            RADIUS.label + LETTER_WIDTH * mark.length * Math.abs(decade / GAUGE_DECADES - 0.5)
+          }
+        >
           <Text variant="fine" tone="faint" allowFontScaling={false}>
             {mark}
           </Text>
