@@ -42,7 +42,7 @@ export function bestTimed(
     return peak ? signal.tonePower(peak.hz) : 0;
   }
 
-  const times = Float64Array.from(samples, ({ t }) => t - (samples[0]?.t ?? NaN));
+  const times = new Float64Array(samples.map(({ t }) => t - (samples[0]?.t ?? NaN)));
   const stamped = timed(times, stampedRate(times));
   const step = evenStep(times);
   if (times.every((t, index) => Math.abs(t / step - index) < EVEN_WITHIN)) return stamped;

@@ -31,51 +31,60 @@ export class UnevenSignal {
     /** Half the sample rate. */
     readonly highestHz: number,
   ) {
-    this.span = this.times.at(-1) ?? 0;
-    this.weights = this.times.map((t) => Math.sin((Math.PI * t) / this.span) ** 2);
-    this.axes = (['x', 'y', 'z'] as const).map((axis) =>
-      Float64Array.from(samples, (sample) => sample[axis]),
-    );
+    const count = times.length;
+    const column = (): Float64Array => new Float64Array(count);
+    const [xs, ys, zs] = [column(), column(), column()];
+    this.span = times.at(-1) ?? 0;
+    this.weights = column();
+    this.axes = [xs, ys, zs];
+    for (let index = 0; index < count; index++) {
+      const { x, y, z } = samples[index] as VectorSample;
+      xs[index] = x;
+      ys[index] = y;
+      zs[index] = z;
+      this.weights[index] = 1 - Math.cos((2 * Math.PI * (times[index] ?? 0)) / this.span);
+    }
     // Gravity, and its drift as the phone settles.
-    this.removeFit(
-      this.times.map(() => 1),
-      this.times,
-    );
+    this.removeFit(column().fill(1), times);
   }
 
-  /** Of the three axes together. */
+  /** Of the three axes together, up to `highestHz`. */
   spectrum(): Spectrum {
-    const { times, span } = this;
+    const { times } = this;
     const gridHz = 2 * this.highestHz * OVERSAMPLING;
-    const points = Math.floor(span * gridHz) + 2;
-    const spectra = this.axes.map((values) => {
-      const grid = new Float64Array(points);
-      for (let index = 0; index < times.length; index++) {
-        const place = (times[index] ?? 0) * gridHz;
-        const left = Math.floor(place);
-        const value = ((values[index] ?? 0) * points) / times.length;
-        grid[left] = (grid[left] ?? 0) + value * (left + 1 - place);
-        grid[left + 1] = (grid[left + 1] ?? 0) + value * (place - left);
-      }
-      return spectrumOf(grid, gridHz);
-    });
-    const together = spectra.reduce((all, { amplitudes }) => {
-      const sizes = all.amplitudes;
-      for (let bin = 0; bin < sizes.length; bin++) {
-        const a = sizes[bin] ?? 0;
-        const b = amplitudes[bin] ?? 0;
-        sizes[bin] = Math.sqrt(a * a + b * b);
-      }
-      return all;
-    });
+    const [x, y, z] = this.axes.map((values) =>
+      spectrumOf(this.onGrid(values, gridHz), gridHz),
+    ) as [Spectrum, Spectrum, Spectrum];
     // Sharing a sample between two grid points blurs it, which weakens the faster bins.
-    const shares = times.map((t) => (t * gridHz) % 1);
-    const blur = shares.reduce((sum, share) => sum + share * (1 - share), 0) / times.length;
-    const radiansPerBin = (2 * Math.PI * together.hzPerBin) / gridHz;
-    const amplitudes = together.amplitudes
-      .subarray(0, this.highestHz / together.hzPerBin + 2)
-      .map((size, bin) => size / (1 - (blur * (bin * radiansPerBin) ** 2) / 2));
-    return { ...together, amplitudes };
+    let blur = 0;
+    for (let index = 0; index < times.length; index++) {
+      const place = (times[index] ?? 0) * gridHz;
+      const share = place - Math.floor(place);
+      blur += (share * (1 - share)) / times.length;
+    }
+    const loss = (blur * ((2 * Math.PI * x.hzPerBin) / gridHz) ** 2) / 2;
+    const amplitudes = new Float64Array(Math.floor(this.highestHz / x.hzPerBin) + 2);
+    for (let bin = 0; bin < amplitudes.length; bin++) {
+      const a = x.amplitudes[bin] ?? 0;
+      const b = y.amplitudes[bin] ?? 0;
+      const c = z.amplitudes[bin] ?? 0;
+      amplitudes[bin] = Math.sqrt(a * a + b * b + c * c) / (1 - loss * bin * bin);
+    }
+    return { ...x, amplitudes };
+  }
+
+  private onGrid(values: Float64Array, gridHz: number): Float64Array {
+    const { times } = this;
+    const grid = new Float64Array(Math.floor(this.span * gridHz) + 2);
+    const gain = grid.length / times.length;
+    for (let index = 0; index < times.length; index++) {
+      const place = (times[index] ?? 0) * gridHz;
+      const left = Math.floor(place);
+      const value = (values[index] ?? 0) * gain;
+      grid[left] = (grid[left] ?? 0) + value * (left + 1 - place);
+      grid[left + 1] = (grid[left + 1] ?? 0) + value * (place - left);
+    }
+    return grid;
   }
 
   /** The mean square of the best-fitting tone of a frequency. */
@@ -89,8 +98,14 @@ export class UnevenSignal {
   }
 
   private tone(hz: number): [Float64Array, Float64Array] {
-    const phases = this.times.map((t) => 2 * Math.PI * hz * t);
-    return [phases.map(Math.cos), phases.map(Math.sin)];
+    const { times } = this;
+    const [cos, sin] = [new Float64Array(times.length), new Float64Array(times.length)];
+    for (let index = 0; index < times.length; index++) {
+      const phase = 2 * Math.PI * hz * (times[index] ?? 0);
+      cos[index] = Math.cos(phase);
+      sin[index] = Math.sin(phase);
+    }
+    return [cos, sin];
   }
 
   /** For each axis, the least-squares mix of two shapes. */
