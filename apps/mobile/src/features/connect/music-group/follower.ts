@@ -40,6 +40,7 @@ const SETTLE_MS = 250;
 export class Follower {
   private cancel = (): void => undefined;
   private turn = 0;
+  private lastHeardMs = 0;
   private readonly lead = new LeadEstimate();
 
   constructor(
@@ -89,6 +90,7 @@ export class Follower {
   private start(timeline: Timeline): void {
     const { turn } = this;
     this.lead.restart();
+    this.lastHeardMs = this.player.position() * 1000;
     this.player.play().then(() => {
       if (turn === this.turn) this.later(SETTLE_MS, () => this.look(timeline, true));
     }, this.onError);
@@ -101,7 +103,9 @@ export class Follower {
     if (target >= this.player.duration() * 1000) return;
     // Paused from a headset. Once it resumes, it is far enough out to be restarted.
     const { playing } = this.player;
-    const aheadMs = playing ? this.lead.add(heardMs - target) : null;
+    const isMoving = playing && heardMs !== this.lastHeardMs;
+    this.lastHeardMs = heardMs;
+    const aheadMs = isMoving ? this.lead.add(heardMs - target) : null;
     if (aheadMs === null)
       return this.later(LOOK_EVERY_MS, () => this.look(timeline, hasJustStarted && playing));
     if (hasJustStarted) this.startUpMs.set(clamp(this.startUpMs.get() - aheadMs, 0, 1000));
