@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { nativeCamera } from '@/testing/camera';
+import { nativeCamera, visionCamera } from '@/testing/camera';
 import { holdCamera } from './hold';
 import { openCamera } from './index';
 
@@ -29,6 +29,20 @@ test('frames come as RGBA or JPEG, timed in seconds, and all are freed', async (
   await camera.close();
   expect(await late).toBe('The camera was closed.');
   expect(nativeCamera.session).toBeUndefined();
+});
+
+test('a frame that cannot be converted fails its grab, and is freed', async () => {
+  const camera = await openCamera(SETUP, jest.fn());
+  jest
+    .spyOn(visionCamera.HybridFrameConverter, 'convertFrameToImage')
+    .mockImplementationOnce(() => {
+      throw new Error('Failed to copy CIImage into CGImage!');
+    });
+  const grab = camera.grabPixels({ side: 8 });
+  nativeCamera.sendFrame(1);
+  await expect(grab).rejects.toThrow(/CIImage/);
+  expect(nativeCamera.undisposed.size).toBe(0);
+  await camera.close();
 });
 
 test('it asks the camera only for what it can do, and only iOS tells its exposure', async () => {

@@ -62,6 +62,10 @@ export function tapFrames(
     void Promise.all(served).then(() => made.forEach((each) => each.dispose()));
   };
 
+  const refuse = (reason: string): void => {
+    for (const { fail } of waiters.splice(0)) fail(new Error(reason));
+  };
+
   runtime.setOnFrameCallback(output, (frame) => {
     'worklet';
     try {
@@ -69,6 +73,10 @@ export function tapFrames(
       const image = HybridFrameConverter.convertFrameToImage(frame);
       wanted.setBlocking(false);
       scheduleOnRN(deliver, image, frame.timestamp);
+    } catch (error) {
+      // The library would only log this, and the grab would wait for ever.
+      wanted.setBlocking(false);
+      scheduleOnRN(refuse, String(error));
     } finally {
       frame.dispose();
     }

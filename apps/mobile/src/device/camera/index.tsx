@@ -115,6 +115,8 @@ export const openCamera: OpenCamera = async (setup, onFault) => {
           mirrorMode: output === preview ? 'auto' : 'off',
         })),
         constraints: outputs.map((output) => ({ resolutionBias: output })),
+        // On iOS the lens keeps the zoom that its last user left.
+        initialZoom: 1,
       },
     ]);
     if (!controller) throw cameraBusy();

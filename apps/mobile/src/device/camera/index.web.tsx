@@ -75,14 +75,17 @@ export const openCamera: OpenCamera = async (setup, onFault) => {
   }
 
   const extras = track.getCapabilities() as Extras;
+  const { facingMode } = track.getSettings();
   const abilities = {
     torch: Boolean(extras.torch),
     maxZoom: extras.zoom?.max ?? 1,
-    otherFacing: inputs.filter(({ kind }) => kind === 'videoinput').length > 1,
+    // Webcams face no known way, so asking for the other would open the same one.
+    otherFacing:
+      Boolean(facingMode) && inputs.filter(({ kind }) => kind === 'videoinput').length > 1,
     lowLight: false,
   };
   const apply = (setting: object): Promise<void> => track.applyConstraints({ advanced: [setting] });
-  const facing = track.getSettings().facingMode === 'user' ? 'front' : 'back';
+  const facing = facingMode === 'user' ? 'front' : 'back';
 
   return {
     facing,

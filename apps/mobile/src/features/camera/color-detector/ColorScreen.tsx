@@ -17,7 +17,8 @@ const SPOT = { side: 16, middle: 0.03 };
 const NOTATIONS = ['Hex', 'RGB', 'CMYK'] as const;
 
 export default function ColorScreen(): ReactElement {
-  const state = useCamera({ frameSide: 640 });
+  // On iOS the preview is only as sharp as the frames.
+  const state = useCamera({ frameSide: 1280 });
   const [color, setColor] = useState<ColorValues | null>(null);
   const [held, setHeld] = useState(false);
 
