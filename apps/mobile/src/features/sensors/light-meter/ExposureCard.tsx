@@ -66,7 +66,7 @@ export function ExposureCard({ metering, priority, onChoose }: Props): ReactElem
               {near.aperture}
             </Text>
             <Text variant="fine" tone="soft" center tabular maxFontSizeMultiplier={1.2}>
-              {near.shutter}
+              {near.shutter.replace('Bulb ', '')}
             </Text>
           </Tap>
         ))}
