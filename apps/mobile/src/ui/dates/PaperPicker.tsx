@@ -11,8 +11,14 @@ import { palettes } from '../palette';
 import { SchemeContext } from '../theme';
 
 // The locale sets the names of months and the order of a typed date; the app's words are English.
-const { locale } = new Intl.DateTimeFormat().resolvedOptions();
+// The library's grid and parser are Gregorian, whatever calendar and digits the locale prefers.
+const locale = new Intl.DateTimeFormat()
+  .resolvedOptions()
+  .locale.replace(/(-u-.*)?$/, '-u-ca-gregory-nu-latn');
 registerTranslation(locale, en);
+
+/** The years of the library's grid. It would take any year that is typed. */
+const DAYS = { startDate: new Date(1800, 0, 1), endDate: new Date(2200, 11, 31) };
 
 function paperTheme(scheme: 'light' | 'dark'): MD3Theme {
   const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
@@ -62,6 +68,7 @@ export function PaperPicker({ part, label, initial, onPick, onClose }: PickerPro
           {...shared}
           mode="single"
           date={initial}
+          validRange={DAYS}
           saveLabel="OK"
           startWeekOnMonday={mondayFirst}
           onConfirm={({ date = initial }) => pick(date, initial.getHours(), initial.getMinutes())}
