@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { counted } from '@/core/numbers/format';
 import { Hairline } from './layout';
@@ -16,6 +16,8 @@ interface Props<T> {
   /** Scrolls with the rows. */
   header?: ReactNode;
   empty?: ReactElement;
+  /** Scrolls to a row when it is added. */
+  followsAdditions?: boolean;
 }
 
 /** An inset group of rows that stays smooth at any length. Its screen sets `scroll={false}`. */
@@ -26,11 +28,24 @@ export function List<T extends { id: string }>({
   row,
   header,
   empty,
+  followsAdditions,
 }: Props<T>): ReactElement {
   const { card } = useColors();
   const last = records.length - 1;
+  const list = useRef<FlashListRef<T>>(null);
+  const shown = useRef(records);
+
+  useEffect(() => {
+    const before = shown.current;
+    shown.current = records;
+    if (!followsAdditions || records.length !== before.length + 1) return;
+    const index = records.findIndex(({ id }, at) => id !== before[at]?.id);
+    void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }, [records, followsAdditions]);
+
   return (
     <FlashList
+      ref={list}
       data={records}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"

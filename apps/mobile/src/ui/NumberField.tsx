@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { parseNumber, type NumberRules } from '@/core/numbers/parseNumber';
+import { isUnfinished, parseNumber, type NumberRules } from '@/core/numbers/parseNumber';
 import { decimalMark } from '@/device/locale';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -11,6 +11,8 @@ export interface NumberInput {
   /** The exact value, for decimal arithmetic. */
   decimal: string | null;
   error?: string;
+  /** More digits may mend the error, so it waits until the field is left. */
+  unfinished: boolean;
   rules: NumberRules;
   setText: (text: string) => void;
   /** Fills the field, or empties it, and hides any error. */
@@ -31,9 +33,13 @@ export function useNumberInput(rules: NumberRules = {}, initial?: number | strin
     text,
     value,
     rules,
-    setText,
+    unfinished: !parsed.ok && !checked && isUnfinished(text, decimalMark(), rules),
     decimal: parsed.ok ? parsed.decimal : null,
     error: !parsed.ok && (checked || text.trim() !== '') ? parsed.message : undefined,
+    setText(next) {
+      setText(next);
+      setChecked(false);
+    },
     reset(next) {
       setText(typed(next));
       setChecked(false);
@@ -49,7 +55,8 @@ interface Props extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'>
   input: NumberInput;
 }
 
-export function NumberField({ input, ...rest }: Props): ReactElement {
+export function NumberField({ input, onFocus, onBlur, ...rest }: Props): ReactElement {
+  const [typing, setTyping] = useState(false);
   const { min, above, integer, unit } = input.rules;
   const signed = (min ?? above ?? -1) < 0;
   // The number pads of iOS have no minus key.
@@ -58,10 +65,20 @@ export function NumberField({ input, ...rest }: Props): ReactElement {
     <TextField
       value={input.text}
       onChangeText={input.setText}
-      error={input.error}
+      error={typing && input.unfinished ? undefined : input.error}
       suffix={unit}
       keyboardType={signed ? signedPad : integer ? 'number-pad' : 'decimal-pad'}
       autoCorrect={false}
+      // On iOS this adds the only key that puts a number pad away.
+      enterKeyHint="done"
+      onFocus={(event) => {
+        setTyping(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setTyping(false);
+        onBlur?.(event);
+      }}
       {...rest}
     />
   );

@@ -16,6 +16,7 @@ export interface TextFieldProps extends TextInputProps {
   suffix?: ReactNode;
   /** Takes the spare room of its row or column. */
   grow?: boolean;
+  ref?: (field: Pick<TextInput, 'focus'> | null | undefined) => void;
 }
 
 export function TextField({

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { localNumber } from './localNumbers';
-import { parseNumber } from './parseNumber';
+import { isUnfinished, parseNumber } from './parseNumber';
 
 let deviceLocale = 'en-US';
 jest
@@ -70,6 +70,13 @@ test('says which range is allowed', () => {
   const withinTwoPlaces = (text) => parseNumber(text, '.', { places: 2 }).ok;
   expect(['1.100', '1.2345e2'].every(withinTwoPlaces)).toBe(true);
   expect(['1.005', '0.1000000000000000001', '1e-400'].some(withinTwoPlaces)).toBe(false);
+});
+
+test('tells a number on its way from one that is wrong', () => {
+  const height = (text) => isUnfinished(text, '.', { min: 50, max: 250 });
+  expect(['1', '18', '25', '7'].filter(height)).toHaveLength(4);
+  expect(['4', '26', '400', '1.8', 'x'].filter(height)).toEqual([]);
+  expect(['-', '.', '1 5', '1,234,'].every((text) => isUnfinished(text, '.', {}))).toBe(true);
 });
 
 test('reads back amounts as their locale prints them, and as the app shows them', () => {

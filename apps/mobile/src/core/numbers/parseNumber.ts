@@ -109,3 +109,8 @@ export function parseNumber(text: string, localeMark: Mark, rules: NumberRules =
     rules,
   );
 }
+
+/** Whether more digits could make a refused text right, as "18" on its way to 180. */
+export function isUnfinished(text: string, localeMark: Mark, rules: NumberRules): boolean {
+  return ['0', '9', '00', '000'].some((more) => parseNumber(text + more, localeMark, rules).ok);
+}

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { pdf } from '@/device/pdf';
 import { shareFile } from '@/runtime/share';
 import { Button } from '@/ui/Button';
-import { Across } from '@/ui/layout';
-import { StatStrip } from '@/ui/Reading';
+import { Across, Card } from '@/ui/layout';
+import { Text } from '@/ui/Text';
 import { billDocument } from './billDocument';
 import type { Bill } from './billing.records';
 import { labelledTotals, type Totals } from './money';
@@ -17,6 +18,9 @@ interface Props {
   children?: ReactNode;
 }
 
+const PART = { variant: 'helper', tone: 'faint', maxFontSizeMultiplier: 1.4 } as const;
+const TOTAL = { ...PART, variant: 'heading', tone: 'main' } as const;
+
 /** The foot of a bill, saved or not: its totals, Print and Share PDF. */
 export function BillActions({ totals, currency, obtainBill, children }: Props): ReactElement {
   async function share(): Promise<void> {
@@ -26,7 +30,19 @@ export function BillActions({ totals, currency, obtainBill, children }: Props): 
 
   return (
     <>
-      <StatStrip stats={labelledTotals(totals, currency)} />
+      <Card style={styles.totals}>
+        {labelledTotals(totals, currency).map(({ label, value, strong }) => {
+          const look = strong ? TOTAL : PART;
+          return (
+            <Across key={label} accessible style={styles.line}>
+              <Text {...look}>{label}</Text>
+              <Text {...look} tabular testID={`stat-${label}`} style={styles.amount}>
+                {value}
+              </Text>
+            </Across>
+          );
+        })}
+      </Card>
       <Across>
         {children}
         <Button
@@ -40,3 +56,9 @@ export function BillActions({ totals, currency, obtainBill, children }: Props): 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  totals: { gap: 2, paddingHorizontal: 12, paddingVertical: 8 },
+  line: { justifyContent: 'space-between' },
+  amount: { flexShrink: 1 },
+});

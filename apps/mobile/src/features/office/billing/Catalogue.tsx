@@ -8,10 +8,12 @@ import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
 import { EmptyState } from '@/ui/states';
 import { SearchField } from '@/ui/TextField';
+import { searchBy } from '../kit/search';
 import { products, sellerDetails, type Product } from './billing.records';
 import { formatMoney, formatRate } from './money';
 
 const SEARCH_FROM = 8;
+const searchProducts = searchBy<Product>(({ name }) => name);
 
 export const editProduct = (item?: string): void => openTool('billing', { view: 'product', item });
 
@@ -28,7 +30,6 @@ export function Catalogue({ onPress, mark }: Props): ReactElement {
   const stored = useRecords(products);
   const { currency } = usePreferenceValue(sellerDetails);
   const [query, setQuery] = useState('');
-  const wanted = query.trim().toLowerCase();
   return (
     <>
       {(stored.records.length >= SEARCH_FROM || query !== '') && (
@@ -36,7 +37,7 @@ export function Catalogue({ onPress, mark }: Props): ReactElement {
       )}
       <List
         {...stored}
-        records={stored.records.filter(({ name }) => name.toLowerCase().includes(wanted))}
+        records={searchProducts(stored.records, query)}
         empty={
           stored.records.length > 0 ? (
             <EmptyState icon="search" title="No product matches" />

@@ -8,12 +8,12 @@ interface Props extends Pick<RowProps, 'trailing'> {
 }
 
 export function LineRow({ line, trailing }: Props): ReactElement {
-  const sum = `${line.qty} × ${formatMoney(line.unitPrice)} = ${formatMoney(lineAmount(line))}`;
-  return (
-    <Row
-      title={line.name}
-      subtitle={`${sum}\nTax ${formatRate(line.taxRatePct)}`}
-      trailing={trailing}
-    />
+  const each = `${line.qty} × ${formatMoney(line.unitPrice)}`;
+  const amount = formatMoney(lineAmount(line));
+  const tax = `Tax\u00a0${formatRate(line.taxRatePct)}`;
+  return trailing ? (
+    <Row title={line.name} subtitle={`${each} = ${amount}\n${tax}`} trailing={trailing} />
+  ) : (
+    <Row title={line.name} subtitle={`${each} · ${tax}`} value={amount} />
   );
 }

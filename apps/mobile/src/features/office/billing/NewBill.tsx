@@ -84,6 +84,7 @@ export function DraftList(): ReactElement {
       {draft.records.length > 0 && add}
       <List
         {...draft}
+        followsAdditions
         empty={
           <EmptyState
             icon="receipt-outline"

@@ -5,6 +5,7 @@ import { Across } from '@/ui/layout';
 import { NumberField, useNumberInput } from '@/ui/NumberField';
 import { TextField } from '@/ui/TextField';
 import { FormScreen } from '../kit/FormScreen';
+import { useNextField } from '../kit/useNextField';
 import { WithRecord } from '../kit/WithRecord';
 import { products, type Product } from './billing.records';
 import { PRICE, storedDecimal, TAX_RATE } from './money';
@@ -16,6 +17,8 @@ function Form({ id, stored }: { id: string; stored?: Product }): ReactElement {
   const [checked, setChecked] = useState(false);
   const price = useNumberInput(PRICE, stored?.price);
   const rate = useNumberInput(TAX_RATE, stored?.taxRatePct);
+  const priceNext = useNextField();
+  const rateNext = useNextField();
   const typed = [name, price.text, rate.text].join('\n');
   const [opening] = useState(typed);
 
@@ -44,12 +47,19 @@ function Form({ id, stored }: { id: string; stored?: Product }): ReactElement {
         value={name}
         onChangeText={setName}
         maxLength={MAX_NAME_LENGTH}
+        {...priceNext.from}
         autoFocus={!stored}
         error={checked && !name.trim() ? 'Enter a name' : undefined}
       />
       <Across style={{ alignItems: 'flex-start' }}>
-        <NumberField grow label="Price before tax" input={price} />
-        <NumberField grow label="Tax rate" placeholder="0" input={rate} />
+        <NumberField
+          grow
+          label="Price before tax"
+          input={price}
+          {...priceNext.to}
+          {...rateNext.from}
+        />
+        <NumberField grow label="Tax rate" placeholder="0" input={rate} {...rateNext.to} />
       </Across>
     </FormScreen>
   );

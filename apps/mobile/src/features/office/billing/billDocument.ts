@@ -6,7 +6,7 @@ import { formatMoney, formatRate, labelledTotals, lineAmount } from './money';
 export function billDocument(bill: Bill): TextDocument {
   return {
     title: `Bill ${bill.number}`,
-    lines: [bill.seller, formatMoment(bill.createdAt)].filter(Boolean),
+    lines: [formatMoment(bill.createdAt), ...(bill.seller ? ['', bill.seller] : [])],
     table: {
       columns: [
         { heading: 'Item', width: 3.2 },
@@ -23,9 +23,6 @@ export function billDocument(bill: Bill): TextDocument {
         formatMoney(lineAmount(line)),
       ]),
     },
-    totals: labelledTotals(bill, bill.currency).map((total) => ({
-      ...total,
-      strong: total.label === 'Total',
-    })),
+    totals: labelledTotals(bill, bill.currency),
   };
 }

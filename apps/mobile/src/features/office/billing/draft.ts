@@ -1,7 +1,6 @@
 import { oneAtATime } from '@/core/async';
 import { UserError } from '@/core/errors';
 import { newId } from '@/device/ids';
-import { RecordSet } from '@/records/recordSet';
 import {
   billCounter,
   bills,
@@ -45,8 +44,7 @@ export function changeQuantity(id: string, change: (qty: number) => number): Pro
 
 /** Stored before its bill, so that a kill can skip a number but never repeat one. */
 async function takeNumber(): Promise<number> {
-  // Read from storage each time, since another browser tab may have billed meanwhile.
-  const counter = await new RecordSet(billCounter.format).get(COUNTER);
+  const counter = await billCounter.get(COUNTER);
   const last = (counter?.last ?? (await bills.all())[0]?.number ?? 0) + 1;
   await billCounter.put({ id: COUNTER, last });
   return last;

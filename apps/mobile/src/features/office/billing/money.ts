@@ -42,10 +42,10 @@ export const formatRate = (taxRatePct: string): string => `${shownNumber(taxRate
 export function labelledTotals(
   totals: Totals,
   currency: string,
-): { label: string; value: string }[] {
+): { label: string; value: string; strong?: boolean }[] {
   return [
     { label: 'Subtotal', value: formatMoney(totals.subtotal, currency) },
     { label: 'Tax', value: formatMoney(totals.tax, currency) },
-    { label: 'Total', value: formatMoney(totals.total, currency) },
+    { label: 'Total', value: formatMoney(totals.total, currency), strong: true },
   ];
 }

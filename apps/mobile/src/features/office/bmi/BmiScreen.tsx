@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import * as v from 'valibot';
 import { formatMoment } from '@/core/dates';
 import { newId } from '@/device/ids';
@@ -46,7 +47,10 @@ export default function BmiScreen(): ReactElement {
 
   async function save(): Promise<void> {
     body.check();
-    if (heightCm && weightKg) await saveEntry(heightCm, weightKg);
+    if (!heightCm || !weightKg) return;
+    await saveEntry(heightCm, weightKg);
+    // It covers the history, where the result now shows.
+    Keyboard.dismiss();
   }
 
   function changeSystem(next: boolean): void {

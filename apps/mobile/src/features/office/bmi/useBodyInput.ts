@@ -19,11 +19,21 @@ interface BodyInput extends Record<'cm' | 'kg' | 'feet' | 'inches' | 'pounds', N
   carryOver: () => void;
 }
 
+const HALF_TENTH_INCH_CM = 0.13;
+const HALF_TENTH_POUND_KG = 0.023;
+
+/** What differs only by rounding stays as typed, or 180 cm would come back as 180.1. */
+function carryInto(input: NumberInput, value: number | null, rounding: number): void {
+  if (value && Math.abs(value - (input.value ?? 0)) > rounding)
+    input.reset(Number(value.toFixed(1)));
+}
+
 /** Height and weight, typed in either system. */
 export function useBodyInput(imperial: boolean): BodyInput {
   const cm = useNumberInput({ ...HEIGHT_CM, unit: 'cm' });
   const kg = useNumberInput({ ...WEIGHT_KG, unit: 'kg' });
-  const feet = useNumberInput({ min: 0, unit: 'ft' });
+  // Whole feet only, since people type 5.11 for 5 ft 11 in.
+  const feet = useNumberInput({ min: 0, integer: true, unit: 'ft' });
   const inches = useNumberInput({ min: 0, unit: 'in' });
   const pounds = useNumberInput({ ...WEIGHT_LB, unit: 'lb' });
 
@@ -46,8 +56,8 @@ export function useBodyInput(imperial: boolean): BodyInput {
     },
     carryOver() {
       if (imperial) {
-        if (heightCm) cm.reset(Number(heightCm.toFixed(1)));
-        if (weightKg) kg.reset(Number(weightKg.toFixed(1)));
+        carryInto(cm, heightCm, HALF_TENTH_INCH_CM);
+        carryInto(kg, weightKg, HALF_TENTH_POUND_KG);
         return;
       }
       if (heightCm) {

@@ -1,9 +1,10 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { goBack } from '@/ui/BackButton';
 import { askToConfirm } from '@/ui/dialogs';
 import { attempt } from '@/ui/notices';
+import { holdPage } from './holdPage';
 
 const askToDiscard = (): Promise<boolean> =>
   askToConfirm({
@@ -23,6 +24,8 @@ export function useLeaveGuard(unsaved: boolean): () => void {
       if (finished.current || (await askToDiscard())) navigation.dispatch(data.action);
     }),
   );
+  const holding = useIsFocused() && unsaved;
+  useEffect(() => (holding ? holdPage(goBack) : undefined), [holding]);
   return () => {
     finished.current = true;
     goBack();

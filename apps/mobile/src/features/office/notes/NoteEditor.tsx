@@ -13,6 +13,7 @@ import { Across } from '@/ui/layout';
 import { Hint } from '@/ui/states';
 import { TextField } from '@/ui/TextField';
 import { useLeaveGuard } from '../kit/useLeaveGuard';
+import { useNextField } from '../kit/useNextField';
 import { WithRecord } from '../kit/WithRecord';
 import { MAX_EXTENSION_LENGTH, noteFileName } from './notes';
 import { NoteSaver } from './NoteSaver';
@@ -26,6 +27,7 @@ function Editor({ id, stored }: { id: string; stored?: Note }): ReactElement {
   const [note, setNote] = useState(() => stored ?? blankNote(id));
   const [saver] = useState(() => new NoteSaver());
   const [failure, setFailure] = useState<string>();
+  const body = useNextField();
   const leave = useLeaveGuard(failure !== undefined);
 
   function change(fields: Partial<Note>): Promise<void> {
@@ -69,6 +71,7 @@ function Editor({ id, stored }: { id: string; stored?: Note }): ReactElement {
           value={note.title}
           onChangeText={(title) => void change({ title })}
           autoFocus={!stored}
+          {...body.from}
         />
         <View style={styles.extension}>
           <TextField
@@ -80,6 +83,7 @@ function Editor({ id, stored }: { id: string; stored?: Note }): ReactElement {
             autoCapitalize="none"
             autoCorrect={false}
             selectTextOnFocus
+            {...body.from}
           />
         </View>
       </Across>
@@ -96,7 +100,8 @@ function Editor({ id, stored }: { id: string; stored?: Note }): ReactElement {
         label="Body"
         placeholder="Write here. It is saved as you type."
         value={note.body}
-        onChangeText={(body) => void change({ body })}
+        onChangeText={(text) => void change({ body: text })}
+        {...body.to}
       />
     </ToolScreen>
   );

@@ -1,5 +1,6 @@
 import { safeFileName } from '@toolkit/link/fileNames';
 import type { Note } from '@/records/notes.records';
+import { searchBy } from '../kit/search';
 
 export const MAX_EXTENSION_LENGTH = 16;
 const PREVIEW_LENGTH = 80;
@@ -29,24 +30,6 @@ export function notePreview({ body }: Note): string {
   );
 }
 
-const folded = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
-const searchTexts = new WeakMap<Note, string>();
-
-function searchText(note: Note): string {
-  const text =
-    searchTexts.get(note) ?? folded(`${note.title}.${bareExtension(note.extension)}\n${note.body}`);
-  searchTexts.set(note, text);
-  return text;
-}
-
-/** The notes that hold every word of the query, whatever its case and accents. */
-export function searchNotes(all: readonly Note[], query: string): readonly Note[] {
-  const words = folded(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return all;
-  return all.filter((note) => words.every((word) => searchText(note).includes(word)));
-}
+export const searchNotes = searchBy<Note>(
+  ({ title, extension, body }) => `${title}.${bareExtension(extension)}\n${body}`,
+);

@@ -17,8 +17,10 @@ import { reminderItems, type ReminderItem } from './reminders.records';
 const nextHour = (): number => startOfHour(addHours(Date.now(), 1)).getTime();
 const hasPassed = (moment: number | null): boolean => moment !== null && moment <= Date.now();
 
-function Form({ stored }: { stored: ReminderItem }): ReactElement {
-  const [edits, setEdits] = useState<ItemEdits>();
+function Form({ stored, timed }: { stored: ReminderItem; timed?: boolean }): ReactElement {
+  const [edits, setEdits] = useState<ItemEdits | undefined>(() =>
+    timed && stored.dueAt === null ? { dueAt: nextHour() } : undefined,
+  );
   const [problem, setProblem] = useState<'blank' | 'past'>();
   const { text, done, dueAt } = { ...stored, ...edits };
 
@@ -78,12 +80,16 @@ function Form({ stored }: { stored: ReminderItem }): ReactElement {
   );
 }
 
-export default function ItemForm({ item }: ToolScreenProps): ReactElement {
+/** `timed` opens it with the alert switched on. */
+export default function ItemForm({
+  item,
+  timed,
+}: ToolScreenProps & { timed?: boolean }): ReactElement {
   return (
     <WithRecord set={reminderItems} id={item}>
       {(_id, stored) =>
         stored ? (
-          <Form stored={stored} />
+          <Form stored={stored} timed={timed} />
         ) : (
           <ToolScreen>
             <EmptyState icon="alarm-outline" title="This item was deleted" />

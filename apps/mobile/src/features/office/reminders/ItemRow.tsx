@@ -14,7 +14,7 @@ import { inert } from '../kit/inert';
 import { saveItem } from './changes';
 import type { ReminderItem } from './reminders.records';
 
-export const openItem = (item: string): void => openTool('reminders', { view: 'item', item });
+const openItem = (item: string): void => openTool('reminders', { view: 'item', item });
 
 export function ItemRow({ item, now }: { item: ReminderItem; now: number }): ReactElement {
   const colors = useColors();

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useRecord, useRecords } from '@/records/useRecords';
 import type { ToolScreenProps } from '@/runtime/descriptor';
+import { openTool } from '@/runtime/navigation';
 import { ToolScreen } from '@/runtime/ToolScreen';
 import { Button } from '@/ui/Button';
 import { askForText, showMenu } from '@/ui/dialogs';
@@ -14,7 +15,7 @@ import { useNow } from '@/ui/useNow';
 import { useLeaveGuard } from '../kit/useLeaveGuard';
 import { AlertStatus } from './AlertStatus';
 import { addItem, deleteList, saveList } from './changes';
-import { ItemRow, openItem } from './ItemRow';
+import { ItemRow } from './ItemRow';
 import { isWaiting, reminderItems, reminderLists, type ReminderList } from './reminders.records';
 
 async function rename(list: ReminderList): Promise<void> {
@@ -79,7 +80,7 @@ function Items({ list }: { list: ReminderList }): ReactElement {
             icon="alarm-outline"
             label="Add with a due time"
             disabled={!text}
-            onPress={async () => openItem(await addTyped())}
+            onPress={async () => openTool('reminders', { view: 'timed', item: await addTyped() })}
           />
           <IconButton
             look="filled"
@@ -95,6 +96,7 @@ function Items({ list }: { list: ReminderList }): ReactElement {
       <List
         status={stored.status}
         records={items}
+        followsAdditions
         empty={
           <EmptyState icon="checkbox-outline" title="Nothing on this list">
             <Button icon="add" label="Create item" onPress={create} />

@@ -15,6 +15,7 @@ export default {
   views: {
     list: { screen: () => import('./ItemsScreen') },
     item: { screen: () => import('./ItemForm') },
+    timed: { screen: () => import('./TimedItemForm') },
   },
   async atLaunch() {
     if ((await reminderItems.all()).some(isWaiting)) {

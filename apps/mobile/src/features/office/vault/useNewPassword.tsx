@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useNextField } from '../kit/useNextField';
 import { MIN_PASSWORD_LENGTH, passwordProblem } from './keyring';
 import { PasswordField } from './PasswordField';
 
@@ -13,6 +14,7 @@ export function useNewPassword(): NewPassword {
   const [password, setPassword] = useState('');
   const [repeat, setRepeat] = useState('');
   const [checked, setChecked] = useState(false);
+  const repeatNext = useNextField();
   const weak = passwordProblem(password);
   const differs = repeat === password ? undefined : 'The two passwords differ';
   return {
@@ -24,12 +26,15 @@ export function useNewPassword(): NewPassword {
           value={password}
           onChangeText={setPassword}
           error={checked ? weak : undefined}
+          {...repeatNext.from}
         />
         <PasswordField
           label="Repeat password"
           value={repeat}
           onChangeText={setRepeat}
           error={checked && !weak ? differs : undefined}
+          onSubmitEditing={() => setChecked(true)}
+          {...repeatNext.to}
         />
       </>
     ),
