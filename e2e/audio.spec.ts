@@ -138,9 +138,9 @@ test('the generator plays the asked frequency and shape, quietly and with no cli
       expect([share(2000), share(3000)]).toEqual([expect.closeTo(second), expect.closeTo(third)]);
     }).toPass({ intervals: [0], timeout: 10_000 });
   }
-  await shoot(page, 'tone');
   await slide(page, 'Pitch', 0.5);
   await expect(reading(page)).toHaveText(/^6\d\d$/);
+  await shoot(page, 'tone');
   await field(page, 'Frequency').fill('25000');
   await expect(page.getByRole('alert')).toContainText(/20,?000/);
 });

@@ -1,5 +1,6 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { FileSource } from '@/device/files/types';
 import { useRecord } from '@/records/useRecords';
 import type { ToolScreenProps } from '@/runtime/descriptor';
@@ -13,7 +14,7 @@ import { screenVideos } from './screenVideos.records';
 
 function Video({ file }: { file: FileSource }): ReactElement {
   const player = useVideoPlayer(file.uri());
-  return <VideoView player={player} contentFit="contain" style={{ flex: 1, minHeight: 0 }} />;
+  return <VideoView player={player} contentFit="contain" style={styles.video} />;
 }
 
 export default function WatchScreen({ item = '' }: ToolScreenProps): ReactElement {
@@ -42,3 +43,5 @@ export default function WatchScreen({ item = '' }: ToolScreenProps): ReactElemen
     </ToolScreen>
   );
 }
+
+const styles = StyleSheet.create({ video: { flex: 1, minHeight: 0, backgroundColor: '#000000' } });
