@@ -195,6 +195,7 @@ test('a recorded drop lists its events, and comes back the same from its CSV', a
   await button(page, 'Stop').click();
   await button(page, 'Open').click();
   await expect(stat(page, 'Raw peak')).toHaveText('≥16.00 g');
+  await expect(text(page, '0.00 g to ≥16.00 g')).toBeVisible();
   const fall = await button(page, /Free fall/).innerText();
 
   const csv = await downloadFrom(page, () => button(page, 'Export CSV').click());

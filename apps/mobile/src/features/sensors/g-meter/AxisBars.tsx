@@ -73,7 +73,7 @@ function Bar({ label, towards, now, low, high }: BarProps): ReactElement {
       </View>
       <Text
         testID={`axis-${label}`}
-        variant="display"
+        variant={now.text.length > 6 ? 'title' : 'display'}
         tabular
         maxFontSizeMultiplier={1}
         style={styles.value}
@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
   gauge: { flex: 1, gap: 2 },
   track: { height: 20, borderRadius: 6, overflow: 'hidden' },
   zero: { position: 'absolute', left: '50%', top: 0, bottom: 0, width: 1 },
-  value: { minWidth: 88, textAlign: 'right' },
+  value: { minWidth: 94, textAlign: 'right' },
 });

@@ -17,7 +17,7 @@ import { formatPlace } from '../kit/recordings/chartScale';
 import { RecordingDetail, type OpenedRecording } from '../kit/recordings/RecordingDetail';
 import type { ShownUnit } from '../kit/shownUnit';
 import { useUnit } from '../kit/useUnit';
-import type { Analysis } from './events';
+import { isBound, type Analysis } from './events';
 import { EVENT_NAMES, eventFigure, formatDuration, highlightsOf } from './eventText';
 import { asStats, gripFigures, tellTaleFigures } from './figures';
 import { findMount, type Heading } from './findMount';
@@ -122,7 +122,9 @@ function Findings(opened: Opened): ReactElement {
         subtitle={`At ${formatPlace(recording, atS, 0.01)}${lasting}`}
         value={eventFigure(event, unit)}
         mark={null}
-        onPress={() => show(atS - margin, atS + durationS + margin)}
+        onPress={() =>
+          show(atS - margin, atS + durationS + margin, { from: atS, to: atS + durationS })
+        }
       />
     );
   }
@@ -173,7 +175,9 @@ export default function RecordingScreen({ item }: ToolScreenProps): ReactElement
       kind={{ ...gRecordings, traces: tracesOf(notes) }}
       item={item}
       unit={unit}
-      format={(g) => `${formatLoad(unit, g)} ${unit.symbol}`}
+      format={(g, within, result) =>
+        `${formatLoad(unit, g, isBound(g, within, result))} ${unit.symbol}`
+      }
       settings={JSON.stringify(notes)}
       buttons={(opened) => (
         <Button

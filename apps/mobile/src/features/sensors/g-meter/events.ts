@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { TimeSpan } from '@/runtime/recordings/rows';
 import { clipLevel } from './clipping';
 import { roadAxesOf, type Levelled } from './mount';
 import { EventSchema, Spells, type Found, type SpellRule } from './spells';
@@ -30,6 +31,14 @@ const IMPACT: SpellRule = { kind: 'impact', enter: 3, stay: 2.5, leastS: 0, join
 const LANDING = { withinS: 0.25, enter: 1.9 };
 /** A silence is a gap when it is this long, and ten times the step before it. */
 const GAP_S = 0.5;
+
+/** Whether a value from within a span may have been cut off by the sensor's limit. */
+export function isBound(g: number, { from, to }: TimeSpan, { events }: Analysis): boolean {
+  return (
+    Math.abs(g) > LANDING.enter &&
+    events.some(({ clipped, atS, durationS }) => clipped && atS <= to && atS + durationS >= from)
+  );
+}
 
 export interface Circumstances {
   /** With a forward it is a car's, and with only an up, an aircraft's or a ride's. */

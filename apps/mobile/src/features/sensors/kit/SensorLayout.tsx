@@ -16,7 +16,7 @@ interface Props {
   dial?: ReactNode;
   /** Hold, Calibrate and the like, under the thumb. */
   controls: ReactNode;
-  /** Such as the bar of a running recording. */
+  /** Such as the bar of a running recording. In landscape it scrolls, to leave the figures in view. */
   aboveControls?: ReactNode;
   children?: ReactNode;
 }
@@ -25,7 +25,7 @@ interface Props {
 const BAR_HEIGHT = 88;
 const AROUND_DIAL = 560;
 
-function useLandscape(): boolean {
+export function useLandscape(): boolean {
   const { width, height } = useWindowDimensions();
   return width > height && width >= 560;
 }
@@ -54,7 +54,7 @@ export function SensorLayout({
   const landscape = useLandscape();
   const footer = (
     <>
-      {aboveControls}
+      {!landscape && aboveControls}
       <Across>{controls}</Across>
       <EstimateLabel />
     </>
@@ -86,6 +86,7 @@ export function SensorLayout({
             {header}
             {dial ? <View style={styles.centred}>{reading}</View> : null}
             {children}
+            {aboveControls}
           </ScrollView>
           {footer}
         </View>

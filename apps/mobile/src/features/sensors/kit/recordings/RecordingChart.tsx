@@ -1,5 +1,5 @@
 import { useState, type Dispatch, type ReactElement, type SetStateAction } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Line, Path } from 'react-native-svg';
 import { clamp } from '@/core/numbers/format';
@@ -30,12 +30,16 @@ interface Props {
   span: TimeSpan;
   onSpan: Dispatch<SetStateAction<TimeSpan>>;
   unit: Unit;
-  /** A value in the stored unit, as the user reads it, with its unit. */
-  format: (value: number) => string;
+  /** A value in the stored unit from within a span, as the user reads it, with its unit. */
+  format: (value: number, within: TimeSpan) => string;
+  /** Shaded, such as an event. */
+  marked?: TimeSpan;
   logarithmic: boolean;
 }
 
-const HEIGHT = 200;
+const TALLEST = 200;
+/** What must share a screen on its side with the chart. */
+const AROUND_CHART = 210;
 const INSET = 7;
 const AXIS_WIDTH = 36;
 const TIME_LABEL_WIDTH = 68;
@@ -43,7 +47,8 @@ const ZOOM_STEP = 3;
 
 /** Pinch to zoom, drag to move, tap to read a value. Each has a button too. */
 export function RecordingChart(props: Props): ReactElement {
-  const { recording, value, overview, span, onSpan, unit, format, logarithmic } = props;
+  const { recording, value, overview, span, onSpan, unit, format, marked, logarithmic } = props;
+  const height = clamp(useWindowDimensions().height - AROUND_CHART, 120, TALLEST);
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const [cursorS, setCursorS] = useState(NaN);
@@ -59,7 +64,8 @@ export function RecordingChart(props: Props): ReactElement {
     unit.fromBase(high),
   );
   const x = (seconds: number): number => ((seconds - span.from) / spanS) * width;
-  const y = (shown: number): number => HEIGHT - INSET - scale.height(shown) * (HEIGHT - 2 * INSET);
+  const onChart = (seconds: number): number => clamp(x(seconds), 0, width);
+  const y = (shown: number): number => height - INSET - scale.height(shown) * (height - 2 * INSET);
   const times = timeTicks(recording, span, Math.max(2, width / TIME_LABEL_WIDTH));
   const labelled = times.filter((tick) => x(tick.value) + tick.label.length * 3 < width + 8);
 
@@ -89,7 +95,8 @@ export function RecordingChart(props: Props): ReactElement {
   const [least = 1, most = 0] = hasCursor
     ? [drawn.low[cursorSlice], drawn.high[cursorSlice]]
     : (extent ?? []);
-  const range = [...new Set([format(least), format(most)])].join(' to ');
+  const within = hasCursor ? { from: cursorS - drawn.sliceS, to: cursorS + drawn.sliceS } : span;
+  const range = [...new Set([format(least, within), format(most, within)])].join(' to ');
   const stepS = spanS / 100;
 
   return (
@@ -122,14 +129,20 @@ export function RecordingChart(props: Props): ReactElement {
           <View
             testID="recording-chart"
             collapsable={false}
-            style={styles.plot}
+            style={{ height }}
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           >
-            <Svg width={width} height={HEIGHT} style={StyleSheet.absoluteFill}>
+            <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+              {marked && (
+                <Path
+                  d={`M${onChart(marked.from)} ${INSET}H${onChart(marked.to)}V${height}H${onChart(marked.from)}Z`}
+                  fill={colors.accentWash}
+                />
+              )}
               <Path
                 d={[
                   ...scale.ticks.map((tick) => `M0 ${y(tick.value)}H${width}`),
-                  ...times.map((tick) => `M${x(tick.value)} ${INSET}V${HEIGHT}`),
+                  ...times.map((tick) => `M${x(tick.value)} ${INSET}V${height}`),
                 ].join('')}
                 stroke={colors.hairline}
                 strokeWidth={0.75}
@@ -143,7 +156,7 @@ export function RecordingChart(props: Props): ReactElement {
                 strokeLinecap="round"
               />
               {hasCursor && (
-                <Line x1={x(cursorS)} x2={x(cursorS)} y1={0} y2={HEIGHT} stroke={colors.main} />
+                <Line x1={x(cursorS)} x2={x(cursorS)} y1={0} y2={height} stroke={colors.main} />
               )}
             </Svg>
           </View>
@@ -206,7 +219,6 @@ function AxisLabel(props: Pick<Parameters<typeof Text>[0], 'style' | 'children'>
 
 const styles = StyleSheet.create({
   frame: { paddingLeft: AXIS_WIDTH, paddingBottom: 16 },
-  plot: { height: HEIGHT },
   valueLabel: { position: 'absolute', left: -8, width: AXIS_WIDTH + 4, textAlign: 'right' },
   timeLabel: { position: 'absolute', bottom: 0, width: TIME_LABEL_WIDTH, textAlign: 'center' },
   buttons: { justifyContent: 'space-between', gap: 0, marginVertical: -6 },

@@ -17,6 +17,7 @@ import { recordingCsv } from '@/runtime/recordings/exportCsv';
 import { deleteRecording, type Progress } from '@/runtime/recordings/library';
 import { wholeSpan } from '@/runtime/recordings/open';
 import { recordings, type Recording } from '@/runtime/recordings/recording.records';
+import type { TimeSpan } from '@/runtime/recordings/rows';
 import { recoverAbandoned } from '@/runtime/recordings/running';
 import { summariseRecording, type Summary } from '@/runtime/recordings/summary';
 import { shareFile } from '@/runtime/share';
@@ -29,6 +30,7 @@ import { attempt } from '@/ui/notices';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Segments } from '@/ui/Segments';
 import { EmptyState, EstimateLabel, Hint, Loading } from '@/ui/states';
+import { useLandscape } from '../SensorLayout';
 import { spanAround } from './chartScale';
 import type { RecordingKind, Trace } from './kind';
 import { RecordingChart } from './RecordingChart';
@@ -38,8 +40,8 @@ export interface OpenedRecording<Result> {
   recording: Recording;
   /** What the kind's analyser gave. */
   result: Result;
-  /** Zooms the chart to these seconds, and scrolls up to it. */
-  show: (fromS: number, toS: number) => void;
+  /** Zooms the chart to these seconds, shades `marked`, and scrolls up to it. */
+  show: (fromS: number, toS: number, marked?: TimeSpan) => void;
   /** For work that reads the recording again: it shows progress and Cancel. */
   run: LongWork['run'];
 }
@@ -50,8 +52,8 @@ interface Props<Result> {
   item?: string;
   /** The unit of the chart's axis. */
   unit: Unit;
-  /** A value in the stored unit, as the user reads it, with its unit. */
-  format: (value: number) => string;
+  /** A value in the stored unit from within a span, as the user reads it, with its unit. */
+  format: (value: number, within: TimeSpan, result: Result) => string;
   /** The tool's own summary and events, under the chart. */
   children: (opened: OpenedRecording<Result>) => ReactNode;
   /** The tool's own buttons, beside Export CSV. */
@@ -132,12 +134,14 @@ function OpenRecording<Result>({
   const [traceIndex, setTraceIndex] = useState(0);
   const [logarithmic, setLogarithmic] = useState(kind.logarithmic ?? false);
   const [span, setSpan] = useState(wholeSpan(recording));
+  const [marked, setMarked] = useState<TimeSpan>();
   const [scanned, setScanned] = useState<Scanned<Result>>();
   const [fraction, setFraction] = useState<number>();
   const [failure, setFailure] = useState<string>();
   const [jumps, setJumps] = useState(0);
   const scroller = useRef<ScrollView>(null);
   const work = useLongWork();
+  const landscape = useLandscape();
 
   const scan = useEffectEvent((signal: AbortSignal, onProgress: (share: number) => void) =>
     runBreathing(
@@ -163,7 +167,8 @@ function OpenRecording<Result>({
   }, [traceIndex, settings]);
   useEffect(() => void scroller.current?.scrollTo({ y: 0 }), [jumps]);
 
-  function show(fromS: number, toS: number): void {
+  function show(fromS: number, toS: number, mark?: TimeSpan): void {
+    setMarked(mark);
     setSpan(spanAround(wholeSpan(recording), (fromS + toS) / 2, toS - fromS));
     setJumps(jumps + 1);
   }
@@ -179,20 +184,19 @@ function OpenRecording<Result>({
       { label: 'Delete', icon: 'trash-outline', danger: true, run: () => askToDelete(recording) },
     ]);
   const opened = scanned && { recording, result: scanned.result, show, run: work.run };
+  const waysOut = (
+    <Across>
+      <Button grow icon="share-outline" label="Export CSV" onPress={exportCsv} />
+      {opened && buttons?.(opened)}
+    </Across>
+  );
 
   return (
     <ToolScreen
       title={recording.name}
       scroll={false}
       actions={<IconButton icon="ellipsis-horizontal" label="More" onPress={more} />}
-      footer={
-        work.card ?? (
-          <Across>
-            <Button grow icon="share-outline" label="Export CSV" onPress={exportCsv} />
-            {opened && buttons?.(opened)}
-          </Across>
-        )
-      }
+      footer={work.card ?? (landscape ? undefined : waysOut)}
     >
       {fraction !== undefined && <ProgressBar label="Opening" fraction={fraction} />}
       {failure ? <Hint tone="danger">{failure}</Hint> : null}
@@ -227,9 +231,11 @@ function OpenRecording<Result>({
             span={span}
             onSpan={setSpan}
             unit={unit}
-            format={format}
+            format={(value, within) => format(value, within, scanned.result)}
+            marked={marked}
             logarithmic={logarithmic}
           />
+          {landscape && waysOut}
           {children(opened)}
           <EstimateLabel />
         </ScrollView>

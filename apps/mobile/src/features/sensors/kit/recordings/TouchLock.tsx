@@ -68,6 +68,14 @@ const styles = StyleSheet.create({
     gap: 16,
     backgroundColor: palettes.dark.page,
   },
-  key: { padding: 22, marginTop: 24, borderRadius: 40, backgroundColor: palettes.dark.card },
+  key: {
+    width: 80,
+    height: 80,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: 24,
+    borderRadius: 40,
+    backgroundColor: palettes.dark.card,
+  },
   pressed: { backgroundColor: palettes.dark.accentWash },
 });

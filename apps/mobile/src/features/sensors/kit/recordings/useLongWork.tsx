@@ -7,7 +7,7 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { useJob } from '@/ui/useJob';
 
-const BREATH_MS = 80;
+const BREATH_MS = 150;
 
 class Cancelled extends Error {}
 
