@@ -74,3 +74,8 @@ test('a recording keeps an axis at the limit as it came', () => {
   expect(storedAxes({ x: -4, y: 2, z: 1 }, correction, 4)).toEqual([-4, 1.5, 0.5]);
   expect(storedAxes({ x: 8, y: 2, z: 11 }, correction, null)).toEqual([8, 1.5, 10.5]);
 });
+
+test('a calibration carries no stored axis past the sensor’s limit', () => {
+  const strong = { bias: { x: 0, y: 0, z: 0 }, gain: { x: 1.25, y: 1.25, z: 1.25 } };
+  expect(storedAxes({ x: 7.9, y: -7.9, z: 4 }, strong, 8)).toEqual([7.9, -7.9, 5]);
+});

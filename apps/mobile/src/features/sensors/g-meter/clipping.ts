@@ -2,6 +2,8 @@ import type { Vector } from '@/core/signal/vector';
 
 const USUAL_RANGES = [2, 4, 8, 16, 32];
 const MARGIN = 0.01;
+/** Phones that state no range reach this or more. */
+const LEAST_UNSTATED = 8;
 
 export const largestAxis = ({ x, y, z }: Vector): number =>
   Math.max(Math.abs(x), Math.abs(y), Math.abs(z));
@@ -18,8 +20,19 @@ export function clipLevel(largest: number, statedRange: number | null = null): n
   return range === undefined ? Infinity : range * (1 - MARGIN);
 }
 
-/** Whether one raw axis may be at the sensor's limit. Phones that state none reach 8 g or more. */
+/** Whether one raw axis may be at the sensor's limit. */
 export function mayBeClipped(value: number, statedRange: number | null): boolean {
   const size = Math.abs(value);
-  return size >= (statedRange ?? 8) * (1 - MARGIN) && size >= clipLevel(size, statedRange);
+  return (
+    size >= (statedRange ?? LEAST_UNSTATED) * (1 - MARGIN) && size >= clipLevel(size, statedRange)
+  );
+}
+
+/** A calibration must not carry an axis past a limit, or that limit would no longer be believed. */
+export function crossesLimit(raw: number, corrected: number, statedRange: number | null): boolean {
+  const least = statedRange ?? LEAST_UNSTATED;
+  if (Math.abs(corrected) <= least) return false;
+  return [least, ...USUAL_RANGES].some(
+    (range) => Math.abs(raw) <= range && Math.abs(corrected) > range,
+  );
 }

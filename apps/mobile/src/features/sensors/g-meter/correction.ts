@@ -1,6 +1,6 @@
 import { UserError } from '@/core/errors';
 import { magnitude, ZERO, type Vector } from '@/core/signal/vector';
-import { mayBeClipped } from './clipping';
+import { crossesLimit, mayBeClipped } from './clipping';
 
 /** Each axis reads `(raw - bias) * gain`, in g. */
 export interface AxisCorrection {
@@ -57,9 +57,7 @@ export function storedAxes(
   range: number | null,
 ): number[] {
   const { x, y, z } = corrected(raw, correction);
-  return [
-    mayBeClipped(raw.x, range) ? raw.x : x,
-    mayBeClipped(raw.y, range) ? raw.y : y,
-    mayBeClipped(raw.z, range) ? raw.z : z,
-  ];
+  const stored = (came: number, mended: number): number =>
+    mayBeClipped(came, range) || crossesLimit(came, mended, range) ? came : mended;
+  return [stored(raw.x, x), stored(raw.y, y), stored(raw.z, z)];
 }
