@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { toSVG } from 'bwip-js';
 import { PNG } from 'pngjs';
 import { getDocumentProxy } from 'unpdf';
 import {
@@ -119,6 +120,16 @@ test('every type of generated code reads back through the scanner', async ({ pag
     await expect(page.getByTestId('code-format')).toHaveText(type, SLOW);
     expect(await page.getByTestId('code-text').textContent()).toBe(read);
   }
+});
+
+test('slanted bars in an image are read whole, and once', async ({ page }) => {
+  const digits = '30712345000010';
+  const bars = toSVG({ bcid: 'interleaved2of5', text: digits, height: 8, paddingwidth: 12 });
+  await page.setContent(`<div style="margin:120px 0;rotate:24deg">${bars}</div>`);
+  const slanted = await page.screenshot({ clip: { x: 0, y: 0, width: 390, height: 320 } });
+  await page.goto('/tool/code-scanner');
+  await pickImage(page, slanted);
+  await expect(page.getByTestId('code-text')).toHaveText([digits], SLOW);
 });
 
 test('a live link is shown in full, kept once, and opened only by a tap', async ({

@@ -23,6 +23,14 @@ export function fitWithin({ width, height }: Size, side: number): Size {
   };
 }
 
+export function turnedSize({ width, height }: Size, radians: number): Size {
+  const [sin, cos] = [Math.abs(Math.sin(radians)), Math.abs(Math.cos(radians))];
+  return {
+    width: Math.max(1, Math.round(width * cos + height * sin)),
+    height: Math.max(1, Math.round(width * sin + height * cos)),
+  };
+}
+
 export function greyOf(red: number, green: number, blue: number): number {
   return 0.299 * red + 0.587 * green + 0.114 * blue;
 }

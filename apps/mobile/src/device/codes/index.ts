@@ -2,7 +2,7 @@ import type { Bytes } from '../files/types';
 import { runJob } from './page';
 import type { Code } from './types';
 
-/** Every QR code and barcode in a JPEG. */
-export function readCodes(image: Bytes): Promise<Code[]> {
-  return runJob('read', { image }, { timeoutMs: 30_000 });
+/** Every QR code and barcode in a JPEG. `anyTilt` also finds slanted bars, too slowly for live use. */
+export function readCodes(image: Bytes, order?: { anyTilt: boolean }): Promise<Code[]> {
+  return runJob('read', { image, ...order }, { timeoutMs: 30_000 });
 }

@@ -5,16 +5,17 @@ import {
   type ReaderOptions,
   type ReadResult,
 } from 'zxing-wasm/reader';
+import { meanColor } from '@/core/images/pixels';
 import type { Bytes } from '../../files/types';
 import type { JobTools } from '../../hiddenPage/types';
 import { decodePixels } from '../../images/dom/canvas';
 import type { Code } from '../types';
 
-const OPTIONS: ReaderOptions = {
-  textMode: 'Plain',
-  // Extended Code 39 is left out: it would read the plain characters $ / + % as shifts.
-  formats: ['AllMatrix', 'EANUPC', 'Code128', 'Code39Std', 'Code93', 'Codabar', 'ITF', 'DataBar'],
-};
+type Formats = NonNullable<ReaderOptions['formats']>;
+
+// Extended Code 39 is left out: it would read the plain characters $ / + % as shifts.
+const BARS: Formats = ['EANUPC', 'Code128', 'Code39Std', 'Code93', 'Codabar', 'ITF', 'DataBar'];
+const ALL: Formats = ['AllMatrix', ...BARS];
 
 const FORMAT_NAMES: Record<string, string> = {
   QRCode: 'QR',
@@ -32,6 +33,12 @@ const FORMAT_NAMES: Record<string, string> = {
 /** In a picture this small, bars may be a pixel or two wide, and read only once enlarged. */
 const SMALL_AREA = 640 * 480;
 
+/** The library follows only rows and columns, which cross a long barcode within 8° of level. */
+const TILTS = [15, -15, 30, -30, 45];
+const TILTED_SIDE = 1600;
+/** The share of an ITF code's length over which rows must agree. */
+const LEAST_ITF_BAND = 0.03;
+
 let prepared = false;
 
 const ShortFormSchema = v.object({ UPCE: v.string() });
@@ -45,17 +52,43 @@ function asPrinted({ text, format, extra }: ReadResult): Code {
   return { text, format: FORMAT_NAMES[format] ?? format };
 }
 
+/** ITF has no check digit or fixed length, so a row that leaves the bars half-way reads as a code. */
+function isFragment({ format, position }: ReadResult): boolean {
+  const { topLeft, topRight, bottomLeft } = position;
+  const reach = ({ x, y }: typeof topLeft): number => Math.hypot(x - topLeft.x, y - topLeft.y);
+  return format.startsWith('ITF') && reach(bottomLeft) < LEAST_ITF_BAND * reach(topRight);
+}
+
+async function codesIn(pixels: ImageData, formats = ALL): Promise<Code[]> {
+  const read = await readBarcodes(pixels, { textMode: 'Plain', formats });
+  const found = read.filter((code) => !isFragment(code));
+  // A crease or a glint splits one barcode in two.
+  return [...new Map(found.map((code) => [code.format + code.text, asPrinted(code)])).values()];
+}
+
 export const jobs = {
-  async read({ image }: { image: Bytes }, { asset }: JobTools): Promise<Code[]> {
+  async read(
+    { image, anyTilt }: { image: Bytes; anyTilt?: boolean },
+    { asset }: JobTools,
+  ): Promise<Code[]> {
     if (!prepared) {
       // Given no binary, the library would fetch one from the internet.
       prepareZXingModule({ overrides: { wasmBinary: (await asset('reader')).buffer } });
       prepared = true;
     }
     const pixels = await decodePixels(image);
-    let found = await readBarcodes(pixels, OPTIONS);
-    if (found.length === 0 && pixels.width * pixels.height <= SMALL_AREA)
-      found = await readBarcodes(await decodePixels(image, 2), OPTIONS);
-    return found.map(asPrinted);
+    let found = await codesIn(pixels);
+    const small = pixels.width * pixels.height <= SMALL_AREA;
+    const scale = small ? 2 : Math.min(1, TILTED_SIDE / Math.max(pixels.width, pixels.height));
+    if (found.length === 0 && small) found = await codesIn(await decodePixels(image, scale));
+    if (found.length > 0 || !anyTilt) return found;
+    // White corners would make dim paper count as black.
+    const { red, green, blue } = meanColor(pixels);
+    const ground = `rgb(${red}, ${green}, ${blue})`;
+    for (const degrees of TILTS) {
+      found = await codesIn(await decodePixels(image, scale, { degrees, ground }), BARS);
+      if (found.length > 0) break;
+    }
+    return found;
   },
 };

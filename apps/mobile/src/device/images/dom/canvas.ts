@@ -1,4 +1,4 @@
-import type { Size } from '@/core/images/pixels';
+import { turnedSize, type Size } from '@/core/images/pixels';
 import type { Bytes } from '../../files/types';
 import type { Jpeg } from '../types';
 
@@ -17,11 +17,22 @@ export async function encodeJpeg(
   return { bytes, width: canvas.width, height: canvas.height };
 }
 
-export async function decodePixels(bytes: Bytes, enlargement = 1): Promise<ImageData> {
+/** A picture that is turned grows to keep its corners, on a ground of the given colour. */
+export async function decodePixels(
+  bytes: Bytes,
+  scale = 1,
+  { degrees = 0, ground = 'white' } = {},
+): Promise<ImageData> {
   const bitmap = await createImageBitmap(new Blob([bytes]));
-  const [width, height] = [bitmap.width * enlargement, bitmap.height * enlargement];
+  const [across, down] = [bitmap.width * scale, bitmap.height * scale];
+  const radians = (degrees * Math.PI) / 180;
+  const { width, height } = turnedSize({ width: across, height: down }, radians);
   const context = blankCanvas({ width, height });
-  context.drawImage(bitmap, 0, 0, width, height);
+  context.fillStyle = ground;
+  context.fillRect(0, 0, width, height);
+  context.translate(width / 2, height / 2);
+  context.rotate(radians);
+  context.drawImage(bitmap, -across / 2, -down / 2, across, down);
   bitmap.close();
   return context.getImageData(0, 0, width, height);
 }

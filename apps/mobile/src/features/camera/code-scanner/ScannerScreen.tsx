@@ -35,7 +35,8 @@ export default function ScannerScreen(): ReactElement {
     const [photo] = await pick.photos();
     if (!photo) return;
     setCodes([]);
-    const found = await readCodes((await images.uprightJpeg(photo, PICKED)).bytes);
+    const { bytes } = await images.uprightJpeg(photo, PICKED);
+    const found = await readCodes(bytes, { anyTilt: true });
     if (found.length === 0)
       throw new UserError('No code was found in this image. Try a sharper or closer one.');
     setLive(false);

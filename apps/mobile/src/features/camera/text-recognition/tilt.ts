@@ -1,3 +1,4 @@
+import { turnedSize } from '@/core/images/pixels';
 import { clamp } from '@/core/numbers/format';
 import { planeOf, type Plane } from './ink';
 
@@ -62,8 +63,7 @@ function levelAt({ levels, width, height }: Plane, across: number, down: number)
 /** Turned so that what was tilted by `degrees` is level, and enlarged to keep its corners. */
 export function levelled(ink: Plane, degrees: number): Plane {
   const [sin, cos] = [Math.sin(radiansOf(degrees)), Math.cos(radiansOf(degrees))];
-  const width = Math.round(Math.abs(ink.width * cos) + Math.abs(ink.height * sin));
-  const height = Math.round(Math.abs(ink.width * sin) + Math.abs(ink.height * cos));
+  const { width, height } = turnedSize(ink, radiansOf(degrees));
   return planeOf({ width, height }, (x, y) => {
     const across = x - (width - 1) / 2;
     const down = y - (height - 1) / 2;
