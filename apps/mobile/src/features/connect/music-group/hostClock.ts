@@ -2,13 +2,17 @@ import type { Clock } from '@toolkit/link';
 import { clamp } from '@/core/numbers/format';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 
-/** About 100 s of probes tell the drift, and the latest 30 s the offset. */
-const PROBES_KEPT = 600;
-const PROBES_FOR_OFFSET = 200;
+/** About 100 s of probes tell the drift, and the latest 50 s the offset. */
+const PROBES_KEPT = 1000;
+const PROBES_FOR_OFFSET = 500;
 const PROBES_FOR_DRIFT = 100;
+const SHORTEST_SHARE = 0.05;
+/** A trip this much longer than the shortest has waited in a queue, as behind the track itself. */
+const QUEUED_MS = 3;
+const PROBES_PER_FIT = 4;
 const MOST_DRIFT = 200e-6;
 const JUMP_MS = 20;
-const PROBE_EVERY_MS = 160;
+const PROBE_EVERY_MS = 100;
 const FIRST_PROBES = 16;
 const FIRST_PROBES_EVERY_MS = 20;
 
@@ -18,17 +22,23 @@ interface Probe {
   backAt: number;
 }
 
+/** The mean of the shortest few, which is steadier than the very shortest. */
+function shortest(trips: number[]): number {
+  const sorted = new Float64Array(trips).sort();
+  const few = sorted
+    .subarray(0, Math.ceil(trips.length * SHORTEST_SHARE))
+    .filter((trip) => trip <= sorted[0]! + QUEUED_MS);
+  return few.reduce((sum, trip) => sum + trip, 0) / few.length;
+}
+
 /**
- * How far the host's clock is ahead. A trip can be delayed but never early, so the shortest trip
- * out bounds the offset from above, the shortest trip back from below, and it lies midway.
+ * How far the host's clock is ahead. A trip can be delayed but never early, so the shortest trips
+ * out bound the offset from above, the shortest trips back from below, and it lies midway.
  */
 export function offsetFrom(probes: readonly Probe[], drift = 0): number {
-  let [atMost, atLeast] = [Infinity, -Infinity];
-  for (const { sentAt, hostAt, backAt } of probes) {
-    atMost = Math.min(atMost, hostAt - sentAt * (1 + drift));
-    atLeast = Math.max(atLeast, hostAt - backAt * (1 + drift));
-  }
-  return (atMost + atLeast) / 2;
+  const out = probes.map(({ sentAt, hostAt }) => hostAt - sentAt * (1 + drift));
+  const back = probes.map(({ hostAt, backAt }) => backAt * (1 + drift) - hostAt);
+  return (shortest(out) - shortest(back)) / 2;
 }
 
 /** The host's clock as a straight line against ours. */
@@ -42,13 +52,17 @@ export class ClockFit {
   }
 
   add(probe: Probe): void {
-    const kept = this.isRefutedBy(probe) ? [] : this.probes.slice(1 - PROBES_KEPT);
-    const probes = (this.probes = [...kept, probe]);
-    if (kept[0] && probes.length >= PROBES_FOR_DRIFT) {
+    if (this.isRefutedBy(probe)) {
+      this.probes = [];
+      this.offset = offsetFrom([probe], this.drift);
+    }
+    if (this.probes.push(probe) % PROBES_PER_FIT > 0) return;
+    const probes = (this.probes = this.probes.slice(-PROBES_KEPT));
+    if (probes[0] && probes.length >= PROBES_FOR_DRIFT) {
       const half = probes.length >> 1;
       const gained =
         offsetFrom(probes.slice(half), this.drift) - offsetFrom(probes.slice(0, half), this.drift);
-      const drift = this.drift + gained / (probe.backAt - kept[0].sentAt);
+      const drift = this.drift + gained / (probe.backAt - probes[0].sentAt);
       this.drift = clamp(drift, -MOST_DRIFT, MOST_DRIFT);
     }
     if (this.offset !== null || probes.length >= FIRST_PROBES)
