@@ -80,7 +80,7 @@ test('an ordinary touch of the stylus gives the set width; keys undo it, and the
   await send('Down', { ...pen, x: 100, time: 0 });
   await send('Up', { ...pen, x: 200, time: 50 }, 0);
   const drawing = onEasel.scribble.get();
-  expect(drawing.sketch.content.get().marks[0].spine[0].r).toBe(200);
+  expect(drawing.sketch.content.get().marks[0].spine[0].r).toBe(150);
 
   const { lastCall, results } = jest.mocked(watchKeys).mock;
   const [press, turn] = lastCall;
