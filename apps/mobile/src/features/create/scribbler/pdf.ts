@@ -7,6 +7,8 @@ import { pathOf } from '../kit/ink/paths';
 
 /** The largest page that PDF readers must open, in points. */
 const LONGEST_SIDE = 14_400;
+/** In paper units. A flatter curve is written as a line, in a third of the space. */
+const LEAST_BOW = 2;
 
 function rgb(color: string): string {
   const { r, g, b } = colord(color).toRgb();
@@ -30,12 +32,15 @@ function curvedSides([x = 0, y = 0, aimX = 0, aimY = 0, ...steps]: number[]): st
     `${Math.round(x + aimX * share)} ${Math.round(y + aimY * share)}`;
   let operators = `${x} ${y} m\n`;
   for (let at = 0; at < steps.length; at += 2) {
-    const leaving = along(2 / 3);
-    x += steps[at]!;
-    y += steps[at + 1]!;
-    aimX = steps[at]! - aimX;
-    aimY = steps[at + 1]! - aimY;
-    operators += `${leaving} ${along(-2 / 3)} ${x} ${y} c\n`;
+    const dx = steps[at]!;
+    const dy = steps[at + 1]!;
+    const bows = Math.abs(aimX * dy - aimY * dx) / 2 > LEAST_BOW * Math.hypot(dx, dy);
+    const leaving = bows && along(2 / 3);
+    x += dx;
+    y += dy;
+    aimX = dx - aimX;
+    aimY = dy - aimY;
+    operators += leaving ? `${leaving} ${along(-2 / 3)} ${x} ${y} c\n` : `${x} ${y} l\n`;
   }
   return operators;
 }

@@ -93,6 +93,19 @@ function Pieces({ camera, pieces, color }: PiecesProps): ReactElement {
   );
 }
 
+const FRESH_PIECES = 8;
+
+/** The newest few have a layer to themselves, so that laying one does not redraw a long stroke. */
+function LaidPieces({ pieces, ...rest }: PiecesProps): ReactElement {
+  const settled = pieces.length - (pieces.length % FRESH_PIECES);
+  return (
+    <>
+      <Pieces pieces={pieces.slice(0, settled)} {...rest} />
+      <Pieces pieces={pieces.slice(settled)} {...rest} />
+    </>
+  );
+}
+
 interface WetProps extends Surroundings {
   wet: Cell<WetInk | null>;
   highlight: boolean;
@@ -112,7 +125,7 @@ export function Wet({ wet, highlight, camera, paper }: WetProps): ReactElement |
         highlight && styles.faded,
       ]}
     >
-      <Pieces camera={camera} pieces={ink.laid} color={color} />
+      <LaidPieces camera={camera} pieces={ink.laid} color={color} />
       <Pieces camera={camera} pieces={[ink.tip]} color={color} />
     </View>
   );
