@@ -58,16 +58,21 @@ const config = {
 
 export function NoticeHost(): ReactElement {
   return (
-    <Toast
-      config={config}
-      swipeable={false}
-      position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + ABOVE_ACTIONS}
-    />
+    <View style={styles.window}>
+      <Toast
+        type="notice"
+        config={config}
+        swipeable={false}
+        position="bottom"
+        bottomOffset={useSafeAreaInsets().bottom + ABOVE_ACTIONS}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // A hidden notice waits below the screen, where a browser could scroll the whole app to it.
+  window: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   // Only its button takes a tap, so that a notice never blocks what lies under it.
   card: {
     pointerEvents: 'box-none',
