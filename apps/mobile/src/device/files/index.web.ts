@@ -7,8 +7,11 @@ const COPY_STEP = 4 * 2 ** 20;
 const waiting = new Map<number, (reply: Reply) => void>();
 let requestCount = 0;
 let worker: Worker | undefined;
+/** Used again for the next write, as the collector falls far behind in a fast run of them. */
+let spare: Uint8Array | undefined;
 
 function settle(reply: Reply): void {
+  if (reply.spent && reply.spent.length <= COPY_STEP) spare = reply.spent;
   waiting.get(reply.id)?.(reply);
   waiting.delete(reply.id);
 }
@@ -39,7 +42,13 @@ function call<Name extends keyof Operations>(
 }
 
 /** A copy to hand over whole. Posting the caller's bytes would copy the buffer behind them twice. */
-const own = (content: Uint8Array | string): Uint8Array => new Uint8Array(toBytes(content));
+function own(content: Uint8Array | string): Uint8Array {
+  const bytes = toBytes(content);
+  const copy = spare?.length === bytes.length ? spare : new Uint8Array(bytes.length);
+  spare = undefined;
+  copy.set(bytes);
+  return copy;
+}
 
 export const files: FileStore = {
   write: (path, content) => call('write', path, own(content)),

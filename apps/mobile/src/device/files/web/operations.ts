@@ -85,6 +85,7 @@ export interface Request {
   name: keyof Operations;
   args: unknown[];
 }
-export type Reply = { id: number } & (
+/** `spent` hands back the bytes that were written. */
+export type Reply = { id: number; spent?: Uint8Array } & (
   { value: unknown } | { error: { name: string; message: string } }
 );

@@ -25,8 +25,11 @@ function releaseSoon(): void {
 async function answer({ id, name, args }: Request): Promise<void> {
   try {
     const value = await (operations[name] as (...args: unknown[]) => Promise<unknown>)(...args);
-    const transfer = value instanceof Uint8Array ? [value.buffer] : [];
-    self.postMessage({ id, value } satisfies Reply, { transfer });
+    const spent = args.find((arg) => arg instanceof Uint8Array);
+    const transfer = [value, spent].flatMap((each) =>
+      each instanceof Uint8Array ? each.buffer : [],
+    );
+    self.postMessage({ id, value, spent } satisfies Reply, { transfer });
   } catch (thrown) {
     const { name, message } = thrown as Error;
     self.postMessage({ id, error: { name, message } } satisfies Reply);
