@@ -48,7 +48,8 @@ export class JitterBuffer {
     const spread = Math.max(...queues) - least;
     this.spreadsMs = [...this.spreadsMs.slice(1 - REVIEWS_KEPT), spread];
     const recurring = [...this.spreadsMs].sort((a, b) => b - a)[RECURRENCES - 1] ?? 0;
-    this.excessMs = least - CUSHION_MS - Math.max(0, Math.min(recurring, MOST_UNEVEN_MS) - spread);
+    const reserveMs = Math.min(recurring, MOST_UNEVEN_MS) - spread + SLACK_MS;
+    this.excessMs = least - Math.max(CUSHION_MS, reserveMs);
   }
 
   private catchUp(samples: Int16Array<ArrayBuffer>): void {
