@@ -3,8 +3,8 @@ import { clamp } from '@/core/numbers/format';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 
 /** About 100 s of probes tell the drift, and the latest 50 s the offset. */
-const PROBES_KEPT = 1000;
-const PROBES_FOR_OFFSET = 500;
+const PROBES_KEPT = 640;
+const PROBES_FOR_OFFSET = 320;
 const PROBES_FOR_DRIFT = 100;
 const SHORTEST_SHARE = 0.05;
 /** A trip this much longer than the shortest has waited in a queue, as behind the track itself. */
@@ -12,9 +12,11 @@ const QUEUED_MS = 3;
 const PROBES_PER_FIT = 4;
 const MOST_DRIFT = 200e-6;
 const JUMP_MS = 20;
-const PROBE_EVERY_MS = 100;
+const PROBE_EVERY_MS = 160;
 const FIRST_PROBES = 16;
 const FIRST_PROBES_EVERY_MS = 20;
+/** An idle phone is slow to hear, which would lengthen only the trip out. So an untimed probe goes first. */
+const WAKE_UP = 0;
 
 interface Probe {
   sentAt: number;
@@ -89,14 +91,17 @@ export function shareHostClock(meeting: Meeting, clock: Clock): () => number | n
   let cancel: () => void;
 
   function probe(): void {
-    meeting.send('clock-probe', { sentAt: clock.now() });
+    meeting.send('clock-probe', { sentAt: WAKE_UP });
     cancel = clock.after(
       hostNow() === null && meeting.members().length > 0 ? FIRST_PROBES_EVERY_MS : PROBE_EVERY_MS,
       probe,
     );
   }
 
-  meeting.on('clock-reply', (reply) => fit.add({ ...reply, backAt: clock.now() }));
+  meeting.on('clock-reply', (reply) => {
+    if (reply.sentAt === WAKE_UP) meeting.send('clock-probe', { sentAt: clock.now() });
+    else fit.add({ ...reply, backAt: clock.now() });
+  });
   probe();
   meeting.onEnd(() => cancel());
   return hostNow;
