@@ -1,7 +1,11 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 const { resolveLinkAlias } = require('./metro/linkAliases');
 
 const config = getDefaultConfig(__dirname);
+
+// Metro's default leaves a core idle, which on two cores doubles the time.
+config.maxWorkers = Math.max(config.maxWorkers, Math.min(4, availableParallelism()));
 
 // The code reader's and text recogniser's engines and language data ship inside the app.
 config.resolver.assetExts.push('wasm', 'gz');
