@@ -13,6 +13,12 @@ const TALLY = {
   failed: 'failed',
 } as const satisfies Record<TransferState, keyof TransferSummary>;
 
+type Tally = (typeof TALLY)[TransferState];
+
+/** A file with a purpose counts nowhere. */
+const tallyOf = ({ purpose, state }: Pick<Transfer, 'purpose' | 'state'>): Tally | null =>
+  purpose === null ? TALLY[state] : null;
+
 type NewTransfer = Pick<
   Transfer,
   'peerId' | 'peerName' | 'direction' | 'purpose' | 'fileName' | 'bytes'
@@ -91,7 +97,8 @@ export class TransferList {
   remove(id: string): void {
     const transfer = this.get(id);
     if (!transfer) return;
-    if (transfer.purpose === null) this.totals[TALLY[transfer.state]]--;
+    const tally = tallyOf(transfer);
+    if (tally) this.totals[tally]--;
     this.entries.delete(id);
     this.watchers.get(id)?.signal.emit();
   }
@@ -111,12 +118,12 @@ export class TransferList {
   update(id: string, change: Partial<Transfer>): void {
     const entry = this.entries.get(id);
     if (!entry) return;
-    const { state, bytes, sent, error } = entry.live;
-    const before = { state, bytes, sent };
+    const { purpose, state, bytes, sent, error } = entry.live;
+    const before = { purpose, state, bytes, sent };
     const after: Transfer = Object.assign(entry.live, change);
     entry.snapshot = null;
     const phase = this.phase();
-    if (after.purpose === null) this.count(before, after);
+    this.count(before, after);
     const hasMoved = after.state !== before.state;
     const watched = this.watchers.get(id);
     const isNews = hasMoved || after.error !== error;
@@ -134,9 +141,12 @@ export class TransferList {
     return this.totals.active > 0 ? 'working' : this.totals.offered > 0 ? 'asking' : 'idle';
   }
 
-  private count(before: Pick<Transfer, 'state' | 'bytes' | 'sent'>, after: Transfer): void {
+  private count(
+    before: Pick<Transfer, 'purpose' | 'state' | 'bytes' | 'sent'>,
+    after: Transfer,
+  ): void {
     const { totals } = this;
-    const [from, to] = [TALLY[before.state], TALLY[after.state]];
+    const [from, to] = [tallyOf(before), tallyOf(after)];
     if (to === 'active' && totals.active === 0) totals.bytes = totals.sent = 0;
     if (from === 'active') {
       totals.bytes -= before.bytes;
@@ -146,8 +156,8 @@ export class TransferList {
       totals.bytes += after.bytes;
       totals.sent += after.sent;
     }
-    totals[from]--;
-    totals[to]++;
+    if (from) totals[from]--;
+    if (to) totals[to]++;
   }
 
   private summarise(atOnce: boolean): void {
