@@ -7,18 +7,22 @@ import { statsOf } from '@/core/signal/stats';
 import { across, cross, degreesBetween, direction, dot, type Vector } from '@/core/signal/vector';
 import { findColumn, numberField, openTable, readColumns } from '@/core/tables/table';
 import { STANDARD_GRAVITY } from '@/core/units';
-import type { Felt } from '@/features/sensors/g-meter/channel';
-import { corrected, correctedAtRest, UNCORRECTED } from '@/features/sensors/g-meter/correction';
-import { DriveGauge } from '@/features/sensors/g-meter/driveGauge';
-import { FlightGauge } from '@/features/sensors/g-meter/flightGauge';
-import { LaunchFinder, Leveller } from '@/features/sensors/g-meter/mount';
+import type { CalibratedSample } from '@/features/sensors/g-meter/live/channel';
+import {
+  corrected,
+  correctedAtRest,
+  UNCORRECTED,
+} from '@/features/sensors/g-meter/calibration/correction';
+import { DriveGauge } from '@/features/sensors/g-meter/drive/driveGauge';
+import { FlightGauge } from '@/features/sensors/g-meter/live/flightGauge';
+import { LaunchFinder, Leveller } from '@/features/sensors/g-meter/mount/mount';
 import {
   fitSixFaces,
   missingFaces,
   PoseCollector,
   residualOf,
-} from '@/features/sensors/g-meter/sixFaces';
-import { ON_A_TABLE, POSE, Steadiness } from '@/features/sensors/g-meter/steadiness';
+} from '@/features/sensors/g-meter/calibration/sixFaces';
+import { ON_A_TABLE, POSE, Steadiness } from '@/features/sensors/g-meter/calibration/steadiness';
 import { readAcceleration } from '@/features/sensors/kit/acceleration/readAcceleration';
 import { analysisOf } from '../analyse/g-meter.analyse';
 import { dataPath, openFileSource } from '../lib/fileSource';
@@ -27,7 +31,7 @@ import { atMost, judge } from '../lib/targets';
 const COUNTS_A_G = 2048;
 
 const json = (file: string): unknown => JSON.parse(readFileSync(dataPath(file), 'utf8'));
-const feltOf = ({ t, ...g }: VectorSample): Felt => ({ t, now: t, g, rawAxis: 0 });
+const feltOf = ({ t, ...g }: VectorSample): CalibratedSample => ({ t, now: t, g, rawAxis: 0 });
 const between = (samples: VectorSample[], from: number, to: number): VectorSample[] =>
   samples.filter(({ t }) => t >= from && t <= to);
 
@@ -227,15 +231,15 @@ async function lift(): Promise<void> {
   const ride = raw.map((sample) => ({ t: sample.t, ...corrected(sample, correction) }));
   const gauge = new FlightGauge({ cornerHz: 2, range: null }, firstFound(new Leveller(), ride));
 
-  const spells: { sign: number; from: number; to: number }[] = [];
+  const intervals: { sign: number; from: number; to: number }[] = [];
   for (const sample of ride) {
     const excess = gauge.add(feltOf(sample)) - 1;
     const sign = Math.abs(excess) > 0.04 ? Math.sign(excess) : 0;
-    const spell = spells.at(-1);
-    if (spell?.sign === sign) spell.to = sample.t;
-    else spells.push({ sign, from: sample.t, to: sample.t });
+    const interval = intervals.at(-1);
+    if (interval?.sign === sign) interval.to = sample.t;
+    else intervals.push({ sign, from: sample.t, to: sample.t });
   }
-  const felt = spells.filter(({ sign }) => sign !== 0);
+  const felt = intervals.filter(({ sign }) => sign !== 0);
   const { min, max } = gauge.view(0);
   const told = felt.map(
     ({ sign, from, to }) =>

@@ -1,9 +1,9 @@
 import { existsSync, readFileSync } from 'node:fs';
 import * as v from 'valibot';
 import { openTable } from '@/core/tables/table';
-import { doseAnalyser } from '@/features/sensors/light-meter/dose';
-import { importLux } from '@/features/sensors/light-meter/importLux';
-import { wallClock } from '@/runtime/recordings/wallClock';
+import { doseAnalyser } from '@/features/sensors/light-meter/recording/dose';
+import { importLux } from '@/features/sensors/light-meter/recording/importLux';
+import { wallClock } from '@/features/sensors/kit/recordings/store/wallClock';
 import { dataPath, openFileSource } from '../lib/fileSource';
 import { atMost, judge } from '../lib/targets';
 

@@ -1,5 +1,5 @@
 import { openTable } from '@/core/tables/table';
-import { Analyser, type Analysis } from '@/features/sensors/g-meter/events';
+import { Analyser, type Analysis } from '@/features/sensors/g-meter/events/events';
 import {
   ACCELERATION_IN_ZIP,
   readAcceleration,

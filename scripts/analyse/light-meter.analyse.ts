@@ -1,6 +1,6 @@
 import { openTable } from '@/core/tables/table';
-import { doseAnalyser } from '@/features/sensors/light-meter/dose';
-import { importLux } from '@/features/sensors/light-meter/importLux';
+import { doseAnalyser } from '@/features/sensors/light-meter/recording/dose';
+import { importLux } from '@/features/sensors/light-meter/recording/importLux';
 import { openFileSource } from '../lib/fileSource';
 
 const rounded = (value: number): number => Number(value.toFixed(6));

@@ -10,7 +10,7 @@ const sequence = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const name = v.pipe(v.string(), v.maxLength(300));
 
 /** A mode, and the part that the sender plays in it. */
-const seat = {
+const modeRole = {
   mode: v.picklist(['music-group', 'cctv', 'control-device', 'walkie-talkie', 'wifi-call']),
   part: v.picklist(['camera', 'viewer', 'member']),
 };
@@ -20,9 +20,9 @@ const moment = { ms: milliseconds, at: milliseconds };
 
 export const liveEvents = {
   /** With `reply`, it accepts the other end's invitation, and asks nothing of its owner. */
-  invite: v.object({ ...seat, reply: v.boolean() }),
+  invite: v.object({ ...modeRole, reply: v.boolean() }),
   hangup: v.object({
-    ...seat,
+    ...modeRole,
     reason: v.picklist([
       'left',
       'declined',

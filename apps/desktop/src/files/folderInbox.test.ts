@@ -1,7 +1,7 @@
 import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { Shelf } from '@toolkit/link/transfer/shelf';
+import { InboxManager } from '@toolkit/link/transfer/inboxManager';
 import { nodeCipher } from '../platform/cipher';
 import { FolderInbox } from './folderInbox';
 
@@ -13,25 +13,25 @@ beforeEach(() => {
 });
 afterEach(() => fs.rmSync(root, { recursive: true }));
 
-async function save(shelf: Shelf, path: string) {
+async function save(inboxManager: InboxManager, path: string) {
   await inbox.writePart('key', 0, Buffer.from('theirs'));
   const whole = { key: 'key', names: path.split('/'), size: 6, modifiedAt: null };
-  return (await shelf.finish({ ...whole, checksum: '', isOfBatch: true })).savedAs;
+  return (await inboxManager.finish({ ...whole, checksum: '', isOfBatch: true })).savedAs;
 }
 
 test('a file that appeared after the folder was listed is not overwritten', async () => {
-  const shelf = new Shelf(inbox, nodeCipher);
-  await save(shelf, 'first');
+  const inboxManager = new InboxManager(inbox, nodeCipher);
+  await save(inboxManager, 'first');
   fs.writeFileSync(join(root, 'inbox/a.txt'), 'mine');
-  expect(await save(shelf, 'a.txt')).toBe('a (1).txt');
+  expect(await save(inboxManager, 'a.txt')).toBe('a (1).txt');
   expect(fs.readFileSync(join(root, 'inbox/a.txt'), 'utf8')).toBe('mine');
 });
 
 test('nothing is written through a symbolic link, or among the parts', async () => {
   fs.symlinkSync(root, join(root, 'inbox/out'));
-  const shelf = new Shelf(inbox, nodeCipher);
-  expect(await save(shelf, 'out/x')).toBe('out (1)/x');
-  expect(await save(shelf, '.Phone-Toolkit-Parts/x')).toBe('.Phone-Toolkit-Parts (1)/x');
+  const inboxManager = new InboxManager(inbox, nodeCipher);
+  expect(await save(inboxManager, 'out/x')).toBe('out (1)/x');
+  expect(await save(inboxManager, '.Phone-Toolkit-Parts/x')).toBe('.Phone-Toolkit-Parts (1)/x');
   expect(fs.readdirSync(root)).toEqual(['inbox']);
 });
 

@@ -23,16 +23,16 @@ beforeAll(async () => {
   writeFileSync(join(appDir, 'reader.wasm'), '');
   server = await startServer({ appDir, port: 0, lan: false });
   [origin] = server.addresses;
-  ({ token } = await (await fetch(`${origin}/lender/info`)).json());
+  ({ token } = await (await fetch(`${origin}/socket-proxy/info`)).json());
 });
 afterAll(async () => {
   await server.close();
   rmSync(appDir, { recursive: true });
 });
 
-function borrow(loan: object, options = { token, origin }) {
-  const query = new URLSearchParams({ token: options.token, loan: JSON.stringify(loan) });
-  return new WebSocket(`${origin.replace('http', 'ws')}/lender/?${query}`, options);
+function openProxy(proxied: object, options = { token, origin }) {
+  const query = new URLSearchParams({ token: options.token, proxied: JSON.stringify(proxied) });
+  return new WebSocket(`${origin.replace('http', 'ws')}/socket-proxy/?${query}`, options);
 }
 
 test('routes fall back to the gzipped page, and files keep their types', async () => {
@@ -48,7 +48,7 @@ test('routes fall back to the gzipped page, and files keep their types', async (
 
 test('another host name, origin or token gets nothing', async () => {
   const [response] = await once(
-    get(`${origin}/lender/info`, { headers: { host: 'other.test' } }),
+    get(`${origin}/socket-proxy/info`, { headers: { host: 'other.test' } }),
     'response',
   );
   expect(response.resume().statusCode).toBe(403);
@@ -57,7 +57,7 @@ test('another host name, origin or token gets nothing', async () => {
     { token: '0'.repeat(token.length), origin },
     { token: '', origin },
   ]) {
-    await expect(once(borrow({ service: 'browse' }, options), 'open')).rejects.toThrow('403');
+    await expect(once(openProxy({ service: 'browse' }, options), 'open')).rejects.toThrow('403');
   }
 });
 
@@ -79,7 +79,7 @@ test.each([
 ])('a dialled socket does not carry %s', async (_, messages, carried) => {
   const service = createServer();
   await once(service.listen(0, '127.0.0.1'), 'listening');
-  const page = borrow({
+  const page = openProxy({
     service: 'dial',
     address: '127.0.0.1',
     port: (service.address() as any).port,

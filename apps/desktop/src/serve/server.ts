@@ -3,11 +3,11 @@ import { createServer, type IncomingMessage, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import compression from '@polka/compression';
 import type { Network } from '@toolkit/link';
-import { LENDER_PATH } from '@toolkit/link/lender';
+import { PROXY_PATH } from '@toolkit/link/socketProxy';
 import sirv from 'sirv';
 import { nodePlatform } from '../platform';
 import { LOOPBACK } from '../platform/network';
-import { Lender } from './lender';
+import { SocketProxy } from './socketProxy';
 
 export interface ServerOptions {
   /** The folder of the exported web app. */
@@ -16,7 +16,7 @@ export interface ServerOptions {
   port: number;
   /** Whether the pages may host and join on the local network, not only on loopback. */
   lan: boolean;
-  /** The network to lend in place of this computer's, such as one that a test can cut. */
+  /** The network to use in place of this computer's, such as one that a test can cut. */
   network?: Network;
 }
 
@@ -36,23 +36,23 @@ const isAddressedToUs = ({ headers, socket }: IncomingMessage): boolean =>
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { appDir, port, lan, network } = options;
   const platform = await nodePlatform(lan);
-  const lender = new Lender({ ...platform, network: network ?? platform.network });
+  const proxy = new SocketProxy({ ...platform, network: network ?? platform.network });
   const compress = compression();
   // `dev` looks at the disk on each request, so a rebuild needs no restart.
   const files = sirv(appDir, { single: true, dev: true, etag: true });
   const create = (): Server =>
     createServer((request, response) => {
       if (!isAddressedToUs(request)) response.writeHead(403).end();
-      else if (request.url === `${LENDER_PATH}info`) void lender.describe(response);
+      else if (request.url === `${PROXY_PATH}info`) void proxy.describe(response);
       else compress(request, response, () => files(request, response));
     }).on('upgrade', (request, socket, head) => {
       socket.on('error', () => socket.destroy());
-      if (isAddressedToUs(request)) lender.upgrade(request, socket, head);
+      if (isAddressedToUs(request)) proxy.upgrade(request, socket, head);
       else socket.destroy();
     });
   const servers = [create(), create()] as const;
   const close = async (): Promise<void> => {
-    lender.close();
+    proxy.close();
     await Promise.all(
       servers.map((server) => new Promise((done) => server.close(done).closeAllConnections())),
     );

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { activitiesAtom } from '@/runtime/activities';
 import { openTool, toolUrl } from '@/runtime/navigation';
-import { Button } from '@/ui/Button';
-import { Icon } from '@/ui/Icon';
+import { Button } from '@/ui/controls/Button';
+import { Icon } from '@/ui/display/Icon';
 import { Across } from '@/ui/layout';
-import { Tap } from '@/ui/Tap';
-import { Text } from '@/ui/Text';
+import { Tap } from '@/ui/controls/Tap';
+import { Text } from '@/ui/display/Text';
 import { GUTTER, TARGET, useColors } from '@/ui/theme';
 
 /** Puts a bar under every screen for each thing that is still running. */

@@ -6,9 +6,9 @@ import { InvitationCard } from '@/features/connect/kit/InvitationCard';
 import { PairingButtons } from '@/features/connect/kit/Pairing';
 import { SessionRow } from '@/features/connect/kit/SessionRow';
 import { useLink, useSession } from '@/runtime/connection/state';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/controls/Button';
 import { askToConfirm } from '@/ui/dialogs';
-import { Screen } from '@/ui/Screen';
+import { Screen } from '@/ui/layout/Screen';
 import { tools } from './catalogue';
 import { ToolGrid } from './ToolTile';
 

@@ -1,8 +1,8 @@
 import { Component, type ReactNode } from 'react';
 import { report } from '@/device/report';
-import { Button } from '@/ui/Button';
-import { Screen } from '@/ui/Screen';
-import { EmptyState } from '@/ui/states';
+import { Button } from '@/ui/controls/Button';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState } from '@/ui/display/states';
 
 interface Props {
   title: string;

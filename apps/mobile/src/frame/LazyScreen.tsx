@@ -1,7 +1,7 @@
 import { createElement, useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ScreenLoader, ToolScreenProps } from '@/runtime/descriptor';
-import { Screen } from '@/ui/Screen';
+import { Screen } from '@/ui/layout/Screen';
 
 const loaded = new Map<ScreenLoader, ComponentType<ToolScreenProps>>();
 

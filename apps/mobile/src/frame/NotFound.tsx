@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button } from '@/ui/Button';
-import { Screen } from '@/ui/Screen';
-import { EmptyState } from '@/ui/states';
+import { Button } from '@/ui/controls/Button';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState } from '@/ui/display/states';
 
 export function NotFound(): ReactElement {
   return (

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { haptic } from '@/device/haptics';
-import { pinnedTools } from '@/records/settings';
+import { pinnedTools } from '@/runtime/settings';
 import { canRun, NOT_AVAILABLE, useCapabilities } from '@/runtime/capabilities';
 import type { ToolDescriptor } from '@/runtime/descriptor';
 import { openTool } from '@/runtime/navigation';
-import { Icon } from '@/ui/Icon';
+import { Icon } from '@/ui/display/Icon';
 import { SectionTitle } from '@/ui/layout';
 import { notify } from '@/ui/notices';
-import { Tap } from '@/ui/Tap';
-import { Text } from '@/ui/Text';
+import { Tap } from '@/ui/controls/Tap';
+import { Text } from '@/ui/display/Text';
 import { GUTTER, radius, useColors } from '@/ui/theme';
 
 const NARROWEST_TILE = 96;

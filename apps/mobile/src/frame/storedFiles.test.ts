@@ -2,14 +2,14 @@ import { readFileSync } from 'node:fs';
 import { fileOf } from '@toolkit/link/testing/files';
 import { World } from '@toolkit/link/testing/world';
 import { files } from '@/device/files';
-import { privatePathOf, privateShelf } from '@/device/received/privateShelf';
+import { privatePathOf, privateTarget } from '@/device/received/privateTarget';
 import { drawings } from '@/features/create/kit/sketch/drawings.records';
-import { onEasel, openDrawing } from '@/features/create/kit/sketch/library';
+import { currentDrawing, openDrawing } from '@/features/create/kit/sketch/library';
 import { frameOf } from '@/features/create/kit/export/scene';
 import { sceneOf } from '@/features/create/kit/export/pictures';
 import { svgOf } from '@/features/create/kit/export/svg';
 import { screenVideos } from '@/features/create/screen-recorder/screenVideos.records';
-import { tracks } from '@/records/tracks.records';
+import { tracks } from '@/runtime/music/tracks.records';
 import { createInbox } from '@/runtime/connection/inbox';
 import { mediaFile } from '@/runtime/mediaFile';
 import { trackFile } from '@/runtime/music/library';
@@ -23,7 +23,7 @@ test('a drawing of format 1 opens with its marks and its photo', async () => {
   await restoreFile('drawings/d1/marks.jsonl');
   const photo = await restoreFile('drawings/d1/photo-1.jpg');
   await openDrawing(await drawings.get('d1'));
-  const content = onEasel.scribble.get().sketch.content.get();
+  const content = currentDrawing.scribble.get().sketch.content.get();
   expect(content.marks).toHaveLength(2);
   const scene = await sceneOf('d1', content, frameOf(content));
   expect(svgOf(scene, { width: 60, height: 45 })).toContain(Buffer.from(photo).toString('base64'));
@@ -48,7 +48,7 @@ test('a screen video of format 1 opens whole, under its own name', async () => {
 test('a received file of format 1 is found by its location, and keeps its name taken', async () => {
   await restoreFile('received/Trip/plan.txt');
   expect(await files.readText(privatePathOf('store:received/Trip/plan.txt'))).toMatch(/^Meet at/);
-  expect(await privateShelf.list(['Trip'])).toMatchObject([{ name: 'plan.txt' }]);
+  expect(await privateTarget.list(['Trip'])).toMatchObject([{ name: 'plan.txt' }]);
 });
 
 // A part is the start of its file, a megabyte at least, so the sample gives only its name and size.
@@ -58,7 +58,7 @@ test('an unfinished transfer of format 1 carries on from its part', async () => 
   );
   const film = fileOf(path, size);
   await files.write(part, film.content.subarray(0, received));
-  const inbox = createInbox('parts', () => privateShelf);
+  const inbox = createInbox('parts', () => privateTarget);
   const writePart = jest.spyOn(inbox, 'writePart');
   const world = new World();
   const { host, guest } = await world.pair({ inbox: inbox as any });

@@ -1,6 +1,6 @@
 import { keyValue } from '@/device/keyValue';
 import { report } from '@/device/report';
-import { seal, unseal, type Format } from './envelope';
+import { encodeRecord, decodeRecord, type Format } from './versionedRecord';
 
 export interface RecordsView<T> {
   status: 'loading' | 'ready' | 'failed';
@@ -78,7 +78,7 @@ export class RecordSet<T extends { id: string }> {
     const { kind } = this.format;
     const entries = records.map((record): [string, string] => [
       record.id,
-      seal(this.format, record),
+      encodeRecord(this.format, record),
     ]);
     await this.load();
     for (const [id] of entries) {
@@ -103,7 +103,7 @@ export class RecordSet<T extends { id: string }> {
 
   private admit(id: string, text: string): void {
     try {
-      this.byId.set(id, unseal(this.format, text));
+      this.byId.set(id, decodeRecord(this.format, text));
     } catch (error) {
       if (this.unreadable.size === 0) report(error);
       this.unreadable.set(id, text);

@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 import { store } from '@/core/store';
-import type { IconName } from '@/ui/Icon';
+import type { IconName } from '@/ui/display/Icon';
 
 /** Something the user started that runs on after they leave its screen. */
 export interface Activity {

@@ -1,5 +1,5 @@
 import { parseServerAddress, serverAddressProblem } from '@/core/serverAddress';
-import { speedTestServer } from '@/records/settings';
+import { speedTestServer } from './settings';
 import { askForText } from '@/ui/dialogs';
 
 /** Asks for the speed test's server and keeps it. False if the user closes the sheet. */

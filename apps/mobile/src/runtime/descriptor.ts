@@ -1,7 +1,7 @@
 import { createContext, type ComponentType } from 'react';
 import type { Capability } from '@/device/capabilities/types';
 import type { PermissionKind } from '@/device/permissions/types';
-import type { IconName } from '@/ui/Icon';
+import type { IconName } from '@/ui/display/Icon';
 
 export const TOOL_GROUPS = ['Connect', 'Sensors', 'Camera', 'Create', 'Audio', 'Office'] as const;
 

@@ -1,5 +1,5 @@
 import { systemDeviceName } from '@/device/deviceName';
-import { chosenDeviceName } from '@/records/settings';
+import { chosenDeviceName } from './settings';
 
 /** What other phones see. */
 export function deviceName(): string {

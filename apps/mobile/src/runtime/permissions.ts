@@ -1,7 +1,7 @@
 import { permissions } from '@/device/permissions';
 import type { PermissionKind } from '@/device/permissions/types';
 import { askToConfirm } from '@/ui/dialogs';
-import type { IconName } from '@/ui/Icon';
+import type { IconName } from '@/ui/display/Icon';
 
 export const PERMISSION_TEXTS: Record<
   PermissionKind,

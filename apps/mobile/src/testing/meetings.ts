@@ -1,19 +1,19 @@
 import { World } from '@toolkit/link/testing/world';
-import { MeetingDesk } from '@/runtime/connection/meetings/desk';
+import { MeetingCoordinator } from '@/runtime/connection/meetings/coordinator';
 
-/** A host and its guests on a simulated Wi-Fi, each with a desk for the live modes. */
-export async function gather(...guestNames: string[]) {
+/** A host and its guests on a simulated Wi-Fi, each with a coordinator for the live modes. */
+export async function pairDevices(...guestNames: string[]) {
   const world = new World({ roundTripMs: 20 });
   const phone = (name) => {
     const device = world.device(name);
-    const desk = new MeetingDesk(device.link, world.clock);
+    const coordinator = new MeetingCoordinator(device.link, world.clock);
     const open = (mode, part = 'member', attach = (meeting) => meeting) =>
-      desk.open(
+      coordinator.open(
         { mode, part },
         device.session().peers.map(({ id }) => id),
         attach,
       );
-    return { ...device, desk, open };
+    return { ...device, coordinator, open };
   };
   const host = phone('Host');
   const add = async (name) => {

@@ -14,7 +14,7 @@ export async function restoreFile(storedPath: string): Promise<Uint8Array> {
   return bytes;
 }
 
-/** Puts format 1's records of one kind in storage, and gives their envelopes. */
+/** Puts format 1's records of one kind in storage, and gives them as stored. */
 export async function restoreRecords(kind: string) {
   const stored = JSON.parse(readFileSync(samplePath(`records/${kind}.json`), 'utf8'));
   await keyValue.put(

@@ -1,24 +1,24 @@
 import { systemClock } from '../clock';
 import { Derived, Signal } from '../observable';
-import { TransferDesk } from '../transfer/transferDesk';
+import { TransferManager } from '../transfer/transferManager';
 import type { Message } from '../wire/messages';
 import type { Carrier } from '../wire/wire';
 import { Guest } from './guest';
 import { Host } from './host';
 import type { PairedPeer } from './pairedPeer';
-import { IDLE, type Role, type RoleContext } from './role';
+import { IDLE, type SessionRole, type SessionRoleContext } from './role';
 import type { Link, LinkOptions } from './types';
 
 /** The whole link, over any carrier. */
 export function assembleLink(options: LinkOptions, carrier: Carrier): Link {
   const { platform, inbox, deviceName, acceptAll = false, clock = systemClock } = options;
-  const transfers = new TransferDesk({ cipher: platform.cipher, clock, inbox, acceptAll });
+  const transfers = new TransferManager({ cipher: platform.cipher, clock, inbox, acceptAll });
   const peers = new Map<string, PairedPeer>();
   const messages = new Signal<[Message, PairedPeer]>();
-  let role: Role | null = null;
+  let role: SessionRole | null = null;
   const session = new Derived(() => role?.describe() ?? IDLE);
 
-  const context: RoleContext = {
+  const context: SessionRoleContext = {
     ...platform,
     carrier,
     clock,
@@ -33,7 +33,7 @@ export function assembleLink(options: LinkOptions, carrier: Carrier): Link {
     },
   };
 
-  async function become(next: Role | null): Promise<void> {
+  async function become(next: SessionRole | null): Promise<void> {
     const previous = role;
     role = next;
     const stopping = previous?.stop();

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Cipher, CipherKey } from '../ports';
 import { parseMessage, tagSchema } from '../wire/messages';
 import type { Message, Payload, SealedEvent } from '../wire/messages';
-import type { Envelope, Wire } from '../wire/wire';
+import type { WireMessage, Wire } from '../wire/wire';
 
 const MAX_UNREAD_BYTES = 64 * 2 ** 20;
 const MESSAGE_OVERHEAD_BYTES = 1024;
@@ -86,18 +86,18 @@ export class Channel {
 
   /** The next message, for the handshake. Rejects if the connection fails first. */
   async next(): Promise<Message> {
-    const envelope = await this.wire.next();
-    if (!envelope) throw new Error('Closed');
-    const plain = await this.open(envelope);
+    const wireMessage = await this.wire.next();
+    if (!wireMessage) throw new Error('Closed');
+    const plain = await this.open(wireMessage);
     this.heardCount++;
-    return unpack(envelope.event, plain);
+    return unpack(wireMessage.event, plain);
   }
 
   /** A later reader takes the place of an earlier one. */
   read(reader: ChannelReader): void {
     this.reader = reader;
     this.wire.read(
-      (envelope) => this.receive(envelope),
+      (wireMessage) => this.receive(wireMessage),
       // What arrived before the close, such as a `bye`, is still read.
       () => void this.inbound.then(() => this.fail()),
     );
@@ -113,23 +113,23 @@ export class Channel {
     this.wire.close();
   }
 
-  private async open({ event, payload, bytes }: Envelope): Promise<Uint8Array> {
+  private async open({ event, payload, bytes }: WireMessage): Promise<Uint8Array> {
     const nonce = numberAsBytes(this.openedCount++, 12);
     if (!(bytes instanceof Uint8Array)) throw new Error('Not sealed');
     const tag = hexToBytes(v.parse(tagSchema, payload));
     return this.receiveKey.open(nonce, encoder.encode(event), { ciphertext: bytes, tag });
   }
 
-  private receive(envelope: Envelope): void {
-    const { bytes } = envelope;
+  private receive(wireMessage: WireMessage): void {
+    const { bytes } = wireMessage;
     const cost = MESSAGE_OVERHEAD_BYTES + (bytes instanceof Uint8Array ? bytes.length : 0);
     this.unreadBytes += cost;
     if (this.unreadBytes > MAX_UNREAD_BYTES) return this.fail();
-    const opening = this.open(envelope).catch(() => null);
+    const opening = this.open(wireMessage).catch(() => null);
     this.inbound = this.inbound.then(async () => {
       const plain = await opening;
       this.unreadBytes -= cost;
-      if (plain) this.deliver(envelope.event, plain);
+      if (plain) this.deliver(wireMessage.event, plain);
       else this.fail();
     });
   }

@@ -6,7 +6,7 @@ import type { Wire } from '../wire/wire';
 import { greetHost, type Introduction } from './handshake';
 import type { Pairing } from './keys';
 import { PairedPeer } from './pairedPeer';
-import { IDLE, type Role, type RoleContext } from './role';
+import { IDLE, type SessionRole, type SessionRoleContext } from './role';
 import type { Session } from './types';
 
 // The first dial may have to outlast iOS's question about the local network.
@@ -17,14 +17,14 @@ const REDIAL_PAUSE_MS = 250;
 const endpointsOf = ({ addresses, port }: { addresses: string[]; port: number }): Endpoint[] =>
   dialableAddresses(addresses).map((address) => ({ address, port }));
 
-export class Guest implements Role {
+export class Guest implements SessionRole {
   peer: PairedPeer | null = null;
   private error: LinkError | null = null;
   private isStopped = false;
   private isRedialling = false;
   private greeting: Wire | null = null;
 
-  constructor(private readonly context: RoleContext) {}
+  constructor(private readonly context: SessionRoleContext) {}
 
   async start(invitation: Invitation): Promise<PairedPeer> {
     try {

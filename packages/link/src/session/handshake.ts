@@ -29,13 +29,13 @@ function say<E extends ClearEvent>(wire: Wire, event: E, payload: ClearPayload<E
 }
 
 async function hear(wire: Wire, expected: ClearEvent): Promise<unknown> {
-  const envelope = await wire.next();
-  if (!envelope) throw new LinkError('unreachable');
-  if (envelope.event === 'refused') {
-    throw new LinkError(v.parse(clearEvents.refused, envelope.payload).reason);
+  const wireMessage = await wire.next();
+  if (!wireMessage) throw new LinkError('unreachable');
+  if (wireMessage.event === 'refused') {
+    throw new LinkError(v.parse(clearEvents.refused, wireMessage.payload).reason);
   }
-  if (envelope.event !== expected) throw new LinkError('protocol');
-  return envelope.payload;
+  if (wireMessage.event !== expected) throw new LinkError('protocol');
+  return wireMessage.payload;
 }
 
 function introduce(channel: Channel, profile: Profile): void {
@@ -82,7 +82,7 @@ export interface Attempt {
   settle(isRight: boolean): boolean;
 }
 
-export interface Door {
+export interface HostAuthenticator {
   cipher: Cipher;
   profile(): Profile;
   beginAttempt(): Attempt | Refusal;
@@ -90,16 +90,19 @@ export interface Door {
 }
 
 /** Resolves to null after refusing. The guest then hangs up, so that the refusal is not cut off. */
-export async function greetGuest(wire: Wire, door: Door): Promise<Introduction | null> {
+export async function greetGuest(
+  wire: Wire,
+  authenticator: HostAuthenticator,
+): Promise<Introduction | null> {
   const refuse = (reason: Refusal): null => {
     say(wire, 'refused', { reason });
     return null;
   };
-  const { cipher } = door;
+  const { cipher } = authenticator;
   const opening = await hear(wire, 'hello');
   if (v.parse(versioned, opening).version !== PROTOCOL_VERSION) return refuse('version');
   const hello = v.parse(clearEvents.hello, opening);
-  const held = 'share' in hello ? door.beginAttempt() : door.recall(hello.peerId);
+  const held = 'share' in hello ? authenticator.beginAttempt() : authenticator.recall(hello.peerId);
   if (typeof held === 'string') return refuse(held);
   const settle = (isRight: boolean): boolean => ('code' in held ? held.settle(isRight) : isRight);
   try {
@@ -117,7 +120,7 @@ export async function greetGuest(wire: Wire, door: Door): Promise<Introduction |
     say(wire, 'joined', { proof: keys.hostProof });
     const profile = await hearProfile(channel);
     wire.line.trust();
-    introduce(channel, door.profile());
+    introduce(channel, authenticator.profile());
     return { pairing, channel, profile };
   } finally {
     settle(false);

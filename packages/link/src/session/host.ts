@@ -3,19 +3,19 @@ import { dialableAddresses, type Invitation } from '../invitation';
 import type { Listener, Unsubscribe } from '../ports';
 import { shortName } from '../wire/messages';
 import type { Wire } from '../wire/wire';
-import { CodeKeeper } from './codeKeeper';
-import { greetGuest, type Door } from './handshake';
+import { PairingCode } from './pairingCode';
+import { greetGuest, type HostAuthenticator } from './handshake';
 import { randomId, type Pairing } from './keys';
 import { PairedPeer } from './pairedPeer';
-import { IDLE, type Role, type RoleContext } from './role';
+import { IDLE, type SessionRole, type SessionRoleContext } from './role';
 import type { Session } from './types';
 
 const MAX_GUESTS = 8;
 const MAX_ABSENT_GUESTS = 24;
 const UPKEEP_MS = 3000;
 
-export class Host implements Role {
-  readonly codes: CodeKeeper;
+export class Host implements SessionRole {
+  readonly codes: PairingCode;
   private readonly id: string;
   private readonly guests = new Map<string, { peer: PairedPeer; pairing: Pairing }>();
   private readonly removed = new Set<string>();
@@ -27,9 +27,9 @@ export class Host implements Role {
   private withdrawAdvert: Unsubscribe = () => {};
   private cancelUpkeep: Unsubscribe = () => {};
 
-  constructor(private readonly context: RoleContext) {
+  constructor(private readonly context: SessionRoleContext) {
     this.id = randomId(context.cipher);
-    this.codes = new CodeKeeper(context.cipher, context.onChange);
+    this.codes = new PairingCode(context.cipher, context.onChange);
   }
 
   async start(port: number): Promise<Invitation> {
@@ -124,7 +124,7 @@ export class Host implements Role {
     return others.length >= MAX_GUESTS;
   }
 
-  private door(): Door {
+  private authenticator(): HostAuthenticator {
     return {
       cipher: this.context.cipher,
       profile: () => ({ peerName: this.context.deviceName(), hostId: this.id }),
@@ -139,7 +139,7 @@ export class Host implements Role {
   }
 
   private async greet(wire: Wire): Promise<void> {
-    const introduction = await greetGuest(wire, this.door());
+    const introduction = await greetGuest(wire, this.authenticator());
     if (!introduction) return;
     const { pairing, channel, profile } = introduction;
     const { peerId } = pairing;

@@ -3,7 +3,7 @@ import type { Carrier } from '../wire/wire';
 import type { PairedPeer } from './pairedPeer';
 import type { Session } from './types';
 
-export interface RoleContext extends LinkPlatform {
+export interface SessionRoleContext extends LinkPlatform {
   carrier: Carrier;
   clock: Clock;
   deviceName: () => string;
@@ -13,7 +13,7 @@ export interface RoleContext extends LinkPlatform {
 }
 
 /** This device's side of one session. */
-export interface Role {
+export interface SessionRole {
   describe(): Session;
   stop(): Promise<void>;
 }

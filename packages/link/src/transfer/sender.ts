@@ -3,9 +3,9 @@ import { MAX_PATH_LENGTH, safeRelativePath } from '../fileNames';
 import type { FileSource, FileStamp } from '../ports';
 import { CHUNK_BYTES, type Message, type Payload } from '../wire/messages';
 import { checksumOfChunks, chunkCount, readChecksums } from './chunks';
-import { Pump, type Run } from './pump';
-import { groupBy, lookUp, MAX_WAITING_FILES, tellFailure } from './side';
-import type { Side, SideContext } from './side';
+import { ChunkSender, type Run } from './chunkSender';
+import { groupBy, lookUp, MAX_WAITING_FILES, tellFailure } from './actions';
+import type { TransferActions, TransferContext } from './actions';
 import { SpeedMeter } from './speedMeter';
 
 // JSON may take six bytes for a character, and a page must fit one frame.
@@ -28,23 +28,23 @@ interface Outgoing {
 }
 
 /** The files that go to one peer, from the offer to the receiver's verdict. */
-export class Sender implements Side {
+export class Sender implements TransferActions {
   private readonly files = new Map<number, Outgoing>();
   private readonly byId = new Map<string, Outgoing>();
   private readonly open = new Set<Outgoing>();
   private readonly offers = new Map<number, Outgoing[]>();
-  private readonly pump: Pump;
+  private readonly chunkSender: ChunkSender;
   private readonly meter: SpeedMeter;
   private fileCount = 0;
   private offerCount = 0;
 
-  constructor(private readonly context: SideContext) {
+  constructor(private readonly context: TransferContext) {
     const { peer, clock } = context;
     peer.lost.subscribe(() => this.fail([...this.open], 'link-lost'));
     peer.ended.subscribe(() => this.fail([...this.open], 'peer-left'));
     peer.messages.subscribe((message) => this.receive(message));
     this.meter = new SpeedMeter(clock);
-    this.pump = new Pump({
+    this.chunkSender = new ChunkSender({
       ...context,
       fail: (runs, cause) => {
         const ids = runs.filter((run) => !run.isOver).map((run) => run.transferId);
@@ -152,7 +152,7 @@ export class Sender implements Side {
   }
 
   private receive({ event, payload }: Message): void {
-    if (event === 'chunk-ack') this.pump.confirm(payload.serial);
+    if (event === 'chunk-ack') this.chunkSender.confirm(payload.serial);
     else if (event === 'file-accept') this.onAccept(payload.offerId);
     else if (event === 'file-done') payload.files.forEach((verdict) => this.onDone(verdict));
     else if (event === 'file-retry') this.onRetry(payload.transferIds);
@@ -204,7 +204,7 @@ export class Sender implements Side {
       list.update(file.id, { sent: run.confirmed });
       peer.post('resume', { transferId, sent: run.confirmed });
     }
-    this.pump.add(run);
+    this.chunkSender.add(run);
   }
 
   /** Also for a file that failed here meanwhile: it has arrived all the same. */

@@ -126,8 +126,8 @@ export class TransferList {
     this.count(before, after);
     const hasMoved = after.state !== before.state;
     const watched = this.watchers.get(id);
-    const isNews = hasMoved || after.error !== error;
-    if (watched && (isNews || this.clock.now() - entry.noticedAt >= NOTICE_MS)) {
+    const isUncounted = hasMoved || after.error !== error;
+    if (watched && (isUncounted || this.clock.now() - entry.noticedAt >= NOTICE_MS)) {
       entry.noticedAt = this.clock.now();
       watched.signal.emit();
     }

@@ -55,7 +55,7 @@ describe('against a recorded pairing', () => {
     await expect(greeting).rejects.toMatchObject({ code: 'wrong-code' });
   });
 
-  const door = (cipher) => ({
+  const authenticator = (cipher) => ({
     cipher,
     profile: () => ({ peerName: 'Host', hostId: '02'.repeat(16) }),
     beginAttempt: () => ({ code: pairing.code, settle: (isRight) => isRight }),
@@ -64,13 +64,13 @@ describe('against a recorded pairing', () => {
 
   test('a host says the same', async () => {
     const { wire, said, cipher } = replay(pairing.guest, 2);
-    await greetGuest(wire, door(cipher));
+    await greetGuest(wire, authenticator(cipher));
     await new Promise(setImmediate);
     expect(said).toEqual(pairing.host);
   });
 
   test('a host with fresh random values refuses the replay', async () => {
     const { wire, cipher } = replay(pairing.guest, 3);
-    expect(await greetGuest(wire, door(cipher))).toBeNull();
+    expect(await greetGuest(wire, authenticator(cipher))).toBeNull();
   });
 });

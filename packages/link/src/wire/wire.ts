@@ -1,6 +1,6 @@
 import type { Endpoint, Listener } from '../ports';
 
-export interface Envelope {
+export interface WireMessage {
   event: string;
   payload: unknown;
   bytes: unknown;
@@ -16,17 +16,17 @@ export interface Line {
 
 /** Named events over one connection. What arrives before anyone reads is held. */
 export class Wire {
-  private readonly held: Envelope[] = [];
+  private readonly held: WireMessage[] = [];
   private isClosed = false;
-  private onEnvelope: ((envelope: Envelope) => void) | null = null;
+  private onWireMessage: ((wireMessage: WireMessage) => void) | null = null;
   private onClose: (() => void) | null = null;
 
   constructor(readonly line: Line) {}
 
-  receive(envelope: Envelope): void {
+  receive(wireMessage: WireMessage): void {
     if (this.isClosed) return;
-    if (this.onEnvelope) this.onEnvelope(envelope);
-    else this.held.push(envelope);
+    if (this.onWireMessage) this.onWireMessage(wireMessage);
+    else this.held.push(wireMessage);
   }
 
   close(): void {
@@ -37,13 +37,13 @@ export class Wire {
   }
 
   /** The next event, or null once the connection has closed. */
-  async next(): Promise<Envelope | null> {
+  async next(): Promise<WireMessage | null> {
     if (this.held.length === 0 && !this.isClosed) {
       await new Promise<void>((resolve) => {
         this.onClose = resolve;
-        this.onEnvelope = (envelope) => {
-          this.onEnvelope = null;
-          this.held.push(envelope);
+        this.onWireMessage = (wireMessage) => {
+          this.onWireMessage = null;
+          this.held.push(wireMessage);
           resolve();
         };
       });
@@ -52,10 +52,10 @@ export class Wire {
   }
 
   /** Hands over every further event. */
-  read(onEnvelope: (envelope: Envelope) => void, onClose: () => void): void {
-    this.onEnvelope = onEnvelope;
+  read(onWireMessage: (wireMessage: WireMessage) => void, onClose: () => void): void {
+    this.onWireMessage = onWireMessage;
     this.onClose = onClose;
-    this.held.splice(0).forEach(onEnvelope);
+    this.held.splice(0).forEach(onWireMessage);
     if (this.isClosed) onClose();
   }
 }

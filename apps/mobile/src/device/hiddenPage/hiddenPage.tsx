@@ -7,10 +7,10 @@ import { hiddenPagesAtom } from './HiddenPages';
 import { pack, unpack } from './packing';
 import { jobQueue } from './queue';
 import {
-  NEWS_MESSAGE,
+  JOB_EVENT_MESSAGE,
   type Assets,
   type Jobs,
-  type News,
+  type JobEvent,
   type PageProps,
   type RunJob,
 } from './types';
@@ -39,7 +39,7 @@ export function hiddenPage<J extends Jobs>(
           style: { width: 2, height: 2 },
           onMessage({ nativeEvent }) {
             const { type, data } = JSON.parse(nativeEvent.data) as { type: string; data: string };
-            if (type === NEWS_MESSAGE) tell(unpack(data, base64) as News);
+            if (type === JOB_EVENT_MESSAGE) tell(unpack(data, base64) as JobEvent);
           },
         }}
       />

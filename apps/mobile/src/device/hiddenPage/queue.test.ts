@@ -21,7 +21,9 @@ function setUp() {
     pages.push(page);
     void (async () => {
       for (;;)
-        await perform(jobs, across(await link.take()), null, (news) => link.tell(across(news)));
+        await perform(jobs, across(await link.take()), null, (jobEvent) =>
+          link.tell(across(jobEvent)),
+        );
     })();
     return () => (page.open = false);
   });

@@ -1,5 +1,5 @@
 import { UserError } from '@/core/errors';
-import type { Job, Jobs, News, PageLink, RunJob, RunOptions } from './types';
+import type { Job, Jobs, JobEvent, PageLink, RunJob, RunOptions } from './types';
 
 const SILENCE_MS = 60_000;
 const IDLE_MS = 5000;
@@ -42,17 +42,20 @@ export function jobQueue<J extends Jobs>(start: (link: PageLink) => () => void):
     advance();
   }
 
-  function hear(news: News): void {
+  function hear(jobEvent: JobEvent): void {
     const [entry] = entries;
     if (!entry || !page?.busy) return;
-    if (news.kind === 'progress') {
-      entry.onProgress?.(news.fraction);
+    if (jobEvent.kind === 'progress') {
+      entry.onProgress?.(jobEvent.fraction);
       return restartTimer();
     }
     page.busy = false;
     entries.shift();
-    if (news.kind === 'done') entry.resolve(news.result);
-    else entry.reject(news.forUser ? new UserError(news.message) : new Error(news.message));
+    if (jobEvent.kind === 'done') entry.resolve(jobEvent.result);
+    else
+      entry.reject(
+        jobEvent.forUser ? new UserError(jobEvent.message) : new Error(jobEvent.message),
+      );
     advance();
   }
 
@@ -68,7 +71,7 @@ export function jobQueue<J extends Jobs>(start: (link: PageLink) => () => void):
           if (!opened.busy) advance();
           else hear({ kind: 'failed', message: 'There was not enough memory.', forUser: true });
         }),
-      tell: (news) => page === opened && hear(news),
+      tell: (jobEvent) => page === opened && hear(jobEvent),
     });
   }
 

@@ -33,7 +33,7 @@ export interface Job {
   input: unknown;
 }
 
-export type News =
+export type JobEvent =
   | { kind: 'progress'; fraction: number }
   | { kind: 'done'; result: unknown }
   | { kind: 'failed'; message: string; forUser: boolean };
@@ -42,7 +42,7 @@ export type News =
 export interface PageLink {
   /** Resolves when there is a job. */
   take: () => Promise<Job>;
-  tell: (news: News) => void;
+  tell: (jobEvent: JobEvent) => void;
 }
 
 /** The props of a hidden DOM component, which hands them to `useJobs`. */
@@ -54,4 +54,4 @@ export interface PageProps {
   dom?: { style: object; onMessage: (event: { nativeEvent: { data: string } }) => void };
 }
 
-export const NEWS_MESSAGE = 'job-news';
+export const JOB_EVENT_MESSAGE = 'job-event';

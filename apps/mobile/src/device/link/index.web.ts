@@ -1,5 +1,5 @@
 import type { LinkPlatform } from '@toolkit/link';
 import { cipher } from './web/cipher';
-import { discovery, network } from './web/lent';
+import { discovery, network } from './web/socketProxy';
 
 export const linkPlatform: LinkPlatform = { network, discovery, cipher };

@@ -1,7 +1,7 @@
 import { pick } from '../pickers';
 import { MEDIA_TYPES, type Originals } from './types';
 
-/** A page is lent a file to read: it gets no copy, and cannot delete it. */
+/** A page is given a file to read: it gets no copy, and cannot delete it. */
 export const originals: Originals = {
   pick: async (place) =>
     (await pick.files({ types: MEDIA_TYPES[place], multiple: true })).map((file) => ({

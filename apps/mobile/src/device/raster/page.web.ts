@@ -7,9 +7,9 @@ const noAssets = (): Promise<never> => Promise.reject(new Error('This page has n
 /** On the page itself, since a worker cannot decode SVG. A stopped job ends at its next progress. */
 export const runJob = jobQueue<typeof jobs>(({ take, tell }) => {
   let stopped = false;
-  const hear: typeof tell = (news) => {
-    if (stopped && news.kind === 'progress') throw new Error('Stopped.');
-    tell(news);
+  const hear: typeof tell = (jobEvent) => {
+    if (stopped && jobEvent.kind === 'progress') throw new Error('Stopped.');
+    tell(jobEvent);
   };
   async function work(): Promise<void> {
     while (!stopped) await perform(jobs, await take(), noAssets, hear);

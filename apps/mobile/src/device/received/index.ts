@@ -8,8 +8,8 @@ import { nativeFile, sourceAt, uriUnder } from '../files/native';
 import { permissions } from '../permissions';
 import { folderName, pickDirectory } from '../pickers/directories';
 import { sharing } from '../sharing';
-import { privatePathOf, privateShelf } from './privateShelf';
-import { chosenFolderShelf, documentsShelf, withGallery } from './shelves';
+import { privatePathOf, privateTarget } from './privateTarget';
+import { chosenFolderTarget, documentsTarget, withGallery } from './targets';
 import type { Location, ReceivedFiles } from './types';
 
 const GONE = 'This file has been moved or deleted.';
@@ -43,9 +43,9 @@ export const receivedFiles: ReceivedFiles = {
       }
     : null,
   canUseFolder: (uri) => new Directory(uri).exists,
-  shelf: (folderUri) =>
+  target: (folderUri) =>
     withGallery(
-      android ? (folderUri ? chosenFolderShelf(folderUri) : privateShelf) : documentsShelf,
+      android ? (folderUri ? chosenFolderTarget(folderUri) : privateTarget) : documentsTarget,
     ),
   async source(location, name) {
     const uri = await uriOf(location);

@@ -1,6 +1,6 @@
 import { files } from '../files';
 import { sharing } from '../sharing';
-import { privatePathOf, privateShelf } from './privateShelf';
+import { privatePathOf, privateTarget } from './privateTarget';
 import type { ReceivedFiles } from './types';
 
 /** Types that cannot run script. Anything else from a peer would run with the app's own storage. */
@@ -9,7 +9,7 @@ const SAFE_TO_SHOW = /^(image\/(jpeg|png|gif|webp)|video\/|audio\/|text\/plain$|
 export const receivedFiles: ReceivedFiles = {
   chooseFolder: null,
   canUseFolder: () => false,
-  shelf: () => privateShelf,
+  target: () => privateTarget,
   source: (location, name) => files.open(privatePathOf(location) ?? '', name),
   async view(location, name) {
     const file = await receivedFiles.source(location, name);

@@ -14,7 +14,7 @@ const onIos = Platform.OS === 'ios' ? test : test.skip;
 async function arrive(name, { folders = [], folderUri = null, content = name } = {}) {
   await files.write('parts/key', content);
   return receivedFiles
-    .shelf(folderUri)
+    .target(folderUri)
     .place('parts/key', { folders, name, modifiedAt: 1_086_048_000_000 });
 }
 
@@ -63,7 +63,7 @@ test('a photo that the gallery refuses is kept, and nothing is overwritten', asy
 
 test('a finished file opens from its folder’s list, at the place that it was given', async () => {
   const location = await arrive('notes.txt', { folders: ['Work'] });
-  const [entry] = await receivedFiles.shelf(null).list(['Work']);
+  const [entry] = await receivedFiles.target(null).list(['Work']);
   const file = await entry.open();
   expect([file.location, new TextDecoder().decode(await file.read(0, file.size))]).toEqual([
     location,

@@ -8,7 +8,7 @@ import type { FileSource } from '../files/types';
 export type Location = string;
 
 /** A place where finished files are put. */
-export interface Shelf {
+export interface SaveTarget {
   list: (folders: readonly string[]) => Promise<InboxEntry[]>;
   /** Takes the file at a private path. Null, with nothing changed, if the name is taken. */
   place: (path: string, destination: Destination) => Promise<Location | null>;
@@ -19,7 +19,7 @@ export interface ReceivedFiles {
   chooseFolder: (() => Promise<{ uri: string; name: string } | null>) | null;
   /** Whether a folder chosen earlier is still there, and still open to the app. */
   canUseFolder: (uri: string) => boolean;
-  shelf: (folderUri: string | null) => Shelf;
+  target: (folderUri: string | null) => SaveTarget;
   source: (location: Location, name: string) => Promise<FileSource>;
   /** Shows the file in the app that the system has for it. */
   view: (location: Location, name: string) => Promise<void>;

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { readWavHeader, wavHeader } from '@/core/sound/wav';
 import { files } from '@/device/files';
 import { sharing } from '@/device/sharing';
-import { notes } from '@/records/notes.records';
+import { notes } from '@/runtime/notes/notes.records';
 import { importTracks } from '@/runtime/music/library';
 import { audioApi, phoneAudio } from '@/testing/audio';
 import { fakeHardware } from '@/testing/hardware';

@@ -8,7 +8,7 @@ import { renderApp } from '@/testing/renderApp';
 import '@/ui/dates/PaperPicker';
 import { draftLines, products } from './billing/billing.records';
 import { deleteList, saveItem } from './reminders/changes';
-import { updateAlerts } from './reminders/alertKeeper';
+import { updateAlerts } from './reminders/alertSchedule';
 import { reminderItems, reminderLists } from './reminders/reminders.records';
 
 jest.mock('expo-print/build/ExponentPrint', () => ({

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { add, scale } from '@/core/signal/vector';
 import { beep } from '@/device/audio/tones';
-import { unitSystem } from '@/records/settings';
+import { unitSystem } from '@/runtime/settings';
 import { phoneAudio } from '@/testing/audio';
 import { answer, pass, press, shown } from '@/testing/driving';
 import { emitHardwareSensor, fakeHardware } from '@/testing/hardware';

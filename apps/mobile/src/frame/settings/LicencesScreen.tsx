@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { List } from '@/ui/List';
-import { Row } from '@/ui/Row';
-import { Screen } from '@/ui/Screen';
-import { Sheet } from '@/ui/Sheet';
-import { Hint } from '@/ui/states';
-import { Text } from '@/ui/Text';
+import { List } from '@/ui/layout/List';
+import { Row } from '@/ui/layout/Row';
+import { Screen } from '@/ui/layout/Screen';
+import { Sheet } from '@/ui/dialogs/Sheet';
+import { Hint } from '@/ui/display/states';
+import { Text } from '@/ui/display/Text';
 import licences from './licences.json';
 
 export default function LicencesScreen(): ReactElement {

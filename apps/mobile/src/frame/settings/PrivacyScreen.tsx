@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Section } from '@/ui/layout';
-import { Row } from '@/ui/Row';
-import { Screen } from '@/ui/Screen';
+import { Row } from '@/ui/layout/Row';
+import { Screen } from '@/ui/layout/Screen';
 
 const CRASH_REPORTS = process.env.EXPO_PUBLIC_SENTRY_DSN
   ? 'When the app fails, it reports the kind of error and where in its code it happened. No file name, text or picture of yours goes with it.'

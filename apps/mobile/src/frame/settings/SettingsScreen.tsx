@@ -6,18 +6,18 @@ import { systemDeviceName } from '@/device/deviceName';
 import { files } from '@/device/files';
 import { receivedFiles } from '@/device/received';
 import { usePreferenceValue } from '@/records/preferences';
-import { appearance, chosenDeviceName, speedTestServer, unitSystem } from '@/records/settings';
-import { receivingFolder } from '@/records/transfers.records';
+import { appearance, chosenDeviceName, speedTestServer, unitSystem } from '@/runtime/settings';
+import { receivingFolder } from '@/runtime/connection/transfers.records';
 import { chooseTestServer } from '@/runtime/chooseTestServer';
 import { chooseReceivingFolder } from '@/runtime/connection/receiving';
 import { openSettings } from '@/runtime/navigation';
 import { usePreference } from '@/runtime/usePreference';
-import { ChoiceRow } from '@/ui/ChoiceRow';
+import { ChoiceRow } from '@/ui/layout/ChoiceRow';
 import { askForText } from '@/ui/dialogs';
 import { Section } from '@/ui/layout';
 import { attempt } from '@/ui/notices';
-import { Row } from '@/ui/Row';
-import { Screen } from '@/ui/Screen';
+import { Row } from '@/ui/layout/Row';
+import { Screen } from '@/ui/layout/Screen';
 
 const LONGEST_NAME = 40;
 

@@ -1,6 +1,6 @@
 import type { Link } from '@toolkit/link';
 import { store } from '@/core/store';
-import { transferHistory, type PastTransfer } from '@/records/transfers.records';
+import { transferHistory, type PastTransfer } from './transfers.records';
 import { attempt } from '@/ui/notices';
 import { listedTransfersAtom } from './state';
 

@@ -1,7 +1,7 @@
 import { fileOf } from '@toolkit/link/testing/files';
 import { World } from '@toolkit/link/testing/world';
 import { files } from '@/device/files';
-import { privateShelf } from '@/device/received/privateShelf';
+import { privateTarget } from '@/device/received/privateTarget';
 import { createInbox } from './inbox';
 
 const MIB = 2 ** 20;
@@ -9,7 +9,7 @@ const MIB = 2 ** 20;
 test('a part that is deleted half-way fails at both ends, and never arrives with a hole', async () => {
   const world = new World({ bytesPerSecond: 5e6 });
   const { host, guest } = await world.pair({
-    inbox: createInbox('parts', () => privateShelf) as any,
+    inbox: createInbox('parts', () => privateTarget) as any,
   });
   guest.send(fileOf('film.mp4', 6 * MIB));
   await world.received(host, 2 * MIB);

@@ -1,9 +1,9 @@
 import type { Inbox } from '@toolkit/link';
 import { files } from '@/device/files';
-import type { Shelf } from '@/device/received/types';
+import type { SaveTarget } from '@/device/received/types';
 
-/** Parts grow in a private folder, under keys, and reach the shelf and their names only when whole. */
-export function createInbox(partsFolder: string, shelf: () => Shelf): Inbox {
+/** Parts grow in a private folder, under keys, and reach the save target and their names only when whole. */
+export function createInbox(partsFolder: string, target: () => SaveTarget): Inbox {
   const pathOf = (key: string): string => `${partsFolder}/${key}`;
   return {
     freeSpace: () => files.freeBytes(),
@@ -21,7 +21,7 @@ export function createInbox(partsFolder: string, shelf: () => Shelf): Inbox {
       await files.writeAt(pathOf(key), offset, bytes);
     },
     removePart: (key) => files.remove(pathOf(key)),
-    list: (folders) => shelf().list(folders),
-    finish: (key, destination) => shelf().place(pathOf(key), destination),
+    list: (folders) => target().list(folders),
+    finish: (key, destination) => target().place(pathOf(key), destination),
   };
 }

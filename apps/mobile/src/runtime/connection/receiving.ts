@@ -3,20 +3,20 @@ import { counted, formatBytes } from '@/core/numbers/format';
 import { isGalleryType, mimeTypeOf } from '@/device/files/names';
 import { haptic } from '@/device/haptics';
 import { receivedFiles } from '@/device/received';
-import type { Shelf } from '@/device/received/types';
-import { receivingFolder } from '@/records/transfers.records';
+import type { SaveTarget } from '@/device/received/types';
+import { receivingFolder } from './transfers.records';
 import { askToChoose, askToConfirm } from '@/ui/dialogs';
 import { obtainPermission } from '../permissions';
 import { askAboutEach } from './askAboutEach';
 
 const NAMES_SHOWN = 3;
-let current: { folderUri: string | null; shelf: Shelf } | undefined;
+let current: { folderUri: string | null; target: SaveTarget } | undefined;
 
-export function receivingShelf(): Shelf {
+export function receivingTarget(): SaveTarget {
   const folderUri = receivingFolder.get()?.uri ?? null;
   if (current?.folderUri !== folderUri)
-    current = { folderUri, shelf: receivedFiles.shelf(folderUri) };
-  return current.shelf;
+    current = { folderUri, target: receivedFiles.target(folderUri) };
+  return current.target;
 }
 
 export async function chooseReceivingFolder(): Promise<void> {

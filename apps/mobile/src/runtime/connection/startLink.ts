@@ -12,9 +12,9 @@ import { openTool } from '../navigation';
 import { sendToPhoneAtom } from '../share';
 import { keepHistory, keepTransferList } from './history';
 import { createInbox } from './inbox';
-import { MeetingDesk } from './meetings/desk';
+import { MeetingCoordinator } from './meetings/coordinator';
 import { askAboutInvites } from './meetings/prompts';
-import { askAboutOffers, receivingShelf } from './receiving';
+import { askAboutOffers, receivingTarget } from './receiving';
 import { sendFiles } from './sending';
 import { linkAtom } from './state';
 
@@ -49,7 +49,7 @@ function stayAliveWhileBusy({ transfers: { summary } }: Link): void {
 
 export const link = createLink({
   platform: linkPlatform,
-  inbox: createInbox('parts', receivingShelf),
+  inbox: createInbox('parts', receivingTarget),
   deviceName,
 });
 
@@ -61,5 +61,5 @@ for (const attach of [
   stayAliveWhileBusy,
 ])
   attach(link);
-askAboutInvites(new MeetingDesk(link, systemClock));
+askAboutInvites(new MeetingCoordinator(link, systemClock));
 store.set(linkAtom, link);

@@ -1,7 +1,7 @@
 import type { Link, Observable, Session } from '@toolkit/link';
 import { IDLE } from '@toolkit/link/session/role';
 import { atom, useAtomValue } from 'jotai';
-import { useObserved } from '@/ui/useObserved';
+import { useObserved } from '@/ui/hooks/useObserved';
 
 /** Null until the user first hosts or joins, so that Home loads none of the link. */
 export const linkAtom = atom<Link | null>(null);

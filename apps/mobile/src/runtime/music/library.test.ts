@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { encodePcm, wavHeader } from '@/core/sound/wav';
 import { files } from '@/device/files';
-import { tracks } from '@/records/tracks.records';
+import { tracks } from './tracks.records';
 import { memorySource } from '@/testing/memory/files';
 import { silentMp3 } from '@/testing/mp3';
 import { dataPath, describeWithData } from '@/testing/sharedData';

@@ -3,7 +3,7 @@ import { isDiskFull } from '@/core/errors';
 import { files } from '@/device/files';
 import type { FileSource } from '@/device/files/types';
 import { newId } from '@/device/ids';
-import { tracks, type Track } from '@/records/tracks.records';
+import { tracks, type Track } from './tracks.records';
 
 export interface ImportResult {
   added: Track[];

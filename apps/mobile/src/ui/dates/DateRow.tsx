@@ -1,7 +1,7 @@
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { formatDay, formatTimeOfDay } from '@/core/dates';
-import { Row } from '../Row';
+import { Row } from '../layout/Row';
 import type { PickerProps } from './PaperPicker';
 
 interface Props {

@@ -7,7 +7,7 @@ import {
   TimePickerModal,
 } from 'react-native-paper-dates';
 import { calendarHabits } from '@/device/locale';
-import { palettes } from '../palette';
+import { palettes } from '../theme/palette';
 import { SchemeContext } from '../theme';
 
 // The locale sets the names of months and the order of a typed date; the app's words are English.

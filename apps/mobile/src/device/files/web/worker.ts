@@ -1,5 +1,5 @@
 import { releaseAll } from './handles';
-import { Lanes } from './lanes';
+import { PathQueue } from './pathQueue';
 import { operations, type Operations, type Reply, type Request } from './operations';
 
 /** Another tab cannot use a file that is open here, so handles last only through a run of requests. */
@@ -12,7 +12,7 @@ const PATH_COUNTS: Partial<Record<keyof Operations, number>> = {
   move: 2,
 };
 
-const lanes = new Lanes();
+const queue = new PathQueue();
 let release: ReturnType<typeof setTimeout> | undefined;
 
 function releaseSoon(): void {
@@ -40,5 +40,5 @@ async function answer({ id, name, args }: Request): Promise<void> {
 self.onmessage = ({ data: request }: MessageEvent<Request>) => {
   const count = PATH_COUNTS[request.name];
   const paths = count ? request.args.slice(0, count).map(String) : undefined;
-  void lanes.run(paths, () => answer(request));
+  void queue.run(paths, () => answer(request));
 };

@@ -1,11 +1,11 @@
 import { messageOf, UserError } from '@/core/errors';
-import type { Job, Jobs, JobTools, News } from '../types';
+import type { Job, Jobs, JobTools, JobEvent } from '../types';
 
 export async function perform(
   jobs: Jobs,
   { name, input }: Job,
   asset: JobTools['asset'],
-  tell: (news: News) => void,
+  tell: (jobEvent: JobEvent) => void,
 ): Promise<void> {
   const progress = (fraction: number): void => tell({ kind: 'progress', fraction });
   try {

@@ -21,6 +21,6 @@ export function serveJobs(jobs: Jobs): void {
       jobs,
       job,
       (name) => download(assets[name]),
-      (news) => self.postMessage(news),
+      (jobEvent) => self.postMessage(jobEvent),
     );
 }

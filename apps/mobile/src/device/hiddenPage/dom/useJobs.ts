@@ -2,14 +2,16 @@ import * as base64 from 'base64-js';
 import { useEffect, useEffectEvent } from 'react';
 import type { Bytes } from '../../files/types';
 import { pack, unpack } from '../packing';
-import { NEWS_MESSAGE, type Job, type Jobs, type News, type PageProps } from '../types';
+import { JOB_EVENT_MESSAGE, type Job, type Jobs, type JobEvent, type PageProps } from '../types';
 import { perform } from './perform';
 
 declare const ReactNativeWebView: { postMessage: (text: string) => void };
 
 /** Posted directly: a native action is sent only once a busy job lets go, too late for progress. */
-function tell(news: News): void {
-  ReactNativeWebView.postMessage(JSON.stringify({ type: NEWS_MESSAGE, data: pack(news, base64) }));
+function tell(jobEvent: JobEvent): void {
+  ReactNativeWebView.postMessage(
+    JSON.stringify({ type: JOB_EVENT_MESSAGE, data: pack(jobEvent, base64) }),
+  );
 }
 
 /** The whole body of a hidden DOM component. */

@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { jobQueue } from '../queue';
-import type { Assets, Jobs, News, RunJob } from '../types';
+import type { Assets, Jobs, JobEvent, RunJob } from '../types';
 import type { WorkerOrder } from './serveJobs';
 
 const NOT_LOADED = 'A part of the app could not be loaded. Reload the page.';
@@ -17,11 +17,11 @@ export function workerPage<J extends Jobs>(create: () => Worker, bundled: Assets
     );
     const feed = (): void =>
       void take().then((job) => worker.postMessage({ job, assets } satisfies WorkerOrder));
-    const hear = (news: News): void => {
-      tell(news);
-      if (news.kind !== 'progress') feed();
+    const hear = (jobEvent: JobEvent): void => {
+      tell(jobEvent);
+      if (jobEvent.kind !== 'progress') feed();
     };
-    worker.onmessage = ({ data }: MessageEvent<News>) => hear(data);
+    worker.onmessage = ({ data }: MessageEvent<JobEvent>) => hear(data);
     worker.onerror = () => hear({ kind: 'failed', message: NOT_LOADED, forUser: false });
     // The queue is still noting this page as started.
     queueMicrotask(feed);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/ui/Button';
-import type { IconName } from '@/ui/Icon';
+import { Button } from '@/ui/controls/Button';
+import type { IconName } from '@/ui/display/Icon';
 import type { Run } from './useRun';
 
 interface Props {

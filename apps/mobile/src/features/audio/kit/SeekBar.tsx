@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatClock } from '@/core/numbers/format';
 import { Across } from '@/ui/layout';
 import { attempt } from '@/ui/notices';
-import { Slider } from '@/ui/Slider';
-import { Text } from '@/ui/Text';
+import { Slider } from '@/ui/controls/Slider';
+import { Text } from '@/ui/display/Text';
 
 interface Props {
   /** Seconds. */

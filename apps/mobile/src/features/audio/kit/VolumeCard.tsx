@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/ui/layout';
-import { Slider } from '@/ui/Slider';
+import { Slider } from '@/ui/controls/Slider';
 
 interface Props {
   percent: number;

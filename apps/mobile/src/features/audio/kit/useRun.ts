@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { notify, notifyError } from '@/ui/notices';
-import { useActive, useAwake } from '@/ui/useActive';
+import { useActive, useAwake } from '@/ui/hooks/useActive';
 
 export interface Run<T> {
   on: boolean;

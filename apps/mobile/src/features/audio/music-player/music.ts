@@ -1,17 +1,17 @@
 import { store } from '@/core/store';
 import { openLockScreen } from '@/device/audio/lockScreen';
 import type { LockScreen } from '@/device/audio/lockScreen/types';
-import { tracks, type Track } from '@/records/tracks.records';
+import { tracks, type Track } from '@/runtime/music/tracks.records';
 import { beginActivity } from '@/runtime/activities';
 import { trackFile } from '@/runtime/music/library';
 import { attempt, notifyError } from '@/ui/notices';
-import { Listening } from '../kit/Listening';
+import { ListPlayer } from '../kit/ListPlayer';
 
 /** Later than this into a track, Previous goes back to its start. */
 const RESTART_SECONDS = 3;
 
 /** It outlives the screen. */
-export const music: Listening<Track> = new Listening<Track>(trackFile, () => attempt(playOn));
+export const music: ListPlayer<Track> = new ListPlayer<Track>(trackFile, () => attempt(playOn));
 
 function library(): { list: readonly Track[]; index: number } {
   const list = tracks.view().records;

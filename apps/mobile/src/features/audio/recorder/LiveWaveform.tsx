@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { formatClock } from '@/core/numbers/format';
 import { Card } from '@/ui/layout';
-import { Reading } from '@/ui/Reading';
+import { Reading } from '@/ui/display/Reading';
 import { useColors } from '@/ui/theme';
 import { liveAtom, WAVEFORM_BARS } from './recorder';
 

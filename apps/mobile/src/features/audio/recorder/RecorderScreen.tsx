@@ -4,26 +4,26 @@ import { formatBytes } from '@/core/numbers/format';
 import { bytesPerSecond } from '@/core/sound/wav';
 import { definePreference } from '@/records/preferences';
 import { useRecords } from '@/records/useRecords';
-import { KeptMediaRow } from '@/runtime/KeptMediaRow';
+import { KeptMediaRow } from '@/widgets/KeptMediaRow';
 import { mediaFile } from '@/runtime/mediaFile';
-import { ToolScreen } from '@/runtime/ToolScreen';
+import { ToolScreen } from '@/widgets/ToolScreen';
 import { usePreference } from '@/runtime/usePreference';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/controls/Button';
 import { Across, Card, SectionTitle } from '@/ui/layout';
-import { List } from '@/ui/List';
-import { Segments } from '@/ui/Segments';
-import { EmptyState, Hint } from '@/ui/states';
-import { useActive, useAwake } from '@/ui/useActive';
-import { Listening } from '../kit/Listening';
+import { List } from '@/ui/layout/List';
+import { Segments } from '@/ui/controls/Segments';
+import { EmptyState, Hint } from '@/ui/display/states';
+import { useActive, useAwake } from '@/ui/hooks/useActive';
+import { ListPlayer } from '../kit/ListPlayer';
 import { SeekBar } from '../kit/SeekBar';
 import { LiveWaveform } from './LiveWaveform';
-import { pauseRecording, record, stopRecording, takeAtom } from './recorder';
+import { pauseRecording, record, stopRecording, writerAtom } from './recorder';
 import { ModeSchema, soundRecordings, type Recording } from './recordings.records';
-import { MODES } from './take';
+import { MODES } from './recordingWriter';
 
 const chosenMode = definePreference('recorder.mode', ModeSchema, 'standard');
 const MODE_OPTIONS = ModeSchema.options.map((value) => ({ value, label: MODES[value].label }));
-const playback: Listening<Recording> = new Listening<Recording>(mediaFile, () => playback.stop());
+const playback: ListPlayer<Recording> = new ListPlayer<Recording>(mediaFile, () => playback.stop());
 
 function describe(mode: Recording['mode']): string {
   const format = MODES[mode];
@@ -33,7 +33,7 @@ function describe(mode: Recording['mode']): string {
 
 export default function RecorderScreen(): ReactElement {
   const saved = useRecords(soundRecordings);
-  const current = useAtomValue(takeAtom);
+  const current = useAtomValue(writerAtom);
   const { item: heard, playing } = useAtomValue(playback.stateAtom);
   const [mode, setMode] = usePreference(chosenMode);
   const active = useActive();
@@ -78,17 +78,17 @@ export default function RecorderScreen(): ReactElement {
     >
       <List
         {...saved}
-        records={saved.records.filter(({ id }) => id !== current?.take.id)}
+        records={saved.records.filter(({ id }) => id !== current?.writer.id)}
         header={
           <>
             <Segments
               label="Mode"
               options={
                 current
-                  ? MODE_OPTIONS.filter(({ value }) => value === current.take.mode)
+                  ? MODE_OPTIONS.filter(({ value }) => value === current.writer.mode)
                   : MODE_OPTIONS
               }
-              value={current?.take.mode ?? mode}
+              value={current?.writer.mode ?? mode}
               onChange={setMode}
             />
             <LiveWaveform />
@@ -97,7 +97,7 @@ export default function RecorderScreen(): ReactElement {
                 {current.why ?? 'Paused.'} What was recorded is saved.
               </Hint>
             ) : (
-              <Hint>{describe(current?.take.mode ?? mode)}</Hint>
+              <Hint>{describe(current?.writer.mode ?? mode)}</Hint>
             )}
             <SectionTitle>Recordings</SectionTitle>
           </>

@@ -8,12 +8,14 @@ import { beginActivity } from '@/runtime/activities';
 import { ensurePermission } from '@/runtime/permissions';
 import { attempt, notify, notifyError } from '@/ui/notices';
 import type { Recording } from './recordings.records';
-import { Take } from './take';
+import { RecordingWriter } from './recordingWriter';
 
 export const WAVEFORM_BARS = 80;
 
 /** The recording in progress. It outlives the screen. */
-export const takeAtom = atom<{ take: Take; paused: boolean; why?: string } | null>(null);
+export const writerAtom = atom<{ writer: RecordingWriter; paused: boolean; why?: string } | null>(
+  null,
+);
 /** The peak of each of its latest blocks, 0 to 1, and its length. */
 export const liveAtom = atom({ peaks: [] as number[], seconds: 0 });
 
@@ -23,8 +25,8 @@ let endActivity: (() => void) | undefined;
 /** Opening and closing the microphone take time, and a second tap must wait for the first. */
 const inTurn = oneAtATime();
 
-function show(state: { take: Take; paused: boolean; why?: string } | null): void {
-  store.set(takeAtom, state);
+function show(state: { writer: RecordingWriter; paused: boolean; why?: string } | null): void {
+  store.set(writerAtom, state);
   endActivity?.();
   const label = state?.paused ? 'Recording paused' : 'Recording sound';
   endActivity = state
@@ -40,56 +42,56 @@ function peakOf(samples: Float32Array): number {
   return peak;
 }
 
-async function listen(take: Take): Promise<void> {
+async function listen(writer: RecordingWriter): Promise<void> {
   let failed = false;
   microphone = await openMicrophone({
     purpose: 'record',
-    sampleRate: take.format.sampleRate,
+    sampleRate: writer.format.sampleRate,
     onSamples(samples) {
-      take.add(samples).catch(() => {
+      writer.add(samples).catch(() => {
         // Stopping meets the same failure, and shows it.
         if (!failed) stopRecording().catch(notifyError);
         failed = true;
       });
       store.set(liveAtom, ({ peaks }) => ({
         peaks: [...peaks.slice(1 - WAVEFORM_BARS), peakOf(samples)],
-        seconds: take.seconds,
+        seconds: writer.seconds,
       }));
     },
     onLost: (loss) => attempt(() => pauseRecording(LOSS_MESSAGES[loss])),
   });
-  show({ take, paused: false });
+  show({ writer, paused: false });
 }
 
 /** Starts a recording, or goes on with the paused one. */
 export function record(mode: Recording['mode']): Promise<void> {
   return inTurn(async () => {
-    const current = store.get(takeAtom);
+    const current = store.get(writerAtom);
     if (current?.paused === false || !(await ensurePermission('microphone'))) return;
-    await listen(current?.take ?? new Take(mode));
+    await listen(current?.writer ?? new RecordingWriter(mode));
   });
 }
 
 /** Lets go of the microphone, and stores all that was heard. */
 export function pauseRecording(why?: string): Promise<void> {
   return inTurn(async () => {
-    const take = store.get(takeAtom)?.take;
-    if (!take) return;
+    const writer = store.get(writerAtom)?.writer;
+    if (!writer) return;
     await microphone?.close();
-    show({ take, paused: true, why });
-    await take.flush();
+    show({ writer, paused: true, why });
+    await writer.flush();
   });
 }
 
 export function stopRecording(): Promise<void> {
   return inTurn(async () => {
-    const take = store.get(takeAtom)?.take;
-    if (!take) return;
+    const writer = store.get(writerAtom)?.writer;
+    if (!writer) return;
     await microphone?.close();
-    await take.flush().finally(() => {
+    await writer.flush().finally(() => {
       show(null);
       store.set(liveAtom, { peaks: [], seconds: 0 });
     });
-    notify(take.seconds > 0 ? 'Recording saved' : 'Nothing was recorded');
+    notify(writer.seconds > 0 ? 'Recording saved' : 'Nothing was recorded');
   });
 }

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import * as v from 'valibot';
 import { dictation } from '@/device/dictation';
-import { saveAsNote } from '@/records/notes.records';
+import { saveAsNote } from '@/runtime/notes/notes.records';
 import { definePreference } from '@/records/preferences';
 import { openTool } from '@/runtime/navigation';
 import { ensurePermission } from '@/runtime/permissions';
-import { ToolScreen } from '@/runtime/ToolScreen';
+import { ToolScreen } from '@/widgets/ToolScreen';
 import { usePreference } from '@/runtime/usePreference';
-import { Button } from '@/ui/Button';
-import { IconButton } from '@/ui/IconButton';
+import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
 import { notify, offerUndo } from '@/ui/notices';
-import { EmptyState, Hint } from '@/ui/states';
-import { TextField } from '@/ui/TextField';
+import { EmptyState, Hint } from '@/ui/display/states';
+import { TextField } from '@/ui/fields/TextField';
 import { RunButton } from '../kit/RunButton';
 import { useRun } from '../kit/useRun';
 

@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { LOSS_MESSAGES } from '@/device/audio/session';
 import { startTone, WAVE_SHAPES, type ToneSettings } from '@/device/audio/tones';
-import { ToolScreen } from '@/runtime/ToolScreen';
+import { ToolScreen } from '@/widgets/ToolScreen';
 import { Across, Card } from '@/ui/layout';
-import { NumberField, useNumberInput } from '@/ui/NumberField';
-import { Reading } from '@/ui/Reading';
-import { Segments } from '@/ui/Segments';
-import { Slider } from '@/ui/Slider';
+import { NumberField, useNumberInput } from '@/ui/fields/NumberField';
+import { Reading } from '@/ui/display/Reading';
+import { Segments } from '@/ui/controls/Segments';
+import { Slider } from '@/ui/controls/Slider';
 import { RunButton } from '../kit/RunButton';
 import { useRun } from '../kit/useRun';
 import { VolumeCard } from '../kit/VolumeCard';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import type { Facing } from '@/device/camera/types';
-import { ToolScreen } from '@/runtime/ToolScreen';
-import { CameraView } from '@/ui/CameraView';
-import { Icon } from '@/ui/Icon';
-import { palettes } from '@/ui/palette';
-import { useCamera } from '@/ui/useCamera';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { CameraView } from '@/ui/camera/CameraView';
+import { Icon } from '@/ui/display/Icon';
+import { palettes } from '@/ui/theme/palette';
+import { useCamera } from '@/ui/camera/useCamera';
 import { ActiveIndicator, ShutterBar, SwitchCameraButton } from '../kit/controls';
 import { useShutter } from '../kit/useShutter';
 

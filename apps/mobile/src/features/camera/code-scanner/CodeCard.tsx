@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { UserError } from '@/core/errors';
 import type { Code } from '@/device/codes/types';
-import { Button } from '@/ui/Button';
-import { copyText } from '@/ui/copyText';
+import { Button } from '@/ui/controls/Button';
+import { copyText } from '@/ui/notices/copyText';
 import { Across, Card } from '@/ui/layout';
-import { Text } from '@/ui/Text';
+import { Text } from '@/ui/display/Text';
 import { linkIn } from './link';
 
 async function openLink(link: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import type { CodeItem } from '@/records/codes.records';
-import { CodeHistory } from '@/runtime/CodeHistory';
-import { Sheet } from '@/ui/Sheet';
+import type { CodeItem } from '@/runtime/codes/codes.records';
+import { CodeHistory } from '@/widgets/CodeHistory';
+import { Sheet } from '@/ui/dialogs/Sheet';
 import { CodeCard } from './CodeCard';
 
 export default function HistoryScreen(): ReactElement {

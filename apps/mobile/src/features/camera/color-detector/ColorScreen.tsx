@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { meanColor } from '@/core/images/pixels';
-import { ToolScreen } from '@/runtime/ToolScreen';
-import { Button } from '@/ui/Button';
-import { CameraView } from '@/ui/CameraView';
-import { copyText } from '@/ui/copyText';
-import { IconButton } from '@/ui/IconButton';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { Button } from '@/ui/controls/Button';
+import { CameraView } from '@/ui/camera/CameraView';
+import { copyText } from '@/ui/notices/copyText';
+import { IconButton } from '@/ui/controls/IconButton';
 import { Section } from '@/ui/layout';
-import { Row } from '@/ui/Row';
-import { useCamera, useCameraLoop } from '@/ui/useCamera';
+import { Row } from '@/ui/layout/Row';
+import { useCamera, useCameraLoop } from '@/ui/camera/useCamera';
 import { Crosshair } from '../kit/controls';
 import { colorValues, type ColorValues } from './colorValues';
 

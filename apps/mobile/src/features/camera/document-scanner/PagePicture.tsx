@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import { files } from '@/device/files';
 import type { FileSource } from '@/device/files/types';
-import { Icon } from '@/ui/Icon';
+import { Icon } from '@/ui/display/Icon';
 import { pagePath, type ScanPage } from './scans.records';
 
 /** The small picture of a page is enough up to this many points across. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/controls/Button';
 import { askToConfirm } from '@/ui/dialogs';
 import { Across } from '@/ui/layout';
-import { Sheet } from '@/ui/Sheet';
+import { Sheet } from '@/ui/dialogs/Sheet';
 import { deletePage, movePage } from './editScan';
 import { PagePicture } from './PagePicture';
 import type { Scan } from './scans.records';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { holdBrightness } from '@/device/brightness';
-import { ToolScreen } from '@/runtime/ToolScreen';
-import { CameraView } from '@/ui/CameraView';
-import { useCamera } from '@/ui/useCamera';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { CameraView } from '@/ui/camera/CameraView';
+import { useCamera } from '@/ui/camera/useCamera';
 import { ShutterBar } from '../kit/controls';
 import { useShutter } from '../kit/useShutter';
 import { exposureSettled } from './settle';

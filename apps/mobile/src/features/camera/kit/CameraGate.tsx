@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useCapabilities } from '@/runtime/capabilities';
-import { PermissionGate } from '@/runtime/PermissionGate';
-import { EmptyState, Loading } from '@/ui/states';
+import { PermissionGate } from '@/widgets/PermissionGate';
+import { EmptyState, Loading } from '@/ui/display/states';
 
 /** For the live part of a tool that also works from images, and so opens with no camera. */
 export function CameraGate({ children }: { children: ReactNode }): ReactNode {

@@ -3,7 +3,7 @@ import * as Brightness from 'expo-brightness';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { sharing } from '@/device/sharing';
-import { codeItems } from '@/records/codes.records';
+import { codeItems } from '@/runtime/codes/codes.records';
 import { nativeCamera } from '@/testing/camera';
 import { renderApp } from '@/testing/renderApp';
 
@@ -80,7 +80,7 @@ test('the scanner sends frames to a hidden page, which goes when the work does',
   const answer = async (result) => {
     const job = JSON.parse(await take());
     const data = JSON.stringify({
-      type: 'job-news',
+      type: 'job-event',
       data: JSON.stringify({ kind: 'done', result }),
     });
     await act(async () => dom.onMessage({ nativeEvent: { data } }));

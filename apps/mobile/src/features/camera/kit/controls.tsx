@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Camera, Facing } from '@/device/camera/types';
-import { IconButton } from '@/ui/IconButton';
+import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
-import { Text } from '@/ui/Text';
+import { Text } from '@/ui/display/Text';
 import { useColors } from '@/ui/theme';
 
 interface ShutterBarProps {

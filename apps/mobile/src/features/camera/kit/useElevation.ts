@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { VectorLowPass } from '@/core/signal/lowPass';
 import { sensors } from '@/device/sensors';
 import { notifyError } from '@/ui/notices';
-import { useActive } from '@/ui/useActive';
+import { useActive } from '@/ui/hooks/useActive';
 import { elevationOf } from './sighting';
 
 /** Low enough to take out tremor, and the jolt of the tap that marks a point. */

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { images } from '@/device/images';
-import { ToolScreen } from '@/runtime/ToolScreen';
-import { Button } from '@/ui/Button';
-import { CameraView } from '@/ui/CameraView';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { Button } from '@/ui/controls/Button';
+import { CameraView } from '@/ui/camera/CameraView';
 import { Across } from '@/ui/layout';
-import { Slider } from '@/ui/Slider';
+import { Slider } from '@/ui/controls/Slider';
 import { radius } from '@/ui/theme';
-import { TorchButton } from '@/ui/TorchButton';
-import { useAwake } from '@/ui/useActive';
-import { useCamera } from '@/ui/useCamera';
+import { TorchButton } from '@/ui/camera/TorchButton';
+import { useAwake } from '@/ui/hooks/useActive';
+import { useCamera } from '@/ui/camera/useCamera';
 
 const MOST_ZOOM = 10;
 const STILL = { side: 1920, quality: 0.92 };

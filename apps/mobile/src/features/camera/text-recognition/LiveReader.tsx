@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { CameraView } from '@/ui/CameraView';
-import { ProgressBar } from '@/ui/ProgressBar';
-import { TorchButton } from '@/ui/TorchButton';
-import { useAwake } from '@/ui/useActive';
-import { useCamera, useCameraLoop } from '@/ui/useCamera';
+import { CameraView } from '@/ui/camera/CameraView';
+import { ProgressBar } from '@/ui/display/ProgressBar';
+import { TorchButton } from '@/ui/camera/TorchButton';
+import { useAwake } from '@/ui/hooks/useActive';
+import { useCamera, useCameraLoop } from '@/ui/camera/useCamera';
 import { runJob } from './page';
 
 const FRAME = { side: 1600, quality: 0.9 };

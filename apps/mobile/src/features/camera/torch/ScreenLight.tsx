@@ -2,9 +2,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { holdBrightness } from '@/device/brightness';
-import { palettes } from '@/ui/palette';
-import { Text } from '@/ui/Text';
-import { useActive, useAwake } from '@/ui/useActive';
+import { palettes } from '@/ui/theme/palette';
+import { Text } from '@/ui/display/Text';
+import { useActive, useAwake } from '@/ui/hooks/useActive';
 
 /** The whole screen white at full brightness, which is given back on closing or leaving the app. */
 export function ScreenLight({ onClose }: { onClose: () => void }): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/controls/Button';
 import { cameraEngine, CameraMeeting } from '../kit/live/camera/CameraMeeting';
 import { defineLiveMode } from '../kit/live/liveMode';
 import { isUnderWay, Lobby } from '../kit/live/Lobby';

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { counted, formatBytes } from '@/core/numbers/format';
 import { acceptOffer, offerTitle } from '@/runtime/connection/receiving';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/controls/Button';
 import { Across, Card, SectionTitle } from '@/ui/layout';
-import { Reading } from '@/ui/Reading';
-import { Text } from '@/ui/Text';
-import { useObserved } from '@/ui/useObserved';
+import { Reading } from '@/ui/display/Reading';
+import { Text } from '@/ui/display/Text';
+import { useObserved } from '@/ui/hooks/useObserved';
 import { paceOf } from './pace';
 
 export function WaitingOffers({ link }: { link: Link }): ReactElement[] {

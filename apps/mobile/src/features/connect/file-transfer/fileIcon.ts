@@ -1,5 +1,5 @@
 import { mimeTypeOf } from '@/device/files/names';
-import type { IconName } from '@/ui/Icon';
+import type { IconName } from '@/ui/display/Icon';
 
 const ICONS: [RegExp, IconName][] = [
   [/^image\//, 'image-outline'],

@@ -2,7 +2,7 @@ import { lastPart } from '@/device/files/names';
 import { receivedFiles } from '@/device/received';
 import { sharing } from '@/device/sharing';
 import { shareFile } from '@/runtime/share';
-import { copyText } from '@/ui/copyText';
+import { copyText } from '@/ui/notices/copyText';
 import { showMenu, type MenuItem } from '@/ui/dialogs';
 
 interface Verified {

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { screen } from '@testing-library/react-native';
-import { speedTestServer } from '@/records/settings';
+import { speedTestServer } from '@/runtime/settings';
 import { answer, pass, press, shown } from '@/testing/driving';
 import { renderApp } from '@/testing/renderApp';
 import { speedTestResults } from './speedTest.records';

@@ -4,7 +4,7 @@ import { isOffline } from '@/device/connectivity';
 import { newId } from '@/device/ids';
 import { report } from '@/device/report';
 import { attempt } from '@/ui/notices';
-import { useActive, useAwake } from '@/ui/useActive';
+import { useActive, useAwake } from '@/ui/hooks/useActive';
 import { speedClient } from './client';
 import { measureSpeed, type SpeedProgress, type Speeds } from './measureSpeed';
 import { speedTestResults } from './speedTest.records';

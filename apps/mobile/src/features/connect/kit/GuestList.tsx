@@ -1,10 +1,10 @@
 import type { PeerStatus } from '@toolkit/link';
 import type { ReactElement } from 'react';
 import { useLink } from '@/runtime/connection/state';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/controls/Button';
 import { askToConfirm } from '@/ui/dialogs';
 import { Section } from '@/ui/layout';
-import { Row } from '@/ui/Row';
+import { Row } from '@/ui/layout/Row';
 import { PEER_STATES } from './sessionWords';
 
 export function GuestList({ guests }: { guests: readonly PeerStatus[] }): ReactElement {

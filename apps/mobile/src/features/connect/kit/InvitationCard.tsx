@@ -3,11 +3,11 @@ import { invitationLink } from '@toolkit/link/invitation';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLink, useSession } from '@/runtime/connection/state';
-import { Button } from '@/ui/Button';
-import { CodeImage } from '@/ui/CodeImage';
+import { Button } from '@/ui/controls/Button';
+import { CodeImage } from '@/ui/display/CodeImage';
 import { Card } from '@/ui/layout';
-import { EmptyState, Hint } from '@/ui/states';
-import { Text } from '@/ui/Text';
+import { EmptyState, Hint } from '@/ui/display/states';
+import { Text } from '@/ui/display/Text';
 
 const QR_SIZE = 208;
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useLink, useSession } from '@/runtime/connection/state';
 import { openConnect, openJoin } from '@/runtime/navigation';
-import { useTool } from '@/runtime/ToolScreen';
-import { Button } from '@/ui/Button';
+import { useTool } from '@/widgets/ToolScreen';
+import { Button } from '@/ui/controls/Button';
 import { Across } from '@/ui/layout';
-import { EmptyState } from '@/ui/states';
+import { EmptyState } from '@/ui/display/states';
 import { InvitationCard } from './InvitationCard';
 import { SessionRow } from './SessionRow';
 import { startHosting } from './startHosting';

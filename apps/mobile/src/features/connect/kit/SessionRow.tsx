@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSession } from '@/runtime/connection/state';
 import { Section } from '@/ui/layout';
-import { Row } from '@/ui/Row';
+import { Row } from '@/ui/layout/Row';
 import { sessionWords } from './sessionWords';
 
 const LOOKS = {

@@ -6,7 +6,7 @@ import { fileOf, MemoryInbox } from '@toolkit/link/testing/files';
 import { SimulatedWifi } from '@toolkit/link/testing/simulatedWifi';
 import { NativeModules, Platform } from 'react-native';
 import { store } from '@/core/store';
-import { MeetingDesk } from '@/runtime/connection/meetings/desk';
+import { MeetingCoordinator } from '@/runtime/connection/meetings/coordinator';
 import { linkAtom } from '@/runtime/connection/state';
 import { renderApp } from '@/testing/renderApp';
 
@@ -53,7 +53,7 @@ test('a phone hosts, receives a file, watches a camera and takes a call', async 
     inbox: new MemoryInbox(),
     deviceName: () => 'Ann',
   });
-  const desk = new MeetingDesk(other, systemClock);
+  const coordinator = new MeetingCoordinator(other, systemClock);
   const joining = other.join(store.get(linkAtom).session.get().invitation);
   await shows('Connected to Ann');
   await until(() => other.session.get().peers.length > 0);
@@ -66,7 +66,7 @@ test('a phone hosts, receives a file, watches a camera and takes a call', async 
   await shows('1 file verified');
   expect(NativeModules.RNBackgroundActions.start).toHaveBeenCalled();
 
-  const camera = desk.open({ mode: 'cctv', part: 'camera' }, [hostId], (meeting) => meeting);
+  const camera = coordinator.open({ mode: 'cctv', part: 'camera' }, [hostId], (meeting) => meeting);
   const shown = jest.fn();
   camera.on('frame-ack', shown);
   await press('Accept');
@@ -82,7 +82,11 @@ test('a phone hosts, receives a file, watches a camera and takes a call', async 
   });
   expect(shown).toHaveBeenCalled();
 
-  const call = desk.open({ mode: 'wifi-call', part: 'member' }, [hostId], (meeting) => meeting);
+  const call = coordinator.open(
+    { mode: 'wifi-call', part: 'member' },
+    [hostId],
+    (meeting) => meeting,
+  );
   await press('Accept');
   await press('Speaker');
   await press('Hang up');

@@ -1,13 +1,13 @@
 import { systemClock } from '@toolkit/link/clock';
 import type { ReactElement } from 'react';
-import { ToolScreen } from '@/runtime/ToolScreen';
-import { Button } from '@/ui/Button';
-import { IconButton } from '@/ui/IconButton';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
 import { Across, Section } from '@/ui/layout';
-import { Row } from '@/ui/Row';
-import { Hint } from '@/ui/states';
-import { useObserved } from '@/ui/useObserved';
-import { GatherButton, InviteTheRest } from '../kit/live/gathering';
+import { Row } from '@/ui/layout/Row';
+import { Hint } from '@/ui/display/states';
+import { useObserved } from '@/ui/hooks/useObserved';
+import { StartGroupButton, InviteTheRest } from '../kit/live/groupButtons';
 import { InUse, useAway } from '../kit/live/InUse';
 import { defineLiveMode, type Live } from '../kit/live/liveMode';
 import { isUnderWay, Lobby, memberNames } from '../kit/live/Lobby';
@@ -135,7 +135,7 @@ export default function MusicGroupScreen(): ReactElement {
       title="Play music together"
       message="The host chooses a track, and every phone that accepts plays it in step."
     >
-      <GatherButton onPress={() => start('member')} />
+      <StartGroupButton onPress={() => start('member')} />
     </Lobby>
   );
 }

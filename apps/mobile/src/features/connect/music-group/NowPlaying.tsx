@@ -1,14 +1,14 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { formatClock } from '@/core/numbers/format';
 import { usePreference } from '@/runtime/usePreference';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/controls/Button';
 import { Card } from '@/ui/layout';
-import { ProgressBar } from '@/ui/ProgressBar';
-import { Slider } from '@/ui/Slider';
-import { EmptyState, Hint } from '@/ui/states';
-import { Text } from '@/ui/Text';
-import { useActive } from '@/ui/useActive';
-import { useObserved } from '@/ui/useObserved';
+import { ProgressBar } from '@/ui/display/ProgressBar';
+import { Slider } from '@/ui/controls/Slider';
+import { EmptyState, Hint } from '@/ui/display/states';
+import { Text } from '@/ui/display/Text';
+import { useActive } from '@/ui/hooks/useActive';
+import { useObserved } from '@/ui/hooks/useObserved';
 import { DELAY_RANGE, groupVolume, speakerDelayMs, type GroupPlayer } from './groupPlayer';
 
 function Position({

@@ -1,7 +1,7 @@
 import { files } from '@/device/files';
 import type { FileSource } from '@/device/files/types';
 import { pick } from '@/device/pickers';
-import { tracks } from '@/records/tracks.records';
+import { tracks } from '@/runtime/music/tracks.records';
 import { askToChoose } from '@/ui/dialogs';
 
 /** From Music player's library, or any sound file. */

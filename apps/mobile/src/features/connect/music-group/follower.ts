@@ -36,7 +36,7 @@ const CUE_MS = 300;
 /** A player's position is unsteady just after it starts. */
 const SETTLE_MS = 250;
 
-/** Keeps a streaming player on a timeline: by seeking for a start, and by spells at another rate. */
+/** Keeps a streaming player on a timeline: by seeking for a start, and by intervals at another rate. */
 export class Follower {
   private cancel = (): void => undefined;
   private turn = 0;
@@ -113,12 +113,12 @@ export class Follower {
     else this.makeUp(aheadMs, timeline);
   }
 
-  /** Both changes of rate take hold equally late, so the spell between them is of the right length. */
+  /** Both changes of rate take hold equally late, so the interval between them is of the right length. */
   private makeUp(aheadMs: number, timeline: Timeline): void {
-    const spellMs = Math.max(SHORTEST_CORRECTION_MS, Math.abs(aheadMs) / MOST_RATE_CHANGE);
-    this.player.setRate(1 - aheadMs / spellMs);
+    const intervalMs = Math.max(SHORTEST_CORRECTION_MS, Math.abs(aheadMs) / MOST_RATE_CHANGE);
+    this.player.setRate(1 - aheadMs / intervalMs);
     this.lead.subtract(aheadMs);
-    this.later(spellMs, () => {
+    this.later(intervalMs, () => {
       this.player.setRate(1);
       this.later(RATE_LAG_MS, () => this.look(timeline));
     });

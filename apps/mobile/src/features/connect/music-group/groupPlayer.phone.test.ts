@@ -1,5 +1,5 @@
 import { audioApi, phoneAudio } from '@/testing/audio';
-import { gather } from '@/testing/meetings';
+import { pairDevices } from '@/testing/meetings';
 import { files, memorySource } from '@/testing/memory/files';
 import { silentMp3 } from '@/testing/mp3';
 import { MusicGuest } from './musicGuest';
@@ -8,7 +8,7 @@ import { MusicHost } from './musicHost';
 jest.mock('@/device/files', () => require('@/testing/memory/files'));
 
 async function sendingTrack() {
-  const { world, host: phone, add, clock } = await gather();
+  const { world, host: phone, add, clock } = await pairDevices();
   world.wifi.options.bytesPerSecond = 200e3;
   const ann = await add('Ann');
   phone.link.peer(phone.session().peers[0].id).holdLive();
@@ -52,7 +52,7 @@ test('the track stops going to a guest who leaves, and goes to one who came back
 });
 
 test('an MP3 plays from an exact copy, which goes with its track', async () => {
-  const { host: phone, clock, settle } = await gather('Ann');
+  const { host: phone, clock, settle } = await pairDevices('Ann');
   const meeting = phone.open('music-group');
   const host = new MusicHost(meeting, clock);
   const choose = (title) => host.choose(memorySource('song.mp3', silentMp3(2)), title);
@@ -67,7 +67,7 @@ test('an MP3 plays from an exact copy, which goes with its track', async () => {
 });
 
 test('a seek keeps the session, and a player that the system starts is held to the group', async () => {
-  const { host: phone, clock } = await gather('Ann');
+  const { host: phone, clock } = await pairDevices('Ann');
   const host = phone.open('music-group', 'member', (meeting) => new MusicHost(meeting, clock));
   await host.choose(memorySource('song.mp3', ''), 'Song');
   const native = phoneAudio.players.at(-1);

@@ -4,16 +4,16 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { openVoice } from '@/device/audio/voice';
 import { haptic } from '@/device/haptics';
 import { deviceName } from '@/runtime/deviceName';
-import { ToolScreen } from '@/runtime/ToolScreen';
-import { Button } from '@/ui/Button';
-import { Icon } from '@/ui/Icon';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { Button } from '@/ui/controls/Button';
+import { Icon } from '@/ui/display/Icon';
 import { Across } from '@/ui/layout';
-import { Hint } from '@/ui/states';
-import { Text } from '@/ui/Text';
+import { Hint } from '@/ui/display/states';
+import { Text } from '@/ui/display/Text';
 import { useColors } from '@/ui/theme';
-import { useActive } from '@/ui/useActive';
-import { useObserved } from '@/ui/useObserved';
-import { GatherButton, InviteTheRest } from '../kit/live/gathering';
+import { useActive } from '@/ui/hooks/useActive';
+import { useObserved } from '@/ui/hooks/useObserved';
+import { StartGroupButton, InviteTheRest } from '../kit/live/groupButtons';
 import { InUse } from '../kit/live/InUse';
 import { defineLiveMode, type Live } from '../kit/live/liveMode';
 import { isUnderWay, Lobby, memberNames } from '../kit/live/Lobby';
@@ -117,7 +117,7 @@ export default function WalkieScreen(): ReactElement {
       title="Talk to the group"
       message="Everyone who accepts hears whoever holds the button."
     >
-      <GatherButton onPress={() => start('member')} />
+      <StartGroupButton onPress={() => start('member')} />
     </Lobby>
   );
 }

@@ -1,11 +1,11 @@
-import { gather } from '@/testing/meetings';
+import { pairDevices } from '@/testing/meetings';
 import { fakeLine } from '../kit/testing/fakeLine';
 import { Walkie } from './walkie';
 
 jest.mock('@/device/audio/system', () => ({}));
 
 async function onAir() {
-  const { host, guests, clock, settle } = await gather('Ann', 'Ben');
+  const { host, guests, clock, settle } = await pairDevices('Ann', 'Ben');
   const phones = [host, ...guests].map((phone) => {
     const line = fakeLine();
     return {

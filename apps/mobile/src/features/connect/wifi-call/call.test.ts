@@ -1,4 +1,4 @@
-import { gather } from '@/testing/meetings';
+import { pairDevices } from '@/testing/meetings';
 import { fakeLine } from '../kit/testing/fakeLine';
 import { Call } from './call';
 
@@ -10,7 +10,7 @@ async function calling() {
     host,
     guests: [guest],
     settle,
-  } = await gather('Ann');
+  } = await pairDevices('Ann');
   const join = (phone) => {
     const line = fakeLine();
     return phone.open('wifi-call', 'member', (meeting) => ({

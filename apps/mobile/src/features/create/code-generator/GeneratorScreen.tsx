@@ -3,19 +3,19 @@ import { CODE_TYPES, type CodeTypeName } from '@/core/codes/codeTypes';
 import { drawCode } from '@/core/codes/drawCode';
 import { fileStamp } from '@/core/dates';
 import { svgToPng } from '@/device/raster';
-import { codeItems, rememberCode, type CodeItem } from '@/records/codes.records';
+import { codeItems, rememberCode, type CodeItem } from '@/runtime/codes/codes.records';
 import { useRecord } from '@/records/useRecords';
 import type { ToolScreenProps } from '@/runtime/descriptor';
 import { openTool } from '@/runtime/navigation';
 import { shareFile, temporaryFile } from '@/runtime/share';
-import { ToolScreen } from '@/runtime/ToolScreen';
-import { Button } from '@/ui/Button';
-import { ChoiceRow } from '@/ui/ChoiceRow';
-import { CodeImage } from '@/ui/CodeImage';
-import { IconButton } from '@/ui/IconButton';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { Button } from '@/ui/controls/Button';
+import { ChoiceRow } from '@/ui/layout/ChoiceRow';
+import { CodeImage } from '@/ui/display/CodeImage';
+import { IconButton } from '@/ui/controls/IconButton';
 import { Section } from '@/ui/layout';
-import { EmptyState } from '@/ui/states';
-import { TextField } from '@/ui/TextField';
+import { EmptyState } from '@/ui/display/states';
+import { TextField } from '@/ui/fields/TextField';
 
 const TYPES = (Object.keys(CODE_TYPES) as CodeTypeName[]).map((value) => ({ value, label: value }));
 /** The saved image is at least this many pixels on its longer edge. */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { CodeHistory } from '@/runtime/CodeHistory';
+import { CodeHistory } from '@/widgets/CodeHistory';
 import { openTool } from '@/runtime/navigation';
 
 export default function HistoryScreen(): ReactElement {

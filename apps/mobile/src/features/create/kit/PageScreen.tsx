@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ToolScreen, useTool } from '@/runtime/ToolScreen';
+import { ToolScreen, useTool } from '@/widgets/ToolScreen';
 import { showMenu, type MenuItem } from '@/ui/dialogs';
-import { IconButton } from '@/ui/IconButton';
+import { IconButton } from '@/ui/controls/IconButton';
 import { HistoryButton } from './controls/HistoryButton';
 import { libraryItems } from './controls/menu';
 import { SaveWarning } from './controls/SaveWarning';
-import type { Easel } from './easel/Easel';
+import type { DrawingEditor } from './editor/DrawingEditor';
 import type { Box } from './ink/geometry';
 import type { Mark } from './ink/mark';
 import { Page } from './view/Page';
@@ -15,7 +15,7 @@ import { Page } from './view/Page';
 const ROOM_FOR_REDO = 375;
 
 interface Props {
-  easel: Easel;
+  editor: DrawingEditor;
   page: Box;
   ghost?: readonly Mark[];
   /** Called as the menu opens. */
@@ -24,16 +24,16 @@ interface Props {
   children: ReactNode;
 }
 
-export function PageScreen({ easel, page, ghost, menu, children }: Props): ReactElement {
+export function PageScreen({ editor, page, ghost, menu, children }: Props): ReactElement {
   const { id } = useTool();
   const { width, height } = useWindowDimensions();
   const sideways = width > height;
   const narrow = width < ROOM_FOR_REDO;
-  const redo: MenuItem = { label: 'Redo', icon: 'arrow-redo', run: () => easel.redo() };
+  const redo: MenuItem = { label: 'Redo', icon: 'arrow-redo', run: () => editor.redo() };
   const more = (): Promise<void> =>
-    showMenu(easel.drawing.record().name, [
-      narrow && easel.sketch.canRedo.get() && redo,
-      ...libraryItems(id, easel),
+    showMenu(editor.drawing.record().name, [
+      narrow && editor.sketch.canRedo.get() && redo,
+      ...libraryItems(id, editor),
       ...menu(),
     ]);
   return (
@@ -42,15 +42,15 @@ export function PageScreen({ easel, page, ghost, menu, children }: Props): React
       wide
       actions={
         <>
-          <HistoryButton easel={easel} step="undo" />
-          {!narrow && <HistoryButton easel={easel} step="redo" />}
+          <HistoryButton editor={editor} step="undo" />
+          {!narrow && <HistoryButton editor={editor} step="redo" />}
           <IconButton icon="ellipsis-horizontal" label="More" onPress={more} />
         </>
       }
     >
-      <SaveWarning drawing={easel.drawing} />
+      <SaveWarning drawing={editor.drawing} />
       <View style={[styles.body, sideways && styles.sideways]}>
-        <Page easel={easel} page={page} ghost={ghost} />
+        <Page editor={editor} page={page} ghost={ghost} />
         <View style={[styles.controls, sideways && styles.beside]}>{children}</View>
       </View>
     </ToolScreen>

@@ -6,7 +6,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { watchKeys } from '@/device/keys';
 import { fakeHardware } from '@/testing/hardware';
 import { renderApp } from '@/testing/renderApp';
-import { onEasel } from './sketch/library';
+import { currentDrawing } from './sketch/library';
 
 jest.mock('@/device/files', () => require('@/testing/memory/files'));
 
@@ -49,7 +49,7 @@ test('a stylus draws by its pressure past a resting palm, from the very edge', a
   await send('Up', { x: 320, y: 640, time: 100 }, 0);
   expect(manager.fail).toHaveBeenCalledTimes(1);
 
-  const [{ spine }, ...others] = onEasel.scribble.get().sketch.content.get().marks;
+  const [{ spine }, ...others] = currentDrawing.scribble.get().sketch.content.get().marks;
   expect([others, drawnPaths().length]).toEqual([[], 1]);
   expect(spine.at(-1).r).toBeGreaterThan(spine[0].r * 3);
 
@@ -79,7 +79,7 @@ test('an ordinary touch of the stylus gives the set width; keys undo it, and the
   const pen = { stylus: true, pressure: Platform.OS === 'ios' ? 0.25 : 0.5 };
   await send('Down', { ...pen, x: 100, time: 0 });
   await send('Up', { ...pen, x: 200, time: 50 }, 0);
-  const drawing = onEasel.scribble.get();
+  const drawing = currentDrawing.scribble.get();
   expect(drawing.sketch.content.get().marks[0].spine[0].r).toBe(150);
 
   const { lastCall, results } = jest.mocked(watchKeys).mock;

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useActive } from '@/ui/useActive';
+import { useActive } from '@/ui/hooks/useActive';
 
 /** Calls `onTick` for each frame while running and in view, with the milliseconds since the last. */
 export function useClock(running: boolean, onTick: (elapsedMs: number) => void): void {

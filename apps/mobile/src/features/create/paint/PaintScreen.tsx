@@ -1,35 +1,35 @@
 import type { ReactElement } from 'react';
 import { shareFile, temporaryFile } from '@/runtime/share';
-import { IconButton } from '@/ui/IconButton';
+import { IconButton } from '@/ui/controls/IconButton';
 import { defineBrush } from '../kit/controls/brush';
 import { Dock } from '../kit/controls/Dock';
 import { clearItem } from '../kit/controls/menu';
-import type { Easel } from '../kit/easel/Easel';
+import type { DrawingEditor } from '../kit/editor/DrawingEditor';
 import { pngOf, sceneOf } from '../kit/export/pictures';
 import { PageScreen } from '../kit/PageScreen';
 import { PAGES } from '../kit/sketch/kinds';
-import { Studio } from '../kit/Studio';
+import { DrawingLoader } from '../kit/DrawingLoader';
 
 const brush = defineBrush('paint', 'brush');
 const TOOLS = ['brush', 'line', 'rectangle', 'ellipse', 'eraser'] as const;
 const EXPORT_SCALE = 3;
 
-async function exportPng({ drawing, sketch }: Easel): Promise<void> {
+async function exportPng({ drawing, sketch }: DrawingEditor): Promise<void> {
   const { id, name } = drawing.record();
   const png = await pngOf(await sceneOf(id, sketch.content.get(), PAGES.paint), EXPORT_SCALE);
   await shareFile(await temporaryFile(`${name}.png`, png));
 }
 
-function Editor({ easel }: { easel: Easel }): ReactElement {
+function EditorView({ editor }: { editor: DrawingEditor }): ReactElement {
   return (
-    <PageScreen easel={easel} page={PAGES.paint} menu={() => [clearItem(easel)]}>
-      <Dock easel={easel} preference={brush} tools={TOOLS}>
+    <PageScreen editor={editor} page={PAGES.paint} menu={() => [clearItem(editor)]}>
+      <Dock editor={editor} preference={brush} tools={TOOLS}>
         <IconButton
           icon="share-outline"
           label="Export PNG"
           look="bare"
           tone="accent"
-          onPress={() => exportPng(easel)}
+          onPress={() => exportPng(editor)}
         />
       </Dock>
     </PageScreen>
@@ -37,5 +37,5 @@ function Editor({ easel }: { easel: Easel }): ReactElement {
 }
 
 export default function PaintScreen(): ReactElement {
-  return <Studio kind="paint" Editor={Editor} />;
+  return <DrawingLoader kind="paint" EditorView={EditorView} />;
 }

@@ -6,10 +6,10 @@ import { useRecord } from '@/records/useRecords';
 import type { ToolScreenProps } from '@/runtime/descriptor';
 import { mediaFile } from '@/runtime/mediaFile';
 import { shareFile } from '@/runtime/share';
-import { ToolScreen } from '@/runtime/ToolScreen';
-import { VideoSound } from '@/runtime/VideoSound';
-import { Button } from '@/ui/Button';
-import { EmptyState, Loading } from '@/ui/states';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { VideoSound } from '@/widgets/VideoSound';
+import { Button } from '@/ui/controls/Button';
+import { EmptyState, Loading } from '@/ui/display/states';
 import { screenVideos } from './screenVideos.records';
 
 function Video({ file }: { file: FileSource }): ReactElement {

@@ -1,21 +1,27 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatClock } from '@/core/numbers/format';
-import { Button } from '@/ui/Button';
-import { Floating } from '@/ui/Floating';
-import { IconButton } from '@/ui/IconButton';
+import { Button } from '@/ui/controls/Button';
+import { Floating } from '@/ui/layout/Floating';
+import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
-import { Slider } from '@/ui/Slider';
+import { Slider } from '@/ui/controls/Slider';
 import { dockFace } from '../kit/controls/Dock';
-import type { Easel } from '../kit/easel/Easel';
+import type { DrawingEditor } from '../kit/editor/DrawingEditor';
 import { sceneOf } from '../kit/export/pictures';
 import { frameOf } from '../kit/export/scene';
 import { useGifExport } from '../kit/export/useGifExport';
 import { useClock } from '../kit/useClock';
 import { Replay, replayGif } from './replay';
 
-export function ReplayBar({ easel, onDone }: { easel: Easel; onDone: () => void }): ReactElement {
-  const [replay] = useState(() => new Replay(easel.marks()));
+export function ReplayBar({
+  editor,
+  onDone,
+}: {
+  editor: DrawingEditor;
+  onDone: () => void;
+}): ReactElement {
+  const [replay] = useState(() => new Replay(editor.marks()));
   const [ms, setMs] = useState(0);
   const [paused, setPaused] = useState(false);
   const [exportGif, progress] = useGifExport();
@@ -25,9 +31,9 @@ export function ReplayBar({ easel, onDone }: { easel: Easel; onDone: () => void 
   useClock(running, (elapsed) => setMs((before) => Math.min(durationMs, before + elapsed)));
   useEffect(() => {
     const { done, underWay } = replay.at(ms);
-    easel.playing.set([...done, ...underWay]);
-  }, [easel, replay, ms]);
-  useEffect(() => () => easel.playing.set(null), [easel]);
+    editor.playing.set([...done, ...underWay]);
+  }, [editor, replay, ms]);
+  useEffect(() => () => editor.playing.set(null), [editor]);
 
   function toggle(): void {
     setPaused(running);
@@ -36,8 +42,8 @@ export function ReplayBar({ easel, onDone }: { easel: Easel; onDone: () => void 
 
   async function share(): Promise<void> {
     setPaused(true);
-    const { id, name } = easel.drawing.record();
-    const content = easel.sketch.content.get();
+    const { id, name } = editor.drawing.record();
+    const content = editor.sketch.content.get();
     const sheet = await sceneOf(id, { ...content, marks: [] }, frameOf(content));
     await exportGif(name, replayGif(replay, sheet, content.setup.paper));
   }

@@ -2,22 +2,22 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ToolHelp } from '@/runtime/ToolScreen';
-import { goBack } from '@/ui/BackButton';
-import { Button } from '@/ui/Button';
+import { ToolHelp } from '@/widgets/ToolScreen';
+import { goBack } from '@/ui/controls/BackButton';
+import { Button } from '@/ui/controls/Button';
 import { showMenu } from '@/ui/dialogs';
-import { IconButton } from '@/ui/IconButton';
-import { useNoticeFloor } from '@/ui/noticeFloor';
+import { IconButton } from '@/ui/controls/IconButton';
+import { useNoticeInset } from '@/ui/notices/noticeInset';
 import { GUTTER, TARGET } from '@/ui/theme';
-import { useActive } from '@/ui/useActive';
-import { useObserved } from '@/ui/useObserved';
+import { useActive } from '@/ui/hooks/useActive';
+import { useObserved } from '@/ui/hooks/useObserved';
 import { defineBrush } from '../kit/controls/brush';
 import { Dock, LIFT } from '../kit/controls/Dock';
 import { HistoryButton } from '../kit/controls/HistoryButton';
 import { clearItem, libraryItems } from '../kit/controls/menu';
 import { SaveWarning } from '../kit/controls/SaveWarning';
-import { isOutOfSight, type Easel } from '../kit/easel/Easel';
-import { Studio } from '../kit/Studio';
+import { isOutOfSight, type DrawingEditor } from '../kit/editor/DrawingEditor';
+import { DrawingLoader } from '../kit/DrawingLoader';
 import { Canvas } from '../kit/view/Canvas';
 import { choosePaper } from './choosePaper';
 import { ExportSheet } from './ExportSheet';
@@ -28,8 +28,8 @@ import { SymmetryButton } from './SymmetryButton';
 const brush = defineBrush('scribbler', 'pen');
 const TOOLS = ['pen', 'marker', 'highlighter', 'eraser', 'lasso'] as const;
 
-function ZoomChip({ easel }: { easel: Easel }): ReactElement | null {
-  const percent = Math.round(useObserved(easel.restingCamera).zoom * 100);
+function ZoomChip({ editor }: { editor: DrawingEditor }): ReactElement | null {
+  const percent = Math.round(useObserved(editor.restingCamera).zoom * 100);
   if (percent === 100) return null;
   return (
     <Button
@@ -37,13 +37,13 @@ function ZoomChip({ easel }: { easel: Easel }): ReactElement | null {
       label={`${percent}%`}
       aria-label={`Zoom ${percent}%, back to 100%`}
       style={styles.zoom}
-      onPress={() => easel.actualSize()}
+      onPress={() => editor.actualSize()}
     />
   );
 }
 
-function WayBack({ easel }: { easel: Easel }): ReactElement | null {
-  const lost = isOutOfSight(useObserved(easel.sketch.content), useObserved(easel.restingCamera));
+function WayBack({ editor }: { editor: DrawingEditor }): ReactElement | null {
+  const lost = isOutOfSight(useObserved(editor.sketch.content), useObserved(editor.restingCamera));
   if (!lost) return null;
   return (
     <Button
@@ -51,16 +51,16 @@ function WayBack({ easel }: { easel: Easel }): ReactElement | null {
       icon="scan-outline"
       label="Back to the drawing"
       style={styles.wayBack}
-      onPress={() => easel.fit()}
+      onPress={() => editor.fit()}
     />
   );
 }
 
-function Editor({ easel }: { easel: Easel }): ReactElement {
+function EditorView({ editor }: { editor: DrawingEditor }): ReactElement {
   const insets = useSafeAreaInsets();
   const active = useActive();
-  const { marks, setup } = useObserved(easel.sketch.content);
-  const keepClear = useNoticeFloor();
+  const { marks, setup } = useObserved(editor.sketch.content);
+  const keepClear = useNoticeInset();
   const [showing, setShowing] = useState<'export' | 'help' | 'replay'>();
   const close = (): void => setShowing(undefined);
   const inked = marks.length > 0;
@@ -71,29 +71,29 @@ function Editor({ easel }: { easel: Easel }): ReactElement {
   };
 
   function replay(): void {
-    easel.selection.set([]);
-    easel.fit();
+    editor.selection.set([]);
+    editor.fit();
     setShowing('replay');
   }
 
   const more = (): Promise<void> =>
-    showMenu(easel.drawing.record().name, [
-      ...libraryItems('scribbler', easel),
-      { label: 'Paper', icon: 'grid-outline', run: () => choosePaper(easel) },
-      { label: 'Fit to drawing', icon: 'scan-outline', run: () => easel.fit() },
+    showMenu(editor.drawing.record().name, [
+      ...libraryItems('scribbler', editor),
+      { label: 'Paper', icon: 'grid-outline', run: () => choosePaper(editor) },
+      { label: 'Fit to drawing', icon: 'scan-outline', run: () => editor.fit() },
       inked && { label: 'Replay', icon: 'play-outline', run: replay },
       {
         label: 'About Scribbler',
         icon: 'information-circle-outline',
         run: () => setShowing('help'),
       },
-      clearItem(easel),
+      clearItem(editor),
     ]);
 
   return (
     <View style={styles.fill}>
       {active && <StatusBar style={setup.paper === 'dark' ? 'light' : 'dark'} />}
-      <Canvas easel={easel} style={StyleSheet.absoluteFill} />
+      <Canvas editor={editor} style={StyleSheet.absoluteFill} />
       <View style={[styles.fill, styles.over, padding]}>
         <View style={[styles.bar, styles.over]}>
           <IconButton
@@ -105,8 +105,8 @@ function Editor({ easel }: { easel: Easel }): ReactElement {
           <View style={[styles.fill, styles.over]} />
           {showing !== 'replay' && (
             <>
-              <HistoryButton easel={easel} step="undo" style={styles.round} />
-              <HistoryButton easel={easel} step="redo" style={styles.round} />
+              <HistoryButton editor={editor} step="undo" style={styles.round} />
+              <HistoryButton editor={editor} step="redo" style={styles.round} />
               <IconButton
                 icon="share-outline"
                 label="Export"
@@ -123,32 +123,32 @@ function Editor({ easel }: { easel: Easel }): ReactElement {
             </>
           )}
         </View>
-        <SaveWarning drawing={easel.drawing} />
-        <ZoomChip easel={easel} />
+        <SaveWarning drawing={editor.drawing} />
+        <ZoomChip editor={editor} />
         <View style={[styles.fill, styles.over]} />
         <View
           onLayout={keepClear}
           style={[styles.over, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}
         >
-          <WayBack easel={easel} />
-          <SelectionBar easel={easel} />
+          <WayBack editor={editor} />
+          <SelectionBar editor={editor} />
           {showing === 'replay' ? (
-            <ReplayBar easel={easel} onDone={close} />
+            <ReplayBar editor={editor} onDone={close} />
           ) : (
-            <Dock easel={easel} preference={brush} tools={TOOLS} full>
-              <SymmetryButton easel={easel} />
+            <Dock editor={editor} preference={brush} tools={TOOLS} full>
+              <SymmetryButton editor={editor} />
             </Dock>
           )}
         </View>
       </View>
-      {showing === 'export' && <ExportSheet drawing={easel.drawing} onClose={close} />}
+      {showing === 'export' && <ExportSheet drawing={editor.drawing} onClose={close} />}
       <ToolHelp open={showing === 'help'} onClose={close} />
     </View>
   );
 }
 
 export default function ScribblerScreen(): ReactElement {
-  return <Studio kind="scribble" Editor={Editor} />;
+  return <DrawingLoader kind="scribble" EditorView={EditorView} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Floating } from '@/ui/Floating';
-import { IconButton } from '@/ui/IconButton';
-import { Text } from '@/ui/Text';
+import { Floating } from '@/ui/layout/Floating';
+import { IconButton } from '@/ui/controls/IconButton';
+import { Text } from '@/ui/display/Text';
 import { radius } from '@/ui/theme';
-import { useObserved } from '@/ui/useObserved';
+import { useObserved } from '@/ui/hooks/useObserved';
 import { LIFT } from '../kit/controls/Dock';
-import type { Easel } from '../kit/easel/Easel';
-import { deleteSelection, duplicateSelection } from '../kit/easel/selecting';
+import type { DrawingEditor } from '../kit/editor/DrawingEditor';
+import { deleteSelection, duplicateSelection } from '../kit/editor/selecting';
 
-export function SelectionBar({ easel }: { easel: Easel }): ReactElement | null {
-  const { length } = useObserved(easel.selection);
+export function SelectionBar({ editor }: { editor: DrawingEditor }): ReactElement | null {
+  const { length } = useObserved(editor.selection);
   if (length === 0) return null;
   return (
     <Floating style={styles.bar}>
@@ -21,14 +21,14 @@ export function SelectionBar({ easel }: { easel: Easel }): ReactElement | null {
         icon="copy-outline"
         label="Duplicate"
         look="bare"
-        onPress={() => duplicateSelection(easel, easel.pixel())}
+        onPress={() => duplicateSelection(editor, editor.pixel())}
       />
       <IconButton
         icon="trash-outline"
         label="Delete"
         look="bare"
         tone="danger"
-        onPress={() => deleteSelection(easel)}
+        onPress={() => deleteSelection(editor)}
       />
     </Floating>
   );

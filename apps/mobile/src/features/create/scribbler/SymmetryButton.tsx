@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/ui/Button';
-import { IconButton } from '@/ui/IconButton';
+import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
 import { Section } from '@/ui/layout';
-import { SwitchRow } from '@/ui/Row';
-import { Segments } from '@/ui/Segments';
-import { Sheet } from '@/ui/Sheet';
-import { Slider } from '@/ui/Slider';
-import { useObserved } from '@/ui/useObserved';
-import type { Easel } from '../kit/easel/Easel';
+import { SwitchRow } from '@/ui/layout/Row';
+import { Segments } from '@/ui/controls/Segments';
+import { Sheet } from '@/ui/dialogs/Sheet';
+import { Slider } from '@/ui/controls/Slider';
+import { useObserved } from '@/ui/hooks/useObserved';
+import type { DrawingEditor } from '../kit/editor/DrawingEditor';
 import { makesCopies, MOST_SPOKES } from '../kit/ink/symmetry';
 
 const MODES = {
@@ -17,10 +17,10 @@ const MODES = {
 };
 type Mode = keyof typeof MODES;
 
-export function SymmetryButton({ easel }: { easel: Easel }): ReactElement {
-  const symmetry = useObserved(easel.symmetry);
+export function SymmetryButton({ editor }: { editor: DrawingEditor }): ReactElement {
+  const symmetry = useObserved(editor.symmetry);
   const [open, setOpen] = useState(false);
-  const { x, y } = useObserved(easel.restingCamera);
+  const { x, y } = useObserved(editor.restingCamera);
   const on = symmetry !== null && makesCopies(symmetry);
   const mode: Mode = !on ? 'Off' : symmetry.spokes > 1 ? 'Radial' : 'Mirror';
 
@@ -38,7 +38,7 @@ export function SymmetryButton({ easel }: { easel: Easel }): ReactElement {
           label="Symmetry"
           options={(Object.keys(MODES) as Mode[]).map((value) => ({ value, label: value }))}
           value={mode}
-          onChange={(chosen) => easel.setSymmetry(MODES[chosen])}
+          onChange={(chosen) => editor.setSymmetry(MODES[chosen])}
         />
         {symmetry && mode === 'Radial' && (
           <>
@@ -49,13 +49,13 @@ export function SymmetryButton({ easel }: { easel: Easel }): ReactElement {
               min={2}
               max={MOST_SPOKES}
               step={1}
-              onChange={(spokes) => easel.setSymmetry({ ...symmetry, spokes })}
+              onChange={(spokes) => editor.setSymmetry({ ...symmetry, spokes })}
             />
             <Section>
               <SwitchRow
                 title="Mirror each copy"
                 value={symmetry.mirror}
-                onChange={(mirror) => easel.setSymmetry({ ...symmetry, mirror })}
+                onChange={(mirror) => editor.setSymmetry({ ...symmetry, mirror })}
               />
             </Section>
           </>
@@ -64,7 +64,7 @@ export function SymmetryButton({ easel }: { easel: Easel }): ReactElement {
           <Button
             icon="locate-outline"
             label="Centre on the screen"
-            onPress={() => easel.setSymmetry({ ...symmetry, centre: { x, y } })}
+            onPress={() => editor.setSymmetry({ ...symmetry, centre: { x, y } })}
           />
         )}
       </Sheet>

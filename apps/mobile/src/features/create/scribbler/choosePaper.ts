@@ -3,7 +3,7 @@ import { newId } from '@/device/ids';
 import { images } from '@/device/images';
 import { pick } from '@/device/pickers';
 import { askToChoose, type Option } from '@/ui/dialogs';
-import type { Easel } from '../kit/easel/Easel';
+import type { DrawingEditor } from '../kit/editor/DrawingEditor';
 import { UNIT } from '../kit/ink/geometry';
 import { folderOf } from '../kit/sketch/drawings.records';
 import type { Paper } from '../kit/sketch/paper';
@@ -21,15 +21,15 @@ const PAPER_OPTIONS: Option<Paper | 'photo' | 'no photo'>[] = [
   { value: 'photo', label: 'Draw on a photo', icon: 'image-outline' },
 ];
 
-async function layPhoto(easel: Easel): Promise<void> {
+async function layPhoto(editor: DrawingEditor): Promise<void> {
   const [picked] = await pick.photos();
   if (!picked) return;
   const { bytes, width, height } = await images.uprightJpeg(picked, PHOTO);
   const file = `photo-${newId()}.jpg`;
-  await files.write(`${folderOf(easel.drawing.record().id)}/${file}`, bytes);
+  await files.write(`${folderOf(editor.drawing.record().id)}/${file}`, bytes);
   const scale = PHOTO_POINTS / Math.max(width, height);
   const inPoints = (points: number): number => Math.round(points) * UNIT;
-  const { x, y } = easel.camera.get();
+  const { x, y } = editor.camera.get();
   const left = inPoints(x / UNIT - (width * scale) / 2);
   const top = inPoints(y / UNIT - (height * scale) / 2);
   const box = {
@@ -38,12 +38,12 @@ async function layPhoto(easel: Easel): Promise<void> {
     right: left + inPoints(width * scale),
     bottom: top + inPoints(height * scale),
   };
-  easel.sketch.arrange({ photo: { file, box } });
-  easel.fit();
+  editor.sketch.arrange({ photo: { file, box } });
+  editor.fit();
 }
 
-export async function choosePaper(easel: Easel): Promise<void> {
-  const { paper, photo } = easel.sketch.content.get().setup;
+export async function choosePaper(editor: DrawingEditor): Promise<void> {
+  const { paper, photo } = editor.sketch.content.get().setup;
   const removal = {
     value: 'no photo',
     label: 'Remove the photo',
@@ -51,7 +51,7 @@ export async function choosePaper(easel: Easel): Promise<void> {
   } as const;
   const options = photo ? [...PAPER_OPTIONS, removal] : PAPER_OPTIONS;
   const chosen = await askToChoose({ title: 'Paper', options, selected: paper });
-  if (chosen === 'photo') await layPhoto(easel);
-  else if (chosen === 'no photo') easel.sketch.arrange({ photo: null });
-  else if (chosen && chosen !== paper) easel.sketch.arrange({ paper: chosen });
+  if (chosen === 'photo') await layPhoto(editor);
+  else if (chosen === 'no photo') editor.sketch.arrange({ photo: null });
+  else if (chosen && chosen !== paper) editor.sketch.arrange({ paper: chosen });
 }

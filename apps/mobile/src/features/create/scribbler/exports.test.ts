@@ -2,24 +2,24 @@ import { inflateSync } from 'node:zlib';
 import { PDFDocument, PDFRawStream, type PDFArray } from '@cantoo/pdf-lib';
 import { frameOf, inkScene, onPaper, pointsOf } from '../kit/export/scene';
 import { svgOf } from '../kit/export/svg';
-import { toPaper } from '../kit/easel/camera';
+import { toPaper } from '../kit/editor/camera';
 import { boxAround, distanceToSegment, encloses } from '../kit/ink/geometry';
 import { areaOf } from '../kit/ink/mark';
-import { desk, line, MARKER } from '../kit/testing/desk';
+import { testEditor, line, MARKER } from '../kit/testing/testEditor';
 import { pdfOf } from './pdf';
 import { Replay, replayGif } from './replay';
 
 /** A marker line with a gap erased in it, then a highlight over that. */
 function drawing() {
-  const hands = desk();
-  const { easel, draw } = hands;
-  easel.pickUp(MARKER);
+  const hands = testEditor();
+  const { editor, draw } = hands;
+  editor.pickUp(MARKER);
   draw(line(50, 100, 350, 100, 100));
-  easel.pickUp({ ...MARKER, color: '#f5c542', highlight: true });
+  editor.pickUp({ ...MARKER, color: '#f5c542', highlight: true });
   draw(line(100, 60, 100, 300, 50));
-  easel.pickUp({ kind: 'eraser', size: 30, wholeStrokes: false });
+  editor.pickUp({ kind: 'eraser', size: 30, wholeStrokes: false });
   draw(line(200, 60, 200, 140));
-  const content = easel.sketch.content.get();
+  const content = editor.sketch.content.get();
   return { ...hands, content, scene: inkScene(frameOf(content), content.marks, 'dark') };
 }
 
@@ -63,15 +63,15 @@ test('a PDF is one page of the same frame, with the same points as vectors', asy
 });
 
 test('replay grows each stroke in turn, and never shows erased ink', () => {
-  const { easel, content } = drawing();
+  const { editor, content } = drawing();
   const replay = new Replay(content.marks);
-  const gap = toPaper(easel.camera.get(), { x: 200, y: 100 });
+  const gap = toPaper(editor.camera.get(), { x: 200, y: 100 });
   const shownAt = (ms) => Object.values(replay.at(ms)).flat();
   const coversGap = (mark) =>
     encloses(areaOf(mark), gap) && (!mark.within || coversGap(mark.within));
   expect(shownAt(0)).toEqual([]);
   expect(boxAround(shownAt(350)).right).toBeCloseTo(
-    toPaper(easel.camera.get(), { x: 135, y: 0 }).x,
+    toPaper(editor.camera.get(), { x: 135, y: 0 }).x,
     -3.3,
   );
   expect(shownAt(900).some(({ highlight }) => highlight)).toBe(false);
@@ -85,10 +85,10 @@ test('replay grows each stroke in turn, and never shows erased ink', () => {
 });
 
 test('a long replay is sped up, and its GIF draws each finished mark once', () => {
-  const { draw, easel, marks } = desk();
+  const { draw, editor, marks } = testEditor();
   for (let stroke = 0; stroke < 300; stroke++) draw(line(stroke, 10, stroke, 90));
   const replay = new Replay(marks());
-  const sheet = onPaper(inkScene(frameOf(easel.sketch.content.get()), [], 'plain'), 'plain');
+  const sheet = onPaper(inkScene(frameOf(editor.sketch.content.get()), [], 'plain'), 'plain');
   const { frames } = replayGif(replay, sheet, 'plain');
   const kept = frames.map(({ layers }) => layers[2].keep ?? '').join('');
   expect([replay.durationMs, kept.match(/M-?\d+ /g).length]).toEqual([15_000, 300]);

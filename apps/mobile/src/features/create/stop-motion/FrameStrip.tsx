@@ -1,9 +1,9 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { palettes } from '@/ui/palette';
-import { Tap } from '@/ui/Tap';
-import { Text } from '@/ui/Text';
+import { palettes } from '@/ui/theme/palette';
+import { Tap } from '@/ui/controls/Tap';
+import { Text } from '@/ui/display/Text';
 import { useColors } from '@/ui/theme';
 import { batchesOf } from '../kit/ink/batches';
 import { PAGES } from '../kit/sketch/kinds';

@@ -4,19 +4,19 @@ import * as v from 'valibot';
 import { definePreference } from '@/records/preferences';
 import { usePreference } from '@/runtime/usePreference';
 import { showMenu } from '@/ui/dialogs';
-import { IconButton } from '@/ui/IconButton';
+import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
-import { Slider } from '@/ui/Slider';
-import { Text } from '@/ui/Text';
-import { useObserved } from '@/ui/useObserved';
+import { Slider } from '@/ui/controls/Slider';
+import { Text } from '@/ui/display/Text';
+import { useObserved } from '@/ui/hooks/useObserved';
 import { defineBrush } from '../kit/controls/brush';
 import { Dock } from '../kit/controls/Dock';
 import { clearItem } from '../kit/controls/menu';
-import type { Easel } from '../kit/easel/Easel';
+import type { DrawingEditor } from '../kit/editor/DrawingEditor';
 import { useGifExport } from '../kit/export/useGifExport';
 import { PageScreen } from '../kit/PageScreen';
 import { PAGES } from '../kit/sketch/kinds';
-import { Studio } from '../kit/Studio';
+import { DrawingLoader } from '../kit/DrawingLoader';
 import { useClock } from '../kit/useClock';
 import {
   addFrame,
@@ -34,64 +34,64 @@ const brush = defineBrush('stop-motion', 'brush');
 const onionSkin = definePreference('stop-motion.onionSkin', v.boolean(), true);
 const TOOLS = ['brush', 'line', 'rectangle', 'ellipse', 'eraser'] as const;
 
-function showFrameMenu(easel: Easel, at: number, count: number): Promise<void> {
+function showFrameMenu(editor: DrawingEditor, at: number, count: number): Promise<void> {
   return showMenu(`Frame ${at + 1}`, [
-    { label: 'Duplicate', icon: 'copy-outline', run: () => duplicateFrame(easel) },
-    at > 0 && { label: 'Move earlier', icon: 'arrow-back', run: () => moveFrame(easel, -1) },
+    { label: 'Duplicate', icon: 'copy-outline', run: () => duplicateFrame(editor) },
+    at > 0 && { label: 'Move earlier', icon: 'arrow-back', run: () => moveFrame(editor, -1) },
     at < count - 1 && {
       label: 'Move later',
       icon: 'arrow-forward',
-      run: () => moveFrame(easel, 1),
+      run: () => moveFrame(editor, 1),
     },
-    { label: 'Delete', icon: 'trash-outline', danger: true, run: () => deleteFrame(easel) },
+    { label: 'Delete', icon: 'trash-outline', danger: true, run: () => deleteFrame(editor) },
   ]);
 }
 
-function usePlayback(easel: Easel, frames: Frame[], fps: number, playing: boolean): void {
+function usePlayback(editor: DrawingEditor, frames: Frame[], fps: number, playing: boolean): void {
   const shown = useRef(0);
   useClock(playing, (elapsedMs) => {
     shown.current = (shown.current + (elapsedMs * fps) / 1000) % frames.length;
-    easel.playing.set(frames[Math.floor(shown.current)]?.marks ?? []);
+    editor.playing.set(frames[Math.floor(shown.current)]?.marks ?? []);
   });
   useEffect(() => {
     shown.current = 0;
-    easel.playing.set(null);
-  }, [easel, playing]);
+    editor.playing.set(null);
+  }, [editor, playing]);
 }
 
-function Editor({ easel }: { easel: Easel }): ReactElement {
-  const content = useObserved(easel.sketch.content);
-  const at = content.setup.frames.indexOf(useObserved(easel.frame));
+function EditorView({ editor }: { editor: DrawingEditor }): ReactElement {
+  const content = useObserved(editor.sketch.content);
+  const at = content.setup.frames.indexOf(useObserved(editor.frame));
   const [onion, setOnion] = usePreference(onionSkin);
   const [playing, setPlaying] = useState(false);
   const [slidFps, setSlidFps] = useState<number>();
   const [exportGif, progress] = useGifExport();
   const frames = framesOf(content);
   const fps = slidFps ?? content.setup.fps;
-  usePlayback(easel, frames, fps, playing);
+  usePlayback(editor, frames, fps, playing);
 
   function turnTo(index: number): unknown {
     setPlaying(false);
-    if (index === at && !playing) return showFrameMenu(easel, at, frames.length);
-    return easel.frame.set(frames[index]!.id);
+    if (index === at && !playing) return showFrameMenu(editor, at, frames.length);
+    return editor.frame.set(frames[index]!.id);
   }
 
-  function add(make: (easel: Easel) => void): void {
+  function add(make: (editor: DrawingEditor) => void): void {
     setPlaying(false);
-    make(easel);
+    make(editor);
   }
 
   function keepFps(chosen: number): void {
     setSlidFps(undefined);
-    if (chosen !== content.setup.fps) easel.sketch.arrange({ fps: chosen });
+    if (chosen !== content.setup.fps) editor.sketch.arrange({ fps: chosen });
   }
 
   return (
     <PageScreen
-      easel={easel}
+      editor={editor}
       page={PAGES.animation}
       ghost={onion ? frames[at - 1]?.marks : undefined}
-      menu={() => [!playing && clearItem(easel, 'Clear this frame')]}
+      menu={() => [!playing && clearItem(editor, 'Clear this frame')]}
     >
       <Across>
         <FrameStrip frames={frames} current={at} onPress={turnTo} />
@@ -133,13 +133,13 @@ function Editor({ easel }: { easel: Easel }): ReactElement {
           onPress={() => setOnion(!onion)}
         />
       </Across>
-      <Dock easel={easel} preference={brush} tools={TOOLS}>
+      <Dock editor={editor} preference={brush} tools={TOOLS}>
         <IconButton
           icon="share-outline"
           label="Export GIF"
           look="bare"
           tone="accent"
-          onPress={() => exportGif(easel.drawing.record().name, animationGif(content))}
+          onPress={() => exportGif(editor.drawing.record().name, animationGif(content))}
         />
       </Dock>
       {progress}
@@ -148,7 +148,7 @@ function Editor({ easel }: { easel: Easel }): ReactElement {
 }
 
 export default function StopMotionScreen(): ReactElement {
-  return <Studio kind="animation" Editor={Editor} />;
+  return <DrawingLoader kind="animation" EditorView={EditorView} />;
 }
 
 const styles = StyleSheet.create({

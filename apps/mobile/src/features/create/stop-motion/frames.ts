@@ -1,6 +1,6 @@
 import { UserError } from '@/core/errors';
 import type { GifOrder } from '@/device/raster/types';
-import type { Stage } from '../kit/easel/stage';
+import type { EditorState } from '../kit/editor/EditorState';
 import { inkScene } from '../kit/export/scene';
 import { svgOf } from '../kit/export/svg';
 import { makeMark, type Mark } from '../kit/ink/mark';
@@ -22,39 +22,42 @@ export function framesOf({ marks, setup }: Content): Frame[] {
   return [...frames.values()];
 }
 
-function position(stage: Stage): { frames: number[]; at: number } {
-  const frames = [...stage.sketch.content.get().setup.frames];
-  return { frames, at: frames.indexOf(stage.frame.get()) };
+function position(editorState: EditorState): { frames: number[]; at: number } {
+  const frames = [...editorState.sketch.content.get().setup.frames];
+  return { frames, at: frames.indexOf(editorState.frame.get()) };
 }
 
 /** Puts a frame after the one in hand, and turns to it. */
-export function addFrame(stage: Stage, marks: readonly Mark[] = []): void {
-  const { frames, at } = position(stage);
+export function addFrame(editorState: EditorState, marks: readonly Mark[] = []): void {
+  const { frames, at } = position(editorState);
   if (frames.length >= MOST_FRAMES)
     throw new UserError(`An animation holds up to ${MOST_FRAMES} frames.`);
   const frame = Math.max(...frames) + 1;
   frames.splice(at + 1, 0, frame);
-  stage.sketch.arrange({ frames }, { add: marks.map((mark) => makeMark({ ...mark, frame })) });
-  stage.frame.set(frame);
+  editorState.sketch.arrange(
+    { frames },
+    { add: marks.map((mark) => makeMark({ ...mark, frame })) },
+  );
+  editorState.frame.set(frame);
 }
 
-export function duplicateFrame(stage: Stage): void {
-  addFrame(stage, stage.marks());
+export function duplicateFrame(editorState: EditorState): void {
+  addFrame(editorState, editorState.marks());
 }
 
-export function moveFrame(stage: Stage, by: -1 | 1): void {
-  const { frames, at } = position(stage);
+export function moveFrame(editorState: EditorState, by: -1 | 1): void {
+  const { frames, at } = position(editorState);
   if (frames[at + by] === undefined) return;
   frames.splice(at + by, 0, ...frames.splice(at, 1));
-  stage.sketch.arrange({ frames });
+  editorState.sketch.arrange({ frames });
 }
 
 /** The only frame is emptied instead. */
-export function deleteFrame(stage: Stage): void {
-  const { frames, at } = position(stage);
+export function deleteFrame(editorState: EditorState): void {
+  const { frames, at } = position(editorState);
   if (frames.length > 1) frames.splice(at, 1);
-  stage.sketch.arrange({ frames }, { remove: stage.marks() });
-  stage.frame.set(frames[Math.max(0, at - 1)]!);
+  editorState.sketch.arrange({ frames }, { remove: editorState.marks() });
+  editorState.frame.set(frames[Math.max(0, at - 1)]!);
 }
 
 export function animationGif(content: Content): GifOrder {

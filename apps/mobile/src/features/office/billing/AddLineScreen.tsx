@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useRecords } from '@/records/useRecords';
-import { ToolScreen } from '@/runtime/ToolScreen';
-import { goBack } from '@/ui/BackButton';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { goBack } from '@/ui/controls/BackButton';
 import { products, type Product } from './billing.records';
 import { Catalogue, CreateProduct } from './Catalogue';
 import { changeQuantity } from './draft';

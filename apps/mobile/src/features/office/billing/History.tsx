@@ -3,10 +3,10 @@ import { formatMoment } from '@/core/dates';
 import { counted } from '@/core/numbers/format';
 import { useRecords } from '@/records/useRecords';
 import { openTool } from '@/runtime/navigation';
-import { Button } from '@/ui/Button';
-import { List } from '@/ui/List';
-import { Row } from '@/ui/Row';
-import { EmptyState } from '@/ui/states';
+import { Button } from '@/ui/controls/Button';
+import { List } from '@/ui/layout/List';
+import { Row } from '@/ui/layout/Row';
+import { EmptyState } from '@/ui/display/states';
 import { bills } from './billing.records';
 import { formatMoney } from './money';
 

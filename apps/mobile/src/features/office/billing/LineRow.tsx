@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Row, type RowProps } from '@/ui/Row';
+import { Row, type RowProps } from '@/ui/layout/Row';
 import type { BillLine } from './billing.records';
 import { formatMoney, formatRate, lineAmount } from './money';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Hint } from '@/ui/states';
-import { TextField } from '@/ui/TextField';
+import { Hint } from '@/ui/display/states';
+import { TextField } from '@/ui/fields/TextField';
 import { FormScreen } from '../kit/FormScreen';
 import { sellerDetails } from './billing.records';
 

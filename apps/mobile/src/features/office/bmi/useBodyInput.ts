@@ -1,5 +1,5 @@
 import { mass } from '@/core/units';
-import { useNumberInput, type NumberInput } from '@/ui/NumberField';
+import { useNumberInput, type NumberInput } from '@/ui/fields/NumberField';
 import {
   fromFeetAndInches,
   HEIGHT_CM,

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { formatDay } from '@/core/dates';
 import { useRecords } from '@/records/useRecords';
 import { openTool } from '@/runtime/navigation';
-import { ToolScreen } from '@/runtime/ToolScreen';
-import { Button } from '@/ui/Button';
-import { List } from '@/ui/List';
-import { Row } from '@/ui/Row';
-import { EmptyState } from '@/ui/states';
-import { useNow } from '@/ui/useNow';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { Button } from '@/ui/controls/Button';
+import { List } from '@/ui/layout/List';
+import { Row } from '@/ui/layout/Row';
+import { EmptyState } from '@/ui/display/states';
+import { useNow } from '@/ui/hooks/useNow';
 import { countdowns } from './countdowns.records';
 import { daysCounted, describeDays, noonOf } from './days';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ToolScreen } from '@/runtime/ToolScreen';
-import { Button } from '@/ui/Button';
-import { IconButton } from '@/ui/IconButton';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
 import { useLeaveGuard } from './useLeaveGuard';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { Fragment, useEffect, useState, type ReactElement } from 'react';
 import { newId } from '@/device/ids';
 import type { RecordSet } from '@/records/recordSet';
-import { ToolScreen } from '@/runtime/ToolScreen';
+import { ToolScreen } from '@/widgets/ToolScreen';
 import { notifyError } from '@/ui/notices';
 
 interface Props<T extends { id: string }> {

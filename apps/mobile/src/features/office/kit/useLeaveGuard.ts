@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
-import { goBack } from '@/ui/BackButton';
+import { goBack } from '@/ui/controls/BackButton';
 import { askToConfirm } from '@/ui/dialogs';
 import { attempt } from '@/ui/notices';
 import { holdPage } from './holdPage';

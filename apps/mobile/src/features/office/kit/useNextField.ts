@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { TextInput } from 'react-native';
-import type { TextFieldProps } from '@/ui/TextField';
+import type { TextFieldProps } from '@/ui/fields/TextField';
 
 type Props = Partial<TextFieldProps>;
 

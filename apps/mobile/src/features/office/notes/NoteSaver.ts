@@ -1,4 +1,4 @@
-import { notes, type Note } from '@/records/notes.records';
+import { notes, type Note } from '@/runtime/notes/notes.records';
 
 /** Stores each change at once. Changes made while a write is under way share the next write. */
 export class NoteSaver {

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { formatMoment } from '@/core/dates';
 import { newId } from '@/device/ids';
-import { notes } from '@/records/notes.records';
+import { notes } from '@/runtime/notes/notes.records';
 import { openTool } from '@/runtime/navigation';
-import { ToolScreen } from '@/runtime/ToolScreen';
-import { Button } from '@/ui/Button';
-import { List } from '@/ui/List';
-import { Row } from '@/ui/Row';
-import { EmptyState } from '@/ui/states';
-import { Text } from '@/ui/Text';
-import { SearchField } from '@/ui/TextField';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { Button } from '@/ui/controls/Button';
+import { List } from '@/ui/layout/List';
+import { Row } from '@/ui/layout/Row';
+import { EmptyState } from '@/ui/display/states';
+import { Text } from '@/ui/display/Text';
+import { SearchField } from '@/ui/fields/TextField';
 import { useListedRecords } from '../kit/useListedRecords';
 import { bareExtension, notePreview, searchNotes } from './notes';
 

@@ -1,4 +1,4 @@
-import { notes } from '@/records/notes.records';
+import { notes } from '@/runtime/notes/notes.records';
 import type { ToolDescriptor } from '@/runtime/descriptor';
 
 export default {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { keyValue } from '@/device/keyValue';
-import { notes } from '@/records/notes.records';
+import { notes } from '@/runtime/notes/notes.records';
 import { noteFileName, searchNotes } from './notes';
 import { NoteSaver } from './NoteSaver';
 

@@ -1,5 +1,5 @@
 import { safeFileName } from '@toolkit/link/fileNames';
-import type { Note } from '@/records/notes.records';
+import type { Note } from '@/runtime/notes/notes.records';
 import { searchBy } from '../kit/search';
 
 export const MAX_EXTENSION_LENGTH = 16;

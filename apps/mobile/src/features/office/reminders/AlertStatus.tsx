@@ -3,13 +3,13 @@ import { alerts } from '@/device/alerts';
 import { permissions } from '@/device/permissions';
 import { report } from '@/device/report';
 import { ensurePermission } from '@/runtime/permissions';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/controls/Button';
 import { askToConfirm } from '@/ui/dialogs';
 import { Section } from '@/ui/layout';
-import { Row } from '@/ui/Row';
-import { Hint } from '@/ui/states';
-import { useActive } from '@/ui/useActive';
-import { updateAlerts } from './alertKeeper';
+import { Row } from '@/ui/layout/Row';
+import { Hint } from '@/ui/display/states';
+import { useActive } from '@/ui/hooks/useActive';
+import { updateAlerts } from './alertSchedule';
 
 const OBSTACLES = {
   denied: { title: 'Notifications are off', message: 'Alerts cannot reach you without them.' },

@@ -1,6 +1,6 @@
 import { newId } from '@/device/ids';
 import { offerUndo } from '@/ui/notices';
-import { updateAlerts } from './alertKeeper';
+import { updateAlerts } from './alertSchedule';
 import {
   reminderItems,
   reminderLists,

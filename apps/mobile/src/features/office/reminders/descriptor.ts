@@ -19,7 +19,7 @@ export default {
   },
   async atLaunch() {
     if ((await reminderItems.all()).some(isWaiting)) {
-      await (await import('./alertKeeper')).updateAlerts();
+      await (await import('./alertSchedule')).updateAlerts();
     }
   },
 } satisfies ToolDescriptor;

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { length, speed, time } from '@/core/units';
-import { unitSystem } from '@/records/settings';
-import { ToolScreen } from '@/runtime/ToolScreen';
+import { unitSystem } from '@/runtime/settings';
+import { ToolScreen } from '@/widgets/ToolScreen';
 import { Across } from '@/ui/layout';
-import { NumberField, useNumberInput } from '@/ui/NumberField';
-import { Reading, StatStrip } from '@/ui/Reading';
-import { Segments } from '@/ui/Segments';
-import { Hint } from '@/ui/states';
+import { NumberField, useNumberInput } from '@/ui/fields/NumberField';
+import { Reading, StatStrip } from '@/ui/display/Reading';
+import { Segments } from '@/ui/controls/Segments';
+import { Hint } from '@/ui/display/states';
 import { averageSpeed, formatSpeed } from './averageSpeed';
 
 const KILOMETRES = { distance: length.km, speed: speed.kmh };

@@ -4,13 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { counted } from '@/core/numbers/format';
 import type { Place } from '@/device/originals/types';
-import { ToolScreen } from '@/runtime/ToolScreen';
-import { Button } from '@/ui/Button';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { Button } from '@/ui/controls/Button';
 import { showMenu } from '@/ui/dialogs';
-import { IconButton } from '@/ui/IconButton';
+import { IconButton } from '@/ui/controls/IconButton';
 import { Section } from '@/ui/layout';
-import { Row } from '@/ui/Row';
-import { EmptyState, Hint } from '@/ui/states';
+import { Row } from '@/ui/layout/Row';
+import { EmptyState, Hint } from '@/ui/display/states';
 import { READABLE_WIDTH } from '@/ui/theme';
 import { inert } from '../kit/inert';
 import type { VaultItem } from './container';
@@ -19,20 +19,20 @@ import type { OpenVault } from './OpenVault';
 import { Security } from './Security';
 import { Tile } from './Tile';
 import { useVaultJob } from './useVaultJob';
-import type { VaultDoor } from './useVault';
+import type { VaultSession } from './useVault';
 import { Viewer } from './Viewer';
 
 const TILE_WIDTH = 130;
 
 interface Props {
   vault: OpenVault;
-  door: VaultDoor;
+  session: VaultSession;
   /** How the last import went. */
   outcomes: Outcome[];
   setOutcomes: (outcomes: Outcome[]) => void;
 }
 
-export function Contents({ vault, door, outcomes, setOutcomes }: Props): ReactElement {
+export function Contents({ vault, session, outcomes, setOutcomes }: Props): ReactElement {
   const [items, setItems] = useState(() => vault.items());
   const [page, setPage] = useState<VaultItem | 'security'>();
   const { progress, run } = useVaultJob();
@@ -49,7 +49,7 @@ export function Contents({ vault, door, outcomes, setOutcomes }: Props): ReactEl
   async function importFrom(place: Place): Promise<void> {
     setOutcomes([]);
     setOutcomes(
-      await importInto(vault, door.autoLock, place, (work) =>
+      await importInto(vault, session.autoLock, place, (work) =>
         run('Encrypting and verifying', work).finally(() => setItems(vault.items())),
       ),
     );
@@ -80,7 +80,7 @@ export function Contents({ vault, door, outcomes, setOutcomes }: Props): ReactEl
                 label="Vault security"
                 onPress={() => setPage('security')}
               />
-              <IconButton icon="lock-closed-outline" label="Lock" onPress={() => door.lock()} />
+              <IconButton icon="lock-closed-outline" label="Lock" onPress={() => session.lock()} />
             </>
           }
           footer={progress ?? (items.length > 0 && importButton)}
@@ -136,9 +136,9 @@ export function Contents({ vault, door, outcomes, setOutcomes }: Props): ReactEl
           />
         </ToolScreen>
       </View>
-      {page === 'security' && <Security door={door} onClose={closePage} />}
+      {page === 'security' && <Security session={session} onClose={closePage} />}
       {typeof page === 'object' && (
-        <Viewer vault={vault} door={door} item={page} onClose={closePage} />
+        <Viewer vault={vault} session={session} item={page} onClose={closePage} />
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { TextField, type TextFieldProps } from '@/ui/TextField';
+import { TextField, type TextFieldProps } from '@/ui/fields/TextField';
 
 export function PasswordField(props: TextFieldProps): ReactElement {
   return (

@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
-import { ToolScreen } from '@/runtime/ToolScreen';
-import { Button } from '@/ui/Button';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { Button } from '@/ui/controls/Button';
 import { Section, SectionTitle } from '@/ui/layout';
 import { notify } from '@/ui/notices';
-import { SwitchRow } from '@/ui/Row';
+import { SwitchRow } from '@/ui/layout/Row';
 import { changePassword, Refused, turnBiometricsOff, turnBiometricsOn } from './keyring';
 import { PasswordField } from './PasswordField';
 import { useKeyring } from './useKeyring';
 import { useNewPassword } from './useNewPassword';
-import type { VaultDoor } from './useVault';
+import type { VaultSession } from './useVault';
 
 export function Security({
-  door,
+  session,
   onClose,
 }: {
-  door: VaultDoor;
+  session: VaultSession;
   onClose: () => void;
 }): ReactElement {
   const { config, biometricName, refresh } = useKeyring();
@@ -40,7 +40,7 @@ export function Security({
   }
 
   async function setBiometrics(on: boolean): Promise<void> {
-    const turnOn = (): Promise<void> => door.autoLock.errand(() => turnBiometricsOn(current));
+    const turnOn = (): Promise<void> => session.autoLock.errand(() => turnBiometricsOn(current));
     await (on ? withPassword(turnOn) : turnBiometricsOff());
     await refresh();
   }

@@ -7,18 +7,18 @@ import { messageOf } from '@/core/errors';
 import { formatBytes } from '@/core/numbers/format';
 import { report } from '@/device/report';
 import { shareFile } from '@/runtime/share';
-import { ToolScreen } from '@/runtime/ToolScreen';
-import { VideoSound } from '@/runtime/VideoSound';
-import { Button } from '@/ui/Button';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { VideoSound } from '@/widgets/VideoSound';
+import { Button } from '@/ui/controls/Button';
 import { askToConfirm } from '@/ui/dialogs';
 import { Across } from '@/ui/layout';
-import { EmptyState } from '@/ui/states';
-import { Text } from '@/ui/Text';
+import { EmptyState } from '@/ui/display/states';
+import { Text } from '@/ui/display/Text';
 import { radius } from '@/ui/theme';
 import type { VaultItem } from './container';
 import { Stopped, type OpenVault, type PlainFile } from './OpenVault';
 import { useVaultJob } from './useVaultJob';
-import type { VaultDoor } from './useVault';
+import type { VaultSession } from './useVault';
 
 const UNSUPPORTED = (
   <EmptyState
@@ -72,12 +72,12 @@ function Picture({ uri, name }: { uri: string; name: string }): ReactElement {
 
 interface Props {
   vault: OpenVault;
-  door: VaultDoor;
+  session: VaultSession;
   item: VaultItem;
   onClose: () => void;
 }
 
-export function Viewer({ vault, door, item, onClose }: Props): ReactElement {
+export function Viewer({ vault, session, item, onClose }: Props): ReactElement {
   const { progress, run } = useVaultJob();
   const [plain, setPlain] = useState<PlainFile>();
   const [failure, setFailure] = useState<string>();
@@ -106,7 +106,8 @@ export function Viewer({ vault, door, item, onClose }: Props): ReactElement {
 
   async function exportFile(): Promise<void> {
     exported.current = true;
-    if (plain) await shareFile(plain.file, { signal: vault.signal, outside: door.autoLock.errand });
+    if (plain)
+      await shareFile(plain.file, { signal: vault.signal, outside: session.autoLock.errand });
   }
 
   async function remove(): Promise<void> {

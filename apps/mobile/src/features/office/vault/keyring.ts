@@ -6,7 +6,7 @@ import { UserError } from '@/core/errors';
 import { toBytes } from '@/device/files/names';
 import { secrets } from '@/device/secrets';
 import { KEY_BYTES, type ScryptCost } from '@/device/secrets/types';
-import { seal, unseal } from '@/records/envelope';
+import { seal, unseal } from '@/records/versionedRecord';
 import { openBlock, sealBlock } from './sealing';
 
 export const MIN_PASSWORD_LENGTH = 6;

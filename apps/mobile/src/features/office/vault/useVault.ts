@@ -7,7 +7,7 @@ import { AutoLock } from './autoLock';
 import { OpenVault } from './OpenVault';
 
 /** One screen's hold on the vault. */
-export class VaultDoor {
+export class VaultSession {
   private vault: OpenVault | null = null;
   private locks = 0;
   private readonly listeners = new Set<() => void>();
@@ -43,22 +43,22 @@ export class VaultDoor {
 }
 
 /** Hides the screen from capture while it is in front, and locks the vault when it is not. */
-export function useVault(): { door: VaultDoor; vault: OpenVault | null } {
-  const [door] = useState(() => new VaultDoor());
+export function useVault(): { session: VaultSession; vault: OpenVault | null } {
+  const [session] = useState(() => new VaultSession());
   const focused = useIsFocused();
 
   useEffect(() => {
     if (!focused) return;
     const showScreen = privacy.hideScreen();
     const watching = AppState.addEventListener('change', (state) =>
-      door.autoLock.appStateChanged(state),
+      session.autoLock.appStateChanged(state),
     );
     return () => {
       watching.remove();
-      door.lock();
+      session.lock();
       showScreen();
     };
-  }, [door, focused]);
+  }, [session, focused]);
 
-  return { door, vault: useSyncExternalStore(door.subscribe, door.current) };
+  return { session, vault: useSyncExternalStore(session.subscribe, session.current) };
 }

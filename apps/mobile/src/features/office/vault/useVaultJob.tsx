@@ -1,11 +1,11 @@
 import { type ReactElement } from 'react';
 import type { Job } from '@/core/async';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/controls/Button';
 import { Section } from '@/ui/layout';
-import { ProgressBar } from '@/ui/ProgressBar';
-import { Row } from '@/ui/Row';
-import { useAwake } from '@/ui/useActive';
-import { useJob } from '@/ui/useJob';
+import { ProgressBar } from '@/ui/display/ProgressBar';
+import { Row } from '@/ui/layout/Row';
+import { useAwake } from '@/ui/hooks/useActive';
+import { useJob } from '@/ui/hooks/useJob';
 
 interface Jobs {
   /** A row with progress and Cancel while work runs, and otherwise null. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { ScalarSample, SensorSource } from '@/core/signal/source';
 import { magnitude, type Vector } from '@/core/signal/vector';
 import { angle, scaledUnit } from '@/core/units';
-import { Hint } from '@/ui/states';
+import { Hint } from '@/ui/display/states';
 import { ambientField } from '../kit/magnetic/field';
 import { MagneticScreen } from '../kit/magnetic/MagneticScreen';
 import { PortraitOnly } from '../kit/PortraitOnly';

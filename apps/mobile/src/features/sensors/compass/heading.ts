@@ -35,7 +35,7 @@ export class DisturbanceWatch {
 
   isDisturbed(t: number, microtesla: number): boolean {
     if (microtesla < EARTH_FIELD.least || microtesla > EARTH_FIELD.most) return true;
-    // Capped, so that a spell outside the Earth's range teaches it nothing.
+    // Capped, so that an interval outside the Earth's range teaches it nothing.
     const share = Math.min(0.5, t - this.last) / USUAL_OVER_S;
     this.usual = this.usual + share * (microtesla - this.usual) || microtesla;
     this.last = t;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { derivedSource } from '@/core/signal/source';
 import { magnitude } from '@/core/signal/vector';
-import { Hint } from '@/ui/states';
+import { Hint } from '@/ui/display/states';
 import { LiveGauge } from '../kit/dials/Gauge';
 import { ambientField, FIELD_UNITS } from '../kit/magnetic/field';
 import { MagneticScreen } from '../kit/magnetic/MagneticScreen';

@@ -1,31 +1,35 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { usePreferenceValue } from '@/records/preferences';
 import { usePreference } from '@/runtime/usePreference';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/controls/Button';
 import type { MenuItem } from '@/ui/dialogs';
-import { IconButton } from '@/ui/IconButton';
-import { Segments } from '@/ui/Segments';
-import { EmptyState } from '@/ui/states';
+import { IconButton } from '@/ui/controls/IconButton';
+import { Segments } from '@/ui/controls/Segments';
+import { EmptyState } from '@/ui/display/states';
 import { CalibrateButton, HoldButton } from '../kit/controls';
-import { RecordButton, RecordingBar, RecordingsButton } from '../kit/recordings/RecordControls';
+import {
+  RecordButton,
+  RecordingBar,
+  RecordingsButton,
+} from '../kit/recordings/view/RecordControls';
 import { SensorLayout } from '../kit/SensorLayout';
 import { formatIn } from '../kit/shownUnit';
 import { offerCalibration, useCalibration } from '../kit/useCalibration';
 import { useUnit } from '../kit/useUnit';
-import { AxisBars } from './AxisBars';
-import { RestSheet, SixFaceSheet } from './calibrationSheets';
-import { correctionOf } from './correction';
-import { driveFigures, flightFigures, totalFigures } from './figures';
-import { limitsText } from './flightGauge';
-import { FrictionCircle } from './FrictionCircle';
-import { LoadDial } from './LoadDial';
-import { MountSheet } from './MountSheet';
-import { Headline, History, Peaks } from './panels';
-import { recordingPlan } from './recordingPlan';
+import { AxisBars } from './live/AxisBars';
+import { RestSheet, SixFaceSheet } from './calibration/calibrationSheets';
+import { correctionOf } from './calibration/correction';
+import { driveFigures, flightFigures, totalFigures } from './live/figures';
+import { limitsText } from './live/flightGauge';
+import { FrictionCircle } from './drive/FrictionCircle';
+import { LoadDial } from './live/LoadDial';
+import { MountSheet } from './mount/MountSheet';
+import { Headline, History, Peaks } from './live/panels';
+import { recordingPlan } from './recording/recordingPlan';
 import * as settings from './settings';
-import { Tuning } from './Tuning';
+import { Tuning } from './live/Tuning';
 import { UNITS } from './units';
-import { useGauges } from './useGauges';
+import { useGauges } from './live/useGauges';
 
 interface ViewParts {
   caption: string;

@@ -28,7 +28,7 @@ export default {
   needs: ['accelerometer'],
   screen: () => import('./GMeterScreen'),
   views: {
-    recordings: { screen: () => import('./RecordingsScreen'), offer: 'Open recordings' },
-    recording: { screen: () => import('./RecordingScreen') },
+    recordings: { screen: () => import('./recording/RecordingsScreen'), offer: 'Open recordings' },
+    recording: { screen: () => import('./recording/RecordingScreen') },
   },
 } satisfies ToolDescriptor;

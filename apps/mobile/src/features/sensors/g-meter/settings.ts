@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { definePreference } from '@/records/preferences';
 import { VectorSchema } from '../kit/calibration.records';
-import { CATEGORIES } from './flightGauge';
+import { CATEGORIES } from './live/flightGauge';
 
 export const VIEWS = [
   { value: 'total', label: 'Total' },

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { length, type Unit } from '@/core/units';
 import { usePreferenceValue } from '@/records/preferences';
-import { unitSystem } from '@/records/settings';
-import { Hint } from '@/ui/states';
+import { unitSystem } from '@/runtime/settings';
+import { Hint } from '@/ui/display/states';
 
 interface Props {
   /** Such as "Position". */

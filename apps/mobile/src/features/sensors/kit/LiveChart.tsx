@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { Card } from '@/ui/layout';
-import { Text } from '@/ui/Text';
+import { Text } from '@/ui/display/Text';
 import { useColors } from '@/ui/theme';
 import { Trace } from './trace';
 

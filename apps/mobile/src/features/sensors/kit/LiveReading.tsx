@@ -1,8 +1,8 @@
 import { useRef, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import type { Tone } from '@/ui/palette';
-import { Reading } from '@/ui/Reading';
-import { Hint } from '@/ui/states';
+import type { Tone } from '@/ui/theme/palette';
+import { Reading } from '@/ui/display/Reading';
+import { Hint } from '@/ui/display/states';
 import { NO_VALUE } from './shownUnit';
 import { useTick } from './useSamples';
 

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ToolScreen } from '@/runtime/ToolScreen';
+import { ToolScreen } from '@/widgets/ToolScreen';
 import { Across } from '@/ui/layout';
-import { EstimateLabel } from '@/ui/states';
-import { useAwake } from '@/ui/useActive';
+import { EstimateLabel } from '@/ui/display/states';
+import { useAwake } from '@/ui/hooks/useActive';
 
 interface Props {
   /** Round buttons at the end of the bar. */

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { clamp, formatSpan } from '@/core/numbers/format';
 import type { ScalarSample, SensorSource } from '@/core/signal/source';
-import { useTool } from '@/runtime/ToolScreen';
+import { useTool } from '@/widgets/ToolScreen';
 import type { MenuItem } from '@/ui/dialogs';
-import { StatStrip } from '@/ui/Reading';
+import { StatStrip } from '@/ui/display/Reading';
 import { calibrateAgainst, type ReferenceCalibration } from './calibrateAgainst';
 import { CalibrateButton, HoldButton, ResetStatsButton } from './controls';
 import { LiveChart } from './LiveChart';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { haptic } from '@/device/haptics';
-import { Button } from '@/ui/Button';
-import { IconButton } from '@/ui/IconButton';
+import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
 
 interface HoldProps {
   held: boolean;

@@ -2,7 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { UserError } from '@/core/errors';
 import { useSamples } from './useSamples';
 
-jest.mock('@/ui/useActive', () => ({ useActive: () => true }));
+jest.mock('@/ui/hooks/useActive', () => ({ useActive: () => true }));
 
 test('a failure shows until the source sends again', () => {
   const source = { subscribe: jest.fn((_onSample, _onError) => () => {}) };

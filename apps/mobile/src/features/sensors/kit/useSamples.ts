@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { messageOf } from '@/core/errors';
 import type { SensorSource, Timed } from '@/core/signal/source';
 import { report } from '@/device/report';
-import { useActive } from '@/ui/useActive';
-import { everyTurn } from './turns';
+import { useActive } from '@/ui/hooks/useActive';
+import { staggeredInterval } from './staggeredInterval';
 
 /**
  * Hands over every sample while the screen is in view, and renders nothing for it. Keep `source`
@@ -49,7 +49,7 @@ export function useTick(hz: number, tick: () => void): void {
   const active = useActive();
   const run = useEffectEvent(tick);
   useEffect(() => {
-    return active && hz > 0 ? everyTurn(hz, () => run()) : undefined;
+    return active && hz > 0 ? staggeredInterval(hz, () => run()) : undefined;
   }, [active, hz]);
 }
 

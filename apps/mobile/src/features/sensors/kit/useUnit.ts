@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { haptic } from '@/device/haptics';
 import { definePreference, usePreferenceValue } from '@/records/preferences';
-import { unitSystem } from '@/records/settings';
-import { useTool } from '@/runtime/ToolScreen';
+import { unitSystem } from '@/runtime/settings';
+import { useTool } from '@/widgets/ToolScreen';
 import { usePreference } from '@/runtime/usePreference';
 import type { ShownUnit, UnitTable } from './shownUnit';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
-import { Text } from '@/ui/Text';
+import { Text } from '@/ui/display/Text';
 import { useColors } from '@/ui/theme';
 import { DialBox } from '../kit/dials/DialBox';
 import { DialFace, DialLayer } from '../kit/dials/DialFace';

@@ -3,7 +3,7 @@ import { derivedSource, type Timed } from '@/core/signal/source';
 import type { Vector } from '@/core/signal/vector';
 import { angle } from '@/core/units';
 import { askToConfirm } from '@/ui/dialogs';
-import { Hint } from '@/ui/states';
+import { Hint } from '@/ui/display/states';
 import { calibrations } from '../kit/calibration.records';
 import { PortraitOnly } from '../kit/PortraitOnly';
 import { SensorScreen, type Live } from '../kit/SensorScreen';

@@ -2,26 +2,30 @@ import { useState, type ReactElement } from 'react';
 import { usePreferenceValue } from '@/records/preferences';
 import { useCapabilities } from '@/runtime/capabilities';
 import { openTool } from '@/runtime/navigation';
-import { PermissionGate } from '@/runtime/PermissionGate';
-import type { RecordingPlan } from '@/runtime/recordings/running';
-import { ToolScreen } from '@/runtime/ToolScreen';
+import { PermissionGate } from '@/widgets/PermissionGate';
+import type { RecordingPlan } from '../kit/recordings/store/running';
+import { ToolScreen } from '@/widgets/ToolScreen';
 import { usePreference } from '@/runtime/usePreference';
-import { Button } from '@/ui/Button';
-import { StatStrip } from '@/ui/Reading';
-import { Segments } from '@/ui/Segments';
-import { Hint } from '@/ui/states';
+import { Button } from '@/ui/controls/Button';
+import { StatStrip } from '@/ui/display/Reading';
+import { Segments } from '@/ui/controls/Segments';
+import { Hint } from '@/ui/display/states';
 import { CalibrateButton, ResetStatsButton } from '../kit/controls';
 import { LiveChart } from '../kit/LiveChart';
 import { LiveReading } from '../kit/LiveReading';
-import { RecordButton, RecordingBar, RecordingsButton } from '../kit/recordings/RecordControls';
+import {
+  RecordButton,
+  RecordingBar,
+  RecordingsButton,
+} from '../kit/recordings/view/RecordControls';
 import { SensorLayout } from '../kit/SensorLayout';
 import { formatIn } from '../kit/shownUnit';
 import { useUnit } from '../kit/useUnit';
-import { calibrated } from './calibration';
-import { CalibrationSheet, useProfiles } from './CalibrationSheet';
-import { CameraAim } from './CameraAim';
-import { DelayedHoldButton } from './DelayedHoldButton';
-import { LIGHT_FORMAT } from './importLux';
+import { calibrated } from './calibration/calibration';
+import { CalibrationSheet, useProfiles } from './calibration/CalibrationSheet';
+import { CameraAim } from './reading/CameraAim';
+import { DelayedHoldButton } from './reading/DelayedHoldButton';
+import { LIGHT_FORMAT } from './recording/importLux';
 import {
   atLeast,
   isSteady,
@@ -30,18 +34,18 @@ import {
   SOURCE_NAMES,
   type LightSample,
   type LiveSourceId,
-} from './lux';
-import { LuxFan } from './LuxFan';
-import { LuxGauge } from './LuxGauge';
-import { describeAlert, MeterOptions } from './MeterOptions';
-import { PhotoView } from './PhotoView';
-import { PlantsVerdict, PlantsView } from './PlantsView';
+} from './reading/lux';
+import { LuxFan } from './gauges/LuxFan';
+import { LuxGauge } from './gauges/LuxGauge';
+import { describeAlert, MeterOptions } from './reading/MeterOptions';
+import { PhotoView } from './photo/PhotoView';
+import { PlantsVerdict, PlantsView } from './plants/PlantsView';
 import { alertLevel, chosenCamera, chosenView } from './preferences';
-import type { Profile } from './profile.records';
-import { RoomVerdict, RoomView, useRoom } from './RoomView';
-import { lightSources, sensorLimit } from './sources';
-import { TiltWarning } from './TiltWarning';
-import { useLight, type LiveLight } from './useLight';
+import type { Profile } from './calibration/profile.records';
+import { RoomVerdict, RoomView, useRoom } from './survey/RoomView';
+import { lightSources, sensorLimit } from './reading/sources';
+import { TiltWarning } from './reading/TiltWarning';
+import { useLight, type LiveLight } from './reading/useLight';
 import { ALL_VIEWS } from './views';
 
 function recordingPlan(source: LiveSourceId, profile?: Profile): RecordingPlan<LightSample> {

@@ -16,10 +16,10 @@ export default {
   needs: [['light', 'cameraExposure']],
   screen: () => import('./LightMeterScreen'),
   views: {
-    typed: { screen: () => import('./TypedScreen'), offer: 'Type a light level' },
-    recordings: { screen: () => import('./RecordingsScreen'), offer: 'Recordings' },
-    recording: { screen: () => import('./RecordingScreen') },
-    surveys: { screen: () => import('./SurveysScreen') },
-    survey: { screen: () => import('./SurveyScreen') },
+    typed: { screen: () => import('./reading/TypedScreen'), offer: 'Type a light level' },
+    recordings: { screen: () => import('./recording/RecordingsScreen'), offer: 'Recordings' },
+    recording: { screen: () => import('./recording/RecordingScreen') },
+    surveys: { screen: () => import('./survey/SurveysScreen') },
+    survey: { screen: () => import('./survey/SurveyScreen') },
   },
 } satisfies ToolDescriptor;

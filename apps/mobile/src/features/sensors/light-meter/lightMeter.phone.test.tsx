@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 import { beep } from '@/device/audio/tones';
-import { unitSystem } from '@/records/settings';
-import { recordings } from '@/runtime/recordings/recording.records';
-import { scanRows } from '@/runtime/recordings/rows';
+import { unitSystem } from '@/runtime/settings';
+import { recordings } from '../kit/recordings/store/recording.records';
+import { scanRows } from '../kit/recordings/store/rows';
 import { nativeCamera } from '@/testing/camera';
 import { pass, press, shown } from '@/testing/driving';
 import { fakeHardware } from '@/testing/hardware';

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { definePreference } from '@/records/preferences';
-import { LAMP_IDS } from './plants';
-import { DESK_WORK } from './room';
-import { TaskSchema } from './survey.records';
+import { LAMP_IDS } from './plants/plants';
+import { DESK_WORK } from './survey/room';
+import { TaskSchema } from './survey/survey.records';
 
 export const chosenView = definePreference(
   'lightView',

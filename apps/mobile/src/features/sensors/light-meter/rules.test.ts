@@ -1,7 +1,7 @@
-import { calibrated, doubtAbout, rawForDark, rawForGain } from './calibration';
-import { estimateLux } from './cameraEstimate';
-import { isAlerting } from './levelAlert';
-import { formatLight, gaugePlace, isSteady, LIGHT_UNITS } from './lux';
+import { calibrated, doubtAbout, rawForDark, rawForGain } from './calibration/calibration';
+import { estimateLux } from './reading/cameraEstimate';
+import { isAlerting } from './reading/levelAlert';
+import { formatLight, gaugePlace, isSteady, LIGHT_UNITS } from './reading/lux';
 import {
   dailyLightIntegral,
   hoursToSuit,
@@ -9,9 +9,9 @@ import {
   PLANT_GROUPS,
   plantsVerdict,
   suitability,
-} from './plants';
-import { DESK_WORK, judgeReading, summarise } from './room';
-import { surveyCsv, surveyDocument } from './surveyReport';
+} from './plants/plants';
+import { DESK_WORK, judgeReading, summarise } from './survey/room';
+import { surveyCsv, surveyDocument } from './survey/surveyReport';
 
 const [LX, FC] = LIGHT_UNITS;
 const survey = (...levels) => ({

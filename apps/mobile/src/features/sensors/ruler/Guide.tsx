@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Text } from '@/ui/Text';
+import { Text } from '@/ui/display/Text';
 import { useColors } from '@/ui/theme';
 import { graduations } from './scale';
 

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/ui/Icon';
+import { Icon } from '@/ui/display/Icon';
 import { TARGET, useColors } from '@/ui/theme';
 
 interface Props {

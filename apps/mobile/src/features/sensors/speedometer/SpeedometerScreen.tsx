@@ -3,7 +3,7 @@ import { derivedSource } from '@/core/signal/source';
 import { speed } from '@/core/units';
 import { positions } from '@/device/location';
 import { FIX_LASTS_S } from '@/device/location/types';
-import { Text } from '@/ui/Text';
+import { Text } from '@/ui/display/Text';
 import { LiveGauge } from '../kit/dials/Gauge';
 import { FixAccuracy } from '../kit/FixAccuracy';
 import { SensorScreen } from '../kit/SensorScreen';

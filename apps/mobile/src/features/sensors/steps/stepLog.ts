@@ -9,7 +9,7 @@ import { report } from '@/device/report';
 import { pedometer } from '@/device/steps';
 import type { CounterReading, StepHistory } from '@/device/steps/types';
 import { stepDays, stepSettings, type StepDay, type StepSettings } from './steps.records';
-import { isNews, stepsSince, totalsFor } from './tally';
+import { isUncounted, stepsSince, totalsFor } from './tally';
 
 const DAYS_KEPT_BY_IOS = 7;
 
@@ -23,7 +23,7 @@ async function addReadings(log: CounterReading[], live?: CounterReading): Promis
   }
   const changed = new Map<string, StepDay>();
   for (const reading of live ? [...log, live] : log) {
-    if (reading !== live && !isNews(reading, counted)) continue;
+    if (reading !== live && !isUncounted(reading, counted)) continue;
     const added = stepsSince(counted, reading);
     const { boot, at, count } = reading;
     counted = { serial: (counted?.serial ?? 0) + 1, boot, at, count };

@@ -1,4 +1,4 @@
-import { isNews, stepsSince, totalsFor } from './tally';
+import { isUncounted, stepsSince, totalsFor } from './tally';
 
 const at = (day, hour) => new Date(2027, 0, day, hour).getTime();
 const reading = (day, hour, count, boot = 1, bootedAt = at(1, 0)) => ({
@@ -27,7 +27,7 @@ test.each([
   expect(Object.fromEntries(counted)).toEqual(days);
 });
 
-test('only notes that are later than the last count are news', () => {
+test('only notes that are later than the last count are uncounted', () => {
   const notes = [
     reading(5, 8, 600, 2),
     reading(5, 9, 700, 2),
@@ -36,6 +36,6 @@ test('only notes that are later than the last count are news', () => {
     reading(5, 10, 700, 2),
     reading(4, 9, 5, 3),
   ];
-  const news = notes.map((note) => isNews(note, reading(5, 9, 700, 2)));
-  expect(news).toEqual([false, false, false, false, true, true]);
+  const uncounted = notes.map((note) => isUncounted(note, reading(5, 9, 700, 2)));
+  expect(uncounted).toEqual([false, false, false, false, true, true]);
 });

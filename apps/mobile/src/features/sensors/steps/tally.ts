@@ -12,7 +12,7 @@ export function totalsFor(id: string, steps: number, { strideM, weightKg }: Step
 }
 
 /** Whether a note from the log is later than what has been counted. */
-export function isNews(note: CounterReading, last?: Counted): boolean {
+export function isUncounted(note: CounterReading, last?: Counted): boolean {
   if (!last || note.boot !== last.boot) return !last || note.boot > last.boot;
   return note.at > last.at && note.count >= last.count;
 }

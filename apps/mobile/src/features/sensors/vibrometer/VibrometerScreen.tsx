@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { derivedSource, type ScalarSample, type VectorSample } from '@/core/signal/source';
 import { scaledUnit } from '@/core/units';
 import { sensors } from '@/device/sensors';
-import { Hint } from '@/ui/states';
+import { Hint } from '@/ui/display/states';
 import { Gauge } from '../kit/dials/Gauge';
 import { RecentSamples } from '../kit/recentSamples';
 import { SensorScreen } from '../kit/SensorScreen';

@@ -14,7 +14,7 @@ export interface VibrationSummary {
 const END_WINDOW_S = 2;
 
 /** A window's result. It stands for the time that is nearer to its middle than to another's. */
-interface Spell extends Vibration {
+interface Interval extends Vibration {
   middle: number;
   from: number;
   to: number;
@@ -26,8 +26,8 @@ interface Spell extends Vibration {
  */
 export class RecordingVibration {
   private readonly recent = new RecentSamples<VectorSample>(WINDOW_S, EVERY_S);
-  private readonly spells: Spell[] = [];
-  private previous?: Spell;
+  private readonly intervals: Interval[] = [];
+  private previous?: Interval;
 
   add(sample: VectorSample): void {
     const before = this.recent.held;
@@ -39,16 +39,16 @@ export class RecordingVibration {
   /** Call it once, after the last sample. */
   summary(): VibrationSummary {
     this.endStretch(this.recent.held);
-    if (this.spells.length === 0) {
+    if (this.intervals.length === 0) {
       throw new UserError('Vibration needs a second or more of samples, at 8 or more a second.');
     }
     const velocity = new RunningStats();
-    for (const { velocityMmS, from, to } of this.spells) velocity.add(velocityMmS, to - from);
+    for (const { velocityMmS, from, to } of this.intervals) velocity.add(velocityMmS, to - from);
     if (velocity.rms < FAINTEST_MM_S) return { hz: null, velocityMmS: null };
 
     // The median of the frequencies, weighted by their energy.
     let left = (velocity.rms ** 2 * velocity.weight) / 2;
-    const median = this.spells
+    const median = this.intervals
       .sort((a, b) => (a.hz ?? 0) - (b.hz ?? 0))
       .find(({ velocityMmS, from, to }) => (left -= velocityMmS ** 2 * (to - from)) <= 0);
     return { hz: median?.hz ?? null, velocityMmS: velocity.rms };
@@ -62,7 +62,7 @@ export class RecordingVibration {
     if (!vibration) return;
     if (previous) previous.to = (previous.middle + middle) / 2;
     this.previous = { ...vibration, middle, from: previous?.to ?? first, to: last };
-    this.spells.push(this.previous);
+    this.intervals.push(this.previous);
   }
 
   private endStretch(samples: readonly VectorSample[]): void {

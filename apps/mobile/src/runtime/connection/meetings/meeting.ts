@@ -1,6 +1,6 @@
 import type { Link, LiveEvent, LivePayload, Peer, Unsubscribe } from '@toolkit/link';
 import { Derived, Signal } from '@toolkit/link/observable';
-import type { EndReason, Seat } from './modes';
+import type { EndReason, ModeRole } from './modes';
 
 export interface MeetingState {
   members: { id: string; name: string }[];
@@ -11,7 +11,7 @@ export interface MeetingState {
   ended: boolean;
 }
 
-/** This phone's seat in a live mode. Only peers whose owners accepted are heard, or sent anything. */
+/** This phone's mode and role in a live mode. Only peers whose owners accepted are heard, or sent anything. */
 export class Meeting {
   readonly state = new Derived<MeetingState>(() => ({
     members: this.members().map((peer) => ({ id: peer.id, name: peer.status.get().name })),
@@ -29,7 +29,7 @@ export class Meeting {
 
   constructor(
     readonly link: Link,
-    readonly seat: Seat,
+    readonly modeRole: ModeRole,
     private readonly tellParted: (peer: Peer, reason: EndReason) => void,
   ) {}
 

@@ -1,37 +1,40 @@
 import type { LivePayload } from '@toolkit/link';
 
-export type Seat = Pick<LivePayload<'invite'>, 'mode' | 'part'>;
-export type Mode = Seat['mode'];
-export type Part = Seat['part'];
+export type ModeRole = Pick<LivePayload<'invite'>, 'mode' | 'part'>;
+export type Mode = ModeRole['mode'];
+export type Role = ModeRole['part'];
 export type EndReason = LivePayload<'hangup'>['reason'];
 
-const COUNTERPARTS: Record<Part, Part> = { camera: 'viewer', viewer: 'camera', member: 'member' };
+const COUNTERPARTS: Record<Role, Role> = { camera: 'viewer', viewer: 'camera', member: 'member' };
 
-export const counterpartOf = ({ mode, part }: Seat): Seat => ({ mode, part: COUNTERPARTS[part] });
+export const counterpartOf = ({ mode, part }: ModeRole): ModeRole => ({
+  mode,
+  part: COUNTERPARTS[part],
+});
 
-export const sameSeat = (a: Seat | undefined, b: Seat): boolean =>
+export const sameModeRole = (a: ModeRole | undefined, b: ModeRole): boolean =>
   a?.mode === b.mode && a.part === b.part;
 
 /** Group modes gather round the host and take every guest; the others join two phones. */
 export const isGroupMode = (mode: Mode): boolean =>
   mode === 'music-group' || mode === 'walkie-talkie';
 
-export const isRealSeat = ({ mode, part }: Seat): boolean =>
+export const isValidModeRole = ({ mode, part }: ModeRole): boolean =>
   (mode === 'cctv' || mode === 'control-device') === (part !== 'member');
 
 const REFUSALS: EndReason[] = ['declined', 'busy', 'no-permission', 'no-hardware'];
 
 export const isRefusal = (reason: EndReason): boolean => REFUSALS.includes(reason);
 
-/** The hardware, and the permission of the same name, that a seat uses. */
-export function inputOf({ mode, part }: Seat): 'camera' | 'microphone' | null {
+/** The hardware, and the permission of the same name, that a mode and role uses. */
+export function inputOf({ mode, part }: ModeRole): 'camera' | 'microphone' | null {
   if (part === 'camera') return 'camera';
   return mode === 'walkie-talkie' || mode === 'wifi-call' ? 'microphone' : null;
 }
 
-/** What an invitation from this seat asks, and what accepting it turns on. */
+/** What an invitation from this mode and role asks, and what accepting it turns on. */
 export function invitationWords(
-  { mode, part }: Seat,
+  { mode, part }: ModeRole,
   name: string,
 ): { title: string; message: string } {
   if (part === 'camera') {
@@ -67,11 +70,11 @@ export function invitationWords(
   }
 }
 
-/** Why the phone in `seat` is out, as the others read it. */
-export function endWords(reason: EndReason, seat: Seat, name: string): string {
-  const input = inputOf(seat) ?? 'sound';
+/** Why the phone in `modeRole` is out, as the others read it. */
+export function endWords(reason: EndReason, modeRole: ModeRole, name: string): string {
+  const input = inputOf(modeRole) ?? 'sound';
   const words: Record<EndReason, string> = {
-    left: seat.mode === 'wifi-call' ? `${name} hung up.` : `${name} left.`,
+    left: modeRole.mode === 'wifi-call' ? `${name} hung up.` : `${name} left.`,
     declined: `${name} declined.`,
     busy: `${name} is busy with another mode.`,
     'no-answer': `${name} did not answer.`,

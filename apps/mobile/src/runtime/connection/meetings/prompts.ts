@@ -7,10 +7,10 @@ import { openTool } from '../../navigation';
 import { askToConfirm } from '@/ui/dialogs';
 import { notify } from '@/ui/notices';
 import { askAboutEach } from '../askAboutEach';
-import type { Invite, MeetingDesk } from './desk';
+import type { Invite, MeetingCoordinator } from './coordinator';
 import { counterpartOf, inputOf, invitationWords, type Mode } from './modes';
 
-export const deskAtom = atom<MeetingDesk | null>(null);
+export const coordinatorAtom = atom<MeetingCoordinator | null>(null);
 /** The invitation that the owner has just accepted, until its mode's screen takes it up. */
 export const acceptedInviteAtom = atom<Invite | null>(null);
 /** The mode whose screen is showing. */
@@ -23,36 +23,40 @@ function ring(): void {
   beep({ hz: 660, ms: 700, volume: 0.4 });
 }
 
-async function askAbout(desk: MeetingDesk, invite: Invite, signal: AbortSignal): Promise<void> {
-  const { seat, peerName } = invite;
-  const input = inputOf(counterpartOf(seat));
+async function askAbout(
+  coordinator: MeetingCoordinator,
+  invite: Invite,
+  signal: AbortSignal,
+): Promise<void> {
+  const { modeRole, peerName } = invite;
+  const input = inputOf(counterpartOf(modeRole));
   if (input && !hasCapability(input)) {
     notify(`${peerName} invited you, but this device has no ${input}.`);
-    return desk.decline(invite, 'no-hardware');
+    return coordinator.decline(invite, 'no-hardware');
   }
-  const isCall = seat.mode === 'wifi-call';
+  const isCall = modeRole.mode === 'wifi-call';
   const ringing = isCall ? setInterval(ring, RING_EVERY_MS) : undefined;
   if (isCall) ring();
   else haptic('warn');
   const accepted = await askToConfirm({
-    ...invitationWords(seat, peerName),
+    ...invitationWords(modeRole, peerName),
     confirm: 'Accept',
     cancel: 'Decline',
     signal,
   });
   clearInterval(ringing);
   if (signal.aborted) return isCall ? notify(`Missed call from ${peerName}`) : undefined;
-  if (!accepted) return desk.decline(invite);
+  if (!accepted) return coordinator.decline(invite);
   store.set(acceptedInviteAtom, invite);
-  if (store.get(shownModeAtom) !== seat.mode) openTool(seat.mode);
+  if (store.get(shownModeAtom) !== modeRole.mode) openTool(modeRole.mode);
 }
 
 /** Asks on whatever screen is showing. */
-export function askAboutInvites(desk: MeetingDesk): void {
+export function askAboutInvites(coordinator: MeetingCoordinator): void {
   askAboutEach(
-    desk.invites,
+    coordinator.invites,
     (invite) => invite,
-    (invite, signal) => askAbout(desk, invite, signal),
+    (invite, signal) => askAbout(coordinator, invite, signal),
   );
-  store.set(deskAtom, desk);
+  store.set(coordinatorAtom, coordinator);
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Text } from '@/ui/Text';
+import { Text } from '@/ui/display/Text';
 import { radius, useColors } from '@/ui/theme';
 
 const PLACES = [0, 1, 2, 3, 4, 5];

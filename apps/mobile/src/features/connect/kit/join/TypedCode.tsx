@@ -4,13 +4,13 @@ import { parseCode, parseEndpoint } from '@toolkit/link/invitation';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { messageOf } from '@/core/errors';
 import { loadLink } from '@/runtime/connection/loadLink';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/controls/Button';
 import { askToChoose } from '@/ui/dialogs';
 import { Card } from '@/ui/layout';
 import { attempt } from '@/ui/notices';
-import { Hint } from '@/ui/states';
-import { Text } from '@/ui/Text';
-import { TextField } from '@/ui/TextField';
+import { Hint } from '@/ui/display/states';
+import { Text } from '@/ui/display/Text';
+import { TextField } from '@/ui/fields/TextField';
 import { CodeField } from './CodeField';
 import { watchHosts } from './findHosts';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Meeting, MeetingState } from '@/runtime/connection/meetings/meeting';
 import { useSession } from '@/runtime/connection/state';
-import type { IconName } from '@/ui/Icon';
+import type { IconName } from '@/ui/display/Icon';
 import { Section } from '@/ui/layout';
-import { Row } from '@/ui/Row';
-import { useObserved } from '@/ui/useObserved';
+import { Row } from '@/ui/layout/Row';
+import { useObserved } from '@/ui/hooks/useObserved';
 
 /** The members whose connection is down. A host's session stays connected while any guest is. */
 export function useAway(meeting: Meeting): MeetingState['members'] {

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useSession } from '@/runtime/connection/state';
 import { openConnect } from '@/runtime/navigation';
-import { ToolScreen, useTool } from '@/runtime/ToolScreen';
-import { Button } from '@/ui/Button';
+import { ToolScreen, useTool } from '@/widgets/ToolScreen';
+import { Button } from '@/ui/controls/Button';
 import { Across } from '@/ui/layout';
-import { EmptyState, Hint } from '@/ui/states';
+import { EmptyState, Hint } from '@/ui/display/states';
 import { PairingButtons, PairingPrompt } from '../Pairing';
 import { SessionRow } from '../SessionRow';
 import type { Live } from './liveMode';

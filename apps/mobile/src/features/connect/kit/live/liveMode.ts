@@ -4,23 +4,27 @@ import { store } from '@/core/store';
 import { keepRunning } from '@/device/background';
 import { keepAwake } from '@/device/keepAwake';
 import { beginActivity, type Activity } from '@/runtime/activities';
-import type { Invite } from '@/runtime/connection/meetings/desk';
+import type { Invite } from '@/runtime/connection/meetings/coordinator';
 import type { Meeting, MeetingState } from '@/runtime/connection/meetings/meeting';
 import {
   counterpartOf,
   inputOf,
   isGroupMode,
   type Mode,
-  type Part,
+  type Role,
 } from '@/runtime/connection/meetings/modes';
-import { acceptedInviteAtom, deskAtom, shownModeAtom } from '@/runtime/connection/meetings/prompts';
+import {
+  acceptedInviteAtom,
+  coordinatorAtom,
+  shownModeAtom,
+} from '@/runtime/connection/meetings/prompts';
 import { linkAtom, useSession } from '@/runtime/connection/state';
 import { hasCapability } from '@/runtime/capabilities';
 import { ensurePermission } from '@/runtime/permissions';
 import { UserError } from '@/core/errors';
 import { askToChoose, askToConfirm } from '@/ui/dialogs';
 import { attempt, notify } from '@/ui/notices';
-import { useActive } from '@/ui/useActive';
+import { useActive } from '@/ui/hooks/useActive';
 
 export interface LiveMode<Engine> {
   mode: Mode;
@@ -31,7 +35,7 @@ export interface LiveMode<Engine> {
   /** It goes on after its screen is closed, and with the display off. */
   runsOn?: boolean;
   /** Opening the screen invites the others, with this phone in this part. */
-  opensAs?: Part;
+  opensAs?: Role;
 }
 
 export interface Live<Engine> {
@@ -43,7 +47,7 @@ export interface Live<Engine> {
 
 export interface LiveControls<Engine> {
   live: Live<Engine> | null;
-  start: (part: Part) => Promise<void>;
+  start: (part: Role) => Promise<void>;
 }
 
 async function whomToInvite(mode: Mode): Promise<string[]> {
@@ -75,7 +79,7 @@ function holdFor<Engine>(meeting: Meeting, { mode, activity, runsOn }: LiveMode<
   meeting.onEnd(() => (presentMode = undefined));
   meeting.onEnd(beginActivity({ ...activity, tool: mode, stop: () => meeting.end() }));
   // Without it Android pauses timers in the background, and a lost link would never close the line.
-  if (runsOn || inputOf(meeting.seat) === 'microphone') meeting.onEnd(keepRunning());
+  if (runsOn || inputOf(meeting.modeRole) === 'microphone') meeting.onEnd(keepRunning());
   if (mode !== 'music-group') meeting.onEnd(keepAwake());
   meeting.onSync((peer) => meeting.onEnd(peer.holdLive()));
 }
@@ -84,29 +88,29 @@ function holdFor<Engine>(meeting: Meeting, { mode, activity, runsOn }: LiveMode<
 function tellEndElsewhere(meeting: Meeting): void {
   meeting.state.subscribe(() => {
     const { ended, note } = meeting.state.get();
-    if (ended && note && store.get(shownModeAtom) !== meeting.seat.mode) notify(note);
+    if (ended && note && store.get(shownModeAtom) !== meeting.modeRole.mode) notify(note);
   });
 }
 
 async function begin<Engine>(
   liveMode: LiveMode<Engine>,
   liveAtom: PrimitiveAtom<Live<Engine> | null>,
-  part: Part,
+  part: Role,
   invite?: Invite,
 ): Promise<void> {
-  const desk = store.get(deskAtom);
-  const seat = { mode: liveMode.mode, part };
-  const input = inputOf(seat);
+  const coordinator = store.get(coordinatorAtom);
+  const modeRole = { mode: liveMode.mode, part };
+  const input = inputOf(modeRole);
   if (input && !hasCapability(input)) throw new UserError(`This device has no ${input}.`);
-  const onDenied = (): void => invite && desk?.decline(invite, 'no-permission');
+  const onDenied = (): void => invite && coordinator?.decline(invite, 'no-permission');
   if (input && !(await ensurePermission(input, onDenied))) return;
-  if (invite && !desk?.invites.get().includes(invite))
+  if (invite && !coordinator?.invites.get().includes(invite))
     throw new UserError(`${invite.peerName} is no longer waiting.`);
   const peerIds =
-    invite && !isGroupMode(seat.mode) ? [invite.peerId] : await whomToInvite(seat.mode);
+    invite && !isGroupMode(modeRole.mode) ? [invite.peerId] : await whomToInvite(modeRole.mode);
   if (peerIds.length === 0 || !(invite ?? (await mayEndPresentMode()))) return;
-  if (!screensOpen.has(seat.mode)) return;
-  desk?.open(seat, peerIds, (meeting) => {
+  if (!screensOpen.has(modeRole.mode)) return;
+  coordinator?.open(modeRole, peerIds, (meeting) => {
     holdFor(meeting, liveMode);
     tellEndElsewhere(meeting);
     const engine = liveMode.engine(meeting);
@@ -127,7 +131,7 @@ const screensOpen = new Map<Mode, number>();
 export function defineLiveMode<Engine>(liveMode: LiveMode<Engine>): () => LiveControls<Engine> {
   const { mode, opensAs, runsOn } = liveMode;
   const liveAtom = atom<Live<Engine> | null>(null);
-  const start = (part: Part): Promise<void> => begin(liveMode, liveAtom, part);
+  const start = (part: Role): Promise<void> => begin(liveMode, liveAtom, part);
 
   function closeScreen(): void {
     const left = (screensOpen.get(mode) ?? 1) - 1;
@@ -147,7 +151,7 @@ export function defineLiveMode<Engine>(liveMode: LiveMode<Engine>): () => LiveCo
 
     useEffect(() => {
       screensOpen.set(mode, (screensOpen.get(mode) ?? 0) + 1);
-      // Whatever ended while the screen was closed is old news.
+      // Whatever ended while the screen was closed is out of date.
       if (store.get(liveAtom)?.state.ended) store.set(liveAtom, null);
       return closeScreen;
     }, []);
@@ -159,7 +163,7 @@ export function defineLiveMode<Engine>(liveMode: LiveMode<Engine>): () => LiveCo
     }, [active]);
 
     // A screen opened by accepting invites nobody, and no screen does so again after an outage.
-    const mayInvite = useRef(accepted?.seat.mode !== mode);
+    const mayInvite = useRef(accepted?.modeRole.mode !== mode);
     const inviteOthers = useEffectEvent(() => {
       if (opensAs && mayInvite.current && !store.get(liveAtom)) attempt(() => start(opensAs));
       mayInvite.current = false;
@@ -167,9 +171,9 @@ export function defineLiveMode<Engine>(liveMode: LiveMode<Engine>): () => LiveCo
     useEffect(() => void (connected && inviteOthers()), [connected]);
 
     useEffect(() => {
-      if (accepted?.seat.mode !== mode || store.get(acceptedInviteAtom) !== accepted) return;
+      if (accepted?.modeRole.mode !== mode || store.get(acceptedInviteAtom) !== accepted) return;
       store.set(acceptedInviteAtom, null);
-      attempt(() => begin(liveMode, liveAtom, counterpartOf(accepted.seat).part, accepted));
+      attempt(() => begin(liveMode, liveAtom, counterpartOf(accepted.modeRole).part, accepted));
     }, [accepted]);
 
     return { live, start };

@@ -1,11 +1,11 @@
 import type { Link, Offer, Transfer } from '@toolkit/link';
 import { files } from '@/device/files';
 import { newId } from '@/device/ids';
-import type { Shelf } from '@/device/received/types';
+import type { SaveTarget } from '@/device/received/types';
 import { createInbox } from '@/runtime/connection/inbox';
 
 /** Each file gets a folder of its own, so its name is always free. The location is its path. */
-const temporaryShelf: Shelf = {
+const temporaryInboxManager: SaveTarget = {
   list: async () => [],
   async place(path, { name }) {
     const target = `tmp/${newId()}/${name}`;
@@ -22,7 +22,7 @@ export function receiveFiles(
   onSettled: (transfer: Transfer) => void,
 ): () => void {
   const unroute = transfers.route(purpose, {
-    inbox: createInbox(`tmp/${purpose}-parts`, () => temporaryShelf),
+    inbox: createInbox(`tmp/${purpose}-parts`, () => temporaryInboxManager),
     accepts,
   });
   const unlisten = transfers.onSettled((transfer) => {

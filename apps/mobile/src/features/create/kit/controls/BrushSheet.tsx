@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { Card, SectionTitle } from '@/ui/layout';
-import { Segments } from '@/ui/Segments';
-import { Sheet } from '@/ui/Sheet';
-import { Slider } from '@/ui/Slider';
+import { Segments } from '@/ui/controls/Segments';
+import { Sheet } from '@/ui/dialogs/Sheet';
+import { Slider } from '@/ui/controls/Slider';
 import { radius } from '@/ui/theme';
 import { UNIT } from '../ink/geometry';
 import { makeMark, type Mark } from '../ink/mark';
-import { Nib, type Sample } from '../ink/Nib';
+import { StrokeBuilder, type Sample } from '../ink/StrokeBuilder';
 import { paperColor, type Paper } from '../sketch/paper';
 import { MarkPaths } from '../view/InkLayers';
 import { colorOf, PALETTE, toolOf, TOOLS, type Brush } from './brush';
@@ -35,11 +35,11 @@ function sampleStroke(brush: Brush): Mark {
     varies: brush.tool === 'pen',
     smoothing: brush.smoothing,
   };
-  const nib = new Nib(sample(0), { ...options, pixel: UNIT });
-  for (let step = 1; step <= 80; step++) nib.add(sample(step / 80));
+  const builder = new StrokeBuilder(sample(0), { ...options, pixel: UNIT });
+  for (let step = 1; step <= 80; step++) builder.add(sample(step / 80));
   const color = tool.kind === 'eraser' ? '#c9ccd3' : colorOf(brush);
   return makeMark(
-    { order: 0, frame: 0, color, highlight: brush.tool === 'highlighter', spine: nib.finish() },
+    { order: 0, frame: 0, color, highlight: brush.tool === 'highlighter', spine: builder.finish() },
     0,
   );
 }

@@ -2,8 +2,8 @@ import { colord, type HslColor } from 'colord';
 import { useState, type ReactElement } from 'react';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Card } from '@/ui/layout';
-import { Slider } from '@/ui/Slider';
-import { TextField } from '@/ui/TextField';
+import { Slider } from '@/ui/controls/Slider';
+import { TextField } from '@/ui/fields/TextField';
 
 const CHANNELS = [
   { key: 'h', label: 'Hue', max: 360, unit: '°' },

@@ -3,14 +3,14 @@ import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-nat
 import { haptic } from '@/device/haptics';
 import type { Preference } from '@/records/preferences';
 import { usePreference } from '@/runtime/usePreference';
-import { Floating } from '@/ui/Floating';
-import { IconButton } from '@/ui/IconButton';
+import { Floating } from '@/ui/layout/Floating';
+import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
-import { Segments } from '@/ui/Segments';
+import { Segments } from '@/ui/controls/Segments';
 import { GUTTER, radius, TARGET, useColors } from '@/ui/theme';
-import { useObserved } from '@/ui/useObserved';
-import type { Easel } from '../easel/Easel';
-import { recolorSelection } from '../easel/selecting';
+import { useObserved } from '@/ui/hooks/useObserved';
+import type { DrawingEditor } from '../editor/DrawingEditor';
+import { recolorSelection } from '../editor/selecting';
 import { HIGHLIGHT_OPACITY } from '../ink/mark';
 import { inkOn } from '../sketch/paper';
 import { colorOf, remembering, toolOf, TOOLS, withColor, type Brush, type ToolName } from './brush';
@@ -43,7 +43,7 @@ export const dockFace: ViewStyle = {
 };
 
 interface Props {
-  easel: Easel;
+  editor: DrawingEditor;
   preference: Preference<Brush>;
   tools: readonly ToolName[];
   /** Adds smoothing, the whole-stroke eraser, and shapes from a pause. */
@@ -52,9 +52,15 @@ interface Props {
   children?: ReactNode;
 }
 
-function SizePreview({ easel, brush }: { easel: Easel; brush: Brush }): ReactElement | null {
-  const { zoom } = useObserved(easel.restingCamera);
-  const { paper } = useObserved(easel.sketch.content).setup;
+function SizePreview({
+  editor,
+  brush,
+}: {
+  editor: DrawingEditor;
+  brush: Brush;
+}): ReactElement | null {
+  const { zoom } = useObserved(editor.restingCamera);
+  const { paper } = useObserved(editor.sketch.content).setup;
   const { faint } = useColors();
   const tool = toolOf(brush);
   if (tool.kind === 'lasso') return null;
@@ -74,14 +80,14 @@ function SizePreview({ easel, brush }: { easel: Easel; brush: Brush }): ReactEle
   );
 }
 
-/** The tools, colours and size. It puts the chosen tool in the easel's hand. */
-export function Dock({ easel, preference, tools, full, children }: Props): ReactElement {
+/** The tools, colours and size. It puts the chosen tool in the editor. */
+export function Dock({ editor, preference, tools, full, children }: Props): ReactElement {
   const [brush, setBrush] = usePreference(preference);
-  const { paper } = useObserved(easel.sketch.content).setup;
+  const { paper } = useObserved(editor.sketch.content).setup;
   const [tuning, setTuning] = useState<{ dipped: boolean }>();
   const [sizing, setSizing] = useState(false);
   const width = useWindowDimensions().width - 2 * GUTTER;
-  const oneRow = !easel.page && width >= ONE_ROW_WIDTH;
+  const oneRow = !editor.page && width >= ONE_ROW_WIDTH;
   const room =
     (oneRow ? ONE_ROW_WIDTH - TOOLS_WIDTH - GUTTER : Math.min(width, DOCK_WIDTH)) - 2 * PADDING;
   const swatches = brush.recent.slice(0, Math.floor((room - SLIDER_WIDTH) / TARGET) - 1);
@@ -89,8 +95,8 @@ export function Dock({ easel, preference, tools, full, children }: Props): React
   const tune = (): void => setTuning({ dipped: false });
 
   useEffect(
-    () => easel.pickUp(toolOf(brush, full ? () => haptic('choose') : undefined)),
-    [easel, brush, full],
+    () => editor.pickUp(toolOf(brush, full ? () => haptic('choose') : undefined)),
+    [editor, brush, full],
   );
 
   function pick(tool: ToolName): void {
@@ -102,19 +108,19 @@ export function Dock({ easel, preference, tools, full, children }: Props): React
   function dip(chosen: string): void {
     const tool = brush.tool === 'eraser' ? tools[0]! : brush.tool;
     setBrush(withColor({ ...brush, tool }, chosen));
-    recolorSelection(easel, chosen);
+    recolorSelection(editor, chosen);
   }
 
   function closeSheet(): void {
     setTuning(undefined);
     if (!tuning?.dipped) return;
     setBrush(remembering(brush, color));
-    recolorSelection(easel, color);
+    recolorSelection(editor, color);
   }
 
   return (
     <View style={styles.place}>
-      {sizing && <SizePreview easel={easel} brush={brush} />}
+      {sizing && <SizePreview editor={editor} brush={brush} />}
       <Floating style={[dockFace, oneRow && styles.oneRow]}>
         <View style={styles.tools}>
           {tools.map((tool) => (

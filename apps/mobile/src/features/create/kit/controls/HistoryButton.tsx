@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { IconButton } from '@/ui/IconButton';
-import { useObserved } from '@/ui/useObserved';
-import type { Easel } from '../easel/Easel';
+import { IconButton } from '@/ui/controls/IconButton';
+import { useObserved } from '@/ui/hooks/useObserved';
+import type { DrawingEditor } from '../editor/DrawingEditor';
 
 interface Props {
-  easel: Easel;
+  editor: DrawingEditor;
   step: 'undo' | 'redo';
   style?: StyleProp<ViewStyle>;
 }
 
-export function HistoryButton({ easel, step, style }: Props): ReactElement {
-  const possible = useObserved(step === 'undo' ? easel.sketch.canUndo : easel.sketch.canRedo);
+export function HistoryButton({ editor, step, style }: Props): ReactElement {
+  const possible = useObserved(step === 'undo' ? editor.sketch.canUndo : editor.sketch.canRedo);
   return (
     <IconButton
       icon={`arrow-${step}`}
       label={step === 'undo' ? 'Undo' : 'Redo'}
       disabled={!possible}
-      onPress={() => easel[step]()}
+      onPress={() => editor[step]()}
       style={style}
     />
   );

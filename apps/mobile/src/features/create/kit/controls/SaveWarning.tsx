@@ -1,11 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { messageOf } from '@/core/errors';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/controls/Button';
 import { Card } from '@/ui/layout';
 import { notify } from '@/ui/notices';
-import { Hint } from '@/ui/states';
-import { useObserved } from '@/ui/useObserved';
+import { Hint } from '@/ui/display/states';
+import { useObserved } from '@/ui/hooks/useObserved';
 import type { OpenDrawing } from '../sketch/OpenDrawing';
 
 async function saveOrSay(drawing: OpenDrawing): Promise<void> {

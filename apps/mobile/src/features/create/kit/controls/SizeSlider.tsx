@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Slider } from '@/ui/Slider';
+import { Slider } from '@/ui/controls/Slider';
 import { SIZES, TOOLS, type Brush } from './brush';
 
 interface Props extends Pick<ComponentProps<typeof Slider>, 'hideLabel' | 'style' | 'onDone'> {

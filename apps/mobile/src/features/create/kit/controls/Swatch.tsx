@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Tap } from '@/ui/Tap';
+import { Tap } from '@/ui/controls/Tap';
 import { TARGET, useColors } from '@/ui/theme';
 import { inkOn, type Paper } from '../sketch/paper';
 import { colorName } from './brush';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { definePreference, type Preference } from '@/records/preferences';
-import type { IconName } from '@/ui/Icon';
-import type { Tool } from '../easel/Easel';
+import type { IconName } from '@/ui/display/Icon';
+import type { Tool } from '../editor/DrawingEditor';
 import { ColorSchema } from '../sketch/journal';
 import { BLACK_INK } from '../sketch/paper';
 

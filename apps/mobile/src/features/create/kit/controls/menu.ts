@@ -1,6 +1,6 @@
 import { askForText, type MenuItem } from '@/ui/dialogs';
 import { openTool } from '@/runtime/navigation';
-import type { Easel } from '../easel/Easel';
+import type { DrawingEditor } from '../editor/DrawingEditor';
 import { drawings, type Drawing } from '../sketch/drawings.records';
 import { KINDS } from '../sketch/kinds';
 import { startDrawing } from '../sketch/library';
@@ -19,20 +19,20 @@ export async function renameDrawing(drawing: Drawing): Promise<void> {
 }
 
 /** What every canvas's menu starts with. */
-export function libraryItems(toolId: string, easel: Easel): MenuItem[] {
-  const { kind } = easel.drawing.record();
+export function libraryItems(toolId: string, editor: DrawingEditor): MenuItem[] {
+  const { kind } = editor.drawing.record();
   return [
     { label: 'Gallery', icon: 'albums-outline', run: () => openTool(toolId, { view: 'gallery' }) },
     { label: `New ${KINDS[kind].noun}`, icon: 'add', run: () => startDrawing(kind) },
   ];
 }
 
-export function clearItem(easel: Easel, label = 'Clear'): MenuItem | false {
+export function clearItem(editor: DrawingEditor, label = 'Clear'): MenuItem | false {
   const item = {
     label,
     detail: 'Undo brings it back',
     icon: 'trash-outline',
     danger: true,
   } as const;
-  return easel.marks().length > 0 && { ...item, run: () => easel.clear() };
+  return editor.marks().length > 0 && { ...item, run: () => editor.clear() };
 }

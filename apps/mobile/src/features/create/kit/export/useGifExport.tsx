@@ -2,10 +2,10 @@ import { type ReactElement } from 'react';
 import { svgsToGif } from '@/device/raster';
 import type { GifOrder } from '@/device/raster/types';
 import { shareFile, temporaryFile } from '@/runtime/share';
-import { Button } from '@/ui/Button';
-import { ProgressBar } from '@/ui/ProgressBar';
-import { Sheet } from '@/ui/Sheet';
-import { useJob } from '@/ui/useJob';
+import { Button } from '@/ui/controls/Button';
+import { ProgressBar } from '@/ui/display/ProgressBar';
+import { Sheet } from '@/ui/dialogs/Sheet';
+import { useJob } from '@/ui/hooks/useJob';
 
 /** Gives what makes and shares a GIF, and the sheet that shows its progress. */
 export function useGifExport(): [(name: string, order: GifOrder) => Promise<void>, ReactElement] {

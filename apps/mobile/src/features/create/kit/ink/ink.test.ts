@@ -1,19 +1,24 @@
 import fc from 'fast-check';
 import { dataPath, describeWithData } from '@/testing/sharedData';
-import { curve, line, through } from '../testing/desk';
+import { curve, line, through } from '../testing/testEditor';
 import { googleStroke } from '../testing/realStrokes';
 import { batchesOf } from './batches';
 import { boxOf, distanceToSegment, encloses, sizeOf, turned, UNIT } from './geometry';
 import { areaOf, makeMark } from './mark';
-import { Nib } from './Nib';
+import { StrokeBuilder } from './StrokeBuilder';
 import { outline } from './outline';
 import { recognise } from './shapes';
 
 function spineOf([first, ...rest], smoothing = 0.3) {
   const inUnits = (sample) => ({ ...sample, x: sample.x * UNIT, y: sample.y * UNIT });
-  const nib = new Nib(inUnits(first), { radius: 400, varies: true, smoothing, pixel: UNIT });
-  for (const sample of rest) nib.add(inUnits(sample));
-  return nib.finish();
+  const builder = new StrokeBuilder(inUnits(first), {
+    radius: 400,
+    varies: true,
+    smoothing,
+    pixel: UNIT,
+  });
+  for (const sample of rest) builder.add(inUnits(sample));
+  return builder.finish();
 }
 
 const gapTo = (path, point) =>

@@ -1,5 +1,5 @@
 import { between, distance, type Point } from '../ink/geometry';
-import type { Sample } from '../ink/Nib';
+import type { Sample } from '../ink/StrokeBuilder';
 
 /** A pointer on the screen, in points from the canvas's corner. */
 export interface Contact extends Sample {

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { seal, unseal } from '@/records/envelope';
+import { encodeRecord, decodeRecord } from '@/records/versionedRecord';
 import type { Point } from '../ink/geometry';
 import { makeMark, type InkPoint, type Mark } from '../ink/mark';
 import { PAPERS } from './paper';
@@ -87,7 +87,7 @@ function unpackMark(stored: v.InferOutput<typeof StoredMark>): Mark {
  * disk cannot spoil the next, and writing it twice does no harm.
  */
 export function journalEntry({ add, remove, setup }: Edit): string {
-  return `\n${seal(format, { remove: remove?.map(({ id }) => id), add: add?.map(packMark), setup })}`;
+  return `\n${encodeRecord(format, { remove: remove?.map(({ id }) => id), add: add?.map(packMark), setup })}`;
 }
 
 const MARKS_IN_LINE = 100;
@@ -114,7 +114,7 @@ export function readJournal(text: string, setup: Setup): JournalReading {
   let [damaged, written] = [0, 0];
   for (const line of text.split('\n')) {
     try {
-      const entry = line ? unseal(format, line) : {};
+      const entry = line ? decodeRecord(format, line) : {};
       for (const id of entry.remove ?? []) marks.delete(id);
       for (const mark of entry.add ?? []) marks.set(mark.id, mark);
       written += entry.add?.length ?? 0;

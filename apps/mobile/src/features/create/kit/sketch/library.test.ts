@@ -2,41 +2,48 @@ import { readFileSync } from 'node:fs';
 import { files } from '@/device/files';
 import { dataPath, describeWithData } from '@/testing/sharedData';
 import { samplePath } from '@/testing/storedSamples';
-import { desk, line } from '../testing/desk';
+import { testEditor, line } from '../testing/testEditor';
 import { everyRealStroke } from '../testing/realStrokes';
 import { drawings, journalOf } from './drawings.records';
 import { readJournal } from './journal';
 import { KINDS } from './kinds';
-import { deleteDrawing, duplicateDrawing, listOf, onEasel, resume, startDrawing } from './library';
+import {
+  deleteDrawing,
+  duplicateDrawing,
+  listOf,
+  currentDrawing,
+  resume,
+  startDrawing,
+} from './library';
 import { purgeDeleted } from './purge';
 
-const inHand = () => onEasel.scribble.get();
-const journal = () => journalOf(inHand().record().id);
+const current = () => currentDrawing.scribble.get();
+const journal = () => journalOf(current().record().id);
 
 async function newDesk() {
   await startDrawing('scribble');
-  return desk(inHand());
+  return testEditor(current());
 }
 
 /** Forgets what is in memory, as a kill does, and opens the tool again. */
 async function relaunch() {
   await new Promise(setImmediate);
-  onEasel.scribble.set(null);
+  currentDrawing.scribble.set(null);
   await resume('scribble');
-  return desk(inHand());
+  return testEditor(current());
 }
 
 afterEach(() => jest.restoreAllMocks());
 
 describeWithData('recorded strokes', () => {
   test('all draw to both their ends, save and reload unchanged', async () => {
-    const { draw, marks, inkAt, easel } = await newDesk();
+    const { draw, marks, inkAt, editor } = await newDesk();
     const strokes = everyRealStroke(dataPath());
     for (const stroke of strokes) draw(stroke, { kind: 'stylus' });
     expect(marks()).toHaveLength(794);
     const drawn = marks();
     for (const [at, stroke] of strokes.entries()) {
-      jest.spyOn(easel, 'marks').mockReturnValue([drawn[at]]);
+      jest.spyOn(editor, 'marks').mockReturnValue([drawn[at]]);
       for (const { x, y } of [stroke[0], stroke.at(-1)]) expect(inkAt(x, y)).toBe(true);
     }
     expect(JSON.stringify((await relaunch()).marks())).toBe(JSON.stringify(drawn));
@@ -50,7 +57,7 @@ test('blank paper is not kept, and a stroke is appended without rewriting the re
   const [append, write] = [jest.spyOn(files, 'append'), jest.spyOn(files, 'write')];
   for (let stroke = 0; stroke < 30; stroke++) {
     draw(line(50, 50, 150, 50));
-    await inHand().save();
+    await current().save();
   }
   expect(append.mock.calls[29][1].length).toBeLessThan(append.mock.calls[0][1].length + 5);
   expect(write).not.toHaveBeenCalled();
@@ -61,11 +68,11 @@ test('a kill in mid-write costs only that stroke, and spoils none after it', asy
   const { draw } = await newDesk();
   draw(line(50, 50, 150, 50));
   draw(line(50, 90, 150, 90));
-  await inHand().save();
+  await current().save();
   await files.write(journal(), (await files.readText(journal())).slice(0, -9));
   (await relaunch()).draw(line(50, 130, 150, 130));
   const { inkAt } = await relaunch();
-  expect([inkAt(99, 50), inkAt(99, 90), inkAt(99, 130), inHand().damaged]).toEqual([
+  expect([inkAt(99, 50), inkAt(99, 90), inkAt(99, 130), current().damaged]).toEqual([
     true,
     false,
     true,
@@ -83,36 +90,36 @@ test('a full disk is shown, holds the drawing open, and Retry loses nothing', as
   draw(line(50, 50, 150, 50));
   draw(line(50, 90, 150, 90));
   await expect(startDrawing('scribble')).rejects.toThrow('ENOSPC');
-  expect(inHand().failure.get()).not.toBeNull();
+  expect(current().failure.get()).not.toBeNull();
   full.mockRestore();
-  await inHand().save();
-  expect(inHand().failure.get()).toBeNull();
+  await current().save();
+  expect(current().failure.get()).toBeNull();
   expect((await relaunch()).marks()).toHaveLength(2);
 });
 
 test('a journal of mostly erased ink is shortened, unless some of it cannot be read', async () => {
-  const { easel, draw } = await newDesk();
+  const { editor, draw } = await newDesk();
   for (let stroke = 0; stroke < 250; stroke++) draw([{ x: stroke, y: 9 }]);
-  easel.clear();
+  editor.clear();
   draw(line(50, 50, 150, 50));
-  await inHand().save();
+  await current().save();
   const text = await files.readText(journal());
   await files.append(journal(), '\n{"v":2,"data":{}}');
   await relaunch();
-  expect([inHand().damaged, await files.readText(journal())]).toEqual([
+  expect([current().damaged, await files.readText(journal())]).toEqual([
     1,
     expect.stringContaining(text),
   ]);
   await files.write(journal(), text);
   await relaunch();
   expect(await files.size(journal())).toBeLessThan(text.length / 20);
-  expect((await relaunch()).marks()).toEqual(easel.marks());
+  expect((await relaunch()).marks()).toEqual(editor.marks());
 });
 
 test('a copy is its own drawing, and a deleted one can come back until the next launch', async () => {
   (await newDesk()).draw(line(50, 50, 150, 50));
-  await inHand().save();
-  const original = await drawings.get(inHand().record().id);
+  await current().save();
+  const original = await drawings.get(current().record().id);
   await duplicateDrawing(original);
   const restore = await deleteDrawing(original);
   await restore();
@@ -130,17 +137,17 @@ test('a copy is its own drawing, and a deleted one can come back until the next 
 test('a mandala keeps its centre through a pan, a pause and a kill, until it is out of view', async () => {
   const radial = { spokes: 6, mirror: false };
   const before = await newDesk();
-  before.easel.setSymmetry(radial);
-  before.easel.drag({ x: 0, y: 0 }, { x: 70, y: 30 }, 1);
-  before.easel.setSymmetry({ spokes: 1, mirror: false });
+  before.editor.setSymmetry(radial);
+  before.editor.drag({ x: 0, y: 0 }, { x: 70, y: 30 }, 1);
+  before.editor.setSymmetry({ spokes: 1, mirror: false });
   before.draw(line(50, 50, 150, 50));
-  const { easel, marks } = await relaunch();
+  const { editor, marks } = await relaunch();
   expect(marks()).toHaveLength(1);
-  easel.setSymmetry(radial);
-  expect(easel.symmetry.get().centre).toEqual({ x: 0, y: 0 });
-  easel.drag({ x: 0, y: 0 }, { x: 330, y: 0 }, 1);
-  easel.setSymmetry(radial);
-  expect(easel.symmetry.get().centre).toEqual({ x: -40_000, y: -3000 });
+  editor.setSymmetry(radial);
+  expect(editor.symmetry.get().centre).toEqual({ x: 0, y: 0 });
+  editor.drag({ x: 0, y: 0 }, { x: 330, y: 0 }, 1);
+  editor.setSymmetry(radial);
+  expect(editor.symmetry.get().centre).toEqual({ x: -40_000, y: -3000 });
 });
 
 test('a journal of format 1 opens', () => {

@@ -20,7 +20,7 @@ const LAST_OPENED = {
 };
 
 /** What each tool shows. It outlives the screen, and so does its undo history. */
-export const onEasel: Record<DrawingKind, Cell<OpenDrawing | null>> = {
+export const currentDrawing: Record<DrawingKind, Cell<OpenDrawing | null>> = {
   scribble: new Cell<OpenDrawing | null>(null),
   paint: new Cell<OpenDrawing | null>(null),
   animation: new Cell<OpenDrawing | null>(null),
@@ -46,7 +46,7 @@ async function tidy({ id }: Drawing, { content, spent }: JournalReading): Promis
 }
 
 function openNow({ id, kind }: Drawing): OpenDrawing | undefined {
-  const open = onEasel[kind].get();
+  const open = currentDrawing[kind].get();
   return open?.record().id === id ? open : undefined;
 }
 
@@ -56,7 +56,7 @@ export async function contentOf(drawing: Drawing): Promise<Content> {
 
 /** Refuses while the open drawing has changes that cannot be saved, since they would be lost. */
 async function leave(kind: DrawingKind): Promise<void> {
-  const open = onEasel[kind].get();
+  const open = currentDrawing[kind].get();
   await open?.save();
   const failure = open?.failure.get();
   if (failure) throw failure;
@@ -64,7 +64,7 @@ async function leave(kind: DrawingKind): Promise<void> {
 
 function show(open: OpenDrawing): void {
   const { id, kind } = open.record();
-  onEasel[kind].set(open);
+  currentDrawing[kind].set(open);
   LAST_OPENED[kind].set(id).catch(report);
 }
 
@@ -94,9 +94,9 @@ export async function startDrawing(kind: DrawingKind): Promise<void> {
   show(new OpenDrawing(await freshRecord(kind), { marks: [], setup: KINDS[kind].setup }));
 }
 
-/** Puts the drawing that was open last on the easel, or blank paper. */
+/** Puts the drawing that was open last in the editor, or blank paper. */
 export async function resume(kind: DrawingKind): Promise<void> {
-  if (onEasel[kind].get()) return;
+  if (currentDrawing[kind].get()) return;
   const last = (await listOf(kind)).find(({ id }) => id === LAST_OPENED[kind].get());
   await (last ? openDrawing(last) : startDrawing(kind));
 }
@@ -118,7 +118,7 @@ export async function deleteDrawing(drawing: Drawing): Promise<() => Promise<voi
   const open = openNow(drawing);
   await open?.save();
   await drawings.put({ ...drawing, deleted: true });
-  if (open) onEasel[drawing.kind].set(null);
+  if (open) currentDrawing[drawing.kind].set(null);
   return async () => {
     await drawings.put(drawing);
     await open?.save();

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import type { Sample } from '../ink/Nib';
+import type { Sample } from '../ink/StrokeBuilder';
 
 type Columns = Record<'x' | 'y' | 'pressure' | 'timestamp' | 't_s', number[]>;
 

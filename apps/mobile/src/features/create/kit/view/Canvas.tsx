@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useActive } from '@/ui/useActive';
-import { useObserved } from '@/ui/useObserved';
-import { toScreen, type Camera } from '../easel/camera';
-import type { Easel } from '../easel/Easel';
+import { useActive } from '@/ui/hooks/useActive';
+import { useObserved } from '@/ui/hooks/useObserved';
+import { toScreen, type Camera } from '../editor/camera';
+import type { DrawingEditor } from '../editor/DrawingEditor';
 import { byDepth } from '../ink/batches';
 import type { Mark } from '../ink/mark';
 import { Surface } from '../input/Surface';
@@ -23,14 +23,20 @@ function placementOf(camera: Camera): { x: number; y: number; zoom: number } {
  * Pans and zooms its children without redrawing them. The outer view follows the fingers and the
  * inner one undoes the camera that they were drawn for, so a redraw needs no change outside React.
  */
-function Moving({ easel, children }: { easel: Easel; children: ReactNode }): ReactElement {
-  const drawn = placementOf(useObserved(easel.restingCamera));
+function Moving({
+  editor,
+  children,
+}: {
+  editor: DrawingEditor;
+  children: ReactNode;
+}): ReactElement {
+  const drawn = placementOf(useObserved(editor.restingCamera));
   const live = useSharedValue(drawn);
   useEffect(() => {
-    const follow = (): void => live.set(placementOf(easel.camera.get()));
+    const follow = (): void => live.set(placementOf(editor.camera.get()));
     follow();
-    return easel.camera.subscribe(follow);
-  }, [easel, live]);
+    return editor.camera.subscribe(follow);
+  }, [editor, live]);
   const following = useAnimatedStyle(() => {
     const { x, y, zoom } = live.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
@@ -44,22 +50,22 @@ function Moving({ easel, children }: { easel: Easel; children: ReactNode }): Rea
 }
 
 interface Props {
-  easel: Easel;
+  editor: DrawingEditor;
   /** Shown faintly beneath the ink. */
   ghost?: readonly Mark[];
   style?: StyleProp<ViewStyle>;
 }
 
-function Picture({ easel, ghost }: Props): ReactElement {
-  const camera = useObserved(easel.restingCamera);
-  const content = useObserved(easel.sketch.content);
-  const draft = useObserved(easel.draft);
-  const frame = useObserved(easel.frame);
-  const playing = useObserved(easel.playing);
+function Picture({ editor, ghost }: Props): ReactElement {
+  const camera = useObserved(editor.restingCamera);
+  const content = useObserved(editor.sketch.content);
+  const draft = useObserved(editor.draft);
+  const frame = useObserved(editor.frame);
+  const playing = useObserved(editor.playing);
   const { paper, photo } = content.setup;
   const { marks } = draft ? applied(content, draft) : content;
   const [highlights, ink] = byDepth(playing ?? marks.filter((mark) => mark.frame === frame));
-  const folder = folderOf(easel.drawing.record().id);
+  const folder = folderOf(editor.drawing.record().id);
   const around = { camera, paper };
   return (
     <>
@@ -72,41 +78,41 @@ function Picture({ easel, ghost }: Props): ReactElement {
           <DryInk marks={ghost} {...around} />
         </View>
       )}
-      {!playing && <SymmetryGuide stage={easel} {...around} />}
+      {!playing && <SymmetryGuide editorState={editor} {...around} />}
       <DryInk marks={highlights} {...around} />
-      <Wet wet={easel.wet} highlight {...around} />
+      <Wet wet={editor.wet} highlight {...around} />
       <DryInk marks={ink} {...around} />
-      <Wet wet={easel.wet} highlight={false} {...around} />
-      <Selection stage={easel} {...around} />
-      <Loop stage={easel} {...around} />
-      <EraserCursor stage={easel} {...around} />
+      <Wet wet={editor.wet} highlight={false} {...around} />
+      <Selection editorState={editor} {...around} />
+      <Loop editorState={editor} {...around} />
+      <EraserCursor editorState={editor} {...around} />
     </>
   );
 }
 
-export function Canvas({ easel, ghost, style }: Props): ReactElement {
+export function Canvas({ editor, ghost, style }: Props): ReactElement {
   const active = useActive();
-  const { width } = useObserved(easel.restingCamera);
-  const backgroundColor = paperColor(useObserved(easel.sketch.content).setup.paper);
-  const saving = useObserved(easel.drawing.saving);
-  useEffect(() => (active ? () => easel.putDown() : undefined), [easel, active]);
+  const { width } = useObserved(editor.restingCamera);
+  const backgroundColor = paperColor(useObserved(editor.sketch.content).setup.paper);
+  const saving = useObserved(editor.drawing.saving);
+  useEffect(() => (active ? () => editor.putDown() : undefined), [editor, active]);
   return (
     <View
       testID="canvas"
       aria-busy={saving}
       style={[styles.canvas, { backgroundColor }, style]}
-      onLayout={({ nativeEvent }) => easel.resize(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => editor.resize(nativeEvent.layout)}
     >
       {width > 0 && (
-        <Moving easel={easel}>
-          <Picture easel={easel} ghost={ghost} />
+        <Moving editor={editor}>
+          <Picture editor={editor} ghost={ghost} />
         </Moving>
       )}
       <Surface
         active={active}
-        onContact={(phase, contact) => easel.touches.handle(phase, contact)}
-        onWheel={(wheel) => easel.turnWheel(wheel)}
-        onKey={(command) => easel[command]()}
+        onContact={(phase, contact) => editor.touches.handle(phase, contact)}
+        onWheel={(wheel) => editor.turnWheel(wheel)}
+        onKey={(command) => editor[command]()}
       />
     </View>
   );

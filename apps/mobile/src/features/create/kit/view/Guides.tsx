@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
-import { Icon } from '@/ui/Icon';
-import { palettes } from '@/ui/palette';
-import { useObserved } from '@/ui/useObserved';
-import { inView, mapBox, OVERSCAN, toScreen, type Camera } from '../easel/camera';
-import { carriedPoint, SELECTION_MARGIN } from '../easel/selecting';
-import type { Stage } from '../easel/stage';
+import { Icon } from '@/ui/display/Icon';
+import { palettes } from '@/ui/theme/palette';
+import { useObserved } from '@/ui/hooks/useObserved';
+import { inView, mapBox, OVERSCAN, toScreen, type Camera } from '../editor/camera';
+import { draggedPoint, SELECTION_MARGIN } from '../editor/selecting';
+import type { EditorState } from '../editor/EditorState';
 import { byDepth } from '../ink/batches';
 import { boxAround, boxOf, distance, grown, turned, UNIT, type Box } from '../ink/geometry';
 import type { Mark } from '../ink/mark';
@@ -16,7 +16,7 @@ import { DryInk } from './InkLayers';
 import { Layer, placed } from './Layer';
 
 interface Props {
-  stage: Stage;
+  editorState: EditorState;
   camera: Camera;
   paper: Paper;
 }
@@ -25,7 +25,7 @@ interface Props {
 const colorsOn = (paper: Paper): typeof palettes.light =>
   palettes[paper === 'dark' ? 'dark' : 'light'];
 
-interface DashesProps extends Omit<Props, 'stage'> {
+interface DashesProps extends Omit<Props, 'editorState'> {
   d: string;
   box: Box;
   opacity?: number;
@@ -47,8 +47,8 @@ function Dashes({ d, box, camera, paper, opacity }: DashesProps): ReactElement {
   );
 }
 
-export function SymmetryGuide({ stage, ...rest }: Props): ReactElement | null {
-  const symmetry = useObserved(stage.symmetry);
+export function SymmetryGuide({ editorState, ...rest }: Props): ReactElement | null {
+  const symmetry = useObserved(editorState.symmetry);
   if (!symmetry || !makesCopies(symmetry)) return null;
   const { centre, spokes } = symmetry;
   const box = inView(rest.camera, OVERSCAN);
@@ -60,16 +60,16 @@ export function SymmetryGuide({ stage, ...rest }: Props): ReactElement | null {
   return <Dashes d={d} box={box} opacity={0.25} {...rest} />;
 }
 
-export function Loop({ stage, ...rest }: Props): ReactElement | null {
-  const loop = useObserved(stage.loop);
+export function Loop({ editorState, ...rest }: Props): ReactElement | null {
+  const loop = useObserved(editorState.loop);
   if (!loop) return null;
   return (
     <Dashes d={`M${loop.map(({ x, y }) => `${x} ${y}`).join('L')}`} box={boxOf(loop)} {...rest} />
   );
 }
 
-export function EraserCursor({ stage, camera, paper }: Props): ReactElement | null {
-  const disc = useObserved(stage.eraser);
+export function EraserCursor({ editorState, camera, paper }: Props): ReactElement | null {
+  const disc = useObserved(editorState.eraser);
   if (!disc) return null;
   const borderColor = colorsOn(paper).faint;
   return (
@@ -80,7 +80,7 @@ export function EraserCursor({ stage, camera, paper }: Props): ReactElement | nu
 function Lifted({
   marks,
   ...rest
-}: Omit<Props, 'stage'> & { marks: readonly Mark[] }): ReactElement {
+}: Omit<Props, 'editorState'> & { marks: readonly Mark[] }): ReactElement {
   const [highlights, ink] = byDepth(marks);
   return (
     <>
@@ -90,17 +90,17 @@ function Lifted({
   );
 }
 
-export function Selection({ stage, camera, paper }: Props): ReactElement | null {
-  const marks = useObserved(stage.selection);
-  const carry = useObserved(stage.carry);
+export function Selection({ editorState, camera, paper }: Props): ReactElement | null {
+  const marks = useObserved(editorState.selection);
+  const drag = useObserved(editorState.selectionDrag);
   if (marks.length === 0) return null;
   const { accent, onAccent } = colorsOn(paper);
   const box = boxAround(marks);
-  const moved = carry ? mapBox(box, (point) => carriedPoint(carry, point)) : box;
+  const moved = drag ? mapBox(box, (point) => draggedPoint(drag, point)) : box;
   const frame = placed(camera, grown(moved, (SELECTION_MARGIN * UNIT) / camera.zoom));
   const from = toScreen(camera, { x: box.left, y: box.top });
   const to = toScreen(camera, { x: moved.left, y: moved.top });
-  const scale = carry?.scale ?? 1;
+  const scale = drag?.scale ?? 1;
   const transform = [
     { translateX: to.x - from.x * scale },
     { translateY: to.y - from.y * scale },
@@ -108,7 +108,7 @@ export function Selection({ stage, camera, paper }: Props): ReactElement | null 
   ];
   return (
     <>
-      {carry && (
+      {drag && (
         <View style={[styles.origin, { transform }]}>
           <Lifted marks={marks} camera={camera} paper={paper} />
         </View>

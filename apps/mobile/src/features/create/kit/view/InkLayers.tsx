@@ -1,10 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ClipPath, Defs, Path } from 'react-native-svg';
-import { useObserved } from '@/ui/useObserved';
+import { useObserved } from '@/ui/hooks/useObserved';
 import { type Cell } from '../cell';
-import { inView, OVERSCAN, type Camera } from '../easel/camera';
-import type { WetInk, WetPiece } from '../easel/stage';
+import { inView, OVERSCAN, type Camera } from '../editor/camera';
+import type { WetInk, WetPiece } from '../editor/EditorState';
 import { batchesOf, inkPaths, type Batch } from '../ink/batches';
 import { boxAround, overlap } from '../ink/geometry';
 import { HIGHLIGHT_OPACITY, type Mark } from '../ink/mark';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
-import { mapBox, OVERSCAN, toPaper, toScreen, type Camera } from '../easel/camera';
+import { mapBox, OVERSCAN, toPaper, toScreen, type Camera } from '../editor/camera';
 import { sizeOf, type Box } from '../ink/geometry';
 
 /** A layer's edges move in steps, so that a growing stroke seldom resizes it. */

@@ -3,7 +3,7 @@ import { Image, type ImageStyle } from 'react-native';
 import { Path } from 'react-native-svg';
 import { files } from '@/device/files';
 import { attempt } from '@/ui/notices';
-import { inView, OVERSCAN, type Camera } from '../easel/camera';
+import { inView, OVERSCAN, type Camera } from '../editor/camera';
 import type { Box } from '../ink/geometry';
 import { rulingOf, rulingPath, type Paper } from '../sketch/paper';
 import { Layer, placed } from './Layer';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import type { Tone } from '@/ui/palette';
-import { Text } from '@/ui/Text';
+import type { Tone } from '@/ui/theme/palette';
+import { Text } from '@/ui/display/Text';
 import { useColors } from '@/ui/theme';
 import { pointAt, ticksPath } from './geometry';
 

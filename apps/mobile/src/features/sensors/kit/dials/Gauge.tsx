@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { clamp } from '@/core/numbers/format';
 import type { ScalarSample } from '@/core/signal/source';
-import { Text } from '@/ui/Text';
+import { Text } from '@/ui/display/Text';
 import { useColors } from '@/ui/theme';
 import { useDialSize } from '../SensorLayout';
 import type { Live } from '../SensorScreen';

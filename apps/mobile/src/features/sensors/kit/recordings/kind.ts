@@ -1,8 +1,8 @@
 import type * as v from 'valibot';
-import type { TraceValue } from '@/runtime/recordings/envelope';
-import type { TableImporter } from '@/runtime/recordings/library';
-import type { RowAnalyser } from '@/runtime/recordings/open';
-import type { Recording, RecordingFormat } from '@/runtime/recordings/recording.records';
+import type { TraceValue } from './store/envelope';
+import type { TableImporter } from './store/library';
+import type { RowAnalyser } from './store/open';
+import type { Recording, RecordingFormat } from './store/recording.records';
 
 export interface Trace {
   label: string;

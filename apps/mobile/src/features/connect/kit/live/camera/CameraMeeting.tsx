@@ -9,7 +9,7 @@ import { SharedCamera } from './sharedCamera';
 import { ViewerEnd } from './ViewerEnd';
 
 export function cameraEngine(meeting: Meeting): SharedCamera | RemoteCamera {
-  return meeting.seat.part === 'camera'
+  return meeting.modeRole.part === 'camera'
     ? new SharedCamera(meeting, systemClock)
     : new RemoteCamera(meeting, systemClock);
 }

@@ -4,14 +4,14 @@ import { haptic } from '@/device/haptics';
 import { LivePicture } from '@/device/livePicture';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { ensurePermission } from '@/runtime/permissions';
-import { ToolScreen } from '@/runtime/ToolScreen';
-import { Button } from '@/ui/Button';
-import { IconButton } from '@/ui/IconButton';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
-import { Hint } from '@/ui/states';
+import { Hint } from '@/ui/display/states';
 import { radius, useColors } from '@/ui/theme';
-import { useActive } from '@/ui/useActive';
-import { useObserved } from '@/ui/useObserved';
+import { useActive } from '@/ui/hooks/useActive';
+import { useObserved } from '@/ui/hooks/useObserved';
 import { InUse, useAway } from '../InUse';
 import type { RemoteCamera } from './remoteCamera';
 
@@ -28,7 +28,7 @@ export function ViewerEnd({ meeting, remote, owner }: Props): ReactElement {
   const isLive = ready && isFresh;
   // Out of view nothing is decoded, and a second copy of this screen does not keep the picture.
   const active = useActive();
-  const isControl = meeting.seat.mode === 'control-device';
+  const isControl = meeting.modeRole.mode === 'control-device';
   const { hairline } = useColors();
 
   async function takePhoto(): Promise<void> {

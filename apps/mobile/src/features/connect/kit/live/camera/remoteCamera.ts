@@ -100,7 +100,7 @@ export class RemoteCamera {
 
   /** The caller has the permission to save it. */
   takePhoto(): void {
-    const isControl = this.meeting.seat.mode === 'control-device';
+    const isControl = this.meeting.modeRole.mode === 'control-device';
     this.state.set({ fault: null });
     for (const peer of this.meeting.members()) {
       const asked = isControl

@@ -1,5 +1,5 @@
 import { memorySource } from '@/testing/memory/files';
-import { gather } from '@/testing/meetings';
+import { pairDevices } from '@/testing/meetings';
 import { FramePacer } from './framePacer';
 import { RemoteCamera } from './remoteCamera';
 import { SharedCamera } from './sharedCamera';
@@ -14,7 +14,7 @@ async function sharing(mode, torch = true) {
     guests: [guest],
     clock,
     settle,
-  } = await gather('Ann');
+  } = await pairDevices('Ann');
   const camera = {
     facing: 'back',
     abilities: { torch, otherFacing: true },
@@ -30,7 +30,7 @@ async function sharing(mode, torch = true) {
   viewer.on('camera-fault', (fault) => told.push(fault));
   const shared = guest.open(mode, 'camera', (meeting) => new SharedCamera(meeting, clock));
   await settle();
-  shared.lend(camera);
+  shared.serveRequest(camera);
   const press = async (action) => (viewer.send('control', { action }), settle());
   return { camera, shared, told, press, viewer, settle, clock };
 }

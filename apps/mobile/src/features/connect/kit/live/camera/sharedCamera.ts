@@ -10,7 +10,7 @@ import { FramePacer } from './framePacer';
 export const PHOTO_PURPOSE = 'photo';
 const ROOM_CHECK_MS = 500;
 
-/** The camera's end of CCTV and Control device. Its screen holds the camera, and lends it here. */
+/** The camera's end of CCTV and Control device. Its screen holds the camera, and passes it here. */
 export class SharedCamera {
   readonly state = new Shown<{ facing: Facing; torch: boolean; fault: string | null }>({
     facing: 'back',
@@ -32,8 +32,8 @@ export class SharedCamera {
       this.pacer.shown(sequence, clock.now());
       this.onRoom?.();
     });
-    // Accepting CCTV lends the picture only, not the other camera or the torch.
-    if (meeting.seat.mode !== 'control-device') return;
+    // Accepting CCTV shares the picture only, not the other camera or the torch.
+    if (meeting.modeRole.mode !== 'control-device') return;
     meeting.on('control', ({ action }) => {
       if (action === 'shutter') this.queuePhoto();
       else if (action === 'switch') this.switchFacing();
@@ -42,7 +42,7 @@ export class SharedCamera {
   }
 
   /** Null while the camera is closed, which also puts out its torch. */
-  lend(camera: Camera | null): void {
+  serveRequest(camera: Camera | null): void {
     this.camera = camera;
     this.state.set({ torch: false });
     this.tellState();

@@ -1,0 +1,105 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Asset } from 'expo-media-library';
+import { files } from '../files';
+import { isGalleryType, mimeTypeOf } from '../files/names';
+import { fileUnder, nativeFile, sourceAt, uriUnder } from '../files/native';
+import { hardware } from '../hardware';
+import { newId } from '../ids';
+import { permissions } from '../permissions';
+import { entryAt } from './entry';
+import type { SaveTarget } from './types';
+
+/** The app's folder in the iOS Files app. */
+export const documentsTarget: SaveTarget = {
+  async list(folders) {
+    const folder = new Directory(uriUnder(Paths.document, folders.join('/')));
+    return (folder.exists ? folder.list() : []).map((entry) =>
+      entryAt(
+        `documents:${[...folders, entry.name].join('/')}`,
+        { name: entry.name, isFolder: entry instanceof Directory },
+        () => sourceAt(entry.uri),
+      ),
+    );
+  },
+  async place(path, { folders, name }) {
+    const relative = [...folders, name].join('/');
+    const target = fileUnder(Paths.document, relative);
+    if (Paths.info(target.uri).exists) return null;
+    nativeFile(path).moveSync(target);
+    return `documents:${relative}`;
+  },
+};
+
+/** What `saveDocument` leaves behind if the app is killed while it copies. */
+const DRAFT = /^\.toolkit-[\da-f-]{36}\.part$/;
+
+/** A folder that the user chose on Android. Its provider renames a file sooner than overwrite one. */
+export function chosenFolderTarget(rootUri: string): SaveTarget {
+  const written = new Set<string>();
+  const known = new Map([['', rootUri]]);
+
+  async function folderUri(
+    folders: readonly string[],
+    create: boolean,
+  ): Promise<string | undefined> {
+    const key = folders.join('/');
+    const name = folders.at(-1);
+    if (known.has(key) || name === undefined) return known.get(key);
+    const parent = await folderUri(folders.slice(0, -1), create);
+    if (!parent) return undefined;
+    const entries = await hardware().listDocuments(parent);
+    const found = entries.find((entry) => entry.isFolder && entry.name === name)?.uri;
+    const uri = found ?? (create ? new Directory(parent).createDirectory(name).uri : undefined);
+    if (uri) known.set(key, uri);
+    return uri;
+  }
+
+  return {
+    async list(folders) {
+      // The link lists a folder when a batch first needs it, and the user may have removed it since.
+      if (folders.length > 0) known.delete(folders.join('/'));
+      const uri = await folderUri(folders, false);
+      if (!uri) return [];
+      const entries = await hardware().listDocuments(uri);
+      if (!written.has(uri)) {
+        for (const left of entries.filter(({ name }) => DRAFT.test(name)))
+          new File(left.uri).delete();
+      }
+      return entries.map((entry) => entryAt(entry.uri, entry, () => sourceAt(entry.uri)));
+    },
+    async place(path, { folders, name }) {
+      const folder = (await folderUri(folders, true)) ?? rootUri;
+      written.add(folder);
+      const saved = await hardware().saveDocument(folder, name, nativeFile(path).uri);
+      await files.remove(path);
+      return saved;
+    },
+  };
+}
+
+async function intoGallery(path: string, name: string): Promise<string | null> {
+  // The gallery takes the name and the type from the file itself.
+  const folder = `tmp/${newId()}`;
+  await files.move(path, `${folder}/${name}`);
+  const asset = await Asset.create(nativeFile(`${folder}/${name}`).uri).catch(() => null);
+  if (!asset) await files.move(`${folder}/${name}`, path);
+  await files.remove(folder);
+  return asset && `gallery:${asset.id}`;
+}
+
+/** Loose photos and videos go to the gallery. A folder stays whole, and what the gallery refuses is kept too. */
+export function withGallery(saveTarget: SaveTarget): SaveTarget {
+  return {
+    list: saveTarget.list,
+    async place(path, destination) {
+      const { folders, name, modifiedAt } = destination;
+      if (modifiedAt !== null) hardware().setModifiedTime(nativeFile(path).uri, modifiedAt);
+      const loosePicture = folders.length === 0 && isGalleryType(mimeTypeOf(name));
+      const inGallery =
+        loosePicture && (await permissions.isGranted('addPhotos'))
+          ? await intoGallery(path, name)
+          : null;
+      return inGallery ?? saveTarget.place(path, destination);
+    },
+  };
+}

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StatStrip } from '@/ui/display/Reading';
+import { Hint } from '@/ui/display/states';
+import { Text } from '@/ui/display/Text';
+import { LiveChart } from '../../kit/LiveChart';
+import { LiveReading } from '../../kit/LiveReading';
+import type { ShownUnit } from '../../kit/shownUnit';
+import { usePolled } from '../../kit/useSamples';
+import type { ChannelView } from './channel';
+import { asStats, type Figure } from './figures';
+import { filterName } from '../settings';
+import { formatLoad } from '../units';
+import { useFeed, type Feed, type Gauges } from './useGauges';
+
+const READING_HZ = 8;
+const PEAKS_HZ = 3;
+const CHART_HZ = 5;
+
+interface HeadlineProps {
+  feed: Feed<ChannelView>;
+  gauges: Gauges;
+  unit: ShownUnit;
+  onPressUnit?: () => void;
+  /** What the number is. */
+  caption: string;
+  /** Shown while the alarm sounds. */
+  warning: string;
+}
+
+export function Headline({
+  feed,
+  gauges,
+  unit,
+  onPressUnit,
+  caption,
+  warning,
+}: HeadlineProps): ReactElement {
+  // The alarm shows during Hold too.
+  const { view, alarming } = usePolled(READING_HZ, () => ({
+    view: feed.read(),
+    alarming: gauges.isAlarming(),
+  }));
+  const { sample, clipping, moved } = feed.held ?? view;
+  return (
+    <>
+      <LiveReading
+        value={sample && formatLoad(unit, sample.value, clipping)}
+        unit={unit.symbol}
+        onPressUnit={onPressUnit}
+        tone={alarming && !gauges.held ? 'danger' : undefined}
+        error={gauges.error}
+      />
+      {sample && (
+        <View style={styles.status}>
+          {alarming ? (
+            <Hint tone="danger">{warning}</Hint>
+          ) : moved ? (
+            <Hint tone="caution">The phone has moved. Level it again.</Hint>
+          ) : (
+            <Text variant="helper" tone="faint" center>
+              {caption}
+            </Text>
+          )}
+        </View>
+      )}
+    </>
+  );
+}
+
+interface PeaksProps<View> {
+  feed: Feed<View>;
+  unit: ShownUnit;
+  figures: (view: View) => Figure[];
+}
+
+export function Peaks<View>({ feed, unit, figures }: PeaksProps<View>): ReactElement {
+  return <StatStrip stats={asStats(figures(useFeed(feed, PEAKS_HZ)), unit)} />;
+}
+
+/** Its caption names the filter, right beneath the peaks that it shaped. */
+export function History({
+  feed,
+  corner,
+}: {
+  feed: Feed<ChannelView>;
+  corner: number;
+}): ReactElement {
+  const { points, windowS, rateHz } = useFeed(feed, CHART_HZ);
+  const rate = rateHz > 0 ? ` · ${Math.round(rateHz)} Hz` : '';
+  return (
+    <LiveChart
+      caption={`Last ${windowS} s${rate} · ${filterName(corner)}`}
+      points={points}
+      leastSpan={0.2}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { minHeight: 20, marginTop: -6, justifyContent: 'center' },
+});

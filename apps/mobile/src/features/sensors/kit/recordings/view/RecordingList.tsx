@@ -1,0 +1,98 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { formatMoment } from '@/core/dates';
+import { messageOf } from '@/core/errors';
+import { formatSpan } from '@/core/numbers/format';
+import { pick } from '@/device/pickers';
+import { report } from '@/device/report';
+import { useRecords } from '@/records/useRecords';
+import { backToTool, openTool } from '@/runtime/navigation';
+import { importRecording } from '../store/library';
+import { recordings, type Recording } from '../store/recording.records';
+import { recoverAbandoned } from '../store/running';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { Button } from '@/ui/controls/Button';
+import { List } from '@/ui/layout/List';
+import { attempt } from '@/ui/notices';
+import { Row } from '@/ui/layout/Row';
+import { EmptyState, Hint } from '@/ui/display/states';
+import type { RecordingKind } from '../kind';
+import { useLongWork } from './useLongWork';
+
+function describeRecording({ state, name, durationS, createdAt }: Recording): string {
+  if (state === 'growing') return 'Recording now';
+  const made = formatMoment(createdAt);
+  const origin = {
+    imported: `imported ${made}`,
+    recovered: 'cut short, and recovered',
+    saved: made,
+  };
+  return [formatSpan(durationS), origin[state]].filter((part) => part !== name).join(' · ');
+}
+
+/** A tool's `recordings` view. It needs no sensor. */
+export function RecordingList<Result>({ kind }: { kind: RecordingKind<Result> }): ReactElement {
+  const { records, ...status } = useRecords(recordings);
+  const work = useLongWork();
+  const [refusal, setRefusal] = useState<string>();
+  const open = ({ id }: Recording): void => openTool(kind.tool, { view: 'recording', item: id });
+  useEffect(() => attempt(recoverAbandoned), []);
+
+  async function importFile(): Promise<void> {
+    const [file] = await pick.files();
+    if (!file) return;
+    setRefusal(undefined);
+    const imported = await work
+      .run(`Importing ${file.name}`, (progress) =>
+        importRecording(kind, kind.importer, file, progress),
+      )
+      .catch((error: unknown) => {
+        report(error);
+        // It stays on screen, since it names a line to go and mend.
+        setRefusal(`${file.name} was not imported. ${messageOf(error)}`);
+      });
+    if (imported) open(imported);
+  }
+
+  return (
+    <ToolScreen
+      title="Recordings"
+      scroll={false}
+      footer={
+        work.card ?? (
+          <>
+            {refusal ? <Hint tone="danger">{refusal}</Hint> : null}
+            <Button icon="download-outline" label="Import CSV" onPress={importFile} />
+          </>
+        )
+      }
+    >
+      <List
+        {...status}
+        records={records.filter(({ tool }) => tool === kind.tool)}
+        empty={
+          <EmptyState
+            icon="time-outline"
+            title="No recordings yet"
+            message="Press Record on the meter, or import a table of readings."
+          >
+            <Button
+              kind="primary"
+              label="Create a recording"
+              onPress={() => backToTool(kind.tool)}
+            />
+          </EmptyState>
+        }
+        row={(recording) => (
+          <Row
+            icon={recording.state === 'growing' ? 'radio-button-on' : 'pulse-outline'}
+            title={recording.name}
+            subtitle={describeRecording(recording)}
+            onPress={() =>
+              recording.state === 'growing' ? backToTool(kind.tool) : open(recording)
+            }
+          />
+        )}
+      />
+    </ToolScreen>
+  );
+}

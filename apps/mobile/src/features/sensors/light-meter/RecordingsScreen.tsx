@@ -1,7 +1,0 @@
-import type { ReactElement } from 'react';
-import { RecordingList } from '../kit/recordings/RecordingList';
-import { lightRecordings } from './recordingKind';
-
-export default function RecordingsScreen(): ReactElement {
-  return <RecordingList kind={lightRecordings} />;
-}

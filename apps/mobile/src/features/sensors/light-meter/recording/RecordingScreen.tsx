@@ -1,0 +1,151 @@
+import { useState, type ReactElement } from 'react';
+import { counted, formatSpan } from '@/core/numbers/format';
+import { usePreferenceValue } from '@/records/preferences';
+import { useRecord } from '@/records/useRecords';
+import type { ToolScreenProps } from '@/runtime/descriptor';
+import { recordings, type Recording } from '../../kit/recordings/store/recording.records';
+import { formatWallDay, wallClock } from '../../kit/recordings/store/wallClock';
+import { Section } from '@/ui/layout';
+import { StatStrip } from '@/ui/display/Reading';
+import { Row } from '@/ui/layout/Row';
+import { Hint } from '@/ui/display/states';
+import { RecordingDetail, type OpenedRecording } from '../../kit/recordings/view/RecordingDetail';
+import { formatIn, type ShownUnit } from '../../kit/shownUnit';
+import { useUnit } from '../../kit/useUnit';
+import { askForLight } from '../reading/askForLight';
+import { BarRow } from '../gauges/BarRow';
+import { dailyDose, percentCovered, type DayDose, type Dose } from './dose';
+import { atLeast, formatLight, LIGHT_UNITS } from '../reading/lux';
+import { CANNOT_TELL, dailyLightIntegral, LAMPS } from '../plants/plants';
+import { LampRow, PlantRanges } from '../plants/PlantsView';
+import { chosenLamp, recordingLevelLux } from '../preferences';
+import { lightRecordings } from './recordingKind';
+
+const DAYS_AT_ONCE = 31;
+
+function isSaturated(recording: Recording | null | undefined, lux: number): boolean {
+  const limitLux = recording?.notes.limitLux;
+  return typeof limitLux === 'number' && lux >= limitLux;
+}
+
+function ForPlants({ dose }: { dose: Dose }): ReactElement | null {
+  const lamp = usePreferenceValue(chosenLamp);
+  const daily = dailyDose(dose);
+  if (!daily) {
+    return <Hint icon="leaf-outline">Record from dawn to dusk to judge it for plants.</Hint>;
+  }
+  const integral = dailyLightIntegral(daily.luxHours, lamp);
+  if (integral === null) return null;
+  const span = daily.partS ? `in ${formatSpan(daily.partS)}` : 'a day';
+  return (
+    <>
+      <PlantRanges title={`For plants: ${integral.toFixed(1)} ${span}`} integral={integral} />
+      {daily.partS ? <Hint tone="caution">This takes the rest of that day as dark</Hint> : null}
+    </>
+  );
+}
+
+function DoseSummary({
+  recording,
+  result: dose,
+  show,
+  unit,
+}: OpenedRecording<Dose> & { unit: ShownUnit }): ReactElement {
+  const levelLux = usePreferenceValue(recordingLevelLux);
+  const lamp = usePreferenceValue(chosenLamp);
+  const [daysShown, setDaysShown] = useState(DAYS_AT_ONCE);
+  const { start, notes } = recording;
+  const saturated = isSaturated(recording, dose.maxLux);
+  const total = (luxHours: number): string => `${formatIn(unit, luxHours)} ${unit.symbol}·h`;
+
+  const brightestDay = Math.max(...dose.days.map(({ luxHours }) => luxHours));
+
+  async function changeLevel(): Promise<void> {
+    const lux = await askForLight('Time above', unit, levelLux);
+    if (lux !== undefined) await recordingLevelLux.set(lux);
+  }
+
+  function describeDay({ luxHours, coveredS, fromS, toS }: DayDose): string {
+    const integral = dailyLightIntegral(luxHours, lamp);
+    const covered = `${percentCovered(coveredS, toS - fromS)}% covered`;
+    return integral === null ? covered : `${integral.toFixed(1)} mol/m² · ${covered}`;
+  }
+
+  return (
+    <>
+      {(notes.source === 'back' || notes.source === 'front') && (
+        <Hint icon="camera-outline">A camera estimate</Hint>
+      )}
+      {saturated && (
+        <Hint tone="caution">The sensor reached its limit, so totals may be too low</Hint>
+      )}
+      <StatStrip
+        stats={[
+          {
+            label: 'Min',
+            value: formatLight(unit, dose.minLux, isSaturated(recording, dose.minLux)),
+          },
+          { label: 'Mean', value: formatLight(unit, dose.meanLux, saturated) },
+          { label: 'Max', value: formatLight(unit, dose.maxLux, saturated) },
+        ]}
+      />
+      <Section>
+        <Row title="Total light" value={atLeast(total(dose.luxHours), saturated)} />
+        <Row
+          title={`Time above ${formatLight(unit, levelLux)}`}
+          value={formatSpan(dose.aboveS)}
+          mark="chevron-expand"
+          onPress={changeLevel}
+        />
+        <Row
+          title="Time covered"
+          subtitle={`${counted(dose.samples, 'sample')} in ${formatSpan(dose.durationS)}`}
+          value={`${percentCovered(dose.coveredS, dose.durationS)}%`}
+        />
+        <LampRow />
+      </Section>
+      {LAMPS[lamp].luxPerMicromole === null && <Hint tone="caution">{CANNOT_TELL}</Hint>}
+      <Section title="Each day">
+        {dose.days.slice(0, daysShown).map((day, index) => (
+          <BarRow
+            key={day.fromS}
+            bar={{ share: day.luxHours / brightestDay }}
+            title={
+              start
+                ? formatWallDay(wallClock(start, (day.fromS + day.toS) / 2))
+                : `Day ${index + 1}`
+            }
+            subtitle={describeDay(day)}
+            value={total(day.luxHours)}
+            onPress={() => show(Math.max(0, day.fromS), Math.min(dose.durationS, day.toS))}
+          />
+        ))}
+        {dose.days.length > daysShown && (
+          <Row
+            title="Show more days"
+            tone="accent"
+            mark="chevron-down"
+            onPress={() => setDaysShown(daysShown + DAYS_AT_ONCE)}
+          />
+        )}
+      </Section>
+      <ForPlants dose={dose} />
+    </>
+  );
+}
+
+export default function RecordingScreen({ item }: ToolScreenProps): ReactElement {
+  const [unit] = useUnit(LIGHT_UNITS);
+  const recording = useRecord(recordings, item ?? '');
+  return (
+    <RecordingDetail
+      kind={lightRecordings}
+      item={item}
+      unit={unit}
+      format={(lux) => formatLight(unit, lux, isSaturated(recording, lux))}
+      settings={usePreferenceValue(recordingLevelLux)}
+    >
+      {(opened) => <DoseSummary {...opened} unit={unit} />}
+    </RecordingDetail>
+  );
+}

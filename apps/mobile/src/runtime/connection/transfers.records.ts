@@ -1,0 +1,32 @@
+import * as v from 'valibot';
+import { definePreference } from '@/records/preferences';
+import { defineRecords } from '@/records/recordSet';
+
+const PastTransferSchema = v.object({
+  id: v.string(),
+  direction: v.picklist(['incoming', 'outgoing']),
+  peerName: v.string(),
+  fileName: v.string(),
+  bytes: v.number(),
+  checksum: v.string(),
+  /** Null for a file that was sent. */
+  location: v.nullable(v.string()),
+  at: v.number(),
+});
+
+export type PastTransfer = v.InferOutput<typeof PastTransferSchema>;
+
+/** Files that arrived whole, at either end. */
+export const transferHistory = defineRecords<PastTransfer>({
+  kind: 'transfer',
+  version: 1,
+  schema: PastTransferSchema,
+  order: (a, b) => b.at - a.at,
+});
+
+/** Android only. */
+export const receivingFolder = definePreference(
+  'receivingFolder',
+  v.nullable(v.object({ uri: v.string(), name: v.string() })),
+  null,
+);

@@ -1,0 +1,90 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { messageOf } from '@/core/errors';
+import { repeat } from '@/core/repeat';
+import { holdCamera } from '@/device/camera/hold';
+import type { Camera, CameraSetup } from '@/device/camera/types';
+import { report } from '@/device/report';
+import { notifyError } from '../notices';
+import { useActive } from '../hooks/useActive';
+
+export interface CameraWishes extends Partial<CameraSetup> {
+  /** False releases the camera. */
+  enabled?: boolean;
+  torch?: boolean;
+  zoom?: number;
+  lowLight?: boolean;
+}
+
+export interface CameraState {
+  /** Null until it is open, and again once released. */
+  camera: Camera | null;
+  /** Why it is not open, for the user. */
+  fault: string | null;
+  retry: () => void;
+}
+
+/** CameraX rejects a request that a newer one replaced, and any that a close cut short. */
+function shownUnlessReplaced(request?: Promise<void>): () => void {
+  let current = true;
+  request?.catch((error: unknown) => current && notifyError(error));
+  return () => (current = false);
+}
+
+/** Holds the camera while the screen is active. The caller has the camera permission. */
+export function useCamera({
+  facing = 'back',
+  preview = true,
+  photos = false,
+  frameSide,
+  enabled = true,
+  torch = false,
+  zoom = 1,
+  lowLight = false,
+}: CameraWishes = {}): CameraState {
+  const wanted = useActive() && enabled;
+  const [camera, setCamera] = useState<Camera | null>(null);
+  const [fault, setFault] = useState<string | null>(null);
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    if (!wanted) return undefined;
+    const release = holdCamera(
+      { facing, preview, photos, frameSide },
+      {
+        onOpen: setCamera,
+        onFault(error) {
+          report(error);
+          setCamera(null);
+          setFault(messageOf(error));
+        },
+      },
+    );
+    return () => {
+      release();
+      setCamera(null);
+      setFault(null);
+    };
+  }, [wanted, facing, preview, photos, frameSide, attempt]);
+
+  useEffect(() => shownUnlessReplaced(camera?.setTorch(torch)), [camera, torch]);
+  useEffect(() => shownUnlessReplaced(camera?.setZoom(zoom)), [camera, zoom]);
+  useEffect(() => shownUnlessReplaced(camera?.setLowLight(lowLight)), [camera, lowLight]);
+
+  return { camera, fault, retry: () => setAttempt(attempt + 1) };
+}
+
+/**
+ * While there is a camera, runs `step` up to `perSecond` times a second; it grabs the frame that it
+ * needs. `Infinity` keeps pace with the camera. A failed step is shown, and ends the loop.
+ */
+export function useCameraLoop(
+  camera: Camera | null,
+  perSecond: number,
+  step: (camera: Camera, signal: AbortSignal) => Promise<unknown>,
+): void {
+  const latest = useEffectEvent(step);
+  useEffect(
+    () => (camera ? repeat(perSecond, (signal) => latest(camera, signal), notifyError) : undefined),
+    [camera, perSecond],
+  );
+}

@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon, type IconName } from '../display/Icon';
+import { Tap, type TapProps } from './Tap';
+import { Text } from '../display/Text';
+import { radius, TARGET, useColors } from '../theme';
+
+interface Props extends Omit<TapProps, 'children'> {
+  label: string;
+  icon?: IconName;
+  kind?: 'primary' | 'plain' | 'danger';
+  /** A pill, for use inside a row or a card. */
+  small?: boolean;
+  /** Shares the width of its row. */
+  grow?: boolean;
+}
+
+/** On narrower screens, buttons that share a row drop their icons to keep their words whole. */
+const ROOM_FOR_ICONS = 350;
+
+/** While an async `onPress` runs, the button shows that it is busy and takes no second press. */
+export function Button({
+  label,
+  icon,
+  kind = 'plain',
+  small,
+  grow,
+  onPress,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const colors = useColors();
+  const [busy, setBusy] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = !grow || width / fontScale >= ROOM_FOR_ICONS;
+  const plainTone = small ? 'accent' : 'main';
+  const tone = ({ primary: 'onAccent', danger: 'danger', plain: plainTone } as const)[kind];
+  const backgroundColor = kind === 'primary' ? colors.accent : small ? colors.field : colors.card;
+
+  function press(): unknown {
+    const work = busy ? undefined : onPress?.();
+    if (!(work instanceof Promise)) return work;
+    setBusy(true);
+    return work.finally(() => setBusy(false));
+  }
+
+  return (
+    <Tap
+      aria-label={label}
+      aria-busy={busy}
+      onPress={press}
+      style={[styles.target, grow && styles.grow, style]}
+      {...rest}
+    >
+      <View style={[styles.face, small ? styles.pill : styles.full, { backgroundColor }]}>
+        {busy ? (
+          <ActivityIndicator aria-hidden size={18} color={colors[tone]} />
+        ) : (
+          icon && roomy && <Icon name={icon} size={18} tone={tone} />
+        )}
+        <Text variant="strong" tone={tone} center maxFontSizeMultiplier={1.4} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, justifyContent: 'center' },
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
+  face: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  full: { minHeight: 50, paddingHorizontal: 10, paddingVertical: 6, borderRadius: radius.button },
+  pill: { minHeight: 36, minWidth: TARGET, paddingHorizontal: 12, borderRadius: 18 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,117 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Icon, type IconName } from '../display/Icon';
+import { InsideSheet } from '../dialogs/Sheet';
+import { Text } from '../display/Text';
+import { radius, SchemeContext, TARGET, useColors } from '../theme';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** The label is then only spoken. */
+  hideLabel?: boolean;
+  error?: string;
+  icon?: IconName;
+  /** A unit, or a control at the field's end. */
+  suffix?: ReactNode;
+  /** Takes the spare room of its row or column. */
+  grow?: boolean;
+  ref?: (field: Pick<TextInput, 'focus'> | null | undefined) => void;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  icon,
+  suffix,
+  grow,
+  style,
+  onFocus,
+  onBlur,
+  ...rest
+}: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  // The sheet rises above the keyboard only for its own input, which does not work in a browser.
+  const Input = use(InsideSheet) && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
+  const borderColor = error ? colors.danger : focused ? colors.accent : colors.hairline;
+  const fills = grow && rest.multiline;
+  return (
+    <View style={[styles.block, grow && styles.grow]}>
+      {!hideLabel && (
+        <Text aria-hidden variant="label" tone="faint" style={styles.inset}>
+          {label}
+        </Text>
+      )}
+      <View
+        style={[styles.box, fills && styles.grow, { backgroundColor: colors.field, borderColor }]}
+      >
+        {icon && <Icon name={icon} size={19} tone="faint" />}
+        <Input
+          aria-label={label}
+          placeholderTextColor={colors.faint}
+          keyboardAppearance={use(SchemeContext)}
+          maxFontSizeMultiplier={2}
+          style={[styles.input, rest.multiline && styles.lines, { color: colors.main }, style]}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...rest}
+        />
+        {typeof suffix === 'string' ? <Text tone="faint">{suffix}</Text> : suffix}
+      </View>
+      {error ? (
+        <Text role="alert" variant="helper" tone="danger" style={styles.inset}>
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function SearchField(props: Omit<TextFieldProps, 'hideLabel' | 'icon'>): ReactElement {
+  return (
+    <TextField
+      hideLabel
+      icon="search"
+      placeholder={props.label}
+      autoCorrect={false}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      clearButtonMode="while-editing"
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: 4 },
+  grow: { flex: 1 },
+  inset: { paddingHorizontal: 4 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    minHeight: TARGET,
+    paddingVertical: 10,
+    paddingHorizontal: 0,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  lines: { minHeight: 110, textAlignVertical: 'top' },
+});

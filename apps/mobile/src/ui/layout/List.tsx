@@ -1,0 +1,95 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { counted } from '@/core/numbers/format';
+import { Hairline } from '.';
+import { Hint, Loading } from '../display/states';
+import { radius, useColors } from '../theme';
+
+interface Props<T> {
+  records: readonly T[];
+  /** As `useRecords` gives them, so that its result can be spread here. */
+  status?: 'loading' | 'ready' | 'failed';
+  damaged?: number;
+  /** Rows are recycled: keep no state inside them. */
+  row: (record: T) => ReactElement;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  empty?: ReactElement;
+  /** Scrolls to a row when it is added. */
+  followsAdditions?: boolean;
+}
+
+/** An inset group of rows that stays smooth at any length. Its screen sets `scroll={false}`. */
+export function List<T extends { id: string }>({
+  records,
+  status = 'ready',
+  damaged = 0,
+  row,
+  header,
+  empty,
+  followsAdditions,
+}: Props<T>): ReactElement {
+  const { card } = useColors();
+  const last = records.length - 1;
+  const list = useRef<FlashListRef<T>>(null);
+  const shown = useRef(records);
+
+  useEffect(() => {
+    const before = shown.current;
+    shown.current = records;
+    if (!followsAdditions || records.length !== before.length + 1) return;
+    const index = records.findIndex(({ id }, at) => id !== before[at]?.id);
+    void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }, [records, followsAdditions]);
+
+  return (
+    <FlashList
+      ref={list}
+      data={records}
+      keyExtractor={({ id }) => id}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      maintainVisibleContentPosition={{ disabled: true }}
+      // Lets the empty message take the spare height, and so sit in the middle.
+      contentContainerStyle={records.length === 0 ? styles.fill : undefined}
+      ListHeaderComponent={
+        <View style={[styles.header, (Boolean(header) || damaged > 0) && styles.spaced]}>
+          {header}
+          {damaged > 0 && (
+            <Hint tone="caution">
+              {counted(damaged, 'saved item')} could not be read. Nothing was deleted.
+            </Hint>
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        {
+          ready: empty,
+          loading: <Loading />,
+          failed: <Hint tone="danger">Storage could not be read. Open this tool again.</Hint>,
+        }[status]
+      }
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            { backgroundColor: card },
+            index === 0 && styles.first,
+            index === last && styles.last,
+          ]}
+        >
+          {index > 0 && <Hairline />}
+          {row(item)}
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  header: { gap: 12 },
+  spaced: { paddingBottom: 12 },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+});
