@@ -25,6 +25,7 @@ const floors = [
   ['app'],
   ['frame'],
   ['features'],
+  ['widgets'],
   ['runtime'],
   ['ui', 'records'],
   ['device'],

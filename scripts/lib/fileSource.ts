@@ -2,13 +2,13 @@ import { openAsBlob, statSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { mimeTypeOf } from '@/device/files/names';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { ROOT } from './run';
 
 export const dataPath = (...parts: string[]): string => path.join(ROOT, '../shared/data', ...parts);
 
 /** A file on this computer, as the app's importers take it. */
-export async function openFileSource(filePath: string): Promise<FileSource> {
+export async function openFileSource(filePath: string): Promise<LocalFile> {
   const found = statSync(filePath, { throwIfNoEntry: false });
   if (!found) throw new Error(`There is no file at ${filePath}`);
   if (!found.isFile()) throw new Error(`${filePath} is not a file. Name the table itself.`);

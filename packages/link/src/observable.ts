@@ -48,3 +48,24 @@ export class Derived<T> implements Observable<T> {
     this.signal.emit();
   }
 }
+
+/** A value that is set from outside. */
+export class ObservableValue<T> implements Observable<T> {
+  private readonly signal = new Signal();
+  readonly subscribe = this.signal.subscribe;
+
+  constructor(private value: T) {}
+
+  readonly get = (): T => this.value;
+
+  set(value: T): void {
+    if (value === this.value) return;
+    this.value = value;
+    this.signal.emit();
+  }
+
+  /** Replaces some fields of an object. */
+  update(change: Partial<T>): void {
+    this.set({ ...this.value, ...change });
+  }
+}

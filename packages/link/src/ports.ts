@@ -89,14 +89,21 @@ export interface FileStamp {
   modifiedAt: number | null;
 }
 
-/** A file to send. */
-export interface FileSource extends FileStamp {
-  /** Its name, after its folders if it was picked as part of one: `Trip/Day 1/beach.jpg`. */
-  path: string;
-  /** At most 1 MiB is asked for at once. */
-  read(offset: number, length: number): Promise<Uint8Array>;
-  /** How the file stands now, to catch a change half-way. Null, or a rejection, if it is gone. */
-  stat(): Promise<FileStamp | null>;
+/** A file that is read in ranges. */
+export interface FileSource {
+  name: string;
+  /** For a file inside a picked folder, the folders above it, outermost first. */
+  folders?: string[];
+  size: number;
+  /** Milliseconds since 1970, where known. */
+  modifiedAt?: number;
+  /** Fewer bytes than asked come back only at the end of the file. */
+  read: (offset: number, length: number) => Promise<Uint8Array>;
+  /**
+   * How the file stands now, to catch a change half-way. Null, or a rejection, if it is gone. A
+   * browser's file has none: its reads fail by themselves once it has changed.
+   */
+  stamp?: () => Promise<FileStamp | null>;
 }
 
 /** An unfinished file. Its key is made of lower-case letters, digits and hyphens. */

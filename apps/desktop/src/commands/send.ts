@@ -1,5 +1,6 @@
 import { hostname } from 'node:os';
 import { createLink, sentenceFor, type Transfers, type TransferSummary } from '@toolkit/link';
+import { sourcePath } from '@toolkit/link/fileSource';
 import type { FileErrorCode } from '@toolkit/link/errors';
 import { parseCode, parseEndpoint } from '@toolkit/link/invitation';
 import { selectFiles } from '../files/sources';
@@ -71,7 +72,8 @@ export async function run(args: string[]): Promise<number> {
   let verified = 0;
   for (const [index, id] of ids.entries()) {
     const transfer = transfers.get(id);
-    const path = sources[index]?.path ?? '';
+    const source = sources[index];
+    const path = source ? sourcePath(source) : '';
     if (transfer?.state === 'done') verified++;
     if (transfer?.error) printFailure(path, transfer.error);
     else if (transfer && transfer.fileName !== path) {

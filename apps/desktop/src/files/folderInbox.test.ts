@@ -1,7 +1,7 @@
 import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { InboxManager } from '@toolkit/link/transfer/inboxManager';
+import { InboxManager } from '@toolkit/link/inboxManager';
 import { nodeCipher } from '../platform/cipher';
 import { FolderInbox } from './folderInbox';
 

@@ -5,11 +5,13 @@ import { readAt } from './io';
 
 const stampOf = ({ size, mtimeMs }: Stats): FileStamp => ({ size, modifiedAt: mtimeMs });
 
-const sourceAt = (file: string, path: string, stats: Stats): FileSource => ({
-  path,
-  ...stampOf(stats),
+const sourceAt = (file: string, folders: string[], stats: Stats): FileSource => ({
+  name: basename(file),
+  folders,
+  size: stats.size,
+  modifiedAt: stats.mtimeMs,
   read: (offset, length) => readAt(file, offset, length),
-  stat: async () => stampOf(statSync(file)),
+  stamp: async () => stampOf(statSync(file)),
 });
 
 export interface Selection {
@@ -22,15 +24,14 @@ export interface Selection {
 /** Inside a folder, symbolic links are not followed: they may loop, or lead to private files. */
 export function selectFiles(paths: readonly string[]): Selection {
   const selection: Selection = { sources: [], skipped: [], unreadable: [] };
-  const walk = (folder: string, prefix: string): void => {
+  const walk = (folder: string, folders: string[]): void => {
     const entries = readdirSync(folder, { withFileTypes: true });
     if (entries.length === 0) selection.skipped.push(folder);
     for (const entry of entries.sort((a, b) => (a.name < b.name ? -1 : 1))) {
       const file = join(folder, entry.name);
-      const path = prefix + entry.name;
       try {
-        if (entry.isDirectory()) walk(file, `${path}/`);
-        else if (entry.isFile()) selection.sources.push(sourceAt(file, path, statSync(file)));
+        if (entry.isDirectory()) walk(file, [...folders, entry.name]);
+        else if (entry.isFile()) selection.sources.push(sourceAt(file, folders, statSync(file)));
         else selection.skipped.push(file);
       } catch {
         selection.unreadable.push(file);
@@ -41,8 +42,8 @@ export function selectFiles(paths: readonly string[]): Selection {
     const file = resolve(given);
     const stats = statSync(file, { throwIfNoEntry: false });
     if (!stats) throw new Error(`There is no file or folder at ${given}.`);
-    if (stats.isDirectory()) walk(file, `${basename(file) || 'Files'}/`);
-    else if (stats.isFile()) selection.sources.push(sourceAt(file, basename(file), stats));
+    if (stats.isDirectory()) walk(file, [basename(file) || 'Files']);
+    else if (stats.isFile()) selection.sources.push(sourceAt(file, [], stats));
     else throw new Error(`${given} is neither a file nor a folder.`);
   }
   return selection;

@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createLink, type FoundHost } from '@toolkit/link';
 import { fileOf, MemoryInbox, MIB } from '@toolkit/link/testing/files';
-import { upgradeRequest } from '@toolkit/link/wire/upgrade';
+import { upgradeRequest } from '@toolkit/link/upgrade';
 import { WebSocket } from 'ws';
 import { linkPlatform } from '@/device/link/index.web';
 import { nodePlatform } from '../platform';

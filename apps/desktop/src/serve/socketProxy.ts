@@ -8,7 +8,7 @@ import {
   type ProxyNotice,
   type ProxyRequest,
 } from '@toolkit/link/socketProxy';
-import { acceptsUpgrade, isOwnUpgradeRequest } from '@toolkit/link/wire/upgrade';
+import { acceptsUpgrade, isOwnUpgradeRequest } from '@toolkit/link/upgrade';
 import * as v from 'valibot';
 import { WebSocketServer, type WebSocket } from 'ws';
 

@@ -10,7 +10,7 @@ import { Icon } from '@/ui/display/Icon';
 import { Across } from '@/ui/layout';
 import { Tap } from '@/ui/controls/Tap';
 import { Text } from '@/ui/display/Text';
-import { GUTTER, TARGET, useColors } from '@/ui/theme';
+import { GUTTER, space, TARGET, useColors } from '@/ui/theme';
 
 /** Puts a bar under every screen for each thing that is still running. */
 export function ActivityBars({ children }: { children: ReactElement }): ReactElement {
@@ -48,6 +48,6 @@ export function ActivityBars({ children }: { children: ReactElement }): ReactEle
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: GUTTER },
-  open: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TARGET },
+  open: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: TARGET },
   label: { flexShrink: 1 },
 });

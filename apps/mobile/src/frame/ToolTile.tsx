@@ -10,7 +10,7 @@ import { SectionTitle } from '@/ui/layout';
 import { notify } from '@/ui/notices';
 import { Tap } from '@/ui/controls/Tap';
 import { Text } from '@/ui/display/Text';
-import { GUTTER, radius, useColors } from '@/ui/theme';
+import { GUTTER, radius, space, useColors } from '@/ui/theme';
 
 const NARROWEST_TILE = 96;
 const ROOMY_TILE = 140;
@@ -86,9 +86,9 @@ export function ToolGrid({
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 8 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
-  cell: { padding: 4 },
+  section: { gap: space.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { padding: space.xs },
   tile: {
     flexGrow: 1,
     minHeight: 96,
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingVertical: 6,
-    paddingHorizontal: 2,
+    paddingHorizontal: space.hair,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: 'transparent',

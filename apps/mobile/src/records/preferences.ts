@@ -1,3 +1,4 @@
+import { Signal, type Observable } from '@toolkit/link/observable';
 import { useSyncExternalStore } from 'react';
 import * as v from 'valibot';
 import { defineRecords } from './recordSet';
@@ -9,11 +10,9 @@ export const storedPreferences = defineRecords({
   schema: v.object({ id: v.string(), value: v.unknown() }),
 });
 
-export interface Preference<T> {
-  get: () => T;
+export interface Preference<T> extends Observable<T> {
   /** Shows at once; resolves when stored. */
   set: (value: T) => Promise<void>;
-  subscribe: (listener: () => void) => () => void;
 }
 
 /** A small setting with a default. What the user made belongs in records instead. */
@@ -22,12 +21,12 @@ export function definePreference<T>(
   schema: v.GenericSchema<unknown, T>,
   fallback: NoInfer<T>,
 ): Preference<T> {
-  const listeners = new Set<() => void>();
+  const changes = new Signal();
   let current: { value: T } | undefined;
 
   function show(next: typeof current): void {
     current = next;
-    for (const listener of listeners) listener();
+    changes.emit();
   }
 
   return {
@@ -46,10 +45,7 @@ export function definePreference<T>(
         throw error;
       });
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: changes.subscribe,
   };
 }
 

@@ -1,3 +1,4 @@
+import { Signal } from '@toolkit/link/observable';
 import { keyValue } from '@/device/keyValue';
 import { report } from '@/device/report';
 import { encodeRecord, decodeRecord, type Format } from './versionedRecord';
@@ -19,7 +20,7 @@ export interface RecordKind<T> extends Format<T> {
 export class RecordSet<T extends { id: string }> {
   private readonly byId = new Map<string, T>();
   private readonly unreadable = new Map<string, string>();
-  private readonly listeners = new Set<() => void>();
+  private readonly changes = new Signal();
   private status: RecordsView<T>['status'] = 'loading';
   private loading?: Promise<void>;
   private cached?: RecordsView<T>;
@@ -42,9 +43,8 @@ export class RecordSet<T extends { id: string }> {
   };
 
   readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
     this.load().catch(report);
-    return () => this.listeners.delete(listener);
+    return this.changes.subscribe(listener);
   };
 
   /** Built only when asked for, so that a save costs the same however many records there are. */
@@ -113,7 +113,7 @@ export class RecordSet<T extends { id: string }> {
   private changed(status: RecordsView<T>['status']): void {
     this.status = status;
     this.cached = undefined;
-    for (const listener of this.listeners) listener();
+    this.changes.emit();
   }
 }
 

@@ -1,5 +1,5 @@
 import { files } from '@/device/files';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 
 /** A sound or video that the user recorded. */
 export interface KeptMedia {
@@ -11,6 +11,6 @@ export interface KeptMedia {
   bytes: number;
 }
 
-export function mediaFile({ uri, name }: KeptMedia): Promise<FileSource> {
+export function mediaFile({ uri, name }: KeptMedia): Promise<LocalFile> {
   return files.open(uri, name + uri.slice(uri.lastIndexOf('.')));
 }

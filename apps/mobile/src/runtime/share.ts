@@ -3,7 +3,7 @@ import { atom } from 'jotai';
 import { store } from '@/core/store';
 import { files } from '@/device/files';
 import { isGalleryType } from '@/device/files/names';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import { sharing } from '@/device/sharing';
 import { showMenu, type MenuItem } from '@/ui/dialogs';
@@ -11,7 +11,7 @@ import { notify } from '@/ui/notices';
 import { ensurePermission } from './permissions';
 
 /** Set by the connection while another phone is connected. */
-export const sendToPhoneAtom = atom<{ send: (files: FileSource[]) => Promise<void> } | null>(null);
+export const sendToPhoneAtom = atom<{ send: (files: LocalFile[]) => Promise<void> } | null>(null);
 
 /** A fresh path that is swept at the next launch. Its name keeps only the extension. */
 export function temporaryPath(name: string): string {
@@ -22,14 +22,14 @@ export function temporaryPath(name: string): string {
 export async function temporaryFile(
   name: string,
   content: Uint8Array | string,
-): Promise<FileSource> {
+): Promise<LocalFile> {
   const path = temporaryPath(name);
   await files.write(path, content);
   return files.open(path, safeFileName(name));
 }
 
 /** To the gallery on a phone, and a download in a browser. False if permission was denied. */
-async function saveToGallery(file: FileSource): Promise<boolean> {
+async function saveToGallery(file: LocalFile): Promise<boolean> {
   if (!(await ensurePermission('addPhotos'))) return false;
   await sharing.saveToGallery(file);
   return true;
@@ -44,7 +44,7 @@ interface ShareOptions {
 
 /** The one way out for every export. It asks only when there is more than one place to go. */
 export async function shareFile(
-  source: FileSource,
+  source: LocalFile,
   { signal, outside = (step) => step() }: ShareOptions = {},
 ): Promise<void> {
   const file = { ...source, name: safeFileName(source.name) };

@@ -7,6 +7,7 @@ import { Sheet } from '@/ui/dialogs/Sheet';
 import { Text } from '@/ui/display/Text';
 import { ToolContext, type ToolDescriptor } from '@/runtime/descriptor';
 import { usePreference } from '@/runtime/usePreference';
+import { space } from '@/ui/theme';
 
 export function useTool(): ToolDescriptor {
   const tool = use(ToolContext);
@@ -20,7 +21,7 @@ export function ToolHelp({ open, onClose }: { open: boolean; onClose: () => void
   return (
     <Sheet open={open} title={title} onClose={onClose}>
       {help.map((paragraph) => (
-        <Text key={paragraph} tone="soft" style={{ paddingHorizontal: 4 }}>
+        <Text key={paragraph} tone="soft" style={{ paddingHorizontal: space.xs }}>
           {paragraph}
         </Text>
       ))}

@@ -8,6 +8,7 @@ export function fileOf(path: string, content: Uint8Array | number, modifiedAt = 
   const bytes = typeof content === 'number' ? randomBytes(content) : content;
   const file = {
     path,
+    name: path,
     size: bytes.length,
     modifiedAt,
     content: bytes as Uint8Array | null,
@@ -16,7 +17,7 @@ export function fileOf(path: string, content: Uint8Array | number, modifiedAt = 
       if (!file.content) throw new Error('No such file');
       return new Uint8Array(file.content.subarray(offset, offset + length));
     },
-    stat: async () => file.content && { size: file.content.length, modifiedAt: file.changedAt },
+    stamp: async () => file.content && { size: file.content.length, modifiedAt: file.changedAt },
   };
   return file satisfies FileSource;
 }

@@ -1,4 +1,5 @@
 import type { FileErrorCode } from '../errors';
+import { currentStamp } from '../fileSource';
 import type { Cipher, Clock, FileSource, FileStamp, Unsubscribe } from '../ports';
 import type { PairedPeer } from '../session/pairedPeer';
 import { CHUNK_BYTES, MAX_SLICES_PER_MESSAGE, type SliceHead } from '../wire/messages';
@@ -150,7 +151,7 @@ export class ChunkSender {
     const isWhole = bytes?.length === length;
     const isLast = index === chunkCount(stamp.size) - 1;
     if (!isWhole || isLast || (index + 1) % CHUNKS_BETWEEN_STATS === 0) {
-      const now = await source.stat();
+      const now = await currentStamp(source);
       if (!now) return 'source-gone';
       const wasRewritten = before !== null && now.modifiedAt !== before.modifiedAt;
       if (now.size !== stamp.size || wasRewritten) return 'source-changed';

@@ -142,8 +142,7 @@ test('5 GB resumes past 2³²', async () => {
     finish: async () => 'saved',
   });
   ({ host, guest } = await world.pair({ inbox }));
-  const stamp = { size, modifiedAt: null };
-  guest.send({ path: 'big.iso', ...stamp, read, stat: async () => stamp });
+  guest.send({ name: 'big.iso', size, read });
   await expectBothEnds('done');
   expect(writes).toEqual([
     [stored, stored, MIB],

@@ -1,5 +1,6 @@
 import type { FileErrorCode } from '../errors';
 import { MAX_PATH_LENGTH, safeRelativePath } from '../fileNames';
+import { currentStamp, sourcePath, stampAsPicked } from '../fileSource';
 import type { FileSource, FileStamp } from '../ports';
 import { CHUNK_BYTES, type Message, type Payload } from '../wire/messages';
 import { checksumOfChunks, chunkCount, readChecksums } from './chunks';
@@ -56,22 +57,20 @@ export class Sender implements TransferActions {
   send(sources: readonly FileSource[], purpose: string | null): string[] {
     const { peer, list } = this.context;
     const files = sources.map((source) => {
-      const { path, size, modifiedAt } = source;
       const id = list.add({
         peerId: peer.id,
         peerName: peer.name,
         direction: 'outgoing',
         purpose,
-        fileName: path,
-        bytes: size,
+        fileName: sourcePath(source),
+        bytes: source.size,
       });
-      const stamp = { size, modifiedAt };
       const file: Outgoing = {
         id,
         transferId: this.fileCount++,
         source,
         purpose,
-        stamp,
+        stamp: stampAsPicked(source),
         offerId: 0,
       };
       this.files.set(file.transferId, file);
@@ -112,7 +111,7 @@ export class Sender implements TransferActions {
       this.context.list.update(file.id, { state: 'offered', error: null });
     }
     for (const file of files) {
-      const stamp = await file.source.stat().catch(() => null);
+      const stamp = await currentStamp(file.source).catch(() => null);
       if (stamp) file.stamp = stamp;
       else this.fail([file], 'source-gone');
       if (stamp) this.context.list.update(file.id, { bytes: stamp.size });
@@ -124,7 +123,7 @@ export class Sender implements TransferActions {
 
   private offer(candidates: Outgoing[], purpose: string | null): void {
     const { peer } = this.context;
-    const tooLong = candidates.filter(({ source }) => source.path.length > MAX_PATH_LENGTH);
+    const tooLong = candidates.filter(({ source }) => sourcePath(source).length > MAX_PATH_LENGTH);
     const unsized = candidates.filter(
       ({ stamp }) => !Number.isSafeInteger(stamp.size) || stamp.size < 0,
     );
@@ -140,8 +139,13 @@ export class Sender implements TransferActions {
     for (const file of files) {
       const { transferId, source, stamp } = file;
       file.offerId = offerId;
-      page.push({ transferId, path: source.path, bytes: stamp.size, modifiedAt: stamp.modifiedAt });
-      characters += source.path.length + CHARACTERS_PER_FILE;
+      page.push({
+        transferId,
+        path: sourcePath(source),
+        bytes: stamp.size,
+        modifiedAt: stamp.modifiedAt,
+      });
+      characters += sourcePath(source).length + CHARACTERS_PER_FILE;
       const more = file !== files.at(-1);
       if (more && characters < CHARACTERS_PER_PAGE) continue;
       peer.post('file-meta', { offerId, purpose, more, files: page });
@@ -181,7 +185,7 @@ export class Sender implements TransferActions {
       transferId,
       source,
       stamp,
-      atStart: stamp.size > CHUNK_BYTES ? source.stat().catch(() => null) : null,
+      atStart: stamp.size > CHUNK_BYTES ? currentStamp(source).catch(() => null) : null,
       checksums: [],
       confirmed: 0,
       nextIndex: 0,
@@ -218,7 +222,7 @@ export class Sender implements TransferActions {
       error: null,
       sent: file.stamp.size,
       checksum: file.checksum,
-      fileName: safeRelativePath(savedAs)?.join('/') ?? file.source.path,
+      fileName: safeRelativePath(savedAs)?.join('/') ?? sourcePath(file.source),
     });
   }
 

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { UserError } from '../errors';
 
-/** The part of a `FileSource` that a table needs. */
+/** The part of a `LocalFile` that a table needs. */
 export interface TableSource {
   size: number;
   read: (offset: number, length: number) => Promise<Uint8Array>;

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Pixels } from '@/core/images/pixels';
-import type { FileSource } from '../files/types';
+import type { LocalFile } from '../files/types';
 import type { Jpeg, JpegOrder } from '../images/types';
 
 export type Facing = 'back' | 'front';
@@ -73,7 +73,7 @@ export interface Camera {
   close: () => Promise<void>;
 }
 
-export interface Photo extends FileSource {
+export interface Photo extends LocalFile {
   /** Frees its space now. Otherwise it goes at the next launch. */
   discard: () => Promise<void>;
 }

@@ -2,7 +2,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { hardware } from '../hardware';
 import { mimeTypeOf } from './names';
-import type { Bytes, FileSource } from './types';
+import type { Bytes, LocalFile } from './types';
 
 let root: Directory | undefined;
 
@@ -77,7 +77,7 @@ const sizeOf = (file: File): number =>
   file.size || (file.exists ? withHandle(file, FileMode.ReadOnly, ({ size }) => size ?? 0) : 0);
 
 /** A source for a file that a picker or a native module gave as a URI. */
-export function sourceAt(uri: string, known: Partial<FileSource> = {}): FileSource {
+export function sourceAt(uri: string, known: Partial<LocalFile> = {}): LocalFile {
   const file = new File(uri);
   const name = known.name ?? file.name;
   return {

@@ -1,20 +1,13 @@
+import type { FileSource } from '@toolkit/link';
+
 export type Bytes = Uint8Array<ArrayBuffer>;
 
-/** A file to read from: picked by the user, or kept by the app. */
-export interface FileSource {
-  name: string;
-  size: number;
+/** A file on this device: picked by the user, or kept by the app. */
+export interface LocalFile extends FileSource {
   mimeType: string;
   /** The type that a picker gave. It knows endings that `mimeType` does not, such as `.dng`. */
   systemType?: string;
-  /** Epoch milliseconds, where known. */
-  modifiedAt?: number;
-  /** For a file inside a picked folder, the folders above it, outermost first. */
-  folders?: string[];
-  /** Fewer bytes than asked come back only at the end of the file. */
   read: (offset: number, length: number) => Promise<Bytes>;
-  /** The file as it is now, to catch a change since it was picked. Null if it is gone. */
-  stamp?: () => Promise<{ size: number; modifiedAt: number | null } | null>;
   /** For images, players and native modules: `file:` or `content:` on phones, `blob:` in a browser. */
   uri: () => string;
 }
@@ -41,9 +34,9 @@ export interface FileStore {
   /** Null when there is no such file. */
   size: (path: string) => Promise<number | null>;
   /** The file as it is now, under `name` (by default its own). */
-  open: (path: string, name?: string) => Promise<FileSource>;
+  open: (path: string, name?: string) => Promise<LocalFile>;
   /** Copies in flat memory; the file appears at `path` only when whole. */
-  copyIn: (source: FileSource, path: string) => Promise<void>;
+  copyIn: (source: LocalFile, path: string) => Promise<void>;
   /** Moves a file, replacing what is there. */
   move: (from: string, to: string) => Promise<void>;
   /** Resolves once the file would outlast a power cut. For before its only other copy is deleted. */

@@ -1,3 +1,4 @@
+import { Cancelled } from '@/core/async';
 import { UserError } from '@/core/errors';
 import type { Job, Jobs, JobEvent, PageLink, RunJob, RunOptions } from './types';
 
@@ -92,8 +93,8 @@ export function jobQueue<J extends Jobs>(start: (link: PageLink) => () => void):
     let cancel = (): void => undefined;
     return new Promise<never>((resolve, reject) => {
       const entry = { ...options, job: { name, input }, resolve, reject } as Entry;
-      cancel = () => drop(entry, new UserError('Cancelled.'));
-      if (signal?.aborted) return reject(new UserError('Cancelled.'));
+      cancel = () => drop(entry, new Cancelled());
+      if (signal?.aborted) return reject(new Cancelled());
       signal?.addEventListener('abort', cancel);
       if (entries.push(entry) === 1) advance();
     }).finally(() => signal?.removeEventListener('abort', cancel));

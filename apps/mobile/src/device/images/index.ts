@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import { fromByteArray } from 'react-native-quick-base64';
 import { fitWithin } from '@/core/images/pixels';
-import type { Bytes, FileSource } from '../files/types';
+import type { Bytes, LocalFile } from '../files/types';
 import { unreadableImage, type Images, type JpegOrder } from './types';
 
 const OPAQUE = /^image\/(jpeg|hei[cf])$/;
@@ -10,7 +10,7 @@ const WHITE = { r: 1, g: 1, b: 1, a: 1 };
 
 /** The library applies the EXIF rotation as it loads. */
 async function shrink(
-  photo: FileSource,
+  photo: LocalFile,
   { side, quality }: JpegOrder,
   format: SaveFormat,
 ): Promise<ImageResult> {

@@ -1,6 +1,6 @@
 import { UserError } from '@/core/errors';
 import type { Size } from '@/core/images/pixels';
-import type { Bytes, FileSource } from '../files/types';
+import type { Bytes, LocalFile } from '../files/types';
 
 export interface Jpeg extends Size {
   bytes: Bytes;
@@ -15,11 +15,11 @@ export interface JpegOrder {
 
 export interface Images {
   /** Any photo that the system can read, with its EXIF rotation applied and clear parts white. */
-  uprightJpeg: (photo: FileSource, order: JpegOrder) => Promise<Jpeg>;
+  uprightJpeg: (photo: LocalFile, order: JpegOrder) => Promise<Jpeg>;
   /** A `data:` URI, for an `Image`. */
   jpegUri: (bytes: Bytes) => string;
 }
 
-export function unreadableImage({ name }: FileSource): UserError {
+export function unreadableImage({ name }: LocalFile): UserError {
   return new UserError(`“${name}” could not be read as an image. Try a JPEG or PNG.`);
 }

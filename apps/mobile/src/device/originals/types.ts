@@ -1,10 +1,10 @@
-import type { FileSource } from '../files/types';
+import type { LocalFile } from '../files/types';
 
 export type Place = 'gallery' | 'files';
 
 /** A picked file, with the way back to where it lives. */
 export interface Original {
-  file: FileSource;
+  file: LocalFile;
   /** The system's name for it. Null where the app is handed only a copy, and cannot delete it. */
   handle: string | null;
 }

@@ -1,4 +1,4 @@
-import type { FileSource } from '../files/types';
+import type { LocalFile } from '../files/types';
 
 export interface DocumentColumn {
   heading: string;
@@ -21,7 +21,7 @@ export interface TextDocument {
 
 export interface Pdf {
   /** A temporary file on A4 pages. `name` ends in ".pdf". */
-  make: (document: TextDocument, name: string) => Promise<FileSource>;
+  make: (document: TextDocument, name: string) => Promise<LocalFile>;
   /** Opens the system's print dialog. Closing it without printing is no error. */
   print: (document: TextDocument) => Promise<void>;
 }

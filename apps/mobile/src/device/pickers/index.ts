@@ -6,12 +6,12 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { sourceAt } from '../files/native';
-import type { FileSource } from '../files/types';
+import type { LocalFile } from '../files/types';
 import { hardware } from '../hardware';
 import { folderName, pickDirectory } from './directories';
 import type { Pickers } from './types';
 
-function filesUnder(folder: Directory, folders: string[]): FileSource[] {
+function filesUnder(folder: Directory, folders: string[]): LocalFile[] {
   return folder
     .list()
     .flatMap((entry) =>
@@ -22,8 +22,8 @@ function filesUnder(folder: Directory, folders: string[]): FileSource[] {
 }
 
 /** On Android the library gives no names, and asks the provider once for each fact of each file. */
-async function documentsUnder(folderUri: string, folders: string[]): Promise<FileSource[]> {
-  const found: FileSource[][] = [];
+async function documentsUnder(folderUri: string, folders: string[]): Promise<LocalFile[]> {
+  const found: LocalFile[][] = [];
   for (const { uri, name, isFolder, size, modifiedAt } of await hardware().listDocuments(
     folderUri,
   )) {

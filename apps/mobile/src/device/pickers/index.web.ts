@@ -1,4 +1,4 @@
-import type { FileSource } from '../files/types';
+import type { LocalFile } from '../files/types';
 import { blobSource } from '../files/web/blobSource';
 import type { Pickers } from './types';
 
@@ -6,7 +6,7 @@ function choose(settings: {
   accept?: string;
   multiple?: boolean;
   webkitdirectory?: boolean;
-}): Promise<FileSource[]> {
+}): Promise<LocalFile[]> {
   const input = Object.assign(
     document.createElement('input'),
     { type: 'file', hidden: true },

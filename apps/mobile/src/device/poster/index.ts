@@ -2,11 +2,11 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer } from 'expo-video';
 import { isCallingOrRecording } from '../audio/session';
-import type { Bytes, FileSource } from '../files/types';
+import type { Bytes, LocalFile } from '../files/types';
 import type { JpegOrder } from '../images/types';
 
 /** A video's first frame as a JPEG. Rejects for a video that the system cannot read. */
-export async function videoPoster(video: FileSource, { side, quality }: JpegOrder): Promise<Bytes> {
+export async function videoPoster(video: LocalFile, { side, quality }: JpegOrder): Promise<Bytes> {
   // On iOS even a silent player can reset the audio session.
   if (isCallingOrRecording()) throw new Error('The microphone is in use.');
   const player = createVideoPlayer(null);

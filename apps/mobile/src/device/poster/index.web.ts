@@ -1,14 +1,11 @@
 import { fitWithin } from '@/core/images/pixels';
-import type { Bytes, FileSource } from '../files/types';
+import type { Bytes, LocalFile } from '../files/types';
 import { blankCanvas, encodeJpeg } from '../images/dom/canvas';
 import type { JpegOrder } from '../images/types';
 
 const PATIENCE_MS = 5000;
 
-export async function videoPoster(
-  source: FileSource,
-  { side, quality }: JpegOrder,
-): Promise<Bytes> {
+export async function videoPoster(source: LocalFile, { side, quality }: JpegOrder): Promise<Bytes> {
   const video = Object.assign(document.createElement('video'), { muted: true, preload: 'auto' });
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {

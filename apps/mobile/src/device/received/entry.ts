@@ -1,11 +1,11 @@
 import type { InboxEntry } from '@toolkit/link';
-import type { FileSource } from '../files/types';
+import type { LocalFile } from '../files/types';
 import type { Location } from './types';
 
 export function entryAt(
   location: Location,
   { name, isFolder }: Pick<InboxEntry, 'name' | 'isFolder'>,
-  source: () => FileSource | Promise<FileSource>,
+  source: () => LocalFile | Promise<LocalFile>,
 ): InboxEntry {
   return { name, isFolder, open: async () => ({ ...(await source()), location }) };
 }

@@ -1,4 +1,4 @@
-import { files } from '../files';
+import { files } from '@/device/files';
 import { entryAt } from './entry';
 import type { Location, SaveTarget } from './types';
 

@@ -1,5 +1,5 @@
 import type { Destination, InboxEntry } from '@toolkit/link';
-import type { FileSource } from '../files/types';
+import type { LocalFile } from '../files/types';
 
 /**
  * Where a received file is, as kept in the history: `store:` and a private path, `documents:` and a
@@ -20,7 +20,7 @@ export interface ReceivedFiles {
   /** Whether a folder chosen earlier is still there, and still open to the app. */
   canUseFolder: (uri: string) => boolean;
   target: (folderUri: string | null) => SaveTarget;
-  source: (location: Location, name: string) => Promise<FileSource>;
+  source: (location: Location, name: string) => Promise<LocalFile>;
   /** Shows the file in the app that the system has for it. */
   view: (location: Location, name: string) => Promise<void>;
 }

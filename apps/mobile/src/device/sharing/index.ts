@@ -1,13 +1,13 @@
 import { shareAsync } from 'expo-sharing';
 import { files } from '../files';
 import { nativeFile } from '../files/native';
-import type { FileSource } from '../files/types';
+import type { LocalFile } from '../files/types';
 import { newId } from '../ids';
 import type { Sharing } from './types';
 
 /** Other apps see the name on disk, and the system shares only `file:` URIs. */
 async function underItsName(
-  file: FileSource,
+  file: LocalFile,
 ): Promise<{ uri: string; discard: () => Promise<void> }> {
   const folder = `tmp/${newId()}`;
   const discard = (): Promise<void> => files.remove(folder);

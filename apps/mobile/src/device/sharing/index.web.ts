@@ -1,7 +1,7 @@
-import type { FileSource } from '../files/types';
+import type { LocalFile } from '../files/types';
 import type { Sharing } from './types';
 
-async function download(file: FileSource): Promise<void> {
+async function download(file: LocalFile): Promise<void> {
   Object.assign(document.createElement('a'), { href: file.uri(), download: file.name }).click();
 }
 

@@ -1,25 +1,6 @@
-import type { FileSource as LinkSource, Link } from '@toolkit/link';
+import type { FileSource, Link } from '@toolkit/link';
 import { UserError } from '@/core/errors';
-import type { FileSource } from '@/device/files/types';
 import { askToChoose } from '@/ui/dialogs';
-
-export function toLinkSource({
-  name,
-  folders = [],
-  size,
-  modifiedAt,
-  read,
-  stamp,
-}: FileSource): LinkSource {
-  const asPicked = { size, modifiedAt: modifiedAt ?? null };
-  return {
-    ...asPicked,
-    path: [...folders, name].join('/'),
-    read,
-    // A browser's file has no stamp: its reads fail by themselves once it has changed.
-    stat: stamp ?? (async () => asPicked),
-  };
-}
 
 /** With several guests, asks who gets the files. False if the user closes that question. */
 export async function sendFiles(link: Link, sources: FileSource[]): Promise<boolean> {
@@ -40,6 +21,6 @@ export async function sendFiles(link: Link, sources: FileSource[]): Promise<bool
             { value: peers, label: 'Everyone', icon: 'people-outline' },
           ],
         });
-  for (const { id } of receivers ?? []) link.transfers.send(id, sources.map(toLinkSource));
+  for (const { id } of receivers ?? []) link.transfers.send(id, sources);
   return receivers !== undefined;
 }

@@ -2,7 +2,7 @@ import { createLink, type Link } from '@toolkit/link';
 import { systemClock } from '@toolkit/link/clock';
 import { store } from '@/core/store';
 import { keepRunning } from '@/device/background';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { keepAwake } from '@/device/keepAwake';
 import { linkPlatform } from '@/device/link';
 import { notify } from '@/ui/notices';
@@ -21,7 +21,7 @@ import { linkAtom } from './state';
 const TOOL = 'file-transfer';
 
 function offerInShareMenu(link: Link): void {
-  async function send(sources: FileSource[]): Promise<void> {
+  async function send(sources: LocalFile[]): Promise<void> {
     if (await sendFiles(link, sources))
       notify('Offered to the other phone', { label: 'View', run: () => openTool(TOOL) });
   }

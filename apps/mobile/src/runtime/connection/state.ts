@@ -1,5 +1,5 @@
 import type { Link, Observable, Session } from '@toolkit/link';
-import { IDLE } from '@toolkit/link/session/role';
+import { IDLE } from '@toolkit/link/sessionRole';
 import { atom, useAtomValue } from 'jotai';
 import { useObserved } from '@/ui/hooks/useObserved';
 

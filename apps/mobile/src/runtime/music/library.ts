@@ -1,7 +1,7 @@
 import type { Job } from '@/core/async';
 import { isDiskFull } from '@/core/errors';
 import { files } from '@/device/files';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import { tracks, type Track } from './tracks.records';
 
@@ -14,7 +14,7 @@ export interface ImportResult {
 
 const DAMAGED = 'damaged, or not an MP3';
 
-async function addTrack(file: FileSource, addedAt: number): Promise<Track | null> {
+async function addTrack(file: LocalFile, addedAt: number): Promise<Track | null> {
   const { readMp3 } = await import('./mp3');
   const facts = await readMp3(file).catch(() => null);
   if (!facts) return null;
@@ -38,7 +38,7 @@ async function addTrack(file: FileSource, addedAt: number): Promise<Track | null
 
 /** Copies MP3s into the library. One that fails is reported, and the rest go on. */
 export async function importTracks(
-  picked: FileSource[],
+  picked: LocalFile[],
   { onProgress, signal }: Job = {},
 ): Promise<ImportResult> {
   const result: ImportResult = { added: [], known: 0, refused: [] };
@@ -64,7 +64,7 @@ export async function importTracks(
   return result;
 }
 
-export function trackFile(track: Track): Promise<FileSource> {
+export function trackFile(track: Track): Promise<LocalFile> {
   return files.open(track.uri, track.fileName);
 }
 

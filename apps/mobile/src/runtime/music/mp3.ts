@@ -1,6 +1,6 @@
 import { parseFromTokenizer } from 'music-metadata';
 import { fromBlob } from 'strtok3';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 
 export interface Mp3Facts {
   title?: string;
@@ -18,7 +18,7 @@ const MIN_BYTES_PER_SECOND = 1000;
  * The little of a Blob that the parser uses. It asks for a few bytes at a time, and each read of a
  * phone's file opens it anew, so reads are served from a window.
  */
-function asBlob(file: FileSource): Blob {
+function asBlob(file: LocalFile): Blob {
   let held = { start: 0, bytes: new Uint8Array() };
   let reads = 0;
   async function read(start: number, end: number): Promise<ArrayBuffer> {
@@ -47,7 +47,7 @@ function firstValue(tag = ''): string | undefined {
 }
 
 /** Null for a file that holds no MP3 sound, or far less than it declares. */
-export async function readMp3(file: FileSource): Promise<Mp3Facts | null> {
+export async function readMp3(file: LocalFile): Promise<Mp3Facts | null> {
   // Named by extension: the parser's look-up by MIME type breaks once Metro has transformed it.
   const tokenizer = fromBlob(asBlob(file), { fileInfo: { path: '.mp3' } });
   const { common, format } = await parseFromTokenizer(tokenizer, {

@@ -1,10 +1,10 @@
 import { lastPart, mimeTypeOf, toBytes } from '@/device/files/names';
-import type { FileSource, FileStore } from '@/device/files/types';
+import type { LocalFile, FileStore } from '@/device/files/types';
 
 /** What is on "disk", by path. */
 export const storedBytes = new Map<string, Uint8Array>();
 
-export function memorySource(name: string, content: Uint8Array | string): FileSource {
+export function memorySource(name: string, content: Uint8Array | string): LocalFile {
   const bytes = toBytes(content);
   return {
     name,

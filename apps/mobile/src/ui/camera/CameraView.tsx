@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 import type { PreviewProps } from '@/device/camera/types';
 import { Button } from '../controls/Button';
 import { Hint } from '../display/states';
-import { radius, useColors } from '../theme';
+import { radius, space, useColors } from '../theme';
 import type { CameraState } from './useCamera';
 
 interface Props extends CameraState, Partial<PreviewProps> {
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     pointerEvents: 'none',
   },
-  fault: { alignItems: 'center', gap: 8, padding: 16 },
+  fault: { alignItems: 'center', gap: space.sm, padding: space.lg },
 });

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import { Icon, type IconName } from '../display/Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text } from '../display/Text';
-import { radius, TARGET, useColors } from '../theme';
+import { radius, space, TARGET, useColors } from '../theme';
 
 interface Props extends Omit<TapProps, 'children'> {
   label: string;
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
   face: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   full: { minHeight: 50, paddingHorizontal: 10, paddingVertical: 6, borderRadius: radius.button },
-  pill: { minHeight: 36, minWidth: TARGET, paddingHorizontal: 12, borderRadius: 18 },
+  pill: { minHeight: 36, minWidth: TARGET, paddingHorizontal: space.md, borderRadius: 18 },
   label: { flexShrink: 1 },
 });

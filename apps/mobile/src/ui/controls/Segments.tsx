@@ -4,7 +4,7 @@ import { haptic } from '@/device/haptics';
 import type { Option } from '../dialogs';
 import { Tap } from './Tap';
 import { Text } from '../display/Text';
-import { radius, TARGET, useColors } from '../theme';
+import { radius, space, TARGET, useColors } from '../theme';
 
 interface Props<T> {
   /** Spoken as the name of the group. */
@@ -54,14 +54,14 @@ export function Segments<T>({ label, options, value, onChange }: Props<T>): Reac
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radius.card, paddingHorizontal: 2 },
+  track: { flexDirection: 'row', borderRadius: radius.card, paddingHorizontal: space.hair },
   target: {
     flexGrow: 1,
     flexShrink: 1,
     minHeight: TARGET,
-    paddingVertical: 4,
-    paddingHorizontal: 2,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.hair,
   },
-  face: { flexGrow: 1, justifyContent: 'center', borderRadius: 9, paddingHorizontal: 4 },
+  face: { flexGrow: 1, justifyContent: 'center', borderRadius: 9, paddingHorizontal: space.xs },
   label: { fontSize: 14 },
 });

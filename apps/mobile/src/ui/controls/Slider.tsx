@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Across } from '../layout';
 import { Text } from '../display/Text';
-import { TARGET, useColors } from '../theme';
+import { space, TARGET, useColors } from '../theme';
 
 const OWN_TRACK = 10;
 /** Android's thumb stops short of the slider's ends. */
@@ -87,7 +87,7 @@ export function Slider({
 }
 
 const styles = StyleSheet.create({
-  caption: { justifyContent: 'space-between', paddingHorizontal: 4 },
+  caption: { justifyContent: 'space-between', paddingHorizontal: space.xs },
   track: { height: TARGET, flexGrow: 0, flexBasis: 'auto' },
   ownTrack: {
     position: 'absolute',

@@ -7,6 +7,7 @@ import { Row } from '../layout/Row';
 import { Sheet } from './Sheet';
 import { Text } from '../display/Text';
 import { TextField } from '../fields/TextField';
+import { space } from '../theme';
 
 const notBlank = (text: string): string | undefined => (text ? undefined : 'This cannot be empty');
 
@@ -91,7 +92,7 @@ export function DialogHost(): ReactElement | null {
       onClose={() => question.answer(undefined)}
     >
       {question.message ? (
-        <Text tone="soft" style={{ paddingHorizontal: 4 }}>
+        <Text tone="soft" style={{ paddingHorizontal: space.xs }}>
           {question.message}
         </Text>
       ) : null}

@@ -25,7 +25,7 @@ import { takeBackKey } from '@/device/backKey';
 import { IconButton } from '../controls/IconButton';
 import { Across } from '../layout';
 import { Text } from '../display/Text';
-import { GUTTER, radius, READABLE_WIDTH, timing, useColors } from '../theme';
+import { GUTTER, radius, READABLE_WIDTH, space, timing, useColors } from '../theme';
 
 export const InsideSheet = createContext(false);
 
@@ -150,7 +150,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderBottomWidth: 0,
   },
-  handle: { alignSelf: 'center', width: 36, height: 5, borderRadius: 3, marginVertical: 8 },
-  content: { paddingHorizontal: GUTTER, gap: 12 },
-  title: { flex: 1, paddingLeft: 4 },
+  handle: { alignSelf: 'center', width: 36, height: 5, borderRadius: 3, marginVertical: space.sm },
+  content: { paddingHorizontal: GUTTER, gap: space.md },
+  title: { flex: 1, paddingLeft: space.xs },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
-import { useColors } from '../theme';
+import { space, useColors } from '../theme';
 
 /** `fraction` runs from 0 to 1. */
 export function ProgressBar({
@@ -20,7 +20,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(fraction * 100)}
-      style={{ marginTop: 4 }}
+      style={{ marginTop: space.xs }}
     >
       <Bar
         progress={fraction}

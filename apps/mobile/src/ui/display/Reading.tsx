@@ -5,7 +5,7 @@ import { Card } from '../layout';
 import type { Tone } from '../theme/palette';
 import { Tap } from '../controls/Tap';
 import { Text } from './Text';
-import { GUTTER, READABLE_WIDTH, TARGET, typeScale, useColors } from '../theme';
+import { GUTTER, READABLE_WIDTH, space, TARGET, typeScale, useColors } from '../theme';
 
 interface ReadingProps {
   value: string;
@@ -116,11 +116,17 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
 
 const styles = StyleSheet.create({
   reading: { flexDirection: 'row', justifyContent: 'center', alignItems: 'flex-end', gap: 6 },
-  none: { fontWeight: '300', marginRight: 4 },
-  unit: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: TARGET, marginBottom: 1 },
+  none: { fontWeight: '300', marginRight: space.xs },
+  unit: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: TARGET,
+    marginBottom: 1,
+  },
   unitButton: { minWidth: TARGET },
   unitText: { fontWeight: '600' },
-  degree: { fontSize: 44, lineHeight: 44, marginLeft: -4, transform: [{ translateY: -20 }] },
-  strip: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: 8 },
-  stat: { flex: 1, paddingHorizontal: 2 },
+  degree: { fontSize: 44, lineHeight: 44, marginLeft: -space.xs, transform: [{ translateY: -20 }] },
+  strip: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: space.sm },
+  stat: { flex: 1, paddingHorizontal: space.hair },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { typeScale, useColors } from '../theme';
+import { space, typeScale, useColors } from '../theme';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -86,9 +86,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
-    paddingVertical: 32,
-    paddingHorizontal: 16,
+    gap: space.sm,
+    paddingVertical: space.xxl,
+    paddingHorizontal: space.lg,
   },
   disc: {
     width: 72,
@@ -96,9 +96,9 @@ const styles = StyleSheet.create({
     borderRadius: 36,
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: 8,
+    marginBottom: space.sm,
   },
-  actions: { gap: 8, marginTop: 12, minWidth: 200 },
-  hint: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingHorizontal: 4 },
+  actions: { gap: space.sm, marginTop: space.md, minWidth: 200 },
+  hint: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingHorizontal: space.xs },
   hintText: { flexShrink: 1 },
 });

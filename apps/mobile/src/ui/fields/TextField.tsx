@@ -4,7 +4,7 @@ import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'reac
 import { Icon, type IconName } from '../display/Icon';
 import { InsideSheet } from '../dialogs/Sheet';
 import { Text } from '../display/Text';
-import { radius, SchemeContext, TARGET, useColors } from '../theme';
+import { radius, SchemeContext, space, TARGET, useColors } from '../theme';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -91,14 +91,14 @@ export function SearchField(props: Omit<TextFieldProps, 'hideLabel' | 'icon'>): 
 }
 
 const styles = StyleSheet.create({
-  block: { gap: 4 },
+  block: { gap: space.xs },
   grow: { flex: 1 },
-  inset: { paddingHorizontal: 4 },
+  inset: { paddingHorizontal: space.xs },
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 12,
+    gap: space.sm,
+    paddingHorizontal: space.md,
     borderRadius: radius.card,
     borderWidth: 1,
   },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { counted } from '@/core/numbers/format';
 import { Hairline } from '.';
 import { Hint, Loading } from '../display/states';
-import { radius, useColors } from '../theme';
+import { radius, space, useColors } from '../theme';
 
 interface Props<T> {
   records: readonly T[];
@@ -88,8 +88,8 @@ export function List<T extends { id: string }>({
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  header: { gap: 12 },
-  spaced: { paddingBottom: 12 },
+  header: { gap: space.md },
+  spaced: { paddingBottom: space.md },
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 });

@@ -5,7 +5,7 @@ import { attempt } from '../notices';
 import type { Tone } from '../theme/palette';
 import { Tap } from '../controls/Tap';
 import { Text } from '../display/Text';
-import { useColors } from '../theme';
+import { space, useColors } from '../theme';
 
 export interface RowProps {
   title: string;
@@ -126,15 +126,15 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: space.md,
     minHeight: 52,
-    paddingHorizontal: 12,
+    paddingHorizontal: space.md,
     paddingVertical: 10,
   },
   well: { width: 36, height: 36, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
   text: { flex: 1, gap: 1 },
   title: { fontSize: 16 },
   value: { maxWidth: '55%', textAlign: 'right' },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingRight: 8 },
-  toggle: { marginRight: 4 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingRight: space.sm },
+  toggle: { marginRight: space.xs },
 });

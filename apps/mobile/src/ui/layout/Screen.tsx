@@ -13,7 +13,7 @@ import { Icon } from '../display/Icon';
 import { useNoticeInset } from '../notices/noticeInset';
 import { Tap } from '../controls/Tap';
 import { Text } from '../display/Text';
-import { GUTTER, READABLE_WIDTH, TARGET, useColors } from '../theme';
+import { GUTTER, READABLE_WIDTH, space, TARGET, useColors } from '../theme';
 
 export interface ScreenProps {
   title: string;
@@ -123,11 +123,23 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: GUTTER },
   readable: { maxWidth: READABLE_WIDTH },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingTop: 4, paddingBottom: 12 },
-  side: { flexGrow: 1, flexShrink: 0, flexDirection: 'row', gap: 8, minWidth: TARGET },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
+  side: { flexGrow: 1, flexShrink: 0, flexDirection: 'row', gap: space.sm, minWidth: TARGET },
   end: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: TARGET },
-  content: { flexGrow: 1, gap: 12 },
-  aboveFooter: { paddingBottom: 4 },
-  footer: { gap: 8, paddingTop: 8 },
+  title: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: TARGET,
+  },
+  content: { flexGrow: 1, gap: space.md },
+  aboveFooter: { paddingBottom: space.xs },
+  footer: { gap: space.sm, paddingTop: space.sm },
 });

@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from '../display/Text';
-import { radius, useColors } from '../theme';
+import { radius, space, useColors } from '../theme';
 
 /** Children side by side. */
 export function Across({ style, ...rest }: ViewProps): ReactElement {
@@ -56,15 +56,15 @@ export function Section({ title, note, children }: SectionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  across: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  card: { borderRadius: radius.card, padding: 12, gap: 8 },
-  section: { gap: 8 },
+  across: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  card: { borderRadius: radius.card, padding: space.md, gap: space.sm },
+  section: { gap: space.sm },
   sectionTitle: {
     textTransform: 'uppercase',
     letterSpacing: 0.6,
-    paddingHorizontal: 4,
-    marginTop: 8,
+    paddingHorizontal: space.xs,
+    marginTop: space.sm,
   },
   group: { borderRadius: radius.card, overflow: 'hidden' },
-  note: { paddingHorizontal: 4 },
+  note: { paddingHorizontal: space.xs },
 });

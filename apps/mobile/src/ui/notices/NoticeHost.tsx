@@ -8,7 +8,7 @@ import { Icon } from '../display/Icon';
 import { noticeInsetAtom } from './noticeInset';
 import type { NoticeAction } from '.';
 import { Text } from '../display/Text';
-import { GUTTER, radius, useColors } from '../theme';
+import { GUTTER, radius, space, useColors } from '../theme';
 
 /** Clears one row of actions, so that notices stand in the same place on most screens. */
 const ABOVE_ACTIONS = 96;
@@ -78,14 +78,14 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: space.md,
     minHeight: 48,
     maxWidth: 520,
     marginHorizontal: GUTTER,
-    paddingHorizontal: 16,
-    paddingVertical: 4,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
     borderRadius: radius.button,
     borderWidth: StyleSheet.hairlineWidth,
   },
-  message: { pointerEvents: 'none', flexShrink: 1, paddingVertical: 8 },
+  message: { pointerEvents: 'none', flexShrink: 1, paddingVertical: space.sm },
 });

@@ -8,7 +8,8 @@ export function useColors(): Palette {
   return palettes[use(SchemeContext)];
 }
 
-export const GUTTER = 16;
+export const space = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const GUTTER = space.lg;
 export const TARGET = Platform.OS === 'android' ? 48 : 44;
 /** Content stops growing here on tablets. */
 export const READABLE_WIDTH = 680;

@@ -1,6 +1,6 @@
 import { UserError } from '@/core/errors';
 import { clamp } from '@/core/numbers/format';
-import type { FileSource } from '../../files/types';
+import type { LocalFile } from '../../files/types';
 import { claimAudio, type AudioLoss } from '../session';
 import { openStream } from './stream';
 import type { Stream } from './types';
@@ -15,7 +15,7 @@ export interface PlayerEvents {
   onLost?: (reason: AudioLoss) => void;
 }
 
-const unplayable = (file: FileSource, cause?: unknown): UserError =>
+const unplayable = (file: LocalFile, cause?: unknown): UserError =>
   new UserError(`“${file.name}” cannot be played. It may be damaged.`, { cause });
 
 /** Plays files of any length from disk, one at a time. Times are in seconds. */
@@ -31,7 +31,7 @@ export class FilePlayer {
   constructor(private readonly events: PlayerEvents = {}) {}
 
   /** Leaves it paused at the start. False if a later `load` or `close` overtook this one. */
-  async load(file: FileSource): Promise<boolean> {
+  async load(file: LocalFile): Promise<boolean> {
     const load = this.unload();
     const stream = await openStream(file, {
       onProgress: () => this.events.onChange?.(),

@@ -1,4 +1,4 @@
-import type { FileSource } from '../../files/types';
+import type { LocalFile } from '../../files/types';
 
 export interface StreamEvents {
   /** A few times a second while playing. Unlike a timer, it goes on with the screen off. */
@@ -23,4 +23,4 @@ export interface Stream {
 }
 
 /** Resolves once the file can play, and rejects if it cannot. */
-export type OpenStream = (file: FileSource, events: StreamEvents) => Promise<Stream>;
+export type OpenStream = (file: LocalFile, events: StreamEvents) => Promise<Stream>;

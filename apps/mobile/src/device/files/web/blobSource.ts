@@ -1,5 +1,5 @@
 import { mimeTypeOf } from '../names';
-import type { FileSource } from '../types';
+import type { LocalFile } from '../types';
 
 const urls = new FinalizationRegistry<string>((url) => {
   // An image or a download may still be starting from it.
@@ -7,10 +7,10 @@ const urls = new FinalizationRegistry<string>((url) => {
 });
 
 /** A source for a browser's Blob or File. Its URL works for as long as the source is kept. */
-export function blobSource(blob: Blob, name: string, folders?: string[]): FileSource {
+export function blobSource(blob: Blob, name: string, folders?: string[]): LocalFile {
   const mimeType = mimeTypeOf(name);
   let url: string | undefined;
-  const source: FileSource = {
+  const source: LocalFile = {
     name,
     mimeType,
     systemType: blob.type,

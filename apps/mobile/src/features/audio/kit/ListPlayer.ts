@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 import { store } from '@/core/store';
 import { FilePlayer } from '@/device/audio/player';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { notifyError } from '@/ui/notices';
 
 interface Item {
@@ -23,7 +23,7 @@ export class ListPlayer<T extends Item> {
   private choices = 0;
 
   constructor(
-    private readonly fileOf: (item: T) => Promise<FileSource>,
+    private readonly fileOf: (item: T) => Promise<LocalFile>,
     onEnd: () => void,
   ) {
     this.player = new FilePlayer({ onChange: () => this.publish(), onError: notifyError, onEnd });

@@ -6,6 +6,7 @@ import { Across } from '@/ui/layout';
 import { attempt } from '@/ui/notices';
 import { Slider } from '@/ui/controls/Slider';
 import { Text } from '@/ui/display/Text';
+import { space } from '@/ui/theme';
 
 interface Props {
   /** Seconds. */
@@ -43,5 +44,5 @@ export function SeekBar({ positionAtom, duration, onSeek }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  times: { justifyContent: 'space-between', paddingHorizontal: 4, marginTop: -8 },
+  times: { justifyContent: 'space-between', paddingHorizontal: space.xs, marginTop: -space.sm },
 });

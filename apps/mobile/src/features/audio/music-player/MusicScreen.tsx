@@ -15,6 +15,7 @@ import { List } from '@/ui/layout/List';
 import { Row } from '@/ui/layout/Row';
 import { EmptyState } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
+import { space } from '@/ui/theme';
 import { SeekBar } from '../kit/SeekBar';
 import { music, nextTrack, previousTrack, seekMusic } from './music';
 
@@ -115,5 +116,5 @@ export default function MusicScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 0 },
-  buttons: { justifyContent: 'center', gap: 24 },
+  buttons: { justifyContent: 'center', gap: space.xl },
 });

@@ -5,7 +5,7 @@ import type { Job } from '@/core/async';
 import { fileStamp } from '@/core/dates';
 import { UserError } from '@/core/errors';
 import { files } from '@/device/files';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { synthesizer } from '@/device/speech';
 import type { Utterance, Voice } from '@/device/speech/types';
 import { definePreference } from '@/records/preferences';
@@ -33,7 +33,7 @@ const chosenRate = definePreference('speech.rate', v.number(), 1);
 const textAtom = atom('');
 
 /** Null if the user cancels. */
-async function speechFile(utterance: Utterance, job: Required<Job>): Promise<FileSource | null> {
+async function speechFile(utterance: Utterance, job: Required<Job>): Promise<LocalFile | null> {
   const name = `Speech ${fileStamp(Date.now())}.wav`;
   const path = temporaryPath(name);
   return (await speakIntoFile(utterance, path, job)) ? files.open(path, name) : null;

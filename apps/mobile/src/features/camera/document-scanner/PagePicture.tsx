@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import { files } from '@/device/files';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { Icon } from '@/ui/display/Icon';
 import { pagePath, type ScanPage } from './scans.records';
 
@@ -17,7 +17,7 @@ interface Props {
 
 export function PagePicture({ scanId, page, size }: Props): ReactElement {
   const path = pagePath(scanId, page.id, size > SMALL_UP_TO ? 'full' : 'small');
-  const [opened, setOpened] = useState<{ path: string; file: FileSource | null }>();
+  const [opened, setOpened] = useState<{ path: string; file: LocalFile | null }>();
 
   useEffect(() => {
     let current = true;

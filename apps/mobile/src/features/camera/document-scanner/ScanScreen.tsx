@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { UserError } from '@/core/errors';
 import { files } from '@/device/files';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { pick } from '@/device/pickers';
 import { useRecord } from '@/records/useRecords';
 import { useCapabilities } from '@/runtime/capabilities';
@@ -18,6 +18,7 @@ import { ProgressBar } from '@/ui/display/ProgressBar';
 import { Row } from '@/ui/layout/Row';
 import { EmptyState } from '@/ui/display/states';
 import { useJob } from '@/ui/hooks/useJob';
+import { space } from '@/ui/theme';
 import { addPage, rotatePage } from './editScan';
 import { PagePicture } from './PagePicture';
 import { PageSheet } from './PageSheet';
@@ -28,7 +29,7 @@ import { writePdf } from './writePdf';
 type Progress = (fraction: number) => boolean;
 
 /** An unreadable picture is named at the end, and the rest still come in. */
-async function importPages(scanId: string, photos: FileSource[], goOn: Progress): Promise<void> {
+async function importPages(scanId: string, photos: LocalFile[], goOn: Progress): Promise<void> {
   const refused: UserError[] = [];
   for (const [done, photo] of photos.entries()) {
     if (!goOn(done / photos.length)) break;
@@ -100,7 +101,7 @@ export default function ScanScreen({ item = 'unnamed' }: ToolScreenProps): React
             />
           </Across>
         ) : (
-          <View style={{ gap: 12 }}>
+          <View style={{ gap: space.md }}>
             <ProgressBar {...running} />
             <Button label="Cancel" onPress={cancel} />
           </View>

@@ -1,7 +1,7 @@
 import { oneAtATime } from '@/core/async';
 import { fileStamp } from '@/core/dates';
 import { files } from '@/device/files';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import { images } from '@/device/images';
 import { pagePath, scanFolder, scans, type Scan, type ScanPage } from './scans.records';
@@ -26,7 +26,7 @@ function editPages(id: string, change: (pages: ScanPage[]) => ScanPage[]): Promi
   return edit(id, ({ pages }) => ({ pages: change(pages) }));
 }
 
-export async function addPage(scanId: string, photo: FileSource): Promise<void> {
+export async function addPage(scanId: string, photo: LocalFile): Promise<void> {
   const id = newId();
   const { bytes, width, height } = await images.uprightJpeg(photo, FULL);
   await files.write(pagePath(scanId, id), bytes);

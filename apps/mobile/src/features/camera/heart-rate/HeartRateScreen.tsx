@@ -11,7 +11,7 @@ import { ProgressBar } from '@/ui/display/ProgressBar';
 import { Reading } from '@/ui/display/Reading';
 import { EstimateLabel, Hint } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
-import { useColors } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 import { useAwake } from '@/ui/hooks/useActive';
 import { useCamera, useCameraLoop } from '@/ui/camera/useCamera';
 import { Measurement, type Progress } from './measurement';
@@ -124,7 +124,7 @@ export default function HeartRateScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, justifyContent: 'center', gap: 12 },
+  stage: { flexGrow: 1, justifyContent: 'center', gap: space.md },
   lens: { flexGrow: 0, alignSelf: 'center', width: 120, minHeight: 120, borderRadius: 60 },
   resting: { alignItems: 'center', justifyContent: 'center' },
 });

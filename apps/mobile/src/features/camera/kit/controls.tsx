@@ -4,7 +4,7 @@ import type { Camera, Facing } from '@/device/camera/types';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
 import { Text } from '@/ui/display/Text';
-import { useColors } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 
 interface ShutterBarProps {
   label?: string;
@@ -88,8 +88,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 12,
     maxWidth: '92%',
-    paddingHorizontal: 12,
-    paddingVertical: 8,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     borderRadius: 18,
   },
   dot: { width: 10, height: 10, borderRadius: 5 },

@@ -12,7 +12,7 @@ import { SwitchRow } from '@/ui/layout/Row';
 import { Slider } from '@/ui/controls/Slider';
 import { EmptyState } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
-import { useColors } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 import { useActive, useAwake } from '@/ui/hooks/useActive';
 import { ScreenLight } from './ScreenLight';
 import { FASTEST_STROBE_HZ, shine } from './shine';
@@ -112,6 +112,6 @@ export default function TorchScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  lamp: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
-  glow: { padding: 24, borderRadius: 108 },
+  lamp: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  glow: { padding: space.xl, borderRadius: 108 },
 });

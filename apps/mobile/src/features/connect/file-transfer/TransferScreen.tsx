@@ -1,7 +1,7 @@
 import type { Link } from '@toolkit/link';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { pick } from '@/device/pickers';
 import { sendFiles } from '@/runtime/connection/sending';
 import { listedTransfersAtom, useLink, useSession } from '@/runtime/connection/state';
@@ -19,7 +19,7 @@ import { Overview, WaitingOffers } from './Overview';
 import { TransferRow } from './TransferRow';
 
 function SendButtons({ link }: { link: Link }): ReactElement {
-  const send = async (picking: Promise<FileSource[]>): Promise<boolean> =>
+  const send = async (picking: Promise<LocalFile[]>): Promise<boolean> =>
     sendFiles(link, await picking);
   return (
     <Across>

@@ -6,7 +6,7 @@ import { Button } from '@/ui/controls/Button';
 import { Icon } from '@/ui/display/Icon';
 import { Across, Card } from '@/ui/layout';
 import { Text } from '@/ui/display/Text';
-import { useColors } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 import { SessionRow } from './SessionRow';
 import { sessionWords } from './sessionWords';
 import { startHosting } from './startHosting';
@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
   well: { width: 36, height: 36, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1 },
   buttons: { gap: 6 },
-  wrapped: { flexWrap: 'wrap', rowGap: 6, paddingBottom: 8 },
+  wrapped: { flexWrap: 'wrap', rowGap: 6, paddingBottom: space.sm },
   ownRow: { width: '100%' },
 });

@@ -8,6 +8,7 @@ import { CodeImage } from '@/ui/display/CodeImage';
 import { Card } from '@/ui/layout';
 import { EmptyState, Hint } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
+import { space } from '@/ui/theme';
 
 const QR_SIZE = 208;
 
@@ -58,6 +59,6 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: 12, paddingVertical: 16 },
+  card: { alignItems: 'center', gap: space.md, paddingVertical: space.lg },
   code: { fontSize: 44, lineHeight: 52, letterSpacing: 2 },
 });

@@ -1,11 +1,11 @@
 import { files } from '@/device/files';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { pick } from '@/device/pickers';
 import { tracks } from '@/runtime/music/tracks.records';
 import { askToChoose } from '@/ui/dialogs';
 
 /** From Music player's library, or any sound file. */
-export async function chooseTrack(): Promise<{ file: FileSource; title: string } | undefined> {
+export async function chooseTrack(): Promise<{ file: LocalFile; title: string } | undefined> {
   const library = (await tracks.all()).map((track) => ({
     value: track,
     label: track.title,

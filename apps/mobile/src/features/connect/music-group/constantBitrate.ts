@@ -1,4 +1,4 @@
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import {
   atBitrate,
   borrowedBytes,
@@ -39,7 +39,7 @@ function infoFrame(header: number, frames: number, fileBytes: number): Uint8Arra
  * length, with no decoding. False if it is stopped, or the file is no MP3.
  */
 export async function copyAtConstantBitrate(
-  file: FileSource,
+  file: LocalFile,
   writeAt: (offset: number, bytes: Uint8Array) => Promise<void>,
   signal: AbortSignal,
 ): Promise<boolean> {

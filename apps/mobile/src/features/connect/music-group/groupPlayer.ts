@@ -6,12 +6,12 @@ import type { LockScreen } from '@/device/audio/lockScreen/types';
 import { FilePlayer } from '@/device/audio/player';
 import { LOSS_MESSAGES } from '@/device/audio/session';
 import { files } from '@/device/files';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import { report } from '@/device/report';
 import { definePreference } from '@/records/preferences';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
-import { Shown } from '../kit/live/observed';
+import { ObservableValue } from '@toolkit/link/observable';
 import { copyAtConstantBitrate } from './constantBitrate';
 import { Follower, positionAt, type Timeline } from './follower';
 import { shareHostClock } from './hostClock';
@@ -43,7 +43,7 @@ export const AT_START: Timeline = { ms: 0, at: 0, playing: false };
 
 /** This phone's own sound, the same on host and guest: one track, held to the shared timeline. */
 export class GroupPlayer {
-  readonly state = new Shown<GroupPlayerState>({
+  readonly state = new ObservableValue<GroupPlayerState>({
     title: null,
     trackState: 'loading',
     durationMs: 0,
@@ -93,7 +93,7 @@ export class GroupPlayer {
     this.lockScreen?.close();
     this.dropCopy?.();
     this.lockScreen = this.dropCopy = undefined;
-    this.state.set({
+    this.state.update({
       title,
       trackState: 'loading',
       durationMs: 0,
@@ -103,7 +103,7 @@ export class GroupPlayer {
   }
 
   /** False if it cannot play, or if another track has overtaken it. */
-  async load(file: FileSource): Promise<boolean> {
+  async load(file: LocalFile): Promise<boolean> {
     const [path, dropped] = [`tmp/${newId()}.mp3`, new AbortController()];
     const loading = copyAtConstantBitrate(
       file,
@@ -121,29 +121,29 @@ export class GroupPlayer {
       loading.then(() => files.remove(path)).catch(report);
     };
     if (!(await loading) || dropped.signal.aborted) return false;
-    this.state.set({ durationMs: this.player.duration() * 1000 });
+    this.state.update({ durationMs: this.player.duration() * 1000 });
     this.rejoin();
     return true;
   }
 
   setTimeline(timeline: Timeline): void {
-    this.state.set({ timeline });
+    this.state.update({ timeline });
     this.follow();
   }
 
   rejoin(): void {
-    this.state.set({ trackState: 'ready', fault: null });
+    this.state.update({ trackState: 'ready', fault: null });
     this.follow();
   }
 
   askAgain(): void {
-    this.state.set({ trackState: 'loading', fault: null });
+    this.state.update({ trackState: 'loading', fault: null });
   }
 
   fail(trackState: TrackState, fault: string): void {
     this.follower.stop();
     this.player.pause();
-    this.state.set({ trackState, fault });
+    this.state.update({ trackState, fault });
   }
 
   /** A headset's button, or iOS after a phone call, starts the player without regard to the group. */

@@ -1,5 +1,5 @@
 import { sleep } from '@/core/async';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 
 /** By the header's version bits: MPEG 2.5, none, 2 and 1. */
 const RATE_DIVISORS = [4, 0, 2, 1];
@@ -58,7 +58,7 @@ export interface Frame {
 
 /** Hands over a file's Layer III frames in batches. False if it is stopped, or much is something else. */
 export async function readFrames(
-  file: FileSource,
+  file: LocalFile,
   signal: AbortSignal,
   onFrames: (frames: Frame[]) => Promise<void>,
 ): Promise<boolean> {

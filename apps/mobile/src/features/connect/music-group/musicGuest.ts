@@ -3,16 +3,16 @@ import { sentenceFor } from '@toolkit/link/errors';
 import { files } from '@/device/files';
 import { report } from '@/device/report';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
-import { Shown } from '../kit/live/observed';
+import { ObservableValue } from '@toolkit/link/observable';
 import { receiveFiles } from '../kit/live/receiveFiles';
 import { GroupPlayer, MUSIC_PURPOSE, type TrackState } from './groupPlayer';
 
 /** Receives the host's track, and follows its timeline. */
 export class MusicGuest {
   readonly player: GroupPlayer;
-  readonly host = new Shown<{ trackState: TrackState }>({ trackState: 'loading' });
+  readonly host = new ObservableValue<{ trackState: TrackState }>({ trackState: 'loading' });
   /** How much of the track has arrived, 0 to 1. */
-  readonly arrival = new Shown({ fraction: 0 });
+  readonly arrival = new ObservableValue({ fraction: 0 });
   private stopWatching?: () => void;
   private fileName?: string;
   private path?: string;
@@ -32,7 +32,7 @@ export class MusicGuest {
       this.discardFile();
       player.expect(title);
     });
-    meeting.on('track-state', ({ state }) => this.host.set({ trackState: state }));
+    meeting.on('track-state', ({ state }) => this.host.update({ trackState: state }));
     meeting.on('play', (moment) => player.setTimeline({ ...moment, playing: true }));
     meeting.on('pause', (moment) => player.setTimeline({ ...moment, playing: false }));
     meeting.on('seek', (timeline) => player.setTimeline(timeline));
@@ -56,7 +56,7 @@ export class MusicGuest {
     this.stopWatching?.();
     this.stopWatching = transfers.watch(id, () => {
       const { sent = 0, bytes = 0 } = transfers.get(id) ?? {};
-      this.arrival.set({ fraction: bytes && sent / bytes });
+      this.arrival.update({ fraction: bytes && sent / bytes });
     });
   }
 
@@ -76,6 +76,6 @@ export class MusicGuest {
     if (this.path) files.remove(this.path).catch(report);
     this.stopWatching?.();
     this.path = this.stopWatching = undefined;
-    this.arrival.set({ fraction: 0 });
+    this.arrival.update({ fraction: 0 });
   }
 }

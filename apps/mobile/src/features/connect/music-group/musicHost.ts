@@ -1,9 +1,8 @@
 import type { Clock, Peer } from '@toolkit/link';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
-import { toLinkSource } from '@/runtime/connection/sending';
-import { Shown } from '../kit/live/observed';
+import { ObservableValue } from '@toolkit/link/observable';
 import { positionAt } from './follower';
 import { AT_START, GroupPlayer, MUSIC_PURPOSE, type TrackState } from './groupPlayer';
 
@@ -15,9 +14,9 @@ const LONGEST_TITLE = 200;
 /** Picks the track and the timeline for the whole group. */
 export class MusicHost {
   readonly player: GroupPlayer;
-  readonly guests = new Shown<Record<string, TrackState>>({});
+  readonly guests = new ObservableValue<Record<string, TrackState>>({});
   private track?: {
-    file: FileSource;
+    file: LocalFile;
     fileName: string;
     title: string;
     /** By guest. */
@@ -33,7 +32,7 @@ export class MusicHost {
     meeting.onSync((peer) => this.bringUp(peer));
     meeting.on('track-state', ({ fileName, state }, _, peer) => {
       if (fileName !== this.track?.fileName) return;
-      this.guests.set({ [peer.id]: state });
+      this.guests.update({ [peer.id]: state });
       if (state === 'loading') this.sendTrack(peer);
     });
     meeting.onEnd(() => this.dropTrack());
@@ -51,7 +50,7 @@ export class MusicHost {
     );
   }
 
-  async choose(file: FileSource, fullTitle: string): Promise<void> {
+  async choose(file: LocalFile, fullTitle: string): Promise<void> {
     const title = fullTitle.slice(0, LONGEST_TITLE);
     this.dropTrack();
     this.meeting.send('pause', AT_START);
@@ -105,7 +104,7 @@ export class MusicHost {
     const { transfers } = this.meeting.link;
     const state = transfers.get(sent.get(peer.id)?.[0] ?? '')?.state;
     if (state && state !== 'done' && state !== 'failed') return;
-    const source = toLinkSource({ ...file, name: fileName, folders: [] });
+    const source = { ...file, name: fileName, folders: [] };
     sent.set(peer.id, transfers.send(peer.id, [source], { purpose: MUSIC_PURPOSE }));
   }
 

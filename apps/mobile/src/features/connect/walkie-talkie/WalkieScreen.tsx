@@ -10,7 +10,7 @@ import { Icon } from '@/ui/display/Icon';
 import { Across } from '@/ui/layout';
 import { Hint } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
-import { useColors } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 import { useActive } from '@/ui/hooks/useActive';
 import { useObserved } from '@/ui/hooks/useObserved';
 import { StartGroupButton, InviteTheRest } from '../kit/live/groupButtons';
@@ -134,6 +134,6 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
+    gap: space.xs,
   },
 });

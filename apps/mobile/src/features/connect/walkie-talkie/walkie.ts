@@ -1,7 +1,7 @@
 import type { Clock, LivePayload, Peer } from '@toolkit/link';
 import type { OpenVoice } from '@/device/audio/voice/types';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
-import { Shown } from '../kit/live/observed';
+import { ObservableValue } from '@toolkit/link/observable';
 import { asBytes, keepsUp, VoiceChannel } from '../kit/live/voice/voiceChannel';
 
 /** People start to speak as they press, and let go before they finish. */
@@ -21,7 +21,7 @@ interface WalkieState {
 
 /** One talker at a time. The host passes a guest's voice on, and so settles who was first. */
 export class Walkie {
-  readonly state = new Shown<WalkieState>({ ready: false, talking: false, talker: null });
+  readonly state = new ObservableValue<WalkieState>({ ready: false, talking: false, talker: null });
   private readonly channel: VoiceChannel;
   private recent: Int16Array[] = [];
   private framesToSend = 0;
@@ -40,7 +40,7 @@ export class Walkie {
       open,
       { route: 'handsFree', onFrame: this.onFrame },
       () => {
-        void this.channel.setMicrophone(this.inView).then(() => this.state.set({ ready: true }));
+        void this.channel.setMicrophone(this.inView).then(() => this.state.update({ ready: true }));
       },
     );
     meeting.on('ptt-audio', this.hear);
@@ -52,7 +52,7 @@ export class Walkie {
     this.held = true;
     if (this.floor) return;
     this.framesToSend = Infinity;
-    this.state.set({ talking: true });
+    this.state.update({ talking: true });
     for (const samples of this.recent.splice(0))
       this.pass({ talker: this.ownName, last: false }, asBytes(samples));
   }
@@ -60,7 +60,7 @@ export class Walkie {
   release(): void {
     this.held = false;
     this.framesToSend = Math.min(this.framesToSend, FRAMES_AFTER);
-    this.state.set({ talking: false });
+    this.state.update({ talking: false });
   }
 
   /** Out of view nobody can press the button, so the microphone is off. The others are still heard. */
@@ -102,13 +102,13 @@ export class Walkie {
     this.floor?.cancelTimeout();
     if (last) return this.freeFloor();
     this.floor = { peerId: peer.id, cancelTimeout: this.clock.after(SILENCE_MS, this.freeFloor) };
-    if (this.state.get().talker !== talker) this.state.set({ talker, talking: false });
+    if (this.state.get().talker !== talker) this.state.update({ talker, talking: false });
   };
 
   private readonly freeFloor = (): void => {
     this.floor = undefined;
     this.channel.endTurn();
-    this.state.set({ talker: null });
+    this.state.update({ talker: null });
     if (this.held) this.press();
   };
 }

@@ -10,6 +10,7 @@ import { Hint } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
 import { useNow } from '@/ui/hooks/useNow';
 import { useObserved } from '@/ui/hooks/useObserved';
+import { space } from '@/ui/theme';
 import { InUse } from '../kit/live/InUse';
 import { defineLiveMode, type Live } from '../kit/live/liveMode';
 import { isUnderWay, Lobby, memberNames } from '../kit/live/Lobby';
@@ -93,4 +94,6 @@ export default function CallScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ middle: { flexGrow: 1, justifyContent: 'center', gap: 8 } });
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, justifyContent: 'center', gap: space.sm },
+});

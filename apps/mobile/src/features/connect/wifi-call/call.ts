@@ -1,6 +1,6 @@
 import type { OpenVoice, VoiceLine } from '@/device/audio/voice/types';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
-import { Shown } from '../kit/live/observed';
+import { ObservableValue } from '@toolkit/link/observable';
 import { asBytes, keepsUp, VoiceChannel } from '../kit/live/voice/voiceChannel';
 
 interface CallState {
@@ -13,7 +13,7 @@ interface CallState {
 }
 
 export class Call {
-  readonly state = new Shown<CallState>({
+  readonly state = new ObservableValue<CallState>({
     startedAt: null,
     muted: false,
     otherMuted: false,
@@ -32,24 +32,24 @@ export class Call {
       { route: 'earpiece', onFrame: this.transmit },
       (line) => {
         this.line = line;
-        this.state.set({ startedAt: Date.now(), speaker: line.setRoute ? false : null });
+        this.state.update({ startedAt: Date.now(), speaker: line.setRoute ? false : null });
         void this.channel.setMicrophone(!this.state.get().muted);
       },
     );
     meeting.on('call-audio', (_, bytes) => this.channel.play(bytes));
-    meeting.on('mute', ({ muted }) => this.state.set({ otherMuted: muted }));
+    meeting.on('mute', ({ muted }) => this.state.update({ otherMuted: muted }));
     meeting.onSync((peer) => peer.send('mute', { muted: this.state.get().muted }));
   }
 
   setMuted(muted: boolean): Promise<void> {
-    this.state.set({ muted });
+    this.state.update({ muted });
     this.meeting.send('mute', { muted });
     return this.channel.setMicrophone(!muted);
   }
 
   setSpeaker(speaker: boolean): void {
     this.line?.setRoute?.(speaker ? 'speaker' : 'earpiece');
-    this.state.set({ speaker });
+    this.state.update({ speaker });
   }
 
   private readonly transmit = (samples: Int16Array): void => {

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ToolScreen, useTool } from '@/widgets/ToolScreen';
 import { showMenu, type MenuItem } from '@/ui/dialogs';
 import { IconButton } from '@/ui/controls/IconButton';
+import { space } from '@/ui/theme';
 import { HistoryButton } from './controls/HistoryButton';
 import { libraryItems } from './controls/menu';
 import { SaveWarning } from './controls/SaveWarning';
@@ -58,8 +59,8 @@ export function PageScreen({ editor, page, ghost, menu, children }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: 8 },
+  body: { flex: 1, gap: space.sm },
   sideways: { flexDirection: 'row' },
-  controls: { gap: 4, justifyContent: 'center' },
+  controls: { gap: space.xs, justifyContent: 'center' },
   beside: { width: 440, maxWidth: '60%' },
 });

@@ -1,7 +1,7 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { useRecord } from '@/records/useRecords';
 import type { ToolScreenProps } from '@/runtime/descriptor';
 import { mediaFile } from '@/runtime/mediaFile';
@@ -12,14 +12,14 @@ import { Button } from '@/ui/controls/Button';
 import { EmptyState, Loading } from '@/ui/display/states';
 import { screenVideos } from './screenVideos.records';
 
-function Video({ file }: { file: FileSource }): ReactElement {
+function Video({ file }: { file: LocalFile }): ReactElement {
   const player = useVideoPlayer(file.uri());
   return <VideoView player={player} contentFit="contain" style={styles.video} />;
 }
 
 export default function WatchScreen({ item = '' }: ToolScreenProps): ReactElement {
   const video = useRecord(screenVideos, item);
-  const [file, setFile] = useState<FileSource | null>();
+  const [file, setFile] = useState<LocalFile | null>();
 
   useEffect(() => {
     if (video) mediaFile(video).then(setFile, () => setFile(null));

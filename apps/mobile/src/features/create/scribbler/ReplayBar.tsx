@@ -6,6 +6,7 @@ import { Floating } from '@/ui/layout/Floating';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
 import { Slider } from '@/ui/controls/Slider';
+import { space } from '@/ui/theme';
 import { dockFace } from '../kit/controls/Dock';
 import type { DrawingEditor } from '../kit/editor/DrawingEditor';
 import { sceneOf } from '../kit/export/pictures';
@@ -81,6 +82,6 @@ export function ReplayBar({
 }
 
 const styles = StyleSheet.create({
-  position: { flex: 1, paddingRight: 8 },
-  actions: { justifyContent: 'space-between', paddingHorizontal: 4 },
+  position: { flex: 1, paddingRight: space.sm },
+  actions: { justifyContent: 'space-between', paddingHorizontal: space.xs },
 });

@@ -8,7 +8,7 @@ import { Button } from '@/ui/controls/Button';
 import { showMenu } from '@/ui/dialogs';
 import { IconButton } from '@/ui/controls/IconButton';
 import { useNoticeInset } from '@/ui/notices/noticeInset';
-import { GUTTER, TARGET } from '@/ui/theme';
+import { GUTTER, space, TARGET } from '@/ui/theme';
 import { useActive } from '@/ui/hooks/useActive';
 import { useObserved } from '@/ui/hooks/useObserved';
 import { defineBrush } from '../kit/controls/brush';
@@ -153,7 +153,7 @@ export default function ScribblerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  over: { pointerEvents: 'box-none', gap: 8 },
+  over: { pointerEvents: 'box-none', gap: space.sm },
   bar: { flexDirection: 'row' },
   round: { borderRadius: TARGET / 2, boxShadow: LIFT },
   wayBack: { alignSelf: 'center' },

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Floating } from '@/ui/layout/Floating';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Text } from '@/ui/display/Text';
-import { radius } from '@/ui/theme';
+import { radius, space } from '@/ui/theme';
 import { useObserved } from '@/ui/hooks/useObserved';
 import { LIFT } from '../kit/controls/Dock';
 import type { DrawingEditor } from '../kit/editor/DrawingEditor';
@@ -39,9 +39,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: 4,
+    paddingRight: space.xs,
     borderRadius: radius.sheet,
     boxShadow: LIFT,
   },
-  count: { paddingLeft: 16, paddingRight: 8 },
+  count: { paddingLeft: space.lg, paddingRight: space.sm },
 });

@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 import { palettes } from '@/ui/theme/palette';
 import { Tap } from '@/ui/controls/Tap';
 import { Text } from '@/ui/display/Text';
-import { useColors } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 import { batchesOf } from '../kit/ink/batches';
 import { PAGES } from '../kit/sketch/kinds';
 import { paperColor } from '../kit/sketch/paper';
@@ -64,7 +64,13 @@ export function FrameStrip({ frames, current, onPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  ring: { margin: 1, padding: 2, borderWidth: 2, borderRadius: 12, borderColor: 'transparent' },
+  ring: {
+    margin: 1,
+    padding: space.hair,
+    borderWidth: 2,
+    borderRadius: 12,
+    borderColor: 'transparent',
+  },
   sheet: { borderRadius: 8, overflow: 'hidden', backgroundColor: paperColor('white') },
   number: {
     position: 'absolute',

@@ -9,6 +9,7 @@ import { Across } from '@/ui/layout';
 import { Slider } from '@/ui/controls/Slider';
 import { Text } from '@/ui/display/Text';
 import { useObserved } from '@/ui/hooks/useObserved';
+import { space } from '@/ui/theme';
 import { defineBrush } from '../kit/controls/brush';
 import { Dock } from '../kit/controls/Dock';
 import { clearItem } from '../kit/controls/menu';
@@ -152,7 +153,7 @@ export default function StopMotionScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  transport: { marginBottom: 4 },
+  transport: { marginBottom: space.xs },
   rate: { flex: 1 },
   fps: { minWidth: 44 },
 });

@@ -5,6 +5,7 @@ import { shareFile } from '@/runtime/share';
 import { Button } from '@/ui/controls/Button';
 import { Across, Card } from '@/ui/layout';
 import { Text } from '@/ui/display/Text';
+import { space } from '@/ui/theme';
 import { billDocument } from './billDocument';
 import type { Bill } from './billing.records';
 import { labelledTotals, type Totals } from './money';
@@ -58,7 +59,7 @@ export function BillActions({ totals, currency, obtainBill, children }: Props): 
 }
 
 const styles = StyleSheet.create({
-  totals: { gap: 2, paddingHorizontal: 12, paddingVertical: 8 },
+  totals: { gap: space.hair, paddingHorizontal: space.md, paddingVertical: space.sm },
   line: { justifyContent: 'space-between' },
   amount: { flexShrink: 1 },
 });

@@ -9,7 +9,7 @@ import { Across } from '@/ui/layout';
 import { palettes } from '@/ui/theme/palette';
 import { Tap } from '@/ui/controls/Tap';
 import { Text } from '@/ui/display/Text';
-import { TARGET, useColors } from '@/ui/theme';
+import { space, TARGET, useColors } from '@/ui/theme';
 import { inert } from '../kit/inert';
 import { saveItem } from './changes';
 import type { ReminderItem } from './reminders.records';
@@ -67,7 +67,13 @@ const styles = StyleSheet.create({
   box: { width: 22, height: 22, borderRadius: 4 },
   ring: { borderWidth: 2, borderRadius: 4 },
   unseen: { width: 18, height: 18, opacity: 0 },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingRight: 12 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 52,
+    paddingRight: space.md,
+  },
   words: { flex: 1, paddingVertical: 10 },
   done: { textDecorationLine: 'line-through' },
 });

@@ -11,7 +11,7 @@ import { IconButton } from '@/ui/controls/IconButton';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/layout/Row';
 import { EmptyState, Hint } from '@/ui/display/states';
-import { READABLE_WIDTH } from '@/ui/theme';
+import { READABLE_WIDTH, space } from '@/ui/theme';
 import { inert } from '../kit/inert';
 import type { VaultItem } from './container';
 import { importInto, type Outcome } from './importing';
@@ -148,5 +148,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   // Still laid out, so that the grid keeps its place.
   covered: { ...StyleSheet.absoluteFill, opacity: 0 },
-  outcomes: { gap: 8, paddingHorizontal: 3, paddingBottom: 5 },
+  outcomes: { gap: space.sm, paddingHorizontal: 3, paddingBottom: 5 },
 });

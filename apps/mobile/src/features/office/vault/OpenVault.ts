@@ -1,10 +1,10 @@
 import type { CipherKey } from '@toolkit/link';
 import { safeFileName } from '@toolkit/link/fileNames';
-import type { Job } from '@/core/async';
+import { Cancelled, type Job } from '@/core/async';
 import { UserError } from '@/core/errors';
 import { formatBytes } from '@/core/numbers/format';
 import { files } from '@/device/files';
-import type { Bytes, FileSource } from '@/device/files/types';
+import type { Bytes, LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import { secrets } from '@/device/secrets';
 import { Container, type Step, type VaultItem } from './container';
@@ -15,15 +15,12 @@ const FOLDER = 'vault';
 const SCRATCH = 'tmp/vault';
 const SPARE_BYTES = 20e6;
 
-/** The user cancelled, or the vault locked. */
-export class Stopped extends UserError {}
-
 export interface PlainFile {
-  file: FileSource;
+  file: LocalFile;
   wipe: () => Promise<void>;
 }
 
-export function mediaType({ mimeType, systemType }: FileSource): VaultItem['type'] | undefined {
+export function mediaType({ mimeType, systemType }: LocalFile): VaultItem['type'] | undefined {
   const kindOf = (type: string): VaultItem['type'] | undefined =>
     (['image', 'video', 'audio'] as const).find((kind) => type.startsWith(`${kind}/`));
   return kindOf(mimeType) ?? kindOf(systemType ?? '');
@@ -75,10 +72,10 @@ export class OpenVault {
   }
 
   /** The item appears, by one rename, only after its copy has been read back and compared. */
-  async add(source: FileSource, thumbnail: Uint8Array, job: Job = {}): Promise<VaultItem> {
+  async add(source: LocalFile, thumbnail: Uint8Array, job: Job = {}): Promise<VaultItem> {
     const { key } = this;
     const type = mediaType(source);
-    if (!key) throw new Stopped();
+    if (!key) throw new Cancelled();
     if (!type) throw new UserError('The vault takes images, videos and music.');
     if (source.size === 0) throw new UserError('The file is empty, or not on this device yet.');
     await needRoom(source.size);
@@ -111,7 +108,7 @@ export class OpenVault {
   /** Players and other apps need a plain file. It lasts until it is wiped or the vault locks. */
   async decrypt(id: string, job: Job = {}): Promise<PlainFile> {
     const container = this.containers.get(id);
-    if (!container) throw new Stopped();
+    if (!container) throw new Cancelled();
     const { originalName, size } = container.item;
     await needRoom(size);
     const folder = `${SCRATCH}/${newId()}`;
@@ -149,13 +146,13 @@ export class OpenVault {
     let done = 0;
     try {
       return await work((bytes) => {
-        if (stopped()) throw new Stopped();
+        if (stopped()) throw new Cancelled();
         done += bytes;
         onProgress?.(done / totalBytes);
       });
     } catch (error) {
       await files.remove(scratch);
-      throw stopped() ? new Stopped() : error;
+      throw stopped() ? new Cancelled() : error;
     }
   }
 }

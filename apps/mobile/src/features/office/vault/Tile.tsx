@@ -5,7 +5,7 @@ import { report } from '@/device/report';
 import { Icon, type IconName } from '@/ui/display/Icon';
 import { Tap } from '@/ui/controls/Tap';
 import { Text } from '@/ui/display/Text';
-import { radius, useColors } from '@/ui/theme';
+import { radius, space, useColors } from '@/ui/theme';
 import type { VaultItem } from './container';
 import type { OpenVault } from './OpenVault';
 
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
+    gap: space.xs,
     borderRadius: radius.card,
     overflow: 'hidden',
   },

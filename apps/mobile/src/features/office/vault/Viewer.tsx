@@ -2,6 +2,7 @@ import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { Image, Platform, StyleSheet, View } from 'react-native';
+import { Cancelled } from '@/core/async';
 import { formatMoment } from '@/core/dates';
 import { messageOf } from '@/core/errors';
 import { formatBytes } from '@/core/numbers/format';
@@ -16,7 +17,7 @@ import { EmptyState } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
 import { radius } from '@/ui/theme';
 import type { VaultItem } from './container';
-import { Stopped, type OpenVault, type PlainFile } from './OpenVault';
+import { type OpenVault, type PlainFile } from './OpenVault';
 import { useVaultJob } from './useVaultJob';
 import type { VaultSession } from './useVault';
 
@@ -95,7 +96,7 @@ export function Viewer({ vault, session, item, onClose }: Props): ReactElement {
     const closing = new AbortController();
     const decrypting = decrypt(closing.signal);
     decrypting.then(setPlain, (error: unknown) => {
-      if (!(error instanceof Stopped)) setFailure(messageOf(error));
+      if (!(error instanceof Cancelled)) setFailure(messageOf(error));
     });
     const wipe = (file: PlainFile): unknown => exported.current || file.wipe().catch(report);
     return () => {

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { UserError } from '@/core/errors';
 import { files } from '@/device/files';
 import { toBytes } from '@/device/files/names';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { secrets } from '@/device/secrets';
 import { BLOCK_OVERHEAD, openBlock, sealBlock } from './sealing';
 
@@ -78,7 +78,7 @@ export class Container {
     return facts?.success ? new Container(key, path, { ...facts.output, id }) : null;
   }
 
-  async write(source: FileSource, thumbnail: Uint8Array, step: Step): Promise<void> {
+  async write(source: LocalFile, thumbnail: Uint8Array, step: Step): Promise<void> {
     const { id, ...facts } = this.item;
     const padded = new Uint8Array(FACTS_BYTES).fill(0x20);
     padded.set(toBytes(JSON.stringify(facts)));
@@ -97,7 +97,7 @@ export class Container {
   }
 
   /** Reads the file back, and the source again, and throws unless they hold the same bytes. */
-  async verify(source: FileSource, step: Step): Promise<void> {
+  async verify(source: LocalFile, step: Step): Promise<void> {
     const digest = async (bytes: Promise<Uint8Array>): Promise<string> =>
       secrets.cipher.sha256(await bytes);
     const count = chunkCount(this.item);
@@ -132,7 +132,7 @@ export class Container {
     );
   }
 
-  private async sealChunk(source: FileSource, index: number): Promise<Uint8Array> {
+  private async sealChunk(source: LocalFile, index: number): Promise<Uint8Array> {
     const length = chunkLength(this.item, index);
     const plain = await source.read(index * CHUNK_BYTES, length);
     if (plain.length !== length) throw changedUnderfoot();

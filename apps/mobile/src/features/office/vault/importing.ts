@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
-import type { Job } from '@/core/async';
+import { Cancelled, type Job } from '@/core/async';
 import { messageOf } from '@/core/errors';
 import { counted } from '@/core/numbers/format';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { images } from '@/device/images';
 import { originals } from '@/device/originals';
 import type { Original, Place } from '@/device/originals/types';
@@ -10,7 +10,7 @@ import { videoPoster } from '@/device/poster';
 import { explainDenial, obtainPermission } from '@/runtime/permissions';
 import { askToConfirm } from '@/ui/dialogs';
 import type { AutoLock } from './autoLock';
-import { mediaType, Stopped, type OpenVault } from './OpenVault';
+import { mediaType, type OpenVault } from './OpenVault';
 
 const THUMBNAIL = { side: 360, quality: 0.7 };
 const NO_THUMBNAIL = new Uint8Array();
@@ -25,7 +25,7 @@ export interface Outcome {
 }
 
 /** A file that this device cannot draw still goes in, under an icon. */
-async function thumbnailOf(file: FileSource): Promise<Uint8Array> {
+async function thumbnailOf(file: LocalFile): Promise<Uint8Array> {
   try {
     if (mediaType(file) === 'image') return (await images.uprightJpeg(file, THUMBNAIL)).bytes;
     return mediaType(file) === 'video' ? await videoPoster(file, THUMBNAIL) : NO_THUMBNAIL;
@@ -58,7 +58,7 @@ async function copyIn(
       await vault.add(original.file, await thumbnailOf(original.file), job);
       copied.push(original);
     } catch (error) {
-      if (error instanceof Stopped) {
+      if (error instanceof Cancelled) {
         const why = signal?.aborted ? 'The import was cancelled.' : 'The vault locked first.';
         failed.set(why, picked.slice(index));
         break;

@@ -6,7 +6,7 @@ import { UserError } from '@/core/errors';
 import { toBytes } from '@/device/files/names';
 import { secrets } from '@/device/secrets';
 import { KEY_BYTES, type ScryptCost } from '@/device/secrets/types';
-import { seal, unseal } from '@/records/versionedRecord';
+import { encodeRecord, decodeRecord } from '@/records/versionedRecord';
 import { openBlock, sealBlock } from './sealing';
 
 export const MIN_PASSWORD_LENGTH = 6;
@@ -36,13 +36,13 @@ type Wrapping = Pick<VaultConfig, 'salt' | 'cost' | 'wrappedKey'>;
 export class Refused extends UserError {}
 
 const writeConfig = (config: VaultConfig): Promise<void> =>
-  secrets.write(STORED_NAME, seal(FORMAT, config));
+  secrets.write(STORED_NAME, encodeRecord(FORMAT, config));
 
 /** Null until a password is set. */
 export async function readConfig(): Promise<VaultConfig | null> {
   const text = await secrets.read(STORED_NAME);
   if (text === null) return null;
-  const config = unseal(FORMAT, text);
+  const config = decodeRecord(FORMAT, text);
   // A clock that was set back must not stretch the lockout.
   const latest = Date.now() + LOCKOUT_MS;
   if (config.lockedUntil !== null && config.lockedUntil > latest) {

@@ -1,24 +1,18 @@
+import { ObservableValue } from '@toolkit/link/observable';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 import { privacy } from '@/device/privacy';
 import { report } from '@/device/report';
+import { useObserved } from '@/ui/hooks/useObserved';
 import { AutoLock } from './autoLock';
 import { OpenVault } from './OpenVault';
 
 /** One screen's hold on the vault. */
 export class VaultSession {
-  private vault: OpenVault | null = null;
+  readonly vault = new ObservableValue<OpenVault | null>(null);
   private locks = 0;
-  private readonly listeners = new Set<() => void>();
   readonly autoLock = new AutoLock(() => this.lock(), Platform.OS !== 'ios');
-
-  readonly current = (): OpenVault | null => this.vault;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   /** Stays locked if the user left while the key was being worked out. */
   async unlock(findKey: () => Promise<Uint8Array | null>): Promise<void> {
@@ -26,19 +20,14 @@ export class VaultSession {
     const key = await findKey();
     if (!key) return;
     const vault = await OpenVault.open(key);
-    if (this.locks === locksBefore) this.show(vault);
+    if (this.locks === locksBefore) this.vault.set(vault);
     else await vault.lock();
   }
 
   lock(): void {
     this.locks++;
-    this.vault?.lock().catch(report);
-    this.show(null);
-  }
-
-  private show(vault: OpenVault | null): void {
-    this.vault = vault;
-    for (const listener of this.listeners) listener();
+    this.vault.get()?.lock().catch(report);
+    this.vault.set(null);
   }
 }
 
@@ -60,5 +49,5 @@ export function useVault(): { session: VaultSession; vault: OpenVault | null } {
     };
   }, [session, focused]);
 
-  return { session, vault: useSyncExternalStore(session.subscribe, session.current) };
+  return { session, vault: useObserved(session.vault) };
 }

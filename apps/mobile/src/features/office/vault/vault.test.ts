@@ -1,5 +1,6 @@
 import { createDecipheriv, randomBytes, scryptSync } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
+import { Cancelled } from '@/core/async';
 import { files } from '@/device/files';
 import { secrets } from '@/device/secrets';
 import { memorySource, storedBytes } from '@/testing/memory/files';
@@ -8,7 +9,7 @@ import { samplePath } from '@/testing/storedSamples';
 import { AutoLock } from './autoLock';
 import { CHUNK_BYTES } from './container';
 import { changePassword, createKey, keyFromPassword, readConfig } from './keyring';
-import { eraseVault, OpenVault, Stopped } from './OpenVault';
+import { eraseVault, OpenVault } from './OpenVault';
 
 jest.mock('@/device/secrets', () => require('@/device/secrets/index.web'));
 jest.mock('@/device/privacy', () => require('@/device/privacy/index.web'));
@@ -58,7 +59,7 @@ describe('files', () => {
       expect(stored.includes(trace)).toBe(false);
     }
     expect(vault.items()).toEqual([]);
-    await expect(vault.add(film(), THUMBNAIL)).rejects.toThrow(Stopped);
+    await expect(vault.add(film(), THUMBNAIL)).rejects.toThrow(Cancelled);
   });
 
   const block = CHUNK_BYTES + 28;
@@ -113,7 +114,7 @@ describe('files', () => {
     const vault = await open();
     await expect(
       vault.add(film(), THUMBNAIL, { onProgress: () => void vault.lock() }),
-    ).rejects.toThrow(Stopped);
+    ).rejects.toThrow(Cancelled);
     expect(storedBytes.size).toBe(0);
   });
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { Card } from '@/ui/layout';
 import { Text } from '@/ui/display/Text';
-import { useColors } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 import { Trace } from './trace';
 
 interface Props {
@@ -69,7 +69,7 @@ export function LiveChart({ caption, points, leastSpan = 0 }: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4, paddingVertical: 8 },
+  card: { gap: space.xs, paddingVertical: space.sm },
   plot: { height: HEIGHT, overflow: 'hidden', pointerEvents: 'none' },
   rule: { position: 'absolute', top: HEIGHT / 2, left: 0, right: 0, height: 1 },
   chart: { position: 'absolute', top: 1, left: 0, right: 0 },

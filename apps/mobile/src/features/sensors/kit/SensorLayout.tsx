@@ -5,6 +5,7 @@ import { ToolScreen } from '@/widgets/ToolScreen';
 import { Across } from '@/ui/layout';
 import { EstimateLabel } from '@/ui/display/states';
 import { useAwake } from '@/ui/hooks/useActive';
+import { space } from '@/ui/theme';
 
 interface Props {
   /** Round buttons at the end of the bar. */
@@ -96,12 +97,12 @@ export function SensorLayout({
 }
 
 const styles = StyleSheet.create({
-  centred: { justifyContent: 'center', gap: 4 },
-  stage: { flexGrow: 1, justifyContent: 'space-evenly', gap: 12 },
-  roomy: { paddingVertical: 8 },
+  centred: { justifyContent: 'center', gap: space.xs },
+  stage: { flexGrow: 1, justifyContent: 'space-evenly', gap: space.md },
+  roomy: { paddingVertical: space.sm },
   dial: { alignItems: 'center' },
-  columns: { flex: 1, flexDirection: 'row', gap: 16 },
+  columns: { flex: 1, flexDirection: 'row', gap: space.lg },
   left: { flex: 4 },
-  right: { flex: 5, gap: 8 },
-  stack: { gap: 8 },
+  right: { flex: 5, gap: space.sm },
+  stack: { gap: space.sm },
 });

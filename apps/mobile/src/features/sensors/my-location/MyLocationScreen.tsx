@@ -9,6 +9,7 @@ import { Card, Section } from '@/ui/layout';
 import { Row } from '@/ui/layout/Row';
 import { EstimateLabel, Hint } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
+import { space } from '@/ui/theme';
 import { FixAccuracy } from '../kit/FixAccuracy';
 import { NO_VALUE } from '../kit/shownUnit';
 import { usePolled, useSamples } from '../kit/useSamples';
@@ -23,7 +24,7 @@ interface CoordinateProps {
 function Coordinate({ name, degrees, sides }: CoordinateProps): ReactElement {
   const known = degrees !== undefined;
   return (
-    <Card accessible style={{ alignItems: 'center', gap: 4, paddingVertical: 20 }}>
+    <Card accessible style={{ alignItems: 'center', gap: space.xs, paddingVertical: 20 }}>
       <Text variant="helper" tone="faint">
         {name}
       </Text>

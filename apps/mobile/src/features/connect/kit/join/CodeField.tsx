@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from '@/ui/display/Text';
-import { radius, useColors } from '@/ui/theme';
+import { radius, space, useColors } from '@/ui/theme';
 
 const PLACES = [0, 1, 2, 3, 4, 5];
 
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1.5,
   },
-  secondHalf: { marginLeft: 8 },
+  secondHalf: { marginLeft: space.sm },
   // iOS gives no touches to a view whose opacity is 0.01 or less.
   input: { ...StyleSheet.absoluteFill, opacity: 0.02, color: 'transparent', fontSize: 16 },
 });

@@ -11,6 +11,7 @@ import { attempt } from '@/ui/notices';
 import { Hint } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
 import { TextField } from '@/ui/fields/TextField';
+import { space } from '@/ui/theme';
 import { CodeField } from './CodeField';
 import { watchHosts } from './findHosts';
 
@@ -69,7 +70,7 @@ export function TypedCode({ onInvitation }: Props): ReactElement {
 
   return (
     <>
-      <Card style={{ gap: 12, paddingVertical: 16 }}>
+      <Card style={{ gap: space.md, paddingVertical: space.lg }}>
         <Text variant="helper" tone="faint" center>
           On the other phone choose Host, then type its code here. Both need the same Wi-Fi or
           hotspot.

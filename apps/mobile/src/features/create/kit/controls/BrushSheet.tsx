@@ -5,7 +5,7 @@ import { Card, SectionTitle } from '@/ui/layout';
 import { Segments } from '@/ui/controls/Segments';
 import { Sheet } from '@/ui/dialogs/Sheet';
 import { Slider } from '@/ui/controls/Slider';
-import { radius } from '@/ui/theme';
+import { radius, space } from '@/ui/theme';
 import { UNIT } from '../ink/geometry';
 import { makeMark, type Mark } from '../ink/mark';
 import { StrokeBuilder, type Sample } from '../ink/StrokeBuilder';
@@ -122,5 +122,5 @@ export function BrushSheet({ onClose, ...props }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   preview: { alignItems: 'center', borderRadius: radius.card },
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, padding: 8 },
+  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, padding: space.sm },
 });

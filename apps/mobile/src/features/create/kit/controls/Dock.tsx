@@ -7,7 +7,7 @@ import { Floating } from '@/ui/layout/Floating';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
 import { Segments } from '@/ui/controls/Segments';
-import { GUTTER, radius, TARGET, useColors } from '@/ui/theme';
+import { GUTTER, radius, space, TARGET, useColors } from '@/ui/theme';
 import { useObserved } from '@/ui/hooks/useObserved';
 import type { DrawingEditor } from '../editor/DrawingEditor';
 import { recolorSelection } from '../editor/selecting';
@@ -37,7 +37,7 @@ export const dockFace: ViewStyle = {
   maxWidth: DOCK_WIDTH,
   alignSelf: 'center',
   padding: PADDING,
-  gap: 2,
+  gap: space.hair,
   borderRadius: radius.sheet,
   boxShadow: LIFT,
 };
@@ -207,7 +207,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     bottom: '100%',
     alignSelf: 'center',
-    marginBottom: 24,
+    marginBottom: space.xl,
     pointerEvents: 'none',
   },
 });

@@ -6,6 +6,7 @@ import { Card } from '@/ui/layout';
 import { notify } from '@/ui/notices';
 import { Hint } from '@/ui/display/states';
 import { useObserved } from '@/ui/hooks/useObserved';
+import { space } from '@/ui/theme';
 import type { OpenDrawing } from '../sketch/OpenDrawing';
 
 async function saveOrSay(drawing: OpenDrawing): Promise<void> {
@@ -33,6 +34,6 @@ export function SaveWarning({ drawing }: { drawing: OpenDrawing }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4 },
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
   message: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tap } from '@/ui/controls/Tap';
-import { TARGET, useColors } from '@/ui/theme';
+import { space, TARGET, useColors } from '@/ui/theme';
 import { inkOn, type Paper } from '../sketch/paper';
 import { colorName } from './brush';
 
@@ -33,6 +33,6 @@ export function Swatch({ color, paper, chosen, onPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   target: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' },
-  ring: { padding: 2, borderWidth: 2, borderRadius: 20, borderColor: 'transparent' },
+  ring: { padding: space.hair, borderWidth: 2, borderRadius: 20, borderColor: 'transparent' },
   disc: { width: 28, height: 28, borderRadius: 14, borderWidth: 1 },
 });

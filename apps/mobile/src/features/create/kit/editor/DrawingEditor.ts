@@ -1,7 +1,7 @@
 import { Signal } from '@toolkit/link/observable';
 import type { Size } from '@/core/images/pixels';
 import type { Wheel } from '@/device/keys';
-import { Cell } from '../cell';
+import { ObservableValue } from '@toolkit/link/observable';
 import { boxAround, boxOf, overlap, UNIT, type Box, type Point } from '../ink/geometry';
 import type { Mark } from '../ink/mark';
 import type { Sample } from '../ink/StrokeBuilder';
@@ -38,11 +38,11 @@ export function isOutOfSight(content: Content, camera: Camera): boolean {
 /** A drawing on screen: turns touches into edits, and holds the camera. */
 export class DrawingEditor extends EditorState {
   /** Follows the fingers. */
-  readonly camera: Cell<Camera>;
+  readonly camera: ObservableValue<Camera>;
   /** What the ink was last drawn for. In between, that picture is only moved and stretched. */
-  readonly restingCamera: Cell<Camera>;
+  readonly restingCamera: ObservableValue<Camera>;
   /** Shown in place of the drawing, which then takes no edits. */
-  readonly playing = new Cell<readonly Mark[] | null>(null);
+  readonly playing = new ObservableValue<readonly Mark[] | null>(null);
   readonly page?: Box;
   readonly fingerRefused = new Signal();
   readonly touches = new Touches({
@@ -63,8 +63,8 @@ export class DrawingEditor extends EditorState {
     const { kind, symmetry, camera = { x: 0, y: 0, zoom: 1 } } = drawing.record();
     this.symmetry.set(symmetry ?? null);
     this.page = KINDS[kind].page;
-    this.camera = new Cell({ ...camera, width: 0, height: 0 });
-    this.restingCamera = new Cell(this.camera.get());
+    this.camera = new ObservableValue({ ...camera, width: 0, height: 0 });
+    this.restingCamera = new ObservableValue(this.camera.get());
   }
 
   /** The paper units in a point of the screen. */

@@ -1,4 +1,4 @@
-import { Cell } from '../cell';
+import { ObservableValue } from '@toolkit/link/observable';
 import type { Box, Point } from '../ink/geometry';
 import type { Ink, Mark } from '../ink/mark';
 import type { Symmetry } from '../ink/symmetry';
@@ -28,17 +28,17 @@ export interface SelectionDrag {
 
 /** What tools read, and where they show their work before it becomes an edit. All in paper units. */
 export class EditorState {
-  readonly frame: Cell<number>;
-  readonly symmetry = new Cell<Symmetry | null>(null);
-  readonly selection = new Cell<readonly Mark[]>([]);
-  readonly wet = new Cell<WetInk | null>(null);
-  readonly draft = new Cell<Edit | null>(null);
-  readonly eraser = new Cell<(Point & { r: number }) | null>(null);
-  readonly loop = new Cell<readonly Point[] | null>(null);
-  readonly selectionDrag = new Cell<SelectionDrag | null>(null);
+  readonly frame: ObservableValue<number>;
+  readonly symmetry = new ObservableValue<Symmetry | null>(null);
+  readonly selection = new ObservableValue<readonly Mark[]>([]);
+  readonly wet = new ObservableValue<WetInk | null>(null);
+  readonly draft = new ObservableValue<Edit | null>(null);
+  readonly eraser = new ObservableValue<(Point & { r: number }) | null>(null);
+  readonly loop = new ObservableValue<readonly Point[] | null>(null);
+  readonly selectionDrag = new ObservableValue<SelectionDrag | null>(null);
 
   constructor(readonly sketch: Sketch) {
-    this.frame = new Cell(sketch.content.get().setup.frames[0] ?? 0);
+    this.frame = new ObservableValue(sketch.content.get().setup.frames[0] ?? 0);
   }
 
   /** The marks on the frame in view. */

@@ -7,7 +7,7 @@ import { IconButton } from '@/ui/controls/IconButton';
 import { offerUndo } from '@/ui/notices';
 import { Tap } from '@/ui/controls/Tap';
 import { Text } from '@/ui/display/Text';
-import { radius, useColors } from '@/ui/theme';
+import { radius, space, useColors } from '@/ui/theme';
 import { renameDrawing } from '../controls/menu';
 import { sizeOf } from '../ink/geometry';
 import type { Drawing } from '../sketch/drawings.records';
@@ -78,7 +78,7 @@ export function Tile({
 
 const styles = StyleSheet.create({
   tile: { margin: 6, borderRadius: radius.card, overflow: 'hidden' },
-  caption: { paddingHorizontal: 12, paddingVertical: 8 },
+  caption: { paddingHorizontal: space.md, paddingVertical: space.sm },
   name: { marginRight: 28 },
   more: { position: 'absolute', right: 0, bottom: 10 },
 });

@@ -1,5 +1,5 @@
 import { files } from '@/device/files';
-import { Cell } from '../cell';
+import { ObservableValue } from '@toolkit/link/observable';
 import { drawings, journalOf, type Drawing } from './drawings.records';
 import { journalEntry } from './journal';
 import { Sketch, type Content, type Edit } from './Sketch';
@@ -7,9 +7,9 @@ import { Sketch, type Content, type Edit } from './Sketch';
 /** A drawing in memory, which appends each change to its journal. It has no record until the first. */
 export class OpenDrawing {
   readonly sketch: Sketch;
-  readonly saving = new Cell(false);
+  readonly saving = new ObservableValue(false);
   /** Why the last save failed. The changes wait in memory for the next try. */
-  readonly failure = new Cell<Error | null>(null);
+  readonly failure = new ObservableValue<Error | null>(null);
   private readonly unsaved: Edit[] = [];
   private noted: Pick<Drawing, 'camera' | 'symmetry'> = {};
   private work = Promise.resolve();

@@ -1,4 +1,4 @@
-import { Cell } from '../cell';
+import { ObservableValue } from '@toolkit/link/observable';
 import type { Box } from '../ink/geometry';
 import type { Mark } from '../ink/mark';
 import type { Paper } from './paper';
@@ -41,9 +41,9 @@ export function applied(content: Content, { add = [], remove = [], setup }: Edit
 
 /** A drawing's content and its history. */
 export class Sketch {
-  readonly content: Cell<Content>;
-  readonly canUndo = new Cell(false);
-  readonly canRedo = new Cell(false);
+  readonly content: ObservableValue<Content>;
+  readonly canUndo = new ObservableValue(false);
+  readonly canRedo = new ObservableValue(false);
   private readonly undos: Edit[] = [];
   private redos: Edit[] = [];
 
@@ -52,7 +52,7 @@ export class Sketch {
     content: Content,
     private readonly onChange: (edit: Edit) => void = () => undefined,
   ) {
-    this.content = new Cell(content);
+    this.content = new ObservableValue(content);
   }
 
   nextOrder(): number {

@@ -3,7 +3,7 @@ import { files } from '@/device/files';
 import { newId } from '@/device/ids';
 import { report } from '@/device/report';
 import { definePreference, type Preference } from '@/records/preferences';
-import { Cell } from '../cell';
+import { ObservableValue } from '@toolkit/link/observable';
 import { drawings, folderOf, journalOf, type Drawing, type DrawingKind } from './drawings.records';
 import { readJournal, wholeJournal, type JournalReading } from './journal';
 import { KINDS } from './kinds';
@@ -20,10 +20,10 @@ const LAST_OPENED = {
 };
 
 /** What each tool shows. It outlives the screen, and so does its undo history. */
-export const currentDrawing: Record<DrawingKind, Cell<OpenDrawing | null>> = {
-  scribble: new Cell<OpenDrawing | null>(null),
-  paint: new Cell<OpenDrawing | null>(null),
-  animation: new Cell<OpenDrawing | null>(null),
+export const currentDrawing: Record<DrawingKind, ObservableValue<OpenDrawing | null>> = {
+  scribble: new ObservableValue<OpenDrawing | null>(null),
+  paint: new ObservableValue<OpenDrawing | null>(null),
+  animation: new ObservableValue<OpenDrawing | null>(null),
 };
 
 /** A journal is rewritten when it opens with more spent marks than live ones, and this many. */

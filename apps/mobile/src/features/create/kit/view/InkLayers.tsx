@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ClipPath, Defs, Path } from 'react-native-svg';
 import { useObserved } from '@/ui/hooks/useObserved';
-import { type Cell } from '../cell';
+import { type ObservableValue } from '@toolkit/link/observable';
 import { inView, OVERSCAN, type Camera } from '../editor/camera';
 import type { WetInk, WetPiece } from '../editor/EditorState';
 import { batchesOf, inkPaths, type Batch } from '../ink/batches';
@@ -107,7 +107,7 @@ function LaidPieces({ pieces, ...rest }: PiecesProps): ReactElement {
 }
 
 interface WetProps extends Surroundings {
-  wet: Cell<WetInk | null>;
+  wet: ObservableValue<WetInk | null>;
   highlight: boolean;
 }
 

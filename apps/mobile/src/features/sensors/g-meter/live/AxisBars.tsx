@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { clamp } from '@/core/numbers/format';
 import { Across, Card } from '@/ui/layout';
 import { Text } from '@/ui/display/Text';
-import { useColors } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 import { useDialSize } from '../../kit/SensorLayout';
 import type { ShownUnit } from '../../kit/shownUnit';
 import { largestAxis } from '../events/clipping';
@@ -113,10 +113,10 @@ export function AxisBars({ feed, unit }: { feed: Feed<TotalView>; unit: ShownUni
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: 'stretch', gap: 4 },
+  card: { alignSelf: 'stretch', gap: space.xs },
   row: { flexGrow: 1, minHeight: 52 },
   name: { width: 44 },
-  gauge: { flex: 1, gap: 2 },
+  gauge: { flex: 1, gap: space.hair },
   track: { height: 20, borderRadius: 6, overflow: 'hidden' },
   zero: { position: 'absolute', left: '50%', top: 0, bottom: 0, width: 1 },
   value: { minWidth: 94, textAlign: 'right' },

@@ -4,6 +4,7 @@ import { usePreferenceValue } from '@/records/preferences';
 import { Button } from '@/ui/controls/Button';
 import { askToChoose, showMenu } from '@/ui/dialogs';
 import { Across } from '@/ui/layout';
+import { space } from '@/ui/theme';
 import { askForNumber } from '../../kit/askForNumber';
 import { formatIn, type ShownUnit } from '../../kit/shownUnit';
 import { CATEGORIES, limitsText } from './flightGauge';
@@ -118,5 +119,5 @@ export function Tuning({ view, unit, onMount }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pills: { flexWrap: 'wrap', columnGap: 6, rowGap: 0, marginVertical: -4 },
+  pills: { flexWrap: 'wrap', columnGap: 6, rowGap: 0, marginVertical: -space.xs },
 });

@@ -7,11 +7,7 @@ import { gRecordings } from '../recording/recordingKind';
 async function found(heading, pushAt) {
   const rows = Array.from({ length: 500 }, (_, row) => [row / 50, pushAt(row / 50), 0, 1]);
   const file = memorySource('drive.csv', `t,x,y,z\n${rows.join('\n')}`);
-  return findMount(
-    await importRecording(gRecordings, gRecordings.importer, file),
-    heading,
-    () => {},
-  );
+  return findMount(await importRecording(gRecordings, gRecordings.importer, file), heading, {});
 }
 const launch = (t) => (t > 4 ? 0.3 : 0);
 const up = { x: 0, y: 0, z: 1 };

@@ -1,5 +1,5 @@
+import { checkpoint, type Job } from '@/core/async';
 import { UserError } from '@/core/errors';
-import type { Progress } from '../../kit/recordings/store/library';
 import type { Recording } from '../../kit/recordings/store/recording.records';
 import { countRows, readRowsAt } from '../../kit/recordings/store/rows';
 import { forwardFromEdge, LaunchFinder, Leveller, type Edge, type Levelled } from './mount';
@@ -20,7 +20,7 @@ function headed({ up }: LaunchFinder, heading: Edge | 'none'): Levelled {
 export async function findMount(
   recording: Recording,
   heading: Heading,
-  progress: Progress,
+  job: Job,
 ): Promise<Levelled> {
   const count = await countRows(recording);
   const leveller = new Leveller();
@@ -35,7 +35,7 @@ export async function findMount(
       launch = new LaunchFinder(found);
       if (heading !== 'launch') return headed(launch, heading);
     }
-    await progress(first / count);
+    await checkpoint(job, first / count);
   }
   throw new UserError(
     launch

@@ -13,6 +13,7 @@ import { Section } from '@/ui/layout';
 import { StatStrip } from '@/ui/display/Reading';
 import { Row } from '@/ui/layout/Row';
 import { Hint } from '@/ui/display/states';
+import { space } from '@/ui/theme';
 import { formatPlace } from '../../kit/recordings/view/chartScale';
 import { RecordingDetail, type OpenedRecording } from '../../kit/recordings/view/RecordingDetail';
 import type { ShownUnit } from '../../kit/shownUnit';
@@ -45,8 +46,8 @@ const CIRCLE_SIZE = 240;
 const PICTURE_SCALE = 3;
 
 async function sharePicture({ recording, result, unit, run }: Opened): Promise<void> {
-  const outline = await run('Drawing the picture', (progress) =>
-    traceRecording(recording, totalAt, { progress }),
+  const outline = await run('Drawing the picture', (job) =>
+    traceRecording(recording, totalAt, { job }),
   );
   if (!outline) return;
   const { svg, width, height } = summarySvg({
@@ -73,8 +74,7 @@ async function askForMount({ recording, run }: Opened): Promise<void> {
       ...EDGES.map((value) => ({ value, label: value.label })),
     ],
   });
-  const mount =
-    heading && (await run('Levelling', (progress) => findMount(recording, heading, progress)));
+  const mount = heading && (await run('Levelling', (job) => findMount(recording, heading, job)));
   if (!mount) return;
   const notes = notesOf({ ...circumstancesOf(recording.notes), mount });
   await recordings.put({ ...recording, notes });
@@ -194,4 +194,4 @@ export default function RecordingScreen({ item }: ToolScreenProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ circle: { alignItems: 'center', paddingVertical: 8 } });
+const styles = StyleSheet.create({ circle: { alignItems: 'center', paddingVertical: space.sm } });

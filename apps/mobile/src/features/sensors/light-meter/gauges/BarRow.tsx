@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, type RowProps } from '@/ui/layout/Row';
+import { space } from '@/ui/theme';
 import { LevelBar } from './LevelBar';
 
 /** A row over a bar of the full width, so that the bars of a list share one scale. */
@@ -19,5 +20,5 @@ export function BarRow({
 }
 
 const styles = StyleSheet.create({
-  bar: { marginTop: -2, paddingHorizontal: 12, paddingBottom: 12 },
+  bar: { marginTop: -space.hair, paddingHorizontal: space.md, paddingBottom: space.md },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/ui/display/Text';
+import { space } from '@/ui/theme';
 import type { ShownUnit } from '../../kit/shownUnit';
 import { LevelBar, percent } from './LevelBar';
 import { gaugeMarks, gaugePlace } from '../reading/lux';
@@ -42,7 +43,7 @@ export function LuxGauge({ unit, lux = 0, targetLux }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  gauge: { gap: 10, paddingTop: 4 },
+  gauge: { gap: 10, paddingTop: space.xs },
   labels: { height: 14 },
   label: { position: 'absolute', width: LABEL_WIDTH },
   innerLabel: { marginLeft: -LABEL_WIDTH / 2, textAlign: 'center' },

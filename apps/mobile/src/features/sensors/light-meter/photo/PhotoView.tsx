@@ -8,6 +8,7 @@ import { StatStrip } from '@/ui/display/Reading';
 import { Segments } from '@/ui/controls/Segments';
 import { Hint } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
+import { space } from '@/ui/theme';
 import { NO_VALUE } from '../../kit/shownUnit';
 import { ExposureCard } from './ExposureCard';
 import { atLeast, type LightReading } from '../reading/lux';
@@ -136,5 +137,5 @@ export function PhotoView({ reading }: { reading: LightReading | null }): ReactE
 }
 
 const styles = StyleSheet.create({
-  pair: { justifyContent: 'space-between', paddingHorizontal: 12, paddingVertical: 8 },
+  pair: { justifyContent: 'space-between', paddingHorizontal: space.md, paddingVertical: space.sm },
 });

@@ -5,6 +5,7 @@ import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
 import { Row } from '@/ui/layout/Row';
 import { Text } from '@/ui/display/Text';
+import { space } from '@/ui/theme';
 
 interface Props {
   title: string;
@@ -49,6 +50,6 @@ export function StepperRow({ title, value, onStep }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stepper: { gap: 0, marginLeft: -12, marginRight: -8 },
+  stepper: { gap: 0, marginLeft: -space.md, marginRight: -space.sm },
   value: { minWidth: 48 },
 });

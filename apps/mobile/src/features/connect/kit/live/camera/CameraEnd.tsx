@@ -15,6 +15,7 @@ import { Text } from '@/ui/display/Text';
 import { useActive } from '@/ui/hooks/useActive';
 import { useCamera, useCameraLoop } from '@/ui/camera/useCamera';
 import { useObserved } from '@/ui/hooks/useObserved';
+import { space } from '@/ui/theme';
 import { InUse } from '../InUse';
 import { FRAME_SIDE } from './framePacer';
 import type { SharedCamera } from './sharedCamera';
@@ -101,8 +102,8 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
-    padding: 24,
+    gap: space.sm,
+    padding: space.xl,
     backgroundColor: page,
   },
 });

@@ -6,7 +6,7 @@ import type { LivePictureHandle } from '@/device/livePicture/types';
 import { sharing } from '@/device/sharing';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { attempt, notify } from '@/ui/notices';
-import { Shown } from '../observed';
+import { ObservableValue } from '@toolkit/link/observable';
 import { receiveFiles } from '../receiveFiles';
 import { PHOTO_PURPOSE } from './sharedCamera';
 
@@ -47,7 +47,7 @@ interface RemoteState {
 
 /** The viewer's end of CCTV and Control device. */
 export class RemoteCamera {
-  readonly state = new Shown<RemoteState>({
+  readonly state = new ObservableValue<RemoteState>({
     camera: null,
     fault: null,
     photosDue: 0,
@@ -75,10 +75,10 @@ export class RemoteCamera {
       link.transfers.onSettled(({ purpose }) => purpose === PHOTO_PURPOSE && this.countDue(-1)),
     );
     // A request may have gone down with the old connection.
-    meeting.onSync(() => this.state.set({ photosDue: 0 }));
-    meeting.on('camera-state', (camera) => this.state.set({ camera }));
+    meeting.onSync(() => this.state.update({ photosDue: 0 }));
+    meeting.on('camera-state', (camera) => this.state.update({ camera }));
     meeting.on('camera-fault', ({ fault }, _, peer) => {
-      this.state.set({ fault: FAULTS[fault] });
+      this.state.update({ fault: FAULTS[fault] });
       if (fault !== 'photo-failed') return;
       owe(peer.id, -1);
       this.countDue(-1);
@@ -87,8 +87,8 @@ export class RemoteCamera {
     meeting.onEnd(() => cancelAgeing());
     meeting.on('frame', (frame, bytes, peer) => {
       cancelAgeing();
-      cancelAgeing = clock.after(STALE_MS, () => this.state.set({ isFresh: false }));
-      if (!this.state.get().isFresh) this.state.set({ isFresh: true });
+      cancelAgeing = clock.after(STALE_MS, () => this.state.update({ isFresh: false }));
+      if (!this.state.get().isFresh) this.state.update({ isFresh: true });
       this.newest = { ...frame, bytes, peer };
       if (!this.showing) void this.showNewest();
     });
@@ -101,7 +101,7 @@ export class RemoteCamera {
   /** The caller has the permission to save it. */
   takePhoto(): void {
     const isControl = this.meeting.modeRole.mode === 'control-device';
-    this.state.set({ fault: null });
+    this.state.update({ fault: null });
     for (const peer of this.meeting.members()) {
       const asked = isControl
         ? peer.send('control', { action: 'shutter' })
@@ -113,12 +113,12 @@ export class RemoteCamera {
   }
 
   control(action: 'switch' | 'torch'): void {
-    this.state.set({ fault: null });
+    this.state.update({ fault: null });
     this.meeting.send('control', { action });
   }
 
   private countDue(change: number): void {
-    this.state.set({ photosDue: Math.max(0, this.state.get().photosDue + change) });
+    this.state.update({ photosDue: Math.max(0, this.state.get().photosDue + change) });
   }
 
   private async showNewest(): Promise<void> {

@@ -2,9 +2,8 @@ import type { Clock } from '@toolkit/link';
 import type { Camera, Facing } from '@/device/camera/types';
 import { report } from '@/device/report';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
-import { toLinkSource } from '@/runtime/connection/sending';
 import { fileStamp } from '@/core/dates';
-import { Shown } from '../observed';
+import { ObservableValue } from '@toolkit/link/observable';
 import { FramePacer } from './framePacer';
 
 export const PHOTO_PURPOSE = 'photo';
@@ -12,7 +11,7 @@ const ROOM_CHECK_MS = 500;
 
 /** The camera's end of CCTV and Control device. Its screen holds the camera, and passes it here. */
 export class SharedCamera {
-  readonly state = new Shown<{ facing: Facing; torch: boolean; fault: string | null }>({
+  readonly state = new ObservableValue<{ facing: Facing; torch: boolean; fault: string | null }>({
     facing: 'back',
     torch: false,
     fault: null,
@@ -44,13 +43,13 @@ export class SharedCamera {
   /** Null while the camera is closed, which also puts out its torch. */
   serveRequest(camera: Camera | null): void {
     this.camera = camera;
-    this.state.set({ torch: false });
+    this.state.update({ torch: false });
     this.tellState();
   }
 
   switchFacing(): void {
     if (this.camera?.abilities.otherFacing)
-      this.state.set({ facing: this.camera.facing === 'back' ? 'front' : 'back' });
+      this.state.update({ facing: this.camera.facing === 'back' ? 'front' : 'back' });
   }
 
   /** Waits for room before it grabs, so that what is sent is always the newest frame. */
@@ -96,12 +95,12 @@ export class SharedCamera {
         () => false,
       ));
     if (!lit) {
-      this.state.set({
+      this.state.update({
         fault: 'The other phone asked for the torch, but this camera has none that works.',
       });
       return this.meeting.send('camera-fault', { fault: 'no-torch' });
     }
-    if (camera === this.camera) this.state.set({ torch, fault: null });
+    if (camera === this.camera) this.state.update({ torch, fault: null });
     this.tellState();
   }
 
@@ -110,7 +109,7 @@ export class SharedCamera {
       .then(() => this.sendPhoto())
       .catch((error: unknown) => {
         report(error);
-        this.state.set({ fault: 'The photo could not be taken.' });
+        this.state.update({ fault: 'The photo could not be taken.' });
         this.meeting.send('camera-fault', { fault: 'photo-failed' });
       });
   }
@@ -121,9 +120,9 @@ export class SharedCamera {
     if (!this.camera) throw new Error('The camera is closed.');
     const photo = await this.camera.takePhoto();
     const { transfers } = this.meeting.link;
-    const source = toLinkSource({ ...photo, name: `Photo ${fileStamp(Date.now())}.jpg` });
+    const source = { ...photo, name: `Photo ${fileStamp(Date.now())}.jpg` };
     const ids = transfers.send(viewer.id, [source], { purpose: PHOTO_PURPOSE });
-    this.state.set({ fault: null });
+    this.state.update({ fault: null });
     const stop = transfers.onSettled(({ id }) => {
       if (!ids.includes(id)) return;
       stop();

@@ -1,8 +1,8 @@
+import { checkpoint, type Job } from '@/core/async';
 import { csvFile } from '@/core/tables/writeCsv';
 import { files } from '@/device/files';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
-import type { Progress } from './library';
 import type { Recording } from './recording.records';
 import { scanRows, strideOf, type Rows } from './rows';
 import { isoMoment } from './wallClock';
@@ -29,7 +29,7 @@ function linesOf(recording: Recording, rows: Rows, opensFile: boolean): string {
 }
 
 /** The recording as a temporary CSV file, built in flat memory. */
-export async function recordingCsv(recording: Recording, progress?: Progress): Promise<FileSource> {
+export async function recordingCsv(recording: Recording, job?: Job): Promise<LocalFile> {
   const { channels, start, name } = recording;
   const path = `tmp/${newId()}.csv`;
   const headings = channels.map((channel) => `${channel.name} (${channel.unit})`);
@@ -42,7 +42,7 @@ export async function recordingCsv(recording: Recording, progress?: Progress): P
     await scanRows(recording, async (rows, fraction) => {
       await files.append(path, linesOf(recording, rows, opensFile));
       opensFile = false;
-      await progress?.(fraction);
+      await checkpoint(job, fraction);
     });
   } catch (error) {
     await files.remove(path);

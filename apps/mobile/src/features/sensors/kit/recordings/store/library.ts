@@ -1,7 +1,8 @@
+import { checkpoint, type Job } from '@/core/async';
 import type { SeriesFacts } from '@/core/tables/series';
 import { openTable, type RowSink, type Table } from '@/core/tables/table';
 import { files } from '@/device/files';
-import type { FileSource } from '@/device/files/types';
+import type { LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import { recordings, type Recording, type RecordingFormat } from './recording.records';
 import { bytesOf, countRows, readRowsAt, rowsPath, summariesPath } from './rows';
@@ -12,15 +13,12 @@ export type TableImporter = (
   sink: RowSink,
 ) => Promise<SeriesFacts & { notes?: Recording['notes'] }>;
 
-/** Told how far long work has come. It stops the work by throwing. */
-export type Progress = (fraction: number) => Promise<void> | void;
-
 /** Nothing is kept unless the whole file is read. */
 export async function importRecording(
   { tool, channels, holds, zipped }: RecordingFormat & { zipped?: readonly RegExp[] },
   importer: TableImporter,
-  source: FileSource,
-  progress?: Progress,
+  source: LocalFile,
+  job?: Job,
 ): Promise<Recording> {
   const id = newId();
   const draft = `tmp/${id}`;
@@ -31,7 +29,7 @@ export async function importRecording(
       // These rows are written while the next are read. A failure shows when it is next awaited.
       writing = files.append(draft, bytesOf(rows));
       writing.catch(() => undefined);
-      await progress?.(fraction);
+      await checkpoint(job, fraction);
     });
     await writing;
     const recording: Recording = {

@@ -1,5 +1,5 @@
+import { checkpoint, type Job } from '@/core/async';
 import { Envelope, type TraceValue } from './envelope';
-import type { Progress } from './library';
 import type { Recording } from './recording.records';
 import { scanRows, strideOf, type Rows, type TimeSpan } from './rows';
 
@@ -24,14 +24,14 @@ export const emptyOutline = (recording: Recording, span = wholeSpan(recording)):
 interface Pass {
   span?: TimeSpan;
   analyser?: RowAnalyser<unknown>;
-  progress?: Progress;
+  job?: Job;
 }
 
 /** One pass over the file gives the chart's outline and feeds the analyser. */
 export async function traceRecording(
   recording: Recording,
   value: TraceValue,
-  { span, analyser, progress }: Pass = {},
+  { span, analyser, job }: Pass = {},
 ): Promise<Envelope> {
   const envelope = emptyOutline(recording, span);
   const shape = { stride: strideOf(recording), holds: recording.holds, value };
@@ -40,7 +40,7 @@ export async function traceRecording(
     (rows, fraction) => {
       envelope.add(rows, shape);
       analyser?.add(rows);
-      return progress?.(fraction);
+      return checkpoint(job, fraction);
     },
     span,
   );

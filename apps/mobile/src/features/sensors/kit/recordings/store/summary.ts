@@ -1,9 +1,9 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import * as v from 'valibot';
+import type { Job } from '@/core/async';
 import { files } from '@/device/files';
 import { toBytes } from '@/device/files/names';
 import type { Envelope, TraceValue } from './envelope';
-import type { Progress } from './library';
 import { emptyOutline, traceRecording, type RowAnalyser } from './open';
 import type { Recording } from './recording.records';
 import { bytesOf, countRows, summariesPath } from './rows';
@@ -46,7 +46,7 @@ async function readSummary<Result>(
 export async function summariseRecording<Result>(
   recording: Recording,
   { trace, analyser, schema, inputs }: Summariser<Result>,
-  progress?: Progress,
+  job?: Job,
 ): Promise<Summary<Result>> {
   const rowCount = await countRows(recording);
   const { id, start, durationS, notes } = recording;
@@ -56,7 +56,7 @@ export async function summariseRecording<Result>(
   const kept = await readSummary(path, key, recording, schema).catch(() => null);
   if (kept) return kept;
 
-  const overview = await traceRecording(recording, trace.value, { analyser, progress });
+  const overview = await traceRecording(recording, trace.value, { analyser, job });
   const result = analyser.result();
   if (rowCount >= FEWEST_ROWS) {
     const figures = toBytes(JSON.stringify({ key, result }));

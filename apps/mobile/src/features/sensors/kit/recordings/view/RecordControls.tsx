@@ -16,6 +16,7 @@ import { Icon } from '@/ui/display/Icon';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
 import { Text } from '@/ui/display/Text';
+import { space } from '@/ui/theme';
 import { TouchLock } from './TouchLock';
 
 const DELAYS_S = [5, 30];
@@ -106,4 +107,4 @@ export function RecordingsButton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ bar: { paddingLeft: 4 }, status: { flex: 1 } });
+const styles = StyleSheet.create({ bar: { paddingLeft: space.xs }, status: { flex: 1 } });

@@ -10,7 +10,7 @@ import type { TimeSpan } from '../store/rows';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Across, Card } from '@/ui/layout';
 import { Text } from '@/ui/display/Text';
-import { useColors } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 import {
   bandPath,
   extentOf,
@@ -218,7 +218,7 @@ function AxisLabel(props: Pick<Parameters<typeof Text>[0], 'style' | 'children'>
 }
 
 const styles = StyleSheet.create({
-  frame: { paddingLeft: AXIS_WIDTH, paddingBottom: 16 },
+  frame: { paddingLeft: AXIS_WIDTH, paddingBottom: space.lg },
   valueLabel: { position: 'absolute', left: -8, width: AXIS_WIDTH + 4, textAlign: 'right' },
   timeLabel: { position: 'absolute', bottom: 0, width: TIME_LABEL_WIDTH, textAlign: 'center' },
   buttons: { justifyContent: 'space-between', gap: 0, marginVertical: -6 },

@@ -8,13 +8,14 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { unlessCancelled, type Job } from '@/core/async';
 import { messageOf } from '@/core/errors';
 import type { Unit } from '@/core/units';
 import { report } from '@/device/report';
 import { useRecord } from '@/records/useRecords';
 import { backToTool } from '@/runtime/navigation';
 import { recordingCsv } from '../store/exportCsv';
-import { deleteRecording, type Progress } from '../store/library';
+import { deleteRecording } from '../store/library';
 import { wholeSpan } from '../store/open';
 import { recordings, type Recording } from '../store/recording.records';
 import type { TimeSpan } from '../store/rows';
@@ -30,11 +31,12 @@ import { attempt } from '@/ui/notices';
 import { ProgressBar } from '@/ui/display/ProgressBar';
 import { Segments } from '@/ui/controls/Segments';
 import { EmptyState, EstimateLabel, Hint, Loading } from '@/ui/display/states';
+import { space } from '@/ui/theme';
 import { useLandscape } from '../../SensorLayout';
 import { spanAround } from './chartScale';
 import type { RecordingKind, Trace } from '../kind';
 import { RecordingChart } from './RecordingChart';
-import { runYielding, useLongWork, type LongWork } from './useLongWork';
+import { useLongWork, type LongWork } from './useLongWork';
 
 export interface OpenedRecording<Result> {
   recording: Recording;
@@ -76,7 +78,7 @@ async function scanOf<Result>(
   recording: Recording,
   traceIndex: number,
   settings: Props<Result>['settings'],
-  progress: Progress,
+  job: Job,
 ): Promise<Scanned<Result>> {
   const trace = kind.traces[traceIndex] ?? kind.traces[0];
   // A release may sum differently, and days begin at the zone's midnight.
@@ -88,7 +90,7 @@ async function scanOf<Result>(
     schema: kind.resultSchema,
     inputs,
   };
-  return { trace, ...(await summariseRecording(recording, summariser, progress)) };
+  return { trace, ...(await summariseRecording(recording, summariser, job)) };
 }
 
 async function rename(recording: Recording): Promise<void> {
@@ -144,11 +146,7 @@ function OpenRecording<Result>({
   const landscape = useLandscape();
 
   const scan = useEffectEvent((signal: AbortSignal, onProgress: (share: number) => void) =>
-    runYielding(
-      (progress) => scanOf(kind, recording, traceIndex, settings, progress),
-      signal,
-      onProgress,
-    ),
+    unlessCancelled(signal, scanOf(kind, recording, traceIndex, settings, { signal, onProgress })),
   );
   useEffect(() => {
     const scanning = new AbortController();
@@ -174,7 +172,7 @@ function OpenRecording<Result>({
   }
 
   async function exportCsv(): Promise<void> {
-    const file = await work.run('Writing CSV', (progress) => recordingCsv(recording, progress));
+    const file = await work.run('Writing CSV', (job) => recordingCsv(recording, job));
     if (file) await shareFile(file);
   }
 
@@ -244,4 +242,4 @@ function OpenRecording<Result>({
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 12, paddingBottom: 8 } });
+const styles = StyleSheet.create({ content: { gap: space.md, paddingBottom: space.sm } });

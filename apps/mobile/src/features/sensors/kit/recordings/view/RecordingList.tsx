@@ -42,9 +42,7 @@ export function RecordingList<Result>({ kind }: { kind: RecordingKind<Result> })
     if (!file) return;
     setRefusal(undefined);
     const imported = await work
-      .run(`Importing ${file.name}`, (progress) =>
-        importRecording(kind, kind.importer, file, progress),
-      )
+      .run(`Importing ${file.name}`, (job) => importRecording(kind, kind.importer, file, job))
       .catch((error: unknown) => {
         report(error);
         // It stays on screen, since it names a line to go and mend.

@@ -5,7 +5,7 @@ import { haptic } from '@/device/haptics';
 import { Icon } from '@/ui/display/Icon';
 import { palettes } from '@/ui/theme/palette';
 import { Text } from '@/ui/display/Text';
-import { SchemeContext } from '@/ui/theme';
+import { SchemeContext, space } from '@/ui/theme';
 import { useForeground } from '@/ui/hooks/useActive';
 
 const HOLD_MS = 1500;
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 16,
+    gap: space.lg,
     backgroundColor: palettes.dark.page,
   },
   key: {
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     height: 80,
     alignItems: 'center',
     justifyContent: 'center',
-    marginTop: 24,
+    marginTop: space.xl,
     borderRadius: 40,
     backgroundColor: palettes.dark.card,
   },

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
+import { unlessCancelled } from '@/core/async';
 import type { Envelope, TraceValue } from '../store/envelope';
 import { traceRecording } from '../store/open';
 import type { Recording } from '../store/recording.records';
 import type { TimeSpan } from '../store/rows';
 import { attempt } from '@/ui/notices';
-import { runYielding } from './useLongWork';
 
 const SETTLE_MS = 60;
 
@@ -28,9 +28,9 @@ export function useDetailEnvelope(
     // A screen's width to spare each side, so that a drag stays sharp.
     const span = { from: 2 * from - to, to: 2 * to - from };
     const read = async (): Promise<void> => {
-      const envelope = await runYielding(
-        (progress) => traceRecording(recording, value, { span, progress }),
+      const envelope = await unlessCancelled(
         reading.signal,
+        traceRecording(recording, value, { span, job: { signal: reading.signal } }),
       );
       if (envelope) setDetail({ of: overview, envelope });
     };
