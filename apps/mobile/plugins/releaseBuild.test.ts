@@ -6,7 +6,7 @@ import { XML } from 'expo/config-plugins';
 
 const app = path.resolve(__dirname, '..');
 const read = (file) => readFileSync(file, 'utf8');
-const manual = read(path.join(app, '../../docs/phone.md'));
+const manual = read(path.join(app, '../../docs/dev/phone.md'));
 
 function ask(command, ...words) {
   const { SENTRY_AUTH_TOKEN, ...env } = process.env;
