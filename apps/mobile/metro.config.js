@@ -1,6 +1,7 @@
 const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 const { resolveLinkAlias } = require('./metro/linkAliases');
+const { portableCache } = require('./metro/portableCache');
 
 const config = getDefaultConfig(__dirname);
 
@@ -19,9 +20,9 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
-// These, and a DOM component's absolute path, are written into the code as it is transformed, but
-// are no part of the key of the cache, which every checkout on a machine shares.
+// These are written into the code as it is transformed, but are no part of the cache's key.
 const { EXPO_PUBLIC_SENTRY_DSN = '', EXPO_PUBLIC_SPEED_TEST_URL = '' } = process.env;
-config.cacheVersion += __dirname + EXPO_PUBLIC_SENTRY_DSN + EXPO_PUBLIC_SPEED_TEST_URL;
+config.cacheVersion += EXPO_PUBLIC_SENTRY_DSN + EXPO_PUBLIC_SPEED_TEST_URL;
+config.cacheStores = config.cacheStores.map(portableCache);
 
 module.exports = config;
