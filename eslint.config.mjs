@@ -38,7 +38,7 @@ const floorZones = floors.flatMap((floor, level) =>
     from: [...floors.slice(0, level + 1).flat(), 'testing']
       .filter((other) => other !== name)
       .map((other) => `${src}/${other}`),
-    message: 'Imports run one way: see docs/architecture.md.',
+    message: 'Imports run one way: see docs/dev/architecture.md.',
   })),
 );
 
@@ -97,6 +97,7 @@ export default defineConfig(
     rules: {
       'max-lines': ['error', 350],
       'max-depth': ['error', 4],
+      complexity: ['error', 15],
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/require-await': 'off',

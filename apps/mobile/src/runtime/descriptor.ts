@@ -1,6 +1,7 @@
 import { createContext, type ComponentType } from 'react';
 import type { Capability } from '@/device/capabilities/types';
 import type { PermissionKind } from '@/device/permissions/types';
+import type { StoredData } from '@/records/storedData';
 import type { IconName } from '@/ui/display/Icon';
 
 export const TOOL_GROUPS = ['Connect', 'Sensors', 'Camera', 'Create', 'Audio', 'Office'] as const;
@@ -34,6 +35,8 @@ export interface ToolDescriptor {
   screen: ScreenLoader;
   /** Further screens, at `/tool/<id>/<view>`. They are not held behind hardware or permission. */
   views?: Record<string, ToolView>;
+  /** All that it keeps. Backup, storage used and the test of stored formats derive from this. */
+  stores?: StoredData[];
   /** Listed in the Connect hub, as something to do with a paired phone. */
   usesLink?: boolean;
   /** Turns off the swipe back, for a tool that draws or drags up to the screen's edge. */

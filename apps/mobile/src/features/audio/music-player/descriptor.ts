@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedMusic } from '@/runtime/music/stores';
 
 export default {
   id: 'music-player',
@@ -11,4 +12,5 @@ export default {
     'Imported files are copied into the app, and the originals stay where they are. Music plays on with the screen off, with controls on the lock screen.',
   ],
   screen: () => import('./MusicScreen'),
+  stores: [storedMusic],
 } satisfies ToolDescriptor;

@@ -13,4 +13,12 @@ export default {
   ],
   needs: ['microphone'],
   screen: () => import('./RecorderScreen'),
+  stores: [
+    {
+      title: 'Sound recordings',
+      owner: 'user',
+      records: () => import('./recordings.records'),
+      folders: ['sounds'],
+    },
+  ],
 } satisfies ToolDescriptor;

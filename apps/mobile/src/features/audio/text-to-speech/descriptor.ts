@@ -12,4 +12,5 @@ export default {
   ],
   needs: ['speechSynthesis'],
   screen: () => import('./TextToSpeechScreen'),
+  stores: [{ title: 'Voice', owner: 'device', preferences: ['speech.voice'] }],
 } satisfies ToolDescriptor;

@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedCodes } from '@/runtime/codes/stores';
 
 export default {
   id: 'code-scanner',
@@ -12,4 +13,5 @@ export default {
   ],
   views: { history: { screen: () => import('./HistoryScreen') } },
   screen: () => import('./ScannerScreen'),
+  stores: [storedCodes],
 } satisfies ToolDescriptor;

@@ -15,4 +15,7 @@ export default {
     capture: { screen: () => import('./CaptureScreen') },
   },
   screen: () => import('./ScansScreen'),
+  stores: [
+    { title: 'Scans', owner: 'user', records: () => import('./scans.records'), folders: ['scans'] },
+  ],
 } satisfies ToolDescriptor;

@@ -14,4 +14,18 @@ export default {
   usesLink: true,
   screen: () => import('./TransferScreen'),
   views: { history: { screen: () => import('./HistoryScreen') } },
+  stores: [
+    {
+      title: 'Received files',
+      owner: 'user',
+      records: () => import('@/runtime/connection/transfers.records'),
+      folders: ['received'],
+    },
+    {
+      title: 'Unfinished transfers',
+      owner: 'device',
+      folders: ['parts'],
+      preferences: ['receivingFolder'],
+    },
+  ],
 } satisfies ToolDescriptor;

@@ -11,4 +11,5 @@ export default {
     'A test takes about ten seconds. It moves about 5 MB at 5 Mbit/s, 110 MB at 100 Mbit/s and 230 MB on the fastest links, all of it filler.',
   ],
   screen: () => import('./InternetSpeedScreen'),
+  stores: [{ title: 'Speed tests', owner: 'user', records: () => import('./speedTest.records') }],
 } satisfies ToolDescriptor;

@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedMusic } from '@/runtime/music/stores';
 
 export default {
   id: 'music-group',
@@ -12,4 +13,12 @@ export default {
   ],
   usesLink: true,
   screen: () => import('./MusicGroupScreen'),
+  stores: [
+    storedMusic,
+    {
+      title: 'Speaker delay',
+      owner: 'device',
+      preferences: ['musicGroup.delayMs', 'musicGroup.startUpMs'],
+    },
+  ],
 } satisfies ToolDescriptor;

@@ -14,4 +14,12 @@ export default {
   needs: ['screenRecording'],
   screen: () => import('./ScreenRecorderScreen'),
   views: { watch: { screen: () => import('./WatchScreen') } },
+  stores: [
+    {
+      title: 'Screen videos',
+      owner: 'user',
+      records: () => import('./screenVideos.records'),
+      folders: ['screen-videos'],
+    },
+  ],
 } satisfies ToolDescriptor;

@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedDrawings } from '../kit/stores';
 import { purgeDeleted } from '../kit/sketch/purge';
 
 export default {
@@ -16,4 +17,5 @@ export default {
   views: { gallery: { screen: () => import('./GalleryScreen') } },
   ownsEdges: true,
   atLaunch: () => purgeDeleted('animation'),
+  stores: storedDrawings,
 } satisfies ToolDescriptor;

@@ -18,4 +18,5 @@ export default {
     bill: { screen: () => import('./BillScreen') },
     seller: { screen: () => import('./SellerForm') },
   },
+  stores: [{ title: 'Billing', owner: 'user', records: () => import('./billing.records') }],
 } satisfies ToolDescriptor;

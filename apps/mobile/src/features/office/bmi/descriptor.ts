@@ -11,4 +11,5 @@ export default {
     'Height can be 50 to 250 cm, and weight 10 to 300 kg.',
   ],
   screen: () => import('./BmiScreen'),
+  stores: [{ title: 'BMI', owner: 'user', records: () => import('./bmi.records') }],
 } satisfies ToolDescriptor;

@@ -12,4 +12,5 @@ export default {
   ],
   screen: () => import('./CountdownsScreen'),
   views: { edit: { screen: () => import('./CountdownForm') } },
+  stores: [{ title: 'Countdowns', owner: 'user', records: () => import('./countdowns.records') }],
 } satisfies ToolDescriptor;

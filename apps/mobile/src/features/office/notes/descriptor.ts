@@ -17,4 +17,7 @@ export default {
     return import('./NotesScreen');
   },
   views: { edit: { screen: () => import('./NoteEditor') } },
+  stores: [
+    { title: 'Notes', owner: 'user', records: () => import('@/runtime/notes/notes.records') },
+  ],
 } satisfies ToolDescriptor;

@@ -22,4 +22,5 @@ export default {
       await (await import('./alertSchedule')).updateAlerts();
     }
   },
+  stores: [{ title: 'Reminders', owner: 'user', records: () => import('./reminders.records') }],
 } satisfies ToolDescriptor;

@@ -12,4 +12,5 @@ export default {
     'In a browser it cannot block screenshots, use biometrics or remove originals.',
   ],
   screen: () => import('./VaultScreen'),
+  stores: [{ title: 'Vault', owner: 'user', folders: ['vault'] }],
 } satisfies ToolDescriptor;

@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedCalibrations } from '../kit/stores';
 
 export default {
   id: 'altitude',
@@ -12,4 +13,5 @@ export default {
   needs: ['location'],
   permissions: ['location'],
   screen: () => import('./AltitudeScreen'),
+  stores: [storedCalibrations],
 } satisfies ToolDescriptor;

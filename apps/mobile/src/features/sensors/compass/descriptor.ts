@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedCalibrations } from '../kit/stores';
 
 export default {
   id: 'compass',
@@ -12,4 +13,5 @@ export default {
   ],
   needs: ['magnetometer', 'accelerometer'],
   screen: () => import('./CompassScreen'),
+  stores: [storedCalibrations],
 } satisfies ToolDescriptor;

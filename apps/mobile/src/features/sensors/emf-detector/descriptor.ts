@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedCalibrations } from '../kit/stores';
 
 export default {
   id: 'emf-detector',
@@ -12,4 +13,5 @@ export default {
   ],
   needs: ['magnetometer'],
   screen: () => import('./EmfDetectorScreen'),
+  stores: [storedCalibrations],
 } satisfies ToolDescriptor;

@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedCalibrations, storedRecordings } from '../kit/stores';
 
 export default {
   id: 'g-meter',
@@ -31,4 +32,9 @@ export default {
     recordings: { screen: () => import('./recording/RecordingsScreen'), offer: 'Open recordings' },
     recording: { screen: () => import('./recording/RecordingScreen') },
   },
+  stores: [
+    ...storedRecordings,
+    storedCalibrations,
+    { title: 'Mounts', owner: 'device', preferences: ['gMeter.carMount', 'gMeter.flightUp'] },
+  ],
 } satisfies ToolDescriptor;

@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedCalibrations } from '../kit/stores';
 
 export default {
   id: 'humidity',
@@ -11,4 +12,5 @@ export default {
   ],
   needs: ['hygrometer'],
   screen: () => import('./HumidityScreen'),
+  stores: [storedCalibrations],
 } satisfies ToolDescriptor;

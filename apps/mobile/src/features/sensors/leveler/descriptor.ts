@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedCalibrations } from '../kit/stores';
 
 export default {
   id: 'leveler',
@@ -12,4 +13,5 @@ export default {
   ],
   needs: ['accelerometer'],
   screen: () => import('./LevelerScreen'),
+  stores: [storedCalibrations],
 } satisfies ToolDescriptor;

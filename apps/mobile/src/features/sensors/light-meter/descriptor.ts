@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedRecordings } from '../kit/stores';
 
 export default {
   id: 'light-meter',
@@ -22,4 +23,14 @@ export default {
     surveys: { screen: () => import('./survey/SurveysScreen') },
     survey: { screen: () => import('./survey/SurveyScreen') },
   },
+  stores: [
+    ...storedRecordings,
+    { title: 'Light surveys', owner: 'user', records: () => import('./survey/survey.records') },
+    {
+      title: 'Light calibrations',
+      owner: 'device',
+      records: () => import('./calibration/profile.records'),
+      preferences: ['lightProfiles', 'lightCamera'],
+    },
+  ],
 } satisfies ToolDescriptor;

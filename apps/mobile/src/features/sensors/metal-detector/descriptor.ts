@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedCalibrations } from '../kit/stores';
 
 export default {
   id: 'metal-detector',
@@ -12,4 +13,5 @@ export default {
   ],
   needs: ['magnetometer'],
   screen: () => import('./MetalDetectorScreen'),
+  stores: [storedCalibrations],
 } satisfies ToolDescriptor;

@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedCalibrations } from '../kit/stores';
 
 export default {
   id: 'pressure',
@@ -13,4 +14,5 @@ export default {
   screen: () => import('./PressureScreen'),
   // iOS counts the barometer as motion data.
   permissions: process.env.EXPO_OS === 'ios' ? ['activity'] : [],
+  stores: [storedCalibrations],
 } satisfies ToolDescriptor;

@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedCalibrations } from '../kit/stores';
 
 export default {
   id: 'rpm-meter',
@@ -12,4 +13,5 @@ export default {
   ],
   needs: [['gyroscope', 'magnetometer']],
   screen: () => import('./RpmMeterScreen'),
+  stores: [storedCalibrations],
 } satisfies ToolDescriptor;

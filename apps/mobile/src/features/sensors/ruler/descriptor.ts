@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedCalibrations } from '../kit/stores';
 
 export default {
   id: 'ruler',
@@ -12,4 +13,5 @@ export default {
   ],
   screen: () => import('./RulerScreen'),
   ownsEdges: true,
+  stores: [storedCalibrations],
 } satisfies ToolDescriptor;

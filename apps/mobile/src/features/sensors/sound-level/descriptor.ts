@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedCalibrations } from '../kit/stores';
 
 export default {
   id: 'sound-level',
@@ -13,4 +14,5 @@ export default {
   needs: ['microphone'],
   permissions: ['microphone'],
   screen: () => import('./SoundLevelScreen'),
+  stores: [storedCalibrations],
 } satisfies ToolDescriptor;

@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedCalibrations } from '../kit/stores';
 
 export default {
   id: 'speedometer',
@@ -13,4 +14,5 @@ export default {
   needs: ['location'],
   permissions: ['location'],
   screen: () => import('./SpeedometerScreen'),
+  stores: [storedCalibrations],
 } satisfies ToolDescriptor;

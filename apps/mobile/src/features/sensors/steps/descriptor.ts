@@ -16,4 +16,5 @@ export default {
   atLaunch: async () => {
     if (process.env.EXPO_OS !== 'web') await (await import('./stepLog')).keepUpWithSteps();
   },
+  stores: [{ title: 'Steps', owner: 'user', records: () => import('./steps.records') }],
 } satisfies ToolDescriptor;

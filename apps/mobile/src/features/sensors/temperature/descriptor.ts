@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedCalibrations } from '../kit/stores';
 
 export default {
   id: 'temperature',
@@ -12,4 +13,5 @@ export default {
   ],
   needs: ['thermometer'],
   screen: () => import('./TemperatureScreen'),
+  stores: [storedCalibrations],
 } satisfies ToolDescriptor;

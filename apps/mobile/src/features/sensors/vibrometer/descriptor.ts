@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { storedCalibrations } from '../kit/stores';
 
 export default {
   id: 'vibrometer',
@@ -12,4 +13,5 @@ export default {
   ],
   needs: ['accelerometer'],
   screen: () => import('./VibrometerScreen'),
+  stores: [storedCalibrations],
 } satisfies ToolDescriptor;

@@ -1,0 +1,15 @@
+import type { StoredData } from '@/records/storedData';
+
+export const storedDrawings: StoredData[] = [
+  {
+    title: 'Drawings',
+    owner: 'user',
+    records: () => import('./sketch/drawings.records'),
+    folders: ['drawings'],
+  },
+  {
+    title: 'Open drawings',
+    owner: 'device',
+    preferences: ['create.scribble.open', 'create.paint.open', 'create.animation.open'],
+  },
+];
