@@ -6,7 +6,7 @@ import { shorterTurn } from '@/features/sensors/kit/angles';
 import { HardIronSweep } from '@/features/sensors/kit/magnetic/hardIron';
 import { fitSphere } from '@/features/sensors/kit/magnetic/sphereFit';
 import { gyroTachometer, magnetTachometer } from '@/features/sensors/rpm-meter/rotation';
-import { weightedPower } from '@/features/sensors/sound-level/weighting';
+import { weightedPower } from '@/core/sound/weighting';
 import { vibrationOf } from '@/features/sensors/vibrometer/vibration';
 import {
   A_CURVE,

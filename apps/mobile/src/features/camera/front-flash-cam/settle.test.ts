@@ -1,4 +1,4 @@
-import { frameOf } from '../kit/testing/scenes';
+import { frameOf } from '@/testing/scenes';
 import { exposureSettled } from './settle';
 
 async function secondsWaited(level) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { memorySource } from '@/testing/memory/files';
-import { frameOf, randomFrom, room } from '../kit/testing/scenes';
+import { frameOf, randomFrom, room } from '@/testing/scenes';
 import { Measurement } from './measurement';
 import { pulseRate, recordingRate } from './pulse';
 import { readTrace } from './readTrace';

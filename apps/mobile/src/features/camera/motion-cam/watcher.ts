@@ -1,14 +1,8 @@
 import { UserError } from '@/core/errors';
-import type { Camera, Photo, PixelFrame } from '@/device/camera/types';
+import { MOTION_FRAME_SIDE, MotionDetector } from '@/core/images/motion';
+import type { Camera, Photo } from '@/device/camera/types';
 import { files } from '@/device/files';
-import { hasMoved } from './motion';
 
-const FRAME = { side: 64 };
-/** For the hand that tapped Start to leave the phone. */
-const SETTLE_S = 2;
-const PAUSE_S = 3;
-/** Against a frame this old, slow movement shows too. */
-const MEMORY_S = 1;
 const LEAST_FREE_BYTES = 200e6;
 
 export async function checkStorage(): Promise<void> {
@@ -19,17 +13,13 @@ export async function checkStorage(): Promise<void> {
 /** Looks at one frame a call, and returns a photo when one is due. Make one for each watch. */
 export function createWatcher(): (camera: Camera, sensitivity: number) => Promise<Photo | null> {
   let watched: Camera | undefined;
-  let reference: PixelFrame | undefined;
-  let quietUntil = 0;
+  let detector = new MotionDetector();
 
   return async (camera, sensitivity) => {
-    const frame = await camera.grabPixels(FRAME);
-    if (camera !== watched) quietUntil = frame.time + SETTLE_S;
+    const frame = await camera.grabPixels({ side: MOTION_FRAME_SIDE });
+    if (camera !== watched) detector = new MotionDetector();
     watched = camera;
-    const before = frame.time < quietUntil ? undefined : reference;
-    if (!before || frame.time - before.time > MEMORY_S) reference = frame;
-    if (!before || !hasMoved(before, frame, sensitivity)) return null;
-    quietUntil = frame.time + PAUSE_S;
+    if (!detector.sees(frame, sensitivity)) return null;
     await checkStorage();
     return camera.takePhoto();
   };

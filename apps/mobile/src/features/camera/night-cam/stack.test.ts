@@ -1,6 +1,6 @@
 import { greyLevels } from '@/core/images/pixels';
 import { statsOf } from '@/core/signal/stats';
-import { frameOf, randomFrom, room } from '../kit/testing/scenes';
+import { frameOf, randomFrom, room } from '@/testing/scenes';
 import { FRAMES, Stack } from './stack';
 
 const [WIDTH, HEIGHT] = [256, 192];

@@ -1,4 +1,4 @@
-import { frameOf } from '../kit/testing/scenes';
+import { frameOf } from '@/testing/scenes';
 import { readPage } from './readPage';
 
 const NOISE = ['|| ~ ee aq 3 wi oo', 30];

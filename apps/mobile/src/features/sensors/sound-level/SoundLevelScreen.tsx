@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { UserError } from '@/core/errors';
 import type { SensorSource } from '@/core/signal/source';
+import { SAMPLE_RATE, soundLevels, type SoundSample } from '@/core/sound/soundLevel';
+import type { Weighting } from '@/core/sound/weighting';
 import { scaledUnit } from '@/core/units';
 import { openMicrophone } from '@/device/audio/microphone';
 import { LOSS_MESSAGES } from '@/device/audio/session';
@@ -11,8 +13,6 @@ import { SensorScreen, type Live } from '../kit/SensorScreen';
 import type { UnitTable } from '../kit/shownUnit';
 import { useCalibration } from '../kit/useCalibration';
 import { useUnit } from '../kit/useUnit';
-import { SAMPLE_RATE, soundLevels, type SoundSample } from './soundLevel';
-import type { Weighting } from './weighting';
 
 const SENSOR = 'microphone';
 

@@ -1,6 +1,6 @@
-import { cellMeans, greyLevels, type Pixels } from '@/core/images/pixels';
-import { clamp } from '@/core/numbers/format';
-import { median } from '@/core/signal/stats';
+import { clamp } from '../numbers/format';
+import { median } from '../signal/stats';
+import { cellMeans, greyLevels, type Pixels } from './pixels';
 
 /** Pixels along the edge of a cell. A cell's mean has a quarter of a pixel's noise. */
 const CELL = 4;
@@ -61,4 +61,29 @@ export function hasMoved(before: Pixels, after: Pixels, sensitivity: number): bo
   const least = Math.max(NOISE_MARGIN * grainOf(from, to, after.width), 24 - 18 * sensitivity);
   const share = 0.08 * 0.05 ** sensitivity;
   return cells.filter((change) => change > least).length >= share * cells.length;
+}
+
+/** The longer edge of the frames that a `MotionDetector` should be given. */
+export const MOTION_FRAME_SIDE = 64;
+/** For the hand that started the camera to leave the phone. */
+const SETTLE_S = 2;
+const PAUSE_S = 3;
+/** Against a frame this old, slow movement shows too. */
+const MEMORY_S = 1;
+
+type TimedPixels = Pixels & { time: number };
+
+/** Follows one camera's frames, and pauses after each movement that it reports. */
+export class MotionDetector {
+  private reference?: TimedPixels;
+  private quietUntil?: number;
+
+  sees(frame: TimedPixels, sensitivity: number): boolean {
+    this.quietUntil ??= frame.time + SETTLE_S;
+    const before = frame.time < this.quietUntil ? undefined : this.reference;
+    if (!before || frame.time - before.time > MEMORY_S) this.reference = frame;
+    if (!before || !hasMoved(before, frame, sensitivity)) return false;
+    this.quietUntil = frame.time + PAUSE_S;
+    return true;
+  }
 }

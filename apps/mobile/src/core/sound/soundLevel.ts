@@ -1,4 +1,4 @@
-import type { ScalarSample } from '@/core/signal/source';
+import type { ScalarSample } from '../signal/source';
 import { weightedPower, type Weighting } from './weighting';
 
 export const SAMPLE_RATE = 48_000;
@@ -15,11 +15,14 @@ const MUTED_AFTER_S = 1;
 export type SoundSample = ScalarSample & { clipped: boolean };
 
 /** Turns each block of a sound into its level in dB. A muted input reads NaN. */
-export function soundLevels(weighting: Weighting): (block: Float32Array) => SoundSample {
-  const powerOf = weightedPower(weighting, SAMPLE_RATE);
+export function soundLevels(
+  weighting: Weighting,
+  rate = SAMPLE_RATE,
+): (block: Float32Array) => SoundSample {
+  const powerOf = weightedPower(weighting, rate);
   let [t, power, heardAt, clippedAt] = [0, NaN, -Infinity, -Infinity];
   return (block) => {
-    const seconds = block.length / SAMPLE_RATE;
+    const seconds = block.length / rate;
     const now = powerOf(block);
     t += seconds;
     power = now + ((power || now) - now) * Math.exp(-seconds / FAST_S);
