@@ -58,7 +58,7 @@ const phone = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 180_000,
+  testTimeout: 20_000,
   // Jest's default leaves a core idle, which on two cores doubles the time.
   maxWorkers: Math.min(4, require('node:os').availableParallelism()),
   workerIdleMemoryLimit: '1500MB',

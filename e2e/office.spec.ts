@@ -100,7 +100,7 @@ test('acceptance 2: a reminder due in a minute fires at that time, and ticks as 
 
   // A relaunch sets the alert again, without the tool being opened.
   await page.clock.setSystemTime(new Date('2027-03-13T09:00:00Z'));
-  await Promise.all([page.waitForResponse(/__common/), page.goto('/')]);
+  await Promise.all([page.waitForResponse(/__common|alertSchedule/), page.goto('/')]);
   await button(page, 'Days counter').click();
   await button(page, 'Create countdown').waitFor();
   await page.clock.setSystemTime(new Date('2027-03-13T09:00:00Z'));

@@ -1,7 +1,7 @@
 const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 const { resolveLinkAlias } = require('./metro/linkAliases');
-const { portableCache } = require('./metro/portableCache');
+const { keepingPortable } = require('./metro/portableCache');
 
 const config = getDefaultConfig(__dirname);
 
@@ -20,9 +20,7 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
-// These are written into the code as it is transformed, but are no part of the cache's key.
-const { EXPO_PUBLIC_SENTRY_DSN = '', EXPO_PUBLIC_SPEED_TEST_URL = '' } = process.env;
-config.cacheVersion += EXPO_PUBLIC_SENTRY_DSN + EXPO_PUBLIC_SPEED_TEST_URL;
-config.cacheStores = config.cacheStores.map(portableCache);
+config.transformerPath = require.resolve('./metro/portableCache');
+config.cacheStores = config.cacheStores.map(keepingPortable);
 
 module.exports = config;

@@ -1,11 +1,19 @@
-const isDomComponent = ({ output }) => output.some(({ data }) => data.expoDomComponentReference);
+// Every checkout and build on a machine shares Metro's cache, whose key is a file's own text. So a
+// file is left out of it when its code also takes in a build setting, or, as a DOM component's does,
+// its absolute path.
+const worker = require(require('expo/metro-config').unstable_transformerPath);
 
-/**
- * Every checkout on a machine shares Metro's cache. A DOM component's code holds a hash of its
- * absolute path, so it is left out, and transformed afresh each time.
- */
-exports.portableCache = (store) => ({
+const DEPENDS_ON_BUILD = /process\.env\.EXPO_PUBLIC_|'use dom'/;
+
+async function transform(config, projectRoot, filename, source, options) {
+  const result = await worker.transform(config, projectRoot, filename, source, options);
+  return { ...result, isPortable: !DEPENDS_ON_BUILD.test(source.toString()) };
+}
+
+const keepingPortable = (store) => ({
   get: (key) => store.get(key),
-  set: async (key, result) => (isDomComponent(result) ? undefined : store.set(key, result)),
+  set: async (key, result) => result.isPortable && store.set(key, result),
   clear: () => store.clear(),
 });
+
+module.exports = { ...worker, transform, keepingPortable };
