@@ -1,9 +1,13 @@
-const ADDRESS = /^(https?):\/\/([a-z0-9.-]+|\[[0-9a-f:]+\])(:\d{1,5})?(\/[\w./~-]*)?$/i;
+const ADDRESS = /^(?:(https?):\/\/)?([a-z0-9.-]+|\[[0-9a-f:]+\])(:\d{1,5})?(\/[\w./~-]*)?$/i;
+/** Numbers, single names and `.local` names, for which a server rarely has a certificate. */
+const LOCAL_HOST = /^([\d.]+|[^.]+|.+\.local)$/i;
 
-/** The address without a closing slash, or null if the text is not one. */
+/** The address with its scheme and without a closing slash, or null if the text is not one. */
 export function parseServerAddress(text: string): string | null {
-  const [, scheme, host, port = '', path = ''] = ADDRESS.exec(text.trim()) ?? [];
-  if (!scheme || !host || Number(port.slice(1)) > 65535) return null;
+  const [, typedScheme, host, port = '', path = ''] = ADDRESS.exec(text.trim()) ?? [];
+  if (!host || Number(port.slice(1)) > 65535) return null;
+  const secure = port ? port === ':443' : !LOCAL_HOST.test(host);
+  const scheme = typedScheme ?? (secure ? 'https' : 'http');
   return `${scheme}://${host}${port}`.toLowerCase() + path.replace(/\/+$/, '');
 }
 
@@ -11,7 +15,7 @@ export function parseServerAddress(text: string): string | null {
 export function serverAddressProblem(text: string): string | undefined {
   return text.trim() === '' || parseServerAddress(text)
     ? undefined
-    : 'Enter a full address, such as http://192.168.1.20:8790';
+    : 'Enter an address, such as 192.168.1.20:8790';
 }
 
 /** The user's choice, or else the build's. Null with neither. */

@@ -7,3 +7,8 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 export async function isOffline(): Promise<boolean> {
   return (await NetInfo.refresh()).isConnected === false;
 }
+
+/** Tells of each change in what `isOffline` would say, until the returned function is called. */
+export function watchOffline(onChange: (offline: boolean) => void): () => void {
+  return NetInfo.addEventListener(({ isConnected }) => onChange(isConnected === false));
+}

@@ -2,8 +2,8 @@ import { parseServerAddress, serverAddressProblem } from '@/core/serverAddress';
 import { speedTestServer } from './settings';
 import { askForText } from '@/ui/dialogs';
 
-/** Asks for the speed test's server and keeps it. False if the user closes the sheet. */
-export async function chooseTestServer(): Promise<boolean> {
+/** Asks for the speed test's server and keeps it. */
+export async function chooseTestServer(): Promise<void> {
   const typed = await askForText({
     title: 'Test server',
     message: 'Leave it empty to use the address that the app was built with.',
@@ -12,7 +12,5 @@ export async function chooseTestServer(): Promise<boolean> {
     confirm: 'Save',
     check: serverAddressProblem,
   });
-  if (typed === undefined) return false;
-  await speedTestServer.set(parseServerAddress(typed) ?? '');
-  return true;
+  if (typed !== undefined) await speedTestServer.set(parseServerAddress(typed) ?? '');
 }

@@ -51,14 +51,10 @@ export default function InternetSpeedScreen(): ReactElement {
   const speeds: Partial<Speeds> = 'pingMs' in test ? test : {};
   const uploading = test.state === 'running' && test.stage === 'Upload';
 
-  async function chooseServer(): Promise<void> {
-    if (await chooseTestServer()) cancel();
-  }
-
   function mainAction(): ReactElement {
     if (test.state === 'running') return <Button label="Cancel" onPress={cancel} />;
     if (!server && test.state === 'idle') {
-      return <Button kind="primary" label="Set a server" onPress={chooseServer} />;
+      return <Button kind="primary" label="Set a server" onPress={chooseTestServer} />;
     }
     const label = test.state === 'failed' ? 'Retry' : 'Start';
     return <Button kind="primary" label={label} onPress={() => attempt(start)} />;
@@ -91,7 +87,7 @@ export default function InternetSpeedScreen(): ReactElement {
                 title="Server"
                 icon="server-outline"
                 subtitle={server ?? 'Not set'}
-                onPress={chooseServer}
+                onPress={chooseTestServer}
               />
             </Section>
             <SectionTitle>History</SectionTitle>

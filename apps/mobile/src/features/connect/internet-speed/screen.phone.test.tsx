@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { screen } from '@testing-library/react-native';
+import { UserError } from '@/core/errors';
 import { speedTestServer } from '@/runtime/settings';
 import { answer, pass, press, shown } from '@/testing/driving';
 import { renderApp } from '@/testing/renderApp';
@@ -34,6 +35,16 @@ test('it needs a server, asks NetInfo first, then shows and keeps the result', a
     '20 ms',
   ]);
   expect(await speedTestResults.all()).toMatchObject([{ server: 'http://127.0.0.1:8790' }]);
+
+  require('./client').speedClient.mockReturnValueOnce({
+    ping: () => Promise.reject(new UserError('No answer')),
+  });
+  await press('Start');
+  expect(screen.getByText('No answer')).toBeTruthy();
+  await press(/^Server/);
+  await answer('Server address', '127.0.0.1:8792');
+  expect(screen.getByText('http://127.0.0.1:8792')).toBeTruthy();
+  expect(screen.queryByText('No answer')).toBeNull();
 });
 
 test('Settings sets the same server', async () => {

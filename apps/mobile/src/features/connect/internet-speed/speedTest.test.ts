@@ -71,14 +71,13 @@ test('an address is tidied, and anything else is refused', () => {
     'https://speed.example.org/Test',
   );
   expect(parseServerAddress('http://[::1]:8790')).toBe('http://[::1]:8790');
+  expect(['192.168.1.20:8790', 'nas', 'example.org'].map(parseServerAddress)).toEqual([
+    'http://192.168.1.20:8790',
+    'http://nas',
+    'https://example.org',
+  ]);
   expect(serverAddressProblem('')).toBeUndefined();
-  for (const text of [
-    'example.org',
-    'ftp://example.org',
-    'http://',
-    'http://a b',
-    'http://a:70000',
-  ]) {
-    expect(serverAddressProblem(text)).toMatch('full address');
+  for (const text of ['ftp://example.org', 'http://', 'http://a b', 'http://a:70000']) {
+    expect(serverAddressProblem(text)).toMatch('Enter an address');
   }
 });

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { messageOf } from '@/core/errors';
-import { isOffline } from '@/device/connectivity';
+import { isOffline, watchOffline } from '@/device/connectivity';
 import { newId } from '@/device/ids';
 import { report } from '@/device/report';
 import { attempt } from '@/ui/notices';
@@ -36,12 +36,18 @@ async function runTest(
   }
 }
 
-/** One test at a time. Leaving the screen or the app cancels it. */
+/** One test at a time. Leaving the screen or the app cancels it, as does a change of server. */
 export function useSpeedTest(server: string | null): [Attempt, () => Promise<void>, () => void] {
   const [current, setCurrent] = useState<Attempt>({ state: 'idle' });
   const running = useRef<AbortController>(undefined);
   const active = useActive();
   useAwake(current.state === 'running');
+
+  const [shownServer, setShownServer] = useState(server);
+  if (shownServer !== server) {
+    setShownServer(server);
+    setCurrent({ state: 'idle' });
+  }
 
   useEffect(() => {
     if (!active) return;
@@ -51,8 +57,12 @@ export function useSpeedTest(server: string | null): [Attempt, () => Promise<voi
         return offline ? OFFLINE : { state: 'idle' };
       });
     isOffline().then(say, report);
-    return () => running.current?.abort();
-  }, [active]);
+    const stopWatching = watchOffline(say);
+    return () => {
+      stopWatching();
+      running.current?.abort();
+    };
+  }, [active, server]);
 
   async function start(): Promise<void> {
     running.current?.abort();
