@@ -3,7 +3,6 @@
 export { createLink } from './createLink';
 export { LinkError, sentenceFor, type FileErrorCode, type LinkErrorCode } from './errors';
 export type { Invitation } from './invitation';
-export type { LiveEvent, LivePayload } from './liveEvents';
 export type { Observable } from './observable';
 export type * from './ports';
 export type * from './session/types';

@@ -1,14 +1,17 @@
+import { store } from '@/core/store';
 import { files } from '@/device/files';
 import { pick } from '@/device/pickers';
 import { report, startReporting } from '@/device/report';
 import { becomeSoleInstance } from '@/device/soleInstance';
 import { storedPreferences } from '@/records/preferences';
 import { probeCapabilities } from '@/runtime/capabilities';
+import { toolsAtom } from '@/runtime/tools';
 import { tools } from './catalogue';
 
 /** What the first screen waits for. It never rejects: the app opens on its defaults instead. */
 export async function prepareLaunch(onOpenElsewhere: () => void): Promise<void> {
   startReporting();
+  store.set(toolsAtom, tools);
   await becomeSoleInstance(onOpenElsewhere);
   // First in the store's queue, so that nothing made from here on is swept.
   files.remove('tmp').then(pick.discardCopies).catch(report);

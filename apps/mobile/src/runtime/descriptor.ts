@@ -1,3 +1,4 @@
+import type { Link } from '@toolkit/link';
 import { createContext, type ComponentType } from 'react';
 import type { Capability } from '@/device/capabilities/types';
 import type { PermissionKind } from '@/device/permissions/types';
@@ -39,6 +40,8 @@ export interface ToolDescriptor {
   stores?: StoredData[];
   /** Listed in the Connect hub, as something to do with a paired phone. */
   usesLink?: boolean;
+  /** Runs once when the link loads, before any peer connects: to listen, and to declare abilities. */
+  onLink?: (link: Link) => Promise<void>;
   /** Turns off the swipe back, for a tool that draws or drags up to the screen's edge. */
   ownsEdges?: boolean;
   /** Runs once after Home shows, for work that must not wait until the tool is opened. */

@@ -1,36 +1,18 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import * as v from 'valibot';
 import type { Cipher, CipherKey } from '../ports';
-import { parseMessage, tagSchema } from '../wire/messages';
-import type { Message, Payload, SealedEvent } from '../wire/messages';
+import { tagSchema, type Message } from '../wire/messages';
+import { numberAsBytes, unpackMessage } from '../wire/packing';
+import type { FeatureMessage, PackedMessage } from '../wire/packing';
 import type { WireMessage, Wire } from '../wire/wire';
 
 const MAX_UNREAD_BYTES = 64 * 2 ** 20;
 const MESSAGE_OVERHEAD_BYTES = 1024;
 
 const encoder = new TextEncoder();
-const decoder = new TextDecoder();
-
-/** Unsigned and big-endian, filling the last bytes. */
-function numberAsBytes(value: number, length: number): Uint8Array {
-  const bytes = new Uint8Array(length);
-  for (let rest = value, at = length - 1; rest > 0; rest = Math.floor(rest / 256)) {
-    bytes[at--] = rest % 256;
-  }
-  return bytes;
-}
-
-/** The bytes come first, so that samples in them stay aligned; then the JSON, and its length. */
-function unpack(event: string, plain: Uint8Array): Message {
-  const jsonEnd = plain.length - 4;
-  const jsonStart = jsonEnd - new DataView(plain.buffer, plain.byteOffset).getUint32(jsonEnd);
-  if (jsonStart < 0) throw new Error('Impossible length');
-  const json = decoder.decode(plain.subarray(jsonStart, jsonEnd));
-  return parseMessage(event, json, plain.subarray(0, jsonStart));
-}
 
 export interface ChannelReader {
-  onMessage(message: Message): void;
+  onMessage(message: Message | FeatureMessage): void;
   /** The peer itself sealed something malformed, which no reconnection would mend. */
   onViolation(): void;
   /** The socket closed, or bytes were damaged on the way. */
@@ -66,17 +48,10 @@ export class Channel {
     return new Channel(wire, send, receive);
   }
 
-  send<E extends SealedEvent>(
-    event: E,
-    payload: Payload<E>,
-    bytes: readonly Uint8Array[] = [],
-    order = 0,
-  ): void {
+  send({ event, pieces }: PackedMessage): void {
     if (this.isClosed) return;
-    const json = encoder.encode(JSON.stringify([order, payload]));
-    const plain = [...bytes, json, numberAsBytes(json.length, 4)];
     const nonce = numberAsBytes(this.sentCount++, 12);
-    const sealing = this.sendKey.seal(nonce, encoder.encode(event), plain).catch(() => null);
+    const sealing = this.sendKey.seal(nonce, encoder.encode(event), pieces).catch(() => null);
     this.outbound = this.outbound.then(async () => {
       const sealed = await sealing;
       if (sealed) this.wire.line.emit(event, bytesToHex(sealed.tag), sealed.ciphertext);
@@ -85,12 +60,12 @@ export class Channel {
   }
 
   /** The next message, for the handshake. Rejects if the connection fails first. */
-  async next(): Promise<Message> {
+  async next(): Promise<Message | FeatureMessage> {
     const wireMessage = await this.wire.next();
     if (!wireMessage) throw new Error('Closed');
     const plain = await this.open(wireMessage);
     this.heardCount++;
-    return unpack(wireMessage.event, plain);
+    return unpackMessage(wireMessage.event, plain);
   }
 
   /** A later reader takes the place of an earlier one. */
@@ -137,9 +112,9 @@ export class Channel {
   private deliver(event: string, plain: Uint8Array): void {
     if (this.isClosed) return;
     this.heardCount++;
-    let message: Message;
+    let message: Message | FeatureMessage;
     try {
-      message = unpack(event, plain);
+      message = unpackMessage(event, plain);
     } catch {
       return this.reader?.onViolation();
     }

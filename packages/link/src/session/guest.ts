@@ -67,7 +67,7 @@ export class Guest implements SessionRole {
     peer.ended.subscribe((reason) => (this.error = new LinkError(reason)));
     peer.status.subscribe(() => void this.redial(peer, pairing, profile.hostId, endpoints));
     this.context.onPeer(peer);
-    peer.attach(channel, profile.peerName);
+    peer.attach(channel, profile);
     return peer;
   }
 
@@ -90,13 +90,12 @@ export class Guest implements SessionRole {
     credential: string | Pairing,
     timeoutMs: number,
   ): Promise<Introduction> {
-    const { cipher, clock, deviceName } = this.context;
+    const { cipher, clock, profile } = this.context;
     const wire = await this.dial(endpoints, timeoutMs);
     this.greeting = wire;
     const cancelExpiry = clock.after(timeoutMs, () => wire.close());
     try {
-      const profile = { peerName: deviceName() };
-      const introduction = await greetHost(wire, credential, { cipher, profile });
+      const introduction = await greetHost(wire, credential, { cipher, profile: profile() });
       if (this.isStopped) throw new LinkError('abandoned');
       return introduction;
     } catch (error) {
@@ -128,7 +127,7 @@ export class Guest implements SessionRole {
       try {
         const { channel, profile } = await this.connect(endpoints, pairing, REDIAL_TIMEOUT_MS);
         if (peer.hasEnded) channel.close();
-        else peer.attach(channel, profile.peerName);
+        else peer.attach(channel, profile);
       } catch (error) {
         if (error instanceof LinkError && error.code === 'removed') peer.end('removed');
         if (isWanted()) await pause(this.context.clock, REDIAL_PAUSE_MS);

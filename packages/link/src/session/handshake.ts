@@ -7,8 +7,9 @@ import { hexToBytes } from '@noble/hashes/utils.js';
 import * as v from 'valibot';
 import { LinkError } from '../errors';
 import type { Cipher } from '../ports';
-import { clearEvents, PROTOCOL_VERSION, shortName, versioned } from '../wire/messages';
+import { clearEvents, PROTOCOL_VERSION, versioned } from '../wire/messages';
 import type { ClearEvent, ClearPayload, Payload } from '../wire/messages';
+import { packMessage } from '../wire/packing';
 import type { Wire } from '../wire/wire';
 import { Channel } from './channel';
 import { connectionKeys, exchangeCode, randomId, type Pairing } from './keys';
@@ -39,7 +40,7 @@ async function hear(wire: Wire, expected: ClearEvent): Promise<unknown> {
 }
 
 function introduce(channel: Channel, profile: Profile): void {
-  channel.send('profile', { ...profile, peerName: shortName(profile.peerName) });
+  channel.send(packMessage('profile', profile));
 }
 
 async function hearProfile(channel: Channel): Promise<Profile> {

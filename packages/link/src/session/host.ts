@@ -1,7 +1,6 @@
 import { LinkError } from '../errors';
 import { dialableAddresses, type Invitation } from '../invitation';
 import type { Listener, Unsubscribe } from '../ports';
-import { shortName } from '../wire/messages';
 import type { Wire } from '../wire/wire';
 import { PairingCode } from './pairingCode';
 import { greetGuest, type HostAuthenticator } from './handshake';
@@ -98,7 +97,7 @@ export class Host implements SessionRole {
 
   /** A hotspot may be switched on later, and iOS takes a suspended app's port away. */
   private async keepUp(): Promise<void> {
-    const { network, discovery, clock, deviceName, onChange } = this.context;
+    const { network, discovery, clock, profile, onChange } = this.context;
     if (!this.listener && !this.isStopped) {
       await this.listen(this.port)
         .catch(() => this.listen(0))
@@ -111,7 +110,7 @@ export class Host implements SessionRole {
     if (port === this.port && addresses.join() === this.addresses.join()) return;
     this.port = port;
     this.addresses = addresses;
-    const name = shortName(deviceName());
+    const name = profile().peerName;
     this.withdrawAdvert();
     this.withdrawAdvert = discovery.advertise({ id: this.id, name, port, addresses });
     onChange();
@@ -127,7 +126,7 @@ export class Host implements SessionRole {
   private authenticator(): HostAuthenticator {
     return {
       cipher: this.context.cipher,
-      profile: () => ({ peerName: this.context.deviceName(), hostId: this.id }),
+      profile: () => ({ ...this.context.profile(), hostId: this.id }),
       beginAttempt: () =>
         this.codes.isPaused ? 'paused' : this.isFullWithout() ? 'full' : this.codes.begin(),
       recall: (peerId) => {
@@ -152,7 +151,7 @@ export class Host implements SessionRole {
     const peer = bar
       ? new PairedPeer(peerId, this.context.clock)
       : (this.guests.get(peerId)?.peer ?? this.admit(pairing));
-    peer.attach(channel, profile.peerName);
+    peer.attach(channel, profile);
     if (bar) await peer.dismiss(bar);
   }
 

@@ -1,11 +1,14 @@
+import * as v from 'valibot';
 import type { LinkErrorCode } from '../errors';
-import { liveEvents, type LiveEvent, type LivePayload } from '../liveEvents';
+import type { LinkEvent } from '../events';
 import { Derived, Signal } from '../observable';
 import type { Clock, Unsubscribe } from '../ports';
 import { CHUNK_BYTES, durableEvents } from '../wire/messages';
 import type { Message, Payload, SealedEvent } from '../wire/messages';
+import { packMessage, type FeatureMessage } from '../wire/packing';
 import type { Channel } from './channel';
 import { RateLimit } from './rateLimit';
+import { ReliableQueue } from './reliableQueue';
 import type { Peer, PeerState, PeerStatus } from './types';
 
 const NO_BYTES = new Uint8Array(0);
@@ -16,15 +19,26 @@ const CLOSE_MS = 10_000;
 const GIVE_UP_MS = 120_000;
 const FAREWELL_MS = 1000;
 const RECEIPT_BYTES = 4096;
+const MAX_UNCONFIRMED_BYTES = 16 * CHUNK_BYTES;
 
-interface Durable {
-  order: number;
-  sendOn(channel: Channel): void;
+/** Calls the listener if the message is of this event, and fits its schema. */
+export function hear<P>(
+  event: LinkEvent<P>,
+  message: FeatureMessage,
+  listener: (payload: P, bytes: Uint8Array) => void,
+): void {
+  if (message.name !== event.name) return;
+  const parsed = v.safeParse(event.schema, message.payload, { abortEarly: true });
+  if (parsed.success) listener(parsed.output, message.bytes);
 }
 
 /** A peer across all its connections: liveness, and the messages that must survive a drop. */
 export class PairedPeer implements Peer {
+  private readonly reliable = new ReliableQueue();
+  readonly unconfirmed = this.reliable.unconfirmedBytes;
   readonly messages = new Signal<[Message]>();
+  readonly featureMessages = new Signal<[FeatureMessage]>();
+  readonly restarted = new Signal();
   /** A new connection replaced the last, and whatever was not durable may have been lost. */
   readonly reattached = new Signal();
   /** Two minutes have passed without the peer. It may still be waited for again. */
@@ -34,7 +48,10 @@ export class PairedPeer implements Peer {
     id: this.id,
     name: this.name,
     state: this.state,
+    abilities: this.abilities,
   }));
+  readonly onRestart = this.restarted.subscribe;
+  readonly onEnd = this.ended.subscribe;
 
   name = '';
   state: PeerState = 'connecting';
@@ -48,9 +65,8 @@ export class PairedPeer implements Peer {
   private beatAt = 0;
   private patience = GIVE_UP_MS;
   private cancelTick: Unsubscribe = () => {};
-  private unconfirmed: Durable[] = [];
-  private posted = 0;
-  private kept = 0;
+  private abilities: readonly string[] = [];
+  private owesReceipt = false;
   private liveInFlight: { number: number; bytes: number }[] = [];
   private unreceipted = 0;
   private readonly rateLimit: RateLimit;
@@ -62,14 +78,14 @@ export class PairedPeer implements Peer {
     this.rateLimit = new RateLimit(clock);
   }
 
-  attach(channel: Channel, name: string): void {
+  attach(channel: Channel, profile: Payload<'profile'>): void {
     this.channel?.close();
     this.channel = channel;
-    this.name = name;
+    this.adopt(profile);
     this.liveInFlight = [];
     this.heardAt = this.beatAt = this.clock.now();
     this.patience = GIVE_UP_MS;
-    for (const message of this.unconfirmed) message.sendOn(channel);
+    for (const message of this.reliable.unconfirmed) channel.send(message);
     channel.read({
       onMessage: (message) => this.receive(message),
       onViolation: () => void this.dismiss('protocol'),
@@ -98,7 +114,7 @@ export class PairedPeer implements Peer {
     this.channel = null;
     this.end(reason);
     if (!channel) return;
-    channel.send('bye', { reason });
+    channel.send(packMessage('bye', { reason }));
     await new Promise<void>((resolve) => {
       const cancel = this.clock.after(FAREWELL_MS, resolve);
       channel.read({
@@ -117,7 +133,7 @@ export class PairedPeer implements Peer {
     if (this.hasEnded) return;
     this.hasEnded = true;
     this.isAwaited = false;
-    this.unconfirmed = [];
+    this.reliable.reset();
     this.cancelTick();
     this.hangUp();
     this.state = 'closed';
@@ -127,38 +143,33 @@ export class PairedPeer implements Peer {
 
   /** Sends one of the link's own messages. */
   post<E extends SealedEvent>(event: E, payload: Payload<E>, bytes?: Uint8Array[]): void {
-    if (!(event in durableEvents)) return this.channel?.send(event, payload, bytes);
-    if (this.hasEnded) return;
-    const order = ++this.posted;
-    const sendOn = (channel: Channel): void => channel.send(event, payload, bytes, order);
-    this.unconfirmed.push({ order, sendOn });
-    if (this.channel) sendOn(this.channel);
+    if (event in durableEvents) this.sendReliably(event, payload);
+    else this.channel?.send(packMessage(event, payload, bytes));
   }
 
   caughtUp(): Promise<unknown> {
     return this.channel?.caughtUp() ?? Promise.resolve();
   }
 
-  send<E extends LiveEvent>(
-    event: E,
-    payload: LivePayload<E>,
-    bytes: Uint8Array = NO_BYTES,
-  ): boolean {
+  send<P>({ name, delivery }: LinkEvent<P>, payload: P, bytes: Uint8Array = NO_BYTES): boolean {
     if (bytes.length > CHUNK_BYTES) throw new RangeError('Send anything over 1 MiB as a file.');
+    if (delivery === 'reliable') {
+      const hasRoom = this.unconfirmed.get() + bytes.length < MAX_UNCONFIRMED_BYTES;
+      return hasRoom && this.sendReliably(name, payload, bytes);
+    }
     const { channel } = this;
     if (!channel || this.state !== 'connected') return false;
-    channel.send(event, payload, [bytes]);
+    channel.send(packMessage(name, payload, [bytes]));
     if (bytes.length) this.liveInFlight.push({ number: channel.sentCount, bytes: bytes.length });
     return true;
   }
 
-  on<E extends LiveEvent>(
-    event: E,
-    listener: (payload: LivePayload<E>, bytes: Uint8Array) => void,
-  ): Unsubscribe {
-    return this.messages.subscribe((message) => {
-      if (message.event === event) listener(message.payload, message.bytes);
-    });
+  on<P>(event: LinkEvent<P>, listener: (payload: P, bytes: Uint8Array) => void): Unsubscribe {
+    return this.featureMessages.subscribe((message) => hear(event, message, listener));
+  }
+
+  can(ability: string): boolean {
+    return this.abilities.includes(ability);
   }
 
   holdLive(): Unsubscribe {
@@ -174,34 +185,59 @@ export class PairedPeer implements Peer {
     return this.liveInFlight.reduce((sum, { bytes }) => sum + bytes, 0);
   }
 
-  private receive(message: Message): void {
+  private sendReliably(event: string, payload: unknown, bytes?: Uint8Array): boolean {
+    if (this.hasEnded) return false;
+    this.reliable.add(event, payload, bytes, (message) => this.channel?.send(message));
+    return true;
+  }
+
+  private adopt({ peerName, abilities }: Payload<'profile'>): void {
+    this.name = peerName;
+    this.abilities = abilities;
+  }
+
+  private receive(message: Message | FeatureMessage): void {
     if (this.hasEnded) return;
-    const isLive = message.event in liveEvents;
+    const isLive = message.event === null && message.order === 0;
     if (!this.rateLimit.admits(isLive || message.event === 'file-meta'))
       return void this.dismiss('protocol');
     this.heardAt = this.clock.now();
     this.setState('connected');
-    if (message.order > 0) {
-      if (message.order <= this.kept) return;
-      this.kept = message.order;
-    }
-    if (message.event === 'bye') return this.end(message.payload.reason);
-    if (message.event === 'heartbeat') return this.onHeartbeat(message.payload);
     if (isLive) this.unreceipted += message.bytes.length;
-    if (this.unreceipted >= RECEIPT_BYTES) this.beat(false);
-    this.messages.emit(message);
+    if (message.order > 0 || this.unreceipted >= RECEIPT_BYTES) void this.sendReceipt();
+    if (message.order === 0 || this.reliable.admit(message.order)) this.deliver(message);
+  }
+
+  private deliver(message: Message | FeatureMessage): void {
+    if (message.event === null) this.featureMessages.emit(message);
+    else if (message.event === 'bye') this.end(message.payload.reason);
+    else if (message.event === 'heartbeat') this.onHeartbeat(message.payload);
+    else if (message.event === 'profile') {
+      this.adopt(message.payload);
+      this.status.changed();
+    } else this.messages.emit(message);
+  }
+
+  /** One receipt covers all that arrived together. */
+  private async sendReceipt(): Promise<void> {
+    if (this.owesReceipt) return;
+    this.owesReceipt = true;
+    await this.caughtUp();
+    if (this.owesReceipt) this.beat(false);
   }
 
   private onHeartbeat({ heard, kept, answer }: Payload<'heartbeat'>): void {
     this.liveInFlight = this.liveInFlight.filter(({ number }) => number > heard);
-    this.unconfirmed = this.unconfirmed.filter(({ order }) => order > kept);
+    this.reliable.confirm(kept);
     // Android pauses timers behind a file picker, but still delivers what arrives.
     if (answer) this.beat(false);
   }
 
   private beat(answer: boolean): void {
     this.unreceipted = 0;
-    this.channel?.send('heartbeat', { heard: this.channel.heardCount, kept: this.kept, answer });
+    this.owesReceipt = false;
+    const heard = this.channel?.heardCount ?? 0;
+    this.post('heartbeat', { heard, kept: this.reliable.received, answer });
   }
 
   private startClock(): void {

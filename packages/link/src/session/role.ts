@@ -1,4 +1,5 @@
 import type { Clock, LinkPlatform } from '../ports';
+import type { Payload } from '../wire/messages';
 import type { Carrier } from '../wire/wire';
 import type { PairedPeer } from './pairedPeer';
 import type { Session } from './types';
@@ -6,7 +7,7 @@ import type { Session } from './types';
 export interface SessionRoleContext extends LinkPlatform {
   carrier: Carrier;
   clock: Clock;
-  deviceName: () => string;
+  profile: () => Payload<'profile'>;
   /** Called with a new peer before its first message is read. */
   onPeer: (peer: PairedPeer) => void;
   onChange: () => void;

@@ -1,6 +1,6 @@
 import type { LinkError } from '../errors';
+import type { LinkEvent } from '../events';
 import type { Invitation } from '../invitation';
-import type { LiveEvent, LivePayload } from '../liveEvents';
 import type { Observable } from '../observable';
 import type { Clock, FoundHost, Inbox, LinkPlatform, Unsubscribe } from '../ports';
 import type { Transfers } from '../transfer/types';
@@ -12,22 +12,29 @@ export interface PeerStatus {
   readonly id: string;
   readonly name: string;
   readonly state: PeerState;
+  /** What it has declared that it can do. */
+  readonly abilities: readonly string[];
 }
 
 /** The paired device at the other end. The object lasts through reconnections. */
 export interface Peer {
   readonly id: string;
   readonly status: Observable<PeerStatus>;
+  /** Bytes of reliable messages that the peer has not confirmed, with 1 KiB more for each. */
+  readonly unconfirmed: Observable<number>;
   /**
    * Sends at once, ahead of every chunk that waits for the window, with up to 1 MiB of bytes, which
-   * the caller may reuse afterwards. Returns false, and keeps nothing, while not connected.
+   * the caller may reuse afterwards. Returns false, and keeps nothing, for a live event while the
+   * peer is away, and for a reliable one once the peer has ended or 16 MiB are unconfirmed.
    */
-  send<E extends LiveEvent>(event: E, payload: LivePayload<E>, bytes?: Uint8Array): boolean;
-  /** `bytes` is empty if none were sent. */
-  on<E extends LiveEvent>(
-    event: E,
-    listener: (payload: LivePayload<E>, bytes: Uint8Array) => void,
-  ): Unsubscribe;
+  send<P>(event: LinkEvent<P>, payload: NoInfer<P>, bytes?: Uint8Array): boolean;
+  /** `bytes` is empty if none were sent. A payload that does not fit the schema is ignored. */
+  on<P>(event: LinkEvent<P>, listener: (payload: P, bytes: Uint8Array) => void): Unsubscribe;
+  can(ability: string): boolean;
+  /** Its app was started again: it remembers no message, and unconfirmed ones were dropped. */
+  onRestart(listener: () => void): Unsubscribe;
+  /** It left or was removed, and this object will not connect again. */
+  onEnd(listener: () => void): Unsubscribe;
   /** Says that audio or video is live: until released, files to this peer go in small slices. */
   holdLive(): Unsubscribe;
   /** Live bytes sent that the peer has not confirmed. Up to 4 KiB may wait for a heartbeat. */
@@ -81,9 +88,13 @@ export interface Link {
   /** Has a guest look for its lost host again, with no new code. */
   reconnect(): void;
   peer(id: string): Peer | undefined;
+  /** Hears of each peer, present or future, before its first message. */
+  onPeer(listener: (peer: Peer) => void): Unsubscribe;
   /** Hears an event from any peer, present or future. */
-  on<E extends LiveEvent>(
-    event: E,
-    listener: (payload: LivePayload<E>, bytes: Uint8Array, peer: Peer) => void,
+  on<P>(
+    event: LinkEvent<P>,
+    listener: (payload: P, bytes: Uint8Array, peer: Peer) => void,
   ): Unsubscribe;
+  /** Tells peers, now and later, that this device can do something, until unsubscribed. */
+  declare(ability: string): Unsubscribe;
 }

@@ -1,4 +1,5 @@
 import type { FoundHost } from '../ports';
+import { tick } from './events';
 import { fileOf, MIB } from './files';
 import { World, type LinkFactory } from './world';
 
@@ -76,11 +77,11 @@ export function describeLinkContract(name: string, makeLink?: LinkFactory) {
     test('live events carry their payload and bytes, in order', async () => {
       const { host, guest } = await world.pair();
       const heard: number[][] = [];
-      host.link.on('frame-ack', ({ sequence }, bytes) => heard.push([sequence, ...bytes]));
+      host.link.on(tick, (sequence, bytes) => heard.push([sequence, ...bytes]));
       const samples = Uint8Array.of(9, 0, 0, 9);
       for (const sequence of [0, 1, 2]) {
         samples[1] = sequence;
-        guest.peer().send('frame-ack', { sequence }, samples.subarray(1, 3));
+        guest.peer().send(tick, sequence, samples.subarray(1, 3));
       }
       await world.clock.until(() => heard.length === 3);
       expect(heard).toEqual([

@@ -1,6 +1,7 @@
 import type { Invitation } from '../invitation';
 import { greetHost } from '../session/handshake';
 import { dialHost } from '../wire/client';
+import { packMessage } from '../wire/packing';
 import { testCipher as cipher } from './cipher';
 import type { World } from './world';
 
@@ -15,14 +16,14 @@ export async function openWire(world: World, { addresses, port }: Invitation) {
 export async function faultyGuest(world: World, invitation: Invitation) {
   const wire = await openWire(world, invitation);
   const { channel } = await world.clock.settle(
-    greetHost(wire, invitation.code, { cipher, profile: { peerName: 'Faulty' } }),
+    greetHost(wire, invitation.code, { cipher, profile: { peerName: 'Faulty', abilities: [] } }),
   );
   const guest = {
     heard: [] as any[],
     isClosed: false,
     wire,
     send: (event: string, payload: unknown, bytes?: Uint8Array) =>
-      channel.send(event as any, payload, bytes && [bytes]),
+      channel.send(packMessage(event, payload, bytes && [bytes])),
   };
   channel.read({
     onMessage: (message) => guest.heard.push(message),

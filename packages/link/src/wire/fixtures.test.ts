@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import events from '../../../../contracts/wire/v1/events.json';
-import qr from '../../../../contracts/wire/v1/invitation.json';
-import pairing from '../../../../contracts/wire/v1/pairing.json';
+import events from '../../../../contracts/wire/v2/events.json';
+import qr from '../../../../contracts/wire/v2/invitation.json';
+import pairing from '../../../../contracts/wire/v2/pairing.json';
 import { invitationLink, parseInvitationLink } from '../invitation';
 import { greetGuest, greetHost } from '../session/handshake';
 import { testCipher } from '../testing/cipher';
@@ -43,7 +43,10 @@ describe('against a recorded pairing', () => {
 
   test('a guest says the same', async () => {
     const { wire, said, cipher } = replay(pairing.host, 1);
-    const met = await greetHost(wire, pairing.code, { cipher, profile: { peerName: 'Guest' } });
+    const met = await greetHost(wire, pairing.code, {
+      cipher,
+      profile: { peerName: 'Guest', abilities: [] },
+    });
     await new Promise(setImmediate);
     expect(said).toEqual(pairing.guest);
     expect([met.pairing.peerId, met.profile.peerName]).toEqual([pairing.peerId, 'Host']);
@@ -51,13 +54,16 @@ describe('against a recorded pairing', () => {
 
   test('a guest with another code does not trust that host', async () => {
     const { wire, cipher } = replay(pairing.host, 1);
-    const greeting = greetHost(wire, '654321', { cipher, profile: { peerName: 'Guest' } });
+    const greeting = greetHost(wire, '654321', {
+      cipher,
+      profile: { peerName: 'Guest', abilities: [] },
+    });
     await expect(greeting).rejects.toMatchObject({ code: 'wrong-code' });
   });
 
   const authenticator = (cipher) => ({
     cipher,
-    profile: () => ({ peerName: 'Host', hostId: '02'.repeat(16) }),
+    profile: () => ({ peerName: 'Host', abilities: [], hostId: '02'.repeat(16) }),
     beginAttempt: () => ({ code: pairing.code, settle: (isRight) => isRight }),
     recall: () => 'wrong-code' as const,
   });

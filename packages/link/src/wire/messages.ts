@@ -1,7 +1,6 @@
-/** Every message of the protocol, with its schema. Examples are in `contracts/wire/v1`. */
+/** The link's own messages, with their schemas. Examples are in `contracts/wire/v2`. */
 import * as v from 'valibot';
 import { fileErrorCodes } from '../errors';
-import { liveEvents } from '../liveEvents';
 
 export const PROTOCOL_VERSION = 1;
 export const CHUNK_BYTES = 2 ** 20;
@@ -13,7 +12,7 @@ export const shortName = (name: string): string =>
   [...name.replace(/[\p{Cc}\p{Cs}]/gu, ' ').trim()].slice(0, MAX_NAME_CHARACTERS).join('') ||
   'Unnamed device';
 
-const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+export const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const hex = (bytes: number) => v.pipe(v.string(), v.regex(new RegExp(`^[0-9a-f]{${bytes * 2}}$`)));
 const digest = hex(32);
 const id = hex(16);
@@ -73,11 +72,11 @@ export const durableEvents = {
 };
 
 export const sealedEvents = {
-  ...liveEvents,
   ...durableEvents,
-  /** Each end's first sealed message. A host's `hostId` is the one it advertises. */
+  /** Each end's first sealed message, sent again when it changes. A host's `hostId` is the one it advertises. */
   profile: v.object({
     peerName: v.pipe(v.string(), v.maxLength(200), v.transform(shortName)),
+    abilities: v.pipe(v.array(v.pipe(v.string(), v.maxLength(64))), v.maxLength(200)),
     hostId: v.optional(id),
   }),
   /** `heard` counts this connection's messages, and `kept` the session's durable ones. */
@@ -111,15 +110,4 @@ export type Message = {
   };
 }[SealedEvent];
 
-const body = v.tuple([count, v.unknown()]);
 export const tagSchema = id;
-
-const isSealedEvent = (event: string): event is SealedEvent => Object.hasOwn(sealedEvents, event);
-
-/** Throws unless the event is known and its payload fits its schema. */
-export function parseMessage(event: string, json: string, bytes: Uint8Array): Message {
-  if (!isSealedEvent(event)) throw new Error(`Unknown event ${event}`);
-  const [order, payload] = v.parse(body, JSON.parse(json), { abortEarly: true });
-  const parsed = v.parse(sealedEvents[event], payload, { abortEarly: true });
-  return { event, payload: parsed, bytes, order } as Message;
-}

@@ -6,6 +6,7 @@ import { fileOf, MemoryInbox } from '@toolkit/link/testing/files';
 import { SimulatedWifi } from '@toolkit/link/testing/simulatedWifi';
 import { NativeModules, Platform } from 'react-native';
 import { store } from '@/core/store';
+import { liveEvents } from '@/runtime/connection/meetings/liveEvents';
 import { MeetingCoordinator } from '@/runtime/connection/meetings/coordinator';
 import { linkAtom } from '@/runtime/connection/state';
 import { renderApp } from '@/testing/renderApp';
@@ -68,13 +69,13 @@ test('a phone hosts, receives a file, watches a camera and takes a call', async 
 
   const camera = coordinator.open({ mode: 'cctv', part: 'camera' }, [hostId], (meeting) => meeting);
   const shown = jest.fn();
-  camera.on('frame-ack', shown);
+  camera.on(liveEvents.frameAck, shown);
   await press('Accept');
   await shows(/Waiting for the camera/);
   await until(() => camera.members().length > 0);
   camera
     .members()[0]
-    .send('frame', { sequence: 0, width: 4, height: 3 }, Uint8Array.of(0xff, 0xd8));
+    .send(liveEvents.frame, { sequence: 0, width: 4, height: 3 }, Uint8Array.of(0xff, 0xd8));
   await until(() => shown.mock.calls.length > 0);
   expect(screen.UNSAFE_getByType('NitroImageView' as any).props.image).toMatchObject({
     width: 4,

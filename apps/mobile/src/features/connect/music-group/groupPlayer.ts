@@ -1,4 +1,5 @@
-import type { Clock, LivePayload } from '@toolkit/link';
+import type { Clock } from '@toolkit/link';
+import type { PayloadOf } from '@toolkit/link/events';
 import * as v from 'valibot';
 import { isDiskFull, messageOf } from '@/core/errors';
 import { openLockScreen } from '@/device/audio/lockScreen';
@@ -10,6 +11,7 @@ import type { LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import { report } from '@/device/report';
 import { definePreference } from '@/records/preferences';
+import type { liveEvents } from '@/runtime/connection/meetings/liveEvents';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { ObservableValue } from '@toolkit/link/observable';
 import { copyAtConstantBitrate } from './constantBitrate';
@@ -23,7 +25,7 @@ export const speakerDelayMs = definePreference('musicGroup.delayMs', v.number(),
 export const groupVolume = definePreference('musicGroup.volume', v.number(), 1);
 const startUpMs = definePreference('musicGroup.startUpMs', v.number(), 50);
 
-export type TrackState = LivePayload<'track-state'>['state'];
+export type TrackState = PayloadOf<typeof liveEvents.trackState>['state'];
 
 interface GroupPlayerState {
   title: string | null;

@@ -1,5 +1,6 @@
 import type { Clock } from '@toolkit/link';
 import { clamp } from '@/core/numbers/format';
+import { liveEvents } from '@/runtime/connection/meetings/liveEvents';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 
 /** About 100 s of probes tell the drift, and the latest 50 s the offset. */
@@ -81,8 +82,8 @@ export class ClockFit {
 /** Returns a reading of the host's clock, which is null on a guest until enough probes are back. */
 export function shareHostClock(meeting: Meeting, clock: Clock): () => number | null {
   if (meeting.isHost) {
-    meeting.on('clock-probe', ({ sentAt }, _, peer) =>
-      peer.send('clock-reply', { sentAt, hostAt: clock.now() }),
+    meeting.on(liveEvents.clockProbe, ({ sentAt }, _, peer) =>
+      peer.send(liveEvents.clockReply, { sentAt, hostAt: clock.now() }),
     );
     return () => clock.now();
   }
@@ -91,15 +92,15 @@ export function shareHostClock(meeting: Meeting, clock: Clock): () => number | n
   let cancel: () => void;
 
   function probe(): void {
-    meeting.send('clock-probe', { sentAt: WAKE_UP });
+    meeting.send(liveEvents.clockProbe, { sentAt: WAKE_UP });
     cancel = clock.after(
       hostNow() === null && meeting.members().length > 0 ? FIRST_PROBES_EVERY_MS : PROBE_EVERY_MS,
       probe,
     );
   }
 
-  meeting.on('clock-reply', (reply) => {
-    if (reply.sentAt === WAKE_UP) meeting.send('clock-probe', { sentAt: clock.now() });
+  meeting.on(liveEvents.clockReply, (reply) => {
+    if (reply.sentAt === WAKE_UP) meeting.send(liveEvents.clockProbe, { sentAt: clock.now() });
     else fit.add({ ...reply, backAt: clock.now() });
   });
   probe();

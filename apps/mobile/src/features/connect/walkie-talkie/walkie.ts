@@ -1,5 +1,7 @@
-import type { Clock, LivePayload, Peer } from '@toolkit/link';
+import type { Clock, Peer } from '@toolkit/link';
+import type { PayloadOf } from '@toolkit/link/events';
 import type { OpenVoice } from '@/device/audio/voice/types';
+import { liveEvents } from '@/runtime/connection/meetings/liveEvents';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { ObservableValue } from '@toolkit/link/observable';
 import { asBytes, keepsUp, VoiceChannel } from '../kit/live/voice/voiceChannel';
@@ -43,7 +45,7 @@ export class Walkie {
         void this.channel.setMicrophone(this.inView).then(() => this.state.update({ ready: true }));
       },
     );
-    meeting.on('ptt-audio', this.hear);
+    meeting.on(liveEvents.pttAudio, this.hear);
     meeting.onEnd(() => this.floor?.cancelTimeout());
   }
 
@@ -74,9 +76,14 @@ export class Walkie {
     this.release();
   }
 
-  private pass(payload: LivePayload<'ptt-audio'>, bytes: Uint8Array, from?: Peer): void {
+  private pass(
+    payload: PayloadOf<typeof liveEvents.pttAudio>,
+    bytes: Uint8Array,
+    from?: Peer,
+  ): void {
     for (const peer of this.meeting.members()) {
-      if (peer !== from && (payload.last || keepsUp(peer))) peer.send('ptt-audio', payload, bytes);
+      if (peer !== from && (payload.last || keepsUp(peer)))
+        peer.send(liveEvents.pttAudio, payload, bytes);
     }
   }
 
@@ -88,7 +95,7 @@ export class Walkie {
   };
 
   private readonly hear = (
-    { last, ...said }: LivePayload<'ptt-audio'>,
+    { last, ...said }: PayloadOf<typeof liveEvents.pttAudio>,
     bytes: Uint8Array,
     peer: Peer,
   ): void => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { pairDevices } from '@/testing/meetings';
+import { liveEvents } from './liveEvents';
 import { counterpartOf, inputOf, isGroupMode } from './modes';
 
 const names = (meeting) => meeting.state.get().members.map(({ name }) => name);
@@ -19,9 +20,9 @@ test('nothing is heard from a peer until the owner has accepted', async () => {
 
   const heard = jest.fn();
   const serving = guest.open('control-device', 'camera');
-  serving.on('control', heard);
+  serving.on(liveEvents.control, heard);
   await settle();
-  asking.send('control', { action: 'torch' });
+  asking.send(liveEvents.control, { action: 'torch' });
   await settle();
   expect([names(asking), names(serving), guest.coordinator.invites.get()]).toEqual([
     ['Ann'],
@@ -31,7 +32,7 @@ test('nothing is heard from a peer until the owner has accepted', async () => {
   expect(heard).toHaveBeenCalledTimes(1);
 
   serving.end();
-  host.peer().send('control', { action: 'torch' });
+  host.peer().send(liveEvents.control, { action: 'torch' });
   await settle();
   expect(heard).toHaveBeenCalledTimes(1);
   expect(asking.state.get()).toMatchObject({ ended: true, note: 'Ann left.' });
@@ -48,7 +49,7 @@ test('a third phone cannot slip into a meeting of two, by a reply or otherwise',
     [host.session().peers[0].id],
     (meeting) => meeting,
   );
-  ben.peer().send('invite', { mode: 'cctv', part: 'viewer', reply: true });
+  ben.peer().send(liveEvents.invite, { mode: 'cctv', part: 'viewer', reply: true });
   await settle();
   expect(names(camera)).toEqual([]);
 
@@ -164,7 +165,7 @@ test('a hang-up lost in an outage that the host never noticed still turns the ca
   const viewer = host.open('cctv', 'viewer');
   await settle();
   await clock.pass(1500);
-  camera.send('frame', { sequence: 0, width: 1, height: 1 });
+  camera.send(liveEvents.frame, { sequence: 0, width: 1, height: 1 });
   await settle();
   const states = new Set();
   host.link.session.subscribe(() => states.add(host.session().state));

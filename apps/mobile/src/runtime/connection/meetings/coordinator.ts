@@ -1,5 +1,7 @@
-import type { Clock, Link, LivePayload, Peer, PeerStatus } from '@toolkit/link';
+import type { Clock, Link, Peer, PeerStatus } from '@toolkit/link';
+import type { PayloadOf } from '@toolkit/link/events';
 import { Derived } from '@toolkit/link/observable';
+import { liveEvents } from './liveEvents';
 import { Meeting } from './meeting';
 import {
   counterpartOf,
@@ -31,7 +33,7 @@ export class MeetingCoordinator {
   readonly invites = new Derived<Invite[]>(() => [...this.waiting.values()]);
 
   private readonly waiting = new Map<string, Invite>();
-  private readonly partings = new WeakMap<Peer, LivePayload<'hangup'>>();
+  private readonly partings = new WeakMap<Peer, PayloadOf<typeof liveEvents.hangup>>();
   private known = new Map<string, PeerStatus>();
   private current?: Meeting;
 
@@ -39,8 +41,8 @@ export class MeetingCoordinator {
     private readonly link: Link,
     private readonly clock: Clock,
   ) {
-    link.on('invite', (invite, _, peer) => this.onInvite(invite, peer));
-    link.on('hangup', (hangup, _, peer) => this.onHangup(hangup, peer));
+    link.on(liveEvents.invite, (invite, _, peer) => this.onInvite(invite, peer));
+    link.on(liveEvents.hangup, (hangup, _, peer) => this.onHangup(hangup, peer));
     link.session.subscribe(() => this.onSession());
     this.onSession();
   }
@@ -74,7 +76,7 @@ export class MeetingCoordinator {
   decline({ peerId, modeRole }: Invite, reason: EndReason = 'declined'): void {
     if (!sameModeRole(this.waiting.get(peerId)?.modeRole, modeRole)) return;
     this.withdraw(peerId);
-    this.link.peer(peerId)?.send('hangup', { ...counterpartOf(modeRole), reason });
+    this.link.peer(peerId)?.send(liveEvents.hangup, { ...counterpartOf(modeRole), reason });
   }
 
   /**
@@ -85,14 +87,14 @@ export class MeetingCoordinator {
     const meeting = this.current;
     const parting = this.partings.get(peer);
     if (meeting?.includes(peer.id))
-      peer.send('invite', { ...meeting.modeRole, reply: meeting.isMember(peer.id) });
-    else if (parting) peer.send('hangup', parting);
+      peer.send(liveEvents.invite, { ...meeting.modeRole, reply: meeting.isMember(peer.id) });
+    else if (parting) peer.send(liveEvents.hangup, parting);
   }
 
   private meet(meeting: Meeting, peer: Peer, answer = true): void {
     const { modeRole } = meeting;
     this.withdraw(peer.id);
-    if (answer) peer.send('invite', { ...modeRole, reply: true });
+    if (answer) peer.send(liveEvents.invite, { ...modeRole, reply: true });
     meeting.admit(peer);
     for (const other of this.invites.get())
       if (!isGroupMode(modeRole.mode) || other.modeRole.mode !== modeRole.mode)
@@ -103,7 +105,7 @@ export class MeetingCoordinator {
     if (this.waiting.delete(peerId)) this.invites.changed();
   }
 
-  private onInvite({ reply, ...modeRole }: LivePayload<'invite'>, peer: Peer): void {
+  private onInvite({ reply, ...modeRole }: PayloadOf<typeof liveEvents.invite>, peer: Peer): void {
     if (!isValidModeRole(modeRole)) return;
     const meeting = this.current;
     const mine = counterpartOf(modeRole);
@@ -114,7 +116,7 @@ export class MeetingCoordinator {
     if (meeting?.isMember(peer.id)) this.lose(peer.id, 'left');
     if (reply || this.current?.members().length) {
       this.withdraw(peer.id);
-      if (!reply) peer.send('hangup', { ...mine, reason: 'busy' });
+      if (!reply) peer.send(liveEvents.hangup, { ...mine, reason: 'busy' });
     } else if (!sameModeRole(this.waiting.get(peer.id)?.modeRole, modeRole)) {
       this.waiting.set(peer.id, { peerId: peer.id, peerName: peer.status.get().name, modeRole });
       this.invites.changed();
@@ -122,7 +124,7 @@ export class MeetingCoordinator {
   }
 
   /** Only a refusal answers an invitation: any other hang-up that crosses one is of an earlier meeting. */
-  private onHangup({ reason, ...modeRole }: LivePayload<'hangup'>, peer: Peer): void {
+  private onHangup({ reason, ...modeRole }: PayloadOf<typeof liveEvents.hangup>, peer: Peer): void {
     const meeting = this.current;
     if (isRefusal(reason)) {
       if (sameModeRole(meeting?.modeRole, counterpartOf(modeRole))) this.lose(peer.id, reason);

@@ -1,4 +1,5 @@
-import type { Link, LiveEvent, LivePayload, Peer, Unsubscribe } from '@toolkit/link';
+import type { Link, Peer, Unsubscribe } from '@toolkit/link';
+import type { LinkEvent } from '@toolkit/link/events';
 import { Derived, Signal } from '@toolkit/link/observable';
 import type { EndReason, ModeRole } from './modes';
 
@@ -49,14 +50,11 @@ export class Meeting {
     return this.joined.has(peerId) || this.invited.has(peerId);
   }
 
-  send<E extends LiveEvent>(event: E, payload: LivePayload<E>): void {
+  send<P>(event: LinkEvent<P>, payload: NoInfer<P>): void {
     for (const peer of this.joined.values()) peer.send(event, payload);
   }
 
-  on<E extends LiveEvent>(
-    event: E,
-    listener: (payload: LivePayload<E>, bytes: Uint8Array, peer: Peer) => void,
-  ): void {
+  on<P>(event: LinkEvent<P>, listener: (payload: P, bytes: Uint8Array, peer: Peer) => void): void {
     this.onEnd(
       this.link.on(
         event,

@@ -1,9 +1,10 @@
-import type { LivePayload } from '@toolkit/link';
+import type { PayloadOf } from '@toolkit/link/events';
+import type { liveEvents } from './liveEvents';
 
-export type ModeRole = Pick<LivePayload<'invite'>, 'mode' | 'part'>;
+export type ModeRole = Pick<PayloadOf<typeof liveEvents.invite>, 'mode' | 'part'>;
 export type Mode = ModeRole['mode'];
 export type Role = ModeRole['part'];
-export type EndReason = LivePayload<'hangup'>['reason'];
+export type EndReason = PayloadOf<typeof liveEvents.hangup>['reason'];
 
 const COUNTERPARTS: Record<Role, Role> = { camera: 'viewer', viewer: 'camera', member: 'member' };
 

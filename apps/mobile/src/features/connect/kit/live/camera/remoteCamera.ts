@@ -1,16 +1,18 @@
-import type { Clock, Link, LivePayload, Peer, Transfer } from '@toolkit/link';
+import type { Clock, Link, Peer, Transfer } from '@toolkit/link';
+import type { PayloadOf } from '@toolkit/link/events';
 import { sentenceFor } from '@toolkit/link/errors';
 import { UserError } from '@/core/errors';
 import { files } from '@/device/files';
 import type { LivePictureHandle } from '@/device/livePicture/types';
 import { sharing } from '@/device/sharing';
+import { liveEvents } from '@/runtime/connection/meetings/liveEvents';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { attempt, notify } from '@/ui/notices';
 import { ObservableValue } from '@toolkit/link/observable';
 import { receiveFiles } from '../receiveFiles';
 import { PHOTO_PURPOSE } from './sharedCamera';
 
-type Frame = LivePayload<'frame'> & { bytes: Uint8Array; peer: Peer };
+type Frame = PayloadOf<typeof liveEvents.frame> & { bytes: Uint8Array; peer: Peer };
 
 const STALE_MS = 2000;
 
@@ -37,7 +39,7 @@ async function keepPhoto({ location, error }: Transfer): Promise<void> {
 }
 
 interface RemoteState {
-  camera: LivePayload<'camera-state'> | null;
+  camera: PayloadOf<typeof liveEvents.cameraState> | null;
   fault: string | null;
   /** Asked for, and not yet here. */
   photosDue: number;
@@ -76,8 +78,8 @@ export class RemoteCamera {
     );
     // A request may have gone down with the old connection.
     meeting.onSync(() => this.state.update({ photosDue: 0 }));
-    meeting.on('camera-state', (camera) => this.state.update({ camera }));
-    meeting.on('camera-fault', ({ fault }, _, peer) => {
+    meeting.on(liveEvents.cameraState, (camera) => this.state.update({ camera }));
+    meeting.on(liveEvents.cameraFault, ({ fault }, _, peer) => {
       this.state.update({ fault: FAULTS[fault] });
       if (fault !== 'photo-failed') return;
       owe(peer.id, -1);
@@ -85,7 +87,7 @@ export class RemoteCamera {
     });
     let cancelAgeing = (): void => undefined;
     meeting.onEnd(() => cancelAgeing());
-    meeting.on('frame', (frame, bytes, peer) => {
+    meeting.on(liveEvents.frame, (frame, bytes, peer) => {
       cancelAgeing();
       cancelAgeing = clock.after(STALE_MS, () => this.state.update({ isFresh: false }));
       if (!this.state.get().isFresh) this.state.update({ isFresh: true });
@@ -104,8 +106,8 @@ export class RemoteCamera {
     this.state.update({ fault: null });
     for (const peer of this.meeting.members()) {
       const asked = isControl
-        ? peer.send('control', { action: 'shutter' })
-        : peer.send('snapshot', {});
+        ? peer.send(liveEvents.control, { action: 'shutter' })
+        : peer.send(liveEvents.snapshot, {});
       if (!asked) continue;
       owe(peer.id, 1);
       this.countDue(1);
@@ -114,7 +116,7 @@ export class RemoteCamera {
 
   control(action: 'switch' | 'torch'): void {
     this.state.update({ fault: null });
-    this.meeting.send('control', { action });
+    this.meeting.send(liveEvents.control, { action });
   }
 
   private countDue(change: number): void {
@@ -130,7 +132,7 @@ export class RemoteCamera {
       await this.picture
         ?.show({ bytes: new Uint8Array(bytes), width, height })
         .catch(() => undefined);
-      peer.send('frame-ack', { sequence });
+      peer.send(liveEvents.frameAck, { sequence });
     }
     this.showing = false;
   }

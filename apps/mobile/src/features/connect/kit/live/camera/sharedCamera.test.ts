@@ -1,5 +1,6 @@
 import { memorySource } from '@/testing/memory/files';
 import { pairDevices } from '@/testing/meetings';
+import { liveEvents } from '@/runtime/connection/meetings/liveEvents';
 import { FramePacer } from './framePacer';
 import { RemoteCamera } from './remoteCamera';
 import { SharedCamera } from './sharedCamera';
@@ -26,12 +27,12 @@ async function sharing(mode, torch = true) {
   };
   const viewer = host.open(mode, 'viewer');
   const told = [];
-  viewer.on('camera-state', (state) => told.push(state));
-  viewer.on('camera-fault', (fault) => told.push(fault));
+  viewer.on(liveEvents.cameraState, (state) => told.push(state));
+  viewer.on(liveEvents.cameraFault, (fault) => told.push(fault));
   const shared = guest.open(mode, 'camera', (meeting) => new SharedCamera(meeting, clock));
   await settle();
   shared.serveRequest(camera);
-  const press = async (action) => (viewer.send('control', { action }), settle());
+  const press = async (action) => (viewer.send(liveEvents.control, { action }), settle());
   return { camera, shared, told, press, viewer, settle, clock };
 }
 
