@@ -13,8 +13,8 @@ import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
 import { List } from '@/ui/layout/List';
 import { EmptyState } from '@/ui/display/states';
-import { PairingButtons, PairingPrompt } from '../kit/Pairing';
-import { SessionRow } from '../kit/SessionRow';
+import { PairingButtons, PairingPrompt } from '@/widgets/connection/Pairing';
+import { SessionRow } from '@/widgets/connection/SessionRow';
 import { Overview, WaitingOffers } from './Overview';
 import { TransferRow } from './TransferRow';
 

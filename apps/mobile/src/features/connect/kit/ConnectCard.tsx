@@ -7,9 +7,9 @@ import { Icon } from '@/ui/display/Icon';
 import { Across, Card } from '@/ui/layout';
 import { Text } from '@/ui/display/Text';
 import { space, useColors } from '@/ui/theme';
-import { SessionRow } from './SessionRow';
-import { sessionWords } from './sessionWords';
-import { startHosting } from './startHosting';
+import { SessionRow } from '@/widgets/connection/SessionRow';
+import { sessionWords } from '@/widgets/connection/sessionWords';
+import { startHosting } from '@/widgets/connection/startHosting';
 
 async function host(): Promise<void> {
   await startHosting();

@@ -5,7 +5,7 @@ import { Button } from '@/ui/controls/Button';
 import { askToConfirm } from '@/ui/dialogs';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/layout/Row';
-import { PEER_STATES } from './sessionWords';
+import { PEER_STATES } from '@/widgets/connection/sessionWords';
 
 export function GuestList({ guests }: { guests: readonly PeerStatus[] }): ReactElement {
   const link = useLink();

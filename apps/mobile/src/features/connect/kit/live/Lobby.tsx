@@ -5,8 +5,8 @@ import { ToolScreen, useTool } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
 import { Across } from '@/ui/layout';
 import { EmptyState, Hint } from '@/ui/display/states';
-import { PairingButtons, PairingPrompt } from '../Pairing';
-import { SessionRow } from '../SessionRow';
+import { PairingButtons, PairingPrompt } from '@/widgets/connection/Pairing';
+import { SessionRow } from '@/widgets/connection/SessionRow';
 import type { Live } from './liveMode';
 
 /** Whether the mode itself should show, rather than its lobby. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useLink, useSession } from '@/runtime/connection/state';
 import { openConnect, openJoin } from '@/runtime/navigation';
-import { useTool } from '@/widgets/ToolScreen';
+import { useTool } from '../ToolScreen';
 import { Button } from '@/ui/controls/Button';
 import { Across } from '@/ui/layout';
 import { EmptyState } from '@/ui/display/states';
