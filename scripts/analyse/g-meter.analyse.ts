@@ -1,3 +1,4 @@
+import type { Answers } from '@/core/tables/questions';
 import { openTable } from '@/core/tables/table';
 import { Analyser, type Analysis } from '@/features/sensors/g-meter/events/events';
 import {
@@ -8,15 +9,21 @@ import { openFileSource } from '../lib/fileSource';
 
 const rounded = (value: number, digits: number): number => Number(value.toFixed(digits));
 
-export async function analysisOf(filePath: string): Promise<Analysis> {
+export async function analysisOf(filePath: string, answers?: Answers): Promise<Analysis> {
   const analyser = new Analyser();
-  const table = await openTable(await openFileSource(filePath), ACCELERATION_IN_ZIP);
+  const table = await openTable(await openFileSource(filePath), {
+    zipped: ACCELERATION_IN_ZIP,
+    answers,
+  });
   await readAcceleration(table, (rows) => analyser.add(rows));
   return analyser.result();
 }
 
-export default async function analyse(filePath: string): Promise<unknown> {
-  const { samples, durationS, rateHz, peakG, clipped, events } = await analysisOf(filePath);
+export default async function analyse(filePath: string, answers: Answers): Promise<unknown> {
+  const { samples, durationS, rateHz, peakG, clipped, events } = await analysisOf(
+    filePath,
+    answers,
+  );
   return {
     samples,
     durationS: rounded(durationS, 6),

@@ -1,3 +1,4 @@
+import type { Answers } from '@/core/tables/questions';
 import { openTable } from '@/core/tables/table';
 import {
   ACCELERATION_IN_ZIP,
@@ -11,9 +12,15 @@ import { openFileSource } from '../lib/fileSource';
 
 const rounded = (value: number | null): number | null => value && Number(value.toFixed(3));
 
-export default async function analyse(filePath: string): Promise<VibrationSummary> {
+export default async function analyse(
+  filePath: string,
+  answers?: Answers,
+): Promise<VibrationSummary> {
   const recording = new RecordingVibration();
-  const table = await openTable(await openFileSource(filePath), ACCELERATION_IN_ZIP);
+  const table = await openTable(await openFileSource(filePath), {
+    zipped: ACCELERATION_IN_ZIP,
+    answers,
+  });
   await readAcceleration(
     table,
     (rows) => {

@@ -1,6 +1,9 @@
 import { UserError } from './errors';
 
-const YIELD_EVERY_MS = 150;
+/** With steps of up to 15 ms between checkpoints, the screen waits under 30. */
+const YIELD_EVERY_MS = 14;
+/** Each report of progress draws the screen again. */
+const REPORT_EVERY_MS = 150;
 
 /** How long work is stopped and followed. */
 export interface Job {
@@ -25,7 +28,7 @@ export function throwIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new Cancelled();
 }
 
-const yieldedAt = new WeakMap<Job, number>();
+const pacing = new WeakMap<Job, { yieldedAt: number; reportedAt: number }>();
 
 /**
  * For each step of long work: reports progress, throws if the job was cancelled, and lets the screen
@@ -33,12 +36,16 @@ const yieldedAt = new WeakMap<Job, number>();
  */
 export async function checkpoint(job: Job | undefined, fraction: number): Promise<void> {
   if (!job) return;
-  const since = yieldedAt.get(job);
-  if (since === undefined) yieldedAt.set(job, Date.now());
-  else if (Date.now() - since > YIELD_EVERY_MS) {
+  const now = Date.now();
+  const pace = pacing.get(job) ?? { yieldedAt: now, reportedAt: now };
+  pacing.set(job, pace);
+  if (now - pace.reportedAt > REPORT_EVERY_MS) {
+    pace.reportedAt = now;
     job.onProgress?.(fraction);
+  }
+  if (now - pace.yieldedAt >= YIELD_EVERY_MS) {
     await sleep(0);
-    yieldedAt.set(job, Date.now());
+    pace.yieldedAt = Date.now();
   }
   throwIfCancelled(job.signal);
 }

@@ -1,3 +1,4 @@
+import { DATE_ORDER, type DateOrder } from './dateOrder';
 import { CellError } from './numberCells';
 
 export const DAY_S = 86_400;
@@ -14,35 +15,27 @@ const CLOCK =
 /** A stopwatch's minutes and seconds, which is also how spreadsheets show any fine time. */
 const STOPWATCH = /^\d\d?:\d\d[.,]\d+$/;
 
-export type DateOrder = 'day-first' | 'month-first';
+const CLOCK_FIRST = /^(\d\d?:[\d:.]+(?:\s?[ap]m)?)[\s,]+(\w+[-/. ].*\d\d)$/i;
+/** Anything longer is no date, and would only slow the patterns. */
+const LONGEST_MOMENT = 64;
 
-const datePart = (text: string): string => text.trim().replace(CLOCK, '').replace(/,$/, '');
+/** Trimmed, and with the date before the time. */
+function inOrder(cell: string): string {
+  const text = cell.trim();
+  if (text.length > LONGEST_MOMENT) return '?';
+  return text[1] === ':' || text[2] === ':' ? text.replace(CLOCK_FIRST, '$2 $1') : text;
+}
+
+const datePart = (cell: string): string => inOrder(cell).replace(CLOCK, '').replace(/,$/, '');
 
 export const hasDate = (cell: string): boolean => DATE.test(datePart(cell));
-export const hasClock = (cell: string): boolean => CLOCK.test(cell.trim());
+export const hasClock = (cell: string): boolean => CLOCK.test(inOrder(cell));
 export const looksLikeMoment = (cell: string): boolean =>
   hasDate(cell) || (hasClock(cell) && datePart(cell) === '') || STOPWATCH.test(cell.trim());
 
 export function hasZone(cell: string): boolean {
-  const clock = CLOCK.exec(cell.trim());
+  const clock = CLOCK.exec(inOrder(cell));
   return Boolean(clock?.[5] ?? clock?.[6]);
-}
-
-/** The order that these dates prove: by a number over 12, by dots, or by a log passing midnight. */
-export function dateOrderOf(cells: readonly string[]): DateOrder | undefined {
-  let byMidnight: DateOrder | undefined;
-  let before = { first: NaN, second: NaN, repeated: false };
-  for (const cell of cells) {
-    const [, a, mark, b] = /^\s*(\d{1,2})([-/.]) ?(\d{1,2})[-/.]/.exec(cell) ?? [];
-    const [first, second] = [Number(a), Number(b)];
-    if (second > 12) return 'month-first';
-    if (first > 12 || mark === '.') return 'day-first';
-    const [firstStep, secondStep] = [first - before.first, second - before.second];
-    if (before.repeated && firstStep === 1 && secondStep === 0) byMidnight ??= 'day-first';
-    if (before.repeated && firstStep === 0 && secondStep === 1) byMidnight ??= 'month-first';
-    before = { first, second, repeated: firstStep === 0 && secondStep === 0 };
-  }
-  return byMidnight;
 }
 
 function secondsOfDate(text: string, order: DateOrder | undefined): number {
@@ -55,11 +48,27 @@ function secondsOfDate(text: string, order: DateOrder | undefined): number {
   else if (named(b)) parts = [+c, named(b), +a];
   else if (order === 'month-first') parts = [+c, +a, +b];
   else if (order === 'day-first' || +a === +b) parts = [+c, +b, +a];
-  else throw new CellError('could be day first or month first. Save dates as 2024-02-01');
+  else throw new CellError('could be day first or month first', DATE_ORDER);
   const [year, month, day] = parts;
   const date = new Date(Date.UTC(year < 100 ? year + 2000 : year, month - 1, day));
   if (date.getUTCMonth() !== month - 1) throw new CellError('is not a date');
   return date.getTime() / 1000;
+}
+
+function zoneSeconds(clock: RegExpExecArray): number {
+  const [sign, hours, minutes = 0] = clock.slice(6);
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 3600 + Number(minutes) * 60);
+}
+
+/** From a match of `CLOCK`. With no date beside it, it may count past 24 hours. */
+function secondsOfClock(clock: RegExpExecArray, isDated: boolean): number {
+  const half = clock[4]?.toLowerCase();
+  const written = Number(clock[1]);
+  const hour = half ? (written % 12) + (half === 'pm' ? 12 : 0) : written;
+  const minute = Number(clock[2]);
+  const second = Number(clock[3]?.replace(/[,:]/, '.') ?? 0);
+  if (minute > 59 || second >= 61 || (isDated && hour > 24)) throw new CellError('is not a time');
+  return hour * 3600 + minute * 60 + second - (clock[6] ? zoneSeconds(clock) : 0);
 }
 
 /**
@@ -79,7 +88,7 @@ export function momentReader(order: DateOrder | undefined): (cell: string) => nu
   }
 
   return (cell) => {
-    const text = cell.trim();
+    const text = inOrder(cell);
     if (STOPWATCH.test(text)) {
       const [minutes = 0, seconds = 0] = text.replace(',', '.').split(':').map(Number);
       return counted(minutes * 60 + seconds, 3600);
@@ -91,14 +100,7 @@ export function momentReader(order: DateOrder | undefined): (cell: string) => nu
       dateText = date;
     }
     if (!clock) return midnight;
-
-    const half = clock[4]?.toLowerCase();
-    const written = Number(clock[1]);
-    const hour = half ? (written % 12) + (half === 'pm' ? 12 : 0) : written;
-    const [minute, second] = [Number(clock[2]), Number(clock[3]?.replace(/[,:]/, '.') ?? 0)];
-    if (minute > 59 || second >= 61 || (date && hour > 24)) throw new CellError('is not a time');
-    const zone = clock[6] ? Number(clock[7]) * 3600 + Number(clock[8] ?? 0) * 60 : 0;
-    const ofDay = hour * 3600 + minute * 60 + second - (clock[6] === '-' ? -zone : zone);
+    const ofDay = secondsOfClock(clock, date !== '');
     return date ? midnight + ofDay : counted(ofDay, DAY_S);
   };
 }

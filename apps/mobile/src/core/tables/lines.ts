@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { checkpoint, type Job } from '../async';
 import { UserError } from '../errors';
 
 /** The part of a `LocalFile` that a table needs. */
@@ -10,11 +11,14 @@ export interface TableSource {
 export const SPACES = ' ';
 
 const CHUNK_BYTES = 2 ** 19;
+/** About 4 ms of work on a phone. */
+const SLICE_BYTES = 2 ** 13;
 const LONGEST_LINE = 2 ** 16;
+const LONGEST_CELL = 10_000;
 const [LF, CR] = [10, 13];
 const parsers: Record<string, Papa.Parser> = {};
 
-export function splitLines(text: string): string[] {
+function splitLines(text: string): string[] {
   return text.includes('\r') ? text.split(/\r\n?|\n/) : text.split('\n');
 }
 
@@ -55,33 +59,61 @@ export function endsInQuote(line: string, separator: string): boolean {
   return quote === 0 || (quote > 0 && bare[quote - 1] === separator);
 }
 
-/** Hands over the file's whole lines a chunk at a time, with the share of it read so far. */
-export async function eachChunkOfLines(
-  source: TableSource,
-  take: (lines: string[], fraction: number) => Promise<void>,
+export function checkCellLengths(cells: readonly string[], lineNumber: number): void {
+  if (cells.every(({ length }) => length <= LONGEST_CELL)) return;
+  throw new UserError(`Line ${lineNumber} has a cell of over 10,000 characters.`);
+}
+
+/** Where the last whole line ends, or 0. A CR at the very end may be half of a CR LF. */
+const endOfLines = (bytes: Uint8Array): number =>
+  bytes.lastIndexOf(LF) + 1 || bytes.subarray(0, -1).lastIndexOf(CR) + 1;
+
+/** How many of these bytes to decode next: whole lines, about a slice of them. */
+function sliceLength(bytes: Uint8Array, endsFile: boolean): number {
+  for (const most of [SLICE_BYTES, LONGEST_LINE]) {
+    const length =
+      endsFile && bytes.length <= most ? bytes.length : endOfLines(bytes.subarray(0, most));
+    if (length > 0 || bytes.length <= most) return length;
+  }
+  throw new UserError('This is not a table: one of its lines is over 65,000 characters long.');
+}
+
+/** Thrown by whatever takes a table's lines or rows, to end the reading early and without a fault. */
+export class StopReading extends Error {}
+
+/** Hands over the file's whole lines a few at a time, with the share of it read so far. */
+export async function eachSliceOfLines(
+  { source, job }: { source: TableSource; job?: Job },
+  take: (lines: string[], fraction: number) => Promise<void> | void,
 ): Promise<void> {
   const decoder = new TextDecoder();
   let reading = source.read(0, CHUNK_BYTES);
-  for (let offset = 0; offset < source.size;) {
-    const bytes = await reading;
-    const isLast = offset + bytes.length >= source.size;
-    // A CR at the very end may be half of a CR LF.
-    const end = isLast ? bytes.length : bytes.lastIndexOf(LF) + 1 || bytes.lastIndexOf(CR, -2) + 1;
-    if (end === 0 || bytes.length - end > LONGEST_LINE) {
-      throw new UserError(
-        bytes.length > LONGEST_LINE
-          ? 'This is not a table: one of its lines is over 65,000 characters long.'
-          : 'The file could not be read to its end. Choose it again.',
-      );
+  try {
+    for (let offset = 0; offset < source.size;) {
+      const chunk = await reading;
+      const isLast = offset + chunk.length >= source.size;
+      let bytes = isLast
+        ? chunk
+        : chunk.subarray(0, endOfLines(chunk) || sliceLength(chunk, false));
+      if (bytes.length === 0) {
+        throw new UserError('The file could not be read to its end. Choose it again.');
+      }
+      if (!isLast) {
+        // The next chunk is read during this one's work, which may fail and never await it.
+        reading = source.read(offset + bytes.length, CHUNK_BYTES);
+        reading.catch(() => undefined);
+      }
+      while (bytes.length > 0) {
+        const length = sliceLength(bytes, true);
+        const lines = splitLines(decoder.decode(bytes.subarray(0, length)));
+        if (lines.at(-1) === '') lines.pop();
+        bytes = bytes.subarray(length);
+        offset += length;
+        await take(lines, offset / source.size);
+        await checkpoint(job, offset / source.size);
+      }
     }
-    offset += end;
-    if (!isLast) {
-      // The next chunk is read during this one's work, which may fail and never await it.
-      reading = source.read(offset, CHUNK_BYTES);
-      reading.catch(() => undefined);
-    }
-    const lines = splitLines(decoder.decode(bytes.subarray(0, end)));
-    if (!isLast) lines.pop();
-    await take(lines, offset / source.size);
+  } catch (error) {
+    if (!(error instanceof StopReading)) throw error;
   }
 }

@@ -1,9 +1,26 @@
 import { parseNumber } from '../numbers/parseNumber';
+import type { Choice, Question } from './questions';
 
 export type DecimalMark = '.' | ',';
 
-/** What is wrong with one cell. The reader adds its line and column. */
-export class CellError extends Error {}
+export const DECIMAL_MARK: Question<Choice & { mark: DecimalMark }> = {
+  key: 'decimal-mark',
+  title: 'What marks the decimals?',
+  choices: [
+    { value: 'point', mark: '.', label: 'A point', detail: '1,500 is fifteen hundred' },
+    { value: 'comma', mark: ',', label: 'A comma', detail: '1,500 is one and a half' },
+  ],
+};
+
+/** What is wrong with one cell, and what to ask if that would settle it. The reader adds its place. */
+export class CellError extends Error {
+  constructor(
+    message: string,
+    readonly question?: Question,
+  ) {
+    super(message);
+  }
+}
 
 const MISSING = /^(|-+|—|nan|n\/?a|null|none|#n\/a|gap|unknown|unavailable)$/i;
 const NUMBER = /^[+\-−]?(\d[\d.,\s'’]*|[.,]\d+)(e[+-]?\d+)?$/i;
@@ -14,9 +31,8 @@ export const isMissing = (cell: string): boolean => MISSING.test(cell.trim());
 export const looksLikeNumber = (cell: string): boolean => NUMBER.test(cell.trim());
 
 function markShownBy(cell: string): DecimalMark | undefined {
-  if (!looksLikeNumber(cell) || EITHER.test(cell.trim())) return undefined;
   const marks = cell.match(/[.,]/g);
-  if (!marks) return undefined;
+  if (!marks || !looksLikeNumber(cell) || EITHER.test(cell.trim())) return undefined;
   const last = marks.at(-1) === ',' ? ',' : '.';
   if (marks.indexOf(last) === marks.length - 1) return last;
   return last === ',' ? '.' : ',';
@@ -51,7 +67,8 @@ export function numberReader(
     mark ??= shown;
     if (!mark && EITHER.test(text)) {
       throw new CellError(
-        `could be ${text.replace(/[.,]/, '')} or ${text.replace(',', '.')}. Save the numbers without thousands separators, or with another count of decimals`,
+        `could be ${text.replace(/[.,]/, '')} or ${text.replace(',', '.')}`,
+        DECIMAL_MARK,
       );
     }
     const grouping = mark === ',' ? '.' : ',';

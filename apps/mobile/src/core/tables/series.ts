@@ -1,6 +1,10 @@
+import { checkpoint } from '../async';
 import { UserError } from '../errors';
-import { bareTimes, clocksOf, isNewestFirst } from './clocks';
+import { clockShift, isSeasonalChange } from './clockChanges';
+import { bareTimes, clocksOf, isNewestFirst, TIME_UNIT } from './clocks';
+import { StopReading } from './lines';
 import { CellError } from './numberCells';
+import { ask } from './questions';
 import { readRows, type Column, type Field, type RowSink, type Table } from './table';
 
 /** When a series began. A `written` time had no zone, and shows its own date when read as UTC. */
@@ -47,24 +51,47 @@ function turnedRound(
   return turned;
 }
 
+/** Blanks the first `needed` values of each row that lacks one of them, and counts the other rows. */
+function markGaps(rows: Float64Array, stride: number, needed: number): number {
+  let whole = rows.length / stride;
+  if (!rows.includes(NaN)) return whole;
+  for (let row = 0; row < rows.length; row += stride) {
+    let sum = 0;
+    for (let at = row + 1; at <= row + needed; at++) sum += rows[at] as number;
+    if (sum === sum) continue;
+    whole--;
+    rows.fill(NaN, row + 1, row + 1 + needed);
+  }
+  return whole;
+}
+
 /**
- * Streams rows of seconds from the oldest row, then `values`. A row that lacks a value marks a gap
- * that lasts until the next row, and has NaN for every value.
+ * Streams rows of seconds from the oldest row, then `values`, then `extras`. A row that lacks one of
+ * `values` marks a gap that lasts until the next row, and has NaN for all of them.
  */
 export async function readSeries(
   table: Table,
   values: readonly Field[],
   sink: RowSink,
+  extras: readonly Field[] = [],
 ): Promise<SeriesFacts> {
   const [clock, ...others] = clocksOf(table);
+  const { name, numbers } = clock.field.column;
+  // Science Journal's name for milliseconds, and other loggers' for seconds.
+  if (clock.isBare && name === 'relative time' && numbers.every(Number.isInteger)) {
+    ask(table, TIME_UNIT, 'The times have no unit, and may be milliseconds or seconds.');
+  }
   const dated = [clock, ...others].find(({ dating }) => dating);
   const facts: SeriesFacts = { start: null, samples: 0, durationS: 0 };
-  const stride = values.length + 1;
+  const stride = 1 + values.length + extras.length;
   const readClock = clock.field.read;
   const direction = table.source.size < LARGEST_TURNED_BYTES && isNewestFirst(table) ? -1 : 1;
   const held: Float64Array[] = [];
   let origin = NaN;
+  const isWritten = clock.dating?.written ?? false;
   let latest = 0;
+  let lastStep = 0;
+  let isCut = false;
 
   function startFrom(seconds: number, cells: readonly string[]): void {
     origin = seconds;
@@ -76,34 +103,37 @@ export async function readSeries(
   }
 
   const read: Field['read'] = (cell, cells) => {
+    if (isCut) return Infinity;
     const seconds = readClock(cell, cells);
     if (seconds !== seconds) throw new CellError('is not a time');
     if (origin !== origin) startFrom(seconds, cells);
-    // To the microsecond, which drops the rounding error of a large origin.
-    const elapsed = Math.round((seconds - origin) * direction * 1e6) / 1e6;
-    if (elapsed >= latest) return (latest = elapsed);
-    if (elapsed < latest - LATE_S) {
-      throw new CellError(
-        'is earlier than the row above. Sort the rows oldest first, or split the file where its clock changed',
-      );
+    let step = (seconds - origin) * direction - latest;
+    const mayBeSeasonal = isWritten && lastStep > 0 && Math.abs(step - lastStep) > 3000;
+    if (step < -LATE_S - 1e-6 || (mayBeSeasonal && isSeasonalChange(seconds, step, lastStep))) {
+      const shift = clockShift(table.answers, step, lastStep);
+      isCut = shift === null;
+      if (shift === null) return Infinity;
+      origin -= shift * direction;
+      step += shift;
     }
-    return latest;
+    if (step < 5e-7) return latest;
+    lastStep = step;
+    // To the microsecond, which drops the rounding error of a large origin.
+    return (latest = Math.round((latest + step) * 1e6) / 1e6);
   };
 
-  await readRows(table, [{ column: clock.field.column, read }, ...values], (rows, fraction) => {
-    facts.samples += rows.length / stride;
-    const hasBlanks = rows.includes(NaN);
-    for (let row = 0; hasBlanks && row < rows.length; row += stride) {
-      let sum = 0;
-      for (let at = row + 1; at < row + stride; at++) sum += rows[at] as number;
-      if (sum === sum) continue;
-      facts.samples--;
-      rows.fill(NaN, row + 1, row + stride);
-    }
+  const fields = [{ column: clock.field.column, read }, ...values, ...extras];
+  await readRows(table, fields, async (all, fraction) => {
+    const rows = isCut ? all.subarray(0, all.indexOf(Infinity)) : all;
+    facts.samples += markGaps(rows, stride, values.length);
     if (direction < 0) held.push(rows);
-    return sink(direction < 0 ? new Float64Array() : rows, fraction);
+    else await sink(rows, fraction);
+    if (isCut) throw new StopReading();
   });
-  for (const rows of held.reverse()) await sink(turnedRound(rows, stride, latest), 1);
+  for (const rows of held.reverse()) {
+    await sink(turnedRound(rows, stride, latest), 1);
+    await checkpoint(table.job, 1);
+  }
   if (facts.start && direction < 0) facts.start.epochMs -= Math.round(latest * 1000);
   if (facts.samples === 0) {
     const labels = values.map(({ column }) => column.label).join(', ');

@@ -1,27 +1,45 @@
+import { checkpoint, type Job } from '../async';
 import { UserError } from '../errors';
 import { formatBytes } from '../numbers/format';
+import { hasDate } from './dateCells';
+import { DATE_ORDER, DateOrderEvidence, NUMERIC_DATE, type DateOrder } from './dateOrder';
 import { layoutOf, type Heading } from './layout';
 import {
-  eachChunkOfLines,
+  checkCellLengths,
+  eachSliceOfLines,
   endsInQuote,
   plainCells,
   splitCells,
-  splitLines,
+  StopReading,
   type TableSource,
 } from './lines';
-import { CellError, decimalMarkOf, isMissing, numberReader, type DecimalMark } from './numberCells';
+import {
+  CellError,
+  DECIMAL_MARK,
+  decimalMarkOf,
+  isMissing,
+  numberReader,
+  type DecimalMark,
+} from './numberCells';
+import { answerTo, excerpt, UnansweredQuestion, type Answers } from './questions';
 import { tableInZip } from './zip';
 
 /** A day of three axes at 400 samples a second is about 1.4 GB of CSV. */
 const LARGEST_TABLE_BYTES = 4e9;
 
 const OPENING_BYTES = 2 ** 17;
+const MOST_SAMPLED_CELLS = 2 ** 16;
+/** Shorter lines are not searched for an overlong cell. */
+const LONG_LINE = 1000;
 const ZIP_OPENING = 'PK\u0003';
 const LONGEST_QUOTE_LINES = 100;
 /** Blank lines, rules, totals and comments. A spreadsheet's "#REF!" is not a comment. */
 const NOT_DATA =
   /^[\s",;|=_*`-]*$|^\s*"?#(?![A-Z/0]+[!?]|n\/a|#+"?[,;\t])|^[\s",;|]*(grand )?(total|sum|mean|average|median|(min|max)(imum)?)s?\b/i;
 const NOTE = /^\s*[a-z]{3,} /i;
+
+const isComment = (line: string, separator: string): boolean =>
+  line[0] !== separator && /^(;|%|\/\/)/.test(line);
 
 export interface Column extends Heading {
   index: number;
@@ -32,8 +50,20 @@ export interface Column extends Heading {
   mark: DecimalMark | undefined;
 }
 
+export interface TableOptions {
+  /** In a zip of several tables, the name of the one to take, best first. */
+  zipped?: readonly RegExp[];
+  /** What the user said to each `UnansweredQuestion` so far. */
+  answers?: Answers;
+  job?: Job;
+}
+
 export interface Table {
   source: TableSource;
+  answers: Answers;
+  job?: Job;
+  /** Undefined where the dates need none, or leave it open. */
+  dateOrder?: DateOrder;
   separator: string;
   hasHeader: boolean;
   /** The lines above the header. */
@@ -54,14 +84,23 @@ export interface Field {
 /** Takes some rows, field after field, and the share of the file read. The array is its to keep. */
 export type RowSink = (rows: Float64Array<ArrayBuffer>, fraction: number) => Promise<void> | void;
 
-async function openingText(source: TableSource): Promise<string> {
+async function firstLetters(source: TableSource): Promise<string> {
   if (source.size === 0) throw new UserError('This file is empty.');
   if (source.size > LARGEST_TABLE_BYTES) {
     throw new UserError(
       `This file is ${formatBytes(source.size)}, and the limit is ${formatBytes(LARGEST_TABLE_BYTES)}. Split it into parts.`,
     );
   }
-  return new TextDecoder().decode(await source.read(0, OPENING_BYTES));
+  return new TextDecoder().decode(await source.read(0, 16));
+}
+
+async function openingLines(source: TableSource, job: Job | undefined): Promise<string[]> {
+  const lines: string[] = [];
+  await eachSliceOfLines({ source, job }, (some, fraction) => {
+    lines.push(...some);
+    if (fraction * source.size >= OPENING_BYTES) throw new StopReading();
+  });
+  return lines;
 }
 
 function numbersIn(cells: string[], read: (cell: string) => number): number[] {
@@ -79,38 +118,75 @@ function numbersIn(cells: string[], read: (cell: string) => number): number[] {
   return numbers;
 }
 
-/**
- * Looks at the start of a table as people save it. Its rows are then read with `readRows`. In a
- * zip of several tables, `zipped` names the one to take, best first.
- */
-export async function openTable(file: TableSource, zipped: readonly RegExp[] = []): Promise<Table> {
-  let source = file;
-  let text = await openingText(source);
-  if (text.startsWith(ZIP_OPENING)) {
-    source = await tableInZip(file, zipped);
-    text = await openingText(source);
+export const firstCell = ({ sample }: Column): string =>
+  sample.find((cell) => !isMissing(cell)) ?? '';
+
+async function sampleColumns(
+  lines: string[],
+  headings: Heading[],
+  table: Pick<Table, 'separator' | 'answers' | 'job'>,
+): Promise<Column[]> {
+  const { separator, job } = table;
+  const rows: string[][] = [];
+  for (const line of lines) {
+    if (rows.length * headings.length > MOST_SAMPLED_CELLS) break;
+    if (NOT_DATA.test(line) || isComment(line, separator)) continue;
+    if (rows.push(splitCells(line, separator)) % 64 === 0) await checkpoint(job, 0);
   }
-  if (text.slice(0, 16).includes('\0')) {
+  const columns: Column[] = [];
+  for (const [index, heading] of headings.entries()) {
+    const sample = rows.map((cells) => cells[index]?.trim() ?? '');
+    if (heading.name === '' && !sample.some(Boolean)) continue;
+    columns.push({ ...heading, index, sample, mark: decimalMarkOf(sample), numbers: [] });
+    await checkpoint(job, 0);
+  }
+  // A comma between cells leaves the point for decimals, and only where commas are is it in doubt.
+  const usual = (answerTo(table, DECIMAL_MARK) ?? columns.find(({ mark }) => mark))?.mark;
+  for (const column of columns) {
+    column.mark ??= usual ?? (separator === ';' ? undefined : '.');
+    column.numbers = numbersIn(column.sample, numberReader(column));
+    await checkpoint(job, 0);
+  }
+  return columns;
+}
+
+/** Reads on until a date proves its order, which may take the whole file. */
+async function findDateOrder(table: Table): Promise<DateOrder | undefined> {
+  const { columns, separator, skip } = table;
+  const dates = columns.find(
+    (each) => NUMERIC_DATE.test(firstCell(each)) && hasDate(firstCell(each)),
+  );
+  if (!dates) return undefined;
+  const evidence = new DateOrderEvidence();
+  let lineNumber = 0;
+  await eachSliceOfLines(table, (lines) => {
+    for (const line of lines) {
+      if (++lineNumber > skip) evidence.add(splitCells(line, separator)[dates.index] ?? '');
+    }
+    if (evidence.proven) throw new StopReading();
+  });
+  return evidence.order;
+}
+
+/** Looks at the start of a table as people save it. Its rows are then read with `readRows`. */
+export async function openTable(
+  file: TableSource,
+  { zipped = [], answers = {}, job }: TableOptions = {},
+): Promise<Table> {
+  const isZip = (await firstLetters(file)).startsWith(ZIP_OPENING);
+  const source = isZip ? await tableInZip(file, zipped, answers, job) : file;
+  if ((await firstLetters(source)).includes('\0')) {
     throw new UserError('This file is not UTF-8 text. Save it as "CSV UTF-8".');
   }
-  const lines = splitLines(text);
-  if (source.size > OPENING_BYTES) lines.pop();
+  const lines = await openingLines(source, job);
   const { headings, ...layout } = layoutOf(lines);
-  const { separator, skip } = layout;
-  const rows = lines
-    .slice(skip)
-    .filter((line) => !NOT_DATA.test(line))
-    .map((line) => splitCells(line, separator));
-  // A comma between cells leaves the point for decimals, and only where commas are is it in doubt.
-  const usual = decimalMarkOf(rows.flat()) ?? (separator === ';' ? undefined : '.');
-  const columns = headings
-    .map((heading, index) => {
-      const sample = rows.map((cells) => cells[index]?.trim() ?? '');
-      const column = { ...heading, index, sample, mark: decimalMarkOf(sample) ?? usual };
-      return { ...column, numbers: numbersIn(sample, numberReader(column)) };
-    })
-    .filter(({ name, sample }) => name !== '' || sample.some(Boolean));
-  return { ...layout, source, columns, width: headings.length };
+  const found = { ...layout, source, answers, job, width: headings.length };
+  const columns = await sampleColumns(lines.slice(layout.skip), headings, found);
+  const table = { ...found, columns };
+  return {
+    ...table,
+    dateOrder: answerTo(table, DATE_ORDER)?.value ?? (await findDateOrder(table)),
+  };
 }
 
 /** The first column whose name fits, trying each pattern in turn. */
@@ -125,7 +201,7 @@ export function findColumn(table: Table, ...patterns: RegExp[]): Column | undefi
 /** For a message: what the table does have. */
 export function listColumns({ columns, hasHeader }: Table): string {
   if (!hasHeader) return `It has no header, and ${columns.length} columns.`;
-  const labels = columns.slice(0, 8).map(({ label }) => `"${label.slice(0, 40)}"`);
+  const labels = columns.slice(0, 8).map(({ label }) => `"${excerpt(label)}"`);
   return `Its columns are ${labels.join(', ')}${columns.length > 8 ? ' and more' : ''}.`;
 }
 
@@ -148,15 +224,25 @@ export async function readRows(
     indexes.every((index) => isMissing(cells[index] ?? '')) ||
     (NOTE.test(cells[0] ?? '') && width > 1 && cells.slice(1).every(isMissing)) ||
     fields.every(({ column }) => cells[column.index]?.trim() === column.label);
+  const isNotData = (line: string): boolean => NOT_DATA.test(line) || isComment(line, separator);
   let lineNumber = 0;
   let quoted: string[] = [];
 
+  function checkShape(line: string, cells: string[]): void {
+    checkCellLengths(cells, lineNumber);
+    if (!cells.slice(width).join('').trim() || isNotData(line)) return;
+    throw new UserError(
+      `Line ${lineNumber} has ${cells.length} cells, but the table has ${width} columns. If commas mark decimals, save it with semicolons between cells.`,
+    );
+  }
+
+  function refusal({ message, question }: CellError, { column }: Field, cells: string[]): Error {
+    const cause = `Line ${lineNumber}, ${column.label}: "${excerpt(cells[column.index] ?? '')}" ${message}.`;
+    return question ? new UnansweredQuestion(table, question, cause) : new UserError(cause);
+  }
+
   function readLine(line: string, cells: string[], rows: Float64Array, start: number): boolean {
-    if (cells.length > width && cells.slice(width).join('').trim() && !NOT_DATA.test(line)) {
-      throw new UserError(
-        `Line ${lineNumber} has ${cells.length} cells, but the table has ${width} columns. If commas mark decimals, save it with semicolons between cells.`,
-      );
-    }
+    if (cells.length > width || line.length > LONG_LINE) checkShape(line, cells);
     if (cells[0] === '' && holdsNoValue(cells)) return false;
     let field = 0;
     let known = false;
@@ -169,18 +255,16 @@ export async function readRows(
       }
     } catch (error) {
       if (!(error instanceof CellError)) throw error;
-      if (NOT_DATA.test(line) || holdsNoValue(cells)) return false;
-      const { index, label } = (fields[field] as Field).column;
-      const cell = cells[index]?.trim().slice(0, 40) ?? '';
-      throw new UserError(`Line ${lineNumber}, ${label}: "${cell}" ${error.message}.`);
+      if (isNotData(line) || holdsNoValue(cells)) return false;
+      throw refusal(error, fields[field] as Field, cells);
     }
-    return known || !NOT_DATA.test(line);
+    return known || !isNotData(line);
   }
 
   const unclosed = (): UserError =>
     new UserError(`Line ${lineNumber - quoted.length + 1} opens a quote that is never closed.`);
 
-  await eachChunkOfLines(table.source, async (lines, fraction) => {
+  await eachSliceOfLines(table, async (lines, fraction) => {
     const rows = new Float64Array(lines.length * count);
     let filled = 0;
     for (let index = 0; index < lines.length; index++) {

@@ -117,5 +117,5 @@ test('a table is read by its headings or by their order, and refused without thr
   }
   await expect(readTrace(memorySource('a.csv', 'time,red\n0,1\n1,2'))).rejects.toThrow(/green/);
   const inMs = memorySource('a.csv', 'time,r,g,b\n0,1,1,1\n33,2,2,2');
-  await expect(readTrace(inMs)).rejects.toThrow(/Time \(ms\)/);
+  await expect(readTrace(inMs)).rejects.toThrow(/have no unit/);
 });

@@ -1,7 +1,9 @@
 import { UserError } from '@/core/errors';
 import { greyOf } from '@/core/images/pixels';
 import { meanRate } from '@/core/signal/resample';
+import { TIME_UNIT } from '@/core/tables/clocks';
 import type { TableSource } from '@/core/tables/lines';
+import { ask, type Answers } from '@/core/tables/questions';
 import { readSeries, statesTimeUnit, valueColumns } from '@/core/tables/series';
 import { findColumn, listColumns, numberField, openTable } from '@/core/tables/table';
 import type { Trace } from './wave';
@@ -9,8 +11,8 @@ import type { Trace } from './wave';
 const CHANNELS = ['red', 'green', 'blue'];
 
 /** A table of time and each frame's mean red, green and blue, by name or else in that order. */
-export async function readTrace(source: TableSource): Promise<Trace> {
-  const table = await openTable(source);
+export async function readTrace(source: TableSource, answers?: Answers): Promise<Trace> {
+  const table = await openTable(source, { answers });
   const named = CHANNELS.flatMap(
     (name) =>
       findColumn(table, new RegExp(`(^|[^a-z])(${name}|${name.charAt(0)})($|[^a-z])`, 'i')) ?? [],
@@ -33,8 +35,6 @@ export async function readTrace(source: TableSource): Promise<Trace> {
     },
   );
   if (meanRate(trace.times) <= 1 && !statesTimeUnit(table))
-    throw new UserError(
-      'These times are too far apart to be in seconds. Head their column with its unit, such as "Time (ms)".',
-    );
+    ask(table, TIME_UNIT, 'These times have no unit, and are too far apart to be in seconds.');
   return trace;
 }

@@ -50,6 +50,8 @@ export interface Circumstances {
   mount?: Levelled | null;
   /** The sensor's range in g, where it is known. */
   range?: number | null;
+  /** False for an imported file that reads 0 at rest. */
+  hasGravity?: boolean;
 }
 
 /** Reads a recording once, in flat memory. */
@@ -59,6 +61,7 @@ export class Analyser {
   private readonly impact = new ThresholdDetector(IMPACT, this.found);
   private readonly vehicle: VehicleAnalyser | undefined;
   private readonly range: number | null;
+  private readonly lightest: number;
   private first = NaN;
   private last = NaN;
   private step = Infinity;
@@ -70,18 +73,19 @@ export class Analyser {
   private peakG = 0;
   private largestAxis = 0;
 
-  constructor({ mount, range }: Circumstances = {}) {
+  constructor({ mount, range, hasGravity = true }: Circumstances = {}) {
     const road = roadAxesOf(mount);
     if (mount) this.vehicle = road ? driveAnalyser(road, this.found) : flightAnalyser(mount.up);
     this.range = range ?? null;
+    this.lightest = hasGravity ? -FALL.enter : 0;
   }
 
   /** Rows of seconds, x, y and z in g. NaN values mark a gap. */
   add(rows: ArrayLike<number>): void {
     this.vehicle?.add(rows);
     // Phones have no JIT, so an ordinary sample costs one call and touches few fields.
-    const { fall, impact } = this;
-    const [lightest, heaviest] = [-FALL.enter, LANDING.enter];
+    const { fall, impact, lightest } = this;
+    const heaviest = LANDING.enter;
     let { last, step, inGap, samples, steps, coveredS, squares, peakG, largestAxis } = this;
     for (let at = 0, end = rows.length; at < end; at += 4) {
       const t = rows[at] as number;

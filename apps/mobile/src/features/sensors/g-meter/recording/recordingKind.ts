@@ -8,19 +8,21 @@ import { roadAxesOf } from '../mount/mount';
 
 type Notes = Recording['notes'];
 
-export function notesOf({ mount, range }: Circumstances): Notes {
+export function notesOf({ mount, range, hasGravity = true }: Circumstances): Notes {
   const listed = ({ x, y, z }: Vector): number[] => [x, y, z];
   return {
     ...(range ? { range } : null),
+    ...(!hasGravity && { gravity: 'removed' }),
     ...(mount && { up: listed(mount.up) }),
     ...(mount?.forward && { forward: listed(mount.forward) }),
   };
 }
 
-export function circumstancesOf({ range, up, forward }: Notes): Circumstances {
+export function circumstancesOf({ range, up, forward, gravity }: Notes): Circumstances {
   const vector = ([x = 0, y = 0, z = 0]: number[]): Vector => ({ x, y, z });
   return {
     range: typeof range === 'number' ? range : null,
+    ...(gravity === 'removed' && { hasGravity: false }),
     mount: Array.isArray(up)
       ? { up: vector(up), ...(Array.isArray(forward) && { forward: vector(forward) }) }
       : null,
@@ -61,7 +63,10 @@ export const gRecordings: RecordingKind<Analysis> = {
   channels: ['x', 'y', 'z'].map((axis) => ({ name: `Acceleration ${axis}`, unit: 'g' })),
   holds: false,
   traces: tracesOf(),
-  importer: readAcceleration,
+  async importer(table, sink) {
+    const facts = await readAcceleration(table, sink);
+    return { ...facts, notes: notesOf(facts) };
+  },
   zipped: ACCELERATION_IN_ZIP,
   analyser: ({ notes }) => new Analyser(circumstancesOf(notes)),
   resultSchema: AnalysisSchema,

@@ -1,4 +1,4 @@
-import { UserError } from '@/core/errors';
+import { ask, columnChoice, type Question } from '@/core/tables/questions';
 import { valueColumns } from '@/core/tables/series';
 import { listColumns, type Column, type Table } from '@/core/tables/table';
 import { acceleration } from '@/core/units';
@@ -6,20 +6,47 @@ import { acceleration } from '@/core/units';
 export const GRAVITY_REMOVED =
   'Gravity has been removed from this file. Export "Acceleration with g" from phyphox, or "Total Acceleration" or "Accelerometer Uncalibrated" from Sensor Logger.';
 
+export const GRAVITY: Question = {
+  key: 'gravity',
+  title: 'Import it without gravity?',
+  choices: [
+    {
+      value: 'removed',
+      label: 'Import it as it is',
+      detail: 'It reads 0 at rest, so free falls and a vehicle’s loads cannot be found',
+    },
+  ],
+};
+
 const perSecondSquared = (length: string): RegExp =>
   new RegExp(`^${length}[/p.·*]?s(ec)?(\\^|\\*\\*)?([-⁻]?[2²]|[/p]?s(ec)?)$`);
 
 /** Each unit's size in g, and how a heading spells it once spaces and brackets are gone. */
 export const USUAL_UNITS = [
-  { size: 1, spelling: /^(g|gs|gn|g-?force)$/ },
-  { size: acceleration.ms2.toBase(1), spelling: perSecondSquared('m') },
-  { size: acceleration.fts2.toBase(1), spelling: perSecondSquared('ft?') },
+  { value: 'g', label: 'g', size: 1, spelling: /^(g|gs|gn|g-?force)$/ },
+  {
+    value: 'm/s2',
+    label: 'm/s²',
+    size: acceleration.ms2.toBase(1),
+    spelling: perSecondSquared('m'),
+  },
+  {
+    value: 'ft/s2',
+    label: 'ft/s²',
+    size: acceleration.fts2.toBase(1),
+    spelling: perSecondSquared('ft?'),
+  },
 ] as const;
 /** Gravity's size cannot tell the last two apart, or either from 1024 counts. */
-const FILE_UNITS = [
+export const FILE_UNITS = [
   ...USUAL_UNITS,
-  { size: 0.001, spelling: /^(mg|milli-?g)$/ },
-  { size: acceleration.ms2.toBase(0.01), spelling: perSecondSquared('cm') },
+  { value: 'mg', label: 'Thousandths of a g', size: 0.001, spelling: /^(mg|milli-?g)$/ },
+  {
+    value: 'cm/s2',
+    label: 'cm/s²',
+    size: acceleration.ms2.toBase(0.01),
+    spelling: perSecondSquared('cm'),
+  },
 ];
 
 const OTHER_SENSOR = /gyr|mag|rot|orient|angul|quat|\bpos|vel|bias|drift|^grav(ity)?$|^[wbm]$/;
@@ -27,7 +54,11 @@ const OTHER_UNIT = /rad|deg|°|dps|[µμu]t|gauss|^m\/s$|^m$/;
 const WITHOUT_GRAVITY = /\blin|user|without|no ?grav|\bohne\b/;
 const WITH_GRAVITY = /total|inclu|with g|uncalibrated|\braw\b/;
 const ACCELEROMETER = /acc|acel|beschl|force|^a$|^g ?f?$/;
-const AXES = ['x', 'y', 'z'] as const;
+/** How a name may hold each axis, as in "acc x", "accx" and "xacc". */
+const AXIS_MARKS = ['x', 'y', 'z'].map((axis) =>
+  [`\\b${axis}\\b`, `${axis}\\b`, `^${axis}`].map((pattern) => new RegExp(pattern)),
+);
+const MOST_OFFERED = 20;
 
 type Triple = [Column, Column, Column];
 
@@ -42,24 +73,43 @@ export function statedSize({ unit, name }: Column): number | undefined {
   return unitSize(unit) ?? unitSize(afterAxis);
 }
 
-/** What is left of a name without its axis, as in "acc x", "accx" and "xacc". */
-function stemOf({ name }: Column, axis: string): string | undefined {
-  const mark = [`\\b${axis}\\b`, `${axis}\\b`, `^${axis}`]
-    .map((pattern) => new RegExp(pattern))
-    .find((pattern) => pattern.test(name));
-  return mark && name.replace(mark, '').replace(/\s+/g, ' ').trim();
-}
-
+/** Columns whose names differ only in their axis, with what is left of the name. */
 function namedTriples(columns: Column[]): { stem: string; triple: Triple }[] {
-  return columns.flatMap((first) => {
-    const stem = stemOf(first, 'x');
-    const [x, y, z] = AXES.map((axis) => columns.find((each) => stemOf(each, axis) === stem));
-    return stem !== undefined && x && y && z ? { stem, triple: [x, y, z] as Triple } : [];
+  const [xs = [], ys, zs] = AXIS_MARKS.map((marks) => {
+    const byStem = new Map<string, Column>();
+    for (const column of columns) {
+      const mark = marks.find((pattern) => pattern.test(column.name));
+      const stem = mark && column.name.replace(mark, '').replace(/\s+/g, ' ').trim();
+      if (stem !== undefined && !byStem.has(stem)) byStem.set(stem, column);
+    }
+    return byStem;
+  });
+  return [...xs].flatMap(([stem, x]) => {
+    const [y, z] = [ys?.get(stem), zs?.get(stem)];
+    return y && z ? { stem, triple: [x, y, z] as Triple } : [];
   });
 }
 
-/** The x, y and z of the accelerometer, also where other sensors share the table. */
-export function axisColumns(table: Table, needsGravity: boolean): Triple {
+/** Offers each three neighbours, then each column alone. */
+function askForAxes(table: Table, columns: Column[]): Column[] {
+  const offered = columns.filter(({ unit }) => !OTHER_UNIT.test(unit)).slice(0, MOST_OFFERED);
+  const choices = [
+    ...offered.slice(2).map((_, first) => offered.slice(first, first + 3)),
+    ...offered.map((column) => [column]),
+  ].map((axes) => ({
+    ...columnChoice(axes),
+    detail: axes.length > 1 ? 'As x, y and z' : 'As the only axis',
+    axes,
+  }));
+  return ask(
+    table,
+    { key: 'column', title: 'Which columns are the acceleration?', choices },
+    `No x, y and z of acceleration were found. ${listColumns(table)}`,
+  ).axes;
+}
+
+/** The accelerometer's x, y and z, or the one axis that the user chose, among any other sensors. */
+export function axisColumns(table: Table): { axes: Column[]; namedLinear: boolean } {
   const columns = valueColumns(table);
   const named = namedTriples(table.columns);
   const usable = named.filter(
@@ -70,14 +120,11 @@ export function axisColumns(table: Table, needsGravity: boolean): Triple {
     withGravity.find(({ stem }) => WITH_GRAVITY.test(stem)) ??
     withGravity.find(({ stem }) => ACCELEROMETER.test(stem)) ??
     withGravity[0] ??
-    (needsGravity ? undefined : usable[0]);
-  if (best) return best.triple;
-  if (usable.length > 0) throw new UserError(GRAVITY_REMOVED);
+    usable[0];
+  if (best) return { axes: best.triple, namedLinear: withGravity.length === 0 };
 
-  const [x, y, z, extra] = columns;
-  const unmistakable = named.length === 0 && (!table.hasHeader || !extra);
-  if (x && y && z && unmistakable && !OTHER_UNIT.test(x.unit)) return [x, y, z];
-  throw new UserError(
-    `No x, y and z of acceleration were found: three columns of numbers must be headed "x", "y" and "z". ${listColumns(table)}`,
-  );
+  const axes = table.hasHeader ? columns : columns.slice(0, 3);
+  const isClear =
+    named.length === 0 && axes.length === 3 && !axes.some(({ unit }) => OTHER_UNIT.test(unit));
+  return { axes: isClear ? axes : askForAxes(table, columns), namedLinear: false };
 }

@@ -168,7 +168,7 @@ export class GravityEvidence {
     return isBetween(peak.size * size, IMPACT_G) && (this.opensAtRestIn(size) || isThrown);
   }
 
-  private get meanSize(): number {
+  get meanSize(): number {
     return magnitude(this.whole) / this.blocks;
   }
 

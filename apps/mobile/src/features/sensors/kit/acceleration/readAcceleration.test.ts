@@ -6,7 +6,10 @@ import { ACCELERATION_IN_ZIP, readAcceleration } from './readAcceleration';
 const G = 9.80665;
 
 async function read(content, options?) {
-  const opened = await openTable(memorySource('log.csv', content), ACCELERATION_IN_ZIP);
+  const opened = await openTable(memorySource('log.csv', content), {
+    zipped: ACCELERATION_IN_ZIP,
+    answers: options?.answers,
+  });
   const rows = [];
   const facts = await readAcceleration(
     opened,
@@ -163,7 +166,9 @@ const shaken = (t) => [t, 9 * Math.sin(t * 12.6), 0.1, 0].join();
 test('a tool that needs no gravity takes a file without it, if its unit is stated', async () => {
   const linear = table('t,Linear x (m/s^2),Linear y (m/s^2),Linear z (m/s^2)', shaken);
   expect((await read(linear, { needsGravity: false })).samples).toBe(101);
-  await expect(read(table('t,x,y,z', shaken), { needsGravity: false })).rejects.toThrow(/Gravity/);
+  await expect(read(table('t,x,y,z', shaken), { needsGravity: false })).rejects.toThrow(
+    /^The headings give no unit[^.]*\.$/,
+  );
 });
 
 test.each([

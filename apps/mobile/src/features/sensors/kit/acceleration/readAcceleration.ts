@@ -1,8 +1,17 @@
 import { UserError } from '@/core/errors';
-import { bareTimes } from '@/core/tables/clocks';
+import { formatSignificant } from '@/core/numbers/format';
+import { bareTimes, TIME_UNIT } from '@/core/tables/clocks';
+import { StopReading } from '@/core/tables/lines';
+import { answerTo, ask, type Choice, type Question } from '@/core/tables/questions';
 import { readSeries, type SeriesFacts } from '@/core/tables/series';
-import { numberField, type Column, type RowSink, type Table } from '@/core/tables/table';
-import { axisColumns, GRAVITY_REMOVED, statedSize } from './axisColumns';
+import {
+  numberField,
+  type Column,
+  type Field,
+  type RowSink,
+  type Table,
+} from '@/core/tables/table';
+import { axisColumns, FILE_UNITS, GRAVITY, GRAVITY_REMOVED, statedSize } from './axisColumns';
 import { GravityEvidence } from './gravityEvidence';
 import { RowTidier } from './rowTidier';
 
@@ -12,8 +21,9 @@ const SLOWEST_STEP = 0.9;
 const NANOSECOND_STEP = 9e5;
 /** Events cannot be timed by a clock that ticks slower than this while samples keep coming. */
 const COARSEST_TICK_S = 0.25;
-const ENOUGH_BLOCKS = 20;
+const ENOUGH_BLOCKS = 120;
 const HARDEST_SHOCK_G = 1e5;
+const NO_UNIT = 'The headings give no unit for the acceleration.';
 
 /** The accelerometer's table in a zip from Sensor Logger or phyphox, best first. */
 export const ACCELERATION_IN_ZIP = [
@@ -22,79 +32,114 @@ export const ACCELERATION_IN_ZIP = [
   /^(Accelerometer|Acceleration( with g)?|Raw Data)$/i,
 ];
 
-class Decided extends Error {}
+const UNIT: Question<Choice & { size: number }> = {
+  key: 'unit',
+  title: 'What unit is the acceleration in?',
+  choices: FILE_UNITS,
+};
 
-/** Reads only as far as it takes to be sure. */
-async function sizeFromGravity(table: Table, columns: Column[]): Promise<number> {
+export interface AccelerationFacts extends SeriesFacts {
+  hasGravity: boolean;
+}
+
+/** A single axis is read as z, with nothing on x and y. */
+function axisFields(axes: Column[], sizeOf: (column: Column) => number): Field[] {
+  const fields = axes.map((column) => numberField(column, sizeOf(column)));
+  const unused = axes.length === 1 ? [...axes, ...axes] : [];
+  return [...unused.map((column) => ({ column, read: () => 0 })), ...fields];
+}
+
+/** Reads only as far as it takes to be sure, and asks if the whole file leaves it open. */
+async function sizeFromGravity(
+  table: Table,
+  axes: Column[],
+  needsGravity: boolean,
+): Promise<number> {
   const evidence = new GravityEvidence();
-  const fields = columns.map((column) => numberField(column));
-  await readSeries(table, fields, (rows) => {
-    evidence.add(rows);
-    if (evidence.blocks >= ENOUGH_BLOCKS && evidence.unitReadingOne(0.8)) throw new Decided();
-  }).catch((error: unknown) => {
-    if (!(error instanceof Decided)) throw error;
-  });
-  evidence.endBlock();
-  const size = evidence.unitSize;
-  if (size) return size;
-  const advice = 'add it to the headings, as in "x (g)" or "x (m/s^2)".';
-  throw new UserError(
-    evidence.seemsToLackGravity
-      ? `${GRAVITY_REMOVED} If it does hold gravity, its unit cannot be told: ${advice}`
-      : `The unit cannot be told from the size of gravity in this file: ${advice}`,
+  await readSeries(
+    table,
+    axisFields(axes, () => 1),
+    (rows) => {
+      evidence.add(rows);
+      if (evidence.blocks >= ENOUGH_BLOCKS && evidence.unitReadingOne(0.8)) throw new StopReading();
+    },
   );
+  evidence.endBlock();
+  const { unitSize, meanSize, seemsToLackGravity } = evidence;
+  if (unitSize) return unitSize;
+  if (seemsToLackGravity) {
+    return ask(table, UNIT, needsGravity ? `${GRAVITY_REMOVED} ${NO_UNIT}` : NO_UNIT).size;
+  }
+  const usual = formatSignificant(meanSize, 3);
+  const counts = {
+    value: 'counts',
+    label: 'Raw counts',
+    detail: `Scaled so that their mean, ${usual}, reads 1 g`,
+    size: 1 / meanSize,
+  };
+  return ask(
+    table,
+    { ...UNIT, choices: [counts, ...UNIT.choices] },
+    `The unit cannot be told: the headings give no scale, and gravity reads about ${usual}.`,
+  ).size;
 }
 
 const headerOf = ({ columns }: Table): string =>
   columns.map(({ label }) => label.toLowerCase()).join();
 
-/** Sensor Logger writes g only on an iPhone, and then with Apple's signs, the opposite of ours. */
+/** Sensor Logger and SensorLog write g only on an iPhone, with Apple's signs, the opposite of ours. */
 function signOf(table: Table, size: number): number {
-  return size === 1 && headerOf(table) === 'time,seconds_elapsed,z,y,x' ? -1 : 1;
+  const fromApple = /^time,seconds_elapsed,z,y,x$|accelerometeraccelerationx\(g\)/;
+  return size === 1 && fromApple.test(headerOf(table)) ? -1 : 1;
 }
 
 /** It holds gravity whatever it reads, so even a recording of nothing but a fall comes back. */
 const isOwnExport = (table: Table): boolean =>
   /acceleration z \(g\),(date,)?mark$/.test(headerOf(table));
 
-function checkLoads(
-  { largest, misreadRest, hasGravity }: GravityEvidence,
-  needsGravity: boolean,
-): void {
+function checkLoads(table: Table, { largest, misreadRest }: GravityEvidence): void {
   if (largest > HARDEST_SHOCK_G) {
     throw new UserError('A row reads over 100,000 g, which no sensor does. Mend or remove it.');
   }
-  if (misreadRest) {
-    throw new UserError(
-      `The unit in the headings cannot be right: a phone at rest would read ${misreadRest.toPrecision(2)} g. Head the columns "x (${misreadRest > 1 ? 'm/s^2' : 'g'})" and so on.`,
-    );
-  }
-  if (needsGravity && !hasGravity) throw new UserError(GRAVITY_REMOVED);
+  if (!misreadRest) return;
+  ask(
+    table,
+    UNIT,
+    `The unit in the headings cannot be right: a phone at rest would read ${misreadRest.toPrecision(2)} g. It looks like ${misreadRest > 1 ? 'm/s^2' : 'g'}.`,
+  );
 }
 
 function checkTimeUnit(table: Table): void {
   const { step = 0, epochUnitS } = bareTimes(table) ?? {};
   if (epochUnitS === 1e-9 || !(step > (epochUnitS ? NANOSECOND_STEP : SLOWEST_STEP))) return;
-  throw new UserError(
-    `The times have no unit and are about ${Number(step.toPrecision(2))} apart, which is too far for seconds. Head their column "Time (ms)", "Time (us)", "Time (ns)" or "Time (s)".`,
+  ask(
+    table,
+    TIME_UNIT,
+    `The times have no unit and are about ${Number(step.toPrecision(2))} apart, which is too far for seconds.`,
   );
 }
 
 /**
- * Streams an accelerometer's table as rows of seconds, x, y and z in g, with gravity. NaN values
- * mark a gap. A refusal can come after the last row, so keep nothing until this resolves.
+ * Streams an accelerometer's table as rows of seconds, x, y and z in g. NaN values mark a gap.
+ * A refusal or a question can come after the last row, so keep nothing until this resolves.
  */
 export async function readAcceleration(
   table: Table,
   sink: RowSink,
   { needsGravity = true } = {},
-): Promise<SeriesFacts> {
-  const columns = axisColumns(table, needsGravity);
+): Promise<AccelerationFacts> {
+  const { axes, namedLinear } = axisColumns(table);
+  if (namedLinear && needsGravity) ask(table, GRAVITY, GRAVITY_REMOVED);
   checkTimeUnit(table);
-  const stated = columns.map(statedSize);
-  const usual = stated.find(Boolean) ?? (await sizeFromGravity(table, columns));
-  const signed = usual * signOf(table, usual);
-  const fields = columns.map((column, axis) => numberField(column, stated[axis] ?? signed));
+  const answered = answerTo(table, UNIT)?.size;
+  const usual =
+    answered ??
+    axes.map(statedSize).find(Boolean) ??
+    (namedLinear
+      ? ask(table, UNIT, NO_UNIT).size
+      : await sizeFromGravity(table, axes, needsGravity));
+  const sign = signOf(table, usual);
+  const fields = axisFields(axes, (column) => sign * (answered ?? statedSize(column) ?? usual));
 
   const evidence = new GravityEvidence();
   const tidier = new RowTidier();
@@ -111,6 +156,8 @@ export async function readAcceleration(
       `The times are too coarse: about ${Math.round(facts.samples / ticks)} rows share each one. A spreadsheet may have rounded them, so import the file as it was first saved.`,
     );
   }
-  if (!isOwnExport(table)) checkLoads(evidence, needsGravity || !stated.some(Boolean));
-  return { ...facts, durationS: lastS };
+  if (!isOwnExport(table)) checkLoads(table, evidence);
+  const hasGravity = !namedLinear && (isOwnExport(table) || evidence.hasGravity);
+  if (needsGravity && !hasGravity) ask(table, GRAVITY, GRAVITY_REMOVED);
+  return { ...facts, durationS: lastS, hasGravity };
 }

@@ -1,7 +1,9 @@
 import { UserError } from '@/core/errors';
+import { TIME_UNIT } from '@/core/tables/clocks';
 import { DAY_S } from '@/core/tables/dateCells';
 import { CellError } from '@/core/tables/numberCells';
-import { readSeries, valueColumns } from '@/core/tables/series';
+import { ask, columnQuestion } from '@/core/tables/questions';
+import { readSeries, statesTimeUnit, valueColumns } from '@/core/tables/series';
 import { listColumns, numberField, type Column, type Field, type Table } from '@/core/tables/table';
 import { illuminance } from '@/core/units';
 import type { TableImporter } from '../../kit/recordings/store/library';
@@ -86,16 +88,20 @@ function lightColumn(table: Table): Column {
     [...named(stated), stated, ...named(possible), plain].find(({ length }) => length) ?? [];
   const means = best.filter((column) => !BESIDE_MEAN.test(heading(column)));
   const [found, ...others] = means.length > 0 ? means : best;
+  const choose = (among: Column[], cause: string): Column =>
+    ask(table, columnQuestion('Which column is the light?', among), cause).column;
   if (!found) {
-    throw new UserError(
-      `No column of light was found: head one "Illuminance (lx)" or "Illuminance (fc)", above its numbers. ${listColumns(table)}`,
+    return choose(
+      possible,
+      `No column of light was found, such as one headed "Illuminance (lx)" or "Illuminance (fc)". ${listColumns(table)}`,
     );
   }
   // The same light in a second unit is no rival.
   const rival = others.find((column) => scaleOf(column) === scaleOf(found));
   if (!rival) return found;
-  throw new UserError(
-    `Both "${found.label}" and "${rival.label}" could be the light. Keep only one of these columns.`,
+  return choose(
+    [found, ...others],
+    `Both "${found.label}" and "${rival.label}" could be the light.`,
   );
 }
 
@@ -121,9 +127,9 @@ function lightField(table: Table): Field {
 export const importLux: TableImporter = (table, sink) =>
   readSeries(table, [lightField(table)], (rows, fraction) => {
     if ((rows[rows.length - 2] ?? 0) > LONGEST_YEARS * 366 * DAY_S) {
-      throw new UserError(
-        `Its times span over ${LONGEST_YEARS} years. If they are not seconds, put the unit in the header, as in "Time (ms)".`,
-      );
+      const cause = `Its times span over ${LONGEST_YEARS} years.`;
+      if (!statesTimeUnit(table)) ask(table, TIME_UNIT, `${cause} They may not be seconds.`);
+      throw new UserError(cause);
     }
     return sink(rows, fraction);
   });

@@ -1,4 +1,6 @@
-import { checkpoint, type Job } from '@/core/async';
+import { concatBytes } from '@noble/hashes/utils.js';
+import type { Job } from '@/core/async';
+import type { Answers } from '@/core/tables/questions';
 import type { SeriesFacts } from '@/core/tables/series';
 import { openTable, type RowSink, type Table } from '@/core/tables/table';
 import { files } from '@/device/files';
@@ -13,24 +15,37 @@ export type TableImporter = (
   sink: RowSink,
 ) => Promise<SeriesFacts & { notes?: Recording['notes'] }>;
 
+const WRITE_BYTES = 2 ** 18;
+
 /** Nothing is kept unless the whole file is read. */
 export async function importRecording(
   { tool, channels, holds, zipped }: RecordingFormat & { zipped?: readonly RegExp[] },
   importer: TableImporter,
   source: LocalFile,
   job?: Job,
+  answers?: Answers,
 ): Promise<Recording> {
   const id = newId();
   const draft = `tmp/${id}`;
   let writing = Promise.resolve();
+  let unwritten: Uint8Array[] = [];
+  let unwrittenBytes = 0;
+
+  async function write(): Promise<void> {
+    await writing;
+    // These rows are written while the next are read. A failure shows when it is next awaited.
+    writing = files.append(draft, concatBytes(...unwritten));
+    writing.catch(() => undefined);
+    [unwritten, unwrittenBytes] = [[], 0];
+  }
+
   try {
-    const facts = await importer(await openTable(source, zipped), async (rows, fraction) => {
-      await writing;
-      // These rows are written while the next are read. A failure shows when it is next awaited.
-      writing = files.append(draft, bytesOf(rows));
-      writing.catch(() => undefined);
-      await checkpoint(job, fraction);
+    const facts = await importer(await openTable(source, { zipped, answers, job }), (rows) => {
+      unwritten.push(bytesOf(rows));
+      unwrittenBytes += rows.byteLength;
+      return unwrittenBytes < WRITE_BYTES ? undefined : write();
     });
+    await write();
     await writing;
     const recording: Recording = {
       id,

@@ -2,6 +2,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { formatMoment } from '@/core/dates';
 import { messageOf } from '@/core/errors';
 import { formatSpan } from '@/core/numbers/format';
+import { UnansweredQuestion, type Answers } from '@/core/tables/questions';
+import type { LocalFile } from '@/device/files/types';
 import { pick } from '@/device/pickers';
 import { report } from '@/device/report';
 import { useRecords } from '@/records/useRecords';
@@ -16,6 +18,7 @@ import { attempt } from '@/ui/notices';
 import { Row } from '@/ui/layout/Row';
 import { EmptyState, Hint } from '@/ui/display/states';
 import type { RecordingKind } from '../kind';
+import { ImportQuestion, type AskedImport } from './ImportQuestion';
 import { useLongWork } from './useLongWork';
 
 function describeRecording({ state, name, durationS, createdAt }: Recording): string {
@@ -34,16 +37,24 @@ export function RecordingList<Result>({ kind }: { kind: RecordingKind<Result> })
   const { records, ...status } = useRecords(recordings);
   const work = useLongWork();
   const [refusal, setRefusal] = useState<string>();
+  const [asked, setAsked] = useState<AskedImport>();
   const open = ({ id }: Recording): void => openTool(kind.tool, { view: 'recording', item: id });
   useEffect(() => attempt(recoverAbandoned), []);
 
-  async function importFile(): Promise<void> {
-    const [file] = await pick.files();
+  async function importFile(file: LocalFile | undefined, answers: Answers = {}): Promise<void> {
     if (!file) return;
     setRefusal(undefined);
+    setAsked(undefined);
     const imported = await work
-      .run(`Importing ${file.name}`, (job) => importRecording(kind, kind.importer, file, job))
+      .run(`Importing ${file.name}`, (job) =>
+        importRecording(kind, kind.importer, file, job, answers),
+      )
       .catch((error: unknown) => {
+        if (error instanceof UnansweredQuestion) {
+          const answer = (value: string): Promise<void> =>
+            importFile(file, { ...answers, [error.question.key]: value });
+          return setAsked({ unanswered: error, answer });
+        }
         report(error);
         // It stays on screen, since it names a line to go and mend.
         setRefusal(`${file.name} was not imported. ${messageOf(error)}`);
@@ -59,7 +70,11 @@ export function RecordingList<Result>({ kind }: { kind: RecordingKind<Result> })
         work.card ?? (
           <>
             {refusal ? <Hint tone="danger">{refusal}</Hint> : null}
-            <Button icon="download-outline" label="Import CSV" onPress={importFile} />
+            <Button
+              icon="download-outline"
+              label="Import CSV"
+              onPress={async () => importFile((await pick.files())[0])}
+            />
           </>
         )
       }
@@ -91,6 +106,13 @@ export function RecordingList<Result>({ kind }: { kind: RecordingKind<Result> })
           />
         )}
       />
+      {asked && (
+        <ImportQuestion
+          key={asked.unanswered.question.key}
+          {...asked}
+          onClose={() => setAsked(undefined)}
+        />
+      )}
     </ToolScreen>
   );
 }
