@@ -192,7 +192,6 @@ test('pages are captured, imported, arranged, kept and exported', async ({ newDe
   await shoot(page, 'scan');
   await button(page, /^Page 3/).click();
   await button(page, 'Delete page').click();
-  await button(page, 'Delete').click();
   await expect(button(page, /^Page 3/)).toBeHidden();
 
   await page.goto('/tool/document-scanner');

@@ -3,9 +3,12 @@ export class UserError extends Error {
   override name = 'UserError';
 }
 
+export class StorageFull extends UserError {}
+
 const DISK_FULL = /ENOSPC|No space left|QuotaExceeded|enough space|out of space/i;
 
 export function isDiskFull(error: unknown): boolean {
+  if (error instanceof StorageFull) return true;
   return error instanceof Error && DISK_FULL.test(`${error.name} ${error.message}`);
 }
 

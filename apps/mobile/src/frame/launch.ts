@@ -7,6 +7,7 @@ import { storedPreferences } from '@/records/preferences';
 import { probeCapabilities } from '@/runtime/capabilities';
 import { toolsAtom } from '@/runtime/tools';
 import { tools } from './catalogue';
+import { deleteExpired } from './settings/deleted';
 
 /** What the first screen waits for. It never rejects: the app opens on its defaults instead. */
 export async function prepareLaunch(onOpenElsewhere: () => void): Promise<void> {
@@ -21,4 +22,5 @@ export async function prepareLaunch(onOpenElsewhere: () => void): Promise<void> 
 
 export function finishLaunch(): void {
   for (const tool of tools) tool.atLaunch?.().catch(report);
+  deleteExpired().catch(report);
 }

@@ -18,3 +18,4 @@ export const JoinRoute = lazyRoute('Join', () => import('@/features/connect/kit/
 export const SettingsRoute = lazyRoute('Settings', () => import('./settings/SettingsScreen'));
 export const PrivacyRoute = lazyRoute('Privacy', () => import('./settings/PrivacyScreen'));
 export const LicencesRoute = lazyRoute('Licences', () => import('./settings/LicencesScreen'));
+export const DeletedRoute = lazyRoute('Recently deleted', () => import('./settings/DeletedScreen'));

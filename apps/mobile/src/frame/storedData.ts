@@ -1,9 +1,15 @@
-import type { StoredData } from '@/records/storedData';
+import type { AnyRecordSet } from '@/records/recordSet';
+import { recordSetsOf, type StoredData } from '@/records/storedData';
 import { tools } from './catalogue';
 
 /** What the app keeps outside any tool. */
 const appData: StoredData[] = [
   { title: 'Settings', owner: 'user', records: () => import('@/records/preferences') },
+  {
+    title: 'Recently deleted',
+    owner: 'device',
+    records: () => import('@/records/deleted/deleted.records'),
+  },
   {
     title: 'This device',
     owner: 'device',
@@ -16,3 +22,7 @@ const appData: StoredData[] = [
 export const storedData: StoredData[] = [
   ...new Set([...tools.flatMap(({ stores = [] }) => stores), ...appData]),
 ];
+
+export async function declaredRecordSets(): Promise<AnyRecordSet[]> {
+  return (await Promise.all(storedData.map(recordSetsOf))).flat();
+}

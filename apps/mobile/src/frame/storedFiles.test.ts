@@ -16,6 +16,7 @@ import { trackFile } from '@/runtime/music/library';
 import { readMp3 } from '@/runtime/music/mp3';
 import { restoreFile, restoreRecords, samplePath } from '@/testing/storedSamples';
 
+jest.mock('@/ui/notices', () => require('@/testing/memory/notices'));
 jest.mock('@/device/raster', () => ({}));
 
 test('a drawing of format 1 opens with its marks and its photo', async () => {

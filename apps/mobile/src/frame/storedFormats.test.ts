@@ -2,12 +2,10 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { keyValue } from '@/device/keyValue';
 import { RecordSet } from '@/records/recordSet';
-import { recordSetsOf } from '@/records/storedData';
 import { sourceFiles } from '@/testing/sourceFiles';
 import { restoreRecords, SAMPLE_FORMATS, samplePath } from '@/testing/storedSamples';
-import { storedData } from './storedData';
+import { declaredRecordSets as declaredSets } from './storedData';
 
-const declaredSets = async () => (await Promise.all(storedData.map(recordSetsOf))).flat();
 const kindsOf = (sets) => sets.map((set) => set.format.kind).sort();
 
 const samples = SAMPLE_FORMATS.filter((format) =>

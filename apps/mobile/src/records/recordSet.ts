@@ -1,4 +1,5 @@
 import { Signal } from '@toolkit/link/observable';
+import { isDiskFull } from '@/core/errors';
 import { keyValue } from '@/device/keyValue';
 import { report } from '@/device/report';
 import { encodeRecord, decodeRecord, type Format } from './versionedRecord';
@@ -14,6 +15,8 @@ export interface RecordKind<T> extends Format<T> {
   kind: string;
   /** The order of `records`. */
   order?: (a: T, b: T) => number;
+  /** The files and folders that are deleted, backed up and restored with a record. */
+  files?: (record: T) => string[];
 }
 
 /** All records of one kind: one key each on disk, and one copy in memory once loaded. */
@@ -74,7 +77,12 @@ export class RecordSet<T extends { id: string }> {
   }
 
   /** Resolves once stored. If it rejects, nothing has changed. */
-  async put(...records: T[]): Promise<void> {
+  put(...records: T[]): Promise<void> {
+    return this.putAll(records);
+  }
+
+  /** For more records than a call can take arguments. */
+  async putAll(records: readonly T[]): Promise<void> {
     const { kind } = this.format;
     const entries = records.map((record): [string, string] => [
       record.id,
@@ -94,7 +102,20 @@ export class RecordSet<T extends { id: string }> {
     this.changed('ready');
   }
 
-  async remove(...ids: string[]): Promise<void> {
+  /** For a change that can be worked out again: with storage full, it holds until the app closes. */
+  async putEvenIfFull(record: T): Promise<void> {
+    await this.put(record).catch((error: unknown) => {
+      if (!isDiskFull(error)) throw error;
+      this.byId.set(record.id, record);
+      this.changed('ready');
+    });
+  }
+
+  remove(...ids: string[]): Promise<void> {
+    return this.removeAll(ids);
+  }
+
+  async removeAll(ids: string[]): Promise<void> {
     await this.load();
     await keyValue.remove(this.format.kind, ids);
     for (const id of ids) this.byId.delete(id);
@@ -116,6 +137,8 @@ export class RecordSet<T extends { id: string }> {
     this.changes.emit();
   }
 }
+
+export type AnyRecordSet = RecordSet<{ id: string }>;
 
 export function defineRecords<T extends { id: string }>(format: RecordKind<T>): RecordSet<T> {
   return new RecordSet(format);

@@ -26,7 +26,9 @@ export function openJoin({ thenBack = false } = {}): void {
   router.push(thenBack ? '/join?then=back' : '/join');
 }
 
-export function openSettings(page?: 'privacy' | 'licences'): void {
+export function openSettings(
+  page?: 'privacy' | 'licences' | 'deleted' | 'backup' | 'restore' | 'move',
+): void {
   router.push(page ? `/settings/${page}` : '/settings');
 }
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { formatBytes, formatClock } from '@/core/numbers/format';
-import { files } from '@/device/files';
 import type { RecordSet } from '@/records/recordSet';
-import { askForText, askToConfirm, showMenu } from '@/ui/dialogs';
+import { askForText, showMenu } from '@/ui/dialogs';
 import type { IconName } from '@/ui/display/Icon';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Row } from '@/ui/layout/Row';
+import { deleteWithUndo } from '@/runtime/deleteWithUndo';
 import { mediaFile, type KeptMedia } from '@/runtime/mediaFile';
 import { shareFile } from '@/runtime/share';
 
@@ -28,11 +28,8 @@ export function KeptMediaRow<T extends KeptMedia>(props: Props<T>): ReactElement
     if (name) await set.put({ ...media, name });
   }
   async function remove(): Promise<void> {
-    const question = { title: `Delete “${media.name}”?`, message: 'This cannot be undone.' };
-    if (!(await askToConfirm({ ...question, confirm: 'Delete', danger: true }))) return;
     onDeleting?.();
-    await set.remove(media.id);
-    await files.remove(media.uri);
+    await deleteWithUndo(set, media, 'Recording');
   }
   const showActions = (): Promise<void> =>
     showMenu(media.name, [

@@ -1,5 +1,5 @@
 import { MMKVLoader, type MMKVInstance } from 'react-native-mmkv-storage';
-import { UserError } from '@/core/errors';
+import { StorageFull } from '@/core/errors';
 import type { KeyValueStore } from './types';
 
 // The library keeps a marker of its own among an instance's keys.
@@ -29,7 +29,7 @@ export const keyValue: KeyValueStore = {
       instance.setString(PREFIX + id, text);
       // The native side answers true even when MMKV could not grow its file.
       if (instance.getString(PREFIX + id) !== text) {
-        throw new UserError('It could not be saved. Free some storage and try again.');
+        throw new StorageFull('It could not be saved. Free some storage and try again.');
       }
     }
   },

@@ -1,9 +1,7 @@
 import Constants from 'expo-constants';
-import { useEffect, useState, type ReactElement } from 'react';
-import { formatBytes } from '@/core/numbers/format';
+import type { ReactElement } from 'react';
 import { serverInUse } from '@/core/serverAddress';
 import { systemDeviceName } from '@/device/deviceName';
-import { files } from '@/device/files';
 import { receivedFiles } from '@/device/received';
 import { usePreferenceValue } from '@/records/preferences';
 import { appearance, chosenDeviceName, speedTestServer, unitSystem } from '@/runtime/settings';
@@ -15,9 +13,9 @@ import { usePreference } from '@/runtime/usePreference';
 import { ChoiceRow } from '@/ui/layout/ChoiceRow';
 import { askForText } from '@/ui/dialogs';
 import { Section } from '@/ui/layout';
-import { attempt } from '@/ui/notices';
 import { Row } from '@/ui/layout/Row';
 import { Screen } from '@/ui/layout/Screen';
+import { YourData } from './YourData';
 
 const LONGEST_NAME = 40;
 
@@ -44,19 +42,12 @@ async function rename(initial: string): Promise<void> {
   if (name !== undefined) await chosenDeviceName.set(name);
 }
 
-function useStorageUsed(): string {
-  const [used, setUsed] = useState('…');
-  useEffect(() => attempt(async () => setUsed(formatBytes(await files.usedBytes()))), []);
-  return used;
-}
-
 export default function SettingsScreen(): ReactElement {
   const [units, setUnits] = usePreference(unitSystem);
   const [look, setLook] = usePreference(appearance);
   const name = usePreferenceValue(chosenDeviceName) || systemDeviceName();
   const folder = usePreferenceValue(receivingFolder);
   const server = serverInUse(usePreferenceValue(speedTestServer));
-  const used = useStorageUsed();
   return (
     <Screen title="Settings">
       <Section title="General">
@@ -97,8 +88,8 @@ export default function SettingsScreen(): ReactElement {
           onPress={chooseTestServer}
         />
       </Section>
+      <YourData />
       <Section title="About" note={`Toolkit ${Constants.expoConfig?.version ?? ''}`}>
-        <Row icon="server-outline" title="Storage used" value={used} />
         <Row
           icon="shield-checkmark-outline"
           title="Privacy"

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { privatePathOf } from '@/device/received/privateTarget';
 import { definePreference } from '@/records/preferences';
 import { defineRecords } from '@/records/recordSet';
 
@@ -22,6 +23,7 @@ export const transferHistory = defineRecords<PastTransfer>({
   version: 1,
   schema: PastTransferSchema,
   order: (a, b) => b.at - a.at,
+  files: ({ location }) => [privatePathOf(location ?? '') ?? []].flat(),
 });
 
 /** Android only. */

@@ -5,10 +5,13 @@ import { tracks } from './tracks.records';
 import { memorySource } from '@/testing/memory/files';
 import { silentMp3 } from '@/testing/mp3';
 import { dataPath, describeWithData } from '@/testing/sharedData';
-import { deleteTrack, importTracks } from './library';
+import { importTracks } from './library';
 
 afterEach(async () => {
-  for (const track of await tracks.all()) await deleteTrack(track);
+  for (const track of await tracks.all()) {
+    await tracks.remove(track.id);
+    await files.remove(track.uri);
+  }
   expect(await files.list('music')).toEqual([]);
 });
 

@@ -67,8 +67,3 @@ export async function importTracks(
 export function trackFile(track: Track): Promise<LocalFile> {
   return files.open(track.uri, track.fileName);
 }
-
-export async function deleteTrack(track: Track): Promise<void> {
-  await tracks.remove(track.id);
-  await files.remove(track.uri);
-}

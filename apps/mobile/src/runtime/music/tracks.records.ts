@@ -22,4 +22,5 @@ export const tracks = defineRecords<Track>({
   version: 1,
   schema: TrackSchema,
   order: (a, b) => a.addedAt - b.addedAt,
+  files: ({ uri }) => [uri],
 });

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { formatClock } from '@/core/numbers/format';
 import { tracks, type Track } from '@/runtime/music/tracks.records';
 import { useRecords } from '@/records/useRecords';
-import { deleteTrack } from '@/runtime/music/library';
+import { deleteWithUndo } from '@/runtime/deleteWithUndo';
 import { ImportProgress, pickTracks } from '@/widgets/pickTracks';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
-import { askToConfirm } from '@/ui/dialogs';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Across, Card } from '@/ui/layout';
 import { List } from '@/ui/layout/List';
@@ -20,15 +19,8 @@ import { SeekBar } from '../kit/SeekBar';
 import { music, nextTrack, previousTrack, seekMusic } from './music';
 
 async function removeTrack(track: Track): Promise<void> {
-  const agreed = await askToConfirm({
-    title: `Remove “${track.title}”?`,
-    message: 'The file that you imported it from is not touched.',
-    confirm: 'Remove',
-    danger: true,
-  });
-  if (!agreed) return;
   if (music.state.item?.id === track.id) music.stop();
-  await deleteTrack(track);
+  await deleteWithUndo(tracks, track, 'Track');
 }
 
 function NowPlaying({ track, playing }: { track: Track; playing: boolean }): ReactElement {

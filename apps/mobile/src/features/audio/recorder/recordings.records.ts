@@ -21,4 +21,5 @@ export const soundRecordings = defineRecords<Recording>({
   version: 1,
   schema: RecordingSchema,
   order: (a, b) => b.createdAt - a.createdAt,
+  files: ({ uri }) => [uri],
 });

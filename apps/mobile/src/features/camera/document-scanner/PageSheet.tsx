@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/ui/controls/Button';
-import { askToConfirm } from '@/ui/dialogs';
 import { Across } from '@/ui/layout';
 import { Sheet } from '@/ui/dialogs/Sheet';
 import { deletePage, movePage } from './editScan';
@@ -20,8 +19,7 @@ export function PageSheet({ scan, pageId, onClose }: Props): ReactElement | null
 
   async function remove(id: string): Promise<void> {
     onClose();
-    if (await askToConfirm({ title: `Delete page ${index + 1}?`, confirm: 'Delete', danger: true }))
-      await deletePage(scan.id, id);
+    await deletePage(scan, id);
   }
 
   return (

@@ -6,12 +6,13 @@ import { useRecords } from '@/records/useRecords';
 import { openTool } from '@/runtime/navigation';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
-import { askForText, askToConfirm, showMenu } from '@/ui/dialogs';
+import { deleteWithUndo } from '@/runtime/deleteWithUndo';
+import { askForText, showMenu } from '@/ui/dialogs';
 import { IconButton } from '@/ui/controls/IconButton';
 import { List } from '@/ui/layout/List';
 import { Row } from '@/ui/layout/Row';
 import { EmptyState } from '@/ui/display/states';
-import { deleteScan, renameScan } from './editScan';
+import { renameScan } from './editScan';
 import { PagePicture } from './PagePicture';
 import { scans, type Scan } from './scans.records';
 
@@ -22,16 +23,15 @@ async function rename({ id, name }: Scan): Promise<void> {
   if (chosen) await renameScan(id, chosen);
 }
 
-async function remove({ id, name, pages }: Scan): Promise<void> {
-  const message = `“${name}” and its ${counted(pages.length, 'page')} will be gone for good.`;
-  if (await askToConfirm({ title: 'Delete this scan?', message, confirm: 'Delete', danger: true }))
-    await deleteScan(id);
-}
-
 function showActions(scan: Scan): Promise<void> {
   return showMenu(scan.name, [
     { label: 'Rename', icon: 'pencil-outline', run: () => rename(scan) },
-    { label: 'Delete', icon: 'trash-outline', danger: true, run: () => remove(scan) },
+    {
+      label: 'Delete',
+      icon: 'trash-outline',
+      danger: true,
+      run: () => deleteWithUndo(scans, scan, 'Scan'),
+    },
   ]);
 }
 

@@ -4,7 +4,8 @@ import { files } from '@/device/files';
 import type { LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import { images } from '@/device/images';
-import { pagePath, scanFolder, scans, type Scan, type ScanPage } from './scans.records';
+import { deletePartWithUndo } from '@/runtime/deleteWithUndo';
+import { pagePath, scans, type Scan, type ScanPage } from './scans.records';
 
 /** About 200 dots an inch on A4. */
 const FULL = { side: 2400, quality: 0.85 };
@@ -51,17 +52,18 @@ export function movePage(scanId: string, pageId: string, by: number): Promise<vo
   });
 }
 
-export async function deletePage(scanId: string, pageId: string): Promise<void> {
-  await editPages(scanId, (pages) => pages.filter(({ id }) => id !== pageId));
-  await files.remove(pagePath(scanId, pageId));
-  await files.remove(pagePath(scanId, pageId, 'small'));
+export function deletePage({ id, name, pages }: Scan, pageId: string): Promise<void> {
+  return inTurn(() =>
+    deletePartWithUndo(scans, id, {
+      list: 'pages',
+      id: pageId,
+      noun: 'Page',
+      name: `Page ${pages.findIndex((page) => page.id === pageId) + 1} of ${name}`,
+      paths: [pagePath(id, pageId), pagePath(id, pageId, 'small')],
+    }),
+  );
 }
 
 export function renameScan(id: string, name: string): Promise<void> {
   return edit(id, () => ({ name }));
-}
-
-export async function deleteScan(id: string): Promise<void> {
-  await scans.remove(id);
-  await files.remove(scanFolder(id));
 }

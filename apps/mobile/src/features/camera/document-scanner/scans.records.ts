@@ -26,6 +26,7 @@ export const scans = defineRecords<Scan>({
   version: 1,
   schema: ScanSchema,
   order: (a, b) => b.updatedAt - a.updatedAt,
+  files: ({ id }) => [scanFolder(id)],
 });
 
 export const scanFolder = (scanId: string): string => `scans/${scanId}`;

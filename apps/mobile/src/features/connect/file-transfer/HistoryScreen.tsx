@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { formatMoment } from '@/core/dates';
 import { counted, formatBytes } from '@/core/numbers/format';
-import { files } from '@/device/files';
 import { privatePathOf } from '@/device/received/privateTarget';
 import { transferHistory, type PastTransfer } from '@/runtime/connection/transfers.records';
+import { deleteWithUndo, recordsOf } from '@/runtime/deleteWithUndo';
 import { useRecords } from '@/records/useRecords';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { goBack } from '@/ui/controls/BackButton';
@@ -16,37 +16,28 @@ import { EmptyState } from '@/ui/display/states';
 import { fileIcon } from './fileIcon';
 import { showFileMenu } from './fileMenu';
 
-async function forget(
-  title: string,
-  entries: readonly PastTransfer[],
-  staying: readonly PastTransfer[] = [],
-): Promise<void> {
-  // A file that was sent twice is stored once, and stays until its last entry goes.
-  const locations = new Set(entries.map(({ location }) => location));
-  for (const { location } of staying) locations.delete(location);
-  const onlyHere = [...locations].flatMap(
-    (location) => (location && privatePathOf(location)) ?? [],
-  );
-  const message =
-    onlyHere.length > 0
-      ? `This deletes ${counted(onlyHere.length, 'received file')} that only this app holds. Save what you want to keep first.`
-      : 'The files themselves stay where they are.';
-  if (!(await askToConfirm({ title, message, confirm: 'Remove', danger: true }))) return;
-  for (const path of onlyHere) await files.remove(path);
-  await transferHistory.remove(...entries.map(({ id }) => id));
+async function clear([first, ...rest]: readonly PastTransfer[]): Promise<void> {
+  const agreed = await askToConfirm({
+    title: 'Clear the history?',
+    message:
+      'Received files that only this app holds go to Recently deleted with it. Others stay where they are.',
+    confirm: 'Clear',
+    danger: true,
+  });
+  if (!first || !agreed) return;
+  await deleteWithUndo(transferHistory, first, 'History', {
+    name: counted(rest.length + 1, 'transfer'),
+    also: [recordsOf(transferHistory, rest)],
+  });
 }
 
-function showEntry(entry: PastTransfer, all: readonly PastTransfer[]): Promise<void> {
+function showEntry(entry: PastTransfer): Promise<void> {
+  const onlyHere = entry.location !== null && privatePathOf(entry.location) !== null;
   return showFileMenu(entry, {
-    label: 'Remove from history',
+    label: onlyHere ? 'Delete' : 'Remove from history',
     icon: 'trash-outline',
     danger: true,
-    run: () =>
-      forget(
-        'Remove from history?',
-        [entry],
-        all.filter(({ id }) => id !== entry.id),
-      ),
+    run: () => deleteWithUndo(transferHistory, entry, onlyHere ? 'File' : 'Entry'),
   });
 }
 
@@ -61,7 +52,7 @@ export default function HistoryScreen(): ReactElement {
           <IconButton
             icon="trash-outline"
             label="Clear history"
-            onPress={() => forget('Clear the history?', history.records)}
+            onPress={() => clear(history.records)}
           />
         )
       }
@@ -82,7 +73,7 @@ export default function HistoryScreen(): ReactElement {
             icon={fileIcon(entry.fileName)}
             title={entry.fileName}
             subtitle={`${formatBytes(entry.bytes)} ${entry.direction === 'incoming' ? 'from' : 'to'} ${entry.peerName} · ${formatMoment(entry.at)}`}
-            onPress={() => showEntry(entry, history.records)}
+            onPress={() => showEntry(entry)}
           />
         )}
       />

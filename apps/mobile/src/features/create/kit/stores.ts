@@ -6,6 +6,7 @@ export const storedDrawings: StoredData[] = [
     owner: 'user',
     records: () => import('./sketch/drawings.records'),
     folders: ['drawings'],
+    caches: /\/thumbnail-[^/]*$/,
   },
   {
     title: 'Open drawings',

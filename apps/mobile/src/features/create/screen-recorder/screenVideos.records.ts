@@ -20,4 +20,5 @@ export const screenVideos = defineRecords<ScreenVideo>({
   version: 1,
   schema: ScreenVideoSchema,
   order: (a, b) => b.createdAt - a.createdAt,
+  files: ({ uri }) => [uri],
 });

@@ -18,5 +18,12 @@ export default {
     bill: { screen: () => import('./BillScreen') },
     seller: { screen: () => import('./SellerForm') },
   },
-  stores: [{ title: 'Billing', owner: 'user', records: () => import('./billing.records') }],
+  stores: [
+    {
+      title: 'Billing',
+      owner: 'user',
+      records: () => import('./billing.records'),
+      rules: () => import('./backupRules'),
+    },
+  ],
 } satisfies ToolDescriptor;

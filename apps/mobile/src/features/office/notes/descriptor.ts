@@ -18,6 +18,11 @@ export default {
   },
   views: { edit: { screen: () => import('./NoteEditor') } },
   stores: [
-    { title: 'Notes', owner: 'user', records: () => import('@/runtime/notes/notes.records') },
+    {
+      title: 'Notes',
+      owner: 'user',
+      records: () => import('@/runtime/notes/notes.records'),
+      rules: () => import('./backupRules'),
+    },
   ],
 } satisfies ToolDescriptor;

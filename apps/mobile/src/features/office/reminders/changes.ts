@@ -1,5 +1,5 @@
 import { newId } from '@/device/ids';
-import { offerUndo } from '@/ui/notices';
+import { deleteWithUndo, recordsOf } from '@/runtime/deleteWithUndo';
 import { updateAlerts } from './alertSchedule';
 import {
   reminderItems,
@@ -14,19 +14,17 @@ export async function createList(name: string): Promise<string> {
   return id;
 }
 
-export async function saveList(list: ReminderList, items: ReminderItem[] = []): Promise<void> {
+export async function saveList(list: ReminderList): Promise<void> {
   await reminderLists.put(list);
-  await reminderItems.put(...items);
   await updateAlerts();
 }
 
 export async function deleteList(list: ReminderList): Promise<void> {
   const items = (await reminderItems.all()).filter(({ listId }) => listId === list.id);
-  // Items first, so that a kill leaves no alert without a list.
-  await reminderItems.remove(...items.map(({ id }) => id));
-  await reminderLists.remove(list.id);
-  offerUndo('List deleted', () => saveList(list, items));
-  await updateAlerts();
+  await deleteWithUndo(reminderLists, list, 'List', {
+    also: [recordsOf(reminderItems, items)],
+    afterwards: updateAlerts,
+  });
 }
 
 export async function addItem(listId: string, text: string): Promise<string> {
@@ -45,8 +43,6 @@ export async function saveItem(item: ReminderItem, edits: ItemEdits = {}): Promi
   if ((item.dueAt ?? next.dueAt) !== null) await updateAlerts();
 }
 
-export async function deleteItem(item: ReminderItem): Promise<void> {
-  await reminderItems.remove(item.id);
-  offerUndo('Item deleted', () => saveItem(item));
-  await updateAlerts();
+export function deleteItem(item: ReminderItem): Promise<void> {
+  return deleteWithUndo(reminderItems, item, 'Item', { afterwards: updateAlerts });
 }

@@ -22,5 +22,12 @@ export default {
       await (await import('./alertSchedule')).updateAlerts();
     }
   },
-  stores: [{ title: 'Reminders', owner: 'user', records: () => import('./reminders.records') }],
+  stores: [
+    {
+      title: 'Reminders',
+      owner: 'user',
+      records: () => import('./reminders.records'),
+      rules: () => import('./backupRules'),
+    },
+  ],
 } satisfies ToolDescriptor;

@@ -16,5 +16,12 @@ export default {
   atLaunch: async () => {
     if (process.env.EXPO_OS !== 'web') await (await import('./stepLog')).keepUpWithSteps();
   },
-  stores: [{ title: 'Steps', owner: 'user', records: () => import('./steps.records') }],
+  stores: [
+    {
+      title: 'Steps',
+      owner: 'user',
+      records: () => import('./steps.records'),
+      rules: () => import('./backupRules'),
+    },
+  ],
 } satisfies ToolDescriptor;

@@ -4,7 +4,6 @@ import { formatMoment } from '@/core/dates';
 import { report } from '@/device/report';
 import { showMenu } from '@/ui/dialogs';
 import { IconButton } from '@/ui/controls/IconButton';
-import { offerUndo } from '@/ui/notices';
 import { Tap } from '@/ui/controls/Tap';
 import { Text } from '@/ui/display/Text';
 import { radius, space, useColors } from '@/ui/theme';
@@ -23,7 +22,7 @@ function showActions(drawing: Drawing): Promise<void> {
       label: 'Delete',
       icon: 'trash-outline',
       danger: true,
-      run: async () => offerUndo(`Deleted “${drawing.name}”`, await deleteDrawing(drawing)),
+      run: () => deleteDrawing(drawing),
     },
   ]);
 }

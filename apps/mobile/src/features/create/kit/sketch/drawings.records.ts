@@ -16,7 +16,7 @@ const DrawingSchema = v.object({
       mirror: v.boolean(),
     }),
   ),
-  /** A deleted drawing keeps its files until the next launch, so that it can be brought back. */
+  /** Only format 1 marked a deleted drawing so. `purgeDeleted` removes it at launch. */
   deleted: v.optional(v.boolean()),
 });
 
@@ -28,6 +28,7 @@ export const drawings = defineRecords<Drawing>({
   version: 1,
   schema: DrawingSchema,
   order: (a, b) => b.updatedAt - a.updatedAt,
+  files: ({ id }) => [folderOf(id)],
 });
 
 export const folderOf = (id: string): string => `drawings/${id}`;

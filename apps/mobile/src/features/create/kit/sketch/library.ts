@@ -3,6 +3,7 @@ import { files } from '@/device/files';
 import { newId } from '@/device/ids';
 import { report } from '@/device/report';
 import { definePreference, type Preference } from '@/records/preferences';
+import { deleteWithUndo } from '@/runtime/deleteWithUndo';
 import { ObservableValue } from '@toolkit/link/observable';
 import { drawings, folderOf, journalOf, type Drawing, type DrawingKind } from './drawings.records';
 import { readJournal, wholeJournal, type JournalReading } from './journal';
@@ -113,14 +114,9 @@ export async function duplicateDrawing(drawing: Drawing): Promise<void> {
   await drawings.put({ ...drawing, ...copy });
 }
 
-/** Resolves to what brings it back. */
-export async function deleteDrawing(drawing: Drawing): Promise<() => Promise<void>> {
+export async function deleteDrawing(drawing: Drawing): Promise<void> {
   const open = openNow(drawing);
   await open?.save();
-  await drawings.put({ ...drawing, deleted: true });
+  await deleteWithUndo(drawings, drawing, 'Drawing');
   if (open) currentDrawing[drawing.kind].set(null);
-  return async () => {
-    await drawings.put(drawing);
-    await open?.save();
-  };
 }

@@ -11,7 +11,7 @@ import { askForText, showMenu } from '@/ui/dialogs';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Across, Section, SectionTitle } from '@/ui/layout';
 import { List } from '@/ui/layout/List';
-import { offerUndo } from '@/ui/notices';
+import { deletePartWithUndo, deleteWithUndo } from '@/runtime/deleteWithUndo';
 import { StatStrip } from '@/ui/display/Reading';
 import { Row, SwitchRow } from '@/ui/layout/Row';
 import { EmptyState, Hint, Loading } from '@/ui/display/states';
@@ -33,9 +33,8 @@ function showSurveyMenu(survey: Survey): Promise<void> {
     if (name) await changeSurvey(survey.id, () => ({ name }));
   }
   async function remove(): Promise<void> {
-    await surveys.remove(survey.id);
+    await deleteWithUndo(surveys, survey, 'Survey');
     backToTool('light-meter', { view: 'surveys' });
-    offerUndo('Survey deleted', () => surveys.put(survey));
   }
   return showMenu(survey.name, [
     { label: 'Rename', icon: 'pencil-outline', run: rename },
@@ -52,10 +51,13 @@ function showPointMenu({ id }: Survey, point: SurveyPoint): Promise<void> {
     const name = await askForName(point.name);
     if (name) await change((others) => [...others, { ...point, name }]);
   }
-  async function remove(): Promise<void> {
-    await change((others) => others);
-    offerUndo('Point deleted', () => change((others) => [...others, point]));
-  }
+  const remove = (): Promise<void> =>
+    deletePartWithUndo(surveys, id, {
+      list: 'points',
+      id: point.id,
+      name: point.name,
+      noun: 'Point',
+    });
   return showMenu(point.name, [
     { label: 'Rename', icon: 'pencil-outline', run: rename },
     { label: 'Delete point', icon: 'trash-outline', danger: true, run: remove },

@@ -69,6 +69,7 @@ export async function importRecording(
   }
 }
 
+/** For good. What the user deletes goes to Recently deleted instead. */
 export async function deleteRecording({ id }: Recording): Promise<void> {
   await recordings.remove(id);
   await Promise.all([files.remove(rowsPath(id)), files.remove(summariesPath(id))]);
@@ -82,7 +83,7 @@ export async function recoverRecordings(isRunning: (id: string) => boolean): Pro
     if (!count) await deleteRecording(recording);
     else {
       const [durationS = 0] = await readRowsAt(recording, count - 1, 1);
-      await recordings.put({ ...recording, durationS, state: 'recovered' });
+      await recordings.putEvenIfFull({ ...recording, durationS, state: 'recovered' });
     }
   }
 }

@@ -15,7 +15,7 @@ import { report } from '@/device/report';
 import { useRecord } from '@/records/useRecords';
 import { backToTool } from '@/runtime/navigation';
 import { recordingCsv } from '../store/exportCsv';
-import { deleteRecording } from '../store/library';
+import { deleteWithUndo } from '@/runtime/deleteWithUndo';
 import { wholeSpan } from '../store/open';
 import { recordings, type Recording } from '../store/recording.records';
 import type { TimeSpan } from '../store/rows';
@@ -24,7 +24,7 @@ import { summariseRecording, type Summary } from '../store/summary';
 import { shareFile } from '@/runtime/share';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
-import { askForText, askToConfirm, showMenu } from '@/ui/dialogs';
+import { askForText, showMenu } from '@/ui/dialogs';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
 import { attempt } from '@/ui/notices';
@@ -98,11 +98,8 @@ async function rename(recording: Recording): Promise<void> {
   if (name) await recordings.put({ ...recording, name });
 }
 
-async function askToDelete(recording: Recording): Promise<void> {
-  const title = `Delete “${recording.name}”?`;
-  const message = 'This cannot be undone.';
-  if (!(await askToConfirm({ title, message, confirm: 'Delete', danger: true }))) return;
-  await deleteRecording(recording);
+async function remove(recording: Recording): Promise<void> {
+  await deleteWithUndo(recordings, recording, 'Recording');
   backToTool(recording.tool, { view: 'recordings' });
 }
 
@@ -179,7 +176,7 @@ function OpenRecording<Result>({
   const more = (): Promise<void> =>
     showMenu(recording.name, [
       { label: 'Rename', icon: 'pencil-outline', run: () => rename(recording) },
-      { label: 'Delete', icon: 'trash-outline', danger: true, run: () => askToDelete(recording) },
+      { label: 'Delete', icon: 'trash-outline', danger: true, run: () => remove(recording) },
     ]);
   const opened = scanned && { recording, result: scanned.result, show, run: work.run };
   const waysOut = (

@@ -1,0 +1,1 @@
+export { DeletedRoute as default } from '@/frame/lazyRoutes';
