@@ -20,6 +20,8 @@ const inMemory = {
 // Packages that ship only ES modules, or React Native's untranspiled source.
 const esmOnly = [
   'clipper2-ts',
+  'delaunator',
+  'robust-predicates',
   '@noble',
   'music-metadata',
   'strtok3',

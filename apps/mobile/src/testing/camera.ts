@@ -1,4 +1,5 @@
 import { Platform, View } from 'react-native';
+import { withExposureTags } from './exif';
 
 /**
  * Stands in for vision-camera's and nitro-image's native objects, with the units, byte order and
@@ -6,8 +7,9 @@ import { Platform, View } from 'react-native';
  */
 export const nativeCamera = {
   color: [128, 128, 128],
-  /** What iOS reports. Android reports 0 for each. */
+  /** What iOS reports. Android reports 0 for each, and tags its stills instead. */
   exposure: { iso: 100, exposureDuration: 1 / 100, lensAperture: 1.8 },
+  tagsStills: true,
   sessions: [] as any[],
   /** As CameraX does: `start` resolves first, and the test calls the session's `open`. */
   opensLate: false,
@@ -124,8 +126,22 @@ async function capturePhotoToFile() {
   return { filePath: file.uri.replace('file://', '') };
 }
 
+async function capturePhoto() {
+  const { iso, exposureDuration: seconds, lensAperture: aperture } = nativeCamera.exposure;
+  const jpeg = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
+  const file = nativeCamera.tagsStills ? withExposureTags(jpeg, { iso, seconds, aperture }) : jpeg;
+  return held({
+    timestamp: performance.now() / 1000,
+    getFileDataAsync: async () => file.buffer,
+    toImageAsync: async () => image(768, 1024),
+  });
+}
+
 export const visionCamera = {
-  CommonResolutions: { UHD_4_3: { width: 3024, height: 4032 } },
+  CommonResolutions: {
+    UHD_4_3: { width: 3024, height: 4032 },
+    HD_4_3: { width: 768, height: 1024 },
+  },
   NativePreviewView: View,
   HybridFrameConverter: { convertFrameToImage: () => image(480, 640) },
   VisionCamera: {
@@ -134,7 +150,7 @@ export const visionCamera = {
     createCameraSession: async () => createSession(),
     createPreviewOutput: () => ({ kind: 'preview' }),
     createFrameOutput: () => ({ kind: 'frames', thread: {} }),
-    createPhotoOutput: () => ({ kind: 'photos', capturePhotoToFile }),
+    createPhotoOutput: () => ({ kind: 'photos', capturePhoto, capturePhotoToFile }),
     createOrientationManager: () => ({
       startOrientationUpdates() {},
       stopOrientationUpdates() {},

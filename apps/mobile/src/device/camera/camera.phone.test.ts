@@ -45,16 +45,33 @@ test('a frame that cannot be converted fails its grab, and is freed', async () =
   await camera.close();
 });
 
-test('it asks the camera only for what it can do, and only iOS tells its exposure', async () => {
+test('it asks the camera only for what it can do', async () => {
   const camera = await openCamera({ ...SETUP, facing: 'front', preview: false }, jest.fn());
   await camera.setTorch(true);
   await camera.setZoom(50);
   expect(nativeCamera.session.controller).toMatchObject({ torchMode: 'off', zoom: 8 });
   expect(nativeCamera.session.outputs.map(({ output }) => output.kind)).not.toContain('preview');
+  await camera.close();
+});
+
+test('the exposure comes live on iOS, and from a still that is not kept on Android', async () => {
+  const camera = await openCamera({ ...SETUP, photos: false, metering: true }, jest.fn());
+  function metered() {
+    const result = camera.meterPixels({ side: 8 });
+    nativeCamera.sendFrame(1);
+    return result;
+  }
+  expect(await metered()).toMatchObject({
+    height: 8,
+    exposure: { iso: 100, seconds: 0.01, aperture: 1.8, onTarget: Platform.OS === 'ios' },
+  });
   nativeCamera.exposure.iso = 3200;
-  expect(camera.exposure()).toEqual(
-    Platform.OS === 'ios' ? { iso: 3200, seconds: 0.01, aperture: 1.8, atLimit: true } : null,
+  nativeCamera.tagsStills = false;
+  expect((await metered()).exposure).toEqual(
+    Platform.OS === 'ios' ? { iso: 3200, seconds: 0.01, aperture: 1.8, onTarget: false } : null,
   );
+  await settle();
+  expect(nativeCamera.undisposed.size).toBe(0);
   await camera.close();
 });
 

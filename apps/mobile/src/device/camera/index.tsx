@@ -4,21 +4,26 @@ import {
   CommonResolutions,
   NativePreviewView,
   VisionCamera,
-  type CameraController,
+  type CameraDevice,
   type CameraFrameOutput,
   type CameraOutput,
   type CameraPhotoOutput,
+  type CameraPreviewOutput,
+  type Constraint,
   type OrientationSource,
 } from 'react-native-vision-camera';
 import { clamp } from '@/core/numbers/format';
 import { nativeFile } from '../files/native';
 import { cameraBusy, temporaryPhoto } from './common';
-import { tapFrames } from './frames';
-import type { Exposure, OpenCamera, Photo } from './types';
+import { readFrames } from './frames';
+import { liveExposure, meterStill } from './metering';
+import { asJpeg, asPixels, type Reading } from './readings';
+import type { CameraSetup, Facing, Metered, OpenCamera, Photo } from './types';
 
 /** Beyond this a phone only enlarges pixels. */
 const USEFUL_ZOOM = 10;
-const NEAR_LIMIT = 1.05;
+/** Android tells its exposure only in a still's tags. */
+const METERS_BY_STILL = Platform.OS === 'android';
 
 function createFrameOutput(side: number, besidePhotos: boolean): CameraFrameOutput {
   const height = Math.max(side, 640);
@@ -34,6 +39,40 @@ function createFrameOutput(side: number, besidePhotos: boolean): CameraFrameOutp
   });
 }
 
+function createOutputs({ preview, photos, frameSide, metering }: CameraSetup): {
+  preview?: CameraPreviewOutput;
+  frameOutput?: CameraFrameOutput;
+  photoOutput?: CameraPhotoOutput;
+} {
+  return {
+    preview: preview ? VisionCamera.createPreviewOutput() : undefined,
+    frameOutput: frameSide ? createFrameOutput(frameSide, photos) : undefined,
+    photoOutput:
+      photos || (metering && METERS_BY_STILL)
+        ? VisionCamera.createPhotoOutput({
+            targetResolution: photos ? CommonResolutions.UHD_4_3 : CommonResolutions.HD_4_3,
+            containerFormat: 'jpeg',
+            quality: 0.92,
+            qualityPrioritization: 'balanced',
+          })
+        : undefined,
+  };
+}
+
+function constraintsOf({ frameRate }: CameraSetup, outputs: CameraOutput[]): Constraint[] {
+  const sizes = outputs.map((output) => ({ resolutionBias: output }));
+  return frameRate && Platform.OS === 'ios' ? [...sizes, { fps: frameRate }] : sizes;
+}
+
+async function findDevice(facing: Facing): Promise<{ device: CameraDevice; otherFacing: boolean }> {
+  const devices = await VisionCamera.createDeviceFactory();
+  const asked = devices.getDefaultCamera(facing);
+  const other = devices.getDefaultCamera(facing === 'back' ? 'front' : 'back');
+  const device = asked ?? other ?? devices.cameraDevices[0];
+  if (!device) throw cameraBusy();
+  return { device, otherFacing: Boolean(asked && other) };
+}
+
 function keepUpright(output: CameraOutput, source: OrientationSource): () => void {
   const manager = VisionCamera.createOrientationManager(source);
   output.outputOrientation = manager.currentOrientation ?? 'up';
@@ -46,42 +85,16 @@ async function takePhoto(output: CameraPhotoOutput): Promise<Photo> {
   return temporaryPhoto((path) => new File(`file://${filePath}`).moveSync(nativeFile(path)));
 }
 
-function exposureOf(controller: CameraController): Exposure | null {
-  const { iso, exposureDuration: seconds } = controller;
-  if (Platform.OS !== 'ios' || !(iso > 0 && seconds > 0)) return null;
-  const atLimit =
-    iso * NEAR_LIMIT >= controller.maxISO ||
-    (iso <= controller.minISO * NEAR_LIMIT &&
-      seconds <= controller.minExposureDuration * NEAR_LIMIT);
-  return { iso, seconds, aperture: controller.device.lensAperture, atLimit };
-}
-
 const notAskedFor = (): Promise<never> =>
   Promise.reject(new Error('The camera was not opened for this.'));
 
 export const openCamera: OpenCamera = async (setup, onFault) => {
-  const devices = await VisionCamera.createDeviceFactory();
-  const asked = devices.getDefaultCamera(setup.facing);
-  const other = devices.getDefaultCamera(setup.facing === 'back' ? 'front' : 'back');
-  const device = asked ?? other ?? devices.cameraDevices[0];
-  if (!device) throw cameraBusy();
-
-  const preview = setup.preview ? VisionCamera.createPreviewOutput() : undefined;
-  const frameOutput = setup.frameSide
-    ? createFrameOutput(setup.frameSide, setup.photos)
-    : undefined;
-  const photoOutput = setup.photos
-    ? VisionCamera.createPhotoOutput({
-        targetResolution: CommonResolutions.UHD_4_3,
-        containerFormat: 'jpeg',
-        quality: 0.92,
-        qualityPrioritization: 'balanced',
-      })
-    : undefined;
+  const { device, otherFacing } = await findDevice(setup.facing);
+  const { preview, frameOutput, photoOutput } = createOutputs(setup);
   const outputs = [photoOutput, frameOutput, preview].filter((output) => output !== undefined);
 
   const session = await VisionCamera.createCameraSession(false);
-  const frames = frameOutput && tapFrames(frameOutput);
+  const frames = frameOutput && readFrames(frameOutput);
   let onStarted = (): void => undefined;
   // CameraX opens the camera some time after `start` resolves, and refuses settings until then.
   const started = new Promise<void>((resolve) => (onStarted = resolve));
@@ -96,7 +109,7 @@ export const openCamera: OpenCamera = async (setup, onFault) => {
     frames?.stop,
     // Frames match the preview; photos match the way the phone is held, even with rotation locked.
     frameOutput && keepUpright(frameOutput, 'interface'),
-    photoOutput && keepUpright(photoOutput, 'device'),
+    photoOutput && keepUpright(photoOutput, setup.photos ? 'device' : 'interface'),
   ];
 
   async function close(): Promise<void> {
@@ -114,7 +127,7 @@ export const openCamera: OpenCamera = async (setup, onFault) => {
           output,
           mirrorMode: output === preview ? 'auto' : 'off',
         })),
-        constraints: outputs.map((output) => ({ resolutionBias: output })),
+        constraints: constraintsOf(setup, outputs),
         // On iOS the lens keeps the zoom that its last user left.
         initialZoom: 1,
       },
@@ -125,9 +138,14 @@ export const openCamera: OpenCamera = async (setup, onFault) => {
     const abilities = {
       torch: device.hasTorch,
       maxZoom: clamp(controller.maxZoom, 1, USEFUL_ZOOM),
-      otherFacing: Boolean(asked && other),
+      otherFacing,
       lowLight: device.supportsLowLightBoost,
     };
+    const grab = frames?.next ?? notAskedFor;
+    const meter = async <T,>(read: Reading<T>): Promise<Metered<T>> =>
+      METERS_BY_STILL && photoOutput
+        ? meterStill(photoOutput, read)
+        : { ...(await grab(read)), exposure: liveExposure(controller) };
     return {
       facing: device.position === 'front' ? 'front' : 'back',
       abilities,
@@ -153,9 +171,10 @@ export const openCamera: OpenCamera = async (setup, onFault) => {
         if (abilities.lowLight) await controller.configure({ enableLowLightBoost: on });
       },
       takePhoto: photoOutput ? () => takePhoto(photoOutput) : notAskedFor,
-      grabPixels: frames?.grabPixels ?? notAskedFor,
-      grabJpeg: frames?.grabJpeg ?? notAskedFor,
-      exposure: () => exposureOf(controller),
+      grabPixels: (order) => grab(asPixels(order)),
+      grabJpeg: (order) => grab(asJpeg(order)),
+      meterPixels: (order) => meter(asPixels(order)),
+      meterJpeg: (order) => meter(asJpeg(order)),
       close,
     };
   } catch (error) {

@@ -3,7 +3,7 @@ import { clamp } from '@/core/numbers/format';
 import { blobSource } from '../files/web/blobSource';
 import { blankCanvas, encodeJpeg } from '../images/dom/canvas';
 import { cameraBusy, cameraClosed, photoName, regionOf } from './common';
-import type { CameraSetup, OpenCamera } from './types';
+import type { Camera, CameraSetup, OpenCamera } from './types';
 
 const PHOTO_SIDE = 4096;
 const PHOTO_QUALITY = 0.92;
@@ -74,6 +74,18 @@ export const openCamera: OpenCamera = async (setup, onFault) => {
     return context;
   }
 
+  const grabPixels: Camera['grabPixels'] = async ({ side, middle }) => {
+    const time = await nextFrame();
+    const context = draw(side, middle);
+    const { width, height } = context.canvas;
+    return { data: context.getImageData(0, 0, width, height).data, width, height, time };
+  };
+
+  const grabJpeg: Camera['grabJpeg'] = async ({ side, quality }) => {
+    const time = await nextFrame();
+    return { ...(await encodeJpeg(draw(side), quality)), time };
+  };
+
   const extras = track.getCapabilities() as Extras;
   const { facingMode } = track.getSettings();
   const abilities = {
@@ -119,17 +131,10 @@ export const openCamera: OpenCamera = async (setup, onFault) => {
         discard: async () => undefined,
       });
     },
-    async grabPixels({ side, middle }) {
-      const time = await nextFrame();
-      const context = draw(side, middle);
-      const { width, height } = context.canvas;
-      return { data: context.getImageData(0, 0, width, height).data, width, height, time };
-    },
-    async grabJpeg({ side, quality }) {
-      const time = await nextFrame();
-      return { ...(await encodeJpeg(draw(side), quality)), time };
-    },
-    exposure: () => null,
+    grabPixels,
+    grabJpeg,
+    meterPixels: async (order) => ({ ...(await grabPixels(order)), exposure: null }),
+    meterJpeg: async (order) => ({ ...(await grabJpeg(order)), exposure: null }),
     close,
   };
 };

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ExposureSettings } from '@/core/images/exposureTags';
 import type { Pixels } from '@/core/images/pixels';
 import type { LocalFile } from '../files/types';
 import type { Jpeg, JpegOrder } from '../images/types';
@@ -13,6 +14,10 @@ export interface CameraSetup {
   photos: boolean;
   /** The longest edge that a grab will ask for. Left out where nothing grabs. */
   frameSide?: number;
+  /** Whether `meterPixels` or `meterJpeg` will be called. */
+  metering?: boolean;
+  /** Frames a second. Only iOS can take any rate, so others keep their own. */
+  frameRate?: number;
 }
 
 export interface CameraAbilities {
@@ -40,14 +45,13 @@ interface Timed {
 export type PixelFrame = Pixels & Timed;
 export type JpegFrame = Jpeg & Timed;
 
-export interface Exposure {
-  iso: number;
-  seconds: number;
-  /** The f-number. */
-  aperture: number;
-  /** The camera can open or close no further, so the frame is darker or brighter than it aims for. */
-  atLimit: boolean;
+export interface Exposure extends ExposureSettings {
+  /** The frame is as bright as the camera aims for. False at its limits, and where that is unknown. */
+  onTarget: boolean;
 }
+
+/** The exposure is null in browsers, and where a still has no such tags. */
+export type Metered<T> = T & Timed & { exposure: Exposure | null };
 
 export interface PreviewProps {
   fit: 'cover' | 'contain';
@@ -68,8 +72,9 @@ export interface Camera {
   takePhoto: () => Promise<Photo>;
   grabPixels: (order: PixelsOrder) => Promise<PixelFrame>;
   grabJpeg: (order: JpegOrder) => Promise<JpegFrame>;
-  /** Null on Android and in browsers, which do not tell. */
-  exposure: () => Exposure | null;
+  /** As the grabs, with the exposure. Android takes a still for each, so they are slower there. */
+  meterPixels: (order: PixelsOrder) => Promise<Metered<Pixels>>;
+  meterJpeg: (order: JpegOrder) => Promise<Metered<Jpeg>>;
   close: () => Promise<void>;
 }
 

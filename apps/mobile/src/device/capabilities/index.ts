@@ -21,7 +21,7 @@ export const probes: CapabilityProbes = {
   stepCounter: () => Pedometer.isAvailableAsync(),
   location: () => hardware().features().location,
   camera: () => hardware().features().camera,
-  cameraExposure: () => Platform.OS === 'ios' && hardware().features().camera,
+  cameraExposure: () => hardware().features().camera,
   microphone: () => hardware().features().microphone,
   torch: () => hardware().features().torch,
   infrared: () => hardware().features().infrared,

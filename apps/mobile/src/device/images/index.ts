@@ -3,10 +3,14 @@ import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manip
 import { fromByteArray } from 'react-native-quick-base64';
 import { fitWithin } from '@/core/images/pixels';
 import type { Bytes, LocalFile } from '../files/types';
+import { pixelsOf } from './nativeImage';
 import { unreadableImage, type Images, type JpegOrder } from './types';
 
 const OPAQUE = /^image\/(jpeg|hei[cf])$/;
 const WHITE = { r: 1, g: 1, b: 1, a: 1 };
+
+const nitroImages = (): (typeof import('react-native-nitro-image'))['Images'] =>
+  (require('react-native-nitro-image') as typeof import('react-native-nitro-image')).Images;
 
 /** The library applies the EXIF rotation as it loads. */
 async function shrink(
@@ -31,8 +35,7 @@ async function shrink(
 
 /** Android's JPEG encoder turns clear pixels black, which would hide black print. */
 async function onWhite({ uri, width, height }: ImageResult, quality: number): Promise<Bytes> {
-  const { Images: nitro } =
-    require('react-native-nitro-image') as typeof import('react-native-nitro-image');
+  const nitro = nitroImages();
   const paper = nitro.createBlankImage(width, height, true, WHITE);
   const print = await nitro.loadFromFileAsync(decodeURIComponent(uri.replace('file://', '')));
   const page = await paper.renderIntoAsync(print, 0, 0, width, height);
@@ -52,6 +55,11 @@ export const images: Images = {
     } finally {
       file.delete();
     }
+  },
+  async decodeJpeg({ bytes, width, height }) {
+    const encoded = { buffer: bytes.slice().buffer, width, height, imageFormat: 'jpg' } as const;
+    const image = await nitroImages().loadFromEncodedImageDataAsync(encoded);
+    return pixelsOf(image).finally(() => image.dispose());
   },
   jpegUri: (bytes) => `data:image/jpeg;base64,${fromByteArray(bytes)}`,
 };

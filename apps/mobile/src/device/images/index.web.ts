@@ -1,6 +1,6 @@
 import { fromByteArray } from 'base64-js';
 import { fitWithin } from '@/core/images/pixels';
-import { blankCanvas, encodeJpeg } from './dom/canvas';
+import { blankCanvas, decodePixels, encodeJpeg } from './dom/canvas';
 import { unreadableImage, type Images } from './types';
 
 export const images: Images = {
@@ -18,5 +18,6 @@ export const images: Images = {
     bitmap.close();
     return encodeJpeg(context, quality);
   },
+  decodeJpeg: ({ bytes }) => decodePixels(bytes),
   jpegUri: (bytes) => `data:image/jpeg;base64,${fromByteArray(bytes)}`,
 };

@@ -1,5 +1,5 @@
 import { UserError } from '@/core/errors';
-import type { Size } from '@/core/images/pixels';
+import type { Pixels, Size } from '@/core/images/pixels';
 import type { Bytes, LocalFile } from '../files/types';
 
 export interface Jpeg extends Size {
@@ -16,6 +16,7 @@ export interface JpegOrder {
 export interface Images {
   /** Any photo that the system can read, with its EXIF rotation applied and clear parts white. */
   uprightJpeg: (photo: LocalFile, order: JpegOrder) => Promise<Jpeg>;
+  decodeJpeg: (jpeg: Jpeg) => Promise<Pixels>;
   /** A `data:` URI, for an `Image`. */
   jpegUri: (bytes: Bytes) => string;
 }

@@ -1,9 +1,12 @@
+import { fromByteArray } from 'base64-js';
+import type { Figure } from '@/core/images/figure';
 import { escapeMarkup } from '@/core/markup';
 import {
   CELL_GAP,
   LINE_HEIGHT,
   PAGE,
   paginate,
+  scaleOf,
   TEXT_WIDTH,
   type Band,
   type Measure,
@@ -16,7 +19,26 @@ const roughWidth: Measure = (text, { size, bold }) =>
 /** WebKit prints a point a little larger than it is. */
 const PAGE_SHARE = 0.9;
 
-function bandHtml({ cells, size, bold, padding, ruled }: Band): string {
+function figureHtml(figure: Figure): string {
+  const { width, height, jpeg, paths, labels } = figure;
+  const parts = [
+    jpeg &&
+      `<image href="data:image/jpeg;base64,${fromByteArray(jpeg)}" width="${width}" height="${height}" preserveAspectRatio="xMidYMin"/>`,
+    ...paths.map(
+      ({ d, fill = 'none', stroke = 'none', strokeWidth = 1, opacity = 1 }) =>
+        `<path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}" opacity="${opacity}"/>`,
+    ),
+    ...labels.map(
+      ({ text, x, y, size }) =>
+        `<text x="${x}" y="${y}" font-size="${size}" text-anchor="middle">${escapeMarkup(text)}</text>`,
+    ),
+  ];
+  const style = `display:block;width:100%;height:${height * scaleOf(figure)}pt`;
+  return `<svg viewBox="0 0 ${width} ${height}" style="${style}">${parts.join('')}</svg>`;
+}
+
+function bandHtml({ cells, size, bold, padding, ruled, figure }: Band): string {
+  if (figure) return figureHtml(figure);
   const boxes = cells.map(({ text, width, align }) => {
     const gap = `padding-${align === 'left' ? 'right' : 'left'}:${CELL_GAP}pt`;
     const share = ((100 * width) / TEXT_WIDTH).toFixed(2);
@@ -30,7 +52,7 @@ function bandHtml({ cells, size, bold, padding, ruled }: Band): string {
 export function documentHtml(document: TextDocument, margin: number): string {
   const pages = paginate(document, roughWidth, (PAGE.height - 2 * PAGE.margin) * PAGE_SHARE);
   return `<!DOCTYPE html><html><head><meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
 <title>${escapeMarkup(document.title)}</title><style>
 @page{margin:${margin}pt}
 body{margin:0;color:#111;font-family:-apple-system,system-ui,sans-serif;line-height:${LINE_HEIGHT};-webkit-text-size-adjust:none}

@@ -1,3 +1,4 @@
+import type { Figure } from '@/core/images/figure';
 import type { DocumentColumn, TextDocument } from './types';
 
 /** A4, in points. */
@@ -21,12 +22,13 @@ export interface Cell {
   align: 'left' | 'right';
 }
 
-/** A band across the page: a title, a line of text, or a row of the table. */
+/** A band across the page: a title, a line of text, a figure or a row of the table. */
 export interface Band extends Face {
   cells: Cell[];
   /** Above and below its text. */
   padding: number;
   ruled?: boolean;
+  figure?: Figure;
 }
 
 type Style = Omit<Band, 'cells'>;
@@ -46,13 +48,18 @@ const TOTAL_COLUMNS: DocumentColumn[] = [
 ];
 /** A taller row goes on in another band, which may start another page. */
 const MOST_LINES = 20;
+const TALLEST_FIGURE = 440;
 
 const linesIn = (cells: Cell[]): number => Math.max(1, ...cells.map(({ lines }) => lines.length));
 
-export const heightOf = ({ cells, size, padding }: Band): number =>
-  linesIn(cells) * size * LINE_HEIGHT + 2 * padding;
+/** Points for each unit of a figure. */
+export const scaleOf = ({ width, height }: Figure): number =>
+  Math.min(TEXT_WIDTH / width, TALLEST_FIGURE / height);
 
-function wrap(text: string, fits: (line: string) => boolean): string[] {
+export const heightOf = ({ cells, size, padding, figure }: Band): number =>
+  (figure ? figure.height * scaleOf(figure) : linesIn(cells) * size * LINE_HEIGHT) + 2 * padding;
+
+export function wrap(text: string, fits: (line: string) => boolean): string[] {
   return text.split(/\r\n?|\n/).flatMap((paragraph) => {
     const words = paragraph.split(/\s+/).filter(Boolean);
     if (fits(words.join(' '))) return words.join(' ');
@@ -93,7 +100,7 @@ function fitted(
 
 /** Lays a document out in pages of `height`. Each of several has the table's header and a number. */
 export function paginate(document: TextDocument, measure: Measure, height: number): Band[][] {
-  const { title, lines = [], table, totals = [], notes = [] } = document;
+  const { title, lines = [], figure, table, totals = [], notes = [] } = document;
 
   function bands(texts: string[], style: Style, columns = WHOLE): Band[] {
     const cells = columns.map(({ width, align }, index): Cell => {
@@ -126,7 +133,8 @@ export function paginate(document: TextDocument, measure: Measure, height: numbe
 
   const space = bands([], TEXT);
   const opening = [...bands([title], TITLE), ...lines.flatMap((line) => bands([line], TEXT))];
-  for (const band of [...opening, ...space]) place([band]);
+  const drawing = figure ? [{ ...TEXT, cells: [], figure }, ...space] : [];
+  for (const band of [...opening, ...space, ...drawing]) place([band]);
   if (table) {
     const headings = table.columns.map(({ heading }) => heading);
     const columns = fitted(table.columns, table.rows, (text) => measure(text, ROW));

@@ -1,3 +1,4 @@
+import type { Figure } from '@/core/images/figure';
 import type { LocalFile } from '../files/types';
 
 export interface DocumentColumn {
@@ -12,6 +13,8 @@ export interface TextDocument {
   title: string;
   /** Under the title. An empty one leaves a space. */
   lines?: string[];
+  /** Under the lines, as large as fits. */
+  figure?: Figure;
   /** Runs over as many pages as it needs, with its header on each. */
   table?: { columns: DocumentColumn[]; rows: string[][] };
   totals?: { label: string; value: string; strong?: boolean }[];

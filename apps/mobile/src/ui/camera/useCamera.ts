@@ -36,6 +36,8 @@ export function useCamera({
   preview = true,
   photos = false,
   frameSide,
+  metering,
+  frameRate,
   enabled = true,
   torch = false,
   zoom = 1,
@@ -49,7 +51,7 @@ export function useCamera({
   useEffect(() => {
     if (!wanted) return undefined;
     const release = holdCamera(
-      { facing, preview, photos, frameSide },
+      { facing, preview, photos, frameSide, metering, frameRate },
       {
         onOpen: setCamera,
         onFault(error) {
@@ -64,7 +66,7 @@ export function useCamera({
       setCamera(null);
       setFault(null);
     };
-  }, [wanted, facing, preview, photos, frameSide, attempt]);
+  }, [wanted, facing, preview, photos, frameSide, metering, frameRate, attempt]);
 
   useEffect(() => shownUnlessReplaced(camera?.setTorch(torch)), [camera, torch]);
   useEffect(() => shownUnlessReplaced(camera?.setZoom(zoom)), [camera, zoom]);

@@ -1,8 +1,10 @@
 import * as fontkit from '@cantoo/fontkit';
-import type { PDFDocument, PDFFont, PDFPage } from '@cantoo/pdf-lib';
+import type { PDFDocument, PDFFont, PDFPage, RGB } from '@cantoo/pdf-lib';
+import { colord } from 'colord';
 import { Asset } from 'expo-asset';
+import type { Figure } from '@/core/images/figure';
 import { loadPdfLibrary } from '../library';
-import { heightOf, LINE_HEIGHT, PAGE, paginate, type Face, type Measure } from '../pages';
+import { heightOf, LINE_HEIGHT, PAGE, paginate, scaleOf, type Face, type Measure } from '../pages';
 import type { TextDocument } from '../types';
 
 /** From Hebrew to Tibetan and beyond, scripts need shaping or run right to left. */
@@ -38,7 +40,7 @@ async function pictureOf(text: string, face: Face, width: number): Promise<Array
 
 /** Latin, Greek, Cyrillic and currency signs are set as text; a line with anything else is drawn. */
 export async function drawDocument(text: TextDocument): Promise<Uint8Array> {
-  const { PDFDocument, grayscale } = await loadPdfLibrary();
+  const { PDFDocument, grayscale, rgb } = await loadPdfLibrary();
   const pdf = await PDFDocument.create();
   pdf.registerFontkit(fontkit);
   pdf.setTitle(text.title);
@@ -75,10 +77,38 @@ export async function drawDocument(text: TextDocument): Promise<Uint8Array> {
     page.drawImage(picture, { x, y: top - height, width, height });
   }
 
+  function colorOf(hex?: string): RGB | undefined {
+    if (!hex) return undefined;
+    const { r, g, b } = colord(hex).toRgb();
+    return rgb(r / 255, g / 255, b / 255);
+  }
+
+  async function drawFigure(page: PDFPage, figure: Figure, top: number): Promise<void> {
+    const scale = scaleOf(figure);
+    const width = figure.width * scale;
+    const left = (PAGE.width - width) / 2;
+    if (figure.jpeg) {
+      const picture = await pdf.embedJpg(figure.jpeg);
+      const height = (width * picture.height) / picture.width;
+      page.drawImage(picture, { x: left, y: top - height, width, height });
+    }
+    for (const { d, fill, stroke, strokeWidth = 1, opacity } of figure.paths) {
+      const border = stroke ? { borderColor: colorOf(stroke), borderWidth: strokeWidth } : {};
+      const paint = { color: colorOf(fill), opacity, borderOpacity: opacity, ...border };
+      page.drawSvgPath(d, { x: left, y: top, scale, ...paint });
+    }
+    for (const label of figure.labels) {
+      const face = { size: label.size * scale };
+      const x = left + label.x * scale - measure(label.text, face) / 2;
+      await drawLine(page, label.text, face, x, top - label.y * scale + face.size * BASELINE);
+    }
+  }
+
   for (const bands of paginate(text, measure, PAGE.height - 2 * PAGE.margin)) {
     const page = pdf.addPage([PAGE.width, PAGE.height]);
     let y = PAGE.height - PAGE.margin;
     for (const band of bands) {
+      if (band.figure) await drawFigure(page, band.figure, y);
       let left = PAGE.margin;
       for (const { lines, width, align } of band.cells) {
         for (const [index, line] of lines.entries()) {

@@ -75,8 +75,8 @@ test('the camera’s frame counts, in linear light, only at the exposure’s lim
     height: 1,
     data: Uint8Array.from(greys.flatMap((g) => [g, g, g, 255])),
   });
-  const exposure = { aperture: 8, seconds: 1, iso: 100, atLimit: false };
-  const limited = { ...exposure, atLimit: true };
+  const exposure = { aperture: 8, seconds: 1, iso: 100, onTarget: true };
+  const limited = { ...exposure, onTarget: false };
   expect(estimateLux(exposure, frame(10)).lux).toBe(160);
   expect(estimateLux(limited, frame(0, 255)).lux).toBeCloseTo((160 * 0.5) / 0.18);
   expect(estimateLux(limited, frame(0))).toEqual({ lux: 0, saturated: false });

@@ -1,15 +1,15 @@
-import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Facing } from '@/device/camera/types';
 import { useRunningRecording } from '../../kit/recordings/store/running';
 import { Button } from '@/ui/controls/Button';
+import { useObserved } from '@/ui/hooks/useObserved';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/layout/Row';
 import { useColors } from '@/ui/theme';
 import { SOURCE_NAMES } from './lux';
 import { chosenCamera } from '../preferences';
-import { meteringCameraAtom } from './sources';
+import { meteringCamera } from './sources';
 
 const AIMS = {
   back: 'Fill the picture with a grey card that lies in the light.',
@@ -18,7 +18,7 @@ const AIMS = {
 
 /** Says that the reading is a camera's estimate, and how to aim it. */
 export function CameraAim({ facing }: { facing: Facing }): ReactElement {
-  const camera = useAtomValue(meteringCameraAtom);
+  const camera = useObserved(meteringCamera);
   const { field } = useColors();
   const other = facing === 'back' ? 'front' : 'back';
   // A recording keeps the camera that it started with.

@@ -1,34 +1,26 @@
+import { UserError } from '@/core/errors';
+import type { ExposureSettings } from '@/core/images/exposureTags';
 import type { Pixels } from '@/core/images/pixels';
 import type { Exposure } from '@/device/camera/types';
+import { meanLevel, MID_GREY } from './linearLight';
 
 /** The calibration constant of an incident meter with a flat receptor. */
 const METER_CONSTANT = 250;
-/** The linear level that automatic exposure aims a frame at. */
-const MID_GREY = 0.18;
 const BURNT_OUT = 0.9;
 
-/** Undoes sRGB's curve, so that a level is proportional to light. */
-function linear(byte = 0): number {
-  const level = byte / 255;
-  return level <= 0.04045 ? level / 12.92 : ((level + 0.055) / 1.055) ** 2.4;
+export const noExposure = (): UserError =>
+  new UserError('This camera does not tell its exposure, so it cannot measure light.');
+
+/** The light under which a grey card would have this linear level, at this exposure. */
+export function greyCardLux({ aperture, seconds, iso }: ExposureSettings, level: number): number {
+  return ((METER_CONSTANT * aperture ** 2) / (seconds * iso)) * (level / MID_GREY);
 }
 
-function linearMeanLevel({ data }: Pixels): number {
-  let sum = 0;
-  for (let at = 0; at < data.length; at += 4) {
-    sum +=
-      0.2126 * linear(data[at]) + 0.7152 * linear(data[at + 1]) + 0.0722 * linear(data[at + 2]);
-  }
-  return sum / (data.length / 4);
-}
-
-/** At its limit the exposure no longer follows the light, and the frame's level does instead. */
+/** Off its target the exposure alone does not follow the light, so the frame's level counts too. */
 export function estimateLux(
-  { aperture, seconds, iso, atLimit }: Exposure,
+  exposure: Exposure,
   frame: Pixels,
 ): { lux: number; saturated: boolean } {
-  const lux = (METER_CONSTANT * aperture ** 2) / (seconds * iso);
-  if (!atLimit) return { lux, saturated: false };
-  const level = linearMeanLevel(frame);
-  return { lux: (lux * level) / MID_GREY, saturated: level > BURNT_OUT };
+  const level = exposure.onTarget ? MID_GREY : meanLevel(frame);
+  return { lux: greyCardLux(exposure, level), saturated: level > BURNT_OUT };
 }

@@ -1,21 +1,22 @@
-import { atom } from 'jotai';
+import { ObservableValue } from '@toolkit/link/observable';
+import { Platform } from 'react-native';
 import { repeat } from '@/core/repeat';
 import { derivedSource, sharedSource, type SensorSource } from '@/core/signal/source';
-import { store } from '@/core/store';
 import { holdCamera } from '@/device/camera/hold';
 import type { Camera, Facing } from '@/device/camera/types';
 import { sensors } from '@/device/sensors';
-import { estimateLux } from './cameraEstimate';
+import { estimateLux, noExposure } from './cameraEstimate';
 import type { LightSample, LiveSourceId } from './lux';
 
 const FRAME_SIDE = 16;
-const FRAMES_A_SECOND = 5;
+/** Android takes a still for each. */
+const READINGS_A_SECOND = Platform.OS === 'android' ? 1.5 : 5;
 /** Automatic exposure starts from a guess, and takes this long to find the light. */
 const SETTLING_S = 0.7;
 const NEAR_RANGE = 0.999;
 
 /** The camera that is metering, so that the screen can show where it points. */
-export const meteringCameraAtom = atom<Camera | null>(null);
+export const meteringCamera = new ObservableValue<Camera | null>(null);
 
 /** The raw reading from which the light sensor counts as saturated. */
 export const sensorLimit = (): number => (sensors.light.range?.() ?? Infinity) * NEAR_RANGE;
@@ -31,25 +32,25 @@ function cameraSource(facing: Facing): SensorSource<LightSample> {
     let firstFrameAt: number | undefined;
 
     async function measure(camera: Camera, signal: AbortSignal): Promise<void> {
-      const frame = await camera.grabPixels({ side: FRAME_SIDE });
+      const { exposure, ...frame } = await camera.meterPixels({ side: FRAME_SIDE });
       firstFrameAt ??= frame.time;
-      const exposure = signal.aborted ? null : camera.exposure();
-      if (!exposure || frame.time - firstFrameAt < SETTLING_S) return;
+      if (signal.aborted || frame.time - firstFrameAt < SETTLING_S) return;
+      if (!exposure) throw noExposure();
       const { lux, saturated } = estimateLux(exposure, frame);
       onSample({ t: frame.time, value: lux, raw: lux, saturated });
     }
 
     function letGo(): void {
       stopFrames();
-      store.set(meteringCameraAtom, null);
+      meteringCamera.set(null);
     }
 
     const release = holdCamera(
-      { facing, preview: true, photos: false, frameSide: FRAME_SIDE },
+      { facing, preview: true, photos: false, metering: true, frameSide: FRAME_SIDE },
       {
         onOpen(camera) {
-          store.set(meteringCameraAtom, camera);
-          stopFrames = repeat(FRAMES_A_SECOND, (signal) => measure(camera, signal), onError);
+          meteringCamera.set(camera);
+          stopFrames = repeat(READINGS_A_SECOND, (signal) => measure(camera, signal), onError);
         },
         onFault(error) {
           letGo();

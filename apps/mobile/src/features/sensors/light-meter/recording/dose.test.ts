@@ -56,6 +56,12 @@ test('a value that stands over midnight is shared between its written days', asy
   expect(dailyDose(dose)).toEqual({ luxHours: 240 });
 });
 
+test('a missing day is a gap, but a steady light in the app’s own export is not', async () => {
+  const rows = [0, 60, 120, 180, 240, 86_400, 86_460].map((t) => `${t},6000,`).join('\n');
+  expect((await imported(`Time (s),Lux,Note\n${rows}`)).luxHours).toBe(600);
+  expect((await imported(`Time (s),Illuminance (lx),Mark\n${rows}`)).luxHours).toBe(144_100);
+});
+
 test('a live recording’s days end at local midnight', () => {
   const start = { epochMs: new Date(2026, 5, 1, 18).getTime(), written: false };
   const dose = doseOf([0, 100, 86_400, NaN], start);

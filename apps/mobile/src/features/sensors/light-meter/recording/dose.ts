@@ -107,6 +107,7 @@ export function percentCovered(coveredS: number, wholeS: number): number {
 const WHOLE_ENOUGH = 0.95;
 /** A short winter's daylight. */
 const LEAST_PART_S = 6 * 3600;
+const LIKE_THE_FULLEST = 0.9;
 
 export interface DailyDose {
   luxHours: number;
@@ -114,15 +115,18 @@ export interface DailyDose {
   partS?: number;
 }
 
-/** The mean of the whole days, or a day's span over midnight, or else the day most fully covered. */
+const meanOf = (days: DayDose[], figure: keyof DayDose): number =>
+  statsOf(days.map((day) => day[figure])).mean;
+
+/** The mean of the whole days, or a day's span over midnight, or else of the days most fully covered. */
 export function dailyDose({ days, coveredS, durationS, meanLux }: Dose): DailyDose | null {
   const whole = days.filter((day) => day.coveredS >= WHOLE_ENOUGH * (day.toS - day.fromS));
-  if (whole.length > 0) return { luxHours: statsOf(whole.map((day) => day.luxHours)).mean };
+  if (whole.length > 0) return { luxHours: meanOf(whole, 'luxHours') };
   if (coveredS >= WHOLE_ENOUGH * DAY_S && WHOLE_ENOUGH * durationS <= DAY_S) {
     return { luxHours: meanLux * 24 };
   }
-  const fullest = days.reduce((a, b) => (b.coveredS > a.coveredS ? b : a));
-  return fullest.coveredS < LEAST_PART_S
-    ? null
-    : { luxHours: fullest.luxHours, partS: fullest.coveredS };
+  const fullestS = days.reduce((most, day) => Math.max(most, day.coveredS), 0);
+  if (fullestS < LEAST_PART_S) return null;
+  const parts = days.filter((day) => day.coveredS >= LIKE_THE_FULLEST * fullestS);
+  return { luxHours: meanOf(parts, 'luxHours'), partS: meanOf(parts, 'coveredS') };
 }

@@ -8,6 +8,7 @@ import { listColumns, numberField, type Column, type Field, type Table } from '@
 import { illuminance } from '@/core/units';
 import type { TableImporter } from '../../kit/recordings/store/library';
 import type { RecordingFormat } from '../../kit/recordings/store/recording.records';
+import { gapMarker } from './gaps';
 
 export const LIGHT_FORMAT: RecordingFormat = {
   tool: 'light-meter',
@@ -123,13 +124,18 @@ function lightField(table: Table): Field {
   };
 }
 
+/** The app's own exports mark their gaps, and every other silence in them is a steady light. */
+const marksItsGaps = ({ columns }: Table): boolean => columns.at(-1)?.label === 'Mark';
+
 /** Lux, unless the file says foot-candles or kilolux. */
-export const importLux: TableImporter = (table, sink) =>
-  readSeries(table, [lightField(table)], (rows, fraction) => {
+export const importLux: TableImporter = (table, sink) => {
+  const markGaps = marksItsGaps(table) ? undefined : gapMarker();
+  return readSeries(table, [lightField(table)], (rows, fraction) => {
     if ((rows[rows.length - 2] ?? 0) > LONGEST_YEARS * 366 * DAY_S) {
       const cause = `Its times span over ${LONGEST_YEARS} years.`;
       if (!statesTimeUnit(table)) ask(table, TIME_UNIT, `${cause} They may not be seconds.`);
       throw new UserError(cause);
     }
-    return sink(rows, fraction);
+    return sink(markGaps?.(rows) ?? rows, fraction);
   });
+};
