@@ -1,3 +1,5 @@
+import type { RowSink } from '@/core/tables/table';
+
 type Rows = Float64Array<ArrayBuffer>;
 
 /** Two steps within this ratio are the same pace, which allows for jitter and rounded times. */
@@ -11,6 +13,8 @@ const MOSTLY = 0.6;
 const RARELY = 0.02;
 /** A phone's sensor reports its changes at a faster pace than this. */
 const SLOW_PACE_S = 0.9;
+/** Enough rows to judge a log by, before any of it is passed on. */
+const BLOCK_ROWS = 8192;
 
 const isSamePace = (a: number, b: number): boolean => a <= b * SAME_PACE && b <= a * SAME_PACE;
 
@@ -63,11 +67,7 @@ function withGapRows(rows: Rows, gaps: Silence[]): Rows {
   return marked;
 }
 
-/**
- * Takes a log's blocks of seconds and lux in turn. In a regular log a value stands for one step,
- * and the rest of a silence is marked as a gap. A log of changes is left as it is.
- */
-export function gapMarker(): (rows: Rows) => Rows {
+function blockMarker(): (rows: Rows) => Rows {
   const pace = new Pace();
   let [lastS, lastLux] = [NaN, NaN];
   return (rows) => {
@@ -87,5 +87,31 @@ export function gapMarker(): (rows: Rows) => Rows {
       .map((silence) => ({ ...silence, paceS: silence.paceS || pace.firstStepS }))
       .filter(({ lengthS, paceS }) => lengthS > LONGEST_HOLD * paceS);
     return gaps.length > 0 ? withGapRows(rows, gaps) : rows;
+  };
+}
+
+/**
+ * Passes on a log's rows of seconds and lux. In a regular log a value stands for one step, and the
+ * rest of a silence is marked as a gap. A log of changes is left as it is.
+ */
+export function gapMarker(sink: RowSink): { add: RowSink; finish: () => ReturnType<RowSink> } {
+  const mark = blockMarker();
+  const held: Rows[] = [];
+  let length = 0;
+
+  function passOn(fraction: number): ReturnType<RowSink> {
+    const block = new Float64Array(length);
+    for (const rows of held.splice(0).reverse()) block.set(rows, (length -= rows.length));
+    return sink(mark(block), fraction);
+  }
+
+  return {
+    add(rows, fraction) {
+      held.push(rows);
+      length += rows.length;
+      // An empty block only tells the progress.
+      return length >= 2 * BLOCK_ROWS || length === 0 ? passOn(fraction) : undefined;
+    },
+    finish: () => passOn(1),
   };
 }

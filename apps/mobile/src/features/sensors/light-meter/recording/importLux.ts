@@ -128,14 +128,16 @@ function lightField(table: Table): Field {
 const marksItsGaps = ({ columns }: Table): boolean => columns.at(-1)?.label === 'Mark';
 
 /** Lux, unless the file says foot-candles or kilolux. */
-export const importLux: TableImporter = (table, sink) => {
-  const markGaps = marksItsGaps(table) ? undefined : gapMarker();
-  return readSeries(table, [lightField(table)], (rows, fraction) => {
+export const importLux: TableImporter = async (table, sink) => {
+  const marker = marksItsGaps(table) ? undefined : gapMarker(sink);
+  const facts = await readSeries(table, [lightField(table)], (rows, fraction) => {
     if ((rows[rows.length - 2] ?? 0) > LONGEST_YEARS * 366 * DAY_S) {
       const cause = `Its times span over ${LONGEST_YEARS} years.`;
       if (!statesTimeUnit(table)) ask(table, TIME_UNIT, `${cause} They may not be seconds.`);
       throw new UserError(cause);
     }
-    return sink(markGaps?.(rows) ?? rows, fraction);
+    return (marker?.add ?? sink)(rows, fraction);
   });
+  await marker?.finish();
+  return facts;
 };
