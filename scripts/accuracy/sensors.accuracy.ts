@@ -93,12 +93,15 @@ function weighting(): void {
 }
 
 function heading(): void {
-  const errors = cases(5000).map(() => {
+  const errors = cases(5000).map((index) => {
     const truth = 180 + 180 * random();
-    const { up, field } = posed(truth, 60 * random(), 60 * random());
+    const { up, field } =
+      index % 2
+        ? posed(truth, 45 * random(), 45 * random())
+        : posed(truth, 90 + 20 * random(), 0, 180 * random());
     return shorterTurn(truth, headingOf(up, field));
   });
-  show('Heading, pitch and roll to 60°', errors, 1, '°');
+  show('Heading, flat within 45° or upright within 20°', errors, 1, '°');
 }
 
 function hardIron(): void {

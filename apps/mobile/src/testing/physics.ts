@@ -47,16 +47,25 @@ export function vibrating(...tones: [number, number][]): (t: number) => Vector {
   };
 }
 
-/** For a phone turned to a heading, then pitched up, then rolled, in a field that dips 65°. */
-export function posed(heading: number, pitch = 0, roll = 0): { up: Vector; field: Vector } {
+/**
+ * For a phone turned to a heading, then pitched up, then rolled, then leant sideways in the plane of
+ * its screen, in a field that dips 65°.
+ */
+export function posed(
+  heading: number,
+  pitch = 0,
+  roll = 0,
+  lean = 0,
+): { up: Vector; field: Vector } {
   function turn(a: number, b: number, degrees: number): [number, number] {
     const [cos, sin] = [Math.cos(radians(degrees)), Math.sin(radians(degrees))];
     return [a * cos + b * sin, b * cos - a * sin];
   }
   function inPhone(east: number, north: number, up: number): Vector {
     const [right, ahead] = turn(east, north, -heading);
-    const [y, out] = turn(ahead, up, pitch);
-    const [z, x] = turn(out, right, roll);
+    const [top, out] = turn(ahead, up, pitch);
+    const [z, side] = turn(out, right, roll);
+    const [x, y] = turn(side, top, lean);
     return { x, y, z };
   }
   const dip = radians(65);

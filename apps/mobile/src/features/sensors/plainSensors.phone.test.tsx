@@ -129,7 +129,7 @@ test('the RPM meter reads by gyroscope and by magnet, each with its range', asyn
   expect(screen.getByText(/20 to 1200 rpm/)).toBeTruthy();
 });
 
-test('sound level is A-weighted, takes an offset, and lets go of the microphone', async () => {
+test('sound level holds both weightings, takes an offset, and lets go of the microphone', async () => {
   const hear = async () => {
     act(() => phoneAudio.hear((t) => 0.1079 * Math.sin(200 * Math.PI * t), 0.6));
     await pass(110);
@@ -137,6 +137,13 @@ test('sound level is A-weighted, takes an offset, and lets go of the microphone'
   await open('sound-level');
   await hear();
   expect(Number(shown())).toBeCloseTo(90 - 19.1, 0);
+  await press('Hold');
+  const held = shown();
+  await press(/^Unit/);
+  expect([shown(), shown('stat-Leq')].map((db) => Math.round(Number(db)))).toEqual([90, 90]);
+  await press(/^Unit/);
+  expect(shown()).toBe(held);
+  await press('Resume');
   await press('Calibrate');
   await answer('True value in dB(A)', '65');
   await hear();
@@ -211,6 +218,10 @@ test('the ruler takes its scale from the screen', async () => {
   await open('ruler');
   expect(shown()).toBe('3.81 cm');
   expect(screen.getByText('1.50 in')).toBeTruthy();
+  await press('Calibrate');
+  await press(/short side/);
+  expect(screen.getByText(/^Drag the two marks/)).toBeTruthy();
+  expect(shown()).toBe('3.81 cm');
 });
 
 const hoursAfterMidnight = (hours) => new Date().setHours(hours, 0, 0, 0);

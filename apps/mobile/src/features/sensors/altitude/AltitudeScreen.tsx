@@ -30,6 +30,7 @@ export default function AltitudeScreen(): ReactElement {
       waiting="Waiting for a height from satellites"
       calibration={{
         by: 'offset',
+        largest: 200,
         message: 'Enter the true height of this place, from a map or a sign.',
         min: -500,
         max: 9000,

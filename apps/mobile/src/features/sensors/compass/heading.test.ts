@@ -7,18 +7,27 @@ test('with north on its left, the phone points east', () => {
   expect(headingOf({ x: 0, y: 0, z: 1 }, { x: -20, y: 0, z: -43 })).toBeCloseTo(90);
 });
 
-test('tilt does not move the heading', () => {
-  const tilt = fc.integer({ min: -60, max: 60 });
-  const holds = fc.property(fc.integer({ min: 0, max: 359 }), tilt, tilt, (truth, pitch, roll) => {
-    const { up, field } = posed(truth, pitch, roll);
-    expect(shorterTurn(truth, headingOf(up, field))).toBeCloseTo(0);
+const within = (min, max) => fc.integer({ min, max });
+const errorAt = (truth, ...pose) => {
+  const { up, field } = posed(truth, ...pose);
+  return shorterTurn(truth, headingOf(up, field));
+};
+
+test.each([
+  ['flat', within(-45, 45), within(-45, 45), within(0, 0)],
+  ['raised until it faces down', within(-60, 180), within(0, 0), within(0, 0)],
+  ['upright and leaning, on any edge', within(70, 110), within(0, 0), within(-180, 180)],
+])('%s, it keeps the way that the user faces', (_name, pitch, roll, lean) => {
+  const holds = fc.property(within(0, 359), pitch, roll, lean, (truth, ...pose) => {
+    expect(errorAt(truth, ...pose)).toBeCloseTo(0);
   });
   fc.assert(holds, { seed: 1 });
 });
 
-test.each([70, 75, 90, 100])('raised to %i°, it keeps the way that the user faces', (pitch) => {
-  const { up, field } = posed(200, pitch);
-  expect(headingOf(up, field)).toBeCloseTo(200);
+test('raised with a lean of 20°, it never jumps', () => {
+  for (let pitch = 0; pitch < 180; pitch += 0.5) {
+    expect(Math.abs(errorAt(10, pitch + 0.5, 0, 20) - errorAt(10, pitch, 0, 20))).toBeLessThan(4);
+  }
 });
 
 test('there is no heading in free fall', () => {

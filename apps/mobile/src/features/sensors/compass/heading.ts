@@ -1,23 +1,26 @@
-import { cross, direction, type Vector } from '@/core/signal/vector';
+import { clamp } from '@/core/numbers/format';
+import { cross, direction, dot, type Vector } from '@/core/signal/vector';
 import { DEGREES_PER_RADIAN } from '@/core/units';
 import { EARTH_FIELD } from '../kit/magnetic/hardIron';
 import { wrapped } from '../kit/meter';
 
-/** Past this sine of its pitch, the top of the phone points at the sky and gives no bearing. */
-const UPRIGHT = 0.95;
+/** The cosines of the screen's slope up to which the phone is flat (60°), and from which upright (70°). */
+const [FLAT, UPRIGHT] = [0.5, 0.35];
 const POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
-/** Degrees clockwise from magnetic north. NaN in free fall, or where the field is vertical. */
+/**
+ * Degrees clockwise from magnetic north of a flat phone's top, or an upright phone's back, and a
+ * blend between the two poses. NaN in free fall, or where the field is vertical.
+ */
 export function headingOf(gravity: Vector, field: Vector): number {
   const up = direction(gravity);
   const east = up && direction(cross(field, up));
   if (!up || !east) return NaN;
   const north = cross(up, east);
-  const back = -Math.sign(up.y);
-  const radians =
-    Math.abs(up.y) > UPRIGHT
-      ? Math.atan2(back * east.z, back * north.z)
-      : Math.atan2(east.y, north.y);
+  const upright = clamp((FLAT - Math.abs(up.z)) / (FLAT - UPRIGHT), 0, 1);
+  // Raised past upright until it faces down, the phone has its bottom edge ahead.
+  const ahead = { x: 0, y: Math.sign(up.z) * (1 - upright), z: -upright };
+  const radians = Math.atan2(dot(east, ahead), dot(north, ahead));
   return wrapped(radians * DEGREES_PER_RADIAN, 360);
 }
 

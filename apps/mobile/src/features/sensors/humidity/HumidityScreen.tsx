@@ -17,7 +17,7 @@ export default function HumidityScreen(): ReactElement {
       units={UNITS}
       bounds={[0, 100]}
       leastSpan={5}
-      calibration={{ by: 'offset', min: 0, max: 100 }}
+      calibration={{ by: 'offset', largest: 25, min: 0, max: 100 }}
       dial={(live) => <LiveGauge live={live} high={100} />}
     />
   );

@@ -28,13 +28,15 @@ export interface SensorScreenProps<S extends ScalarSample> extends MeterRules {
    */
   source: SensorSource<S> | null;
   units: UnitTable;
+  /** Where each unit has a reading of its own, as with weightings: one for each, in their order. */
+  channels?: readonly ((sample: S) => number)[];
   /** The key of the stored calibration. The tool's id unless given. */
   sensor?: string;
   /**
-   * An offset against a reference unless given. A tool with ways of its own lists them, and stores
+   * Against a reference, or else a tool with ways of its own lists them, and stores
    * each result with `saveCalibration`; the screen applies its offset and factor, and offers Reset.
    */
-  calibration?: ReferenceCalibration | ((live: Live<S>) => MenuItem[]);
+  calibration: ReferenceCalibration | ((live: Live<S>) => MenuItem[]);
   /** A calibrated value is kept within these, such as 0 and 100 for humidity. */
   bounds?: readonly [number, number];
   /** The least span of the chart, in base units. */
@@ -55,7 +57,7 @@ export interface SensorScreenProps<S extends ScalarSample> extends MeterRules {
 
 /** The whole screen of a plain sensor tool. */
 export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>): ReactElement {
-  const { source, units, wrap, bounds, calibration = { by: 'offset' } } = props;
+  const { source, units, channels, wrap, bounds, calibration } = props;
   const tool = useTool();
   const sensor = props.sensor ?? tool.id;
   const stored = useCalibration(sensor);
@@ -76,6 +78,8 @@ export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>
     drawHz: props.drawHz,
     onSample: props.onSample,
     restartOn: stored?.at,
+    channels,
+    channel: channels && units.indexOf(unit),
     wrap,
     adjust,
   });

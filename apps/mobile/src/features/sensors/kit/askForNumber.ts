@@ -2,10 +2,11 @@ import { parseNumber, type NumberRules, type ParsedNumber } from '@/core/numbers
 import { decimalMark } from '@/device/locale';
 import { askForText, type TextQuestion } from '@/ui/dialogs';
 
-/** Undefined when the user closes the sheet. */
+/** Undefined when the user closes the sheet. `problemWith` can refuse a number that the rules allow. */
 export async function askForNumber(
   question: Omit<TextQuestion, 'check'>,
   rules: NumberRules,
+  problemWith?: (value: number) => string | undefined,
 ): Promise<number | undefined> {
   const parse = (text = ''): ParsedNumber => parseNumber(text, decimalMark(), rules);
   const answer = parse(
@@ -16,7 +17,7 @@ export async function askForNumber(
       ...question,
       check(text) {
         const parsed = parse(text);
-        return parsed.ok ? undefined : parsed.message;
+        return parsed.ok ? problemWith?.(parsed.value) : parsed.message;
       },
     }),
   );

@@ -6,6 +6,9 @@ import { useSamples, useTick } from './useSamples';
 export interface MeterOptions<S extends ScalarSample> extends MeterRules {
   /** Changes each sample before the maths, as a calibration does. */
   adjust?: (sample: S) => S;
+  /** For samples that hold several readings: each is measured, and the one at `channel` is shown. */
+  channels?: readonly ((sample: S) => number)[];
+  channel?: number;
   /** When this changes, all that was measured is dropped, as it is for a new source. */
   restartOn?: string | number;
   /** Sees every sample, after `adjust`. */
@@ -26,7 +29,7 @@ export interface LiveMeter<S extends ScalarSample = ScalarSample> extends MeterV
 
 const CHART_EVERY_S = 0.19;
 
-/** One source's maths, with its latest sample from before `adjust`. */
+/** One channel's maths, with its latest sample from before `adjust`. */
 class Run<S extends ScalarSample> {
   readonly meter: Meter<S>;
   private raw: S | null = null;
@@ -35,13 +38,16 @@ class Run<S extends ScalarSample> {
   constructor(
     readonly source: SensorSource<S> | null,
     readonly options: MeterOptions<S>,
+    private readonly pick?: (sample: S) => number,
   ) {
     this.meter = new Meter(options, source?.onChange);
   }
 
-  add(raw: S, sample: S): void {
-    this.raw = raw;
+  add(given: S, adjust: MeterOptions<S>['adjust']): S {
+    this.raw = this.pick ? { ...given, value: this.pick(given) } : given;
+    const sample = adjust?.(this.raw) ?? this.raw;
     this.meter.add(sample, secondsNow());
+    return sample;
   }
 
   rawNow(): S | null {
@@ -62,12 +68,15 @@ export function useMeter<S extends ScalarSample>(
   source: SensorSource<S> | null,
   options: MeterOptions<S> = {},
 ): LiveMeter<S> {
-  const begin = (): { run: Run<S>; view: MeterView<S>; held: boolean } => {
-    const run = new Run(source, options);
-    return { run, view: run.meter.view(0), held: false };
+  const { channels = [undefined], channel = 0 } = options;
+  const begin = (): { runs: Run<S>[]; views: MeterView<S>[]; held: boolean } => {
+    const runs = channels.map((pick) => new Run(source, options, pick));
+    return { runs, views: runs.map(({ meter }) => meter.view(0)), held: false };
   };
-  const [{ run, view, held }, setState] = useState(begin);
-  const draw = (): void => setState((state) => ({ ...state, view: state.run.view() }));
+  const [{ runs, views, held }, setState] = useState(begin);
+  const draw = (change?: { held: boolean }): void =>
+    setState((state) => ({ ...state, ...change, views: state.runs.map((each) => each.view()) }));
+  const run = runs[channel]!;
 
   // Each run subscribes anew, so that an on-change source repeats its standing value.
   const [feed, setFeed] = useState(source);
@@ -79,22 +88,21 @@ export function useMeter<S extends ScalarSample>(
   const error = useSamples(
     feed,
     (raw) => {
-      const sample = options.adjust?.(raw) ?? raw;
-      run.add(raw, sample);
-      options.onSample?.(sample);
+      const samples = runs.map((each) => each.add(raw, options.adjust));
+      options.onSample?.(samples[channel]!);
     },
-    () => run.meter.pause(secondsNow()),
+    () => runs.forEach(({ meter }) => meter.pause(secondsNow())),
   );
-  useTick(held ? 0 : (options.drawHz ?? 10), draw);
+  useTick(held ? 0 : (options.drawHz ?? 10), () => draw());
 
   return {
-    ...view,
+    ...views[channel]!,
     held,
     error,
-    setHeld: (next) => setState((state) => ({ ...state, view: state.run.view(), held: next })),
+    setHeld: (next) => draw({ held: next }),
     rawNow: () => run.rawNow(),
     resetStats() {
-      run.meter.resetStats(secondsNow());
+      for (const { meter } of runs) meter.resetStats(secondsNow());
       draw();
     },
   };

@@ -7,6 +7,7 @@ import { DialFace, DialLayer } from '../kit/dials/DialFace';
 import { steps } from '../kit/dials/geometry';
 import { Sliding, Turning } from '../kit/dials/motion';
 import { useDialSize } from '../kit/SensorLayout';
+import { formatIn, type ShownUnit } from '../kit/shownUnit';
 import { LEVEL_WITHIN, type Level } from './level';
 
 const MINOR = steps(72, 5);
@@ -17,14 +18,14 @@ const HALF_WAY_DEGREES = 5;
 
 interface Props {
   level: Level | null;
-  /** The reading, repeated upright for a phone that stands on its side. */
-  caption: string;
+  unit: ShownUnit;
 }
 
-export function Bubble({ level, caption }: Props): ReactElement {
+/** A round vial for a flat phone. Upright, a tube for its edge, with that angle the right way up. */
+export function Bubble({ level, unit }: Props): ReactElement {
   const colors = useColors();
   const size = useDialSize();
-  const tilt = level?.value ?? NaN;
+  const tilt = level?.pose === 'upright' ? Math.abs(level.lean) : (level?.value ?? NaN);
   const color = tilt < LEVEL_WITHIN ? colors.good : colors.accent;
   // As in a curved vial, the bubble moves most near the middle, and never leaves the glass.
   const reach = ((size / 202) * TRAVEL) / (tilt + HALF_WAY_DEGREES);
@@ -39,7 +40,7 @@ export function Bubble({ level, caption }: Props): ReactElement {
   return (
     <DialBox size={size}>
       <DialFace size={size} minor={MINOR} major={MAJOR} labels={[]} />
-      {level?.pose === 'edge' ? (
+      {level?.pose === 'upright' ? (
         <Turning degrees={level.quarter * 90} endless>
           <DialLayer size={size}>
             <Rect x={-82} y={-19} width={164} height={38} rx={19} {...guide} fill={colors.field} />
@@ -56,7 +57,10 @@ export function Bubble({ level, caption }: Props): ReactElement {
             allowFontScaling={false}
             style={{ marginTop: size * 0.2 }}
           >
-            {caption}
+            {formatIn(unit, tilt) + unit.symbol}
+            <Text variant="helper" tone="faint" allowFontScaling={false}>
+              {' edge'}
+            </Text>
           </Text>
         </Turning>
       ) : (

@@ -38,13 +38,25 @@ async function calibrate(now: () => Level | null): Promise<void> {
 
 function status({ sample, unit }: Live<Level & Timed>): ReactElement | null {
   if (!sample) return null;
-  if (sample.value < LEVEL_WITHIN) return <Hint tone="good">Level</Hint>;
   const shown = (degrees: number): string => formatIn(unit, degrees) + unit.symbol;
-  return sample.pose === 'flat' ? (
-    <Hint icon="move">{`Flat · across ${shown(sample.x)} · along ${shown(sample.y)}`}</Hint>
-  ) : (
-    <Hint icon="swap-horizontal">{`On edge · ${sample.lean > 0 ? 'right' : 'left'} end is high`}</Hint>
-  );
+  const offPlumb = sample.pose === 'upright' && Math.abs(sample.recline) >= LEVEL_WITHIN;
+  if (sample.value < LEVEL_WITHIN && !offPlumb) return <Hint tone="good">Level</Hint>;
+  if (sample.pose === 'flat') {
+    return (
+      <Hint icon="move">{`Slope · across ${shown(sample.x)} · along ${shown(sample.y)}`}</Hint>
+    );
+  }
+  const { lean, recline, value } = sample;
+  if (value > Math.abs(lean)) {
+    const slope = (90 - Math.abs(recline)).toFixed(1);
+    const way = recline > 0 ? 'back' : 'forward';
+    return <Hint icon="swap-vertical">{`Leans ${way} from plumb · slope ${slope}°`}</Hint>;
+  }
+  const edge =
+    value < LEVEL_WITHIN
+      ? `back ${shown(Math.abs(recline))} from plumb`
+      : `${lean > 0 ? 'right' : 'left'} end is high`;
+  return <Hint icon="swap-horizontal">{`On edge · ${edge}`}</Hint>;
 }
 
 export default function LevelerScreen(): ReactElement {
@@ -60,9 +72,7 @@ export default function LevelerScreen(): ReactElement {
           { label: 'Calibrate again', icon: 'locate-outline', run: () => calibrate(rawNow) },
         ]}
         status={status}
-        dial={({ sample, unit }) => (
-          <Bubble level={sample} caption={formatIn(unit, sample?.value) + unit.symbol} />
-        )}
+        dial={({ sample, unit }) => <Bubble level={sample} unit={unit} />}
       />
     </>
   );

@@ -3,7 +3,7 @@ import { levelOf, percentOf, zeroedAt } from './level';
 
 const standing = (degrees) => {
   const radians = (degrees * Math.PI) / 180;
-  return { x: Math.sin(radians), y: Math.cos(radians), z: 0.2 };
+  return { x: Math.sin(radians), y: Math.cos(radians), z: 0.01 };
 };
 
 test('flat, it gives the whole tilt and its two parts', () => {
@@ -16,8 +16,25 @@ test('flat, it gives the whole tilt and its two parts', () => {
 
 test.each([0, 1, -1, 2])('on edge %i, it gives the lean from that edge', (quarter) => {
   const level = levelOf(standing(quarter * 90 - 3));
-  expect(level).toMatchObject({ pose: 'edge', lean: expect.closeTo(-3), value: expect.closeTo(3) });
+  expect(level).toMatchObject({
+    pose: 'upright',
+    lean: expect.closeTo(-3),
+    value: expect.closeTo(3),
+  });
   expect(level['quarter'] + 0).toBe(quarter);
+});
+
+test.each([44, 46, 60, 74, -60, 120])('lying on a slope of %i°, it gives the slope', (pitch) => {
+  const slope = Math.min(Math.abs(pitch), 180 - pitch);
+  expect(levelOf(posed(0, pitch).up).value).toBeCloseTo(slope);
+  expect(levelOf(posed(0, pitch, 0, 70).up).value).toBeCloseTo(slope);
+});
+
+test.each([76, 88, 95])('against a wall at %i°, it gives the lean of the wall', (pitch) => {
+  expect(levelOf(posed(0, pitch).up)).toMatchObject({
+    recline: expect.closeTo(90 - pitch),
+    value: expect.closeTo(Math.abs(90 - pitch)),
+  });
 });
 
 test('each pose keeps its own zero, and a slope is refused as one', () => {

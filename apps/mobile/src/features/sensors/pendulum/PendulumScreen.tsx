@@ -62,6 +62,7 @@ export default function PendulumScreen(): ReactElement {
         waiting="Hold the phone upright"
         calibration={{
           by: 'zero',
+          largest: 5,
           message: 'Hold the phone’s long edge against something that you know to be vertical.',
         }}
         dial={({ sample }) => <Bob lean={sample?.value} />}

@@ -19,7 +19,7 @@ export default function PressureScreen(): ReactElement {
       // An iPhone reports only every second or few.
       staleAfterS={15}
       leastSpan={1}
-      calibration={{ by: 'offset', min: 300, max: 1100 }}
+      calibration={{ by: 'offset', largest: 20, min: 300, max: 1100 }}
       dial={(live) => <LiveGauge live={live} low={940} high={1060} />}
     />
   );

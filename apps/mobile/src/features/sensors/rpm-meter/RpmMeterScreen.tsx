@@ -12,7 +12,13 @@ import { LiveGauge } from '../kit/dials/Gauge';
 import { PortraitOnly } from '../kit/PortraitOnly';
 import { SensorScreen } from '../kit/SensorScreen';
 import type { UnitTable } from '../kit/shownUnit';
-import { gyroTachometer, magnetTachometer, RPM_PER_RADIAN_S, SLOWEST_PULSED_RPM } from './rotation';
+import {
+  gyroTachometer,
+  magnetTachometer,
+  RPM_PER_RADIAN_S,
+  SLOWEST_PULSED_RPM,
+  type RpmSample,
+} from './rotation';
 
 const UNITS: UnitTable = [
   { ...scaledUnit('rpm', 'Revolutions a minute', 1), digits: (rpm) => (rpm < 99.95 ? 1 : 0) },
@@ -40,6 +46,11 @@ const METHODS = {
   },
 };
 
+const BEYOND = {
+  tooBrief: 'Pulses too brief: fix the magnet nearer the axle',
+  tooFast: 'Too fast for this phone’s sensor',
+};
+
 type Method = keyof typeof METHODS;
 
 const NAMES = Object.keys(METHODS) as Method[];
@@ -48,27 +59,26 @@ const rpmMethod = definePreference('rpmMethod', v.picklist(NAMES), 'gyroscope');
 function Tachometer({ method, header }: { method: Method; header: ReactNode }): ReactElement {
   const { source, lowest, waiting, placing } = METHODS[method];
   const [highest, setHighest] = useState<number>();
-  const [tooBrief, setTooBrief] = useState<boolean>();
+  const [beyond, setBeyond] = useState<RpmSample['beyond']>();
   return (
     <SensorScreen
       source={source}
       sensor={`rpm-meter.${method}`}
       units={UNITS}
       leastSpan={2}
-      waiting={tooBrief ? 'Pulses too brief: fix the magnet nearer the axle' : waiting}
-      calibration={{ by: 'factor', message: 'While it turns steadily, enter its true speed.' }}
+      waiting={beyond ? BEYOND[beyond] : waiting}
+      calibration={{
+        by: 'factor',
+        largest: 1.1,
+        leastReading: 10,
+        message: 'While it turns steadily, enter its true speed.',
+      }}
       onSample={(sample) => {
         setHighest(Math.round(sample.highest / 10) * 10);
-        setTooBrief(sample.tooBrief);
+        setBeyond(sample.beyond);
       }}
       header={header}
-      status={({ sample }) =>
-        highest && sample && sample.value > sample.highest ? (
-          <Hint tone="caution">Above {highest} rpm, pulses can be missed</Hint>
-        ) : (
-          <Hint>{highest ? `${placing} · ${lowest} to ${highest} rpm` : placing}</Hint>
-        )
-      }
+      status={<Hint>{highest ? `${placing} · ${lowest} to ${highest} rpm` : placing}</Hint>}
       dial={(live) => <LiveGauge live={live} high={60} />}
     />
   );

@@ -8,7 +8,7 @@ export default {
   icon: 'sync-outline',
   words: ['tachometer', 'revolutions', 'rotation', 'turntable', 'spin', 'rev counter'],
   help: [
-    'Measures how fast something turns, in one of two ways. Each shows its range; beyond it, the reading is wrong.',
+    'Measures how fast something turns, in one of two ways. Each shows its range, and gives no reading beyond it. Over four times its range, a magnet can seem slow, as a wheel does on film.',
     'Gyroscope: fix the phone firmly to a slow part, such as a turntable. Magnet: fix one magnet to the part, near its axle, and hold the phone still beside its path.',
   ],
   needs: [['gyroscope', 'magnetometer']],

@@ -9,8 +9,8 @@ export const RPM_PER_RADIAN_S = 60 / (2 * Math.PI);
 export interface RpmSample extends ScalarSample {
   /** The fastest that this way of measuring can follow. */
   highest: number;
-  /** The magnet passes within one sample, so passes are missed and there is no reading. */
-  tooBrief?: boolean;
+  /** Why a magnet gives no reading: passes would fall between samples. */
+  beyond?: 'tooBrief' | 'tooFast';
 }
 
 type Tachometer = (sample: VectorSample) => RpmSample | null;
@@ -45,13 +45,17 @@ const SAMPLES_A_TURN = 5;
 /** In µT: well above noise. */
 const LEAST_SWING = 8;
 const LATEST_S = 2;
+/** Over less than this, passes caught by luck can look steady. */
+const FIRST_READING_S = 1;
 const FEWEST_PULSES = 3;
-/** How far an interval may be from a whole number of turns. */
+/** How far an interval may be from the usual one. */
 const IRREGULARITY = 0.3;
 /** A pulse counts as it rises through the one, if it has been under the other. */
 const [HIGH, LOW] = [0.4, 0.2];
-/** A peak whose neighbours are both under this share of it was caught by luck. */
-const LEAST_SHOULDER = 0.15;
+/** Of the strongest pulse, in samples at its full height. Any narrower, and others fall between samples. */
+const LEAST_WIDTH = 1.45;
+/** Keeps a speed at the very top of the range from flickering out. */
+const RANGE_MARGIN = 1.02;
 
 /** The axis that swings most, as 0 at rest and 1 at its furthest. Empty where none swings. */
 function pulseLevels(samples: readonly VectorSample[]): number[] {
@@ -67,8 +71,16 @@ function pulseLevels(samples: readonly VectorSample[]): number[] {
 }
 
 function isTooBrief(levels: number[]): boolean {
+  // Where pulses fill much of each turn, the median is well above their foot.
+  const foot = Float64Array.from(levels).sort()[levels.length >> 2];
+  if (foot === undefined) return false;
+  const heightAt = (at: number): number => ((levels[at] ?? foot) - foot) / (1 - foot);
   const top = levels.indexOf(1);
-  return [top - 1, top + 1].every((beside) => Math.abs(levels[beside] ?? 0) < LEAST_SHOULDER);
+  let width = 1;
+  for (const step of [-1, 1]) {
+    for (let at = top + step; heightAt(at) > LOW; at += step) width += heightAt(at);
+  }
+  return width < LEAST_WIDTH;
 }
 
 /** The times at which the level rises through its upper threshold. */
@@ -91,23 +103,19 @@ function pulsedRpm(all: number[], now: number): number {
   if (times.length < FEWEST_PULSES) return NaN;
   const gaps = times.slice(1).map((t, index) => t - (times[index] ?? NaN));
   const usual = median(gaps);
-  // A pulse that fell between two samples leaves a gap of two turns.
-  const turns = gaps.map((gap) => gap / usual);
-  const regular = turns.every(
-    (each) => each > 0.5 && Math.abs(each - Math.round(each)) < IRREGULARITY,
-  );
+  const regular = gaps.every((gap) => Math.abs(gap / usual - 1) < IRREGULARITY);
   const [first = NaN, last = NaN] = [times[0], times.at(-1)];
   if (!regular || now - last > 2.5 * usual) return NaN;
-  return (60 * turns.reduce((sum, each) => sum + Math.round(each), 0)) / (last - first);
+  return (60 * gaps.length) / (last - first);
 }
 
 function countPulses(
   samples: readonly VectorSample[],
   now: number,
-): Pick<RpmSample, 'value' | 'tooBrief'> {
+): Pick<RpmSample, 'value' | 'beyond'> {
   const levels = pulseLevels(samples);
   return isTooBrief(levels)
-    ? { value: NaN, tooBrief: true }
+    ? { value: NaN, beyond: 'tooBrief' }
     : { value: pulsedRpm(pulseTimes(samples, levels), now) };
 }
 
@@ -116,12 +124,14 @@ export function magnetTachometer(): Tachometer {
   const recent = new RecentSamples<VectorSample>(WINDOW_S, EVERY_S);
   return (sample) => {
     const samples = recent.add(sample);
-    if (!samples) return null;
+    if (!samples || sample.t - samples[0]!.t < FIRST_READING_S) return null;
     const highest = (60 * meanRate(samples.map(({ t }) => t))) / SAMPLES_A_TURN;
     // The last seconds alone where they are enough, so that an earlier, closer pass is forgotten.
     const latest = samples.filter(({ t }) => t > sample.t - LATEST_S);
     const quick = countPulses(latest, sample.t);
-    const found = quick.value || quick.tooBrief ? quick : countPulses(samples, sample.t);
-    return { t: sample.t, highest, ...found };
+    const found = quick.value || quick.beyond ? quick : countPulses(samples, sample.t);
+    return found.value > highest * RANGE_MARGIN
+      ? { t: sample.t, highest, value: NaN, beyond: 'tooFast' }
+      : { t: sample.t, highest, ...found };
   };
 }

@@ -23,9 +23,11 @@ interface RuleProps {
   density: number;
   marks: [number, number];
   onChange: (marks: [number, number]) => void;
+  /** The user moved a mark, as a change of the screen's size also may. */
+  onMoved: () => void;
 }
 
-function Rule({ density, marks, onChange }: RuleProps): ReactElement {
+function Rule({ density, marks, onChange, onMoved }: RuleProps): ReactElement {
   const colors = useColors();
   const [span, setSpan] = useState(0);
   const [first, second] = marks;
@@ -35,6 +37,11 @@ function Rule({ density, marks, onChange }: RuleProps): ReactElement {
   function fit(height: number): void {
     setSpan(height);
     if (height > 0) onChange([Math.min(first, height), Math.min(second, height)]);
+  }
+
+  function move(next: [number, number]): void {
+    onChange([clamp(next[0], 0, span), clamp(next[1], 0, span)]);
+    onMoved();
   }
 
   return (
@@ -47,14 +54,14 @@ function Rule({ density, marks, onChange }: RuleProps): ReactElement {
           label="First mark"
           side="left"
           at={first}
-          onMove={(at) => onChange([clamp(at, 0, span), second])}
+          onMove={(at) => move([at, second])}
           {...shared}
         />
         <Mark
           label="Second mark"
           side="right"
           at={second}
-          onMove={(at) => onChange([first, clamp(at, 0, span)])}
+          onMove={(at) => move([first, at])}
           {...shared}
         />
       </View>
@@ -67,6 +74,7 @@ export default function RulerScreen(): ReactElement {
   const pixelsPerInch = useCalibration(SENSOR)?.factor;
   const [claimed, setClaimed] = useState<number | null>(null);
   const [marks, setMarks] = useState<[number, number]>([0, 240]);
+  const [moved, setMoved] = useState(false);
   useAwake();
   useEffect(() => void claimedDensity().then(believedDensity).then(setClaimed, report), []);
 
@@ -79,7 +87,10 @@ export default function RulerScreen(): ReactElement {
     label: `The marks span a bank card’s ${edge} side`,
     detail: `${CARD_MM[edge].toFixed(2)} mm`,
     icon: 'card-outline' as const,
-    run: () => saveCalibration(SENSOR, { factor: densityFrom(points, CARD_MM[edge]) * scale }),
+    run: () =>
+      saveCalibration(SENSOR, {
+        factor: densityFrom(moved ? points : null, CARD_MM[edge], claimed) * scale,
+      }),
   }));
 
   return (
@@ -103,7 +114,7 @@ export default function RulerScreen(): ReactElement {
       }
     >
       <PortraitOnly />
-      <Rule density={density} marks={marks} onChange={setMarks} />
+      <Rule density={density} marks={marks} onChange={setMarks} onMoved={() => setMoved(true)} />
     </ToolScreen>
   );
 }

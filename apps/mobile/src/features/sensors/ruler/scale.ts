@@ -6,16 +6,21 @@ export const CARD_MM = { long: 85.6, short: 53.98 };
 
 /** Layout points an inch. No screen is outside these, so a value that is must be a mistake. */
 const BELIEVABLE = { least: 50, most: 300 };
+/** How far a believed claim can be out. A card's sides, taken for each other, differ by 1.59. */
+const LARGEST_FACTOR = 1.35;
 
 /** What the system claims, unless it is absurd, as on some Android phones. */
 export function believedDensity(claimed: number | null): number | null {
   return claimed !== null && claimed >= 100 && claimed <= BELIEVABLE.most ? claimed : null;
 }
 
-/** Points an inch, from the points that a known length spans. */
-export function densityFrom(points: number, mm: number): number {
-  const density = (points / mm) * MM_PER_INCH;
-  if (density >= BELIEVABLE.least && density <= BELIEVABLE.most) return density;
+/** Points an inch, from the points that a known length spans. `points` is null for unmoved marks. */
+export function densityFrom(points: number | null, mm: number, claimed: number | null): number {
+  const density = ((points ?? NaN) / mm) * MM_PER_INCH;
+  const { least, most } = claimed
+    ? { least: claimed / LARGEST_FACTOR, most: claimed * LARGEST_FACTOR }
+    : BELIEVABLE;
+  if (density >= least && density <= most) return density;
   throw new UserError('Drag the two marks to the edges of the card first.');
 }
 

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { UserError } from '@/core/errors';
 import type { SensorSource } from '@/core/signal/source';
 import { SAMPLE_RATE, soundLevels, type SoundSample } from '@/core/sound/soundLevel';
-import type { Weighting } from '@/core/sound/weighting';
 import { scaledUnit } from '@/core/units';
 import { openMicrophone } from '@/device/audio/microphone';
 import { LOSS_MESSAGES } from '@/device/audio/session';
@@ -22,16 +21,22 @@ const UNITS: UnitTable = [
   { ...scaledUnit('dB(Z)', 'Flat decibel', 1), digits: 1 },
 ];
 
-function listening(weighting: Weighting): SensorSource<SoundSample> {
+/** Both weightings are always measured, so that changing between them loses nothing. */
+type BothWeightings = SoundSample & { flat: number };
+
+const CHANNELS = [({ value }: BothWeightings) => value, ({ flat }: BothWeightings) => flat];
+
+function listening(): SensorSource<BothWeightings> {
   return {
     subscribe(onSample, onError) {
-      const levelOf = soundLevels(weighting);
+      const [weighted, flat] = [soundLevels('A'), soundLevels('flat')];
       const stopper = new AbortController();
       const fail = (error: unknown): void => void (stopper.signal.aborted || onError?.(error));
       const opening = openMicrophone({
         purpose: 'measure',
         sampleRate: SAMPLE_RATE,
-        onSamples: (block) => stopper.signal.aborted || onSample(levelOf(block)),
+        onSamples: (block) =>
+          stopper.signal.aborted || onSample({ ...weighted(block), flat: flat(block).value }),
         onLost: (reason) => fail(new UserError(LOSS_MESSAGES[reason])),
       }).catch(fail);
       return () => {
@@ -42,28 +47,23 @@ function listening(weighting: Weighting): SensorSource<SoundSample> {
   };
 }
 
-const newSources = (): Record<Weighting, SensorSource<SoundSample>> => ({
-  A: listening('A'),
-  flat: listening('flat'),
-});
-
 export default function SoundLevelScreen(): ReactElement {
-  const [sources, setSources] = useState(newSources);
+  const [source, setSource] = useState(listening);
   const [unit] = useUnit(UNITS);
   const calibrated = Boolean(useCalibration(SENSOR));
-  const weighting = unit === UNITS[0] ? 'A' : 'flat';
 
-  function status({ sample, error }: Live<SoundSample>): ReactElement | null {
-    if (error) return <Button label="Try again" onPress={() => setSources(newSources())} />;
+  function status({ sample, error }: Live<BothWeightings>): ReactElement | null {
+    if (error) return <Button label="Try again" onPress={() => setSource(listening())} />;
     if (!sample) return null;
     if (sample.clipped) return <Hint tone="caution">Too loud for this microphone</Hint>;
-    const name = weighting === 'A' ? 'A-weighted' : 'Flat';
+    const name = unit === UNITS[0] ? 'A-weighted' : 'Flat';
     return <Hint>{calibrated ? name : `${name} · not calibrated`}</Hint>;
   }
 
   return (
     <SensorScreen
-      source={sources[weighting]}
+      source={source}
+      channels={CHANNELS}
       sensor={SENSOR}
       units={UNITS}
       decibels
@@ -71,6 +71,7 @@ export default function SoundLevelScreen(): ReactElement {
       waiting="Waiting for sound"
       calibration={{
         by: 'offset',
+        largest: 30,
         message: 'In a steady sound, enter what a sound level meter beside the phone reads.',
         min: 20,
         max: 140,

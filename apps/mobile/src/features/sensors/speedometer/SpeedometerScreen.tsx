@@ -27,7 +27,12 @@ export default function SpeedometerScreen(): ReactElement {
       staleAfterS={FIX_LASTS_S}
       leastSpan={3}
       waiting="Waiting for a speed from satellites"
-      calibration={{ by: 'factor', message: 'As a passenger, enter the true, steady speed.' }}
+      calibration={{
+        by: 'factor',
+        largest: 1.25,
+        leastReading: speed.kmh.toBase(10),
+        message: 'As a passenger, enter the true, steady speed.',
+      }}
       status={({ sample, unit }) =>
         sample && (
           <>

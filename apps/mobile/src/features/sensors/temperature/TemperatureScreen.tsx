@@ -16,7 +16,7 @@ export default function TemperatureScreen(): ReactElement {
       source={sensors.thermometer}
       units={UNITS}
       leastSpan={2}
-      calibration={{ by: 'offset', min: -40, max: 85 }}
+      calibration={{ by: 'offset', largest: 15, min: -40, max: 85 }}
       dial={(live) => <LiveGauge live={live} low={-10} high={40} />}
     />
   );

@@ -46,7 +46,12 @@ export default function VibrometerScreen(): ReactElement {
       units={UNITS}
       windowS={30}
       leastSpan={1}
-      calibration={{ by: 'factor', message: 'On a steady vibration, enter its true RMS velocity.' }}
+      calibration={{
+        by: 'factor',
+        largest: 3,
+        leastReading: 1,
+        message: 'On a steady vibration, enter its true RMS velocity.',
+      }}
       status={({ sample }) =>
         sample && (
           <Hint>

@@ -38,7 +38,9 @@ function SweepSheet({ onClose }: { onClose: () => void }): ReactElement {
 }
 
 /** The sensor screen for a tool built on `ambientField`, whose Calibrate is a figure of eight. */
-export function MagneticScreen<S extends ScalarSample>(props: SensorScreenProps<S>): ReactElement {
+export function MagneticScreen<S extends ScalarSample>(
+  props: Omit<SensorScreenProps<S>, 'calibration'>,
+): ReactElement {
   const [sweeping, setSweeping] = useState(false);
   return (
     <>
