@@ -1,10 +1,10 @@
-import { usePathname } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { activitiesAtom } from '@/runtime/activities';
-import { openTool, toolUrl } from '@/runtime/navigation';
+import { toolUrl } from '@/runtime/navigation';
 import { Button } from '@/ui/controls/Button';
 import { Icon } from '@/ui/display/Icon';
 import { Across } from '@/ui/layout';
@@ -17,7 +17,12 @@ export function ActivityBars({ children }: { children: ReactElement }): ReactEle
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const path = usePathname();
-  const elsewhere = useAtomValue(activitiesAtom).filter(({ tool }) => path !== toolUrl(tool));
+  const elsewhere = useAtomValue(activitiesAtom)
+    .map((activity) => ({
+      ...activity,
+      url: 'url' in activity ? activity.url : toolUrl(activity.tool),
+    }))
+    .filter(({ url, everywhere }) => everywhere || path !== url);
   const shown = elsewhere.length > 0;
   return (
     <>
@@ -29,15 +34,15 @@ export function ActivityBars({ children }: { children: ReactElement }): ReactEle
           role="status"
           style={{ backgroundColor: colors.accentWash, paddingBottom: insets.bottom }}
         >
-          {elsewhere.map(({ label, icon, tool, stop }, index) => (
+          {elsewhere.map(({ label, icon, url, stop, stopLabel = 'Stop' }, index) => (
             <Across key={index} style={styles.bar}>
-              <Tap onPress={() => openTool(tool)} style={styles.open}>
+              <Tap onPress={() => router.push(url)} style={styles.open}>
                 <Icon name={icon} size={18} tone="accent" />
                 <Text variant="strong" tone="accent" numberOfLines={1} style={styles.label}>
                   {label}
                 </Text>
               </Tap>
-              {stop && <Button small label="Stop" onPress={stop} />}
+              {stop && <Button small label={stopLabel} onPress={stop} />}
             </Across>
           ))}
         </View>

@@ -5,6 +5,7 @@ import { GuestList } from '@/features/connect/kit/GuestList';
 import { InvitationCard } from '@/widgets/connection/InvitationCard';
 import { PairingButtons } from '@/widgets/connection/Pairing';
 import { SessionRow } from '@/widgets/connection/SessionRow';
+import { liveModeWarning } from '@/runtime/connection/meetings/state';
 import { useLink, useSession } from '@/runtime/connection/state';
 import { Button } from '@/ui/controls/Button';
 import { askToConfirm } from '@/ui/dialogs';
@@ -14,11 +15,13 @@ import { ToolGrid } from './ToolTile';
 
 async function leave(link: Link): Promise<void> {
   const { active } = link.transfers.summary.get();
+  const losses = [active > 0 && `${counted(active, 'file')} will not finish.`, liveModeWarning()];
+  const message = losses.filter(Boolean).join(' ');
   const sure =
-    active === 0 ||
+    !message ||
     (await askToConfirm({
       title: 'Disconnect?',
-      message: `${counted(active, 'file')} will not finish.`,
+      message,
       confirm: 'Disconnect',
       danger: true,
     }));

@@ -11,6 +11,7 @@ import { HiddenPages } from '@/device/hiddenPage/HiddenPages';
 import { usePreferenceValue } from '@/records/preferences';
 import { appearance } from '@/runtime/settings';
 import { DialogHost } from '@/ui/dialogs/DialogHost';
+import { UrgentHost } from '@/ui/dialogs/UrgentHost';
 import { NoticeHost } from '@/ui/notices/NoticeHost';
 import { palettes } from '@/ui/theme/palette';
 import { EmptyState } from '@/ui/display/states';
@@ -43,6 +44,7 @@ function Surroundings({ children }: { children: ReactNode }): ReactElement {
             <DialogHost />
           </BottomSheetModalProvider>
           <NoticeHost />
+          <UrgentHost />
           <HiddenPages />
         </GestureHandlerRootView>
       </SchemeContext>

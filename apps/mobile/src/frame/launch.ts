@@ -5,14 +5,17 @@ import { report, startReporting } from '@/device/report';
 import { becomeSoleInstance } from '@/device/soleInstance';
 import { storedPreferences } from '@/records/preferences';
 import { probeCapabilities } from '@/runtime/capabilities';
+import { liveModesAtom } from '@/runtime/connection/meetings/modes';
 import { toolsAtom } from '@/runtime/tools';
 import { tools } from './catalogue';
 import { deleteExpired } from './settings/deleted';
+import { liveModes } from './liveModes';
 
 /** What the first screen waits for. It never rejects: the app opens on its defaults instead. */
 export async function prepareLaunch(onOpenElsewhere: () => void): Promise<void> {
   startReporting();
   store.set(toolsAtom, tools);
+  store.set(liveModesAtom, liveModes);
   await becomeSoleInstance(onOpenElsewhere);
   // First in the store's queue, so that nothing made from here on is swept.
   files.remove('tmp').then(pick.discardCopies).catch(report);

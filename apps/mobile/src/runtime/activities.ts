@@ -2,14 +2,18 @@ import { atom } from 'jotai';
 import { store } from '@/core/store';
 import type { IconName } from '@/ui/display/Icon';
 
+/** What a tap on the bar opens: a tool's main screen, or any route. The bar hides on that screen. */
+type Destination = { tool: string } | { url: string };
+
 /** Something the user started that runs on after they leave its screen. */
-export interface Activity {
+export type Activity = Destination & {
   label: string;
   icon: IconName;
-  /** The tool that a tap on the bar opens. The bar hides on that tool's own main screen. */
-  tool: string;
+  /** The bar shows on its own screen too. */
+  everywhere?: boolean;
   stop?: () => unknown;
-}
+  stopLabel?: string;
+};
 
 export const activitiesAtom = atom<Activity[]>([]);
 

@@ -4,6 +4,7 @@ import type { Capability } from '@/device/capabilities/types';
 import type { PermissionKind } from '@/device/permissions/types';
 import type { StoredData } from '@/records/storedData';
 import type { IconName } from '@/ui/display/Icon';
+import type { Mode } from './connection/meetings/modes';
 
 export const TOOL_GROUPS = ['Connect', 'Sensors', 'Camera', 'Create', 'Audio', 'Office'] as const;
 
@@ -42,6 +43,8 @@ export interface ToolDescriptor {
   usesLink?: boolean;
   /** Runs once when the link loads, before any peer connects: to listen, and to declare abilities. */
   onLink?: (link: Link) => Promise<void>;
+  /** The live mode that other phones can invite it to. */
+  liveMode?: Mode;
   /** Turns off the swipe back, for a tool that draws or drags up to the screen's edge. */
   ownsEdges?: boolean;
   /** Runs once after Home shows, for work that must not wait until the tool is opened. */

@@ -4,15 +4,16 @@ import { MeetingCoordinator } from '@/runtime/connection/meetings/coordinator';
 /** A host and its guests on a simulated Wi-Fi, each with a coordinator for the live modes. */
 export async function pairDevices(...guestNames: string[]) {
   const world = new World({ roundTripMs: 20 });
+  const modes = [];
   const phone = (name) => {
     const device = world.device(name);
-    const coordinator = new MeetingCoordinator(device.link, world.clock);
-    const open = (mode, part = 'member', attach = (meeting) => meeting) =>
-      coordinator.open(
-        { mode, part },
-        device.session().peers.map(({ id }) => id),
-        attach,
-      );
+    const coordinator = new MeetingCoordinator(device.link, world.clock, () => modes);
+    /** Invites every peer unless told which. From then on, every phone knows the mode. */
+    const open = (mode, role = 'member', attach = (meeting) => meeting, peerIds?: string[]) => {
+      modes.push(mode);
+      const invited = peerIds ?? device.session().peers.map(({ id }) => id);
+      return coordinator.open({ mode, role }, invited, attach);
+    };
     return { ...device, coordinator, open };
   };
   const host = phone('Host');

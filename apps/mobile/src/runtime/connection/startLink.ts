@@ -13,6 +13,7 @@ import { sendToPhoneAtom } from '../share';
 import { keepHistory, keepTransferList } from './history';
 import { createInbox } from './inbox';
 import { MeetingCoordinator } from './meetings/coordinator';
+import { liveModesAtom } from './meetings/modes';
 import { askAboutInvites } from './meetings/prompts';
 import { askAboutOffers, receivingTarget } from './receiving';
 import { sendFiles } from './sending';
@@ -61,5 +62,5 @@ for (const attach of [
   stayAliveWhileBusy,
 ])
   attach(link);
-askAboutInvites(new MeetingCoordinator(link, systemClock));
+askAboutInvites(new MeetingCoordinator(link, systemClock, () => store.get(liveModesAtom)));
 store.set(linkAtom, link);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useLink, useSession } from '@/runtime/connection/state';
 import { openConnect, openJoin } from '@/runtime/navigation';
-import { useTool } from '../ToolScreen';
+import type { ToolDescriptor } from '@/runtime/descriptor';
 import { Button } from '@/ui/controls/Button';
 import { Across } from '@/ui/layout';
 import { EmptyState } from '@/ui/display/states';
@@ -27,8 +27,10 @@ export function PairingButtons(): ReactElement | null {
 }
 
 /** What a Connect tool shows until another phone is there. `PairingButtons` goes in its footer. */
-export function PairingPrompt(): ReactElement {
-  const { icon, title } = useTool();
+export function PairingPrompt({
+  icon,
+  title,
+}: Pick<ToolDescriptor, 'icon' | 'title'>): ReactElement {
   const { state, invitation } = useSession();
   return (
     <>

@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/ui/controls/Button';
-import { cameraEngine, CameraMeeting } from '../kit/live/camera/CameraMeeting';
-import { defineLiveMode } from '../kit/live/liveMode';
-import { isUnderWay, Lobby } from '../kit/live/Lobby';
+import { cameraEngine, CameraMeeting } from '../kit/camera/CameraMeeting';
+import { defineLiveMode, isUnderWay, useLiveMode } from '@/runtime/connection/meetings/liveMode';
+import { Lobby } from '@/widgets/live/Lobby';
+import { cctv } from './mode';
 
-const useCctv = defineLiveMode({
-  mode: 'cctv',
-  engine: cameraEngine,
-  activity: { label: 'CCTV is on', icon: 'videocam' },
-});
+const liveMode = defineLiveMode(cctv, cameraEngine);
 
 export default function CctvScreen(): ReactElement {
-  const { live, start } = useCctv();
+  const { live, start } = useLiveMode(liveMode);
   if (isUnderWay(live)) return <CameraMeeting live={live} />;
   return (
     <Lobby
+      mode={cctv}
       live={live}
       title="Which phone is the camera?"
       message="Either way, the other phone’s owner is asked first."

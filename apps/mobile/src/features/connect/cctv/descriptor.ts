@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { cctv } from './mode';
 
 export default {
   id: 'cctv',
@@ -11,5 +12,6 @@ export default {
     'Snapshot saves a full-size photo on the watching phone. The camera turns on only after its owner agrees, and its screen says so throughout, also when dimmed.',
   ],
   usesLink: true,
+  liveMode: cctv,
   screen: () => import('./CctvScreen'),
 } satisfies ToolDescriptor;

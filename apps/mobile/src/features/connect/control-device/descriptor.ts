@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { controlDevice } from './mode';
 
 export default {
   id: 'control-device',
@@ -11,5 +12,6 @@ export default {
     'Each photo comes back at full size, and is saved on this phone.',
   ],
   usesLink: true,
+  liveMode: controlDevice,
   screen: () => import('./ControlScreen'),
 } satisfies ToolDescriptor;

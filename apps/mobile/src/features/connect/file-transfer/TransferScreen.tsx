@@ -82,7 +82,7 @@ export default function TransferScreen(): ReactElement {
   if (!link || (!paired && listed.length === 0)) {
     return (
       <ToolScreen actions={actions} footer={<PairingButtons />}>
-        <PairingPrompt />
+        <PairingPrompt icon="swap-horizontal" title="File transfer" />
       </ToolScreen>
     );
   }

@@ -1,5 +1,6 @@
 import type { PeerStatus } from '@toolkit/link';
 import type { ReactElement } from 'react';
+import { liveModeWarning } from '@/runtime/connection/meetings/state';
 import { useLink } from '@/runtime/connection/state';
 import { Button } from '@/ui/controls/Button';
 import { askToConfirm } from '@/ui/dialogs';
@@ -11,7 +12,12 @@ export function GuestList({ guests }: { guests: readonly PeerStatus[] }): ReactE
   const link = useLink();
 
   async function remove({ id, name }: PeerStatus): Promise<void> {
-    const message = 'Its transfers stop, and the code changes so that it cannot come back.';
+    const message = [
+      liveModeWarning(id),
+      'Its transfers stop, and the code changes so that it cannot come back.',
+    ]
+      .join(' ')
+      .trim();
     if (await askToConfirm({ title: `Remove ${name}?`, message, confirm: 'Remove', danger: true }))
       link?.removeGuest(id);
   }

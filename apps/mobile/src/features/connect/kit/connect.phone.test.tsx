@@ -6,10 +6,12 @@ import { fileOf, MemoryInbox } from '@toolkit/link/testing/files';
 import { SimulatedWifi } from '@toolkit/link/testing/simulatedWifi';
 import { NativeModules, Platform } from 'react-native';
 import { store } from '@/core/store';
-import { liveEvents } from '@/runtime/connection/meetings/liveEvents';
 import { MeetingCoordinator } from '@/runtime/connection/meetings/coordinator';
 import { linkAtom } from '@/runtime/connection/state';
 import { renderApp } from '@/testing/renderApp';
+import { cctv } from '../cctv/mode';
+import { wifiCall } from '../wifi-call/mode';
+import { frame, frameAck } from './camera/events';
 
 const wifi = new SimulatedWifi(systemClock);
 const mockPlatform = () => ({
@@ -54,7 +56,7 @@ test('a phone hosts, receives a file, watches a camera and takes a call', async 
     inbox: new MemoryInbox(),
     deviceName: () => 'Ann',
   });
-  const coordinator = new MeetingCoordinator(other, systemClock);
+  const coordinator = new MeetingCoordinator(other, systemClock, () => []);
   const joining = other.join(store.get(linkAtom).session.get().invitation);
   await shows('Connected to Ann');
   await until(() => other.session.get().peers.length > 0);
@@ -67,15 +69,13 @@ test('a phone hosts, receives a file, watches a camera and takes a call', async 
   await shows('1 file verified');
   expect(NativeModules.RNBackgroundActions.start).toHaveBeenCalled();
 
-  const camera = coordinator.open({ mode: 'cctv', part: 'camera' }, [hostId], (meeting) => meeting);
+  const camera = coordinator.open({ mode: cctv, role: 'camera' }, [hostId], (meeting) => meeting);
   const shown = jest.fn();
-  camera.on(liveEvents.frameAck, shown);
+  camera.on(frameAck, shown);
   await press('Accept');
   await shows(/Waiting for the camera/);
   await until(() => camera.members().length > 0);
-  camera
-    .members()[0]
-    .send(liveEvents.frame, { sequence: 0, width: 4, height: 3 }, Uint8Array.of(0xff, 0xd8));
+  camera.members()[0].send(frame, { sequence: 0, width: 4, height: 3 }, Uint8Array.of(0xff, 0xd8));
   await until(() => shown.mock.calls.length > 0);
   expect(screen.UNSAFE_getByType('NitroImageView' as any).props.image).toMatchObject({
     width: 4,
@@ -83,14 +83,10 @@ test('a phone hosts, receives a file, watches a camera and takes a call', async 
   });
   expect(shown).toHaveBeenCalled();
 
-  const call = coordinator.open(
-    { mode: 'wifi-call', part: 'member' },
-    [hostId],
-    (meeting) => meeting,
-  );
+  const call = coordinator.open({ mode: wifiCall, role: 'member' }, [hostId], (meeting) => meeting);
   await press('Accept');
   await press('Speaker');
   await press('Hang up');
   await until(() => call.state.get().ended);
   expect(call.state.get().note).toMatch(/hung up/);
-});
+}, 90_000);

@@ -7,23 +7,26 @@ import { Across, Section } from '@/ui/layout';
 import { Row } from '@/ui/layout/Row';
 import { Hint } from '@/ui/display/states';
 import { useObserved } from '@/ui/hooks/useObserved';
-import { StartGroupButton, InviteTheRest } from '../kit/live/groupButtons';
-import { InUse, useAway } from '../kit/live/InUse';
-import { defineLiveMode, type Live } from '../kit/live/liveMode';
-import { isUnderWay, Lobby, memberNames } from '../kit/live/Lobby';
+import { StartGroupButton, InviteTheRest } from '@/widgets/live/groupButtons';
+import { InUse, useAway } from '@/widgets/live/InUse';
+import {
+  defineLiveMode,
+  isUnderWay,
+  useLiveMode,
+  type Live,
+} from '@/runtime/connection/meetings/liveMode';
+import { Lobby, memberNames } from '@/widgets/live/Lobby';
 import { chooseTrack } from './chooseTrack';
 import type { TrackState } from './groupPlayer';
 import { MusicGuest } from './musicGuest';
 import { MusicHost } from './musicHost';
 import { NowPlaying, OwnSound } from './NowPlaying';
+import { musicGroup } from './mode';
 
-const useMusicGroup = defineLiveMode({
-  mode: 'music-group',
-  engine: (meeting) => new (meeting.isHost ? MusicHost : MusicGuest)(meeting, systemClock),
-  activity: { label: 'Music group is on', icon: 'musical-notes' },
-  opensAs: 'member',
-  runsOn: true,
-});
+const liveMode = defineLiveMode(
+  musicGroup,
+  (meeting) => new (meeting.isHost ? MusicHost : MusicGuest)(meeting, systemClock),
+);
 
 const GUEST_STATES: Record<TrackState | 'joined', string> = {
   joined: 'Joined',
@@ -124,13 +127,14 @@ function GuestView({ guest, live }: { guest: MusicGuest; live: Live<unknown> }):
 }
 
 export default function MusicGroupScreen(): ReactElement {
-  const { live, start } = useMusicGroup();
+  const { live, start } = useLiveMode(liveMode, { opensAs: 'member' });
   if (live?.engine instanceof MusicHost && !live.state.ended)
     return <HostView host={live.engine} live={live} />;
   if (isUnderWay(live) && live.engine instanceof MusicGuest)
     return <GuestView guest={live.engine} live={live} />;
   return (
     <Lobby
+      mode={musicGroup}
       live={live}
       title="Play music together"
       message="The host chooses a track, and every phone that accepts plays it in step."

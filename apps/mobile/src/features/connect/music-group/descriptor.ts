@@ -1,5 +1,6 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
 import { storedMusic } from '@/runtime/music/stores';
+import { musicGroup } from './mode';
 
 export default {
   id: 'music-group',
@@ -12,6 +13,7 @@ export default {
     'Each phone has its own volume. If one sounds late, as Bluetooth speakers often do by about 200 ms, raise its speaker delay until the echo goes.',
   ],
   usesLink: true,
+  liveMode: musicGroup,
   screen: () => import('./MusicGroupScreen'),
   stores: [
     storedMusic,

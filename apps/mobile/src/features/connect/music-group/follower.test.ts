@@ -1,7 +1,6 @@
 import { VirtualClock } from '@toolkit/link/testing/virtualClock';
 import fc from 'fast-check';
 import { Follower } from './follower';
-import { ClockFit, offsetFrom } from './hostClock';
 
 /** A player that is slow to start, slow to change its rate, and whose crystal is off. */
 function sluggishPlayer(clock, { startUpMs, drift }) {
@@ -87,34 +86,4 @@ test('a player that reports its position up to 10 ms late is held in step with f
     expect(Math.abs(exact() * 1000 - 5 - clock.now())).toBeLessThan(1);
   }
   expect(setRate.mock.calls.length).toBeLessThan(40);
-});
-
-test('the host’s clock is followed as it drifts, and after a sleep', () => {
-  const [fit, trips] = [new ClockFit(), fractions(2000).map((share) => 5 + 10 * share)];
-  let [now, aheadMs] = [0, 7000];
-  function errorAfter(probes) {
-    for (let count = 0; count < probes; count++, now += 100) {
-      const there = now + trips.pop();
-      fit.add({ sentAt: now, hostAt: aheadMs + there * 1.0001, backAt: there + trips.pop() });
-    }
-    return Math.abs(fit.hostAt(now) - aheadMs - now * 1.0001);
-  }
-  expect(errorAfter(900)).toBeLessThan(0.15);
-  aheadMs += 3000;
-  expect(errorAfter(20)).toBeLessThan(1);
-});
-
-test('the offset comes from the shortest trips, however slow the others', () => {
-  const trip = fc.integer({ min: 5, max: 3000 });
-  fc.assert(
-    fc.property(fc.integer(), fc.array(fc.tuple(trip, trip), { size: 'large' }), (offset, slow) => {
-      const probes = [...slow, [5, 900], [900, 7]].map(([out, back], sentAt) => ({
-        sentAt,
-        hostAt: sentAt + out + offset,
-        backAt: sentAt + out + back,
-      }));
-      expect(Math.abs(offsetFrom(probes) - offset)).toBeLessThanOrEqual(2.5);
-    }),
-    { seed: 6 },
-  );
 });

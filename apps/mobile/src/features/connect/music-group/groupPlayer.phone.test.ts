@@ -2,6 +2,7 @@ import { audioApi, phoneAudio } from '@/testing/audio';
 import { pairDevices } from '@/testing/meetings';
 import { files, memorySource } from '@/testing/memory/files';
 import { silentMp3 } from '@/testing/mp3';
+import { musicGroup } from './mode';
 import { MusicGuest } from './musicGuest';
 import { MusicHost } from './musicHost';
 
@@ -12,9 +13,9 @@ async function sendingTrack() {
   world.wifi.options.bytesPerSecond = 200e3;
   const ann = await add('Ann');
   phone.link.peer(phone.session().peers[0].id).holdLive();
-  const host = phone.open('music-group', 'member', (meeting) => new MusicHost(meeting, clock));
+  const host = phone.open(musicGroup, 'member', (meeting) => new MusicHost(meeting, clock));
   const join = () =>
-    ann.open('music-group', 'member', (meeting) => ({
+    ann.open(musicGroup, 'member', (meeting) => ({
       meeting,
       guest: new MusicGuest(meeting, clock),
     }));
@@ -53,7 +54,7 @@ test('the track stops going to a guest who leaves, and goes to one who came back
 
 test('an MP3 plays from an exact copy, which goes with its track', async () => {
   const { host: phone, clock, settle } = await pairDevices('Ann');
-  const meeting = phone.open('music-group');
+  const meeting = phone.open(musicGroup);
   const host = new MusicHost(meeting, clock);
   const choose = (title) => host.choose(memorySource('song.mp3', silentMp3(2)), title);
   const copies = async () => (await files.list('tmp')).filter(({ name }) => name.endsWith('.mp3'));
@@ -68,7 +69,7 @@ test('an MP3 plays from an exact copy, which goes with its track', async () => {
 
 test('a seek keeps the session, and a player that the system starts is held to the group', async () => {
   const { host: phone, clock } = await pairDevices('Ann');
-  const host = phone.open('music-group', 'member', (meeting) => new MusicHost(meeting, clock));
+  const host = phone.open(musicGroup, 'member', (meeting) => new MusicHost(meeting, clock));
   await host.choose(memorySource('song.mp3', ''), 'Song');
   const native = phoneAudio.players.at(-1);
   await clock.pass(1000);

@@ -11,12 +11,12 @@ import type { LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import { report } from '@/device/report';
 import { definePreference } from '@/records/preferences';
-import type { liveEvents } from '@/runtime/connection/meetings/liveEvents';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { ObservableValue } from '@toolkit/link/observable';
 import { copyAtConstantBitrate } from './constantBitrate';
 import { Follower, positionAt, type Timeline } from './follower';
-import { shareHostClock } from './hostClock';
+import { shareClock } from '@/runtime/connection/meetings/sharedClock';
+import type * as events from './events';
 
 export const MUSIC_PURPOSE = 'music';
 export const DELAY_RANGE = { min: -200, max: 500 };
@@ -25,7 +25,7 @@ export const speakerDelayMs = definePreference('musicGroup.delayMs', v.number(),
 export const groupVolume = definePreference('musicGroup.volume', v.number(), 1);
 const startUpMs = definePreference('musicGroup.startUpMs', v.number(), 50);
 
-export type TrackState = PayloadOf<typeof liveEvents.trackState>['state'];
+export type TrackState = PayloadOf<typeof events.trackState>['state'];
 
 interface GroupPlayerState {
   title: string | null;
@@ -59,7 +59,7 @@ export class GroupPlayer {
   private dropCopy?: () => void;
 
   constructor(meeting: Meeting, clock: Clock) {
-    this.hostNow = shareHostClock(meeting, clock);
+    this.hostNow = shareClock(meeting, clock, meeting.isHost);
     this.player = new FilePlayer({
       onChange: () => this.overrule(),
       onError: (error) => this.fail('unplayable', messageOf(error)),

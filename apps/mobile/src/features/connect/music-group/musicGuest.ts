@@ -2,11 +2,11 @@ import type { Clock, Link, Transfer } from '@toolkit/link';
 import { sentenceFor } from '@toolkit/link/errors';
 import { files } from '@/device/files';
 import { report } from '@/device/report';
-import { liveEvents } from '@/runtime/connection/meetings/liveEvents';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { ObservableValue } from '@toolkit/link/observable';
-import { receiveFiles } from '../kit/live/receiveFiles';
+import { receiveFiles } from '@/runtime/connection/meetings/receiveFiles';
 import { GroupPlayer, MUSIC_PURPOSE, type TrackState } from './groupPlayer';
+import * as events from './events';
 
 /** Receives the host's track, and follows its timeline. */
 export class MusicGuest {
@@ -24,19 +24,19 @@ export class MusicGuest {
     const tellHost = (): void => {
       const state = player.state.get().trackState;
       if (this.fileName && !(state === 'loading' && this.path))
-        meeting.send(liveEvents.trackState, { fileName: this.fileName, state });
+        meeting.send(events.trackState, { fileName: this.fileName, state });
     };
 
-    meeting.on(liveEvents.track, ({ fileName, title }) => {
+    meeting.on(events.track, ({ fileName, title }) => {
       if (fileName === this.fileName) return tellHost();
       this.fileName = fileName;
       this.discardFile();
       player.expect(title);
     });
-    meeting.on(liveEvents.trackState, ({ state }) => this.host.update({ trackState: state }));
-    meeting.on(liveEvents.play, (moment) => player.setTimeline({ ...moment, playing: true }));
-    meeting.on(liveEvents.pause, (moment) => player.setTimeline({ ...moment, playing: false }));
-    meeting.on(liveEvents.seek, (timeline) => player.setTimeline(timeline));
+    meeting.on(events.trackState, ({ state }) => this.host.update({ trackState: state }));
+    meeting.on(events.play, (moment) => player.setTimeline({ ...moment, playing: true }));
+    meeting.on(events.pause, (moment) => player.setTimeline({ ...moment, playing: false }));
+    meeting.on(events.seek, (timeline) => player.setTimeline(timeline));
     meeting.onEnd(() => this.discardFile());
     meeting.onEnd(player.state.subscribe(tellHost));
     meeting.onEnd(

@@ -1,11 +1,11 @@
 import type { Clock, Peer } from '@toolkit/link';
 import type { LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
-import { liveEvents } from '@/runtime/connection/meetings/liveEvents';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { ObservableValue } from '@toolkit/link/observable';
 import { positionAt } from './follower';
 import { AT_START, GroupPlayer, MUSIC_PURPOSE, type TrackState } from './groupPlayer';
+import * as events from './events';
 
 /** Time for the word to reach every guest, and for each player to seek. */
 const START_LEAD_MS = 500;
@@ -31,7 +31,7 @@ export class MusicHost {
   ) {
     this.player = new GroupPlayer(meeting, clock);
     meeting.onSync((peer) => this.bringUp(peer));
-    meeting.on(liveEvents.trackState, ({ fileName, state }, _, peer) => {
+    meeting.on(events.trackState, ({ fileName, state }, _, peer) => {
       if (fileName !== this.track?.fileName) return;
       this.guests.update({ [peer.id]: state });
       if (state === 'loading') this.sendTrack(peer);
@@ -39,7 +39,7 @@ export class MusicHost {
     meeting.onEnd(() => this.dropTrack());
     const tellOwnState = (): void => {
       const state = this.player.state.get().trackState;
-      meeting.send(liveEvents.trackState, { fileName: this.track?.fileName ?? '', state });
+      meeting.send(events.trackState, { fileName: this.track?.fileName ?? '', state });
     };
     meeting.onSync(tellOwnState);
     meeting.onEnd(this.player.state.subscribe(tellOwnState));
@@ -54,7 +54,7 @@ export class MusicHost {
   async choose(file: LocalFile, fullTitle: string): Promise<void> {
     const title = fullTitle.slice(0, LONGEST_TITLE);
     this.dropTrack();
-    this.meeting.send(liveEvents.pause, AT_START);
+    this.meeting.send(events.pause, AT_START);
     this.player.expect(title);
     if (!(await this.player.load(file))) return;
     const extension = /\.\w{1,5}$/.exec(file.name)?.[0] ?? '.mp3';
@@ -82,8 +82,8 @@ export class MusicHost {
   private schedule(event: 'play' | 'pause' | 'seek', ms: number, playing: boolean): void {
     const lead = playing ? START_LEAD_MS : PAUSE_LEAD_MS;
     const moment = { ms, at: this.clock.now() + lead };
-    if (event === 'seek') this.meeting.send(liveEvents.seek, { ...moment, playing });
-    else this.meeting.send(liveEvents[event], moment);
+    if (event === 'seek') this.meeting.send(events.seek, { ...moment, playing });
+    else this.meeting.send(events[event], moment);
     this.player.setTimeline({ ...moment, playing });
     this.cancelEnding();
     if (!playing) return;
@@ -95,8 +95,8 @@ export class MusicHost {
   private bringUp(peer: Peer): void {
     if (!this.track) return;
     const { fileName, title } = this.track;
-    peer.send(liveEvents.track, { fileName, title });
-    peer.send(liveEvents.seek, this.player.state.get().timeline);
+    peer.send(events.track, { fileName, title });
+    peer.send(events.seek, this.player.state.get().timeline);
   }
 
   private sendTrack(peer: Peer): void {

@@ -13,18 +13,22 @@ import { Text } from '@/ui/display/Text';
 import { space, useColors } from '@/ui/theme';
 import { useActive } from '@/ui/hooks/useActive';
 import { useObserved } from '@/ui/hooks/useObserved';
-import { StartGroupButton, InviteTheRest } from '../kit/live/groupButtons';
-import { InUse } from '../kit/live/InUse';
-import { defineLiveMode, type Live } from '../kit/live/liveMode';
-import { isUnderWay, Lobby, memberNames } from '../kit/live/Lobby';
+import { StartGroupButton, InviteTheRest } from '@/widgets/live/groupButtons';
+import { InUse } from '@/widgets/live/InUse';
+import {
+  defineLiveMode,
+  isUnderWay,
+  useLiveMode,
+  type Live,
+} from '@/runtime/connection/meetings/liveMode';
+import { Lobby, memberNames } from '@/widgets/live/Lobby';
 import { Walkie } from './walkie';
+import { walkieTalkie } from './mode';
 
-const useWalkie = defineLiveMode({
-  mode: 'walkie-talkie',
-  engine: (meeting) => new Walkie(meeting, openVoice, systemClock, deviceName()),
-  activity: { label: 'Walkie-talkie is on', icon: 'radio' },
-  opensAs: 'member',
-});
+const liveMode = defineLiveMode(
+  walkieTalkie,
+  (meeting) => new Walkie(meeting, openVoice, systemClock, deviceName()),
+);
 
 // A browser's Pressable would wait 50 ms before it reports the press.
 const AT_ONCE = { delayPressIn: 0 };
@@ -109,10 +113,11 @@ function OnAir({ live }: { live: Live<Walkie> }): ReactElement {
 }
 
 export default function WalkieScreen(): ReactElement {
-  const { live, start } = useWalkie();
+  const { live, start } = useLiveMode(liveMode, { opensAs: 'member' });
   if (isUnderWay(live)) return <OnAir live={live} />;
   return (
     <Lobby
+      mode={walkieTalkie}
       live={live}
       title="Talk to the group"
       message="Everyone who accepts hears whoever holds the button."

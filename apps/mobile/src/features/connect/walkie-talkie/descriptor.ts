@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { walkieTalkie } from './mode';
 
 export default {
   id: 'walkie-talkie',
@@ -12,5 +13,6 @@ export default {
   ],
   needs: ['microphone'],
   usesLink: true,
+  liveMode: walkieTalkie,
   screen: () => import('./WalkieScreen'),
 } satisfies ToolDescriptor;

@@ -1,5 +1,6 @@
 import { pairDevices } from '@/testing/meetings';
 import { fakeLine } from '../kit/testing/fakeLine';
+import { walkieTalkie } from './mode';
 import { Walkie } from './walkie';
 
 jest.mock('@/device/audio/system', () => ({}));
@@ -11,7 +12,7 @@ async function onAir() {
     return {
       line,
       walkie: phone.open(
-        'walkie-talkie',
+        walkieTalkie,
         'member',
         (meeting) => new Walkie(meeting, line.open, clock, 'Host'),
       ),

@@ -1,10 +1,10 @@
 import type { Clock, Peer } from '@toolkit/link';
 import type { PayloadOf } from '@toolkit/link/events';
 import type { OpenVoice } from '@/device/audio/voice/types';
-import { liveEvents } from '@/runtime/connection/meetings/liveEvents';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { ObservableValue } from '@toolkit/link/observable';
-import { asBytes, keepsUp, VoiceChannel } from '../kit/live/voice/voiceChannel';
+import { asBytes, keepsUp, VoiceChannel } from '../kit/voice/voiceChannel';
+import * as events from './events';
 
 /** People start to speak as they press, and let go before they finish. */
 const FRAMES_BEFORE = 2;
@@ -45,7 +45,7 @@ export class Walkie {
         void this.channel.setMicrophone(this.inView).then(() => this.state.update({ ready: true }));
       },
     );
-    meeting.on(liveEvents.pttAudio, this.hear);
+    meeting.on(events.pttAudio, this.hear);
     meeting.onEnd(() => this.floor?.cancelTimeout());
   }
 
@@ -76,14 +76,10 @@ export class Walkie {
     this.release();
   }
 
-  private pass(
-    payload: PayloadOf<typeof liveEvents.pttAudio>,
-    bytes: Uint8Array,
-    from?: Peer,
-  ): void {
+  private pass(payload: PayloadOf<typeof events.pttAudio>, bytes: Uint8Array, from?: Peer): void {
     for (const peer of this.meeting.members()) {
       if (peer !== from && (payload.last || keepsUp(peer)))
-        peer.send(liveEvents.pttAudio, payload, bytes);
+        peer.send(events.pttAudio, payload, bytes);
     }
   }
 
@@ -95,7 +91,7 @@ export class Walkie {
   };
 
   private readonly hear = (
-    { last, ...said }: PayloadOf<typeof liveEvents.pttAudio>,
+    { last, ...said }: PayloadOf<typeof events.pttAudio>,
     bytes: Uint8Array,
     peer: Peer,
   ): void => {

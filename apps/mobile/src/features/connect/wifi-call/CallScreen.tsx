@@ -11,17 +11,18 @@ import { Text } from '@/ui/display/Text';
 import { useNow } from '@/ui/hooks/useNow';
 import { useObserved } from '@/ui/hooks/useObserved';
 import { space } from '@/ui/theme';
-import { InUse } from '../kit/live/InUse';
-import { defineLiveMode, type Live } from '../kit/live/liveMode';
-import { isUnderWay, Lobby, memberNames } from '../kit/live/Lobby';
+import { InUse } from '@/widgets/live/InUse';
+import {
+  defineLiveMode,
+  isUnderWay,
+  useLiveMode,
+  type Live,
+} from '@/runtime/connection/meetings/liveMode';
+import { Lobby, memberNames } from '@/widgets/live/Lobby';
 import { Call } from './call';
+import { wifiCall } from './mode';
 
-const useCall = defineLiveMode({
-  mode: 'wifi-call',
-  engine: (meeting) => new Call(meeting, openVoice),
-  activity: { label: 'Wi-Fi call in progress', icon: 'call' },
-  runsOn: true,
-});
+const liveMode = defineLiveMode(wifiCall, (meeting) => new Call(meeting, openVoice));
 
 function Timer({ startedAt }: { startedAt: number | null }): ReactElement {
   const now = useNow(250);
@@ -80,10 +81,11 @@ function InCall({ live }: { live: Live<Call> }): ReactElement {
 }
 
 export default function CallScreen(): ReactElement {
-  const { live, start } = useCall();
+  const { live, start } = useLiveMode(liveMode);
   if (isUnderWay(live)) return <InCall live={live} />;
   return (
     <Lobby
+      mode={wifiCall}
       live={live}
       waiting="Calling"
       title="Ready to call"

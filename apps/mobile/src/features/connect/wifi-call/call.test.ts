@@ -1,6 +1,7 @@
 import { pairDevices } from '@/testing/meetings';
 import { fakeLine } from '../kit/testing/fakeLine';
 import { Call } from './call';
+import { wifiCall } from './mode';
 
 jest.mock('@/device/audio/system', () => ({}));
 
@@ -13,7 +14,7 @@ async function calling() {
   } = await pairDevices('Ann');
   const join = (phone) => {
     const line = fakeLine();
-    return phone.open('wifi-call', 'member', (meeting) => ({
+    return phone.open(wifiCall, 'member', (meeting) => ({
       line,
       meeting,
       call: new Call(meeting, line.open),

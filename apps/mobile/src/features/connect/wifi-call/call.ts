@@ -1,8 +1,8 @@
 import type { OpenVoice, VoiceLine } from '@/device/audio/voice/types';
-import { liveEvents } from '@/runtime/connection/meetings/liveEvents';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { ObservableValue } from '@toolkit/link/observable';
-import { asBytes, keepsUp, VoiceChannel } from '../kit/live/voice/voiceChannel';
+import { asBytes, keepsUp, VoiceChannel } from '../kit/voice/voiceChannel';
+import * as events from './events';
 
 interface CallState {
   /** Epoch milliseconds, once the line is open. */
@@ -37,14 +37,14 @@ export class Call {
         void this.channel.setMicrophone(!this.state.get().muted);
       },
     );
-    meeting.on(liveEvents.callAudio, (_, bytes) => this.channel.play(bytes));
-    meeting.on(liveEvents.mute, ({ muted }) => this.state.update({ otherMuted: muted }));
-    meeting.onSync((peer) => peer.send(liveEvents.mute, { muted: this.state.get().muted }));
+    meeting.on(events.callAudio, (_, bytes) => this.channel.play(bytes));
+    meeting.on(events.mute, ({ muted }) => this.state.update({ otherMuted: muted }));
+    meeting.onSync((peer) => peer.send(events.mute, { muted: this.state.get().muted }));
   }
 
   setMuted(muted: boolean): Promise<void> {
     this.state.update({ muted });
-    this.meeting.send(liveEvents.mute, { muted });
+    this.meeting.send(events.mute, { muted });
     return this.channel.setMicrophone(!muted);
   }
 
@@ -56,6 +56,6 @@ export class Call {
   private readonly transmit = (samples: Int16Array): void => {
     if (this.state.get().muted) return;
     for (const peer of this.meeting.members().filter(keepsUp))
-      peer.send(liveEvents.callAudio, {}, asBytes(samples));
+      peer.send(events.callAudio, {}, asBytes(samples));
   };
 }

@@ -1,4 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
+import { wifiCall } from './mode';
 
 export default {
   id: 'wifi-call',
@@ -12,5 +13,6 @@ export default {
   ],
   needs: ['microphone'],
   usesLink: true,
+  liveMode: wifiCall,
   screen: () => import('./CallScreen'),
 } satisfies ToolDescriptor;

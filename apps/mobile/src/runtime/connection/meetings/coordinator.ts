@@ -1,59 +1,69 @@
 import type { Clock, Link, Peer, PeerStatus } from '@toolkit/link';
 import type { PayloadOf } from '@toolkit/link/events';
 import { Derived } from '@toolkit/link/observable';
-import { liveEvents } from './liveEvents';
-import { Meeting } from './meeting';
-import {
-  counterpartOf,
-  endWords,
-  inputOf,
-  isGroupMode,
-  isValidModeRole,
-  isRefusal,
-  sameModeRole,
-  type EndReason,
-  type ModeRole,
-} from './modes';
+import { endWords } from './endWords';
+import * as events from './events';
+import type { EndReason } from './events';
+import { Meeting, type MeetingPlan } from './meeting';
+import { LIVE_MODES, type Mode } from './modes';
 
 export interface Invite {
   peerId: string;
   peerName: string;
-  /** The inviter's own mode and role. */
-  modeRole: ModeRole;
+  mode: Mode;
+  /** The role that this phone is asked to take. */
+  role: string;
+  about: string;
 }
 
 const RING_MS = 45_000;
+const REFUSALS: EndReason[] = [
+  'declined',
+  'busy',
+  'no-answer',
+  'no-permission',
+  'no-hardware',
+  'unknown-mode',
+];
 
 /**
- * Who is in which live mode with this phone. Two phones meet when each has told the other of a mode and role
- * that matches, so nothing starts here until this phone's owner has opened or accepted it.
+ * Who is in which live mode with this phone. Two phones meet when each has told the other of a
+ * matching mode and role, so nothing starts here until this phone's owner has opened or accepted it.
  */
 export class MeetingCoordinator {
   /** Those that wait for the owner's answer. */
   readonly invites = new Derived<Invite[]>(() => [...this.waiting.values()]);
 
   private readonly waiting = new Map<string, Invite>();
-  private readonly partings = new WeakMap<Peer, PayloadOf<typeof liveEvents.hangup>>();
   private known = new Map<string, PeerStatus>();
   private current?: Meeting;
 
   constructor(
     private readonly link: Link,
     private readonly clock: Clock,
+    private readonly knownModes: () => readonly Mode[],
   ) {
-    link.on(liveEvents.invite, (invite, _, peer) => this.onInvite(invite, peer));
-    link.on(liveEvents.hangup, (hangup, _, peer) => this.onHangup(hangup, peer));
+    link.on(
+      events.invite,
+      (invite, _, peer) => peer.can(LIVE_MODES) && this.onInvite(invite, peer),
+    );
+    link.on(events.hangup, (hangup, _, peer) => this.onHangup(hangup, peer));
+    link.onPeer((peer) => peer.onRestart(() => this.onRestart(peer)));
     link.session.subscribe(() => this.onSession());
+    link.declare(LIVE_MODES);
     this.onSession();
   }
 
+  /** The meeting that is under way, which another would end. */
+  get underWay(): Meeting | undefined {
+    const meeting = this.current;
+    return meeting?.staysAlone || meeting?.members().length ? meeting : undefined;
+  }
+
   /** Ends any other meeting. `attach` runs before anyone is told, so that it misses no message. */
-  open<T>(modeRole: ModeRole, peerIds: string[], attach: (meeting: Meeting) => T): T {
+  open<T>(plan: MeetingPlan, peerIds: string[], attach: (meeting: Meeting) => T): T {
     this.current?.end();
-    const meeting = new Meeting(this.link, modeRole, (peer, reason) => {
-      this.partings.set(peer, { ...modeRole, reason });
-      this.tellStanding(peer);
-    });
+    const meeting = new Meeting(this.link, plan);
     this.current = meeting;
     meeting.onEnd(() => (this.current = undefined));
     const attached = attach(meeting);
@@ -63,113 +73,116 @@ export class MeetingCoordinator {
 
   invite(meeting: Meeting, peerId: string): void {
     const peer = this.link.peer(peerId);
-    if (!peer || meeting !== this.current || meeting.includes(peerId)) return;
-    if (sameModeRole(this.waiting.get(peerId)?.modeRole, counterpartOf(meeting.modeRole)))
-      return this.meet(meeting, peer);
+    if (!peer?.can(LIVE_MODES) || meeting !== this.current || meeting.includes(peerId)) return;
+    const asked = this.waiting.get(peerId);
+    if (asked?.mode.id === meeting.mode.id && asked.role === meeting.role)
+      return this.meet(meeting, peer, true);
     meeting.expect(
       peer,
       this.clock.after(RING_MS, () => this.lose(peerId, 'no-answer')),
     );
-    this.tellStanding(peer);
   }
 
-  decline({ peerId, modeRole }: Invite, reason: EndReason = 'declined'): void {
-    if (!sameModeRole(this.waiting.get(peerId)?.modeRole, modeRole)) return;
+  decline(invite: Invite, reason: EndReason = this.underWay ? 'busy' : 'declined'): void {
+    const { peerId, mode, role } = invite;
+    if (this.waiting.get(peerId) !== invite) return;
     this.withdraw(peerId);
-    this.link.peer(peerId)?.send(liveEvents.hangup, { ...counterpartOf(modeRole), reason });
+    this.link.peer(peerId)?.send(events.hangup, { mode: mode.id, role, reason });
   }
 
-  /**
-   * Said at each change, and again on each new connection. It replaces all that was said before, so
-   * it does not matter what an outage lost.
-   */
-  private tellStanding(peer: Peer): void {
-    const meeting = this.current;
-    const parting = this.partings.get(peer);
-    if (meeting?.includes(peer.id))
-      peer.send(liveEvents.invite, { ...meeting.modeRole, reply: meeting.isMember(peer.id) });
-    else if (parting) peer.send(liveEvents.hangup, parting);
-  }
-
-  private meet(meeting: Meeting, peer: Peer, answer = true): void {
-    const { modeRole } = meeting;
+  private meet(meeting: Meeting, peer: Peer, answer: boolean): void {
     this.withdraw(peer.id);
-    if (answer) peer.send(liveEvents.invite, { ...modeRole, reply: true });
-    meeting.admit(peer);
-    for (const other of this.invites.get())
-      if (!isGroupMode(modeRole.mode) || other.modeRole.mode !== modeRole.mode)
-        this.decline(other, 'busy');
+    meeting.admit(peer, answer);
   }
 
   private withdraw(peerId: string): void {
     if (this.waiting.delete(peerId)) this.invites.changed();
   }
 
-  private onInvite({ reply, ...modeRole }: PayloadOf<typeof liveEvents.invite>, peer: Peer): void {
-    if (!isValidModeRole(modeRole)) return;
+  /** The present meeting, if a peer in this mode and role would fit it. */
+  private meetingFor({ mode, role }: { mode: string; role: string }): Meeting | undefined {
     const meeting = this.current;
-    const mine = counterpartOf(modeRole);
-    const isWelcome = meeting?.includes(peer.id) || (isGroupMode(modeRole.mode) && !reply);
-    if (meeting && isWelcome && sameModeRole(meeting.modeRole, mine))
-      return this.meet(meeting, peer, !reply);
-    // A peer that speaks of another mode and role has left whatever it was in.
-    if (meeting?.isMember(peer.id)) this.lose(peer.id, 'left');
-    if (reply || this.current?.members().length) {
-      this.withdraw(peer.id);
-      if (!reply) peer.send(liveEvents.hangup, { ...mine, reason: 'busy' });
-    } else if (!sameModeRole(this.waiting.get(peer.id)?.modeRole, modeRole)) {
-      this.waiting.set(peer.id, { peerId: peer.id, peerName: peer.status.get().name, modeRole });
-      this.invites.changed();
-    }
+    return meeting?.mode.id === mode && meeting.rules.meets === role ? meeting : undefined;
+  }
+
+  private onInvite(invite: PayloadOf<typeof events.invite>, peer: Peer): void {
+    const meeting = this.meetingFor(invite);
+    const mayWalkIn = !invite.reply && (meeting?.mode.group || meeting?.mayReturn(peer.id));
+    if (meeting && (meeting.includes(peer.id) || mayWalkIn))
+      return this.meet(meeting, peer, !invite.reply);
+    // A reply that fits no meeting crossed this phone's hang-up.
+    if (!invite.reply) this.askOwner(invite, peer);
+  }
+
+  private askOwner(invite: PayloadOf<typeof events.invite>, peer: Peer): void {
+    const mode = this.knownModes().find(({ id }) => id === invite.mode);
+    const role = mode?.roles[invite.role]?.meets;
+    if (!mode || !role)
+      return void peer.send(events.hangup, { mode: invite.mode, role: '', reason: 'unknown-mode' });
+    const peerName = peer.status.get().name;
+    this.waiting.set(peer.id, { peerId: peer.id, peerName, mode, role, about: invite.about });
+    this.invites.changed();
   }
 
   /** Only a refusal answers an invitation: any other hang-up that crosses one is of an earlier meeting. */
-  private onHangup({ reason, ...modeRole }: PayloadOf<typeof liveEvents.hangup>, peer: Peer): void {
-    const meeting = this.current;
-    if (isRefusal(reason)) {
-      if (sameModeRole(meeting?.modeRole, counterpartOf(modeRole))) this.lose(peer.id, reason);
-      return;
-    }
-    this.withdraw(peer.id);
-    if (meeting?.isMember(peer.id)) this.lose(peer.id, reason);
+  private onHangup(hangup: PayloadOf<typeof events.hangup>, peer: Peer): void {
+    const { mode, reason } = hangup;
+    if (!REFUSALS.includes(reason)) {
+      this.withdraw(peer.id);
+      if (this.current?.isMember(peer.id)) this.lose(peer.id, reason);
+    } else if (reason === 'unknown-mode' ? this.current?.mode.id === mode : this.meetingFor(hangup))
+      this.lose(peer.id, reason);
   }
 
-  private lose(peerId: string, reason: EndReason): void {
+  /** It remembers no meeting, so it is treated as a newcomer. */
+  private onRestart({ id }: Peer): void {
+    this.withdraw(id);
+    this.lose(id, 'lost');
+    this.known.delete(id);
+  }
+
+  private lose(peerId: string, reason: EndReason, name = this.known.get(peerId)?.name): void {
     const meeting = this.current;
     if (!meeting?.includes(peerId)) return;
-    const { modeRole } = meeting;
-    const name = this.known.get(peerId)?.name ?? 'The other phone';
-    const note = endWords(reason, counterpartOf(modeRole), name);
+    const note = endWords(reason, meeting.mode, meeting.rules.meets, name ?? 'The other phone');
     const wasMember = meeting.isMember(peerId);
-    meeting.drop(peerId, reason === 'lost' ? reason : 'left', note);
+    meeting.drop(peerId, reason, note);
     const { members, awaited } = meeting.state.get();
-    // A host's music plays on alone, but its microphone must not stay on for nobody.
     const isDeserted = members.length === 0 && (wasMember || awaited.length === 0);
-    if (!(isGroupMode(modeRole.mode) && meeting.isHost) || (isDeserted && inputOf(modeRole)))
-      meeting.end('left', note);
+    if (isDeserted && !meeting.staysAlone) meeting.end('left', note);
   }
 
   private onSession(): void {
     const { peers, state } = this.link.session.get();
-    const present = new Map(
-      peers.filter((peer) => peer.state !== 'closed').map((peer) => [peer.id, peer]),
-    );
+    if (state === 'idle') this.current?.end('disconnected', 'You disconnected.');
     const before = this.known;
-    for (const id of before.keys()) {
-      if (present.has(id)) continue;
+    this.known = new Map(peers.map((peer) => [peer.id, peer]));
+    for (const { id, name } of before.values()) {
+      if (this.known.has(id)) continue;
       this.withdraw(id);
-      this.lose(id, peers.some((peer) => peer.id === id) ? 'lost' : 'left');
+      this.lose(id, 'disconnected', name);
+      if (this.current?.mayReturn(id)) this.current.letReturn(null);
     }
-    this.known = present;
-    if (state === 'idle') this.current?.end();
-    for (const status of present.values()) {
-      const peer = this.link.peer(status.id);
+    for (const status of peers) {
+      if (status.state === 'closed') this.onSilent(status.id);
       // A guest may redial before the host has missed it, and then only the status object is new.
-      if (!peer || status.state !== 'connected' || status === before.get(status.id)) continue;
-      this.tellStanding(peer);
-      const meeting = this.current;
-      if (!before.has(peer.id) && meeting?.isHost && isGroupMode(meeting.modeRole.mode))
-        this.invite(meeting, peer.id);
+      else if (status.state === 'connected' && status !== before.get(status.id))
+        this.onConnected(status.id, (before.get(status.id)?.state ?? 'closed') === 'closed');
     }
+  }
+
+  private onSilent(peerId: string): void {
+    const invite = this.waiting.get(peerId);
+    if (invite) this.decline(invite, 'no-answer');
+    const meeting = this.current;
+    if (!meeting?.outlastsOutage || !meeting.isMember(peerId)) this.lose(peerId, 'lost');
+    else if (!this.link.session.get().redialling) this.link.reconnect();
+  }
+
+  private onConnected(peerId: string, isNew: boolean): void {
+    const [meeting, peer] = [this.current, this.link.peer(peerId)];
+    if (!meeting || !peer) return;
+    if (meeting.isMember(peerId)) meeting.resync(peer);
+    else if (isNew && meeting.isHost && meeting.mode.group) this.invite(meeting, peerId);
   }
 }

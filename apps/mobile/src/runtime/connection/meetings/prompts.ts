@@ -1,26 +1,60 @@
-import { atom } from 'jotai';
+import { router } from 'expo-router';
+import { formatTimeOfDay } from '@/core/dates';
 import { store } from '@/core/store';
-import { beep } from '@/device/audio/tones';
 import { haptic } from '@/device/haptics';
-import { hasCapability } from '../../capabilities';
-import { openTool } from '../../navigation';
 import { askToConfirm } from '@/ui/dialogs';
 import { notify } from '@/ui/notices';
+import { beginActivity } from '../../activities';
+import { ringAndAsk } from '../../alarm';
 import { askAboutEach } from '../askAboutEach';
 import type { Invite, MeetingCoordinator } from './coordinator';
-import { counterpartOf, inputOf, invitationWords, type Mode } from './modes';
+import { ensureHardware, missingHardware } from './hardware';
+import type { Meeting } from './meeting';
+import { rulesOf } from './modes';
+import { acceptedInviteAtom, coordinatorAtom, shownModeAtom, urlOf } from './state';
 
-export const coordinatorAtom = atom<MeetingCoordinator | null>(null);
-/** The invitation that the owner has just accepted, until its mode's screen takes it up. */
-export const acceptedInviteAtom = atom<Invite | null>(null);
-/** The mode whose screen is showing. */
-export const shownModeAtom = atom<Mode | null>(null);
+export const mayEnd = async (meeting: Meeting | undefined): Promise<boolean> =>
+  !meeting ||
+  askToConfirm({
+    title: meeting.rules.activity,
+    message: 'A phone can be in only one live mode at a time.',
+    confirm: 'End it',
+    danger: true,
+  });
 
-const RING_EVERY_MS = 2000;
+/** What takes away each peer's missed call. */
+const missedCalls = new Map<string, () => void>();
 
-function ring(): void {
+/** A bar on every screen, until it is dismissed or the two phones meet. */
+function showMissedCall({ peerId, peerName, mode }: Invite): void {
+  forgetMissedCall(peerId);
+  const hide = beginActivity({
+    label: `Missed call from ${peerName}, ${formatTimeOfDay(new Date())}`,
+    icon: 'mc:phone-missed',
+    url: urlOf(mode),
+    everywhere: true,
+    stop: () => hide(),
+    stopLabel: 'Dismiss',
+  });
+  missedCalls.set(peerId, hide);
+}
+
+export const forgetMissedCall = (peerId: string): void => missedCalls.get(peerId)?.();
+
+/** The question names the meeting that accepting would end. */
+function ask(invite: Invite, present: Meeting | undefined, signal: AbortSignal): Promise<boolean> {
+  const { mode, role, peerName, about } = invite;
+  const { title, message } = rulesOf(mode, role).invitation(peerName, about);
+  const question = {
+    title,
+    message: present ? `${message} ${present.mode.title} will end.` : message,
+    confirm: present ? 'End and accept' : 'Accept',
+    cancel: 'Decline',
+    signal,
+  };
+  if (mode.rings) return ringAndAsk({ ...question, icon: mode.icon });
   haptic('warn');
-  beep({ hz: 660, ms: 700, volume: 0.4 });
+  return askToConfirm(question);
 }
 
 async function askAbout(
@@ -28,27 +62,27 @@ async function askAbout(
   invite: Invite,
   signal: AbortSignal,
 ): Promise<void> {
-  const { modeRole, peerName } = invite;
-  const input = inputOf(counterpartOf(modeRole));
-  if (input && !hasCapability(input)) {
-    notify(`${peerName} invited you, but this device has no ${input}.`);
+  const { mode, role, peerId, peerName } = invite;
+  const rules = rulesOf(mode, role);
+  const missing = missingHardware(rules);
+  if (missing) {
+    notify(`${peerName} invited you, but this device has no ${missing}.`);
     return coordinator.decline(invite, 'no-hardware');
   }
-  const isCall = modeRole.mode === 'wifi-call';
-  const ringing = isCall ? setInterval(ring, RING_EVERY_MS) : undefined;
-  if (isCall) ring();
-  else haptic('warn');
-  const accepted = await askToConfirm({
-    ...invitationWords(modeRole, peerName),
-    confirm: 'Accept',
-    cancel: 'Decline',
-    signal,
-  });
-  clearInterval(ringing);
-  if (signal.aborted) return isCall ? notify(`Missed call from ${peerName}`) : undefined;
-  if (!accepted) return coordinator.decline(invite);
+  const named = coordinator.underWay;
+  const accepted = await ask(invite, named, signal);
+  const present = coordinator.underWay;
+  // Of two who call each other at once, neither misses the call.
+  if (signal.aborted)
+    return mode.rings && !present?.isMember(peerId) ? showMissedCall(invite) : undefined;
+  if (!accepted || !(present === named || (await mayEnd(present))))
+    return coordinator.decline(invite);
+  if (!(await ensureHardware(rules, () => coordinator.decline(invite, 'no-permission')))) return;
   store.set(acceptedInviteAtom, invite);
-  if (store.get(shownModeAtom) !== modeRole.mode) openTool(modeRole.mode);
+  signal.addEventListener('abort', () =>
+    store.set(acceptedInviteAtom, (kept) => (kept === invite ? null : kept)),
+  );
+  if (store.get(shownModeAtom) !== mode.id) router.push(urlOf(mode));
 }
 
 /** Asks on whatever screen is showing. */

@@ -1,7 +1,8 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
-import { coordinatorAtom } from '@/runtime/connection/meetings/prompts';
+import { invitablePeers } from '@/runtime/connection/meetings/modes';
+import { coordinatorAtom } from '@/runtime/connection/meetings/state';
 import { useSession } from '@/runtime/connection/state';
 import { Button } from '@/ui/controls/Button';
 import { useObserved } from '@/ui/hooks/useObserved';
@@ -16,7 +17,7 @@ export function StartGroupButton({ onPress }: { onPress: () => unknown }): React
 export function InviteTheRest({ meeting }: { meeting: Meeting }): ReactElement | null {
   const coordinator = useAtomValue(coordinatorAtom);
   const { members, awaited } = useObserved(meeting.state);
-  const guests = useSession().peers.filter(({ state }) => state !== 'closed');
+  const guests = invitablePeers(useSession().peers);
   if (guests.length <= members.length + awaited.length) return null;
   return (
     <Button

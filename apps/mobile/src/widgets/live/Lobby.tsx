@@ -1,20 +1,24 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
+import type { Live } from '@/runtime/connection/meetings/liveMode';
+import { invitablePeers, type Mode } from '@/runtime/connection/meetings/modes';
 import { useSession } from '@/runtime/connection/state';
+import { ToolContext } from '@/runtime/descriptor';
 import { openConnect } from '@/runtime/navigation';
-import { ToolScreen, useTool } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
-import { Across } from '@/ui/layout';
 import { EmptyState, Hint } from '@/ui/display/states';
-import { PairingButtons, PairingPrompt } from '@/widgets/connection/Pairing';
-import { SessionRow } from '@/widgets/connection/SessionRow';
-import type { Live } from './liveMode';
+import { Across } from '@/ui/layout';
+import { Screen, type ScreenProps } from '@/ui/layout/Screen';
+import { PairingButtons, PairingPrompt } from '../connection/Pairing';
+import { SessionRow } from '../connection/SessionRow';
+import { ToolScreen } from '../ToolScreen';
 
-/** Whether the mode itself should show, rather than its lobby. */
-export function isUnderWay<Engine>(live: Live<Engine> | null): live is Live<Engine> {
-  return live !== null && live.state.members.length > 0;
+/** Inside a tool, the title is the tool's, and opens its help. */
+function LobbyScreen({ title, ...rest }: ScreenProps): ReactElement {
+  return use(ToolContext) ? <ToolScreen {...rest} /> : <Screen title={title} {...rest} />;
 }
 
 interface Props {
+  mode: Mode;
   live: Live<unknown> | null;
   title: string;
   message: string;
@@ -26,27 +30,32 @@ interface Props {
 
 /** A live mode before it is under way: pairing, then inviting, then waiting for the answer. */
 export function Lobby({
+  mode,
   live,
   title,
   message,
   waiting = 'Waiting for',
   children,
 }: Props): ReactElement {
-  const { icon } = useTool();
-  const { state, peers } = useSession();
+  const { icon } = mode;
+  const { peers } = useSession();
   const note = live?.state.note ? <Hint tone="caution">{live.state.note}</Hint> : null;
 
-  if (peers.length === 0 || state === 'closed') {
+  if (invitablePeers(peers).length === 0) {
     return (
-      <ToolScreen footer={<PairingButtons />}>
+      <LobbyScreen title={mode.title} footer={<PairingButtons />}>
         {note}
-        <PairingPrompt />
-      </ToolScreen>
+        {peers.some(({ state }) => state !== 'closed') && (
+          <Hint tone="caution">The connected device can only exchange files and text.</Hint>
+        )}
+        <PairingPrompt {...mode} />
+      </LobbyScreen>
     );
   }
   const awaited = live?.state.awaited ?? [];
   return (
-    <ToolScreen
+    <LobbyScreen
+      title={mode.title}
       footer={
         awaited.length > 0 ? (
           <Button kind="danger" label="Cancel" onPress={() => live?.meeting.end()} />
@@ -66,7 +75,7 @@ export function Lobby({
       ) : (
         <EmptyState icon={icon} title={title} message={message} />
       )}
-    </ToolScreen>
+    </LobbyScreen>
   );
 }
 

@@ -2,7 +2,7 @@ import type { Link, Offer, Transfer } from '@toolkit/link';
 import { files } from '@/device/files';
 import { newId } from '@/device/ids';
 import type { SaveTarget } from '@/device/received/types';
-import { createInbox } from '@/runtime/connection/inbox';
+import { createInbox } from '../inbox';
 
 /** Each file gets a folder of its own, so its name is always free. The location is its path. */
 const temporaryInboxManager: SaveTarget = {

@@ -5,14 +5,14 @@ import { UserError } from '@/core/errors';
 import { files } from '@/device/files';
 import type { LivePictureHandle } from '@/device/livePicture/types';
 import { sharing } from '@/device/sharing';
-import { liveEvents } from '@/runtime/connection/meetings/liveEvents';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { attempt, notify } from '@/ui/notices';
 import { ObservableValue } from '@toolkit/link/observable';
-import { receiveFiles } from '../receiveFiles';
+import { receiveFiles } from '@/runtime/connection/meetings/receiveFiles';
 import { PHOTO_PURPOSE } from './sharedCamera';
+import * as events from './events';
 
-type Frame = PayloadOf<typeof liveEvents.frame> & { bytes: Uint8Array; peer: Peer };
+type Frame = PayloadOf<typeof events.frame> & { bytes: Uint8Array; peer: Peer };
 
 const STALE_MS = 2000;
 
@@ -39,7 +39,7 @@ async function keepPhoto({ location, error }: Transfer): Promise<void> {
 }
 
 interface RemoteState {
-  camera: PayloadOf<typeof liveEvents.cameraState> | null;
+  camera: PayloadOf<typeof events.cameraState> | null;
   fault: string | null;
   /** Asked for, and not yet here. */
   photosDue: number;
@@ -78,8 +78,8 @@ export class RemoteCamera {
     );
     // A request may have gone down with the old connection.
     meeting.onSync(() => this.state.update({ photosDue: 0 }));
-    meeting.on(liveEvents.cameraState, (camera) => this.state.update({ camera }));
-    meeting.on(liveEvents.cameraFault, ({ fault }, _, peer) => {
+    meeting.on(events.cameraState, (camera) => this.state.update({ camera }));
+    meeting.on(events.cameraFault, ({ fault }, _, peer) => {
       this.state.update({ fault: FAULTS[fault] });
       if (fault !== 'photo-failed') return;
       owe(peer.id, -1);
@@ -87,7 +87,7 @@ export class RemoteCamera {
     });
     let cancelAgeing = (): void => undefined;
     meeting.onEnd(() => cancelAgeing());
-    meeting.on(liveEvents.frame, (frame, bytes, peer) => {
+    meeting.on(events.frame, (frame, bytes, peer) => {
       cancelAgeing();
       cancelAgeing = clock.after(STALE_MS, () => this.state.update({ isFresh: false }));
       if (!this.state.get().isFresh) this.state.update({ isFresh: true });
@@ -102,12 +102,12 @@ export class RemoteCamera {
 
   /** The caller has the permission to save it. */
   takePhoto(): void {
-    const isControl = this.meeting.modeRole.mode === 'control-device';
+    const isControl = this.meeting.mode.id === 'control-device';
     this.state.update({ fault: null });
     for (const peer of this.meeting.members()) {
       const asked = isControl
-        ? peer.send(liveEvents.control, { action: 'shutter' })
-        : peer.send(liveEvents.snapshot, {});
+        ? peer.send(events.control, { action: 'shutter' })
+        : peer.send(events.snapshot, {});
       if (!asked) continue;
       owe(peer.id, 1);
       this.countDue(1);
@@ -116,7 +116,7 @@ export class RemoteCamera {
 
   control(action: 'switch' | 'torch'): void {
     this.state.update({ fault: null });
-    this.meeting.send(liveEvents.control, { action });
+    this.meeting.send(events.control, { action });
   }
 
   private countDue(change: number): void {
@@ -132,7 +132,7 @@ export class RemoteCamera {
       await this.picture
         ?.show({ bytes: new Uint8Array(bytes), width, height })
         .catch(() => undefined);
-      peer.send(liveEvents.frameAck, { sequence });
+      peer.send(events.frameAck, { sequence });
     }
     this.showing = false;
   }

@@ -1,7 +1,15 @@
 import type { Clock } from '@toolkit/link';
+import { liveEvent } from '@toolkit/link/events';
+import * as v from 'valibot';
 import { clamp } from '@/core/numbers/format';
-import { liveEvents } from '@/runtime/connection/meetings/liveEvents';
-import type { Meeting } from '@/runtime/connection/meetings/meeting';
+import { finiteNumber } from './events';
+import type { Meeting } from './meeting';
+
+const clockProbe = liveEvent('clock-probe', v.object({ sentAt: finiteNumber }));
+const clockReply = liveEvent(
+  'clock-reply',
+  v.object({ sentAt: finiteNumber, leaderAt: finiteNumber }),
+);
 
 /** About 100 s of probes tell the drift, and the latest 50 s the offset. */
 const PROBES_KEPT = 640;
@@ -21,7 +29,7 @@ const WAKE_UP = 0;
 
 interface Probe {
   sentAt: number;
-  hostAt: number;
+  leaderAt: number;
   backAt: number;
 }
 
@@ -35,22 +43,22 @@ function shortest(trips: number[]): number {
 }
 
 /**
- * How far the host's clock is ahead. A trip can be delayed but never early, so the shortest trips
+ * How far the leader's clock is ahead. A trip can be delayed but never early, so the shortest trips
  * out bound the offset from above, the shortest trips back from below, and it lies midway.
  */
 export function offsetFrom(probes: readonly Probe[], drift = 0): number {
-  const out = probes.map(({ sentAt, hostAt }) => hostAt - sentAt * (1 + drift));
-  const back = probes.map(({ hostAt, backAt }) => backAt * (1 + drift) - hostAt);
+  const out = probes.map(({ sentAt, leaderAt }) => leaderAt - sentAt * (1 + drift));
+  const back = probes.map(({ leaderAt, backAt }) => backAt * (1 + drift) - leaderAt);
   return (shortest(out) - shortest(back)) / 2;
 }
 
-/** The host's clock as a straight line against ours. */
+/** The leader's clock as a straight line against ours. */
 export class ClockFit {
   private probes: Probe[] = [];
   private offset: number | null = null;
   private drift = 0;
 
-  hostAt(now: number): number | null {
+  leaderAt(now: number): number | null {
     return this.offset === null ? null : now * (1 + this.drift) + this.offset;
   }
 
@@ -73,37 +81,40 @@ export class ClockFit {
   }
 
   /** A phone's clock stands still while it sleeps. */
-  private isRefutedBy({ sentAt, hostAt, backAt }: Probe): boolean {
-    const earliest = this.hostAt(sentAt - JUMP_MS) ?? -Infinity;
-    return hostAt < earliest || hostAt > (this.hostAt(backAt + JUMP_MS) ?? Infinity);
+  private isRefutedBy({ sentAt, leaderAt, backAt }: Probe): boolean {
+    const earliest = this.leaderAt(sentAt - JUMP_MS) ?? -Infinity;
+    return leaderAt < earliest || leaderAt > (this.leaderAt(backAt + JUMP_MS) ?? Infinity);
   }
 }
 
-/** Returns a reading of the host's clock, which is null on a guest until enough probes are back. */
-export function shareHostClock(meeting: Meeting, clock: Clock): () => number | null {
-  if (meeting.isHost) {
-    meeting.on(liveEvents.clockProbe, ({ sentAt }, _, peer) =>
-      peer.send(liveEvents.clockReply, { sentAt, hostAt: clock.now() }),
+/**
+ * Returns a reading of the clock of the one phone that `leads`. On the others it is null until
+ * enough probes are back.
+ */
+export function shareClock(meeting: Meeting, clock: Clock, leads: boolean): () => number | null {
+  if (leads) {
+    meeting.on(clockProbe, ({ sentAt }, _, peer) =>
+      peer.send(clockReply, { sentAt, leaderAt: clock.now() }),
     );
     return () => clock.now();
   }
   const fit = new ClockFit();
-  const hostNow = (): number | null => fit.hostAt(clock.now());
+  const leaderNow = (): number | null => fit.leaderAt(clock.now());
   let cancel: () => void;
 
   function probe(): void {
-    meeting.send(liveEvents.clockProbe, { sentAt: WAKE_UP });
+    meeting.send(clockProbe, { sentAt: WAKE_UP });
     cancel = clock.after(
-      hostNow() === null && meeting.members().length > 0 ? FIRST_PROBES_EVERY_MS : PROBE_EVERY_MS,
+      leaderNow() === null && meeting.members().length > 0 ? FIRST_PROBES_EVERY_MS : PROBE_EVERY_MS,
       probe,
     );
   }
 
-  meeting.on(liveEvents.clockReply, (reply) => {
-    if (reply.sentAt === WAKE_UP) meeting.send(liveEvents.clockProbe, { sentAt: clock.now() });
+  meeting.on(clockReply, (reply) => {
+    if (reply.sentAt === WAKE_UP) meeting.send(clockProbe, { sentAt: clock.now() });
     else fit.add({ ...reply, backAt: clock.now() });
   });
   probe();
   meeting.onEnd(() => cancel());
-  return hostNow;
+  return leaderNow;
 }

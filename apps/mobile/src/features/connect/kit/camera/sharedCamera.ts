@@ -1,11 +1,11 @@
 import type { Clock } from '@toolkit/link';
 import type { Camera, Facing } from '@/device/camera/types';
 import { report } from '@/device/report';
-import { liveEvents } from '@/runtime/connection/meetings/liveEvents';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { fileStamp } from '@/core/dates';
 import { ObservableValue } from '@toolkit/link/observable';
 import { FramePacer } from './framePacer';
+import * as events from './events';
 
 export const PHOTO_PURPOSE = 'photo';
 const ROOM_CHECK_MS = 500;
@@ -27,14 +27,14 @@ export class SharedCamera {
     private readonly clock: Clock,
   ) {
     meeting.onSync(() => this.tellState());
-    meeting.on(liveEvents.snapshot, () => this.queuePhoto());
-    meeting.on(liveEvents.frameAck, ({ sequence }) => {
+    meeting.on(events.snapshot, () => this.queuePhoto());
+    meeting.on(events.frameAck, ({ sequence }) => {
       this.pacer.shown(sequence, clock.now());
       this.onRoom?.();
     });
     // Accepting CCTV shares the picture only, not the other camera or the torch.
-    if (meeting.modeRole.mode !== 'control-device') return;
-    meeting.on(liveEvents.control, ({ action }) => {
+    if (meeting.mode.id !== 'control-device') return;
+    meeting.on(events.control, ({ action }) => {
       if (action === 'shutter') this.queuePhoto();
       else if (action === 'switch') this.switchFacing();
       else void this.toggleTorch();
@@ -71,13 +71,13 @@ export class SharedCamera {
     const { bytes, width, height } = frame;
     const sequence = this.pacer.sent(this.clock.now());
     for (const peer of this.meeting.members())
-      peer.send(liveEvents.frame, { sequence, width, height }, bytes);
+      peer.send(events.frame, { sequence, width, height }, bytes);
   }
 
   private tellState(): void {
     const { camera } = this;
     const { facing, torch } = this.state.get();
-    this.meeting.send(liveEvents.cameraState, {
+    this.meeting.send(events.cameraState, {
       ready: camera !== null,
       facing: camera?.facing ?? facing,
       torch,
@@ -99,7 +99,7 @@ export class SharedCamera {
       this.state.update({
         fault: 'The other phone asked for the torch, but this camera has none that works.',
       });
-      return this.meeting.send(liveEvents.cameraFault, { fault: 'no-torch' });
+      return this.meeting.send(events.cameraFault, { fault: 'no-torch' });
     }
     if (camera === this.camera) this.state.update({ torch, fault: null });
     this.tellState();
@@ -111,7 +111,7 @@ export class SharedCamera {
       .catch((error: unknown) => {
         report(error);
         this.state.update({ fault: 'The photo could not be taken.' });
-        this.meeting.send(liveEvents.cameraFault, { fault: 'photo-failed' });
+        this.meeting.send(events.cameraFault, { fault: 'photo-failed' });
       });
   }
 

@@ -16,7 +16,7 @@ import { useActive } from '@/ui/hooks/useActive';
 import { useCamera, useCameraLoop } from '@/ui/camera/useCamera';
 import { useObserved } from '@/ui/hooks/useObserved';
 import { space } from '@/ui/theme';
-import { InUse } from '../InUse';
+import { InUse } from '@/widgets/live/InUse';
 import { FRAME_SIDE } from './framePacer';
 import type { SharedCamera } from './sharedCamera';
 

@@ -1,9 +1,11 @@
 import { memorySource } from '@/testing/memory/files';
 import { pairDevices } from '@/testing/meetings';
-import { liveEvents } from '@/runtime/connection/meetings/liveEvents';
+import { cctv } from '../../cctv/mode';
+import { controlDevice } from '../../control-device/mode';
 import { FramePacer } from './framePacer';
 import { RemoteCamera } from './remoteCamera';
 import { SharedCamera } from './sharedCamera';
+import * as events from './events';
 
 jest.mock('@/ui/dialogs', () => ({}));
 jest.mock('@/ui/notices', () => ({}));
@@ -27,17 +29,17 @@ async function sharing(mode, torch = true) {
   };
   const viewer = host.open(mode, 'viewer');
   const told = [];
-  viewer.on(liveEvents.cameraState, (state) => told.push(state));
-  viewer.on(liveEvents.cameraFault, (fault) => told.push(fault));
+  viewer.on(events.cameraState, (state) => told.push(state));
+  viewer.on(events.cameraFault, (fault) => told.push(fault));
   const shared = guest.open(mode, 'camera', (meeting) => new SharedCamera(meeting, clock));
   await settle();
   shared.serveRequest(camera);
-  const press = async (action) => (viewer.send(liveEvents.control, { action }), settle());
+  const press = async (action) => (viewer.send(events.control, { action }), settle());
   return { camera, shared, told, press, viewer, settle, clock };
 }
 
 test('the controller is told the real state of the torch', async () => {
-  const { camera, shared, told, press } = await sharing('control-device');
+  const { camera, shared, told, press } = await sharing(controlDevice);
   await press('torch');
   expect([camera.setTorch.mock.calls, told.at(-1).torch]).toEqual([[[true]], true]);
   await press('switch');
@@ -45,7 +47,7 @@ test('the controller is told the real state of the torch', async () => {
 });
 
 test('a missing torch is explained on both phones', async () => {
-  const { shared, told, press } = await sharing('control-device', false);
+  const { shared, told, press } = await sharing(controlDevice, false);
   await press('torch');
   expect([told.at(-1), shared.state.get().fault]).toEqual([
     { fault: 'no-torch' },
@@ -54,14 +56,14 @@ test('a missing torch is explained on both phones', async () => {
 });
 
 test('a CCTV viewer cannot work the torch or the other camera', async () => {
-  const { camera, shared, press } = await sharing('cctv');
+  const { camera, shared, press } = await sharing(cctv);
   await press('torch');
   await press('switch');
   expect([camera.setTorch.mock.calls, shared.state.get().facing]).toEqual([[], 'back']);
 });
 
 test('a picture that has stood still for 2 s is no longer shown as live', async () => {
-  const { camera, shared, viewer, settle, clock } = await sharing('cctv');
+  const { camera, shared, viewer, settle, clock } = await sharing(cctv);
   const remote = new RemoteCamera(viewer, clock);
   const grabJpeg = async () => ({ bytes: new Uint8Array(9), width: 4, height: 3 });
   await shared.sendFrame({ ...camera, grabJpeg }, new AbortController().signal);
@@ -72,7 +74,7 @@ test('a picture that has stood still for 2 s is no longer shown as live', async 
 });
 
 test('a camera that fails ends the view', async () => {
-  const { camera, shared, viewer, settle } = await sharing('cctv');
+  const { camera, shared, viewer, settle } = await sharing(cctv);
   const broken = { ...camera, grabJpeg: () => Promise.reject(new Error('Out of memory')) };
   await shared.sendFrame(broken, new AbortController().signal);
   await settle();

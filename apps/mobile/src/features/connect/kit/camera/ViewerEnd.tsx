@@ -12,7 +12,7 @@ import { Hint } from '@/ui/display/states';
 import { radius, useColors } from '@/ui/theme';
 import { useActive } from '@/ui/hooks/useActive';
 import { useObserved } from '@/ui/hooks/useObserved';
-import { InUse, useAway } from '../InUse';
+import { InUse, useAway } from '@/widgets/live/InUse';
 import type { RemoteCamera } from './remoteCamera';
 
 interface Props {
@@ -28,7 +28,7 @@ export function ViewerEnd({ meeting, remote, owner }: Props): ReactElement {
   const isLive = ready && isFresh;
   // Out of view nothing is decoded, and a second copy of this screen does not keep the picture.
   const active = useActive();
-  const isControl = meeting.modeRole.mode === 'control-device';
+  const isControl = meeting.mode.id === 'control-device';
   const { hairline } = useColors();
 
   async function takePhoto(): Promise<void> {

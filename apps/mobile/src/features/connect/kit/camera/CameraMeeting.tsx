@@ -1,15 +1,15 @@
 import { systemClock } from '@toolkit/link/clock';
 import type { ReactElement } from 'react';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
-import type { Live } from '../liveMode';
-import { memberNames } from '../Lobby';
+import type { Live } from '@/runtime/connection/meetings/liveMode';
+import { memberNames } from '@/widgets/live/Lobby';
 import { CameraEnd } from './CameraEnd';
 import { RemoteCamera } from './remoteCamera';
 import { SharedCamera } from './sharedCamera';
 import { ViewerEnd } from './ViewerEnd';
 
 export function cameraEngine(meeting: Meeting): SharedCamera | RemoteCamera {
-  return meeting.modeRole.part === 'camera'
+  return meeting.role === 'camera'
     ? new SharedCamera(meeting, systemClock)
     : new RemoteCamera(meeting, systemClock);
 }

@@ -3,7 +3,7 @@ import { messageOf } from '@/core/errors';
 import { LOSS_MESSAGES, type AudioLoss } from '@/device/audio/session';
 import type { OpenVoice, VoiceLine, VoiceOptions } from '@/device/audio/voice/types';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
-import type { EndReason } from '@/runtime/connection/meetings/modes';
+import type { EndReason } from '@/runtime/connection/meetings/events';
 import { JitterBuffer, MOST_QUEUED_MS } from './jitterBuffer';
 
 /** A third of a second of sound. Past it the link has stalled, and more would only arrive late. */
