@@ -15,12 +15,11 @@ async function pickDay(page: Page, row: RegExp, day: string) {
 
 async function typeTime(page: Page, hours: string, minutes: string) {
   await button(page, /^Time/).click();
-  await button(page, 'toggle keyboard').waitFor();
+  await button(page, 'Type it').waitFor();
   await shoot(page, 'time-picker');
-  await button(page, 'toggle keyboard').click();
-  const inputs = page.getByRole('dialog').getByRole('textbox');
-  await inputs.nth(0).fill(hours);
-  await inputs.nth(1).fill(minutes);
+  await button(page, 'Type it').click();
+  await field(page, 'Hour').fill(hours);
+  await field(page, 'Minute').fill(minutes);
   await button(page, 'OK').click();
 }
 

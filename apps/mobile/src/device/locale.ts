@@ -10,8 +10,12 @@ export function prefersImperial(): boolean {
 
 export function calendarHabits(): { hours24: boolean; mondayFirst: boolean } {
   const [{ uses24hourClock, firstWeekday }] = getCalendars();
-  // Weekdays count from Sunday as 1. A browser gives neither answer.
-  return { hours24: uses24hourClock ?? true, mondayFirst: Number(firstWeekday) !== 1 };
+  // A browser does not tell the system's setting, so its language decides.
+  const hours24 =
+    uses24hourClock ??
+    !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
+  // Weekdays count from Sunday as 1.
+  return { hours24, mondayFirst: Number(firstWeekday) !== 1 };
 }
 
 /** The user's language, such as "en-GB". */

@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { ConnectCard } from '@/features/connect/kit/ConnectCard';
 import { usePreferenceValue } from '@/records/preferences';
 import { lastTool, pinnedTools } from '@/runtime/settings';
-import { TOOL_GROUPS } from '@/runtime/descriptor';
-import { openSettings, openTool } from '@/runtime/navigation';
+import { canRun, useCapabilities } from '@/runtime/capabilities';
+import { TOOL_GROUPS, type ToolDescriptor } from '@/runtime/descriptor';
+import { openConnect, openSettings, openTool } from '@/runtime/navigation';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Section } from '@/ui/layout';
@@ -12,7 +13,7 @@ import { Screen } from '@/ui/layout/Screen';
 import { EmptyState } from '@/ui/display/states';
 import { SearchField } from '@/ui/fields/TextField';
 import { toolById, tools } from './catalogue';
-import { searchTools } from './search';
+import { CONNECT_ENTRY, searchTools } from './search';
 import { ToolGrid } from './ToolTile';
 
 function Shortcuts(): ReactElement {
@@ -35,9 +36,24 @@ function Shortcuts(): ReactElement {
   );
 }
 
+/** In each group, the tools that this device cannot run come last. */
+function Groups(): ReactElement[] {
+  const has = useCapabilities();
+  const lacks = (tool: ToolDescriptor): number => Number(canRun(tool, has) === false);
+  return TOOL_GROUPS.map((group) => (
+    <ToolGrid
+      key={group}
+      title={group}
+      tools={tools.filter((tool) => tool.group === group).sort((a, b) => lacks(a) - lacks(b))}
+    />
+  ));
+}
+
+const open = (id: string): void => (id === CONNECT_ENTRY.id ? openConnect() : openTool(id));
+
 export function Home(): ReactElement {
   const [query, setQuery] = useState('');
-  const found = query.trim() ? searchTools(tools, query) : undefined;
+  const found = query.trim() ? searchTools([CONNECT_ENTRY, ...tools], query) : undefined;
   return (
     <Screen
       root
@@ -51,21 +67,18 @@ export function Home(): ReactElement {
         label={`Search ${tools.length} tools`}
         value={query}
         onChangeText={setQuery}
-        onSubmitEditing={() => found?.[0] && openTool(found[0].id)}
+        onSubmitEditing={() => found?.[0] && open(found[0].id)}
       />
       {found ? (
-        <ToolGrid tools={found} />
+        <>
+          {found.includes(CONNECT_ENTRY) && <ConnectCard />}
+          <ToolGrid tools={found.flatMap(({ id }) => toolById(id) ?? [])} />
+        </>
       ) : (
         <>
           <ConnectCard />
           <Shortcuts />
-          {TOOL_GROUPS.map((group) => (
-            <ToolGrid
-              key={group}
-              title={group}
-              tools={tools.filter((tool) => tool.group === group)}
-            />
-          ))}
+          <Groups />
         </>
       )}
       {found?.length === 0 && (

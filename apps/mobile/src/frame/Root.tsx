@@ -10,6 +10,7 @@ import { store } from '@/core/store';
 import { HiddenPages } from '@/device/hiddenPage/HiddenPages';
 import { usePreferenceValue } from '@/records/preferences';
 import { appearance } from '@/runtime/settings';
+import { DoubleTapCover } from '@/ui/controls/DoubleTapCover';
 import { DialogHost } from '@/ui/dialogs/DialogHost';
 import { UrgentHost } from '@/ui/dialogs/UrgentHost';
 import { NoticeHost } from '@/ui/notices/NoticeHost';
@@ -45,6 +46,7 @@ function Surroundings({ children }: { children: ReactNode }): ReactElement {
           </BottomSheetModalProvider>
           <NoticeHost />
           <UrgentHost />
+          <DoubleTapCover />
           <HiddenPages />
         </GestureHandlerRootView>
       </SchemeContext>

@@ -1,7 +1,7 @@
 import { tools } from './catalogue';
-import { searchTools } from './search';
+import { CONNECT_ENTRY, searchTools } from './search';
 
-const first = (query) => searchTools(tools, query)[0]?.id;
+const first = (query) => searchTools([CONNECT_ENTRY, ...tools], query)[0]?.id;
 
 test.each([
   ['lux', 'light-meter'],
@@ -13,6 +13,11 @@ test.each([
   ['wifi call', 'wifi-call'],
   ['walky talky', 'walkie-talkie'],
   ['remindres', 'reminders'],
+  ['pair', 'connect'],
+  ['pairing', 'connect'],
+  ['host', 'connect'],
+  ['stopwatch', undefined],
+  ['cómpass', 'compass'],
   ['invoice', 'billing'],
   ['painting', 'paint'],
   ['lightmeter', 'light-meter'],

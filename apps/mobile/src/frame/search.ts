@@ -1,7 +1,16 @@
 import Fuse from 'fuse.js';
+import { foldText } from '@/core/foldText';
 import type { ToolDescriptor } from '@/runtime/descriptor';
 
-type Searchable = Pick<ToolDescriptor, 'title' | 'words' | 'group'>;
+type Searchable = Pick<ToolDescriptor, 'id' | 'title' | 'words' | 'group'>;
+
+/** Pairing is no tool, but people look for it among them. */
+export const CONNECT_ENTRY: Searchable = {
+  id: 'connect',
+  title: 'Connect two phones',
+  group: 'Connect',
+  words: ['pair', 'host', 'join', 'guest', 'link', 'nearby'],
+};
 
 const TYPO_TOLERANCE = 0.4;
 const ENDING = /^(e?s|.?(ing|ed|er))$/;
@@ -9,17 +18,22 @@ const MOST_LETTERS_OFF = 2;
 
 /** "Wi-Fi" counts as "wifi", "wi" and "fi". */
 function wordsIn(text: string): string[] {
-  const lower = text.toLowerCase();
+  const lower = foldText(text);
   return [...lower.replace(/-/g, '').split(' '), ...lower.split(/[ -]/)];
 }
 
-/** The known words that start as typed; else its stem, as in "drawing" or "lightmeter"; else a typo's. */
-function readingsOf(term: string, known: string[]): string[] {
+/**
+ * The known words that start as typed; else its stem, as in "drawing"; else a typo's. Two words run
+ * together count only where one tool has both, as in "lightmeter" and unlike "stopwatch".
+ */
+function readingsOf(term: string, vocabularies: string[][]): string[] {
+  const known = [...new Set(vocabularies.flat())];
   const started = known.filter((word) => word.startsWith(term));
   if (started.length > 0) return started;
   const stems = known.filter((word) => {
     const rest = term.slice(word.length);
-    return term.startsWith(word) && (ENDING.test(rest) || known.includes(rest));
+    const hasBoth = (words: string[]): boolean => words.includes(word) && words.includes(rest);
+    return term.startsWith(word) && (ENDING.test(rest) || vocabularies.some(hasBoth));
   });
   if (stems.length > 0) return stems;
   const alike = known.filter(
@@ -31,13 +45,13 @@ function readingsOf(term: string, known: string[]): string[] {
 
 /** The tools that answer most of the typed words, those that do so in their title first. */
 export function searchTools<T extends Searchable>(tools: readonly T[], query: string): T[] {
-  const terms = query.toLowerCase().replace(/-/g, '').split(/\s+/).filter(Boolean);
+  const terms = foldText(query).replace(/-/g, '').split(/\s+/).filter(Boolean);
   const entries = tools.map((tool) => ({
     tool,
     words: wordsIn([tool.title, tool.group, ...tool.words].join(' ')),
   }));
-  const known = [...new Set(entries.flatMap(({ words }) => words))];
-  const readings = terms.map((term) => readingsOf(term, known));
+  const vocabularies = entries.map(({ words }) => words);
+  const readings = terms.map((term) => readingsOf(term, vocabularies));
   const answered = (words: string[]): number =>
     readings.filter((reading) => reading.some((word) => words.includes(word))).length;
   const rank = ({ title, words }: Searchable): number =>

@@ -15,6 +15,10 @@ export const appearance = definePreference(
 /** Empty until the user names the device. */
 export const chosenDeviceName = definePreference('deviceName', v.string(), '');
 export const lastTool = definePreference('lastTool', v.string(), '');
-export const pinnedTools = definePreference('pinnedTools', v.array(v.string()), []);
+export const pinnedTools = definePreference('pinnedTools', v.array(v.string()), [
+  'scribbler',
+  'light-meter',
+  'g-meter',
+]);
 /** Empty for the address that the build was given. */
 export const speedTestServer = definePreference('speedTestServer', v.string(), '');

@@ -1,4 +1,5 @@
 import { grouped, type Mark } from './localNumbers';
+import { DIRECTION_MARKS, westernDigits } from './westernDigits';
 
 export type ParsedNumber =
   /** `decimal` is the exact value with a point and no grouping, for decimal arithmetic. */
@@ -16,14 +17,6 @@ export interface NumberRules {
   unit?: string;
 }
 
-/** The zero of each script whose digits a phone's keypad can give. */
-const ZERO_DIGITS = [
-  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20,
-  0x1040, 0x17e0, 0xff10,
-];
-const LOOKALIKES = Object.entries({ '-': '−–－', '+': '＋', '.': '٫．。', ',': '،，', "'": '’٬' });
-/** These come with a number that is copied from right-to-left text. */
-const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 /** As in a price of "10,-" or "10/-". */
 const NO_CENTS = /(\d)[.,/]-$/;
 const PARTS = /^(?:\+|(-))? ?([\d.,' ]+)(e[+-]?\d{1,3})?$/i;
@@ -33,12 +26,8 @@ const FRACTION = /^(?:\d*|(?:\d{3}[ '])+\d{1,3})$/;
 
 const refuse = (message: string): ParsedNumber => ({ ok: false, message });
 
-function western(character: string): string {
-  const code = character.charCodeAt(0);
-  const zero = ZERO_DIGITS.find((start) => code >= start && code <= start + 9);
-  if (zero !== undefined) return String(code - zero);
-  return LOOKALIKES.find(([, others]) => others.includes(character))?.[0] ?? character;
-}
+const exampleFor = ({ integer }: NumberRules, mark: Mark): string =>
+  integer ? '12' : `12${mark}5`;
 
 function withoutUnit(text: string, unit: string): string {
   if (text.endsWith(unit)) return text.slice(0, text.length - unit.length);
@@ -72,27 +61,34 @@ function checked(decimal: string, mark: Mark, rules: NumberRules): ParsedNumber 
   return { ok: true, value, decimal };
 }
 
+/** The digits before and after the decimal mark, which is the last mark if it stands only once. */
+function splitAtMark(body: string): { whole: string; fraction: string; mark?: string } | null {
+  const marks: string[] = body.match(/[.,]/g) ?? [];
+  const last = marks.at(-1);
+  const mark = last !== undefined && marks.indexOf(last) === marks.length - 1 ? last : undefined;
+  const [whole = '', fraction = ''] = mark ? body.split(mark) : [body];
+  const isWellGrouped = (!/\D/.test(whole) || GROUPED.test(whole)) && FRACTION.test(fraction);
+  if (!/\d/.test(body) || !isWellGrouped) return null;
+  return { whole: whole.replace(/\D/g, ''), fraction: fraction.replace(/\D/g, ''), mark };
+}
+
+function plainText(text: string, unit = ''): string {
+  const bare = withoutUnit(text.replace(DIRECTION_MARKS, '').trim(), unit);
+  return westernDigits(bare.trim().replace(/\s+/g, ' ')).replace(NO_CENTS, '$1');
+}
+
 /**
  * Reads a number as people type it: a decimal comma or point, spaces, and grouping. A lone mark
  * before three digits is read as the locale writes it. Only a point is never taken for grouping,
  * since many keypads offer no other decimal mark.
  */
 export function parseNumber(text: string, localeMark: Mark, rules: NumberRules = {}): ParsedNumber {
-  const plain = withoutUnit(text.replace(DIRECTION_MARKS, '').trim(), rules.unit ?? '')
-    .trim()
-    .replace(/\s+/g, ' ')
-    .replace(/[^ -~]/g, western)
-    .replace(NO_CENTS, '$1');
+  const plain = plainText(text, rules.unit);
   if (plain === '') return refuse('Enter a number');
   const [, sign = '', body = '', exponent = ''] = PARTS.exec(plain) ?? [];
-
-  const marks: string[] = body.match(/[.,]/g) ?? [];
-  const last = marks.at(-1);
-  const mark = last !== undefined && marks.indexOf(last) === marks.length - 1 ? last : undefined;
-  const [whole = '', fraction = ''] = mark ? body.split(mark) : [body];
-  if (!/\d/.test(body) || (/\D/.test(whole) && !GROUPED.test(whole)) || !FRACTION.test(fraction)) {
-    return refuse(`Enter a number, such as ${rules.integer ? '12' : `12${localeMark}5`}`);
-  }
+  const parts = splitAtMark(body);
+  if (!parts) return refuse(`Enter a number, such as ${exampleFor(rules, localeMark)}`);
+  const { whole, fraction, mark } = parts;
 
   if (mark !== localeMark && /^[1-9]\d{0,2}[.,]\d{3}$/.test(body)) {
     return mark === ',' && grouped('1000000', localeMark).includes(mark)
@@ -101,10 +97,8 @@ export function parseNumber(text: string, localeMark: Mark, rules: NumberRules =
           `Type ${whole}${fraction} or ${whole}${localeMark}${fraction}: this could be either`,
         );
   }
-
-  const [units, decimals] = [whole.replace(/\D/g, ''), fraction.replace(/\D/g, '')];
   return checked(
-    `${sign}${units || '0'}${decimals && `.${decimals}`}${exponent}`,
+    `${sign}${whole || '0'}${fraction && `.${fraction}`}${exponent}`,
     localeMark,
     rules,
   );

@@ -5,7 +5,7 @@ import { pass, press } from '@/testing/driving';
 import { fakeHardware } from '@/testing/hardware';
 import { renderApp } from '@/testing/renderApp';
 // Loaded here, so that a cold transform does not count against a test's time.
-import '@/ui/dates/PaperPicker';
+import '@/ui/dates/DateSheet';
 import { draftLines, products } from './billing/billing.records';
 import { deleteList, saveItem } from './reminders/changes';
 import { updateAlerts } from './reminders/alertSchedule';

@@ -2,18 +2,18 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { formatDay, formatTimeOfDay } from '@/core/dates';
 import { Row } from '../layout/Row';
-import type { PickerProps } from './PaperPicker';
+import type { DateSheetProps } from './DateSheet';
 
 interface Props {
   title: string;
-  part: PickerProps['part'];
+  part: DateSheetProps['part'];
   value: Date;
   onChange: (value: Date) => void;
 }
 
 /** A row that shows the day or the time of a moment, and opens a picker to change that part. */
 export function DateRow({ title, part, value, onChange }: Props): ReactElement {
-  const [open, setOpen] = useState<{ Picker: ComponentType<PickerProps>; initial: Date }>();
+  const [open, setOpen] = useState<{ Picker: ComponentType<DateSheetProps>; initial: Date }>();
 
   async function openPicker(): Promise<void> {
     Keyboard.dismiss();
@@ -32,7 +32,7 @@ export function DateRow({ title, part, value, onChange }: Props): ReactElement {
       {open && (
         <open.Picker
           part={part}
-          label={title}
+          title={title}
           initial={open.initial}
           onClose={() => setOpen(undefined)}
           onPick={(picked) => {
@@ -46,6 +46,6 @@ export function DateRow({ title, part, value, onChange }: Props): ReactElement {
 }
 
 /** The picker brings all of react-native-paper, so it has a chunk of its own. */
-async function loadPicker(): Promise<ComponentType<PickerProps>> {
-  return (await import('./PaperPicker')).PaperPicker;
+async function loadPicker(): Promise<ComponentType<DateSheetProps>> {
+  return (await import('./DateSheet')).DateSheet;
 }

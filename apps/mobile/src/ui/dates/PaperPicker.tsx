@@ -1,24 +1,15 @@
-import { use, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, ThemeProvider, type MD3Theme } from 'react-native-paper';
-import {
-  DatePickerModal,
-  en,
-  registerTranslation,
-  TimePickerModal,
-} from 'react-native-paper-dates';
+import { Calendar, en, registerTranslation, TimePicker } from 'react-native-paper-dates';
 import { calendarHabits } from '@/device/locale';
-import { palettes } from '../theme/palette';
 import { SchemeContext } from '../theme';
+import { palettes } from '../theme/palette';
+import { pickerLocale } from './locale';
+import { atTime, YEARS } from './typedDates';
 
-// The locale sets the names of months and the order of a typed date; the app's words are English.
-// The library's grid and parser are Gregorian, whatever calendar and digits the locale prefers.
-const locale = new Intl.DateTimeFormat()
-  .resolvedOptions()
-  .locale.replace(/(-u-.*)?$/, '-u-ca-gregory-nu-latn');
-registerTranslation(locale, en);
-
-/** The years of the library's grid. It would take any year that is typed. */
-const DAYS = { startDate: new Date(1800, 0, 1), endDate: new Date(2200, 11, 31) };
+// The app's words are English in every locale.
+registerTranslation(pickerLocale, en);
 
 function paperTheme(scheme: 'light' | 'dark'): MD3Theme {
   const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
@@ -33,9 +24,9 @@ function paperTheme(scheme: 'light' | 'dark'): MD3Theme {
       onPrimaryContainer: colors.accent,
       tertiaryContainer: colors.accentWash,
       onTertiaryContainer: colors.accent,
-      background: colors.card,
-      surface: colors.card,
-      surfaceVariant: colors.field,
+      background: colors.page,
+      surface: colors.page,
+      surfaceVariant: colors.card,
       onSurface: colors.main,
       onSurfaceVariant: colors.soft,
       outline: colors.faint,
@@ -47,42 +38,56 @@ function paperTheme(scheme: 'light' | 'dark'): MD3Theme {
   };
 }
 
-export interface PickerProps {
-  part: 'day' | 'time';
-  label: string;
-  /** The picker opens here, and the part that it does not pick is kept from this. */
-  initial: Date;
-  onPick: (date: Date) => void;
-  onClose: () => void;
+interface Props {
+  value: Date;
+  onChange: (date: Date) => void;
 }
 
-export function PaperPicker({ part, label, initial, onPick, onClose }: PickerProps): ReactElement {
-  const { hours24, mondayFirst } = calendarHabits();
-  const shared = { visible: true, locale, label, onDismiss: onClose };
-  const pick = (day: Date, hours: number, minutes: number): void =>
-    onPick(new Date(day.getFullYear(), day.getMonth(), day.getDate(), hours, minutes));
+export function PaperCalendar({ value, onChange }: Props): ReactElement {
   return (
     <ThemeProvider theme={paperTheme(use(SchemeContext))}>
-      {part === 'day' ? (
-        <DatePickerModal
-          {...shared}
+      <View style={styles.calendar}>
+        <Calendar
           mode="single"
-          date={initial}
-          validRange={DAYS}
-          saveLabel="OK"
-          startWeekOnMonday={mondayFirst}
-          onConfirm={({ date = initial }) => pick(date, initial.getHours(), initial.getMinutes())}
+          locale={pickerLocale}
+          date={value}
+          startYear={YEARS.first}
+          endYear={YEARS.last}
+          startWeekOnMonday={calendarHabits().mondayFirst}
+          onChange={({ date = value }) =>
+            onChange(atTime(date, value.getHours(), value.getMinutes()))
+          }
         />
-      ) : (
-        <TimePickerModal
-          {...shared}
-          hours={initial.getHours()}
-          minutes={initial.getMinutes()}
-          confirmLabel="OK"
-          use24HourClock={hours24}
-          onConfirm={({ hours, minutes }) => pick(initial, hours, minutes)}
-        />
-      )}
+      </View>
     </ThemeProvider>
   );
 }
+
+export function PaperClock({ value, onChange }: Props): ReactElement {
+  const [hand, setHand] = useState<'hours' | 'minutes'>('hours');
+  return (
+    <ThemeProvider theme={paperTheme(use(SchemeContext))}>
+      <View style={styles.clock}>
+        <TimePicker
+          inputType="picker"
+          locale={pickerLocale}
+          use24HourClock={calendarHabits().hours24}
+          hours={value.getHours()}
+          minutes={value.getMinutes()}
+          focused={hand}
+          onFocusInput={setHand}
+          onChange={({ hours, minutes, focused }) => {
+            if (focused) setHand(focused);
+            onChange(atTime(value, hours, minutes));
+          }}
+        />
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  /** A month of six weeks, under its name and weekdays. */
+  calendar: { height: 420 },
+  clock: { alignItems: 'center' },
+});

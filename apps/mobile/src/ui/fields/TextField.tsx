@@ -5,12 +5,17 @@ import { Icon, type IconName } from '../display/Icon';
 import { InsideSheet } from '../dialogs/Sheet';
 import { Text } from '../display/Text';
 import { radius, SchemeContext, space, TARGET, useColors } from '../theme';
+import { useLengthLimit } from './useLengthLimit';
+
+const USUAL_LIMIT = 200_000;
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
   /** The label is then only spoken. */
   hideLabel?: boolean;
   error?: string;
+  /** The most characters. A longer paste is refused, with a message. */
+  limit?: number;
   icon?: IconName;
   /** A unit, or a control at the field's end. */
   suffix?: ReactNode;
@@ -19,10 +24,19 @@ export interface TextFieldProps extends TextInputProps {
   ref?: (field: Pick<TextInput, 'focus'> | null | undefined) => void;
 }
 
+function FieldError({ message }: { message?: string }): ReactElement | null {
+  return message ? (
+    <Text role="alert" variant="helper" tone="danger" style={styles.inset}>
+      {message}
+    </Text>
+  ) : null;
+}
+
 export function TextField({
   label,
   hideLabel,
-  error,
+  error: given,
+  limit = USUAL_LIMIT,
   icon,
   suffix,
   grow,
@@ -33,6 +47,8 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+  const { refusal, props: limited } = useLengthLimit(limit, rest, focused);
+  const error = refusal ?? given;
   // The sheet rises above the keyboard only for its own input, which does not work in a browser.
   const Input = use(InsideSheet) && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
   const borderColor = error ? colors.danger : focused ? colors.accent : colors.hairline;
@@ -63,14 +79,11 @@ export function TextField({
             onBlur?.(event);
           }}
           {...rest}
+          {...limited}
         />
         {typeof suffix === 'string' ? <Text tone="faint">{suffix}</Text> : suffix}
       </View>
-      {error ? (
-        <Text role="alert" variant="helper" tone="danger" style={styles.inset}>
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }

@@ -23,12 +23,26 @@ export interface RowProps {
   /** Beneath the text, such as a progress bar. */
   children?: ReactNode;
   tone?: Tone;
+  /** For names that may differ only at their ends. Others are cut after two lines. */
+  wholeTitle?: boolean;
   onPress?: () => unknown;
   onLongPress?: () => unknown;
 }
 
 /** With less room than this, as under large text, a value goes beneath its title. */
 const ROOM_FOR_VALUE = 300;
+
+function RowIcon({ name, tone = 'accent' }: { name: IconName; tone?: Tone }): ReactElement {
+  return (
+    <View style={[styles.well, { backgroundColor: useColors().field }]}>
+      <Icon name={name} size={20} tone={tone} />
+    </View>
+  );
+}
+
+function EndMark({ name }: { name: IconName }): ReactElement {
+  return <Icon name={name} size={17} tone={name === 'checkmark' ? 'accent' : 'faint'} />;
+}
 
 export function Row({
   title,
@@ -41,10 +55,10 @@ export function Row({
   trailing,
   children,
   tone,
+  wholeTitle,
   onPress,
   onLongPress,
 }: RowProps): ReactElement {
-  const colors = useColors();
   const { width, fontScale } = useWindowDimensions();
   const stacked = width / fontScale < ROOM_FOR_VALUE;
   const valueText = value ? (
@@ -56,13 +70,14 @@ export function Row({
   const body = (
     <>
       {leading}
-      {icon && (
-        <View style={[styles.well, { backgroundColor: colors.field }]}>
-          <Icon name={icon} size={20} tone={iconTone ?? tone ?? 'accent'} />
-        </View>
-      )}
+      {icon && <RowIcon name={icon} tone={iconTone ?? tone} />}
       <View style={styles.text}>
-        <Text variant="strong" tone={tone} numberOfLines={2} style={styles.title}>
+        <Text
+          variant="strong"
+          tone={tone}
+          numberOfLines={wholeTitle ? undefined : 2}
+          style={styles.title}
+        >
           {title}
         </Text>
         {subtitle ? (
@@ -74,9 +89,7 @@ export function Row({
         {children}
       </View>
       {!stacked && valueText}
-      {endMark && (
-        <Icon name={endMark} size={17} tone={endMark === 'checkmark' ? 'accent' : 'faint'} />
-      )}
+      {endMark && <EndMark name={endMark} />}
     </>
   );
   return (

@@ -42,6 +42,7 @@ function Key({ name, onPress }: { name: RemoteKey; onPress: () => unknown }): Re
   const main = name === 'Power';
   return (
     <Tap
+      repeats
       aria-label={name}
       onPress={onPress}
       style={[styles.key, { backgroundColor: main ? colors.accent : colors.card }]}

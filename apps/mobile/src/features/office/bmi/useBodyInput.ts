@@ -15,7 +15,7 @@ interface BodyInput extends Record<'cm' | 'kg' | 'feet' | 'inches' | 'pounds', N
   weightKg: number | null;
   /** Shows what is missing. */
   check: () => void;
-  /** Fills the other system's fields from these. */
+  /** Fills the other system's fields from these. What is empty or refused here is emptied there. */
   carryOver: () => void;
 }
 
@@ -24,8 +24,8 @@ const HALF_TENTH_POUND_KG = 0.023;
 
 /** What differs only by rounding stays as typed, or 180 cm would come back as 180.1. */
 function carryInto(input: NumberInput, value: number | null, rounding: number): void {
-  if (value && Math.abs(value - (input.value ?? 0)) > rounding)
-    input.reset(Number(value.toFixed(1)));
+  if (!value) input.reset();
+  else if (Math.abs(value - (input.value ?? 0)) > rounding) input.reset(Number(value.toFixed(1)));
 }
 
 /** Height and weight, typed in either system. */
@@ -60,12 +60,10 @@ export function useBodyInput(imperial: boolean): BodyInput {
         carryInto(kg, weightKg, HALF_TENTH_POUND_KG);
         return;
       }
-      if (heightCm) {
-        const height = toFeetAndInches(heightCm);
-        feet.reset(height.feet);
-        inches.reset(height.inches);
-      }
-      if (weightKg) pounds.reset(toPounds(weightKg));
+      const height = heightCm ? toFeetAndInches(heightCm) : undefined;
+      feet.reset(height?.feet);
+      inches.reset(height?.inches);
+      pounds.reset(weightKg ? toPounds(weightKg) : undefined);
     },
   };
 }

@@ -6,12 +6,13 @@ import { DateRow } from '@/ui/dates/DateRow';
 import { Section } from '@/ui/layout';
 import { Reading } from '@/ui/display/Reading';
 import { SwitchRow } from '@/ui/layout/Row';
+import { Text } from '@/ui/display/Text';
 import { TextField } from '@/ui/fields/TextField';
 import { useNow } from '@/ui/hooks/useNow';
 import { FormScreen } from '../kit/FormScreen';
 import { WithRecord } from '../kit/WithRecord';
 import { countdowns, type Countdown } from './countdowns.records';
-import { daysCounted, describeDays, noonOf } from './days';
+import { daysCounted, describeDays, describeSpan, noonOf } from './days';
 
 function Form({ id, stored }: { id: string; stored?: Countdown }): ReactElement {
   const now = useNow(60_000);
@@ -33,6 +34,9 @@ function Form({ id, stored }: { id: string; stored?: Countdown }): ReactElement 
       onDelete={stored && (() => deleteWithUndo(countdowns, stored, 'Countdown'))}
     >
       <Reading {...describeDays(daysCounted(countdown, now))} />
+      <Text tone="soft" center>
+        {describeSpan(countdown, now)}
+      </Text>
       <TextField
         label="Label"
         value={countdown.label}

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { formatDay } from '@/core/dates';
 import { useRecords } from '@/records/useRecords';
 import { openTool } from '@/runtime/navigation';
 import { ToolScreen } from '@/widgets/ToolScreen';
@@ -9,7 +8,7 @@ import { Row } from '@/ui/layout/Row';
 import { EmptyState } from '@/ui/display/states';
 import { useNow } from '@/ui/hooks/useNow';
 import { countdowns } from './countdowns.records';
-import { daysCounted, describeDays, noonOf } from './days';
+import { daysCounted, describeDays, describeSpan } from './days';
 
 const edit = (item?: string): void => openTool('days-counter', { view: 'edit', item });
 
@@ -34,11 +33,10 @@ export default function CountdownsScreen(): ReactElement {
         }
         row={(countdown) => {
           const { value, unit } = describeDays(daysCounted(countdown, now));
-          const from = countdown.fromToday ? 'Today' : formatDay(noonOf(countdown.fromDate));
           return (
             <Row
               title={countdown.label || 'Countdown'}
-              subtitle={`${from} to ${formatDay(noonOf(countdown.toDate))}`}
+              subtitle={describeSpan(countdown, now)}
               value={`${value} ${unit}`}
               onPress={() => edit(countdown.id)}
             />

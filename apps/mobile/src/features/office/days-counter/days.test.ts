@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { daysBetween, daysCounted, describeDays } from './days';
+import { daysBetween, daysCounted, describeDays, describeSpan } from './days';
 
 test.each([
   ['2027-03-13', '2027-03-15', 2],
@@ -16,6 +16,20 @@ test('negative counts are labelled ago', () => {
     '0 days',
     '1 day',
   ]);
+});
+
+test('between two other dates, "ago" says from when', () => {
+  const back = {
+    id: 'c',
+    label: '',
+    fromToday: false,
+    fromDate: '2027-03-20',
+    toDate: '2027-03-15',
+  };
+  expect(describeSpan(back, Date.UTC(2027, 0, 9))).toMatch(
+    /^On .*20.*, .*15.* will be 5 days ago$/,
+  );
+  expect(describeSpan(back, Date.UTC(2028, 0, 9))).toMatch(/ was 5 days ago$/);
 });
 
 test('a countdown from today changes at local midnight', () => {

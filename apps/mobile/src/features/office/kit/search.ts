@@ -1,8 +1,4 @@
-const folded = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+import { foldText } from '@/core/foldText';
 
 /** Makes a search for the records whose text holds every word of a query, in any case or accent. */
 export function searchBy<T extends object>(
@@ -10,10 +6,10 @@ export function searchBy<T extends object>(
 ): (all: readonly T[], query: string) => readonly T[] {
   const texts = new WeakMap<T, string>();
   return (all, query) => {
-    const words = folded(query).split(/\s+/).filter(Boolean);
+    const words = foldText(query).split(/\s+/).filter(Boolean);
     if (words.length === 0) return all;
     return all.filter((record) => {
-      const text = texts.get(record) ?? folded(textOf(record));
+      const text = texts.get(record) ?? foldText(textOf(record));
       texts.set(record, text);
       return words.every((word) => text.includes(word));
     });

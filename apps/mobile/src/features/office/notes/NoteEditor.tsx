@@ -15,7 +15,7 @@ import { TextField } from '@/ui/fields/TextField';
 import { useLeaveGuard } from '../kit/useLeaveGuard';
 import { useNextField } from '../kit/useNextField';
 import { WithRecord } from '../kit/WithRecord';
-import { MAX_EXTENSION_LENGTH, noteFileName } from './notes';
+import { MAX_EXTENSION_LENGTH, MAX_NOTE_LENGTH, noteFileName } from './notes';
 import { NoteSaver } from './NoteSaver';
 
 function blankNote(id: string): Note {
@@ -98,6 +98,7 @@ function Editor({ id, stored }: { id: string; stored?: Note }): ReactElement {
         multiline
         hideLabel
         label="Body"
+        limit={MAX_NOTE_LENGTH}
         placeholder="Write here. It is saved as you type."
         value={note.body}
         onChangeText={(text) => void change({ body: text })}

@@ -11,7 +11,7 @@ import { EmptyState } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
 import { SearchField } from '@/ui/fields/TextField';
 import { useListedRecords } from '../kit/useListedRecords';
-import { bareExtension, notePreview, searchNotes } from './notes';
+import { extensionOf, notePreview, searchNotes } from './notes';
 
 const edit = (item: string): void => openTool('notes', { view: 'edit', item });
 
@@ -45,7 +45,7 @@ export default function NotesScreen(): ReactElement {
         row={(note) => (
           <Row
             title={note.title.trim() || 'Untitled'}
-            subtitle={`${formatMoment(note.updatedAt)} · .${bareExtension(note.extension)}`}
+            subtitle={`${formatMoment(note.updatedAt)} · .${extensionOf(note)}`}
             onPress={() => edit(note.id)}
           >
             {note.body ? (

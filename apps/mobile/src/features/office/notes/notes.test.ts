@@ -22,6 +22,9 @@ test.each([
   [' todo ', ' *.md ', 'todo.md'],
   ['todo.MD', 'md', 'todo.md'],
   ['todo', '', 'todo.txt'],
+  ['todo.md', 'txt', 'todo.md'],
+  ['todo.md', 'bak', 'todo.md.bak'],
+  ['example.com', 'txt', 'example.com.txt'],
   ['', 'csv', 'Untitled.csv'],
   ['../../a/b: c?', 'txt', '_.._a_b_ c_.txt'],
   ['CON', 'txt', '_CON.txt'],
@@ -65,3 +68,11 @@ test('a failed write is told, and the next one still goes through', async () => 
   await saver.save(note({ body: 'ab' }));
   expect((await notes.get('n')).body).toBe('ab');
 });
+
+test.each(['Lukasz', 'Soren', 'strasse', 'da nang', 'ŁUKASZ', 'istanbul', "o'neill"])(
+  'searching for %s finds it under its own letters',
+  (query) => {
+    const found = note({ body: 'Łukasz, Søren, Straße, Đà Nẵng, İstanbul, O’Neill' });
+    expect(searchNotes([found, note({ body: 'other' })], query)).toEqual([found]);
+  },
+);

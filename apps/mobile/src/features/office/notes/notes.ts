@@ -3,7 +3,12 @@ import type { Note } from '@/runtime/notes/notes.records';
 import { searchBy } from '../kit/search';
 
 export const MAX_EXTENSION_LENGTH = 16;
+/** Longer than most novels. */
+export const MAX_NOTE_LENGTH = 1_000_000;
 const PREVIEW_LENGTH = 80;
+/** Only text files' endings, so that a note about example.com or v1.2 is still a .txt. */
+const TEXT_ENDING =
+  /[^.\s]\.(md|markdown|rst|org|tex|csv|tsv|json|xml|html?|css|svg|ya?ml|toml|ini|conf|cfg|log|sql|sh|py|[jt]sx?|ics|vcf|srt)$/i;
 
 type Named = Pick<Note, 'title' | 'extension'>;
 
@@ -12,8 +17,14 @@ export function bareExtension(typed: string): string {
   return typed.replace(/\s/g, '').replace(/^[*.]+|\.+$/g, '') || 'txt';
 }
 
+/** A title such as `todo.md` gives its own extension, unless the user has chosen another than txt. */
+export function extensionOf({ title, extension }: Named): string {
+  const chosen = bareExtension(extension);
+  return (chosen === 'txt' && TEXT_ENDING.exec(title.trim())?.[1]) || chosen;
+}
+
 export function noteFileName({ title, extension }: Named): string {
-  const ending = `.${bareExtension(extension)}`;
+  const ending = `.${extensionOf({ title, extension })}`;
   // A leading dot would hide the file.
   const plain = title.replace(/^[.\s]+|[.\s]+$/g, '');
   const repeatsEnding = plain.toLowerCase().endsWith(ending.toLowerCase());
@@ -31,5 +42,5 @@ export function notePreview({ body }: Note): string {
 }
 
 export const searchNotes = searchBy<Note>(
-  ({ title, extension, body }) => `${title}.${bareExtension(extension)}\n${body}`,
+  (note) => `${note.title}.${extensionOf(note)}\n${note.body}`,
 );

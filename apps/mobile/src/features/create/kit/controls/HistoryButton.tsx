@@ -14,6 +14,7 @@ export function HistoryButton({ editor, step, style }: Props): ReactElement {
   const possible = useObserved(step === 'undo' ? editor.sketch.canUndo : editor.sketch.canRedo);
   return (
     <IconButton
+      repeats
       icon={`arrow-${step}`}
       label={step === 'undo' ? 'Undo' : 'Redo'}
       disabled={!possible}
