@@ -14,7 +14,7 @@ import { StatStrip } from '@/ui/display/Reading';
 import { Row } from '@/ui/layout/Row';
 import { Hint } from '@/ui/display/states';
 import { space } from '@/ui/theme';
-import { formatPlace } from '../../kit/recordings/view/chartScale';
+import { formatPlace } from '../../kit/recordings/chart/chartScale';
 import { RecordingDetail, type OpenedRecording } from '../../kit/recordings/view/RecordingDetail';
 import type { ShownUnit } from '../../kit/shownUnit';
 import { useUnit } from '../../kit/useUnit';
@@ -24,7 +24,7 @@ import { asStats, gripFigures, peakFigures } from '../live/figures';
 import { findMount, type Heading } from '../mount/findMount';
 import { GripCircle } from '../drive/GripCircle';
 import { EDGES } from '../mount/mount';
-import { circumstancesOf, gRecordings, notesOf, totalAt, tracesOf } from './recordingKind';
+import { circumstancesOf, gRecordings, notesOf, totalAt } from './recordingKind';
 import { filterName } from '../settings';
 import type { GEvent } from '../events/thresholdDetector';
 import { summarySvg } from './summaryPicture';
@@ -172,7 +172,7 @@ export default function RecordingScreen({ item }: ToolScreenProps): ReactElement
   const notes = useRecord(recordings, item ?? '')?.notes;
   return (
     <RecordingDetail
-      kind={{ ...gRecordings, traces: tracesOf(notes) }}
+      kind={gRecordings}
       item={item}
       unit={unit}
       format={(g, within, result) =>

@@ -39,6 +39,7 @@ export const totalAt: TraceValue = (rows, row) => {
 function along(label: string, { x, y, z }: Vector): Trace {
   return {
     label,
+    isAxis: true,
     value: (rows, row) =>
       (rows[row + 1] as number) * x + (rows[row + 2] as number) * y + (rows[row + 3] as number) * z,
   };
@@ -62,7 +63,7 @@ export const gRecordings: RecordingKind<Analysis> = {
   tool: 'g-meter',
   channels: ['x', 'y', 'z'].map((axis) => ({ name: `Acceleration ${axis}`, unit: 'g' })),
   holds: false,
-  traces: tracesOf(),
+  traces: ({ notes }) => tracesOf(notes),
   async importer(table, sink) {
     const facts = await readAcceleration(table, sink);
     return { ...facts, notes: notesOf(facts) };

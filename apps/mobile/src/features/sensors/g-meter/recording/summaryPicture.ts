@@ -3,7 +3,7 @@ import { formatClock } from '@/core/numbers/format';
 import type { Envelope } from '../../kit/recordings/store/envelope';
 import { palettes } from '@/ui/theme/palette';
 import type { Stat } from '@/ui/display/Reading';
-import { bandPath, extentOf, linearScale } from '../../kit/recordings/view/chartScale';
+import { bandPath, extentOf, linearScale } from '../../kit/recordings/chart/chartScale';
 import type { ShownUnit } from '../../kit/shownUnit';
 import { outlineOf, reachOf, ringLabel, RINGS } from '../drive/circleGeometry';
 import type { Analysis } from '../events/events';

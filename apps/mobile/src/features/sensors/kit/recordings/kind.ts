@@ -1,4 +1,5 @@
 import type * as v from 'valibot';
+import type { ShownUnit } from '../shownUnit';
 import type { TraceValue } from './store/envelope';
 import type { TableImporter } from './store/library';
 import type { RowAnalyser } from './store/open';
@@ -7,6 +8,11 @@ import type { Recording, RecordingFormat } from './store/recording.records';
 export interface Trace {
   label: string;
   value: TraceValue;
+  /** It is one of those that "All axes" overlays. */
+  isAxis?: boolean;
+  /** For another quantity than the recording's own: the rows that hold it, and its unit. */
+  source?: Recording;
+  unit?: ShownUnit;
 }
 
 /**
@@ -15,12 +21,14 @@ export interface Trace {
  */
 export interface RecordingKind<Result> extends RecordingFormat {
   /** What the chart can show. It opens on the first. */
-  traces: [Trace, ...Trace[]];
+  traces: (recording: Recording) => [Trace, ...Trace[]];
   /** The chart opens on a logarithmic scale, and offers a linear one. */
   logarithmic?: boolean;
   importer: TableImporter;
   /** In a zip of several tables, the name of the one to import, best first. */
   zipped?: readonly RegExp[];
+  /** The notes for a copy that starts at `fromS`, where they hold times. */
+  notesFrom?: (notes: Recording['notes'], fromS: number) => Recording['notes'];
   analyser: (recording: Recording) => RowAnalyser<Result>;
   /** Reads the analyser's result back from a long recording's kept summary. */
   resultSchema: v.GenericSchema<Result>;

@@ -5,7 +5,7 @@ import { recordingLevelLux } from '../preferences';
 
 export const lightRecordings: RecordingKind<Dose> = {
   ...LIGHT_FORMAT,
-  traces: [{ label: 'Illuminance', value: (rows, row) => rows[row + 1] as number }],
+  traces: () => [{ label: 'Illuminance', value: (rows, row) => rows[row + 1] as number }],
   logarithmic: true,
   importer: importLux,
   analyser: ({ start }) => doseAnalyser(start, recordingLevelLux.get()),

@@ -7,10 +7,22 @@ import type { Recording } from './recording.records';
 import { scanRows, strideOf, type Rows } from './rows';
 import { isoMoment } from './wallClock';
 
-const rounded = (value: number): number => Math.round(value * 1e6) / 1e6;
+/** A tool's own columns, after those that every recording has. */
+export interface ExtraColumns {
+  headings: string[];
+  /** The cells for the row that starts at `rows[row]`, each after a comma. Rows come in order. */
+  cells: (rows: Rows, row: number) => string;
+}
+
+export const rounded = (value: number): number => Math.round(value * 1e6) / 1e6;
 
 /** Only numbers and fixed words go in these lines, so they need no quoting. */
-function linesOf(recording: Recording, rows: Rows, opensFile: boolean): string {
+function linesOf(
+  recording: Recording,
+  rows: Rows,
+  opensFile: boolean,
+  extra?: ExtraColumns,
+): string {
   const { start, holds, durationS } = recording;
   const stride = strideOf(recording);
   const lines: string[] = [];
@@ -23,13 +35,18 @@ function linesOf(recording: Recording, rows: Rows, opensFile: boolean): string {
     }
     // A date on each of hundreds of rows a second would double the file.
     if (start) line += holds || (opensFile && row === 0) ? `,${isoMoment(start, seconds)}` : ',';
-    lines.push(isGap ? `${line},${seconds < durationS ? 'gap' : 'end'}\r\n` : `${line},\r\n`);
+    line += isGap ? `,${seconds < durationS ? 'gap' : 'end'}` : ',';
+    lines.push(`${line}${extra?.cells(rows, row) ?? ''}\r\n`);
   }
   return lines.join('');
 }
 
 /** The recording as a temporary CSV file, built in flat memory. */
-export async function recordingCsv(recording: Recording, job?: Job): Promise<LocalFile> {
+export async function recordingCsv(
+  recording: Recording,
+  job?: Job,
+  extra?: ExtraColumns,
+): Promise<LocalFile> {
   const { channels, start, name } = recording;
   const path = `tmp/${newId()}.csv`;
   const headings = channels.map((channel) => `${channel.name} (${channel.unit})`);
@@ -37,10 +54,12 @@ export async function recordingCsv(recording: Recording, job?: Job): Promise<Loc
   try {
     await files.write(
       path,
-      csvFile([['Time (s)', ...headings, ...(start ? ['Date'] : []), 'Mark']]),
+      csvFile([
+        ['Time (s)', ...headings, ...(start ? ['Date'] : []), 'Mark', ...(extra?.headings ?? [])],
+      ]),
     );
     await scanRows(recording, async (rows, fraction) => {
-      await files.append(path, linesOf(recording, rows, opensFile));
+      await files.append(path, linesOf(recording, rows, opensFile, extra));
       opensFile = false;
       await checkpoint(job, fraction);
     });

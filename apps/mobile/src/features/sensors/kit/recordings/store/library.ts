@@ -7,23 +7,33 @@ import { files } from '@/device/files';
 import type { LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import { recordings, type Recording, type RecordingFormat } from './recording.records';
-import { bytesOf, countRows, readRowsAt, rowsPath, summariesPath } from './rows';
+import {
+  bytesOf,
+  countRows,
+  filesOf,
+  fixesId,
+  readRowsAt,
+  rowsPath,
+  summariesOf,
+  type Rows,
+} from './rows';
 
 /** A tool's rules for a table: which columns, in what units. It gives rows in the stored units. */
 export type TableImporter = (
   table: Table,
   sink: RowSink,
-) => Promise<SeriesFacts & { notes?: Recording['notes'] }>;
+) => Promise<SeriesFacts & { notes?: Recording['notes']; fixRows?: Rows }>;
+
+type Contents = Pick<Recording, 'name' | 'state' | 'start' | 'durationS' | 'notes'> & {
+  fixRows?: Rows;
+};
 
 const WRITE_BYTES = 2 ** 18;
 
-/** Nothing is kept unless the whole file is read. */
-export async function importRecording(
-  { tool, channels, holds, zipped }: RecordingFormat & { zipped?: readonly RegExp[] },
-  importer: TableImporter,
-  source: LocalFile,
-  job?: Job,
-  answers?: Answers,
+/** Stores the rows that `fill` gives its sink. Nothing is kept unless it succeeds. */
+export async function createRecording(
+  { tool, channels, holds }: RecordingFormat,
+  fill: (sink: RowSink) => Promise<Contents>,
 ): Promise<Recording> {
   const id = newId();
   const draft = `tmp/${id}`;
@@ -40,39 +50,44 @@ export async function importRecording(
   }
 
   try {
-    const facts = await importer(await openTable(source, { zipped, answers, job }), (rows) => {
+    const { fixRows, ...contents } = await fill((rows) => {
       unwritten.push(bytesOf(rows));
       unwrittenBytes += rows.byteLength;
       return unwrittenBytes < WRITE_BYTES ? undefined : write();
     });
     await write();
     await writing;
-    const recording: Recording = {
-      id,
-      tool,
-      channels,
-      holds,
-      name: source.name.replace(/\.\w{1,4}$/, ''),
-      createdAt: Date.now(),
-      start: facts.start,
-      durationS: facts.durationS,
-      state: 'imported',
-      notes: facts.notes ?? {},
-    };
+    const recording: Recording = { id, tool, channels, holds, createdAt: Date.now(), ...contents };
+    if (fixRows?.length) await files.write(rowsPath(fixesId(id)), bytesOf(fixRows));
     await files.move(draft, rowsPath(id));
     await recordings.put(recording);
     return recording;
   } catch (error) {
     await Promise.allSettled([writing]);
-    await Promise.all([files.remove(draft), files.remove(rowsPath(id))]);
+    await Promise.all([draft, ...filesOf(id)].map((path) => files.remove(path)));
     throw error;
   }
+}
+
+export function importRecording(
+  format: RecordingFormat & { zipped?: readonly RegExp[] },
+  importer: TableImporter,
+  source: LocalFile,
+  job?: Job,
+  answers?: Answers,
+): Promise<Recording> {
+  return createRecording(format, async (sink) => {
+    const table = await openTable(source, { zipped: format.zipped, answers, job });
+    const { start, durationS, notes = {}, fixRows } = await importer(table, sink);
+    const name = source.name.replace(/\.\w{1,4}$/, '');
+    return { name, state: 'imported', start, durationS, notes, fixRows };
+  });
 }
 
 /** For good. What the user deletes goes to Recently deleted instead. */
 export async function deleteRecording({ id }: Recording): Promise<void> {
   await recordings.remove(id);
-  await Promise.all([files.remove(rowsPath(id)), files.remove(summariesPath(id))]);
+  await Promise.all([...filesOf(id), ...summariesOf(id)].map((path) => files.remove(path)));
 }
 
 /** Closes the recordings that a crash or a full disk left growing, where their files end. */

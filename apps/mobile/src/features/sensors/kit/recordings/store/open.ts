@@ -18,11 +18,12 @@ export const wholeSpan = ({ durationS }: Recording): TimeSpan => ({
   to: Math.max(durationS, SHORTEST_S),
 });
 
-export const emptyOutline = (recording: Recording, span = wholeSpan(recording)): Envelope =>
-  new Envelope(span, SLICES);
+export const emptyOutline = (recording: Recording): Envelope =>
+  new Envelope(wholeSpan(recording), SLICES);
 
 interface Pass {
   span?: TimeSpan;
+  slices?: number;
   analyser?: RowAnalyser<unknown>;
   job?: Job;
 }
@@ -31,9 +32,9 @@ interface Pass {
 export async function traceRecording(
   recording: Recording,
   value: TraceValue,
-  { span, analyser, job }: Pass = {},
+  { span, slices = SLICES, analyser, job }: Pass = {},
 ): Promise<Envelope> {
-  const envelope = emptyOutline(recording, span);
+  const envelope = new Envelope(span ?? wholeSpan(recording), slices);
   const shape = { stride: strideOf(recording), holds: recording.holds, value };
   await scanRows(
     recording,

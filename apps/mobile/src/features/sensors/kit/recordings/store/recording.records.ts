@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { defineRecords } from '@/records/recordSet';
-import { rowsPath, summariesPath } from './rows';
+import { filesOf, summariesOf } from './rows';
 
 const ChannelSchema = v.object({ name: v.string(), unit: v.string() });
 
@@ -30,5 +30,5 @@ export const recordings = defineRecords<Recording>({
   version: 1,
   schema: RecordingSchema,
   order: (a, b) => b.createdAt - a.createdAt,
-  files: ({ id }) => [rowsPath(id), summariesPath(id)],
+  files: ({ id }) => [...filesOf(id), ...summariesOf(id)],
 });

@@ -25,7 +25,7 @@ export interface Summariser<Result> {
   inputs: unknown;
 }
 
-/** The file is the outline's lows and highs as doubles, then JSON. Throws unless it is for `key`. */
+/** The file is the outline as doubles, then JSON. Throws unless it is for `key`. */
 async function readSummary<Result>(
   path: string,
   key: string,
@@ -34,11 +34,10 @@ async function readSummary<Result>(
 ): Promise<Summary<Result>> {
   const bytes = await files.read(path);
   const overview = emptyOutline(recording);
-  const { byteLength } = overview.low;
-  const text = new TextDecoder().decode(bytes.subarray(2 * byteLength));
+  const { byteLength } = overview.data;
+  const text = new TextDecoder().decode(bytes.subarray(byteLength));
   const kept = v.parse(v.object({ key: v.literal(key), result: v.unknown() }), JSON.parse(text));
-  bytesOf(overview.low).set(bytes.subarray(0, byteLength));
-  bytesOf(overview.high).set(bytes.subarray(byteLength, 2 * byteLength));
+  bytesOf(overview.data).set(bytes.subarray(0, byteLength));
   return { overview, result: v.parse(schema, kept.result) };
 }
 
@@ -60,7 +59,7 @@ export async function summariseRecording<Result>(
   const result = analyser.result();
   if (rowCount >= FEWEST_ROWS) {
     const figures = toBytes(JSON.stringify({ key, result }));
-    const content = concatBytes(bytesOf(overview.low), bytesOf(overview.high), figures);
+    const content = concatBytes(bytesOf(overview.data), figures);
     await files.write(path, content).catch(() => {});
   }
   return { overview, result };

@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import {
   useEffect,
   useEffectEvent,
@@ -8,19 +7,18 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { unlessCancelled, type Job } from '@/core/async';
+import { unlessCancelled } from '@/core/async';
 import { messageOf } from '@/core/errors';
 import type { Unit } from '@/core/units';
 import { report } from '@/device/report';
 import { useRecord } from '@/records/useRecords';
 import { backToTool } from '@/runtime/navigation';
-import { recordingCsv } from '../store/exportCsv';
+import { recordingCsv, type ExtraColumns } from '../store/exportCsv';
 import { deleteWithUndo } from '@/runtime/deleteWithUndo';
 import { wholeSpan } from '../store/open';
 import { recordings, type Recording } from '../store/recording.records';
 import type { TimeSpan } from '../store/rows';
 import { recoverAbandoned } from '../store/running';
-import { summariseRecording, type Summary } from '../store/summary';
 import { shareFile } from '@/runtime/share';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
@@ -29,13 +27,16 @@ import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
 import { attempt } from '@/ui/notices';
 import { ProgressBar } from '@/ui/display/ProgressBar';
+import type { Stat } from '@/ui/display/Reading';
 import { Segments } from '@/ui/controls/Segments';
 import { EmptyState, EstimateLabel, Hint, Loading } from '@/ui/display/states';
 import { space } from '@/ui/theme';
 import { useLandscape } from '../../SensorLayout';
-import { spanAround } from './chartScale';
-import type { RecordingKind, Trace } from '../kind';
-import { RecordingChart } from './RecordingChart';
+import { spanAround } from '../chart/chartScale';
+import { chartRecording, type Charted, type Overlay } from '../chart/lines';
+import type { RecordingKind } from '../kind';
+import { askForOverlay } from './askForOverlay';
+import { ChartPanel, type Jump, type SelectedRange } from './ChartPanel';
 import { useLongWork, type LongWork } from './useLongWork';
 
 export interface OpenedRecording<Result> {
@@ -56,41 +57,18 @@ interface Props<Result> {
   unit: Unit;
   /** A value in the stored unit from within a span, as the user reads it, with its unit. */
   format: (value: number, within: TimeSpan, result: Result) => string;
+  /** The tool's one answer, above the chart. */
+  headline?: (opened: OpenedRecording<Result>) => ReactNode;
   /** The tool's own summary and events, under the chart. */
   children: (opened: OpenedRecording<Result>) => ReactNode;
   /** The tool's own buttons, beside Export CSV. */
   buttons?: (opened: OpenedRecording<Result>) => ReactNode;
+  /** The tool's own figures for a selected range. */
+  rangeStats?: (selected: SelectedRange, result: Result) => Stat[];
+  /** The tool's own columns for a CSV. It may ask the user first, and gives null to export nothing. */
+  exportColumns?: (recording: Recording) => Promise<ExtraColumns | null | undefined>;
   /** When this changes, the analyser runs again: give it whatever setting the analyser reads. */
   settings?: string | number;
-}
-
-interface Scanned<Result> extends Summary<Result> {
-  trace: Trace;
-}
-
-const SCALES = [
-  { value: true, label: 'Logarithmic' },
-  { value: false, label: 'Linear' },
-];
-
-async function scanOf<Result>(
-  kind: RecordingKind<Result>,
-  recording: Recording,
-  traceIndex: number,
-  settings: Props<Result>['settings'],
-  job: Job,
-): Promise<Scanned<Result>> {
-  const trace = kind.traces[traceIndex] ?? kind.traces[0];
-  // A release may sum differently, and days begin at the zone's midnight.
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  const inputs = [settings, Constants.expoConfig?.version, timeZone];
-  const summariser = {
-    trace,
-    analyser: kind.analyser(recording),
-    schema: kind.resultSchema,
-    inputs,
-  };
-  return { trace, ...(await summariseRecording(recording, summariser, job)) };
 }
 
 async function rename(recording: Recording): Promise<void> {
@@ -126,31 +104,36 @@ function OpenRecording<Result>({
   recording,
   unit,
   format,
+  headline,
   children,
   buttons,
+  rangeStats,
+  exportColumns,
   settings,
 }: Props<Result> & { recording: Recording }): ReactElement {
-  const [traceIndex, setTraceIndex] = useState(0);
-  const [logarithmic, setLogarithmic] = useState(kind.logarithmic ?? false);
-  const [span, setSpan] = useState(wholeSpan(recording));
-  const [marked, setMarked] = useState<TimeSpan>();
-  const [scanned, setScanned] = useState<Scanned<Result>>();
+  const [shown, setShown] = useState<string>();
+  const [overlay, setOverlay] = useState<Overlay>({});
+  const [jump, setJump] = useState<Jump>({ span: wholeSpan(recording) });
+  const [charted, setCharted] = useState<Charted<Result>>();
   const [fraction, setFraction] = useState<number>();
   const [failure, setFailure] = useState<string>();
-  const [jumps, setJumps] = useState(0);
   const scroller = useRef<ScrollView>(null);
   const work = useLongWork();
   const landscape = useLandscape();
 
   const scan = useEffectEvent((signal: AbortSignal, onProgress: (share: number) => void) =>
-    unlessCancelled(signal, scanOf(kind, recording, traceIndex, settings, { signal, onProgress })),
+    unlessCancelled(
+      signal,
+      chartRecording(kind, { recording, shown, overlay, settings }, { signal, onProgress }),
+    ),
   );
+  const notes = JSON.stringify(recording.notes);
   useEffect(() => {
     const scanning = new AbortController();
     scan(scanning.signal, setFraction).then(
       (fresh) => {
         if (!fresh) return;
-        setScanned(fresh);
+        setCharted(fresh);
         setFraction(undefined);
       },
       (error: unknown) => {
@@ -159,17 +142,17 @@ function OpenRecording<Result>({
       },
     );
     return () => scanning.abort();
-  }, [traceIndex, settings]);
-  useEffect(() => void scroller.current?.scrollTo({ y: 0 }), [jumps]);
+  }, [shown, overlay, notes, settings]);
+  useEffect(() => void scroller.current?.scrollTo({ y: 0 }), [jump]);
 
-  function show(fromS: number, toS: number, mark?: TimeSpan): void {
-    setMarked(mark);
-    setSpan(spanAround(wholeSpan(recording), (fromS + toS) / 2, toS - fromS));
-    setJumps(jumps + 1);
+  function show(fromS: number, toS: number, marked?: TimeSpan): void {
+    setJump({ span: spanAround(wholeSpan(recording), (fromS + toS) / 2, toS - fromS), marked });
   }
 
   async function exportCsv(): Promise<void> {
-    const file = await work.run('Writing CSV', (job) => recordingCsv(recording, job));
+    const extra = await exportColumns?.(recording);
+    if (extra === null) return;
+    const file = await work.run('Writing CSV', (job) => recordingCsv(recording, job, extra));
     if (file) await shareFile(file);
   }
 
@@ -178,7 +161,8 @@ function OpenRecording<Result>({
       { label: 'Rename', icon: 'pencil-outline', run: () => rename(recording) },
       { label: 'Delete', icon: 'trash-outline', danger: true, run: () => remove(recording) },
     ]);
-  const opened = scanned && { recording, result: scanned.result, show, run: work.run };
+  const traces = kind.traces(recording).map(({ label }) => ({ label, value: label }));
+  const opened = charted && { recording, result: charted.result, show, run: work.run };
   const waysOut = (
     <Across>
       <Button grow icon="share-outline" label="Export CSV" onPress={exportCsv} />
@@ -195,40 +179,37 @@ function OpenRecording<Result>({
     >
       {fraction !== undefined && <ProgressBar label="Opening" fraction={fraction} />}
       {failure ? <Hint tone="danger">{failure}</Hint> : null}
-      {!scanned && !failure && <Loading />}
-      {scanned && opened && (
+      {!charted && !failure && <Loading />}
+      {charted && opened && (
         <ScrollView
           ref={scroller}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           contentContainerStyle={styles.content}
         >
-          {kind.traces.length > 1 && (
+          {headline?.(opened)}
+          {traces.length > 1 && (
             <Segments
               label="Trace"
-              options={kind.traces.map(({ label }, value) => ({ label, value }))}
-              value={traceIndex}
-              onChange={setTraceIndex}
+              options={traces}
+              value={(traces.find(({ value }) => value === shown) ?? traces[0])?.value}
+              onChange={setShown}
             />
           )}
-          {kind.logarithmic && (
-            <Segments
-              label="Scale"
-              options={SCALES}
-              value={logarithmic}
-              onChange={setLogarithmic}
-            />
-          )}
-          <RecordingChart
+          <ChartPanel
+            kind={kind}
             recording={recording}
-            value={scanned.trace.value}
-            overview={scanned.overview}
-            span={span}
-            onSpan={setSpan}
+            lines={charted.lines}
+            jump={jump}
             unit={unit}
-            format={(value, within) => format(value, within, scanned.result)}
-            marked={marked}
-            logarithmic={logarithmic}
+            format={(value, within) => format(value, within, charted.result)}
+            rangeStats={(selected) => rangeStats?.(selected, charted.result) ?? []}
+            onOverlay={async () =>
+              setOverlay(
+                (await askForOverlay(kind, recording, charted.lines[0].trace, overlay)) ?? overlay,
+              )
+            }
+            run={work.run}
           />
           {landscape && waysOut}
           {children(opened)}

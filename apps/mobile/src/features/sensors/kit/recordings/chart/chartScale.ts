@@ -36,8 +36,8 @@ function tickOf(value: number, step: number): Tick {
   return { value, label: thousands ? `${value / 1000}k` : formatFixed(value, digitsFor(step)) };
 }
 
-export function linearScale(low: number, high: number): ValueScale {
-  const least = Math.max((high - low) / 4, Math.abs(high) / 10_000);
+export function linearScale(low: number, high: number, steps = 4): ValueScale {
+  const least = Math.max((high - low) / steps, Math.abs(high) / 10_000);
   const step = roundStep(least > 1e-6 ? least : 1);
   const foot = Math.floor(low / step) * step;
   const top = Math.max(Math.ceil(high / step) * step, foot + step);

@@ -1,0 +1,93 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { checkpoint, sleep, unlessCancelled } from '@/core/async';
+import { formatSpan } from '@/core/numbers/format';
+import type { Unit } from '@/core/units';
+import { StatStrip, type Stat } from '@/ui/display/Reading';
+import { attempt } from '@/ui/notices';
+import { NO_VALUE } from '../../shownUnit';
+import type { DrawnLine } from '../chart/lines';
+import type { Envelope } from '../store/envelope';
+import { traceRecording } from '../store/open';
+import { countRowsIn, type TimeSpan } from '../store/rows';
+import { frequenciesOf, pointsFor, type Frequencies } from './frequencies';
+import { SpectrumCard } from './SpectrumCard';
+
+interface Props {
+  line: DrawnLine;
+  /** What the chart is drawn from. It gives the figures until the range's own rows are read. */
+  drawn: Envelope;
+  range: TimeSpan;
+  unit: Unit;
+  format: (value: number, within: TimeSpan) => string;
+  /** The tool's own figures, from an envelope that covers the range. */
+  stats: (envelope: Envelope) => Stat[];
+}
+
+interface Measured {
+  line: DrawnLine;
+  envelope: Envelope;
+  frequencies: Frequencies;
+}
+
+const SETTLE_MS = 120;
+
+const formatSeconds = (seconds: number): string =>
+  seconds < 600 ? `${seconds.toPrecision(seconds < 1 ? 3 : 4)} s` : formatSpan(seconds);
+
+async function measure(line: DrawnLine, span: TimeSpan, signal: AbortSignal): Promise<Measured> {
+  const job = { signal };
+  await sleep(SETTLE_MS);
+  await checkpoint(job, 0);
+  const slices = pointsFor(await countRowsIn(line.source, span));
+  const envelope = await traceRecording(line.source, line.trace.value, { span, slices, job });
+  return { line, envelope, frequencies: frequenciesOf(envelope) };
+}
+
+/** The figures follow a drag at once. The period and spectrum come when the finger rests. */
+export function RangeFigures({ line, drawn, range, unit, format, stats }: Props): ReactElement {
+  const [measured, setMeasured] = useState<Measured>();
+  useEffect(() => {
+    const reading = new AbortController();
+    attempt(async () => {
+      const fresh = await unlessCancelled(reading.signal, measure(line, range, reading.signal));
+      if (fresh) setMeasured(fresh);
+    });
+    return () => reading.abort();
+  }, [line, range]);
+
+  const exact = measured?.line === line && measured.envelope.span === range ? measured : undefined;
+  const covers = drawn.span.from <= range.from && drawn.span.to >= range.to;
+  const envelope = exact?.envelope ?? (covers ? drawn : line.overview);
+  const { min, max, mean, rms } = envelope.figuresOf(range);
+  const shown = (value: number): string =>
+    Number.isFinite(value) ? format(value, range) : NO_VALUE;
+  const periodS = exact?.frequencies.periodS;
+  const own = stats(envelope);
+  return (
+    <>
+      <StatStrip
+        stats={[
+          { label: 'Range', value: formatSeconds(range.to - range.from) },
+          { label: 'Lowest', value: shown(min) },
+          { label: 'Highest', value: shown(max) },
+        ]}
+      />
+      <StatStrip
+        stats={[
+          { label: 'Period', value: periodS ? formatSeconds(periodS) : exact ? 'None' : '…' },
+          { label: 'Range mean', value: shown(mean) },
+          { label: 'Range RMS', value: shown(rms) },
+        ]}
+      />
+      {own.length > 0 && <StatStrip stats={own} />}
+      {measured && (
+        <View style={!exact && styles.stale}>
+          <SpectrumCard frequencies={measured.frequencies} unit={unit} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ stale: { opacity: 0.4 } });
