@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
-import { useLeaveGuard } from './useLeaveGuard';
+import { useLeaveGuard } from '@/ui/hooks/useLeaveGuard';
 
 interface Props {
   title: string;

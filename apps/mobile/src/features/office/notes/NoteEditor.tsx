@@ -12,7 +12,7 @@ import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
 import { Hint } from '@/ui/display/states';
 import { TextField } from '@/ui/fields/TextField';
-import { useLeaveGuard } from '../kit/useLeaveGuard';
+import { useLeaveGuard } from '@/ui/hooks/useLeaveGuard';
 import { useNextField } from '../kit/useNextField';
 import { WithRecord } from '../kit/WithRecord';
 import { MAX_EXTENSION_LENGTH, MAX_NOTE_LENGTH, noteFileName } from './notes';

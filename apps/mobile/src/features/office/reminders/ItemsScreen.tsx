@@ -12,7 +12,7 @@ import { attempt } from '@/ui/notices';
 import { EmptyState } from '@/ui/display/states';
 import { TextField } from '@/ui/fields/TextField';
 import { useNow } from '@/ui/hooks/useNow';
-import { useLeaveGuard } from '../kit/useLeaveGuard';
+import { useLeaveGuard } from '@/ui/hooks/useLeaveGuard';
 import { AlertStatus } from './AlertStatus';
 import { addItem, deleteList, saveList } from './changes';
 import { ItemRow } from './ItemRow';

@@ -7,6 +7,7 @@ import { store } from '@/core/store';
 import { keepRunning } from '@/device/background';
 import { keepAwake } from '@/device/keepAwake';
 import { askToChoose } from '@/ui/dialogs';
+import { useLeaveGuard } from '@/ui/hooks/useLeaveGuard';
 import { useObserved } from '@/ui/hooks/useObserved';
 import { attempt, notify } from '@/ui/notices';
 import { beginActivity } from '../../activities';
@@ -133,7 +134,7 @@ export function useLiveMode<Role extends string, Engine, Given>(
   liveMode: LiveMode<Role, Engine, Given>,
   { given, opensAs }: { given?: NoInfer<Given>; opensAs?: NoInfer<Role> } = {},
 ): LiveControls<Role, Engine> {
-  const { id } = liveMode.mode;
+  const { id, title } = liveMode.mode;
   const live = useObserved(liveMode.live);
   const accepted = useAtomValue(acceptedInviteAtom);
   const connected = invitablePeers(useSession().peers).length > 0;
@@ -142,6 +143,13 @@ export function useLiveMode<Role extends string, Engine, Given>(
     liveMode.start(role, given as Given, options);
 
   useEffect(() => liveMode.openScreen(), [liveMode]);
+  useLeaveGuard(isUnderWay(live) && !live.meeting.rules.runsOn, {
+    title: `Leave ${title}?`,
+    message: 'Leaving this screen ends it on this phone.',
+    confirm: 'Leave',
+    cancel: 'Stay',
+    danger: true,
+  });
 
   useEffect(() => {
     if (!focused) return;
