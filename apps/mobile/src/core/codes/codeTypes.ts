@@ -1,6 +1,6 @@
 export interface CodeType {
   /** bwip-js's name for it. */
-  encoder: string;
+  encoder: Exclude<keyof typeof import('./encoders.treeShaken'), 'drawingSVG'>;
   /** Whether it is a row of bars, with its text printed beneath. */
   bars: boolean;
   /** Whether it holds digits alone, which people type in groups. */

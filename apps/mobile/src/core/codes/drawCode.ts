@@ -20,21 +20,22 @@ export async function drawCode(typed: string, type: CodeTypeName): Promise<CodeD
   const text = numeric ? line.replace(/[\s-]/g, '') : line;
   const reason = refuse(text);
   if (reason) throw new UserError(reason);
-  const { toSVG } = await import('bwip-js/generic');
+  const encoders = await import('./encoders.treeShaken');
   const marked = /[\u0080-\uffff]/.test(text);
+  const options = {
+    bcid: encoder,
+    text: marked ? UTF8_MARK + text.replaceAll('^', '^^') : text,
+    ...(marked && { parsefnc: true }),
+    ...(bars && { includetext: true, height: 18 }),
+    ...(type === 'QR' && isLong(text) && { eclevel: 'L' }),
+    scale: 2,
+    paddingwidth: bars ? 12 : 8,
+    paddingheight: 8,
+    backgroundcolor: 'FFFFFF',
+  };
   let svg: string;
   try {
-    svg = toSVG({
-      bcid: encoder,
-      text: marked ? UTF8_MARK + text.replaceAll('^', '^^') : text,
-      ...(marked && { parsefnc: true }),
-      ...(bars && { includetext: true, height: 18 }),
-      ...(type === 'QR' && isLong(text) && { eclevel: 'L' }),
-      scale: 2,
-      paddingwidth: bars ? 12 : 8,
-      paddingheight: 8,
-      backgroundcolor: 'FFFFFF',
-    });
+    svg = encoders[encoder](options, encoders.drawingSVG());
   } catch (error) {
     const tooLong = /too ?long|too ?much|NoValidSymbol|insufficient|exceed/i.test(String(error));
     throw new UserError(tooLong ? TOO_LONG : 'This type cannot hold this text.');
