@@ -73,8 +73,15 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withLinkService',
-    // Plain HTTP is for a speed test server on the local network, which has no certificate.
-    ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: true } }],
+    [
+      'expo-build-properties',
+      {
+        // Plain HTTP is for a speed test server on the local network, which has no certificate.
+        android: { minSdkVersion: 26, usesCleartextTraffic: true },
+        // Built with Xcode 27, an app with no scene life cycle is ended at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
 
     [
       'expo-image-picker',

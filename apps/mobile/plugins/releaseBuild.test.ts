@@ -27,19 +27,41 @@ function explained(heading) {
 
 const { android, ios } = ask('expo/bin/cli', 'config', '--type', 'introspect')._internal.modResults;
 
+const linked = (command) => ask('expo/bin/autolinking', command, '-p', 'android');
+const projects = [
+  ...linked('resolve').modules.flatMap((module) => module.projects),
+  ...Object.values<any>(linked('react-native-config').dependencies).map(
+    ({ platforms }) => platforms.android,
+  ),
+];
+
+describe("each linked library's Gradle script", () => {
+  const scripts = projects
+    .flatMap(({ sourceDir }) =>
+      ['', '.kts'].map((end) => path.join(sourceDir, `build.gradle${end}`)),
+    )
+    .filter(existsSync);
+  const having = (pattern) => scripts.filter((file) => pattern.test(read(file)));
+
+  // The old one leaves out a compiler plugin, and the module's definition then throws at launch.
+  test("uses Expo's present plugin, never the old one", () => {
+    expect(having(/expo-module-gradle-plugin/).join()).toContain('expo-two-way-audio');
+    expect(having(/ExpoModulesCorePlugin/)).toEqual([]);
+  });
+
+  // Otherwise Gradle takes its own default NDK, whose C++ library differs from the app's.
+  test('names the NDK if it compiles C++', () => {
+    const named = having(/ndkVersion|expo-module-gradle-plugin/);
+    expect(having(/externalNativeBuild/).filter((file) => !named.includes(file))).toEqual([]);
+  });
+});
+
 describe('the Android manifest, with every linked library merged in', () => {
   const { manifest } = android.manifest;
   const [application] = manifest.application;
   const libraries = [];
 
   beforeAll(async () => {
-    const linked = (command) => ask('expo/bin/autolinking', command, '-p', 'android');
-    const projects = [
-      ...linked('resolve').modules.flatMap((module) => module.projects),
-      ...Object.values<any>(linked('react-native-config').dependencies).map(
-        ({ platforms }) => platforms.android,
-      ),
-    ];
     for (const { sourceDir } of projects) {
       for (const name of [
         'main/AndroidManifest',
@@ -140,6 +162,12 @@ describe('Info.plist', () => {
     expect(infoPlist.NSBonjourServices).toContain(`_${SERVICE_TYPE}._tcp`);
     expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
     expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
+  });
+
+  test('declares the scene life cycle, without which an app built by Xcode 27 is ended', () => {
+    expect(JSON.stringify(infoPlist.UIApplicationSceneManifest)).toContain(
+      'EXExpoAppSceneDelegate',
+    );
   });
 
   test('has no backup of the records, push, iCloud or updates', () => {

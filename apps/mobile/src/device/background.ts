@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import { oneAtATime, sleep } from '@/core/async';
+import { askToShowServiceNotices } from './permissions/serviceNotices';
 import { report } from './report';
 
 const OPTIONS = {
@@ -17,10 +18,16 @@ const SHORTEST_RUN_MS = 2000;
 let holds = 0;
 const inTurn = oneAtATime();
 
+/** A notice that Android hid stays hidden until it is posted again. */
+async function showNoticeIf(granted: boolean): Promise<void> {
+  if (granted && BackgroundService.isRunning()) await BackgroundService.updateNotification({});
+}
+
 async function matchHolds(): Promise<void> {
   if (holds > 0 === BackgroundService.isRunning()) return;
   if (holds === 0) return BackgroundService.stop();
   await BackgroundService.start(() => new Promise<void>(() => undefined), OPTIONS);
+  askToShowServiceNotices().then(showNoticeIf).catch(report);
   await sleep(SHORTEST_RUN_MS);
 }
 

@@ -1,5 +1,5 @@
-import { randomUUID } from 'expo-crypto';
+import { loadLate } from './loadLate';
 
 export function newId(): string {
-  return randomUUID();
+  return loadLate(() => require('expo-crypto') as typeof import('expo-crypto')).randomUUID();
 }

@@ -1,26 +1,19 @@
 import * as Brightness from 'expo-brightness';
-import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Directory } from 'expo-file-system';
 import { AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
-import { fakeHardware } from '@/testing/hardware';
+import { fakeHardware, FREE_ONCE_PURGED } from '@/testing/hardware';
 import { keepRunning } from './background';
 import { holdBrightness } from './brightness';
 import { systemDeviceName } from './deviceName';
 import { files } from './files';
 import { nativeFile, privateRoot } from './files/native';
-import { pick } from './pickers';
 import { report, startReporting } from './report';
 
 jest.mock('expo-brightness');
-jest.mock('expo-document-picker');
-jest.mock('expo-image-picker');
 jest.mock('expo-device', () => ({ deviceName: 'iPhone', modelName: 'iPhone 15' }));
 
 const android = Platform.OS === 'android';
-const onAndroid = android ? test : test.skip;
 const onIos = android ? test.skip : test;
-const DOCUMENT = 'content://drive.example/document/7';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -41,54 +34,8 @@ test('whatever a name holds, its URIs keep to what java.net.URI and MimeTypeMap 
   for (const uri of uris) expect(uri).toMatch(/^file:[\w./()%-]+$/);
 });
 
-onAndroid(
-  'a cloud document of unknown size and date is read whole, and given no date',
-  async () => {
-    const handle = { size: 3, close: jest.fn(), readBytes: jest.fn(() => Uint8Array.of(1, 2, 3)) };
-    handle.readBytes.mockImplementationOnce(() => {
-      throw new Error('Bad file descriptor');
-    });
-    const native = Object.getPrototypeOf(File.prototype);
-    const spies = [
-      jest.spyOn(native, 'exists', 'get').mockReturnValue(true),
-      jest.spyOn(native, 'lastModified', 'get').mockReturnValue(0),
-      jest.spyOn(native, 'open').mockReturnValue(handle),
-    ];
-    jest.mocked(getDocumentAsync).mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: DOCUMENT, name: 'a.bin', size: null, lastModified: Date.now() }],
-    });
-    const [file] = await pick.files();
-    expect(file).toMatchObject({ name: 'a.bin', size: 3, modifiedAt: undefined });
-    expect(await file.stamp()).toEqual({ size: 3, modifiedAt: null });
-    expect([...(await file.read(0, 3))]).toEqual([1, 2, 3]);
-    for (const spy of spies) spy.mockRestore();
-  },
-);
-
-onAndroid('photos and videos to pass on are picked as documents, with no copy', async () => {
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
-  expect(await pick.photos({ videos: true, multiple: true })).toEqual([]);
-  expect(getDocumentAsync).toHaveBeenLastCalledWith({
-    type: ['image/*', 'video/*'],
-    multiple: true,
-    copyToCacheDirectory: false,
-  });
-});
-
-test('photos are picked as they are, from iCloud too, and their copies can be swept', async () => {
-  const copy = new File(Paths.cache, 'ImagePicker', '1.heic');
-  copy.create({ intermediates: true });
-  jest.mocked(launchImageLibraryAsync).mockResolvedValue({
-    canceled: false,
-    assets: [{ uri: copy.uri, fileName: 'IMG_1.heic', width: 1, height: 1 }],
-  });
-  expect(await pick.photos()).toMatchObject([{ name: 'IMG_1.heic', mimeType: 'image/heic' }]);
-  expect(launchImageLibraryAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ quality: 1, shouldDownloadFromNetwork: true }),
-  );
-  pick.discardCopies();
-  expect(copy.exists).toBe(false);
+test('free space counts what the system would purge', async () => {
+  expect(await files.freeBytes()).toBe(FREE_ONCE_PURGED);
 });
 
 test('brightness is held and given back, though Android cannot say what it was', async () => {

@@ -99,11 +99,30 @@ const notification = () => ({
   addEventListener: listen(system),
 });
 
+/** Android's microphone service runs for as long as this notice shows. */
+export const recordingNotice = {
+  shown: null as any,
+  show: jest.fn(async (options) => void (recordingNotice.shown = options)),
+  hide: jest.fn(async () => void (recordingNotice.shown = null)),
+  addEventListener: listen(system),
+  buttons() {
+    const { pauseActionTitle = 'Pause', showStopAction, stopActionTitle } = recordingNotice.shown;
+    return [pauseActionTitle, showStopAction && stopActionTitle].filter(Boolean);
+  },
+  /** With none of the library's recorders running, Pause ends the service and tells nobody. */
+  press(button: string) {
+    if (button === 'Pause' && phoneAudio.recorders.some(({ running }) => running))
+      return void system.emit('recordingNotificationPause');
+    recordingNotice.shown = null;
+    if (button !== 'Pause') system.emit('recordingNotificationStop');
+  },
+};
+
 export const audioApi = {
   AudioContext,
   AudioRecorder,
   PlaybackNotificationManager: notification(),
-  RecordingNotificationManager: notification(),
+  RecordingNotificationManager: recordingNotice,
   AudioManager: {
     observeAudioInterruptions: jest.fn(),
     setAudioSessionOptions: jest.fn(),

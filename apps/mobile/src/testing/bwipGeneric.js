@@ -1,7 +1,7 @@
 // bwip-js's generic build is an ES module only. Node's has the same encoders, though not by name.
-const { drawingSVG, render, symbolList } = require('bwip-js/node');
+const bwip = require('bwip-js/node');
 
-exports.drawingSVG = drawingSVG;
-for (const { bcid } of symbolList) {
-  exports[bcid] = (options, drawing) => render({ ...options, bcid }, drawing);
+Object.assign(exports, bwip);
+for (const { bcid } of bwip.symbolList) {
+  exports[bcid] = (options, drawing) => bwip.render({ ...options, bcid }, drawing);
 }

@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 const android = Platform.OS === 'android';
 const listeners = new Set<(event) => void>();
 
+export const FREE_ONCE_PURGED = 48e9;
+
 /** Stands in for `modules/hardware`: a well-equipped Android phone, or an iPhone. */
 export const fakeHardware = {
   features: jest.fn(() => ({
@@ -34,6 +36,7 @@ export const fakeHardware = {
   flushToDisk: jest.fn(async () => undefined),
   listDocuments: jest.fn(async () => []),
   saveDocument: jest.fn(async (folderUri, name) => `${folderUri}/${encodeURIComponent(name)}`),
+  makeSeekable: jest.fn(async (uri, _copyUri) => uri),
   setModifiedTime: jest.fn(() => true),
 };
 

@@ -3,6 +3,7 @@ import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { probes } from '@/device/capabilities';
 import { permissions } from '@/device/permissions';
+import { probeCapabilities } from '@/runtime/capabilities';
 
 interface Phone {
   /** Capabilities that the phone lacks. It has all the others. */
@@ -15,6 +16,7 @@ interface Phone {
 export async function renderApp(url: string, { lacks = [], denies = [] }: Phone = {}) {
   for (const name of Object.keys(probes)) probes[name] = () => !lacks.includes(name);
   permissions.isGranted = permissions.request = async (kind) => !denies.includes(kind);
+  await probeCapabilities();
   const app = renderRouter(path.join(__dirname, '../app'), { initialUrl: url });
   await act(() => jest.advanceTimersByTimeAsync(50));
   return app;

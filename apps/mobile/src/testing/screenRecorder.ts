@@ -4,6 +4,8 @@ const listeners = new Set<(event) => void>();
 export const screenRecorder = {
   /** The last recording, once the system has finished it. */
   finished: undefined as { path: string; duration: number } | undefined,
+  /** A video that a kill cut off. */
+  unplayable: false,
   emit: (reason: 'began' | 'ended') =>
     listeners.forEach((each) => each({ type: 'global', reason })),
   listening: () => listeners.size,
@@ -14,5 +16,5 @@ export const screenRecorder = {
   startGlobalRecording: jest.fn(),
   stopGlobalRecording: jest.fn(async () => undefined),
   retrieveLastGlobalRecording: () => screenRecorder.finished,
-  clearCache: () => (screenRecorder.finished = undefined),
+  clearCache: () => Object.assign(screenRecorder, { finished: undefined, unplayable: false }),
 };

@@ -4,6 +4,9 @@ import 'react-native-gesture-handler/jestSetup';
 jest.mock('@/device/hardware', () => ({ hardware: () => require('./hardware').fakeHardware }));
 jest.mock('@/device/keys', () => ({ watchKeys: jest.fn(() => jest.fn()) }));
 jest.mock('@/device/ids', () => require('./memory/ids'));
+jest.mock('expo-file-system/legacy', () => ({
+  getFreeDiskStorageAsync: async () => require('./hardware').FREE_ONCE_PURGED,
+}));
 require('react-native-mmkv-storage/jest/dist/jest/memoryStore').mock();
 jest.mock(
   'expo-sensors/build/ExponentAccelerometer',
@@ -51,7 +54,7 @@ jest.mock('react-native-nitro-image', () => ({
 const legacyModule = (...names) =>
   Object.fromEntries(['addListener', 'removeListeners', ...names].map((name) => [name, jest.fn()]));
 Object.assign(require('react-native').NativeModules, {
-  RNBackgroundActions: legacyModule('start', 'stop'),
+  RNBackgroundActions: legacyModule('start', 'stop', 'updateNotification'),
   RNZeroconf: legacyModule('scan', 'stop', 'registerService', 'unregisterService'),
   TcpSockets: legacyModule('connect', 'listen', 'write', 'close', 'destroy', 'end', 'setNoDelay'),
 });

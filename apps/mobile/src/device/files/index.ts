@@ -1,14 +1,20 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import { hardware } from '../hardware';
 import { lastPart, toBytes } from './names';
-import { nativeFile, privateRoot, readRange, sourceAt, uriUnder, writeRange } from './native';
+import {
+  nativeFile,
+  privateRoot,
+  readRange,
+  scratchFile,
+  sourceAt,
+  uriUnder,
+  writeRange,
+} from './native';
 import type { FileStore } from './types';
 
 const WHOLE = '.whole';
-let drafts = 0;
-
-const draftFile = (): File => nativeFile(`tmp/draft-${Date.now()}-${drafts++}`);
 
 /**
  * The library overwrites by deleting, then moving. The new content waits beside the old under a
@@ -35,7 +41,7 @@ function existingFile(path: string): File {
 }
 
 async function fillDraft(path: string, fill: (draft: File) => Promise<void> | void): Promise<void> {
-  const draft = draftFile();
+  const draft = scratchFile();
   try {
     // Awaiting a plain write would let a later call overtake this one.
     const filling = fill(draft);
@@ -45,6 +51,12 @@ async function fillDraft(path: string, fill: (draft: File) => Promise<void> | vo
     throw error;
   }
   replaceWith(draft, path);
+}
+
+/** The library's own copy of an Android pipe succeeds with no bytes. */
+async function copyFrom(uri: string, draft: File): Promise<void> {
+  const seekable = uri.startsWith('content:') ? await hardware().makeSeekable(uri, draft.uri) : uri;
+  if (seekable === uri) await new File(uri).copy(draft);
 }
 
 /** Where MMKV keeps the records. */
@@ -69,7 +81,7 @@ export const files: FileStore = {
     return file.exists ? file.size : null;
   },
   open: async (path, name = lastPart(path)) => sourceAt(existingFile(path).uri, { name }),
-  copyIn: (source, path) => fillDraft(path, (draft) => new File(source.uri()).copy(draft)),
+  copyIn: (source, path) => fillDraft(path, (draft) => copyFrom(source.uri(), draft)),
   move: async (from, to) => replaceWith(existingFile(from), to),
   async flush(path) {
     const file = existingFile(path);
@@ -94,6 +106,7 @@ export const files: FileStore = {
         : { name: entry.name, isFolder: true, size: 0, modifiedAt: 0 },
     );
   },
-  freeBytes: async () => Paths.availableDiskSpace,
+  // `Paths.availableDiskSpace` leaves out what iOS would purge to make room.
+  freeBytes: getFreeDiskStorageAsync,
   usedBytes: async () => sizeOf(privateRoot()) + sizeOf(recordsFolder()),
 };

@@ -43,6 +43,12 @@ export function fileUnder(folder: Directory, path: string): File {
 /** The phone's file at a store path, with its folder made, for native modules that write to it. */
 export const nativeFile = (path: string): File => fileUnder(privateRoot(), path);
 
+let scratchFiles = 0;
+
+/** A fresh file under `tmp/`, not yet made. */
+export const scratchFile = (extension = ''): File =>
+  nativeFile(`tmp/scratch-${Date.now()}-${scratchFiles++}${extension}`);
+
 function withHandle<T>(
   file: File,
   mode: FileMode,

@@ -71,6 +71,11 @@ export interface HardwareModule {
   listDocuments: (folderUri: string) => Promise<(FileEntry & { uri: string })[]>;
   /** Android only: copies a file into such a folder, naming it once whole. Resolves to its URI. */
   saveDocument: (folderUri: string, name: string, fileUri: string) => Promise<string>;
+  /**
+   * Resolves to a URI from which a document can be read in ranges. Android copies one that arrives
+   * as a stream to `copyUri`; iOS downloads one that is only in the cloud.
+   */
+  makeSeekable: (uri: string, copyUri: string) => Promise<string>;
   /** False where the OS does not allow it. */
   setModifiedTime: (fileUri: string, epochMs: number) => boolean;
 }

@@ -1,4 +1,5 @@
 import { Linking, Platform } from 'react-native';
+import { loadLate } from '../loadLate';
 import type { PermissionKind, Permissions } from './types';
 
 type Asker = (ask: boolean) => Promise<{ granted: boolean }>;
@@ -42,7 +43,7 @@ const askers: Record<PermissionKind, Asker> = {
 };
 
 export const permissions: Permissions = {
-  isGranted: async (kind) => (await askers[kind](false)).granted,
-  request: async (kind) => (await askers[kind](true)).granted,
+  isGranted: async (kind) => (await loadLate(() => askers[kind](false))).granted,
+  request: async (kind) => (await loadLate(() => askers[kind](true))).granted,
   openSettings: () => Linking.openSettings(),
 };

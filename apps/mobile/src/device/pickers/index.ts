@@ -1,36 +1,38 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, Paths } from 'expo-file-system';
-import {
-  launchImageLibraryAsync,
-  UIImagePickerPreferredAssetRepresentationMode,
-} from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { sourceAt } from '../files/native';
 import type { LocalFile } from '../files/types';
 import { hardware } from '../hardware';
+import { loadLate } from '../loadLate';
 import { folderName, pickDirectory } from './directories';
+import { pickedCopy, pickedDocument } from './picked';
 import type { Pickers } from './types';
 
-function filesUnder(folder: Directory, folders: string[]): LocalFile[] {
-  return folder
-    .list()
-    .flatMap((entry) =>
-      entry instanceof Directory
-        ? filesUnder(entry, [...folders, entry.name])
-        : sourceAt(entry.uri, { folders }),
-    );
+type DocumentPicker = typeof import('expo-document-picker');
+type ImagePicker = typeof import('expo-image-picker');
+
+/** iOS lists a file that is only in the cloud as `.name.icloud`. */
+const CLOUD_STUB = /(?<=^|\/)\.([^/]+)\.icloud$/;
+
+async function filesUnder(folder: Directory, folders: string[]): Promise<LocalFile[]> {
+  const found: (LocalFile | LocalFile[])[] = [];
+  for (const entry of folder.list()) {
+    const name = entry.name.replace(CLOUD_STUB, '$1');
+    if (entry instanceof Directory) found.push(await filesUnder(entry, [...folders, entry.name]));
+    else if (name === entry.name) found.push(sourceAt(entry.uri, { folders }));
+    else found.push(await pickedDocument(entry.uri.replace(CLOUD_STUB, '$1'), { name, folders }));
+  }
+  return found.flat();
 }
 
 /** On Android the library gives no names, and asks the provider once for each fact of each file. */
 async function documentsUnder(folderUri: string, folders: string[]): Promise<LocalFile[]> {
-  const found: LocalFile[][] = [];
-  for (const { uri, name, isFolder, size, modifiedAt } of await hardware().listDocuments(
-    folderUri,
-  )) {
+  const found: (LocalFile | LocalFile[])[] = [];
+  for (const { uri, isFolder, ...known } of await hardware().listDocuments(folderUri)) {
     found.push(
       isFolder
-        ? await documentsUnder(uri, [...folders, name])
-        : [sourceAt(uri, { name, size, modifiedAt, folders })],
+        ? await documentsUnder(uri, [...folders, known.name])
+        : await pickedDocument(uri, { ...known, folders }),
     );
   }
   return found.flat();
@@ -38,30 +40,36 @@ async function documentsUnder(folderUri: string, folders: string[]): Promise<Loc
 
 export const pick: Pickers = {
   async files({ types = ['*/*'], multiple = false } = {}) {
+    const { getDocumentAsync } = loadLate(() => require('expo-document-picker') as DocumentPicker);
     const { assets } = await getDocumentAsync({
       type: types,
       multiple,
       copyToCacheDirectory: false,
     });
-    // The picker's own date is the present moment wherever it finds none.
-    return (assets ?? []).map(({ uri, name, size, mimeType }) =>
-      sourceAt(uri, { name, size, systemType: mimeType }),
+    const take = Platform.OS === 'ios' ? pickedCopy : pickedDocument;
+    return Promise.all(
+      (assets ?? []).map(async ({ uri, name, size, mimeType }) =>
+        // The picker's own date is the present moment wherever it finds none.
+        take(uri, { name, size, systemType: mimeType }),
+      ),
     );
   },
   async photos({ videos = false, multiple = false } = {}) {
     if (videos && Platform.OS === 'android')
       return pick.files({ types: ['image/*', 'video/*'], multiple });
-    const { assets } = await launchImageLibraryAsync({
+    const picker = loadLate(() => require('expo-image-picker') as ImagePicker);
+    const { assets } = await picker.launchImageLibraryAsync({
       mediaTypes: videos ? ['images', 'videos'] : ['images'],
       allowsMultipleSelection: multiple,
       // Anything else makes the picker encode the photo again.
       quality: 1,
-      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+      preferredAssetRepresentationMode:
+        picker.UIImagePickerPreferredAssetRepresentationMode.Current,
       // Without it, a video that iOS has moved to iCloud fails once photo access is granted.
       shouldDownloadFromNetwork: true,
     });
     return (assets ?? []).map(({ uri, fileName }) =>
-      sourceAt(uri, { name: fileName ?? undefined }),
+      pickedCopy(uri, { name: fileName ?? undefined }),
     );
   },
   async folder() {

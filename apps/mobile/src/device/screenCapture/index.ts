@@ -5,6 +5,7 @@ import { oneAtATime, sleep } from '@/core/async';
 import { UserError } from '@/core/errors';
 import { files } from '../files';
 import { sourceAt } from '../files/native';
+import { askToShowServiceNotices } from '../permissions/serviceNotices';
 import type { CaptureRequest, ScreenCapture } from './types';
 
 /** The video's shorter side in pixels. A smaller screen is recorded at its own size. */
@@ -31,7 +32,11 @@ function leaveWishes({ format, withSound }: CaptureRequest): void {
 function recover(path: string): Promise<number | null> {
   return inTurn(async () => {
     const video = recorder.retrieveLastGlobalRecording();
-    if (!video) return null;
+    if (!video) {
+      // An Android video cut off by a kill has no index, and never plays. iOS may still be recording.
+      if (Platform.OS === 'android') recorder.clearCache();
+      return null;
+    }
     await files.copyIn(sourceAt(video.path), path);
     new File(video.path).delete();
     recorder.clearCache();
@@ -59,6 +64,7 @@ export const screenCapture: ScreenCapture = {
   formats: () => SIZES.map((id) => ({ id, label: `MP4 ${id}p`, extension: 'mp4' })),
   recover,
   async request(request) {
+    await askToShowServiceNotices();
     withdraw?.();
     leaveWishes(request);
     let ending: Promise<void> | undefined;

@@ -1,5 +1,4 @@
-import { Platform } from 'react-native';
-import { RecordingNotificationManager, type AudioRecorder } from 'react-native-audio-api';
+import type { AudioRecorder } from 'react-native-audio-api';
 import { UserError } from '@/core/errors';
 import type { AudioLoss, Defer } from '../session';
 import { MICROPHONE_BUSY } from './types';
@@ -25,23 +24,4 @@ export async function startCapture(
   const started = await recorder.start();
   if (started.status === 'error') throw new UserError(MICROPHONE_BUSY, { cause: started.message });
   defer(() => recorder.stop());
-}
-
-/** Android gives an app in the background only silence, unless a notification says it is listening. */
-export async function listenInBackground(
-  title: string,
-  defer: Defer,
-  lose: (reason: AudioLoss) => void,
-): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  const pausing = RecordingNotificationManager.addEventListener('recordingNotificationPause', () =>
-    lose('paused'),
-  );
-  defer(() => pausing.remove());
-  defer(() => RecordingNotificationManager.hide());
-  await RecordingNotificationManager.show({
-    title,
-    contentText: 'The microphone is on.',
-    paused: false,
-  });
 }

@@ -1,6 +1,7 @@
 import { AudioRecorder } from 'react-native-audio-api';
 import { holdAudio } from '../session';
-import { listenInBackground, startCapture } from './capture';
+import { startCapture } from './capture';
+import { holdMicrophoneService } from './service';
 import { BLOCK_SECONDS, type OpenMicrophone } from './types';
 
 export const openMicrophone: OpenMicrophone = ({ purpose, sampleRate, onSamples, onLost }) =>
@@ -12,6 +13,9 @@ export const openMicrophone: OpenMicrophone = ({ purpose, sampleRate, onSamples,
     );
     defer(() => recorder.clearOnAudioReady());
     await startCapture(recorder, defer, lose);
-    if (purpose === 'record') await listenInBackground('Recording', defer, lose);
+    if (purpose === 'record') {
+      const onPress = (): void => lose('paused');
+      defer(holdMicrophoneService({ title: 'Recording', button: 'Pause', onPress }));
+    }
     return {};
   });

@@ -18,6 +18,18 @@ export interface Microphone {
 /** No echo cancellation, noise suppression or gain control. The caller asks for the permission. */
 export type OpenMicrophone = (options: MicrophoneOptions) => Promise<Microphone>;
 
+export interface MicrophoneNotice {
+  title: string;
+  button: 'Pause' | 'End';
+  onPress: () => void;
+}
+
+/**
+ * Android gives an app in the background only silence, unless a service with a notice was started
+ * while the app was in view. Returns what ends it.
+ */
+export type HoldMicrophoneService = (notice: MicrophoneNotice) => () => void;
+
 export const BLOCK_SECONDS = 0.05;
 
 export const MICROPHONE_BUSY =

@@ -20,7 +20,8 @@ export const audioSystem: AudioSystem = {
         .finally(() => clearTimeout(refusal));
     }),
   outputLatency(context) {
-    const { baseLatency, outputLatency } = context as unknown as AudioContext;
-    return baseLatency + outputLatency;
+    // Safari lacks `outputLatency` before 18.4.
+    const { baseLatency = 0, outputLatency } = context as unknown as Partial<AudioContext>;
+    return outputLatency === undefined ? null : baseLatency + outputLatency;
   },
 };

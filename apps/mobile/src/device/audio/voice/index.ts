@@ -1,6 +1,6 @@
 import { requireNativeModule } from 'expo';
 import { UserError } from '@/core/errors';
-import { listenInBackground, waitForMicrophone } from '../microphone/capture';
+import { waitForMicrophone } from '../microphone/capture';
 import { MICROPHONE_BUSY } from '../microphone/types';
 import { holdAudio } from '../session';
 import { VOICE_FRAME, VOICE_RATE, type OpenVoice, type VoiceRoute } from './types';
@@ -61,11 +61,6 @@ export const openVoice: OpenVoice = ({ onFrame, maxQueuedMs, route, onLost }) =>
       for (const subscription of subscriptions) subscription.remove();
     });
 
-    // Android's notification says that the microphone is on, so it shows only while that is true.
-    const notice: (() => unknown)[] = [];
-    const hideNotice = (): Promise<unknown> => Promise.all(notice.splice(0).map((undo) => undo()));
-    defer(hideNotice);
-
     return {
       async setMicrophone(on) {
         if (!open || on === Boolean(cut)) return;
@@ -75,9 +70,6 @@ export const openVoice: OpenVoice = ({ onFrame, maxQueuedMs, route, onLost }) =>
           throw new UserError(MICROPHONE_BUSY, { cause });
         }
         cut = on ? frameCutter(onFrame) : undefined;
-        await (on
-          ? listenInBackground('Talking', (undo) => notice.push(undo), lose)
-          : hideNotice());
       },
       play: (samples) => open && native.playPCMData(new Uint8Array(samples.slice().buffer)),
       queuedMs: () => (native.queuedSamples() * 1000) / VOICE_RATE,

@@ -1,0 +1,4 @@
+import type { HoldMicrophoneService } from './types';
+
+/** A page keeps its microphone by itself. */
+export const holdMicrophoneService: HoldMicrophoneService = () => () => undefined;
