@@ -5,8 +5,7 @@ const alias = {
   '^music-metadata$': path.join(__dirname, 'node_modules/music-metadata/lib/core.js'),
   '^file-type$': path.join(__dirname, 'node_modules/file-type/core.js'),
   '^@/(.*)$': path.join(__dirname, 'apps/mobile/src/$1'),
-  // The generic build is an ES module only; Node's has the same encoders.
-  '^bwip-js/generic$': require.resolve('bwip-js'),
+  '^bwip-js/generic$': path.join(__dirname, 'apps/mobile/src/testing/bwipGeneric.js'),
 };
 
 // Outside the phone presets, these adapters are replaced by their stand-ins in memory.

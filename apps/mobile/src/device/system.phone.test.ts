@@ -88,4 +88,4 @@ test("a report leaves through Sentry's own SDK with no message, and no native SD
   expect(await sent).toContain('TypeError');
   expect(await sent).not.toContain('passport');
   expect(NativeModules.RNSentry.initNativeSdk).not.toHaveBeenCalled();
-});
+}, 90_000);

@@ -22,10 +22,6 @@ import { finishLaunch, prepareLaunch } from './launch';
 
 void SplashScreen.preventAutoHideAsync();
 
-// Android mounts the app again in a live process, where a transfer or a recording may be running.
-let prepared: Promise<void> | undefined;
-let finished = false;
-
 function Surroundings({ children }: { children: ReactNode }): ReactElement {
   const chosen = usePreferenceValue(appearance);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -62,8 +58,7 @@ function Screens(): ReactElement {
   const { page } = useColors();
   useEffect(() => {
     SplashScreen.hide();
-    if (!finished) finishLaunch();
-    finished = true;
+    finishLaunch();
   }, []);
   return (
     <ActivityBars>
@@ -81,10 +76,10 @@ function Screens(): ReactElement {
 
 export function Root(): ReactElement | null {
   const [stage, setStage] = useState<'starting' | 'elsewhere' | 'ready'>('starting');
-  useEffect(() => {
-    prepared ??= prepareLaunch(() => setStage('elsewhere'));
-    void prepared.then(() => setStage('ready'));
-  }, []);
+  useEffect(
+    () => void prepareLaunch(() => setStage('elsewhere')).then(() => setStage('ready')),
+    [],
+  );
   if (stage === 'starting') return null;
   return (
     <Surroundings key={stage}>

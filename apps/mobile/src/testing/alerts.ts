@@ -10,6 +10,10 @@ let lastResponse = null;
 
 /** Stand-ins for expo-notifications' native modules. */
 export const nativeAlerts = {
+  permissions: {
+    getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  },
   scheduler: {
     getAllScheduledNotificationsAsync: async () => [...pendingAlerts.values()],
     scheduleNotificationAsync: jest.fn(async (identifier, content, trigger) => {

@@ -101,6 +101,10 @@ jest.mock(
   'expo-notifications/build/NotificationsEmitterModule',
   () => require('./alerts').nativeAlerts.emitter,
 );
+jest.mock(
+  'expo-notifications/build/NotificationPermissionsModule',
+  () => require('./alerts').nativeAlerts.permissions,
+);
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
 jest.mock('expo-notifications/build/NotificationCategoriesModule', () => ({}));
