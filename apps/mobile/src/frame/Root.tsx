@@ -22,6 +22,10 @@ import { finishLaunch, prepareLaunch } from './launch';
 
 void SplashScreen.preventAutoHideAsync();
 
+// Android mounts the app again in a live process, where a transfer or a recording may be running.
+let prepared: Promise<void> | undefined;
+let finished = false;
+
 function Surroundings({ children }: { children: ReactNode }): ReactElement {
   const chosen = usePreferenceValue(appearance);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -58,7 +62,8 @@ function Screens(): ReactElement {
   const { page } = useColors();
   useEffect(() => {
     SplashScreen.hide();
-    finishLaunch();
+    if (!finished) finishLaunch();
+    finished = true;
   }, []);
   return (
     <ActivityBars>
@@ -76,10 +81,10 @@ function Screens(): ReactElement {
 
 export function Root(): ReactElement | null {
   const [stage, setStage] = useState<'starting' | 'elsewhere' | 'ready'>('starting');
-  useEffect(
-    () => void prepareLaunch(() => setStage('elsewhere')).then(() => setStage('ready')),
-    [],
-  );
+  useEffect(() => {
+    prepared ??= prepareLaunch(() => setStage('elsewhere'));
+    void prepared.then(() => setStage('ready'));
+  }, []);
   if (stage === 'starting') return null;
   return (
     <Surroundings key={stage}>

@@ -29,3 +29,12 @@ test('a module that Metro would end the app for fails only its caller', () => {
   expect(() => loadLate(metroRequire)).toThrow('No native half');
   expect(ErrorUtils.getGlobalHandler()).toBe(usualHandler);
 });
+
+test('mounted again in a live process, the app leaves temporary files alone', async () => {
+  const first = await renderApp('/');
+  await files.write('tmp/being-sent', 'bytes');
+  await act(async () => first.unmount());
+  await renderApp('/');
+  await screen.findAllByRole('button', { name: 'BMI' });
+  expect(await files.readText('tmp/being-sent')).toBe('bytes');
+});

@@ -4,6 +4,7 @@ import { useAtomValue } from 'jotai';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { UserError } from '@/core/errors';
 import { store } from '@/core/store';
+import { holdMicrophoneService } from '@/device/audio/microphone/service';
 import { keepRunning } from '@/device/background';
 import { keepAwake } from '@/device/keepAwake';
 import { askToChoose } from '@/ui/dialogs';
@@ -52,6 +53,9 @@ function holdFor(meeting: Meeting): void {
   const { mode, rules } = meeting;
   const stop = (): void => meeting.end();
   meeting.onEnd(beginActivity({ label: rules.activity, icon: mode.icon, url: urlOf(mode), stop }));
+  // Now, not on the answer: by then the caller may have locked the phone.
+  if (rules.uses === 'microphone')
+    meeting.onEnd(holdMicrophoneService({ title: rules.activity, button: 'End', onPress: stop }));
   // Without it Android pauses timers in the background, and a lost link would never close the line.
   if (rules.runsOn || rules.uses) meeting.onEnd(keepRunning());
   if (!rules.letsScreenSleep) meeting.onEnd(keepAwake());
