@@ -12,7 +12,8 @@ const record = v.object({
   addresses: v.optional(v.array(v.string()), []),
   txt: v.object({
     id: v.pipe(v.string(), v.maxLength(64)),
-    name: v.string(),
+    name: v.optional(v.string()),
+    tags: v.optional(v.pipe(v.string(), v.maxLength(MAX_VALUE_LENGTH)), ''),
     at: v.optional(v.string(), ''),
   }),
 });
@@ -32,12 +33,12 @@ function escaped(name: string): string {
  * The service's own name is plain and unique, since responders rename or reject others. The
  * addresses are written out because Android resolves only one, which may be IPv6.
  */
-export function advertRecord({ id, name, port, addresses }: FoundHost): {
+export function advertRecord({ id, name, tags, port, addresses }: FoundHost): {
   name: string;
   port: number;
   txt: Record<string, string>;
 } {
-  const txt = { id, name: escaped(name), at: addresses.join(',') };
+  const txt = { id, tags, at: addresses.join(','), ...(name && { name: escaped(name) }) };
   // Each advert is a new service, so that no cache answers with the one before.
   return { name: `toolkit-${id.slice(0, 12)}-${Date.now().toString(36)}`, port, txt };
 }
@@ -46,8 +47,8 @@ function hostIn(service: unknown): FoundHost[] {
   try {
     const { port, txt, addresses: resolved } = v.parse(record, service);
     const addresses = dialableAddresses([...txt.at.split(','), ...resolved]);
-    const name = shortName(decodeURIComponent(txt.name));
-    return addresses.length > 0 ? [{ id: txt.id, name, port, addresses }] : [];
+    const name = txt.name ? shortName(decodeURIComponent(txt.name)) : '';
+    return addresses.length > 0 ? [{ id: txt.id, name, tags: txt.tags, port, addresses }] : [];
   } catch {
     return [];
   }

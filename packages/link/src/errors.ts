@@ -21,15 +21,21 @@ const sentences = {
     'Could not reach the host. Put both devices on the same Wi-Fi, turn off any VPN, or use one phone’s hotspot.',
   version: 'The two devices run different versions of the app. Update both, then try again.',
   full: 'This host already has 8 guests.',
-  paused: 'The host stopped pairing after too many wrong codes. Ask its owner to allow it again.',
+  paused:
+    'The host stopped pairing after too many wrong codes. Its owner can allow it again, or you can try in an hour.',
   removed: 'The host removed this device.',
   left: 'The other device ended the connection.',
+  replaced: 'This device connected again from another window or command.',
   silent: 'The other device stopped answering.',
   protocol: 'The other device sent something unexpected, so the connection was closed.',
   'not-local': 'That address is not on a local network.',
   'bad-address': 'Type the address as the host shows it, such as 192.168.1.20:40123.',
   'bad-link': 'This is not a Phone Toolkit invitation.',
   'cannot-host': 'Could not start hosting. Check that the app may use the local network.',
+  'not-near': 'That device did not answer. Open Toolkit on it, on the same Wi-Fi.',
+  'too-many-devices': 'Up to 30 devices can be remembered. Forget one first.',
+  'long-text': 'A text can have up to 100,000 characters. Send a longer one as a file.',
+  'text-lost': 'The connection ended before the text arrived.',
   abandoned: 'Connecting was cancelled.',
 } as const;
 

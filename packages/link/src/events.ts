@@ -21,3 +21,6 @@ export const reliableEvent = <Payload>(
   name: string,
   schema: GenericSchema<unknown, Payload>,
 ): LinkEvent<Payload> => ({ name, schema, delivery: 'reliable' });
+
+/** The ability of a device that has a keychain, and so can remember another. */
+export const CAN_REMEMBER = 'remember';

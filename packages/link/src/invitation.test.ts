@@ -68,5 +68,5 @@ test('an advert is short ASCII, and a stranger’s record is skipped', () => {
   const record = advertRecord(host);
   expect(record.txt.name).toMatch(/^[!-~]{1,240}$/);
   const strangers = [{ name: 'unresolved' }, { ...record, txt: { id: 'x', name: '%' } }];
-  expect(hostsIn([...strangers, record])).toEqual([{ ...host, name: '漢'.repeat(26) }]);
+  expect(hostsIn([...strangers, record])).toEqual([{ ...host, name: '漢'.repeat(26), tags: '' }]);
 });

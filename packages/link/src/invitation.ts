@@ -30,6 +30,9 @@ export const isLoopback = (address: string): boolean =>
 export const dialableAddresses = (addresses: readonly string[]): string[] =>
   [...new Set(addresses)].filter(isLocalAddress).slice(0, MAX_ADDRESSES);
 
+export const endpointsOf = ({ addresses, port }: Omit<Invitation, 'code'>): Endpoint[] =>
+  dialableAddresses(addresses).map((address) => ({ address, port }));
+
 /** Reads a code as people type it, with spaces or hyphens. Null unless it has six digits. */
 export function parseCode(text: string): string | null {
   const digits = text.normalize('NFKC').replace(/[\s-]/g, '');

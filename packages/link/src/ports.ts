@@ -36,8 +36,12 @@ export interface Network {
 
 /** What a host announces to everyone on the network. Nothing in it derives from the code. */
 export interface FoundHost {
+  /** Random, and new whenever anything else in it changes. */
   id: string;
+  /** Empty unless the host shows a code. */
   name: string;
+  /** By these, the devices that know the host recognise it. */
+  tags: string;
   port: number;
   addresses: string[];
 }
@@ -81,6 +85,13 @@ export interface LinkPlatform {
   network: Network;
   discovery: Discovery;
   cipher: Cipher;
+}
+
+/** Short secrets by name, read before the link is made. A name has letters, digits and dots. */
+export interface Keychain {
+  entries: Iterable<readonly [name: string, text: string]>;
+  write(name: string, text: string): void;
+  remove(name: string): void;
 }
 
 export interface FileStamp {

@@ -7,8 +7,8 @@ import * as v from 'valibot';
 export const PROXY_PATH = '/socket-proxy/';
 
 const port = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(65535));
-const text = v.pipe(v.string(), v.maxLength(200));
-const advert = v.object({ id: text, name: text, port, addresses: v.array(text) });
+const text = v.pipe(v.string(), v.maxLength(240));
+const advert = v.object({ id: text, name: text, tags: text, port, addresses: v.array(text) });
 
 /** The reply to `GET /socket-proxy/info`, which only a page of the same origin can read. */
 export const proxyInfo = v.object({ token: v.string(), addresses: v.array(v.string()) });

@@ -1,82 +1,87 @@
 import { systemClock } from '../clock';
-import { Derived, Signal } from '../observable';
+import { RememberedDevices } from '../devices/rememberedDevices';
+import { CAN_REMEMBER } from '../events';
+import { Signal } from '../observable';
+import { deviceIdOf, newIdentity, randomId } from '../pairing/keys';
+import { SecretStore } from '../pairing/secretStore';
+import { TextManager } from '../texts';
 import { TransferManager } from '../transfer/transferManager';
-import { shortName } from '../wire/messages';
+import { shortName, type Payload } from '../wire/messages';
 import type { FeatureMessage } from '../wire/packing';
 import type { Carrier } from '../wire/wire';
-import { Guest } from './guest';
-import { Host } from './host';
 import { hear, type PairedPeer } from './pairedPeer';
-import { IDLE, type SessionRole, type SessionRoleContext } from './role';
+import { Peers } from './peers';
+import { SessionManager } from './sessionManager';
 import type { Link, LinkOptions } from './types';
 
 /** The whole link, over any carrier. */
 export function assembleLink(options: LinkOptions, carrier: Carrier): Link {
-  const { platform, inbox, deviceName, acceptAll = false, clock = systemClock } = options;
-  const transfers = new TransferManager({ cipher: platform.cipher, clock, inbox, acceptAll });
-  const peers = new Map<string, PairedPeer>();
-  const messages = new Signal<[FeatureMessage, PairedPeer]>();
-  const arrivals = new Signal<[PairedPeer]>();
-  const abilities = new Set<string>();
-  let role: SessionRole | null = null;
-  const session = new Derived(() => role?.describe() ?? IDLE);
+  const { platform, inbox, deviceName, keychain, acceptAll = false, clock = systemClock } = options;
+  const { cipher, discovery } = platform;
+  const secrets = new SecretStore(keychain);
+  const [identity = newIdentity(cipher)] = secrets.read('identity');
+  secrets.write('identity', identity);
+  const deviceId = deviceIdOf(identity.publicKey);
+  const abilities = new Set(keychain ? [CAN_REMEMBER] : []);
+  const profile = (): Payload<'profile'> => ({
+    peerName: shortName(deviceName()),
+    abilities: [...abilities],
+  });
 
-  const context: SessionRoleContext = {
+  const peers = new Peers(clock, secrets);
+  const devices = new RememberedDevices({ ...platform, clock, secrets });
+  const transfers = new TransferManager({ cipher, clock, inbox, acceptAll });
+  const texts = new TextManager(cipher);
+  const messages = new Signal<[FeatureMessage, PairedPeer]>();
+  const own = { identity, deviceId, launchId: randomId(cipher), profile };
+  const sessions = new SessionManager({
     ...platform,
+    ...own,
     carrier,
     clock,
-    profile: () => ({ peerName: shortName(deviceName()), abilities: [...abilities] }),
-    onChange: () => session.changed(),
-    onPeer(peer) {
-      peers.set(peer.id, peer);
-      peer.ended.subscribe(() => peers.delete(peer.id));
-      peer.featureMessages.subscribe((message) => messages.emit(message, peer));
-      transfers.serve(peer);
-      peer.status.subscribe(() => session.changed());
-      arrivals.emit(peer);
-    },
-  };
+    secrets,
+    peers,
+    devices,
+  });
 
-  function tellProfile(): void {
-    for (const peer of peers.values()) peer.post('profile', context.profile());
-  }
+  peers.added.subscribe((peer) => {
+    peer.featureMessages.subscribe((message) => messages.emit(message, peer));
+    // It may have changed since the handshake told it.
+    peer.reattached.subscribe(() => peer.post('profile', profile()));
+    transfers.serve(peer);
+    texts.serve(peer);
+    if (!peer.isLimited) devices.serve(peer);
+  });
 
-  async function become(next: SessionRole | null): Promise<void> {
-    const previous = role;
-    role = next;
-    const stopping = previous?.stop();
-    session.changed();
-    await stopping;
+  function announceProfile(): void {
+    for (const peer of peers.all()) peer.post('profile', profile());
+    sessions.host?.port.announce();
   }
 
   return {
-    session,
+    deviceId,
+    session: sessions.session,
     transfers,
-    async host({ port = 0 } = {}) {
-      const host = new Host(context);
-      await become(host);
-      return host.start(port);
-    },
-    join(invitation) {
-      const guest = new Guest(context);
-      void become(guest);
-      return guest.start(invitation);
-    },
-    leave: () => become(null),
-    findHosts: (onHosts) => platform.discovery.browse(onHosts),
-    removeGuest(peerId) {
-      if (role instanceof Host) role.remove(peerId);
-    },
-    resumePairing() {
-      if (role instanceof Host) role.codes.resume();
-    },
-    reconnect() {
-      if (role instanceof Guest) role.peer?.awaitReturn();
-    },
+    texts,
+    devices,
+    announceProfile,
+    restore: () => sessions.restore(),
+    host: ({ port = 0 } = {}) => sessions.invite(port),
+    join: (invitation) => sessions.join(invitation),
+    connect: (id) => sessions.connect(id),
+    standBy: () => sessions.standBy(),
+    leave: () => sessions.leave(),
+    findHosts: (onHosts) =>
+      discovery.browse((hosts) =>
+        onHosts(hosts.filter(({ id, name }) => name && id !== sessions.host?.port.advertId)),
+      ),
+    removeGuest: (peerId) => sessions.host?.remove(peerId),
+    resumePairing: () => sessions.host?.codes.resume(),
+    reconnect: () => sessions.guest?.peer.awaitReturn(),
     peer: (id) => peers.get(id),
     onPeer(listener) {
-      for (const peer of peers.values()) listener(peer);
-      return arrivals.subscribe(listener);
+      for (const peer of peers.all()) listener(peer);
+      return peers.added.subscribe(listener);
     },
     on: (event, listener) =>
       messages.subscribe((message, peer) =>
@@ -84,9 +89,9 @@ export function assembleLink(options: LinkOptions, carrier: Carrier): Link {
       ),
     declare(ability) {
       abilities.add(ability);
-      tellProfile();
+      announceProfile();
       return () => {
-        if (abilities.delete(ability)) tellProfile();
+        if (abilities.delete(ability)) announceProfile();
       };
     },
   };

@@ -100,5 +100,5 @@ test('peers learn what a device can do, at pairing and when it changes', async (
   withdraw();
   host.link.declare('light');
   await world.clock.pass(100);
-  expect(guest.session().peers[0]!.abilities).toEqual(['light']);
+  expect(guest.session().peers[0]!.abilities).toEqual(['remember', 'light']);
 });

@@ -1,50 +1,35 @@
-import { pause } from '../clock';
+import { pause, within } from '../clock';
+import { isAdvertOf } from '../devices/advertTags';
 import { LinkError } from '../errors';
-import { dialableAddresses, parseCode, type Invitation } from '../invitation';
-import type { Endpoint } from '../ports';
-import type { Wire } from '../wire/wire';
-import { greetHost, type Introduction } from './handshake';
-import type { Pairing } from './keys';
-import { PairedPeer } from './pairedPeer';
-import { IDLE, type SessionRole, type SessionRoleContext } from './role';
+import { endpointsOf } from '../invitation';
+import type { Endpoint, Unsubscribe } from '../ports';
+import type { SessionContext } from './context';
+import { Dialler, REDIAL_PAUSE_MS, REDIAL_TIMEOUT_MS } from './dialler';
+import { IDLE } from './idle';
+import type { PairedPeer } from './pairedPeer';
 import type { Session } from './types';
 
-// The first dial may have to outlast iOS's question about the local network.
-const JOIN_TIMEOUT_MS = 8000;
-const REDIAL_TIMEOUT_MS = 2000;
-const REDIAL_PAUSE_MS = 250;
+// Once the host has been gone for two minutes, it is looked for briefly, between long rests.
+const DIALS_PER_SEARCH = 8;
+const REST_MS = 15_000;
 
-const endpointsOf = ({ addresses, port }: { addresses: string[]; port: number }): Endpoint[] =>
-  dialableAddresses(addresses).map((address) => ({ address, port }));
-
-export class Guest implements SessionRole {
-  peer: PairedPeer | null = null;
-  private error: LinkError | null = null;
-  private isStopped = false;
+/** This device as one host's guest. It dials again whenever that host is away. */
+export class Guest {
+  private readonly dialler: Dialler;
+  private readonly unsubscribe: Unsubscribe;
   private isRedialling = false;
-  private greeting: Wire | null = null;
 
-  constructor(private readonly context: SessionRoleContext) {}
-
-  async start(invitation: Invitation): Promise<PairedPeer> {
-    try {
-      const code = parseCode(invitation.code);
-      const endpoints = endpointsOf(invitation);
-      if (code === null) throw new LinkError('wrong-code');
-      if (endpoints.length === 0) throw new LinkError('not-local');
-      return this.adopt(await this.connect(endpoints, code, JOIN_TIMEOUT_MS), endpoints);
-    } catch (cause) {
-      if (this.isStopped) throw new LinkError('abandoned');
-      this.error = cause instanceof LinkError ? cause : new LinkError('unreachable', cause);
-      this.context.onChange();
-      throw this.error;
-    }
+  constructor(
+    private readonly context: SessionContext,
+    readonly peer: PairedPeer,
+    readonly advertKey: string | undefined,
+  ) {
+    this.dialler = new Dialler(context);
+    this.unsubscribe = peer.status.subscribe(() => void this.redial());
   }
 
   describe(): Session {
-    const { peer, error } = this;
-    if (error) return { ...IDLE, role: 'guest', state: 'closed', error };
-    if (!peer) return { ...IDLE, role: 'guest', state: 'connecting' };
+    const { peer } = this;
     return {
       ...IDLE,
       role: 'guest',
@@ -55,85 +40,51 @@ export class Guest implements SessionRole {
     };
   }
 
-  async stop(): Promise<void> {
-    this.isStopped = true;
-    this.greeting?.close();
-    await this.peer?.dismiss('left');
+  stop(): void {
+    this.unsubscribe();
+    this.dialler.stop();
   }
 
-  private adopt({ pairing, channel, profile }: Introduction, endpoints: Endpoint[]): PairedPeer {
-    const peer = new PairedPeer(pairing.peerId, this.context.clock);
-    this.peer = peer;
-    peer.ended.subscribe((reason) => (this.error = new LinkError(reason)));
-    peer.status.subscribe(() => void this.redial(peer, pairing, profile.hostId, endpoints));
-    this.context.onPeer(peer);
-    peer.attach(channel, profile);
-    return peer;
-  }
-
-  /** Dials every address at once, and keeps the first at which a host answers. */
-  private dial(endpoints: Endpoint[], timeoutMs: number): Promise<Wire> {
-    return new Promise((resolve, reject) => {
-      let isAnswered = false;
-      const dials = endpoints.map(async (endpoint) => {
-        const wire = await this.context.carrier.dial(endpoint, timeoutMs);
-        if (isAnswered || this.isStopped) return wire.close();
-        isAnswered = true;
-        resolve(wire);
-      });
-      void Promise.allSettled(dials).then(() => reject(new LinkError('unreachable')));
-    });
-  }
-
-  private async connect(
-    endpoints: Endpoint[],
-    credential: string | Pairing,
-    timeoutMs: number,
-  ): Promise<Introduction> {
-    const { cipher, clock, profile } = this.context;
-    const wire = await this.dial(endpoints, timeoutMs);
-    this.greeting = wire;
-    const cancelExpiry = clock.after(timeoutMs, () => wire.close());
-    try {
-      const introduction = await greetHost(wire, credential, { cipher, profile: profile() });
-      if (this.isStopped) throw new LinkError('abandoned');
-      return introduction;
-    } catch (error) {
-      wire.close();
-      throw error;
-    } finally {
-      this.greeting = null;
-      cancelExpiry();
-    }
-  }
-
-  /** Runs for as long as the host is away and awaited, looking it up in case it has moved. */
-  private async redial(
-    peer: PairedPeer,
-    pairing: Pairing,
-    hostId: string | undefined,
-    known: Endpoint[],
-  ): Promise<void> {
-    const isWanted = (): boolean => peer.isAwaited && peer.state !== 'connected';
-    if (this.isRedialling || !isWanted()) return;
+  async redial(): Promise<void> {
+    const { peer } = this;
+    if (this.isRedialling) return;
     this.isRedialling = true;
+    while (this.isHostAway()) {
+      await this.search();
+      await within(this.context.clock, REST_MS, peer.status, () => peer.isAwaited || peer.hasEnded);
+    }
+    this.isRedialling = false;
+  }
+
+  private isHostAway(): boolean {
+    return !this.dialler.isStopped && !this.peer.hasEnded && this.peer.state !== 'connected';
+  }
+
+  /** Also looks the host up, in case it has moved. */
+  private async search(): Promise<void> {
+    const { peer, advertKey: secret } = this;
     let found: Endpoint[] = [];
-    const stopBrowsing = this.context.discovery.browse((hosts) => {
-      found = hosts.filter(({ id }) => id === hostId).flatMap(endpointsOf);
+    const stopBrowsing = this.context.discovery.browse((adverts) => {
+      const own = adverts.filter((each) => secret && isAdvertOf({ peerId: peer.id, secret }, each));
+      found = own.flatMap(endpointsOf);
     });
-    for (let turn = 0; isWanted(); turn++) {
+    for (let turn = 0; this.isHostAway() && (peer.isAwaited || turn < DIALS_PER_SEARCH); turn++) {
       // Taking turns keeps a stranger at one address from shutting out the others.
-      const endpoints = found.length > 0 && turn % 2 === 1 ? found : known;
-      try {
-        const { channel, profile } = await this.connect(endpoints, pairing, REDIAL_TIMEOUT_MS);
-        if (peer.hasEnded) channel.close();
-        else peer.attach(channel, profile);
-      } catch (error) {
-        if (error instanceof LinkError && error.code === 'removed') peer.end('removed');
-        if (isWanted()) await pause(this.context.clock, REDIAL_PAUSE_MS);
-      }
+      await this.dial(found.length > 0 && turn % 2 === 1 ? found : peer.endpoints);
     }
     stopBrowsing();
-    this.isRedialling = false;
+  }
+
+  private async dial(endpoints: Endpoint[]): Promise<void> {
+    const { peer } = this;
+    try {
+      const pairing = { peerId: peer.id, secret: peer.secret };
+      const introduction = await this.dialler.connect(endpoints, pairing, REDIAL_TIMEOUT_MS);
+      peer.endpoints = endpoints;
+      peer.attach(introduction, introduction.greeting.sessionId);
+    } catch (error) {
+      if (error instanceof LinkError && error.code === 'removed') peer.end('removed');
+      if (this.isHostAway()) await pause(this.context.clock, REDIAL_PAUSE_MS);
+    }
   }
 }

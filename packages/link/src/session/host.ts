@@ -1,167 +1,152 @@
-import { LinkError } from '../errors';
-import { dialableAddresses, type Invitation } from '../invitation';
-import type { Listener, Unsubscribe } from '../ports';
+import type { Invitation } from '../invitation';
+import { greetGuest } from '../pairing/handshake';
+import type { Attempt, Introduction, KnownDevice, Refusal } from '../pairing/handshake';
+import { randomId, recognitionTag } from '../pairing/keys';
+import { PairingCode } from '../pairing/pairingCode';
+import type { Payload } from '../wire/messages';
+import { packMessage } from '../wire/packing';
 import type { Wire } from '../wire/wire';
-import { PairingCode } from './pairingCode';
-import { greetGuest, type HostAuthenticator } from './handshake';
-import { randomId, type Pairing } from './keys';
-import { PairedPeer } from './pairedPeer';
-import { IDLE, type SessionRole, type SessionRoleContext } from './role';
-import type { Session } from './types';
+import type { SessionContext } from './context';
+import { HostPort } from './hostPort';
+import { IDLE } from './idle';
+import type { Session, SessionState } from './types';
 
 const MAX_GUESTS = 8;
 const MAX_ABSENT_GUESTS = 24;
-const UPKEEP_MS = 3000;
+const GREETING_TIMEOUT_MS = 10_000;
 
-export class Host implements SessionRole {
+interface HostOwner {
+  onChange: () => void;
+  /** Asked last before a guest comes in, so that this device can stop being another's guest. */
+  mayAdmit: (peerId: string) => boolean;
+}
+
+/** Admits returning guests and remembered devices, and while it invites, whoever has the code. */
+export class Host {
   readonly codes: PairingCode;
-  private readonly id: string;
-  private readonly guests = new Map<string, { peer: PairedPeer; pairing: Pairing }>();
-  private readonly removed = new Set<string>();
-  private listener: Listener | null = null;
-  private port = 0;
-  private addresses: string[] = [];
-  private error: LinkError | null = null;
-  private isStopped = false;
-  private withdrawAdvert: Unsubscribe = () => {};
-  private cancelUpkeep: Unsubscribe = () => {};
+  readonly port: HostPort;
+  isInviting = false;
+  private readonly removed: { secret: string }[] = [];
 
-  constructor(private readonly context: SessionRoleContext) {
-    this.id = randomId(context.cipher);
-    this.codes = new PairingCode(context.cipher, context.onChange);
+  /** Guests recognise this host's advert by `advertKey`. */
+  constructor(
+    private readonly context: SessionContext,
+    private readonly owner: HostOwner,
+    readonly advertKey = randomId(context.cipher),
+  ) {
+    const { cipher, clock, devices, profile } = context;
+    this.codes = new PairingCode(cipher, clock, owner.onChange);
+    this.port = new HostPort(context, {
+      onWire: (wire) => void this.greet(wire),
+      onChange: owner.onChange,
+      advert: () => ({
+        name: this.isInviting ? profile().peerName : '',
+        secrets: [advertKey, ...[...devices.stored.values()].map(({ secret }) => secret)],
+      }),
+      isKnown: () => this.isInSession(),
+    });
   }
 
-  async start(port: number): Promise<Invitation> {
-    try {
-      await this.listen(port);
-    } catch (cause) {
-      this.error = new LinkError('cannot-host', cause);
-      this.context.onChange();
-      throw this.error;
-    }
-    await this.keepUp();
-    if (this.isStopped) throw new LinkError('abandoned');
-    return this.invitation();
+  /** Otherwise it only listens for remembered devices. */
+  isInSession(): boolean {
+    return this.isInviting || this.context.peers.all().length > 0;
+  }
+
+  invitation(): Invitation | null {
+    const { port, addresses } = this.port;
+    return this.isInviting && port !== 0 ? { code: this.codes.code, port, addresses } : null;
   }
 
   describe(): Session {
-    const peers = [...this.guests.values()].map(({ peer }) => peer.status.get());
-    const isOpen = this.port !== 0;
-    const hasGuest = peers.some(({ state }) => state !== 'closed');
     return {
       ...IDLE,
       role: 'host',
-      state: this.error
-        ? 'closed'
-        : !isOpen
-          ? 'connecting'
-          : hasGuest
-            ? 'connected'
-            : 'advertising',
-      invitation: isOpen ? this.invitation() : null,
+      state: this.state(),
+      invitation: this.invitation(),
       pairingPaused: this.codes.isPaused,
-      peers,
-      error: this.error,
+      peers: this.context.peers.all().map(({ status }) => status.get()),
     };
   }
 
   remove(peerId: string): void {
-    const guest = this.guests.get(peerId);
+    const guest = this.context.peers.get(peerId);
     if (!guest) return;
-    this.removed.add(peerId);
-    void guest.peer.dismiss('removed');
+    if (this.removed.push({ secret: guest.secret }) > MAX_ABSENT_GUESTS) this.removed.shift();
+    void guest.dismiss('removed');
     this.codes.replace();
   }
 
-  async stop(): Promise<void> {
-    this.isStopped = true;
-    this.cancelUpkeep();
-    this.withdrawAdvert();
-    await Promise.all([...this.guests.values()].map(({ peer }) => peer.dismiss('left')));
-    this.listener?.close();
+  stop(): void {
+    this.codes.stop();
+    this.port.stop();
   }
 
-  private invitation(): Invitation {
-    return { code: this.codes.code, port: this.port, addresses: this.addresses };
-  }
-
-  private async listen(port: number): Promise<void> {
-    const listener = await this.context.carrier.listen(
-      port,
-      (wire) => void this.greet(wire).catch(() => wire.close()),
-      () => (this.listener = null),
-    );
-    if (this.isStopped) listener.close();
-    else this.listener = listener;
-  }
-
-  /** A hotspot may be switched on later, and iOS takes a suspended app's port away. */
-  private async keepUp(): Promise<void> {
-    const { network, discovery, clock, profile, onChange } = this.context;
-    if (!this.listener && !this.isStopped) {
-      await this.listen(this.port)
-        .catch(() => this.listen(0))
-        .catch(() => {});
-    }
-    const addresses = dialableAddresses(await network.addresses().catch(() => this.addresses));
-    if (this.isStopped) return;
-    this.cancelUpkeep = clock.after(UPKEEP_MS, () => void this.keepUp());
-    const port = this.listener?.port ?? this.port;
-    if (port === this.port && addresses.join() === this.addresses.join()) return;
-    this.port = port;
-    this.addresses = addresses;
-    const name = profile().peerName;
-    this.withdrawAdvert();
-    this.withdrawAdvert = discovery.advertise({ id: this.id, name, port, addresses });
-    onChange();
+  private state(): SessionState {
+    const present = this.context.peers.all().filter(({ state }) => state !== 'closed');
+    // A guest of the last launch has no session until it is back.
+    if (present.some(({ sessionId }) => sessionId !== undefined)) return 'connected';
+    if (this.invitation()) return 'advertising';
+    return this.isInviting || present.length > 0 ? 'connecting' : 'closed';
   }
 
   private isFullWithout(peerId?: string): boolean {
-    const others = [...this.guests.values()].filter(
-      ({ peer }) => peer.id !== peerId && peer.state !== 'closed',
+    const guests = this.context.peers.all();
+    return (
+      guests.filter(({ id, state }) => id !== peerId && state !== 'closed').length >= MAX_GUESTS
     );
-    return others.length >= MAX_GUESTS;
   }
 
-  private authenticator(): HostAuthenticator {
-    return {
-      cipher: this.context.cipher,
-      profile: () => ({ ...this.context.profile(), hostId: this.id }),
-      beginAttempt: () =>
-        this.codes.isPaused ? 'paused' : this.isFullWithout() ? 'full' : this.codes.begin(),
-      recall: (peerId) => {
-        const pairing = this.guests.get(peerId)?.pairing;
-        if (!pairing) return this.removed.has(peerId) ? 'removed' : 'wrong-code';
-        return this.isFullWithout(peerId) ? 'full' : pairing;
-      },
-    };
+  private beginAttempt(): Attempt | Refusal {
+    if (!this.isInviting) return 'wrong-code';
+    return this.codes.isPaused ? 'paused' : this.codes.begin();
+  }
+
+  private recall({ nonce, tag }: { nonce: string; tag: string }): KnownDevice | Refusal {
+    const { deviceId, devices, peers } = this.context;
+    const matches = ({ secret }: { secret: string }): boolean =>
+      recognitionTag(secret, deviceId, nonce) === tag;
+    const guest = peers.all().find(matches);
+    if (guest) return { peerId: guest.id, secret: guest.secret };
+    const device = [...devices.stored.values()].find(matches);
+    if (device) return { ...device, isRemembered: true };
+    return this.removed.some(matches) ? 'removed' : 'wrong-code';
   }
 
   private async greet(wire: Wire): Promise<void> {
-    const introduction = await greetGuest(wire, this.authenticator());
+    const { cipher, clock, identity } = this.context;
+    const cancelExpiry = clock.after(GREETING_TIMEOUT_MS, () => wire.close());
+    const introduction = await greetGuest(wire, {
+      cipher,
+      identity,
+      beginAttempt: () => this.beginAttempt(),
+      recall: (hello) => this.recall(hello),
+    }).catch(() => wire.close());
+    cancelExpiry();
     if (!introduction) return;
-    const { pairing, channel, profile } = introduction;
-    const { peerId } = pairing;
-    // Things may have changed while the handshake ran.
-    const bar = this.isStopped
-      ? 'left'
-      : this.removed.has(peerId)
-        ? 'removed'
-        : this.isFullWithout(peerId) && 'full';
-    const peer = bar
-      ? new PairedPeer(peerId, this.context.clock)
-      : (this.guests.get(peerId)?.peer ?? this.admit(pairing));
-    peer.attach(channel, profile);
-    if (bar) await peer.dismiss(bar);
+    const bar = this.barTo(introduction);
+    if (bar) await introduction.channel.sayBye(bar, clock);
+    else this.admit(introduction);
   }
 
-  private admit(pairing: Pairing): PairedPeer {
-    const absent = [...this.guests.values()].filter(({ peer }) => peer.state === 'closed');
-    if (absent.length >= MAX_ABSENT_GUESTS) absent[0]?.peer.end('silent');
-    const peer = new PairedPeer(pairing.peerId, this.context.clock);
-    this.guests.set(peer.id, { peer, pairing });
-    peer.ended.subscribe(() => this.guests.delete(peer.id));
-    this.context.onPeer(peer);
-    return peer;
+  /** Things may have changed while the handshake ran. */
+  private barTo({ pairing }: Introduction): Payload<'bye'>['reason'] | null {
+    if (this.port.isStopped) return 'left';
+    if (this.removed.some(({ secret }) => secret === pairing.secret)) return 'removed';
+    if (this.isFullWithout(pairing.peerId)) return 'full';
+    return this.owner.mayAdmit(pairing.peerId) ? null : 'left';
+  }
+
+  private admit(introduction: Introduction): void {
+    const { cipher, launchId, peers, profile } = this.context;
+    const peer = peers.introduced(introduction);
+    const absent = peers.all().filter((other) => other !== peer && other.state === 'closed');
+    const isResumed = peer.sessionId && peer.sessionId === introduction.greeting.sessionId;
+    const sessionId = isResumed ? peer.sessionId : randomId(cipher);
+    const { advertKey } = this;
+    introduction.channel.send(
+      packMessage('greeting', { ...profile(), launchId, sessionId, advertKey }),
+    );
+    peer.attach(introduction, sessionId);
+    if (absent.length >= MAX_ABSENT_GUESTS) absent[0]?.end('silent');
   }
 }

@@ -2,24 +2,22 @@ import * as v from 'valibot';
 import type { LinkErrorCode } from '../errors';
 import type { LinkEvent } from '../events';
 import { Derived, Signal } from '../observable';
-import type { Clock, Unsubscribe } from '../ports';
-import { CHUNK_BYTES, durableEvents } from '../wire/messages';
+import type { Introduction } from '../pairing/handshake';
+import type { Stored } from '../pairing/secretStore';
+import type { Clock, Endpoint, Unsubscribe } from '../ports';
+import type { Channel } from '../wire/channel';
+import { CHUNK_BYTES, reliableEvents } from '../wire/messages';
 import type { Message, Payload, SealedEvent } from '../wire/messages';
 import { packMessage, type FeatureMessage } from '../wire/packing';
-import type { Channel } from './channel';
+import { Liveness } from './liveness';
 import { RateLimit } from './rateLimit';
 import { ReliableQueue } from './reliableQueue';
 import type { Peer, PeerState, PeerStatus } from './types';
 
 const NO_BYTES = new Uint8Array(0);
-const TICK_MS = 500;
-const HEARTBEAT_MS = 3000;
-const REDIAL_MS = 4000;
-const CLOSE_MS = 10_000;
-const GIVE_UP_MS = 120_000;
-const FAREWELL_MS = 1000;
 const RECEIPT_BYTES = 4096;
 const MAX_UNCONFIRMED_BYTES = 16 * CHUNK_BYTES;
+const COSTLY_EVENTS = new Set<SealedEvent | null>(['file-meta', 'text', 'profile', 'remember']);
 
 /** Calls the listener if the message is of this event, and fits its schema. */
 export function hear<P>(
@@ -32,16 +30,16 @@ export function hear<P>(
   if (parsed.success) listener(parsed.output, message.bytes);
 }
 
-/** A peer across all its connections: liveness, and the messages that must survive a drop. */
+/** Another device, across all its connections and restarts. */
 export class PairedPeer implements Peer {
   private readonly reliable = new ReliableQueue();
   readonly unconfirmed = this.reliable.unconfirmedBytes;
   readonly messages = new Signal<[Message]>();
   readonly featureMessages = new Signal<[FeatureMessage]>();
   readonly restarted = new Signal();
-  /** A new connection replaced the last, and whatever was not durable may have been lost. */
+  /** A new connection replaced the last, and whatever was not reliable may have been lost. */
   readonly reattached = new Signal();
-  /** Two minutes have passed without the peer. It may still be waited for again. */
+  /** Two minutes have passed without the peer. It may still return. */
   readonly lost = new Signal();
   readonly ended = new Signal<[LinkErrorCode]>();
   readonly status = new Derived<PeerStatus>(() => ({
@@ -53,106 +51,123 @@ export class PairedPeer implements Peer {
   readonly onRestart = this.restarted.subscribe;
   readonly onEnd = this.ended.subscribe;
 
-  name = '';
-  state: PeerState = 'connecting';
-  /** Whether its clock is running: it is connected, or its return is awaited. */
-  isAwaited = false;
+  readonly id: string;
+  name: string;
+  secret: string;
+  /** Both ends hold the same one for as long as both remember what they have said. */
+  sessionId?: string;
+  /** Where it was dialled, if it is the host. */
+  endpoints: Endpoint[] = [];
   hasEnded = false;
   liveHolds = 0;
+  /** How many of this connection's messages the peer has said that it heard. */
+  heardByPeer = 0;
 
   private channel: Channel | null = null;
-  private heardAt = 0;
-  private beatAt = 0;
-  private patience = GIVE_UP_MS;
-  private cancelTick: Unsubscribe = () => {};
+  private launchId?: string;
   private abilities: readonly string[] = [];
   private owesReceipt = false;
   private liveInFlight: { number: number; bytes: number }[] = [];
   private unreceipted = 0;
   private readonly rateLimit: RateLimit;
+  private readonly liveness: Liveness;
 
+  /** A limited peer exchanges files and text only, and nothing of it is stored. */
   constructor(
-    readonly id: string,
+    { peerId, name, secret, seenAt }: Stored<'peer'>,
     private readonly clock: Clock,
+    readonly isLimited = false,
   ) {
+    this.id = peerId;
+    this.name = name;
+    this.secret = secret;
     this.rateLimit = new RateLimit(clock);
+    this.liveness = new Liveness(clock, seenAt, {
+      onChange: () => this.status.changed(),
+      onHeartbeatDue: () => this.beat(true),
+      onSilent: () => this.takeChannel()?.close(),
+      onLost: () => this.lost.emit(),
+      onExpired: () => this.end('silent'),
+    });
   }
 
-  attach(channel: Channel, profile: Payload<'profile'>): void {
-    this.channel?.close();
+  get state(): PeerState {
+    return this.liveness.state;
+  }
+
+  get isAwaited(): boolean {
+    return this.liveness.isAwaited;
+  }
+
+  get seenAt(): number {
+    return this.liveness.seenAt;
+  }
+
+  /** How many messages have been sent on this connection. */
+  get sentCount(): number {
+    return this.channel?.sentCount ?? 0;
+  }
+
+  attach({ channel, greeting, pairing }: Introduction, sessionId: string | undefined): void {
+    const hasRestarted = this.sessionId !== undefined && this.sessionId !== sessionId;
+    const old = this.takeChannel();
+    // Two running copies of one device would otherwise displace each other for ever.
+    if (this.launchId === greeting.launchId) old?.close();
+    else void old?.sayBye('replaced', this.clock);
+    this.launchId = greeting.launchId;
+    this.sessionId = sessionId;
+    this.secret = pairing.secret;
+    this.adopt(greeting);
+    if (hasRestarted) {
+      this.reliable.reset();
+      this.restarted.emit();
+    }
     this.channel = channel;
-    this.adopt(profile);
-    this.liveInFlight = [];
-    this.heardAt = this.beatAt = this.clock.now();
-    this.patience = GIVE_UP_MS;
     for (const message of this.reliable.unconfirmed) channel.send(message);
     channel.read({
+      onBytes: (count) => this.liveness.heardBytes(count),
       onMessage: (message) => this.receive(message),
       onViolation: () => void this.dismiss('protocol'),
       onClose: () => {
         this.channel = null;
-        if (this.state === 'connected') this.setState('connecting');
+        this.liveness.disconnected();
       },
     });
     this.reattached.emit();
-    this.startClock();
-    this.state = 'connected';
-    this.status.changed();
+    this.liveness.connected();
   }
 
   /** Waits two more minutes for a peer that is away. */
   awaitReturn(): void {
-    if (this.hasEnded || this.state === 'connected') return;
-    this.patience = this.clock.now() - this.heardAt + GIVE_UP_MS;
-    this.startClock();
-    this.status.changed();
+    if (!this.hasEnded && this.state !== 'connected') this.liveness.await();
   }
 
-  /** Ends it for good. Resolves once the peer has hung up on hearing why, or after a second. */
+  /** Ends it for good, and tells it why. */
   async dismiss(reason: Payload<'bye'>['reason']): Promise<void> {
-    const { channel } = this;
-    this.channel = null;
+    const channel = this.takeChannel();
     this.end(reason);
-    if (!channel) return;
-    channel.send(packMessage('bye', { reason }));
-    await new Promise<void>((resolve) => {
-      const cancel = this.clock.after(FAREWELL_MS, resolve);
-      channel.read({
-        onMessage: () => {},
-        onViolation: () => {},
-        onClose: () => {
-          cancel();
-          resolve();
-        },
-      });
-    });
-    channel.close();
+    await channel?.sayBye(reason, this.clock);
   }
 
   end(reason: LinkErrorCode): void {
     if (this.hasEnded) return;
     this.hasEnded = true;
-    this.isAwaited = false;
+    this.liveness.stop();
+    this.takeChannel()?.close();
     this.reliable.reset();
-    this.cancelTick();
-    this.hangUp();
-    this.state = 'closed';
     this.ended.emit(reason);
     this.status.changed();
   }
 
   /** Sends one of the link's own messages. */
   post<E extends SealedEvent>(event: E, payload: Payload<E>, bytes?: Uint8Array[]): void {
-    if (event in durableEvents) this.sendReliably(event, payload);
+    if (event in reliableEvents) this.sendReliably(event, payload);
     else this.channel?.send(packMessage(event, payload, bytes));
-  }
-
-  caughtUp(): Promise<unknown> {
-    return this.channel?.caughtUp() ?? Promise.resolve();
   }
 
   send<P>({ name, delivery }: LinkEvent<P>, payload: P, bytes: Uint8Array = NO_BYTES): boolean {
     if (bytes.length > CHUNK_BYTES) throw new RangeError('Send anything over 1 MiB as a file.');
+    if (this.isLimited) return false;
     if (delivery === 'reliable') {
       const hasRoom = this.unconfirmed.get() + bytes.length < MAX_UNCONFIRMED_BYTES;
       return hasRoom && this.sendReliably(name, payload, bytes);
@@ -191,42 +206,43 @@ export class PairedPeer implements Peer {
     return true;
   }
 
-  private adopt({ peerName, abilities }: Payload<'profile'>): void {
+  /** Returns whether anything changed. */
+  private adopt({ peerName, abilities }: Payload<'profile'>): boolean {
+    const isNew = peerName !== this.name || abilities.join() !== this.abilities.join();
     this.name = peerName;
-    this.abilities = abilities;
+    this.abilities = this.isLimited ? [] : abilities;
+    return isNew;
   }
 
   private receive(message: Message | FeatureMessage): void {
     if (this.hasEnded) return;
     const isLive = message.event === null && message.order === 0;
-    if (!this.rateLimit.admits(isLive || message.event === 'file-meta'))
+    if (!this.rateLimit.admits(isLive || COSTLY_EVENTS.has(message.event)))
       return void this.dismiss('protocol');
-    this.heardAt = this.clock.now();
-    this.setState('connected');
+    this.liveness.heardMessage();
     if (isLive) this.unreceipted += message.bytes.length;
     if (message.order > 0 || this.unreceipted >= RECEIPT_BYTES) void this.sendReceipt();
     if (message.order === 0 || this.reliable.admit(message.order)) this.deliver(message);
   }
 
   private deliver(message: Message | FeatureMessage): void {
-    if (message.event === null) this.featureMessages.emit(message);
-    else if (message.event === 'bye') this.end(message.payload.reason);
-    else if (message.event === 'heartbeat') this.onHeartbeat(message.payload);
-    else if (message.event === 'profile') {
-      this.adopt(message.payload);
-      this.status.changed();
-    } else this.messages.emit(message);
+    if (message.event === null) return void (this.isLimited || this.featureMessages.emit(message));
+    if (message.event === 'bye') return this.end(message.payload.reason);
+    if (message.event === 'heartbeat') this.onHeartbeat(message.payload);
+    else if (message.event === 'profile' && this.adopt(message.payload)) this.status.changed();
+    this.messages.emit(message);
   }
 
   /** One receipt covers all that arrived together. */
   private async sendReceipt(): Promise<void> {
     if (this.owesReceipt) return;
     this.owesReceipt = true;
-    await this.caughtUp();
+    await this.channel?.caughtUp();
     if (this.owesReceipt) this.beat(false);
   }
 
   private onHeartbeat({ heard, kept, answer }: Payload<'heartbeat'>): void {
+    this.heardByPeer = heard;
     this.liveInFlight = this.liveInFlight.filter(({ number }) => number > heard);
     this.reliable.confirm(kept);
     // Android pauses timers behind a file picker, but still delivers what arrives.
@@ -240,52 +256,11 @@ export class PairedPeer implements Peer {
     this.post('heartbeat', { heard, kept: this.reliable.received, answer });
   }
 
-  private startClock(): void {
-    if (this.isAwaited) return;
-    this.isAwaited = true;
-    this.scheduleTick();
-  }
-
-  private scheduleTick(): void {
-    const due = this.clock.now() + TICK_MS;
-    this.cancelTick = this.clock.after(TICK_MS, () => {
-      const now = this.clock.now();
-      // Time for which this device slept, or was busy, is not the peer's silence.
-      if (now - due > TICK_MS) this.heardAt = Math.min(now, this.heardAt + now - due);
-      this.scheduleTick();
-      this.tick(now);
-    });
-  }
-
-  private tick(now: number): void {
-    const silence = now - this.heardAt;
-    if (now - this.beatAt > HEARTBEAT_MS - TICK_MS / 2) {
-      this.beatAt = now;
-      this.beat(true);
-    }
-    if (silence >= this.patience) {
-      this.isAwaited = false;
-      this.cancelTick();
-      this.lost.emit();
-      this.status.changed();
-    } else if (silence >= CLOSE_MS) {
-      this.hangUp();
-      this.setState('closed');
-    } else if (silence >= REDIAL_MS) {
-      // The old connection stays open meanwhile: it may come back before a new one does.
-      this.setState('connecting');
-    }
-  }
-
-  private hangUp(): void {
-    this.channel?.close();
+  private takeChannel(): Channel | null {
+    const { channel } = this;
     this.channel = null;
     this.liveInFlight = [];
-  }
-
-  private setState(state: PeerState): void {
-    if (state === this.state) return;
-    this.state = state;
-    this.status.changed();
+    this.heardByPeer = 0;
+    return channel;
   }
 }

@@ -1,8 +1,10 @@
-import type { LinkError } from '../errors';
+import type { Devices } from '../devices/types';
+import type { LinkError, LinkErrorCode } from '../errors';
 import type { LinkEvent } from '../events';
 import type { Invitation } from '../invitation';
 import type { Observable } from '../observable';
-import type { Clock, FoundHost, Inbox, LinkPlatform, Unsubscribe } from '../ports';
+import type { Clock, FoundHost, Inbox, Keychain, LinkPlatform, Unsubscribe } from '../ports';
+import type { Texts } from '../texts';
 import type { Transfers } from '../transfer/types';
 
 /** `connecting` after 4 s of silence and `closed` after 10 s. A closed peer may still return. */
@@ -16,8 +18,9 @@ export interface PeerStatus {
   readonly abilities: readonly string[];
 }
 
-/** The paired device at the other end. The object lasts through reconnections. */
+/** The paired device at the other end. The object lasts through reconnections and restarts. */
 export interface Peer {
+  /** Its `deviceId`. */
   readonly id: string;
   readonly status: Observable<PeerStatus>;
   /** Bytes of reliable messages that the peer has not confirmed, with 1 KiB more for each. */
@@ -34,7 +37,7 @@ export interface Peer {
   /** Its app was started again: it remembers no message, and unconfirmed ones were dropped. */
   onRestart(listener: () => void): Unsubscribe;
   /** It left or was removed, and this object will not connect again. */
-  onEnd(listener: () => void): Unsubscribe;
+  onEnd(listener: (reason: LinkErrorCode) => void): Unsubscribe;
   /** Says that audio or video is live: until released, files to this peer go in small slices. */
   holdLive(): Unsubscribe;
   /** Live bytes sent that the peer has not confirmed. Up to 4 KiB may wait for a heartbeat. */
@@ -47,13 +50,13 @@ export interface Session {
   readonly role: 'host' | 'guest' | null;
   /** A host is `advertising` while no guest is in, and goes on admitting guests afterwards. */
   readonly state: SessionState;
-  /** What a host shows. It changes when the code is replaced or the addresses change. */
+  /** What a host shows, once `host` has been called. It changes when the code is replaced or the addresses change. */
   readonly invitation: Invitation | null;
   /** Too many wrong codes: nobody new gets in until `resumePairing`. */
   readonly pairingPaused: boolean;
   /** A host's guests, or a guest's one host. Those who left or were removed are not listed. */
   readonly peers: readonly PeerStatus[];
-  /** A guest is looking for its lost host, which it does for two minutes, also once `closed`. */
+  /** A guest is looking for its lost host, also once `closed`. After two minutes it looks less often. */
   readonly redialling: boolean;
   /** Why the session is `closed`. */
   readonly error: LinkError | null;
@@ -63,21 +66,41 @@ export interface LinkOptions {
   platform: LinkPlatform;
   /** Without one, every offer is declined. */
   inbox?: Inbox;
-  /** Read at each pairing, so that a new name needs no restart. */
+  /** Call `announceProfile` when it changes. */
   deviceName: () => string;
+  /** Without one, the device is a stranger to all at its next launch. */
+  keychain?: Keychain;
   /** Accept every offer without asking. */
   acceptAll?: boolean;
   clock?: Clock;
 }
 
-/** One for the life of the app. Hosting or joining ends the session before it. */
+/** One for the life of the app. */
 export interface Link {
+  /** Derived from this device's key, which it proves at pairing. */
+  readonly deviceId: string;
   readonly session: Observable<Session>;
   readonly transfers: Transfers;
-  /** Rejects with a LinkError, which `session` shows too. */
+  readonly texts: Texts;
+  readonly devices: Devices;
+  /** Takes up the last launch's session. Call it once, when everything is listening. */
+  restore(): void;
+  /**
+   * Shows a code. A host keeps its guests, and a guest leaves its host. Rejects with a LinkError,
+   * which `session` shows too.
+   */
   host(options?: { port?: number }): Promise<Invitation>;
-  /** Rejects with a LinkError, which `session` shows too; with `abandoned` after `leave`. */
+  /**
+   * Once it succeeds, every other peer is left. Rejects with a LinkError, which `session` shows too
+   * unless it has peers; with `abandoned` after `leave`.
+   */
   join(invitation: Invitation): Promise<Peer>;
+  /** As `join`, to a remembered device. */
+  connect(deviceId: string): Promise<Peer>;
+  /** Listens and looks for remembered devices, if there are any, until unsubscribed. */
+  standBy(): Unsubscribe;
+  /** Tells the peers and the network of a new name. */
+  announceProfile(): void;
   /** Tells the peers, stops hosting or joining, and goes back to `idle`. */
   leave(): Promise<void>;
   /** Lists the hosts on the network, for a typed code, until unsubscribed. */

@@ -1,5 +1,6 @@
 import type { Invitation } from '../invitation';
-import { greetHost } from '../session/handshake';
+import { greetHost } from '../pairing/handshake';
+import { newIdentity } from '../pairing/keys';
 import { dialHost } from '../wire/client';
 import { packMessage } from '../wire/packing';
 import { testCipher as cipher } from './cipher';
@@ -13,10 +14,15 @@ export async function openWire(world: World, { addresses, port }: Invitation) {
 }
 
 /** A guest that pairs properly, and then seals whatever a test tells it to. */
-export async function faultyGuest(world: World, invitation: Invitation) {
+export async function faultyGuest(
+  world: World,
+  invitation: Invitation,
+  identity = newIdentity(cipher),
+) {
+  const greetingFor = () => ({ peerName: 'Faulty', abilities: [], launchId: '0'.repeat(32) });
   const wire = await openWire(world, invitation);
   const { channel } = await world.clock.settle(
-    greetHost(wire, invitation.code, { cipher, profile: { peerName: 'Faulty', abilities: [] } }),
+    greetHost(wire, invitation, { cipher, identity, greetingFor }),
   );
   const guest = {
     heard: [] as any[],
@@ -27,7 +33,6 @@ export async function faultyGuest(world: World, invitation: Invitation) {
   };
   channel.read({
     onMessage: (message) => guest.heard.push(message),
-    onViolation: () => {},
     onClose: () => (guest.isClosed = true),
   });
   return guest;

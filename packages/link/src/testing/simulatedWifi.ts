@@ -48,11 +48,11 @@ export class SimulatedWifi {
     for (const end of this.ends.splice(0)) end.onClose();
   }
 
-  addDevice() {
-    const device = { address: `192.168.1.${10 + this.devices.length}`, ports: new Map() };
+  addDevice(address = `192.168.1.${10 + this.devices.length}`) {
+    const device = { address, ports: new Map() };
     const sockets: RawSocket[] = [];
     let isDead = false;
-    this.devices.push(device);
+    this.devices.unshift(device);
     const own = (socket: RawSocket) => (sockets.push(socket), socket);
     const network: Network = {
       addresses: async () => [device.address],
@@ -77,7 +77,8 @@ export class SimulatedWifi {
     };
     return {
       network,
-      moveTo: (address: string) => void (device.address = address),
+      address: () => device.address,
+      moveTo: (next: string) => void (device.address = next),
       /** As when the system ends the app: its sockets close, and it opens no more. */
       kill() {
         isDead = true;

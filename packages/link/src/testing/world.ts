@@ -1,13 +1,16 @@
 import { createLink } from '../createLink';
-import type { FileSource } from '../ports';
+import type { Clock, Discovery, FileSource, Unsubscribe } from '../ports';
 import type { Link, LinkOptions } from '../session/types';
 import { testCipher } from './cipher';
 import { MemoryInbox } from './files';
+import { MemoryKeychain } from './memory';
 import { SimulatedWifi, type WifiOptions } from './simulatedWifi';
 import { VirtualClock } from './virtualClock';
 
 export type LinkFactory = (options: LinkOptions) => Link;
 export type Device = ReturnType<World['device']>;
+
+type DeviceOptions = Partial<LinkOptions> & { inbox?: MemoryInbox; keychain?: MemoryKeychain };
 
 const networks: SimulatedWifi[] = [];
 
@@ -27,13 +30,25 @@ export class World {
     networks.push(this.wifi);
   }
 
-  device(name: string, options: Partial<LinkOptions> & { inbox?: MemoryInbox } = {}) {
-    const { network, ...controls } = this.wifi.addDevice();
-    const { inbox = new MemoryInbox() } = options;
+  device(name: string, options: DeviceOptions = {}, address?: string) {
+    const { network, ...controls } = this.wifi.addDevice(address);
+    const { inbox = new MemoryInbox(), keychain = new MemoryKeychain() } = options;
+    let isAlive = true;
+    const stops: Unsubscribe[] = [];
+    const untilKilled = (stop: Unsubscribe) => (stops.push(stop), stop);
+    const discovery: Discovery = {
+      advertise: (host) => untilKilled(this.wifi.discovery.advertise(host)),
+      browse: (onHosts) => untilKilled(this.wifi.discovery.browse(onHosts)),
+    };
+    const clock: Clock = {
+      now: this.clock.now,
+      after: (ms, run) => this.clock.after(ms, () => isAlive && run()),
+    };
     const link = this.makeLink({
-      platform: { network, discovery: this.wifi.discovery, cipher: testCipher },
+      platform: { network, discovery, cipher: testCipher },
       deviceName: () => name,
-      clock: this.clock,
+      clock,
+      keychain,
       acceptAll: true,
       ...options,
       inbox,
@@ -41,6 +56,17 @@ export class World {
     const { transfers } = link;
     return {
       ...controls,
+      /** As when the system ends the app: its sockets close, and nothing more of it runs. */
+      kill() {
+        isAlive = false;
+        controls.kill();
+        for (const stop of stops) stop();
+      },
+      /** As Android does behind a picker: its timers stop, but it still hears what arrives. */
+      stopTimers: () => void (isAlive = false),
+      name,
+      options,
+      keychain,
       link,
       network,
       inbox,
@@ -55,12 +81,22 @@ export class World {
     };
   }
 
+  /** Kills the app and starts it again, with all that it had stored. */
+  restart(device: Device): Device {
+    device.kill();
+    const { name, options, inbox, keychain } = device;
+    const stored = { inbox, keychain: keychain.copy() };
+    const next = this.device(name, { ...options, ...stored }, device.address());
+    next.link.restore();
+    return next;
+  }
+
   async connect(host: Device, guest: Device) {
     const invitation = host.session().invitation ?? (await this.clock.settle(host.link.host()));
     await this.clock.settle(guest.link.join(invitation));
   }
 
-  async pair(options: Parameters<World['device']>[1] = {}) {
+  async pair(options: DeviceOptions = {}) {
     const [host, guest] = [this.device('Host', options), this.device('Guest')];
     await this.connect(host, guest);
     return { host, guest };

@@ -83,7 +83,7 @@ export class ChunkAssembler {
   }
 
   whenCaughtUp(step: () => void): void {
-    void this.context.peer.caughtUp().then(() => this.afterWrites(step));
+    void Promise.resolve().then(() => this.afterWrites(step));
   }
 
   private isWhole(arrival: ReceiveAttempt): boolean {

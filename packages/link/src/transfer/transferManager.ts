@@ -1,7 +1,7 @@
 import { LinkError } from '../errors';
 import { Derived, type Observable } from '../observable';
 import type { Cipher, Clock, FileSource, Inbox, Unsubscribe } from '../ports';
-import { randomId } from '../session/keys';
+import { randomId } from '../pairing/keys';
 import type { PairedPeer } from '../session/pairedPeer';
 import { Receiver } from './receiver';
 import { Sender } from './sender';

@@ -51,6 +51,7 @@ export async function dialHost(
       trust: () => webSocket.trust(),
       close: () => webSocket.close(),
     });
+    webSocket.onBytes = (count) => wire.onBytes(count);
     socket
       .onAny((event, payload: unknown, bytes: unknown) =>
         wire.receive({ event: String(event), payload, bytes }),

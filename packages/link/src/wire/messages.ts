@@ -2,18 +2,21 @@
 import * as v from 'valibot';
 import { fileErrorCodes } from '../errors';
 
-export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION = 2;
 export const CHUNK_BYTES = 2 ** 20;
 export const MAX_SLICES_PER_MESSAGE = 128;
+export const MAX_TEXT_LENGTH = 100_000;
 const MAX_NAME_CHARACTERS = 40;
 
-/** A device's name as others see it. A terminal would act on control characters. */
+/** A device's name as others see it. Control characters would steer a terminal, or reorder text. */
 export const shortName = (name: string): string =>
-  [...name.replace(/[\p{Cc}\p{Cs}]/gu, ' ').trim()].slice(0, MAX_NAME_CHARACTERS).join('') ||
-  'Unnamed device';
+  [...name.replace(/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu, ' ').trim()]
+    .slice(0, MAX_NAME_CHARACTERS)
+    .join('') || 'Unnamed device';
 
 export const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-const hex = (bytes: number) => v.pipe(v.string(), v.regex(new RegExp(`^[0-9a-f]{${bytes * 2}}$`)));
+export const hex = (bytes: number) =>
+  v.pipe(v.string(), v.regex(new RegExp(`^[0-9a-f]{${bytes * 2}}$`)));
 const digest = hex(32);
 const id = hex(16);
 
@@ -34,7 +37,7 @@ export const versioned = v.object({ version: v.number() });
 export const clearEvents = {
   hello: v.union([
     v.object({ version: count, nonce: id, share: digest }),
-    v.object({ version: count, nonce: id, peerId: id }),
+    v.object({ version: count, nonce: id, tag: digest }),
   ]),
   challenge: v.object({ nonce: id, share: v.optional(digest) }),
   join: v.object({ proof: digest }),
@@ -43,7 +46,7 @@ export const clearEvents = {
 };
 
 /** Kept until confirmed and sent again after a reconnection, so each arrives once and in order. */
-export const durableEvents = {
+export const reliableEvents = {
   'file-meta': v.object({
     offerId: count,
     purpose: v.nullable(v.pipe(v.string(), v.maxLength(200))),
@@ -69,19 +72,33 @@ export const durableEvents = {
     cause: v.picklist(fileErrorCodes),
   }),
   'file-retry': v.object({ transferIds: v.array(count) }),
+  text: v.object({ id, text: v.pipe(v.string(), v.maxLength(MAX_TEXT_LENGTH)) }),
+  'text-done': v.object({ id }),
+  /** This owner's half of a lasting secret, and the half that it answers. Null declines. */
+  remember: v.object({ half: v.nullable(id), answers: v.optional(id) }),
+  /** The sender does not remember this device. */
+  forget: v.object({}),
+};
+
+const profile = {
+  peerName: v.pipe(v.string(), v.maxLength(200), v.transform(shortName)),
+  abilities: v.pipe(v.array(v.pipe(v.string(), v.maxLength(64))), v.maxLength(200)),
 };
 
 export const sealedEvents = {
-  ...durableEvents,
-  /** Each end's first sealed message, sent again when it changes. A host's `hostId` is the one it advertises. */
-  profile: v.object({
-    peerName: v.pipe(v.string(), v.maxLength(200), v.transform(shortName)),
-    abilities: v.pipe(v.array(v.pipe(v.string(), v.maxLength(64))), v.maxLength(200)),
-    hostId: v.optional(id),
+  ...reliableEvents,
+  identity: v.object({ publicKey: digest }),
+  /** A guest names the session that it would carry on, and the host the one that holds. */
+  greeting: v.object({
+    ...profile,
+    launchId: id,
+    sessionId: v.optional(id),
+    advertKey: v.optional(id),
   }),
-  /** `heard` counts this connection's messages, and `kept` the session's durable ones. */
+  profile: v.object(profile),
+  /** `heard` counts this connection's messages, and `kept` the session's reliable ones. */
   heartbeat: v.object({ heard: count, kept: count, answer: v.boolean() }),
-  bye: v.object({ reason: v.picklist(['left', 'removed', 'full', 'protocol']) }),
+  bye: v.object({ reason: v.picklist(['left', 'removed', 'full', 'replaced', 'protocol']) }),
   /** Small files share a message: the bytes of those `before` come first, in order. */
   chunk: v.object({
     ...slice,

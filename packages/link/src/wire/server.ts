@@ -108,15 +108,14 @@ export async function listenForGuests(
     onWire(wire);
   });
 
+  // The one that has been silent longest comes first.
   const unpaired = new Set<RawWebSocket>();
   const listener = await network.listen(
     port,
     (socket) => {
       const webSocket = new RawWebSocket(socket);
-      if (unpaired.size >= MAX_UNPAIRED) {
-        webSocket.close();
-        return;
-      }
+      const [idlest] = unpaired;
+      if (unpaired.size >= MAX_UNPAIRED) idlest?.close();
       unpaired.add(webSocket);
       const cancelExpiry = clock.after(UNPAIRED_LIFETIME_MS, () => webSocket.close());
       const settle = (): void => {
@@ -127,9 +126,14 @@ export async function listenForGuests(
         settle();
         webSocket.trust();
       };
+      const caller: Caller = { webSocket, trust };
+      webSocket.onBytes = (count) => {
+        if (unpaired.delete(webSocket)) unpaired.add(webSocket);
+        caller.wire?.onBytes(count);
+      };
       let admitted: Promise<Transport | undefined> | undefined;
       webSocket.onOpen = () => {
-        admitted = engine.admit({ webSocket, trust });
+        admitted = engine.admit(caller);
       };
       webSocket.onClose = () => {
         settle();

@@ -15,6 +15,7 @@ const decoder = new TextDecoder();
 export class RawWebSocket {
   onOpen = (): void => {};
   onMessage: (data: string | Uint8Array) => void = () => {};
+  onBytes: (count: number) => void = () => {};
   onClose = (): void => {};
 
   private head: string | null = '';
@@ -71,6 +72,7 @@ export class RawWebSocket {
 
   private onData(bytes: Uint8Array): void {
     if (this.isClosed) return;
+    this.onBytes(bytes.length);
     try {
       this.reader.push(this.head === null ? bytes : this.readHead(this.head, bytes));
     } catch {

@@ -16,6 +16,8 @@ export interface Line {
 
 /** Named events over one connection. What arrives before anyone reads is held. */
 export class Wire {
+  /** The carrier calls this as bytes arrive, before they make a whole event. */
+  onBytes: (count: number) => void = () => {};
   private readonly held: WireMessage[] = [];
   private isClosed = false;
   private onWireMessage: ((wireMessage: WireMessage) => void) | null = null;

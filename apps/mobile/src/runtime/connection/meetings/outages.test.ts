@@ -92,7 +92,7 @@ test('a phone that slept through a lost connection is told on its return', async
   const [camera, viewer] = [host.open(cctv, 'camera'), guest.open(cctv, 'viewer')];
   await settle();
   // As when Android pauses the app's timers.
-  host.peer().cancelTick();
+  host.stopTimers();
   world.wifi.switchOff();
   await clock.pass(12_000);
   expect([camera, viewer].map((end) => end.state.get().ended)).toEqual([false, true]);

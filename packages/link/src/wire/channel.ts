@@ -1,20 +1,23 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import * as v from 'valibot';
-import type { Cipher, CipherKey } from '../ports';
-import { tagSchema, type Message } from '../wire/messages';
-import { numberAsBytes, unpackMessage } from '../wire/packing';
-import type { FeatureMessage, PackedMessage } from '../wire/packing';
-import type { WireMessage, Wire } from '../wire/wire';
+import type { Cipher, CipherKey, Clock } from '../ports';
+import { tagSchema, type Message, type Payload } from './messages';
+import { numberAsBytes, packMessage, unpackMessage } from './packing';
+import type { FeatureMessage, PackedMessage } from './packing';
+import type { WireMessage, Wire } from './wire';
 
 const MAX_UNREAD_BYTES = 64 * 2 ** 20;
+const FAREWELL_MS = 1000;
 const MESSAGE_OVERHEAD_BYTES = 1024;
 
 const encoder = new TextEncoder();
 
 export interface ChannelReader {
-  onMessage(message: Message | FeatureMessage): void;
+  /** Part of a message, or more, has arrived. Nothing has vouched for it yet. */
+  onBytes?(count: number): void;
+  onMessage?(message: Message | FeatureMessage): void;
   /** The peer itself sealed something malformed, which no reconnection would mend. */
-  onViolation(): void;
+  onViolation?(): void;
   /** The socket closed, or bytes were damaged on the way. */
   onClose(): void;
 }
@@ -71,6 +74,7 @@ export class Channel {
   /** A later reader takes the place of an earlier one. */
   read(reader: ChannelReader): void {
     this.reader = reader;
+    this.wire.onBytes = (count) => this.isClosed || reader.onBytes?.(count);
     this.wire.read(
       (wireMessage) => this.receive(wireMessage),
       // What arrived before the close, such as a `bye`, is still read.
@@ -81,6 +85,26 @@ export class Channel {
   /** Resolves once everything that has arrived so far has been read. */
   caughtUp(): Promise<unknown> {
     return this.inbound;
+  }
+
+  /** Resolves once everything sent so far has been handed to the wire. */
+  flushed(): Promise<unknown> {
+    return this.outbound;
+  }
+
+  /** Closes once the peer has hung up on hearing why, or after a second. */
+  async sayBye(reason: Payload<'bye'>['reason'], clock: Clock): Promise<void> {
+    this.send(packMessage('bye', { reason }));
+    await new Promise<void>((resolve) => {
+      const cancel = clock.after(FAREWELL_MS, resolve);
+      this.read({
+        onClose() {
+          cancel();
+          resolve();
+        },
+      });
+    });
+    this.close();
   }
 
   close(): void {
@@ -116,9 +140,9 @@ export class Channel {
     try {
       message = unpackMessage(event, plain);
     } catch {
-      return this.reader?.onViolation();
+      return this.reader?.onViolation?.();
     }
-    this.reader?.onMessage(message);
+    this.reader?.onMessage?.(message);
   }
 
   private fail(): void {
