@@ -1,6 +1,7 @@
 import type { Link } from '@toolkit/link';
 import { createContext, type ComponentType } from 'react';
 import type { Capability } from '@/device/capabilities/types';
+import type { LocalFile } from '@/device/files/types';
 import type { PermissionKind } from '@/device/permissions/types';
 import type { StoredData } from '@/records/storedData';
 import type { IconName } from '@/ui/display/Icon';
@@ -21,6 +22,15 @@ export interface ToolView {
   offer?: string;
 }
 
+export interface FileOpener {
+  /** As a menu offers it, such as "Mark up in Scribbler". */
+  label: string;
+  /** MIME types, such as `image/*`, or endings with their dot. */
+  types: string[];
+  /** The file may be gone afterwards, so the tool copies what it keeps. */
+  open: (file: LocalFile) => Promise<void>;
+}
+
 export interface ToolDescriptor {
   id: string;
   title: string;
@@ -39,6 +49,8 @@ export interface ToolDescriptor {
   views?: Record<string, ToolView>;
   /** All that it keeps. Backup, storage used and the test of stored formats derive from this. */
   stores?: StoredData[];
+  /** What it offers to do with a file that was shared with the app, or received. */
+  opens?: FileOpener[];
   /** Listed in the Connect hub, as something to do with a paired phone. */
   usesLink?: boolean;
   /** Runs once when the link loads, before any peer connects: to listen, and to declare abilities. */
