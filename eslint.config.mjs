@@ -120,7 +120,7 @@ export default defineConfig(
   },
   {
     // These files run in Hermes.
-    files: ['{apps/mobile,packages/link}/src/**/*.{ts,tsx}'],
+    files: ['{apps/mobile,packages/*}/src/**/*.{ts,tsx}'],
     ignores: [...tests, '**/*.{web,dom}.{ts,tsx}', '**/{web,dom}/**'],
     rules: {
       'no-restricted-globals': [

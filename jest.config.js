@@ -22,6 +22,7 @@ const esmOnly = [
   'delaunator',
   'robust-predicates',
   '@noble',
+  'modern-tar',
   'music-metadata',
   'strtok3',
   'token-types',
