@@ -1,7 +1,7 @@
 const STEPS = 6;
 const NUDGE = 1e-6;
 
-function sumOfProducts(a: readonly number[], b: readonly number[]): number {
+export function sumOfProducts(a: readonly number[], b: readonly number[]): number {
   return a.reduce((sum, value, index) => sum + value * (b[index] ?? NaN), 0);
 }
 

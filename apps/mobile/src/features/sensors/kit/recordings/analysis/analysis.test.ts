@@ -18,7 +18,8 @@ function envelopeOf(seconds, rateHz, valueAt) {
   return envelope;
 }
 const wave = (hz, t) => Math.sin(2 * Math.PI * hz * t);
-const noise = (t) => ((Math.sin(t * 1e4) * 43758.5453) % 1) * 0.02;
+let seed = 1;
+const noise = () => ((seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647) * 0.04;
 
 test('figures are weighted by time, however the rows are sliced or handed over', () => {
   const steps = fc.array(
@@ -50,7 +51,7 @@ test('figures are weighted by time, however the rows are sliced or handed over',
 });
 
 test('a fading spring gives its period, and a second line is listed after it', () => {
-  const spring = (t) => 1 + 0.4 * Math.exp(-t / 8) * wave(1.25, t) + 0.05 * wave(7, t) + noise(t);
+  const spring = (t) => 1 + 0.4 * Math.exp(-t / 8) * wave(1.25, t) + 0.05 * wave(7, t) + noise();
   const { periodS, lines } = frequenciesOf(envelopeOf(12, 100, spring));
   expect(periodS).toBeCloseTo(0.8, 3);
   expect(lines.map(({ hz }) => hz)).toEqual([expect.closeTo(1.25), expect.closeTo(7)]);
@@ -58,7 +59,7 @@ test('a fading spring gives its period, and a second line is listed after it', (
 
 test.each([
   ['rest', () => 0.98],
-  ['noise', (t) => 1 + noise(t)],
+  ['noise', () => 1 + noise()],
   ['one push', (t) => (t > 4 && t < 6 ? 0.5 : 0)],
 ])('%s has no period', (_, valueAt) => {
   expect(frequenciesOf(envelopeOf(10, 100, valueAt)).periodS).toBeNull();

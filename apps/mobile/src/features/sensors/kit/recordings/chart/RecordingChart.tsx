@@ -193,6 +193,7 @@ export function RecordingChart(props: Props): ReactElement {
       <Across style={styles.buttons}>
         <IconButton
           look="bare"
+          repeats
           icon="chevron-back"
           label="Earlier"
           disabled={span.from <= 0}
@@ -200,6 +201,7 @@ export function RecordingChart(props: Props): ReactElement {
         />
         <IconButton
           look="bare"
+          repeats
           icon="remove"
           label="Zoom out"
           disabled={spanS >= whole.to}
@@ -216,12 +218,14 @@ export function RecordingChart(props: Props): ReactElement {
         />
         <IconButton
           look="bare"
+          repeats
           icon="add"
           label="Zoom in"
           onPress={() => zoom(ZOOM_STEP, hasCursor ? x(cursorS) / width : 0.5)}
         />
         <IconButton
           look="bare"
+          repeats
           icon="chevron-forward"
           label="Later"
           disabled={span.to >= whole.to - 1e-9}
