@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { contactIn } from '@/core/codes/contact';
+import { wifiIn } from '@/core/codes/wifi';
 import { formatMoment } from '@/core/dates';
 import { codeItems, type CodeItem } from '@/runtime/codes/codes.records';
 import { useRecords } from '@/records/useRecords';
@@ -15,6 +17,12 @@ const WHEN_EMPTY = {
   scan: { message: 'Codes that you scan appear here.', action: 'Scan a code' },
   generated: { message: 'Codes that you save appear here.', action: 'Create a code' },
 };
+
+/** A network's password stays out of lists. */
+function titleOf({ content }: CodeItem): string {
+  const wifi = wifiIn(content);
+  return wifi ? `Wi-Fi: ${wifi.name}` : (contactIn(content)[0]?.value ?? content);
+}
 
 interface Props {
   source: CodeItem['source'];
@@ -38,7 +46,7 @@ export function CodeHistory({ source, onOpen }: Props): ReactElement {
         }
         row={(code) => (
           <Row
-            title={code.content}
+            title={titleOf(code)}
             subtitle={`${code.format} · ${formatMoment(code.at)}`}
             onPress={() => onOpen(code)}
             trailing={
@@ -46,7 +54,7 @@ export function CodeHistory({ source, onOpen }: Props): ReactElement {
                 look="bare"
                 icon="trash-outline"
                 label="Delete"
-                onPress={() => deleteWithUndo(codeItems, code, 'Code')}
+                onPress={() => deleteWithUndo(codeItems, code, 'Code', { name: titleOf(code) })}
               />
             }
           />

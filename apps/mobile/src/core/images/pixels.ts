@@ -3,6 +3,11 @@ export interface Size {
   height: number;
 }
 
+export interface Point {
+  x: number;
+  y: number;
+}
+
 /** Red, green, blue and alpha bytes, row by row with no padding. */
 export interface Pixels extends Size {
   data: Uint8Array | Uint8ClampedArray;

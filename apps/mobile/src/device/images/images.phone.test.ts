@@ -43,7 +43,13 @@ jest.mock('react-native-nitro-image', () => {
 });
 
 const ORDER = { side: 2400, quality: 0.5 };
-const photo = (name, mimeType) => ({ name, mimeType, uri: () => `file:///picked/${name}` });
+const photo = (name, mimeType) => ({
+  name,
+  mimeType,
+  size: 0,
+  read: async () => new Uint8Array(),
+  uri: () => `file:///picked/${name}`,
+});
 
 test.each([
   ['a.heic', 'image/heic', 'jpeg'],

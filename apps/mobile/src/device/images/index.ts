@@ -3,11 +3,9 @@ import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manip
 import { fromByteArray } from 'react-native-quick-base64';
 import { fitWithin } from '@/core/images/pixels';
 import type { Bytes, LocalFile } from '../files/types';
+import { checkImageSize } from './limits';
 import { pixelsOf } from './nativeImage';
-import { unreadableImage, type Images, type JpegOrder } from './types';
-
-const OPAQUE = /^image\/(jpeg|hei[cf])$/;
-const WHITE = { r: 1, g: 1, b: 1, a: 1 };
+import { isOpaque, unreadableImage, type Images, type JpegOrder, type PhotoOrder } from './types';
 
 const nitroImages = (): (typeof import('react-native-nitro-image'))['Images'] =>
   (require('react-native-nitro-image') as typeof import('react-native-nitro-image')).Images;
@@ -34,9 +32,17 @@ async function shrink(
 }
 
 /** Android's JPEG encoder turns clear pixels black, which would hide black print. */
-async function onWhite({ uri, width, height }: ImageResult, quality: number): Promise<Bytes> {
+async function onGround(
+  { uri, width, height }: ImageResult,
+  { quality, ground = 1 }: PhotoOrder,
+): Promise<Bytes> {
   const nitro = nitroImages();
-  const paper = nitro.createBlankImage(width, height, true, WHITE);
+  const paper = nitro.createBlankImage(width, height, true, {
+    r: ground,
+    g: ground,
+    b: ground,
+    a: 1,
+  });
   const print = await nitro.loadFromFileAsync(decodeURIComponent(uri.replace('file://', '')));
   const page = await paper.renderIntoAsync(print, 0, 0, width, height);
   const { buffer } = await page.toEncodedImageDataAsync('jpg', quality * 100);
@@ -46,11 +52,12 @@ async function onWhite({ uri, width, height }: ImageResult, quality: number): Pr
 
 export const images: Images = {
   async uprightJpeg(photo, order) {
-    const opaque = OPAQUE.test(photo.mimeType);
+    await checkImageSize(photo);
+    const opaque = isOpaque(photo);
     const saved = await shrink(photo, order, opaque ? SaveFormat.JPEG : SaveFormat.PNG);
     const file = new File(saved.uri);
     try {
-      const bytes = await (opaque ? file.bytes() : onWhite(saved, order.quality));
+      const bytes = await (opaque ? file.bytes() : onGround(saved, order));
       return { bytes, width: saved.width, height: saved.height };
     } finally {
       file.delete();

@@ -1,7 +1,7 @@
 import { UserError } from '@/core/errors';
 import { MICROPHONE_BUSY } from '../audio/microphone/types';
-import { files } from '../files';
 import type { CaptureRequest, ScreenCapture, VideoFormat } from './types';
+import { videoWriter } from './videoWriter';
 
 const FORMATS: VideoFormat[] = [
   { id: 'video/webm', label: 'WebM', extension: 'webm' },
@@ -13,7 +13,10 @@ const release = (stream: MediaStream): void => stream.getTracks().forEach((track
 
 /** Each slice goes to storage as it comes, so that a closed tab keeps what came before. */
 function record(stream: MediaStream, request: CaptureRequest): void {
-  const recorder = new MediaRecorder(stream, { mimeType: request.format.id });
+  // An MP4 is handed over only at key frames, and a player seeks to them.
+  const options = { mimeType: request.format.id, videoKeyFrameIntervalDuration: SLICE_MS };
+  const recorder = new MediaRecorder(stream, options);
+  const write = videoWriter(request);
   const startedAt = performance.now();
   let failure: unknown;
   let writes = Promise.resolve();
@@ -27,7 +30,7 @@ function record(stream: MediaStream, request: CaptureRequest): void {
     writes = writes
       .then(async () => {
         if (failure || data.size === 0) return;
-        await files.append(request.path, new Uint8Array(await data.arrayBuffer()));
+        await write(new Uint8Array(await data.arrayBuffer()), durationMs);
         await request.onSaved(durationMs);
       })
       .catch(fail);

@@ -1,4 +1,4 @@
-import type { Job } from '@/core/async';
+import { sleep, type Job } from '@/core/async';
 import { isDiskFull } from '@/core/errors';
 import { files } from '@/device/files';
 import type { LocalFile } from '@/device/files/types';
@@ -13,6 +13,7 @@ export interface ImportResult {
 }
 
 const DAMAGED = 'damaged, or not an MP3';
+const COMPARED_AT_ONCE = 1024 * 1024;
 
 async function addTrack(file: LocalFile, addedAt: number): Promise<Track | null> {
   const { readMp3 } = await import('./mp3');
@@ -36,6 +37,28 @@ async function addTrack(file: LocalFile, addedAt: number): Promise<Track | null>
   return track;
 }
 
+async function sameBytes(file: LocalFile, track: Track): Promise<boolean> {
+  if ((await files.size(track.uri)) !== file.size) return false;
+  for (let at = 0; at < file.size; at += COMPARED_AT_ONCE) {
+    const picked = await file.read(at, COMPARED_AT_ONCE);
+    const kept = await files.read(track.uri, at, COMPARED_AT_ONCE);
+    for (let index = 0; index < picked.length; index++) {
+      if (picked[index] !== kept[index]) return false;
+    }
+    // A phone reads files synchronously, and the screen needs its turn.
+    await sleep(0);
+  }
+  return true;
+}
+
+async function isAmong(file: LocalFile, library: Track[]): Promise<boolean> {
+  for (const track of library) {
+    const alike = track.bytes === file.size && track.fileName === file.name;
+    if (alike && (await sameBytes(file, track))) return true;
+  }
+  return false;
+}
+
 /** Copies MP3s into the library. One that fails is reported, and the rest go on. */
 export async function importTracks(
   picked: LocalFile[],
@@ -43,16 +66,15 @@ export async function importTracks(
 ): Promise<ImportResult> {
   const result: ImportResult = { added: [], known: 0, refused: [] };
   const library = await tracks.all();
-  const present = new Set(library.map((track) => `${track.bytes} ${track.fileName}`));
   const start = Math.max(Date.now(), (library.at(-1)?.addedAt ?? 0) + 1);
   for (const [index, file] of picked.entries()) {
     if (signal?.aborted) break;
     onProgress?.(index / picked.length);
-    if (present.has(`${file.size} ${file.name}`)) {
-      result.known++;
-      continue;
-    }
     try {
+      if (await isAmong(file, [...library, ...result.added])) {
+        result.known++;
+        continue;
+      }
       const track = await addTrack(file, start + index);
       if (track) result.added.push(track);
       else result.refused.push({ name: file.name, reason: DAMAGED });

@@ -1,6 +1,7 @@
 import { parseFromTokenizer } from 'music-metadata';
 import { fromBlob } from 'strtok3';
 import type { LocalFile } from '@/device/files/types';
+import { countedSeconds } from './mp3Frames';
 
 export interface Mp3Facts {
   title?: string;
@@ -50,12 +51,13 @@ function firstValue(tag = ''): string | undefined {
 export async function readMp3(file: LocalFile): Promise<Mp3Facts | null> {
   // Named by extension: the parser's look-up by MIME type breaks once Metro has transformed it.
   const tokenizer = fromBlob(asBlob(file), { fileInfo: { path: '.mp3' } });
-  const { common, format } = await parseFromTokenizer(tokenizer, {
-    skipCovers: true,
-    duration: true,
-  });
-  const seconds = format.duration ?? 0;
-  if (!format.codec?.includes('Layer 3') || !(seconds > 0)) return null;
+  const { common, format } = await parseFromTokenizer(tokenizer, { skipCovers: true });
+  if (!format.codec?.includes('Layer 3')) return null;
+  // The parser counts samples only when it guesses the length from the first frames' bit rate. A
+  // quiet start makes that guess far too long.
+  const stated = format.numberOfSamples === undefined ? format.duration : undefined;
+  const seconds = stated ?? (await countedSeconds(file)) ?? format.duration ?? 0;
+  if (!(seconds > 0)) return null;
   if (file.size < seconds * MIN_BYTES_PER_SECOND * 0.9) return null;
   return {
     title: firstValue(common.title),

@@ -8,7 +8,7 @@ const TrackSchema = v.object({
   title: v.string(),
   artist: v.optional(v.string()),
   durationMs: v.number(),
-  /** The imported file's name and size, by which a second import of it is known. */
+  /** The imported file's name and size, by which a second import of it is looked for. */
   fileName: v.string(),
   bytes: v.number(),
   addedAt: v.number(),

@@ -1,12 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import type { PreviewProps } from '@/device/camera/types';
 import { Button } from '../controls/Button';
 import { Hint } from '../display/states';
 import { radius, space, useColors } from '../theme';
 import type { CameraState } from './useCamera';
 
-interface Props extends CameraState, Partial<PreviewProps> {
+interface Props extends CameraState, Partial<PreviewProps>, Pick<ViewProps, 'onLayout'> {
   /** Enlarges the picture on screen only. */
   scale?: number;
   /** Shows no picture, for a camera opened with no preview. */
@@ -25,11 +32,15 @@ export function CameraView({
   scale = 1,
   blank,
   style,
+  onLayout,
   children,
 }: Props): ReactElement {
   const colors = useColors();
   return (
-    <View style={[styles.frame, { backgroundColor: camera ? '#000000' : colors.card }, style]}>
+    <View
+      onLayout={onLayout}
+      style={[styles.frame, { backgroundColor: camera ? '#000000' : colors.card }, style]}
+    >
       {camera ? (
         <>
           {!blank && (

@@ -1,6 +1,7 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { readCodes } from '@/device/codes';
+import { Aim } from './aim';
 import { CameraView } from './CameraView';
 import { TorchButton } from './TorchButton';
 import { radius } from '../theme';
@@ -9,11 +10,10 @@ import { useCamera, useCameraLoop } from './useCamera';
 
 const FRAME = { side: 1280, quality: 0.85 };
 const READS_PER_SECOND = 6;
-/** A code counts as new again once it has been out of sight this long. */
-const FORGET_SECONDS = 3;
+const BOX = { shareOfHeight: 0.62, largest: 240 };
 
 interface Props {
-  /** Called once each time that a code comes into view. */
+  /** Called once each time that the user aims at a code. */
   onCode: (text: string, format: string) => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -22,24 +22,27 @@ interface Props {
 export function CodeReaderView({ onCode, style }: Props): ReactElement {
   const [torch, setTorch] = useState(false);
   const state = useCamera({ frameSide: FRAME.side, torch });
-  const lastSeen = useRef(new Map<string, number>());
+  const [aim] = useState(() => new Aim());
+  const [view, setView] = useState({ width: 0, height: 0 });
+  const box = Math.min(BOX.largest, view.height * BOX.shareOfHeight);
   useAwake();
 
   useCameraLoop(state.camera, READS_PER_SECOND, async (camera, signal) => {
-    const { bytes, time } = await camera.grabJpeg(FRAME);
+    const { bytes, time, width, height } = await camera.grabJpeg(FRAME);
     const codes = await readCodes(bytes);
     if (signal.aborted) return;
-    const seen = lastSeen.current;
-    for (const { text, format } of codes) {
-      if (!seen.has(text)) onCode(text, format);
-      seen.set(text, time);
-    }
-    for (const [text, at] of seen) if (Math.abs(time - at) > FORGET_SECONDS) seen.delete(text);
+    const pointsAPixel = Math.max(view.width / width, view.height / height);
+    const code = aim.newCodeAmong(codes, time, box / pointsAPixel);
+    if (code) onCode(code.text, code.format);
   });
 
   return (
-    <CameraView {...state} style={style}>
-      <View style={styles.target} />
+    <CameraView
+      {...state}
+      style={style}
+      onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}
+    >
+      <View style={[styles.target, { width: box, height: box }]} />
       <TorchButton camera={state.camera} on={torch} onChange={setTorch} style={styles.torch} />
     </CameraView>
   );
@@ -48,9 +51,6 @@ export function CodeReaderView({ onCode, style }: Props): ReactElement {
 const styles = StyleSheet.create({
   target: {
     position: 'absolute',
-    height: '62%',
-    maxHeight: 240,
-    aspectRatio: 1,
     borderWidth: 3,
     borderColor: '#FFFFFFCC',
     borderRadius: radius.sheet,

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { sleep } from '@/core/async';
 import { messageOf } from '@/core/errors';
 import { repeat } from '@/core/repeat';
 import { holdCamera } from '@/device/camera/hold';
@@ -22,6 +23,11 @@ export interface CameraState {
   fault: string | null;
   retry: () => void;
 }
+
+const FAILED_STEP = { pauseMs: 300, mostInARow: 3 };
+
+/** How a loop tells the `useCamera` that opened its camera to give up, and offer Try again. */
+const faultHandlers = new WeakMap<Camera, (error: unknown) => void>();
 
 /** CameraX rejects a request that a newer one replaced, and any that a close cut short. */
 function shownUnlessReplaced(request?: Promise<void>): () => void {
@@ -50,17 +56,17 @@ export function useCamera({
 
   useEffect(() => {
     if (!wanted) return undefined;
-    const release = holdCamera(
-      { facing, preview, photos, frameSide, metering, frameRate },
-      {
-        onOpen: setCamera,
-        onFault(error) {
-          report(error);
-          setCamera(null);
-          setFault(messageOf(error));
-        },
-      },
-    );
+    function onFault(error: unknown): void {
+      report(error);
+      release();
+      setCamera(null);
+      setFault(messageOf(error));
+    }
+    function onOpen(opened: Camera): void {
+      faultHandlers.set(opened, onFault);
+      setCamera(opened);
+    }
+    const release = holdCamera({ facing, preview, photos, frameSide }, { onOpen, onFault });
     return () => {
       release();
       setCamera(null);
@@ -77,7 +83,8 @@ export function useCamera({
 
 /**
  * While there is a camera, runs `step` up to `perSecond` times a second; it grabs the frame that it
- * needs. `Infinity` keeps pace with the camera. A failed step is shown, and ends the loop.
+ * needs. `Infinity` keeps pace with the camera. It goes on after a failed step; a few in a row become
+ * the camera's fault.
  */
 export function useCameraLoop(
   camera: Camera | null,
@@ -85,8 +92,18 @@ export function useCameraLoop(
   step: (camera: Camera, signal: AbortSignal) => Promise<unknown>,
 ): void {
   const latest = useEffectEvent(step);
-  useEffect(
-    () => (camera ? repeat(perSecond, (signal) => latest(camera, signal), notifyError) : undefined),
-    [camera, perSecond],
-  );
+  useEffect(() => {
+    if (!camera) return undefined;
+    let failures = 0;
+    const tryStep = async (signal: AbortSignal): Promise<void> => {
+      try {
+        await latest(camera, signal);
+        failures = 0;
+      } catch (error) {
+        if (++failures >= FAILED_STEP.mostInARow || signal.aborted) throw error;
+        await sleep(FAILED_STEP.pauseMs);
+      }
+    };
+    return repeat(perSecond, tryStep, faultHandlers.get(camera) ?? notifyError);
+  }, [camera, perSecond]);
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { counted } from '@/core/numbers/format';
 import { Hairline } from '.';
 import { Hint, Loading } from '../display/states';
@@ -18,6 +18,8 @@ interface Props<T> {
   empty?: ReactElement;
   /** Scrolls to a row when it is added. */
   followsAdditions?: boolean;
+  /** The id of a row that must stay in view when the list shrinks, as under a new footer. */
+  keepInView?: string;
 }
 
 /** An inset group of rows that stays smooth at any length. Its screen sets `scroll={false}`. */
@@ -29,6 +31,7 @@ export function List<T extends { id: string }>({
   header,
   empty,
   followsAdditions,
+  keepInView,
 }: Props<T>): ReactElement {
   const { card } = useColors();
   const last = records.length - 1;
@@ -43,9 +46,19 @@ export function List<T extends { id: string }>({
     void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }, [records, followsAdditions]);
 
+  function showKeptRow({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const index = records.findIndex(({ id }) => id === keepInView);
+    const view = list.current;
+    const place = index < 0 ? undefined : view?.getLayout(index);
+    if (!view || !place) return;
+    const offset = view.getFirstItemOffset() + place.y + place.height - layout.height;
+    if (offset > view.getAbsoluteLastScrollOffset()) view.scrollToOffset({ offset });
+  }
+
   return (
     <FlashList
       ref={list}
+      onLayout={showKeptRow}
       data={records}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"

@@ -9,7 +9,7 @@ import { meanColor } from '@/core/images/pixels';
 import type { Bytes } from '../../files/types';
 import type { JobTools } from '../../hiddenPage/types';
 import { decodePixels } from '../../images/dom/canvas';
-import type { Code } from '../types';
+import type { Code, FoundCode } from '../types';
 
 type Formats = NonNullable<ReaderOptions['formats']>;
 
@@ -59,18 +59,36 @@ function isFragment({ format, position }: ReadResult): boolean {
   return format.startsWith('ITF') && reach(bottomLeft) < LEAST_ITF_BAND * reach(topRight);
 }
 
-async function codesIn(pixels: ImageData, formats = ALL): Promise<Code[]> {
-  const read = await readBarcodes(pixels, { textMode: 'Plain', formats });
-  const found = read.filter((code) => !isFragment(code));
+function inverted(pixels: ImageData): ImageData {
+  const colors = new Uint32Array(pixels.data.buffer);
+  for (let at = 0; at < colors.length; at++) colors[at]! ^= 0xff_ff_ff;
+  return pixels;
+}
+
+/** `pixels` are the picture at `scale`, and may be changed. */
+async function codesIn(pixels: ImageData, scale = 1, formats = ALL): Promise<FoundCode[]> {
+  const read = async (from: ImageData, wanted: Formats): Promise<ReadResult[]> =>
+    (await readBarcodes(from, { textMode: 'Plain', formats: wanted })).filter(
+      (code) => !isFragment(code),
+    );
+  let found = await read(pixels, formats);
+  // The library tries light on dark only for square codes.
+  if (found.length === 0) found = await read(inverted(pixels), BARS);
   // A crease or a glint splits one barcode in two.
-  return [...new Map(found.map((code) => [code.format + code.text, asPrinted(code)])).values()];
+  const distinct = new Map(found.map((code) => [code.format + code.text, code]));
+  return [...distinct.values()].map((code) => {
+    const { topLeft, bottomRight } = code.position;
+    const x = (topLeft.x + bottomRight.x - pixels.width) / (2 * scale);
+    const y = (topLeft.y + bottomRight.y - pixels.height) / (2 * scale);
+    return { ...asPrinted(code), offset: { x, y } };
+  });
 }
 
 export const jobs = {
   async read(
     { image, anyTilt }: { image: Bytes; anyTilt?: boolean },
     { asset }: JobTools,
-  ): Promise<Code[]> {
+  ): Promise<FoundCode[]> {
     if (!prepared) {
       // Given no binary, the library would fetch one from the internet.
       prepareZXingModule({ overrides: { wasmBinary: (await asset('reader')).buffer } });
@@ -80,13 +98,13 @@ export const jobs = {
     let found = await codesIn(pixels);
     const small = pixels.width * pixels.height <= SMALL_AREA;
     const scale = small ? 2 : Math.min(1, TILTED_SIDE / Math.max(pixels.width, pixels.height));
-    if (found.length === 0 && small) found = await codesIn(await decodePixels(image, scale));
+    if (found.length === 0 && small) found = await codesIn(await decodePixels(image, scale), scale);
     if (found.length > 0 || !anyTilt) return found;
     // White corners would make dim paper count as black.
     const { red, green, blue } = meanColor(pixels);
     const ground = `rgb(${red}, ${green}, ${blue})`;
     for (const degrees of TILTS) {
-      found = await codesIn(await decodePixels(image, scale, { degrees, ground }), BARS);
+      found = await codesIn(await decodePixels(image, scale, { degrees, ground }), scale, BARS);
       if (found.length > 0) break;
     }
     return found;

@@ -42,7 +42,13 @@ function NowPlaying({ track, playing }: { track: Track; playing: boolean }): Rea
         onSeek={seekMusic}
       />
       <Across style={styles.buttons}>
-        <IconButton look="bare" icon="play-skip-back" label="Previous" onPress={previousTrack} />
+        <IconButton
+          look="bare"
+          repeats
+          icon="play-skip-back"
+          label="Previous"
+          onPress={previousTrack}
+        />
         <IconButton
           look="filled"
           size={56}
@@ -50,7 +56,7 @@ function NowPlaying({ track, playing }: { track: Track; playing: boolean }): Rea
           label={playing ? 'Pause' : 'Play'}
           onPress={() => music.toggle(track)}
         />
-        <IconButton look="bare" icon="play-skip-forward" label="Next" onPress={nextTrack} />
+        <IconButton look="bare" repeats icon="play-skip-forward" label="Next" onPress={nextTrack} />
       </Across>
     </Card>
   );

@@ -9,6 +9,8 @@ import { mediaFile } from '@/runtime/mediaFile';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { usePreference } from '@/runtime/usePreference';
 import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
+import { Text } from '@/ui/display/Text';
 import { Across, Card, SectionTitle } from '@/ui/layout';
 import { List } from '@/ui/layout/List';
 import { Segments } from '@/ui/controls/Segments';
@@ -31,10 +33,41 @@ function describe(mode: Recording['mode']): string {
   return `${format.sampleRate / 1000} kHz · ${format.bits} bit · ${size} a minute`;
 }
 
+function PlaybackBar({
+  recording,
+  playing,
+}: {
+  recording: Recording;
+  playing: boolean;
+}): ReactElement {
+  return (
+    <Card style={{ gap: 0 }}>
+      <Across>
+        <IconButton
+          look="filled"
+          icon={playing ? 'pause' : 'play'}
+          label={playing ? 'Pause playback' : 'Resume playback'}
+          onPress={() => playback.toggle(recording)}
+        />
+        <Text testID="now-playing" variant="strong" numberOfLines={2} style={{ flex: 1 }}>
+          {recording.name}
+        </Text>
+        <IconButton look="bare" icon="close" label="End playback" onPress={playback.stop} />
+      </Across>
+      <SeekBar
+        positionAtom={playback.positionAtom}
+        duration={recording.durationMs / 1000}
+        onSeek={playback.seek}
+      />
+    </Card>
+  );
+}
+
 export default function RecorderScreen(): ReactElement {
   const saved = useRecords(soundRecordings);
   const current = useAtomValue(writerAtom);
-  const { item: heard, playing } = useAtomValue(playback.stateAtom);
+  const { item, playing } = useAtomValue(playback.stateAtom);
+  const heard = saved.records.find(({ id }) => id === item?.id);
   const [mode, setMode] = usePreference(chosenMode);
   const active = useActive();
   useAwake(playing);
@@ -51,15 +84,7 @@ export default function RecorderScreen(): ReactElement {
       scroll={false}
       footer={
         <>
-          {heard && (
-            <Card style={{ paddingTop: 0 }}>
-              <SeekBar
-                positionAtom={playback.positionAtom}
-                duration={heard.durationMs / 1000}
-                onSeek={playback.seek}
-              />
-            </Card>
-          )}
+          {heard && <PlaybackBar recording={heard} playing={playing} />}
           {current ? (
             <Across>
               <Button
@@ -79,6 +104,7 @@ export default function RecorderScreen(): ReactElement {
       <List
         {...saved}
         records={saved.records.filter(({ id }) => id !== current?.writer.id)}
+        keepInView={heard?.id}
         header={
           <>
             <Segments

@@ -67,7 +67,7 @@ export class RecordingWriter {
       uri,
       mode,
       createdAt,
-      name: `Recording ${fileStamp(createdAt).slice(0, -3)}`,
+      name: `Recording ${fileStamp(createdAt)}`,
       durationMs: Math.round((total / bytesPerSecond(format)) * 1000),
       bytes: WAV_HEADER_BYTES + total,
     });

@@ -19,7 +19,13 @@ export default function BlankScreen(): ReactElement {
       footer={
         <ShutterBar
           {...shutter}
-          right={<SwitchCameraButton camera={state.camera} onChange={setFacing} />}
+          right={
+            <SwitchCameraButton
+              camera={state.camera}
+              disabled={shutter.disabled}
+              onChange={setFacing}
+            />
+          }
         />
       }
     >

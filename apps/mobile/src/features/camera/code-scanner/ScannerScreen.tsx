@@ -2,8 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { UserError } from '@/core/errors';
 import { readCodes } from '@/device/codes';
 import type { Code } from '@/device/codes/types';
+import type { LocalFile } from '@/device/files/types';
 import { haptic } from '@/device/haptics';
 import { images } from '@/device/images';
+import { isOpaque } from '@/device/images/types';
 import { pick } from '@/device/pickers';
 import { rememberCode } from '@/runtime/codes/codes.records';
 import { openTool } from '@/runtime/navigation';
@@ -18,6 +20,16 @@ import { CameraGate } from '../kit/CameraGate';
 import { CodeCard } from './CodeCard';
 
 const PICKED = { side: 3000, quality: 0.95 };
+
+/** Clear parts are tried as white, for a dark code, and then as black, for a light one. */
+async function codesInImage(photo: LocalFile): Promise<Code[]> {
+  for (const ground of isOpaque(photo) ? [1] : [1, 0]) {
+    const { bytes } = await images.uprightJpeg(photo, { ...PICKED, ground });
+    const found = await readCodes(bytes, { anyTilt: true });
+    if (found.length > 0) return found;
+  }
+  throw new UserError('No code was found in this image. Try a sharper or closer one.');
+}
 
 export default function ScannerScreen(): ReactElement {
   const [live, setLive] = useState(true);
@@ -34,11 +46,7 @@ export default function ScannerScreen(): ReactElement {
   async function readPicked(): Promise<void> {
     const [photo] = await pick.photos();
     if (!photo) return;
-    setCodes([]);
-    const { bytes } = await images.uprightJpeg(photo, PICKED);
-    const found = await readCodes(bytes, { anyTilt: true });
-    if (found.length === 0)
-      throw new UserError('No code was found in this image. Try a sharper or closer one.');
+    const found = await codesInImage(photo);
     setLive(false);
     await show(found);
   }

@@ -15,7 +15,7 @@ import { EstimateLabel, Hint } from '@/ui/display/states';
 import { useAwake } from '@/ui/hooks/useActive';
 import { useCamera } from '@/ui/camera/useCamera';
 import { Crosshair } from './controls';
-import { baseProblem, distanceTo, heightOf, topProblem } from './sighting';
+import { answersFrom, nextMarkProblem } from './sighting';
 import { useElevation } from './useElevation';
 
 /** In metres. */
@@ -27,11 +27,12 @@ const UNITS = {
   imperial: { typed: length.in, shown: length.ft, min: 8, max: 4000 },
 };
 
-const STEPS = [
-  'Aim at the base, where it meets the ground',
-  'Now aim at the top',
-  'Base and top are marked',
-];
+const AIM_AT_BASE = 'Aim at the base, where it meets the ground';
+const MARKED = 'Base and top are marked';
+const STEPS = {
+  Height: [AIM_AT_BASE, 'Now aim at the top', MARKED],
+  Distance: [AIM_AT_BASE, 'That is the distance. For the height too, aim at the top', MARKED],
+};
 
 /** Height and Distance take the same two sightings, and differ in which answer is shown large. */
 export function SightingScreen({ goal }: { goal: 'Height' | 'Distance' }): ReactElement {
@@ -44,47 +45,43 @@ export function SightingScreen({ goal }: { goal: 'Height' | 'Distance' }): React
   const state = useCamera();
   const elevation = useElevation();
   const [marks, setMarks] = useState<number[]>([]);
-  const [problem, setProblem] = useState<string | null>(null);
+  /** The last mark was refused. The reason shows for as long as it holds. */
+  const [refused, setRefused] = useState(false);
   useAwake();
 
-  const base = marks[0] ?? elevation;
-  const top = marks[1] ?? (marks.length === 1 ? elevation : null);
   const metres = input.value === null ? null : typed.toBase(input.value);
-  const hasBase = metres !== null && base !== null && !baseProblem(base);
-  const hasTop = hasBase && top !== null && !topProblem(base, top);
-  const show = (value: number): string => formatFixed(shown.fromBase(value), 2);
-  const answers = {
-    Distance: hasBase ? show(distanceTo(metres, base)) : null,
-    Height: hasTop ? show(heightOf(metres, base, top)) : null,
-  };
+  const problem =
+    metres === null ? 'Enter the phone’s height first.' : nextMarkProblem(marks, elevation);
+  if (refused && !problem) setRefused(false);
+  const showsProblem = refused || (metres === null && marks.length > 0);
+  const answers = answersFrom(metres, [...marks, elevation]);
+  const show = (value: number | null): string =>
+    value === null ? '–' : formatFixed(shown.fromBase(value), 2);
   const other = goal === 'Height' ? 'Distance' : 'Height';
 
   async function mark(): Promise<void> {
-    const entered = input.check();
-    if (elevation === null) return;
-    const wrong =
-      entered === null
-        ? 'Enter the phone’s height first.'
-        : marks[0] === undefined
-          ? baseProblem(elevation)
-          : topProblem(marks[0], elevation);
-    setProblem(wrong);
-    haptic(wrong ? 'warn' : 'succeed');
-    if (wrong || entered === null) return;
+    input.check();
+    setRefused(problem !== null);
+    haptic(problem ? 'warn' : 'succeed');
+    if (problem || elevation === null) return;
     setMarks([...marks, elevation]);
-    await phoneHeight.set(typed.toBase(entered));
+    await phoneHeight.set(metres);
   }
 
   function restart(): void {
     setMarks([]);
-    setProblem(null);
+    setRefused(false);
   }
 
   return (
     <ToolScreen
       footer={
         <>
-          {problem ? <Hint tone="danger">{problem}</Hint> : <Hint>{STEPS[marks.length]}</Hint>}
+          {showsProblem ? (
+            <Hint tone="danger">{problem}</Hint>
+          ) : (
+            <Hint>{STEPS[goal][marks.length]}</Hint>
+          )}
           <Across>
             {marks.length > 0 && <Button grow label="Start again" onPress={restart} />}
             {marks.length < 2 && (
@@ -105,11 +102,11 @@ export function SightingScreen({ goal }: { goal: 'Height' | 'Distance' }): React
       <CameraView {...state}>
         <Crosshair />
       </CameraView>
-      <Reading value={answers[goal] ?? '–'} unit={shown.symbol} />
+      <Reading value={show(answers[goal])} unit={shown.symbol} />
       <StatStrip
         stats={[
           { label: 'Angle', value: elevation === null ? '–' : `${formatFixed(elevation, 1)}°` },
-          { label: other, value: answers[other] ? `${answers[other]} ${shown.symbol}` : '–' },
+          { label: other, value: `${show(answers[other])} ${shown.symbol}` },
         ]}
       />
     </ToolScreen>

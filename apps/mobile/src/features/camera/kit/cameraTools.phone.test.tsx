@@ -86,7 +86,7 @@ test('the scanner sends frames to a hidden page, which goes when the work does',
     await act(async () => dom.onMessage({ nativeEvent: { data } }));
     return job;
   };
-  expect(await answer([{ text: 'hello', format: 'QR' }])).toEqual({
+  expect(await answer([{ text: 'hello', format: 'QR', offset: { x: 0, y: 0 } }])).toEqual({
     name: 'read',
     input: { image: { $bytes: '/9hV' } },
   });

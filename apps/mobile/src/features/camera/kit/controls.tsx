@@ -39,16 +39,23 @@ export function ShutterBar({
 
 interface SwitchProps {
   camera: Camera | null;
+  /** Switching closes the camera, which would lose a shot that is being taken. */
+  disabled?: boolean;
   onChange: (facing: Facing) => void;
 }
 
 /** Shows only where there is another camera. */
-export function SwitchCameraButton({ camera, onChange }: SwitchProps): ReactElement | null {
+export function SwitchCameraButton({
+  camera,
+  disabled,
+  onChange,
+}: SwitchProps): ReactElement | null {
   if (!camera?.abilities.otherFacing) return null;
   return (
     <IconButton
       icon="camera-reverse-outline"
       label="Switch camera"
+      disabled={disabled}
       onPress={() => onChange(camera.facing === 'back' ? 'front' : 'back')}
     />
   );

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import type { Size } from '@/core/images/pixels';
 import { images } from '@/device/images';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
 import { CameraView } from '@/ui/camera/CameraView';
 import { Across } from '@/ui/layout';
 import { Slider } from '@/ui/controls/Slider';
-import { radius } from '@/ui/theme';
 import { TorchButton } from '@/ui/camera/TorchButton';
 import { useAwake } from '@/ui/hooks/useActive';
 import { useCamera } from '@/ui/camera/useCamera';
+import { FrozenPicture } from './FrozenPicture';
 
 const MOST_ZOOM = 10;
 const STILL = { side: 1920, quality: 0.92 };
@@ -17,7 +17,7 @@ const STILL = { side: 1920, quality: 0.92 };
 export default function MagnifierScreen(): ReactElement {
   const [zoom, setZoom] = useState(2);
   const [torch, setTorch] = useState(false);
-  const [frozen, setFrozen] = useState<{ uri: string; cameraZoom: number } | null>(null);
+  const [frozen, setFrozen] = useState<(Size & { uri: string; cameraZoom: number }) | null>(null);
   const state = useCamera({ frameSide: STILL.side, zoom, torch, enabled: !frozen });
   const { camera } = state;
   // The screen makes up whatever the camera's own zoom falls short by.
@@ -27,8 +27,8 @@ export default function MagnifierScreen(): ReactElement {
 
   async function freeze(): Promise<void> {
     if (!camera) return;
-    const { bytes } = await camera.grabJpeg(STILL);
-    setFrozen({ uri: images.jpegUri(bytes), cameraZoom });
+    const { bytes, width, height } = await camera.grabJpeg(STILL);
+    setFrozen({ uri: images.jpegUri(bytes), width, height, cameraZoom });
   }
 
   return (
@@ -60,20 +60,10 @@ export default function MagnifierScreen(): ReactElement {
       }
     >
       {frozen ? (
-        <View style={styles.still}>
-          <Image
-            accessibilityLabel="Frozen picture"
-            source={{ uri: frozen.uri }}
-            style={[StyleSheet.absoluteFill, { transform: [{ scale }] }]}
-          />
-        </View>
+        <FrozenPicture {...frozen} scale={scale} />
       ) : (
         <CameraView {...state} scale={scale} />
       )}
     </ToolScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  still: { flex: 1, borderRadius: radius.sheet, overflow: 'hidden' },
-});

@@ -41,7 +41,13 @@ export default function NightScreen(): ReactElement {
       footer={
         <ShutterBar
           {...shutter}
-          right={<SwitchCameraButton camera={state.camera} onChange={setFacing} />}
+          right={
+            <SwitchCameraButton
+              camera={state.camera}
+              disabled={shutter.disabled}
+              onChange={setFacing}
+            />
+          }
         />
       }
     >

@@ -18,8 +18,8 @@ import { CameraGate } from '../kit/CameraGate';
 import { LiveReader } from './LiveReader';
 import { runJob } from './page';
 
-/** About 220 dots an inch on an A4 page. */
-const PICKED = { side: 2600, quality: 0.95 };
+/** About 220 dots an inch on an A4 page. Clear parts turn a grey on which black and white both show. */
+const PICKED = { side: 2600, quality: 0.95, ground: 0.75 };
 
 type Source = { kind: 'live' | 'held' } | { kind: 'image'; bytes: Bytes; uri: string };
 

@@ -4,23 +4,19 @@ import {
   borrowedBytes,
   frameBytes,
   HEADER_BYTES,
+  isSeekTable,
   LONGEST_FRAME,
   meanFrameBytes,
   PADDED,
   readFrames,
   sideInfoBytes,
-  type Frame,
-} from './mp3Frames';
+} from '@/runtime/music/mp3Frames';
 
 const TOP_BITRATE = 14;
 /** FFmpeg spreads this frame's length over the others, so it must be far shorter than they are. */
 const INFO_BITRATE = 2;
 const MOST_BORROWED = 511;
 const HAS_FRAMES_AND_BYTES = 3;
-
-/** An encoder's own first frame, which holds a rough table for seeking in place of sound. */
-const isSeekTable = ({ body }: Frame): boolean =>
-  /^\0+(Xing|Info|VBRI)/.test(String.fromCharCode(...body.subarray(0, 36)));
 
 function infoFrame(header: number, frames: number, fileBytes: number): Uint8Array {
   const frame = new Uint8Array(frameBytes(header));

@@ -20,7 +20,7 @@ function newVideo({ extension, label }: Omit<VideoFormat, 'id'>) {
       id,
       uri,
       createdAt,
-      name: `Screen ${fileStamp(createdAt).slice(0, -3)}`,
+      name: `Screen ${fileStamp(createdAt)}`,
       format: label,
       durationMs: Math.round(durationMs),
       bytes: (await files.size(uri)) ?? 0,

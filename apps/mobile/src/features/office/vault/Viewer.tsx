@@ -6,6 +6,8 @@ import { Cancelled } from '@/core/async';
 import { formatMoment } from '@/core/dates';
 import { messageOf } from '@/core/errors';
 import { formatBytes } from '@/core/numbers/format';
+import type { LocalFile } from '@/device/files/types';
+import { checkImageSize } from '@/device/images/limits';
 import { report } from '@/device/report';
 import { shareFile } from '@/runtime/share';
 import { ToolScreen } from '@/widgets/ToolScreen';
@@ -56,16 +58,23 @@ function Player({ uri, music }: { uri: string; music: boolean }): ReactElement {
   );
 }
 
-function Picture({ uri, name }: { uri: string; name: string }): ReactElement {
-  const [failed, setFailed] = useState(false);
-  if (failed) return UNSUPPORTED;
+function Picture({ file, name }: { file: LocalFile; name: string }): ReactElement | null {
+  /** Null if it cannot be shown. */
+  const [uri, setUri] = useState<string | null>();
+  useEffect(() => {
+    checkImageSize(file).then(
+      () => setUri(file.uri()),
+      () => setUri(null),
+    );
+  }, [file]);
+  if (!uri) return uri === null ? UNSUPPORTED : null;
   return (
     <Image
       aria-label={name}
       source={{ uri }}
       resizeMode="contain"
       resizeMethod="resize"
-      onError={() => setFailed(true)}
+      onError={() => setUri(null)}
       style={styles.fill}
     />
   );
@@ -124,7 +133,6 @@ export function Viewer({ vault, session, item, onClose }: Props): ReactElement {
     onClose();
   }
 
-  const uri = plain?.file.uri();
   return (
     <ToolScreen
       title={item.originalName}
@@ -152,12 +160,12 @@ export function Viewer({ vault, session, item, onClose }: Props): ReactElement {
             message={failure}
           />
         )}
-        {uri !== undefined &&
+        {plain &&
           (item.type === 'image' ? (
-            <Picture uri={uri} name={item.originalName} />
+            <Picture file={plain.file} name={item.originalName} />
           ) : (
             <VideoSound>
-              <Player uri={uri} music={item.type === 'audio'} />
+              <Player uri={plain.file.uri()} music={item.type === 'audio'} />
             </VideoSound>
           ))}
       </View>

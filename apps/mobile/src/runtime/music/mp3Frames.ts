@@ -20,14 +20,16 @@ const WINDOW = 1024 * 1024;
 const MOST_JUNK = 128 * 1024;
 
 const isMpeg1 = (header: number): boolean => ((header >>> 19) & 3) === 3;
+const samplesAFrame = (header: number): number => (isMpeg1(header) ? 1152 : 576);
+/** Infinite where the header's version or rate is a reserved one. */
+const sampleRate = (header: number): number =>
+  (SAMPLE_RATES[(header >>> 10) & 3] ?? Infinity) / (RATE_DIVISORS[(header >>> 19) & 3] ?? 0);
 
 /** With the fraction that padded frames make up. It is 0 for what is no Layer III header. */
 export function meanFrameBytes(header: number): number {
   if (header >>> 21 !== 0x7ff || ((header >>> 17) & 3) !== 1) return 0;
   const kbps = (isMpeg1(header) ? MPEG1_KBPS : MPEG2_KBPS)[(header >>> 12) & 15] ?? 0;
-  const divisor = RATE_DIVISORS[(header >>> 19) & 3] ?? 0;
-  const fullRate = SAMPLE_RATES[(header >>> 10) & 3] ?? Infinity;
-  return ((isMpeg1(header) ? 144_000 : 72_000) * kbps * divisor) / fullRate;
+  return (125 * kbps * samplesAFrame(header)) / sampleRate(header);
 }
 
 export function frameBytes(header: number): number {
@@ -56,17 +58,21 @@ export interface Frame {
   body: Uint8Array;
 }
 
+/** An encoder's own first frame, which holds a rough table for seeking in place of sound. */
+export const isSeekTable = ({ body }: Frame): boolean =>
+  /^\0+(Xing|Info|VBRI)/.test(String.fromCharCode(...body.subarray(0, 36)));
+
 /** Hands over a file's Layer III frames in batches. False if it is stopped, or much is something else. */
 export async function readFrames(
   file: LocalFile,
-  signal: AbortSignal,
+  signal: AbortSignal | undefined,
   onFrames: (frames: Frame[]) => Promise<void>,
 ): Promise<boolean> {
   let [start, junk, first, isInSync] = [0, 0, 0, false];
   for (let isLast = false; !isLast && junk < MOST_JUNK;) {
     // A phone reads files synchronously, and the link needs its turn.
     if (start > 0) await sleep(0);
-    if (signal.aborted) return false;
+    if (signal?.aborted) return false;
     const bytes = await file.read(start, WINDOW);
     const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
     isLast = bytes.length < WINDOW;
@@ -98,4 +104,16 @@ export async function readFrames(
     start += at;
   }
   return junk + Math.abs(file.size - start) < file.size / 10;
+}
+
+/** The length in seconds, by counting the frames. Undefined if much of the file is something else. */
+export async function countedSeconds(file: LocalFile): Promise<number | undefined> {
+  let [count, header] = [0, 0];
+  const isMp3 = await readFrames(file, undefined, async (frames) => {
+    count += frames.length;
+    if (header || !frames[0]) return;
+    header = frames[0].header;
+    if (isSeekTable(frames[0])) count--;
+  });
+  return isMp3 ? (count * samplesAFrame(header)) / sampleRate(header) : undefined;
 }
