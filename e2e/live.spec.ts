@@ -53,11 +53,18 @@ async function expectFullSizePhoto(viewer: Page, label: string) {
   expect(size).toEqual([1280, 960]);
 }
 
-test('CCTV: the camera stays off until accepted, then its picture and a snapshot arrive', async ({
-  page,
+const flip = (page: Page, name: string) => page.getByRole('switch', { name }).click();
+
+test('CCTV: nothing until accepted; then picture, sound, alerts and a snapshot; an alarm when it is lost', async ({
   newDevice,
 }) => {
-  const camera = await newDevice({ second: true, camera: redAndBlue() });
+  const page = await newDevice({ microphone: syllables(1240) });
+  const camera = await newDevice({
+    second: true,
+    camera: redAndBlue(),
+    microphone: syllables(440),
+  });
+  const [ear, nursery] = await Promise.all([page, camera].map(listenTo));
   await camera.addInitScript(TRACKS);
   await pair(TRANSFER, page, camera);
   await openFromHub(page, 'CCTV');
@@ -71,14 +78,49 @@ test('CCTV: the camera stays off until accepted, then its picture and a snapshot
   expect(await camera.evaluate('tracks.length')).toBe(0);
   await button(camera, 'Accept').click();
   await expect.poll(() => leftAndRight(page), PATIENT).toEqual(['red', 'blue']);
+  await expect(text(page, /^No sound · battery \d+%/)).toBeVisible();
+
+  await flip(camera, 'Sound');
+  await flip(camera, 'Let them come and go');
+  await expect.poll(async () => amplitudeAt(await ear.next(1), 440), PATIENT).toBeGreaterThan(0.01);
+  await flip(page, 'Noise');
+  await expect(button(page, /^Noise \d/)).toBeVisible(PATIENT);
   await shoot(page, 'cctv-viewer');
   await shoot(camera, 'cctv-camera');
+  await button(page, 'Hold to talk').hover();
+  await page.mouse.down();
+  await expect
+    .poll(async () => amplitudeAt(await nursery.next(1), 1240), PATIENT)
+    .toBeGreaterThan(0.01);
+  await page.mouse.up();
   await button(camera, 'Dim screen').click();
-  await expect(button(camera, /sees this camera.*Tap to wake/)).toBeVisible();
+  await expect(button(camera, /sees this camera and hears this room.*Tap to wake/)).toBeVisible();
+
+  const picture = () => page.getByRole('img', { name: 'Live picture' }).boundingBox();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect.poll(picture).toMatchObject({ width: 844, height: 390 });
+  await button(page, 'Zoom in').click();
+  await expect.poll(picture).toMatchObject({ height: 975 });
+  await shoot(page, 'cctv-sideways');
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect(button(page, 'Full screen')).toBeVisible();
   await expectFullSizePhoto(page, 'Snapshot');
 
+  await button(page, 'Stop watching').click();
+  await expect(button(camera, /camera and microphone are on for/)).toBeVisible();
+  await shoot(page, 'cctv-after');
+  await button(page, 'Watch').click();
+  await expect(text(page, /^Live from/)).toBeVisible();
   await button(page, 'Back').click();
-  await expect(text(camera, /left\./)).toBeVisible();
+  await expect(text(page, 'Watching CCTV')).toBeVisible();
+
+  await button(camera, /Tap to wake/).click();
+  await button(camera, 'Back').click();
+  await button(camera, 'Leave').click();
+  await expect(text(page, 'The camera is lost')).toBeVisible();
+  await shoot(page, 'cctv-alarm');
+  await expect.poll(async () => rms(await ear.next(1)), PATIENT).toBeGreaterThan(0.2);
+  await button(page, 'Silence').click();
   await expect.poll(() => liveTracks(camera)).toBe(0);
 });
 
@@ -124,7 +166,15 @@ test('Wi-Fi call: it rings, both are heard, mute is silent, and hanging up frees
   const [caller, callee] = await twoVoices(newDevice);
   await openFromHub(caller.page, 'Wi-Fi call');
   await button(caller.page, 'Call').click();
+  await button(caller.page, 'Cancel').click();
+  await expect(text(callee.page, /^Missed call from/)).toBeVisible();
+  await shoot(callee.page, 'missed');
+
+  await button(callee.page, 'About File transfer').click();
+  await button(caller.page, 'Call').click();
   await expect(text(callee.page, /is calling/)).toBeVisible();
+  await callee.page.mouse.click(20, 60);
+  await callee.page.keyboard.press('Escape');
   await shoot(callee.page, 'ringing');
   await button(callee.page, 'Accept').click();
   await expect.poll(() => callee.hears(440), PATIENT).toBeGreaterThan(0.01);
@@ -140,6 +190,10 @@ test('Wi-Fi call: it rings, both are heard, mute is silent, and hanging up frees
   await shoot(callee.page, 'call-bar');
   await openFromHub(callee.page, 'Walkie-talkie');
   await expect(text(callee.page, /only one live mode/)).toBeVisible();
+  await button(callee.page, 'Cancel').click();
+  await button(callee.page, 'Back').click();
+  await button(callee.page, 'Disconnect').click();
+  await expect(text(callee.page, /Wi-Fi call will end/)).toBeVisible();
   await button(callee.page, 'Cancel').click();
   await button(callee.page, 'Stop').click();
   await expect(text(caller.page, /hung up\./)).toBeVisible();
@@ -190,7 +244,8 @@ test('Music group: three devices play, seek and pause together, one of them join
   await button(early, 'Accept').click();
   await expect(text(page, 'Joined')).toBeVisible();
   await choose('broken.mp3', Buffer.from('not music'));
-  for (const device of [page, early]) await expect(text(device, /cannot be played/)).toBeVisible();
+  for (const device of [page, early])
+    await expect(text(device, /cannot be played/).first()).toBeVisible();
 
   await choose(
     'Two notes.wav',

@@ -24,6 +24,8 @@ interface Props {
   message: string;
   /** What it says while the other phone has not answered. */
   waiting?: string;
+  /** What is left from earlier meetings. */
+  beneath?: ReactNode;
   /** The buttons that start the mode. */
   children: ReactNode;
 }
@@ -35,6 +37,7 @@ export function Lobby({
   title,
   message,
   waiting = 'Waiting for',
+  beneath,
   children,
 }: Props): ReactElement {
   const { icon } = mode;
@@ -49,6 +52,7 @@ export function Lobby({
           <Hint tone="caution">The connected device can only exchange files and text.</Hint>
         )}
         <PairingPrompt {...mode} />
+        {beneath}
       </LobbyScreen>
     );
   }
@@ -75,6 +79,7 @@ export function Lobby({
       ) : (
         <EmptyState icon={icon} title={title} message={message} />
       )}
+      {beneath}
     </LobbyScreen>
   );
 }

@@ -21,7 +21,9 @@ export const cctv: Mode<'camera' | 'viewer'> = {
         title: `${name} offers its camera`,
         message: 'You will see what it sees. Your own camera stays off.',
       }),
-      activity: 'CCTV is on',
+      activity: 'Watching CCTV',
+      runsOn: true,
+      letsScreenSleep: true,
     },
   },
 };

@@ -44,9 +44,15 @@ function HostView({
   host: MusicHost;
   live: Live<unknown>;
 }): ReactElement {
-  const { durationMs, timeline } = useObserved(host.player.state);
+  const { durationMs, timeline, trackState } = useObserved(host.player.state);
   const guests = useObserved(host.guests);
   const away = useAway(meeting).map(({ id }) => id);
+
+  function stateOf(id: string): string {
+    if (away.includes(id)) return 'Reconnecting…';
+    if (trackState === 'unplayable' && guests[id] === 'ready') return 'Waiting for another track';
+    return GUEST_STATES[guests[id] ?? 'joined'];
+  }
 
   async function choose(): Promise<void> {
     const track = await chooseTrack();
@@ -83,12 +89,7 @@ function HostView({
       {state.members.length + state.awaited.length > 0 && (
         <Section title="Guests">
           {state.members.map(({ id, name }) => (
-            <Row
-              key={id}
-              icon="phone-portrait-outline"
-              title={name}
-              subtitle={away.includes(id) ? 'Reconnecting…' : GUEST_STATES[guests[id] ?? 'joined']}
-            />
+            <Row key={id} icon="phone-portrait-outline" title={name} subtitle={stateOf(id)} />
           ))}
           {state.awaited.map((name, index) => (
             <Row key={index} icon="hourglass-outline" title={name} subtitle="Invited" />

@@ -1,3 +1,4 @@
+import { FilePlayer } from '@/device/audio/player';
 import { audioApi, phoneAudio } from '@/testing/audio';
 import { pairDevices } from '@/testing/meetings';
 import { files, memorySource } from '@/testing/memory/files';
@@ -50,6 +51,17 @@ test('the track stops going to a guest who leaves, and goes to one who came back
   await clock.pass(12_000);
   expect(guest.player.state.get().trackState).toBe('ready');
   expect(phone.outcomes()).toEqual(['cancelled', 'done', 'done']);
+});
+
+test('after a good track, a damaged one leaves nobody "in step" with the old', async () => {
+  const { host, guest, clock, inStep } = await sendingTrack();
+  await inStep();
+  const load = jest.spyOn(FilePlayer.prototype, 'load').mockRejectedValue(new Error('No decoder'));
+  await host.choose(memorySource('broken.mp3', 'not music'), 'Broken');
+  await clock.pass(1000);
+  load.mockRestore();
+  expect(Object.values(host.guests.get())).toEqual(['unplayable']);
+  expect(guest.player.state.get()).toMatchObject({ title: 'Broken', trackState: 'unplayable' });
 });
 
 test('an MP3 plays from an exact copy, which goes with its track', async () => {

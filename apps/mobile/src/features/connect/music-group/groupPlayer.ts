@@ -41,7 +41,7 @@ const PAUSED_WITHIN_MS = 500;
 
 const UNPLAYABLE = 'This track cannot be played here. It may be damaged.';
 
-export const AT_START: Timeline = { ms: 0, at: 0, playing: false };
+const AT_START: Timeline = { ms: 0, at: 0, playing: false };
 
 /** This phone's own sound, the same on host and guest: one track, held to the shared timeline. */
 export class GroupPlayer {

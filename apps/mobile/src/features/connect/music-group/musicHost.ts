@@ -4,7 +4,7 @@ import { newId } from '@/device/ids';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { ObservableValue } from '@toolkit/link/observable';
 import { positionAt } from './follower';
-import { AT_START, GroupPlayer, MUSIC_PURPOSE, type TrackState } from './groupPlayer';
+import { GroupPlayer, MUSIC_PURPOSE, type TrackState } from './groupPlayer';
 import * as events from './events';
 
 /** Time for the word to reach every guest, and for each player to seek. */
@@ -15,7 +15,7 @@ const LONGEST_TITLE = 200;
 /** Picks the track and the timeline for the whole group. */
 export class MusicHost {
   readonly player: GroupPlayer;
-  readonly guests = new ObservableValue<Record<string, TrackState>>({});
+  readonly guests = new ObservableValue<Record<string, TrackState | undefined>>({});
   private track?: {
     file: LocalFile;
     fileName: string;
@@ -31,6 +31,10 @@ export class MusicHost {
   ) {
     this.player = new GroupPlayer(meeting, clock);
     meeting.onSync((peer) => this.bringUp(peer));
+    meeting.onLeave(({ id }) => {
+      this.guests.update({ [id]: undefined });
+      meeting.link.transfers.cancel(this.track?.transfers.get(id) ?? []);
+    });
     meeting.on(events.trackState, ({ fileName, state }, _, peer) => {
       if (fileName !== this.track?.fileName) return;
       this.guests.update({ [peer.id]: state });
@@ -43,23 +47,20 @@ export class MusicHost {
     };
     meeting.onSync(tellOwnState);
     meeting.onEnd(this.player.state.subscribe(tellOwnState));
-    meeting.onEnd(
-      meeting.state.subscribe(() => {
-        for (const [peerId, ids] of this.track?.transfers ?? [])
-          if (!meeting.isMember(peerId)) meeting.link.transfers.cancel(ids);
-      }),
-    );
   }
 
   async choose(file: LocalFile, fullTitle: string): Promise<void> {
     const title = fullTitle.slice(0, LONGEST_TITLE);
     this.dropTrack();
-    this.meeting.send(events.pause, AT_START);
     this.player.expect(title);
-    if (!(await this.player.load(file))) return;
     const extension = /\.\w{1,5}$/.exec(file.name)?.[0] ?? '.mp3';
     this.track = { file, title, fileName: newId() + extension, transfers: new Map() };
-    for (const peer of this.meeting.members()) this.bringUp(peer);
+    // The guests fetch it while this phone is still loading it.
+    for (const peer of this.meeting.members()) {
+      this.guests.update({ [peer.id]: 'loading' });
+      this.bringUp(peer);
+    }
+    await this.player.load(file);
   }
 
   play(): void {

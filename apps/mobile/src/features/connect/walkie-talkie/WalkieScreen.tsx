@@ -1,6 +1,6 @@
 import { systemClock } from '@toolkit/link/clock';
 import { useEffect, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { openVoice } from '@/device/audio/voice';
 import { haptic } from '@/device/haptics';
 import { deviceName } from '@/runtime/deviceName';
@@ -22,6 +22,7 @@ import {
   type Live,
 } from '@/runtime/connection/meetings/liveMode';
 import { Lobby, memberNames } from '@/widgets/live/Lobby';
+import { HoldToTalk } from '../kit/voice/HoldToTalk';
 import { Walkie } from './walkie';
 import { walkieTalkie } from './mode';
 
@@ -29,9 +30,6 @@ const liveMode = defineLiveMode(
   walkieTalkie,
   (meeting) => new Walkie(meeting, openVoice, systemClock, deviceName()),
 );
-
-// A browser's Pressable would wait 50 ms before it reports the press.
-const AT_ONCE = { delayPressIn: 0 };
 
 function TalkButton({ walkie }: { walkie: Walkie }): ReactElement {
   const colors = useColors();
@@ -56,20 +54,14 @@ function TalkButton({ walkie }: { walkie: Walkie }): ReactElement {
               ? 'Nobody is talking'
               : 'Starting…'}
       </Text>
-      <Pressable
-        role="button"
-        aria-label="Hold to talk"
+      <HoldToTalk
         aria-disabled={!ready}
-        accessibilityActions={[
-          { name: 'activate', label: talking ? 'Stop talking' : 'Start talking' },
-        ]}
-        onAccessibilityAction={() => (talking ? walkie.release() : walkie.press())}
-        onPressIn={() => {
+        talking={talking}
+        onHold={() => {
           haptic(free ? 'choose' : 'warn');
           walkie.press();
         }}
-        onPressOut={() => walkie.release()}
-        pressRetentionOffset={200}
+        onRelease={() => walkie.release()}
         style={[
           styles.talk,
           {
@@ -77,13 +69,12 @@ function TalkButton({ walkie }: { walkie: Walkie }): ReactElement {
             borderColor: free ? colors.accent : colors.hairline,
           },
         ]}
-        {...AT_ONCE}
       >
         <Icon name={talker ? 'volume-high' : 'mic'} size={56} tone={tone} />
         <Text variant="heading" tone={tone} selectable={false}>
           Hold to talk
         </Text>
-      </Pressable>
+      </HoldToTalk>
     </View>
   );
 }

@@ -55,7 +55,7 @@ export class Call {
 
   private readonly transmit = (samples: Int16Array): void => {
     if (this.state.get().muted) return;
-    for (const peer of this.meeting.members().filter(keepsUp))
-      peer.send(events.callAudio, {}, asBytes(samples));
+    for (const peer of this.meeting.members())
+      if (keepsUp(peer)) peer.send(events.callAudio, {}, asBytes(samples));
   };
 }

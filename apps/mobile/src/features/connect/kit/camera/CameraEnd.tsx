@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { holdBrightness } from '@/device/brightness';
+import type { Camera } from '@/device/camera/types';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
@@ -49,24 +50,25 @@ function Dimmed({ words, onWake }: { words: string; onWake: () => void }): React
 interface Props {
   meeting: Meeting;
   shared: SharedCamera;
-  viewer: string;
+  /** Who sees this camera. It shows throughout, also when the screen is dimmed. */
+  words: string;
+  /** Beneath the picture. */
+  children?: (camera: Camera | null) => ReactNode;
 }
 
-export function CameraEnd({ meeting, shared, viewer }: Props): ReactElement {
+export function CameraEnd({ meeting, shared, words, children }: Props): ReactElement {
   const { facing, torch, fault } = useObserved(shared.state);
   const held = useCamera({ facing, photos: true, frameSide: FRAME_SIDE });
   const [dimmed, setDimmed] = useState(false);
   const active = useActive();
   const { camera, fault: cameraFault } = held;
-  const words = `${viewer} sees this camera`;
 
-  useEffect(() => shared.serveRequest(camera), [shared, camera]);
+  useEffect(() => shared.setCamera(camera), [shared, camera]);
   useEffect(() => void (cameraFault && meeting.end('failed', cameraFault)), [meeting, cameraFault]);
   useCameraLoop(camera, Infinity, (open, signal) => shared.sendFrame(open, signal));
 
   return (
     <ToolScreen
-      scroll={false}
       actions={
         camera?.abilities.otherFacing && (
           <IconButton
@@ -92,6 +94,7 @@ export function CameraEnd({ meeting, shared, viewer }: Props): ReactElement {
       />
       {fault ? <Hint tone="caution">{fault}</Hint> : null}
       <CameraView {...held} fit="contain" />
+      {children?.(camera)}
       {dimmed && active && <Dimmed words={words} onWake={() => setDimmed(false)} />}
     </ToolScreen>
   );

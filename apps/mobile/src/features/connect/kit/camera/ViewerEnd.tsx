@@ -1,100 +1,142 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Stack } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { haptic } from '@/device/haptics';
 import { LivePicture } from '@/device/livePicture';
-import type { Meeting } from '@/runtime/connection/meetings/meeting';
+import type { Live } from '@/runtime/connection/meetings/liveMode';
 import { ensurePermission } from '@/runtime/permissions';
-import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
-import { Across } from '@/ui/layout';
 import { Hint } from '@/ui/display/states';
-import { radius, useColors } from '@/ui/theme';
-import { useActive } from '@/ui/hooks/useActive';
+import { useActive, useAwake } from '@/ui/hooks/useActive';
 import { useObserved } from '@/ui/hooks/useObserved';
+import { Across } from '@/ui/layout';
+import { GUTTER, radius, READABLE_WIDTH, space, useColors } from '@/ui/theme';
 import { InUse, useAway } from '@/widgets/live/InUse';
+import { memberNames } from '@/widgets/live/Lobby';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { FullScreen } from './FullScreen';
 import type { RemoteCamera } from './remoteCamera';
 
-interface Props {
-  meeting: Meeting;
+/** A phone on its side is lower than this. A tablet or a desktop has room for the rest. */
+const SIDEWAYS_HEIGHT = 500;
+const MOST_OF_HEIGHT = 0.55;
+
+export function PhotoButton(props: {
   remote: RemoteCamera;
-  owner: string;
-}
-
-export function ViewerEnd({ meeting, remote, owner }: Props): ReactElement {
-  const { camera, fault, photosDue, isFresh } = useObserved(remote.state);
-  const { facing, torch, hasTorch, canSwitch } = camera ?? {};
-  const ready = useAway(meeting).length === 0 && camera?.ready === true;
-  const isLive = ready && isFresh;
-  // Out of view nothing is decoded, and a second copy of this screen does not keep the picture.
-  const active = useActive();
-  const isControl = meeting.mode.id === 'control-device';
-  const { hairline } = useColors();
-
+  label: string;
+  ask: () => void;
+}): ReactElement {
+  const { camera } = useObserved(props.remote.state);
   async function takePhoto(): Promise<void> {
     if (!(await ensurePermission('addPhotos'))) return;
     haptic('choose');
-    remote.takePhoto();
+    props.ask();
   }
-
-  const detail = [
-    facing === 'front' ? 'Front camera' : 'Back camera',
-    isControl && (hasTorch ? `torch ${torch ? 'on' : 'off'}` : 'no torch'),
-    photosDue > 0 && 'getting the photo…',
-  ];
   return (
-    <ToolScreen
-      scroll={false}
-      actions={<IconButton icon="close" label="Stop watching" onPress={() => meeting.end()} />}
-      footer={
-        <Across>
-          {isControl && (
-            <Button
-              grow
-              icon="camera-reverse-outline"
-              label="Switch"
-              disabled={!ready || !canSwitch}
-              onPress={() => remote.control('switch')}
-            />
-          )}
-          <Button
-            grow
-            kind="primary"
-            icon="camera"
-            label={isControl ? 'Shutter' : 'Snapshot'}
-            disabled={!ready}
-            onPress={takePhoto}
-          />
-          {isControl && (
-            <Button
-              grow
-              kind={torch ? 'primary' : 'plain'}
-              icon={torch ? 'flashlight' : 'flashlight-outline'}
-              label={torch ? 'Torch off' : 'Torch on'}
-              disabled={!ready}
-              onPress={() => remote.control('torch')}
-            />
-          )}
-        </Across>
-      }
+    <Button
+      grow
+      kind="primary"
+      icon="camera"
+      label={props.label}
+      disabled={!camera?.ready}
+      onPress={takePhoto}
+    />
+  );
+}
+
+/** On by its button, or by turning the phone on its side. */
+function useFullScreen(): { isFull: boolean; isChosen: boolean; set: (full: boolean) => void } {
+  const { width, height } = useWindowDimensions();
+  const sideways = width > height && height < SIDEWAYS_HEIGHT;
+  const [chosen, set] = useState<boolean | null>(null);
+  if (chosen === false && !sideways) set(null);
+  return { isFull: chosen ?? sideways, isChosen: chosen === true, set };
+}
+
+function Picture({ remote, isLive }: { remote: RemoteCamera; isLive: boolean }): ReactElement {
+  // Out of view nothing is decoded, and a second copy of this screen does not keep the picture.
+  const active = useActive();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label="Live picture"
+      style={[StyleSheet.absoluteFill, !isLive && styles.stale]}
     >
-      <InUse
-        meeting={meeting}
-        icon="videocam-outline"
-        warning={false}
-        title={isLive ? `Live from ${owner}` : `Waiting for the camera on ${owner}`}
-        detail={ready ? detail.filter(Boolean).join(' · ') : 'The app must be open on its screen'}
-      />
-      {fault ? <Hint tone="caution">{fault}</Hint> : null}
-      <View
-        accessible
-        role="img"
-        aria-label="Live picture"
-        style={[styles.picture, { borderColor: hairline }, !isLive && styles.stale]}
-      >
-        {active && <LivePicture ref={(picture) => remote.showOn(picture)} />}
-      </View>
-    </ToolScreen>
+      {active && <LivePicture ref={(picture) => remote.showOn(picture)} />}
+    </View>
+  );
+}
+
+interface Props {
+  live: Live<unknown>;
+  remote: RemoteCamera;
+  /** What else to say of the camera. */
+  details: (string | false | null | undefined)[];
+  buttons: ReactNode;
+  /** Beneath the picture, which otherwise takes all the room. */
+  children?: ReactNode;
+}
+
+export function ViewerEnd({ live, remote, details, buttons, children }: Props): ReactElement {
+  const { meeting } = live;
+  const { camera, fault, photosDue, isFresh, aspect } = useObserved(remote.state);
+  const ready = camera?.ready === true;
+  const isLive = useAway(meeting).length === 0 && ready && isFresh;
+  const { hairline } = useColors();
+  const { width, height } = useWindowDimensions();
+  const fullScreen = useFullScreen();
+  useAwake();
+
+  const title = `${isLive ? 'Live from' : 'Waiting for the camera on'} ${memberNames(live)}`;
+  const detail = ready
+    ? [...details, photosDue > 0 && 'getting the photo…'].filter(Boolean).join(' · ')
+    : 'The app must be open on its screen';
+  const picture = <Picture remote={remote} isLive={isLive} />;
+  const orientation = fullScreen.isChosen && aspect > 1 ? 'landscape' : 'default';
+  const minHeight = Math.min(
+    (Math.min(width, READABLE_WIDTH) - 2 * GUTTER) / aspect,
+    height * MOST_OF_HEIGHT,
+  );
+
+  return (
+    <>
+      <Stack.Screen options={{ orientation }} />
+      {fullScreen.isFull ? (
+        <FullScreen
+          picture={picture}
+          aspect={aspect}
+          status={[title, detail, fault].filter(Boolean).join(' · ')}
+          buttons={buttons}
+          onClose={() => fullScreen.set(false)}
+        />
+      ) : (
+        <ToolScreen
+          actions={<IconButton icon="close" label="Stop watching" onPress={() => meeting.end()} />}
+          footer={<Across>{buttons}</Across>}
+        >
+          <InUse
+            meeting={meeting}
+            icon="videocam-outline"
+            warning={false}
+            title={title}
+            detail={detail}
+          />
+          {fault ? <Hint tone="caution">{fault}</Hint> : null}
+          <View style={[styles.picture, { borderColor: hairline, minHeight }]}>
+            {picture}
+            <IconButton
+              icon="expand"
+              label="Full screen"
+              style={styles.expand}
+              onPress={() => fullScreen.set(true)}
+            />
+          </View>
+          {children}
+        </ToolScreen>
+      )}
+    </>
   );
 }
 
@@ -106,5 +148,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: '#000000',
   },
+  expand: { position: 'absolute', right: space.sm, bottom: space.sm },
   stale: { opacity: 0.35 },
 });

@@ -16,7 +16,7 @@ const STEPS: JpegOrder[] = [
   { side: 240, quality: 0.2 },
 ];
 
-const MOST_IN_FLIGHT = 2;
+export const MOST_IN_FLIGHT = 2;
 const SLOW_MS = 115;
 const QUICK_MS = 75;
 /** A hiccup of the Wi-Fi delays only the frames in flight, and smaller ones would not help. */

@@ -1,16 +1,11 @@
-import type { Clock, Link, Peer, Transfer } from '@toolkit/link';
-import type { PayloadOf } from '@toolkit/link/events';
-import { sentenceFor } from '@toolkit/link/errors';
-import { UserError } from '@/core/errors';
-import { files } from '@/device/files';
-import type { LivePictureHandle } from '@/device/livePicture/types';
-import { sharing } from '@/device/sharing';
-import type { Meeting } from '@/runtime/connection/meetings/meeting';
-import { attempt, notify } from '@/ui/notices';
+import type { Clock, Peer } from '@toolkit/link';
+import type { LinkEvent, PayloadOf } from '@toolkit/link/events';
 import { ObservableValue } from '@toolkit/link/observable';
-import { receiveFiles } from '@/runtime/connection/meetings/receiveFiles';
-import { PHOTO_PURPOSE } from './sharedCamera';
+import type { LivePictureHandle } from '@/device/livePicture/types';
+import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import * as events from './events';
+import { photoRequestsOf } from './photoRequests';
+import { PHOTO_PURPOSE } from './sharedCamera';
 
 type Frame = PayloadOf<typeof events.frame> & { bytes: Uint8Array; peer: Peer };
 
@@ -21,23 +16,6 @@ const FAULTS = {
   'photo-failed': 'The other phone could not take the photo.',
 };
 
-/** Photos asked of each peer and not yet offered. They are taken even after the meeting has ended. */
-const photosOwed = new Map<string, number>();
-const routed = new WeakSet<Link>();
-
-function owe(peerId: string, change: number): boolean {
-  const owed = (photosOwed.get(peerId) ?? 0) + change;
-  if (owed >= 0) photosOwed.set(peerId, owed);
-  return owed >= 0;
-}
-
-async function keepPhoto({ location, error }: Transfer): Promise<void> {
-  if (!location)
-    throw new UserError(`The photo did not arrive. ${error ? sentenceFor(error) : ''}`);
-  await sharing.saveToGallery(await files.open(location));
-  notify('Photo saved');
-}
-
 interface RemoteState {
   camera: PayloadOf<typeof events.cameraState> | null;
   fault: string | null;
@@ -45,6 +23,8 @@ interface RemoteState {
   photosDue: number;
   /** False once frames stop coming, whatever the cause. */
   isFresh: boolean;
+  /** The picture's width over its height. */
+  aspect: number;
 }
 
 /** The viewer's end of CCTV and Control device. */
@@ -54,6 +34,7 @@ export class RemoteCamera {
     fault: null,
     photosDue: 0,
     isFresh: false,
+    aspect: 4 / 3,
   });
   private picture: LivePictureHandle | null = null;
   private newest?: Frame;
@@ -61,28 +42,17 @@ export class RemoteCamera {
 
   constructor(
     private readonly meeting: Meeting,
-    clock: Clock,
+    private readonly clock: Clock,
   ) {
     const { link } = meeting;
-    if (!routed.has(link)) {
-      routed.add(link);
-      receiveFiles(
-        link,
-        PHOTO_PURPOSE,
-        ({ peerId, transferIds }) => owe(peerId, -transferIds.length),
-        (transfer) => transfer.error !== 'declined' && attempt(() => keepPhoto(transfer)),
-      );
-    }
     meeting.onEnd(
       link.transfers.onSettled(({ purpose }) => purpose === PHOTO_PURPOSE && this.countDue(-1)),
     );
-    // A request may have gone down with the old connection.
-    meeting.onSync(() => this.state.update({ photosDue: 0 }));
     meeting.on(events.cameraState, (camera) => this.state.update({ camera }));
     meeting.on(events.cameraFault, ({ fault }, _, peer) => {
       this.state.update({ fault: FAULTS[fault] });
       if (fault !== 'photo-failed') return;
-      owe(peer.id, -1);
+      photoRequestsOf(link).close(peer.id);
       this.countDue(-1);
     });
     let cancelAgeing = (): void => undefined;
@@ -90,7 +60,9 @@ export class RemoteCamera {
     meeting.on(events.frame, (frame, bytes, peer) => {
       cancelAgeing();
       cancelAgeing = clock.after(STALE_MS, () => this.state.update({ isFresh: false }));
-      if (!this.state.get().isFresh) this.state.update({ isFresh: true });
+      const { isFresh, aspect } = this.state.get();
+      if (!isFresh || aspect > 1 !== frame.width > frame.height)
+        this.state.update({ isFresh: true, aspect: frame.width / frame.height });
       this.newest = { ...frame, bytes, peer };
       if (!this.showing) void this.showNewest();
     });
@@ -100,23 +72,20 @@ export class RemoteCamera {
     this.picture = picture;
   };
 
-  /** The caller has the permission to save it. */
-  takePhoto(): void {
-    const isControl = this.meeting.mode.id === 'control-device';
+  /** Sends the camera an order. */
+  ask<P>(event: LinkEvent<P>, payload: NoInfer<P>): void {
     this.state.update({ fault: null });
-    for (const peer of this.meeting.members()) {
-      const asked = isControl
-        ? peer.send(events.control, { action: 'shutter' })
-        : peer.send(events.snapshot, {});
-      if (!asked) continue;
-      owe(peer.id, 1);
-      this.countDue(1);
-    }
+    this.meeting.send(event, payload);
   }
 
-  control(action: 'switch' | 'torch'): void {
-    this.state.update({ fault: null });
-    this.meeting.send(events.control, { action });
+  /** For an order that a photo answers. The caller has the permission to save it. */
+  askForPhoto<P>(event: LinkEvent<P>, payload: NoInfer<P>): void {
+    const { meeting, clock } = this;
+    for (const { id } of meeting.members()) {
+      photoRequestsOf(meeting.link).add(id, meeting, clock);
+      this.countDue(1);
+    }
+    this.ask(event, payload);
   }
 
   private countDue(change: number): void {
@@ -132,7 +101,7 @@ export class RemoteCamera {
       await this.picture
         ?.show({ bytes: new Uint8Array(bytes), width, height })
         .catch(() => undefined);
-      peer.send(events.frameAck, { sequence });
+      peer.send(events.frameAck, { sequence, seen: this.picture !== null });
     }
     this.showing = false;
   }

@@ -1,6 +1,7 @@
 import { memorySource } from '@/testing/memory/files';
 import { pairDevices } from '@/testing/meetings';
 import { cctv } from '../../cctv/mode';
+import { control, controlledCamera } from '../../control-device/controls';
 import { controlDevice } from '../../control-device/mode';
 import { FramePacer } from './framePacer';
 import { RemoteCamera } from './remoteCamera';
@@ -31,10 +32,12 @@ async function sharing(mode, torch = true) {
   const told = [];
   viewer.on(events.cameraState, (state) => told.push(state));
   viewer.on(events.cameraFault, (fault) => told.push(fault));
-  const shared = guest.open(mode, 'camera', (meeting) => new SharedCamera(meeting, clock));
+  const shared = guest.open(mode, 'camera', (meeting) =>
+    mode === cctv ? new SharedCamera(meeting, clock) : controlledCamera(meeting, clock),
+  );
   await settle();
-  shared.serveRequest(camera);
-  const press = async (action) => (viewer.send(events.control, { action }), settle());
+  shared.setCamera(camera);
+  const press = async (action) => (viewer.send(control, { action }), settle());
   return { camera, shared, told, press, viewer, settle, clock };
 }
 
@@ -53,13 +56,6 @@ test('a missing torch is explained on both phones', async () => {
     { fault: 'no-torch' },
     expect.stringContaining('torch'),
   ]);
-});
-
-test('a CCTV viewer cannot work the torch or the other camera', async () => {
-  const { camera, shared, press } = await sharing(cctv);
-  await press('torch');
-  await press('switch');
-  expect([camera.setTorch.mock.calls, shared.state.get().facing]).toEqual([[], 'back']);
 });
 
 test('a picture that has stood still for 2 s is no longer shown as live', async () => {

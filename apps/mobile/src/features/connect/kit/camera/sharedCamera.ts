@@ -1,14 +1,17 @@
 import type { Clock } from '@toolkit/link';
+import { pause } from '@toolkit/link/clock';
 import type { Camera, Facing } from '@/device/camera/types';
 import { report } from '@/device/report';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { fileStamp } from '@/core/dates';
 import { ObservableValue } from '@toolkit/link/observable';
-import { FramePacer } from './framePacer';
+import { FramePacer, MOST_IN_FLIGHT } from './framePacer';
 import * as events from './events';
 
 export const PHOTO_PURPOSE = 'photo';
 const ROOM_CHECK_MS = 500;
+/** While nobody looks, frames only show that the camera is alive. */
+const UNSEEN_PAUSE_MS = 1000;
 
 /** The camera's end of CCTV and Control device. Its screen holds the camera, and passes it here. */
 export class SharedCamera {
@@ -17,8 +20,10 @@ export class SharedCamera {
     torch: false,
     fault: null,
   });
+  camera: Camera | null = null;
   private readonly pacer = new FramePacer();
-  private camera: Camera | null = null;
+  private isSeen = true;
+  private frameBytes = 0;
   private onRoom?: () => void;
   private photos = Promise.resolve();
 
@@ -26,23 +31,21 @@ export class SharedCamera {
     private readonly meeting: Meeting,
     private readonly clock: Clock,
   ) {
-    meeting.onSync(() => this.tellState());
-    meeting.on(events.snapshot, () => this.queuePhoto());
-    meeting.on(events.frameAck, ({ sequence }) => {
+    meeting.onJoin(() => this.tellState());
+    meeting.on(events.frameAck, ({ sequence, seen }) => {
+      this.isSeen = seen;
       this.pacer.shown(sequence, clock.now());
       this.onRoom?.();
     });
-    // Accepting CCTV shares the picture only, not the other camera or the torch.
-    if (meeting.mode.id !== 'control-device') return;
-    meeting.on(events.control, ({ action }) => {
-      if (action === 'shutter') this.queuePhoto();
-      else if (action === 'switch') this.switchFacing();
-      else void this.toggleTorch();
-    });
+  }
+
+  /** The most that its frames add to the viewer's backlog. */
+  get bytesInFlight(): number {
+    return MOST_IN_FLIGHT * this.frameBytes;
   }
 
   /** Null while the camera is closed, which also puts out its torch. */
-  serveRequest(camera: Camera | null): void {
+  setCamera(camera: Camera | null): void {
     this.camera = camera;
     this.state.update({ torch: false });
     this.tellState();
@@ -55,6 +58,7 @@ export class SharedCamera {
 
   /** Waits for room before it grabs, so that what is sent is always the newest frame. */
   async sendFrame(camera: Camera, signal: AbortSignal): Promise<void> {
+    if (!this.isSeen) await pause(this.clock, UNSEEN_PAUSE_MS);
     while (!this.pacer.hasRoom(this.clock.now()) && !signal.aborted) {
       await new Promise<void>((resolve) => {
         const cancel = this.clock.after(ROOM_CHECK_MS, resolve);
@@ -70,8 +74,8 @@ export class SharedCamera {
     if (!frame) return;
     const { bytes, width, height } = frame;
     const sequence = this.pacer.sent(this.clock.now());
-    for (const peer of this.meeting.members())
-      peer.send(events.frame, { sequence, width, height }, bytes);
+    this.frameBytes = bytes.length;
+    this.meeting.send(events.frame, { sequence, width, height }, bytes);
   }
 
   private tellState(): void {
@@ -86,7 +90,7 @@ export class SharedCamera {
     });
   }
 
-  private async toggleTorch(): Promise<void> {
+  async toggleTorch(): Promise<void> {
     const { camera } = this;
     const torch = !this.state.get().torch;
     const lit =
@@ -105,7 +109,7 @@ export class SharedCamera {
     this.tellState();
   }
 
-  private queuePhoto(): void {
+  queuePhoto(): void {
     this.photos = this.photos
       .then(() => this.sendPhoto())
       .catch((error: unknown) => {

@@ -11,10 +11,16 @@ const MOST_UNCONFIRMED_BYTES = 12_000;
 
 const END_REASONS: Partial<Record<AudioLoss, EndReason>> = { failed: 'failed', paused: 'left' };
 
-export const keepsUp = (peer: Peer): boolean => peer.backlog() < MOST_UNCONFIRMED_BYTES;
+/** `otherBytes` of its backlog are not sound. */
+export const keepsUp = (peer: Peer, otherBytes = 0): boolean =>
+  peer.backlog() - otherBytes < MOST_UNCONFIRMED_BYTES;
 
 export const asBytes = (samples: Int16Array): Uint8Array =>
   new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength);
+
+/** The bytes are copied, since their place in the message may not suit 16-bit samples. */
+export const asSamples = (bytes: Uint8Array): Int16Array<ArrayBuffer> =>
+  new Int16Array(new Uint8Array(bytes).buffer, 0, bytes.length >> 1);
 
 /** A meeting's microphone and speaker. They open once someone has joined, and close when it ends. */
 export class VoiceChannel {
@@ -45,10 +51,8 @@ export class VoiceChannel {
     await (await this.opened)?.setMicrophone(on).catch(this.fail);
   }
 
-  /** The bytes are copied, since their place in the message may not suit 16-bit samples. */
   play(bytes: Uint8Array): void {
-    if (bytes.length >= 2)
-      this.buffer?.push(new Int16Array(new Uint8Array(bytes).buffer, 0, bytes.length >> 1));
+    if (bytes.length >= 2) this.buffer?.push(asSamples(bytes));
   }
 
   endTurn(): void {
