@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { FileChooser, Page } from '@playwright/test';
+import type { FileChooser, Locator, Page } from '@playwright/test';
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -44,4 +44,24 @@ export async function shoot(page: Page, name: string) {
     await page.screenshot({ path: path.join(folder, `${name}-${suffix}.png`) });
   }
   await page.setViewportSize(viewport);
+}
+
+/** Two taps at one place, whatever lies there by the second. The gap is stamped, so load cannot stretch it. */
+export async function doubleTap(target: Locator, gapMs = 180) {
+  await target.click({ trial: true });
+  const box = (await target.boundingBox())!;
+  const session = await target.page().context().newCDPSession(target.page());
+  const at = {
+    x: box.x + box.width / 2,
+    y: box.y + box.height / 2,
+    button: 'left',
+    clickCount: 1,
+  } as const;
+  const startS = Date.now() / 1000;
+  for (const timestamp of [startS, startS + gapMs / 1000]) {
+    await session.send('Input.dispatchMouseEvent', { type: 'mousePressed', ...at, timestamp });
+    await session.send('Input.dispatchMouseEvent', { type: 'mouseReleased', ...at, timestamp });
+    await target.page().waitForTimeout(gapMs);
+  }
+  await session.detach();
 }

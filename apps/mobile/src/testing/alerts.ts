@@ -20,6 +20,10 @@ export const nativeAlerts = {
       const ios = Platform.OS === 'ios';
       if (ios && trigger.timestamp <= Date.now())
         throw new Error('time interval must be greater than 0');
+      if (trigger.type === 'channel') {
+        shownAlerts.set(identifier, { date: Date.now(), request: { identifier, content } });
+        return identifier;
+      }
       // iOS drops what is over its limit without a word.
       if (!ios || pendingAlerts.size < IOS_LIMIT || pendingAlerts.has(identifier)) {
         pendingAlerts.set(identifier, { identifier, content, trigger });
@@ -33,6 +37,9 @@ export const nativeAlerts = {
     dismissNotificationAsync: async (identifier) => void shownAlerts.delete(identifier),
   },
   channels: { setNotificationChannelAsync: jest.fn(async () => null) },
+  categories: {
+    setNotificationCategoryAsync: jest.fn(async (identifier, actions) => ({ identifier, actions })),
+  },
   handler: { ...listening, handleNotificationAsync: jest.fn() },
   emitter: {
     ...listening,
@@ -46,7 +53,7 @@ export function deliverAlert(identifier: string) {
   pendingAlerts.delete(identifier);
 }
 
-export function tapAlert(identifier: string) {
-  lastResponse = { notification: shownAlerts.get(identifier), actionIdentifier: 'default' };
+export function tapAlert(identifier: string, actionIdentifier = 'default') {
+  lastResponse = { notification: shownAlerts.get(identifier), actionIdentifier };
   DeviceEventEmitter.emit('onDidReceiveNotificationResponse', lastResponse);
 }

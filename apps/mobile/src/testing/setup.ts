@@ -107,7 +107,10 @@ jest.mock(
 );
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
-jest.mock('expo-notifications/build/NotificationCategoriesModule', () => ({}));
+jest.mock(
+  'expo-notifications/build/NotificationCategoriesModule',
+  () => require('./alerts').nativeAlerts.categories,
+);
 jest.mock('expo-notifications/build/BackgroundNotificationTasksModule', () => ({}));
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./secrets').nativeSecureStore);
 jest.mock(

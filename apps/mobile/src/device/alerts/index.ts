@@ -8,6 +8,12 @@ import type { Alert, Alerts } from './types';
 
 const android = Platform.OS === 'android';
 const CHANNEL = 'reminders';
+const CATEGORY = 'reminder';
+const SNOOZE = {
+  identifier: 'snooze',
+  buttonTitle: 'Snooze',
+  options: { opensAppToForeground: true },
+};
 /** Tells ours from the app's other notifications, such as a running transfer's. */
 const PREFIX = 'alert:';
 /** iOS keeps 64 pending notifications. Android refuses an app's 501st alarm. */
@@ -20,18 +26,38 @@ function nearest(wanted: Alert[]): Alert[] {
   return coming
     .slice(0, LIMIT)
     .map((alert, index) =>
-      index === LIMIT - 1 && coming.length > LIMIT
+      alert.moreFollow || (index === LIMIT - 1 && coming.length > LIMIT)
         ? { ...alert, body: `${alert.body}\n${TOP_UP}` }
         : alert,
     );
 }
 
-async function schedule({ id, at, title, body }: Alert): Promise<void> {
+function requestFor({
+  id,
+  title,
+  body,
+}: Alert): Omit<Notifications.NotificationRequestInput, 'trigger'> {
+  return {
+    identifier: PREFIX + id,
+    content: { title, body, sound: true, categoryIdentifier: CATEGORY },
+  };
+}
+
+/** For an alarm that Android still lists after its time, having dropped it at a forced stop. */
+async function showLate(alert: Alert): Promise<void> {
+  await Notifications.cancelScheduledNotificationAsync(PREFIX + alert.id);
+  await Notifications.scheduleNotificationAsync({
+    ...requestFor(alert),
+    trigger: { channelId: CHANNEL },
+  });
+}
+
+async function schedule(alert: Alert): Promise<void> {
+  const { at } = alert;
   // iOS throws for a time that passed while earlier alerts were being set.
   if (at <= Date.now()) return;
   await Notifications.scheduleNotificationAsync({
-    identifier: PREFIX + id,
-    content: { title, body, sound: true },
+    ...requestFor(alert),
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: at,
@@ -65,7 +91,7 @@ async function clearExcept(
 
 export const alerts: Alerts = {
   fireWhenClosed: true,
-  async keepOnly(wanted, afresh) {
+  async keepOnly(wanted, { afresh }) {
     const coming = nearest(wanted);
     // An inexact alarm may still be on its way after its time.
     const passed = wanted.filter(({ at }) => at <= Date.now());
@@ -79,17 +105,20 @@ export const alerts: Alerts = {
       // iOS refuses to hold alerts that it may not show.
       return;
     }
+    await Notifications.setNotificationCategoryAsync(CATEGORY, [SNOOZE]);
+    const missed = android && afresh ? passed.filter(({ id }) => left.has(id)) : [];
+    for (const alert of missed) await showLate(alert);
     for (const alert of coming) {
       const set = left.get(alert.id);
       const same = set?.title === alert.title && set.body === alert.body;
       if (afresh || !same) await schedule(alert);
     }
   },
-  listen({ opened, due }) {
+  listen({ responded, due }) {
     Notifications.setNotificationHandler({
       async handleNotification({ request }) {
         const id = ourId(request);
-        if (id !== null) due(id);
+        if (id !== null) due([id]);
         return {
           shouldShowBanner: true,
           shouldShowList: true,
@@ -102,7 +131,7 @@ export const alerts: Alerts = {
       const id = response && ourId(response.notification.request);
       if (id === null) return;
       Notifications.clearLastNotificationResponse();
-      opened(id);
+      responded(id, response?.actionIdentifier === SNOOZE.identifier ? 'snooze' : 'open');
     };
     Notifications.addNotificationResponseReceivedListener(respond);
     respond(Notifications.getLastNotificationResponse());

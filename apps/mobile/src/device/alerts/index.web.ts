@@ -9,13 +9,12 @@ let listener: AlertListener | undefined;
 const showing = new Map<string, Notification>();
 
 function fire({ id, title, body }: Alert): void {
-  listener?.due(id);
   if (Notification.permission !== 'granted') return;
   const shown = new Notification(title, { body, tag: id, requireInteraction: true });
   shown.onclick = () => {
     window.focus();
     shown.close();
-    listener?.opened(id);
+    listener?.responded(id, 'open');
   };
   showing.set(id, shown);
 }
@@ -29,14 +28,16 @@ function fireAndWait(): void {
     const wait = coming.reduce((least, { at }) => Math.min(least, at - now), LONGEST_WAIT_MS);
     timer = setTimeout(fireAndWait, wait);
   }
+  if (due.length > 0) listener?.due(due.map(({ id }) => id));
   due.forEach(fire);
 }
 
 export const alerts: Alerts = {
   fireWhenClosed: false,
-  async keepOnly(wanted) {
+  async keepOnly(wanted, { afresh, announcedUntil }) {
+    const since = afresh ? Math.min(announcedUntil, Date.now()) : Date.now();
     const unfired = new Set(coming.map(({ id }) => id));
-    coming = wanted.filter(({ id, at }) => at > Date.now() || unfired.has(id));
+    coming = wanted.filter(({ id, at }) => at > since || unfired.has(id));
     for (const [id, shown] of showing) {
       if (wanted.some((alert) => alert.id === id)) continue;
       shown.close();

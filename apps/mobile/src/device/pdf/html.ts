@@ -3,12 +3,11 @@ import type { Figure } from '@/core/images/figure';
 import { escapeMarkup } from '@/core/markup';
 import {
   CELL_GAP,
+  layOut,
   LINE_HEIGHT,
-  PAGE,
-  paginate,
   scaleOf,
-  TEXT_WIDTH,
   type Band,
+  type Layout,
   type Measure,
 } from './pages';
 import type { TextDocument } from './types';
@@ -39,9 +38,10 @@ function figureHtml(figure: Figure): string {
 
 function bandHtml({ cells, size, bold, padding, ruled, figure }: Band): string {
   if (figure) return figureHtml(figure);
+  const whole = cells.reduce((sum, { width }) => sum + width, 0);
   const boxes = cells.map(({ text, width, align }) => {
     const gap = `padding-${align === 'left' ? 'right' : 'left'}:${CELL_GAP}pt`;
-    const share = ((100 * width) / TEXT_WIDTH).toFixed(2);
+    const share = ((100 * width) / whole).toFixed(2);
     return `<div dir="auto" style="width:${share}%;text-align:${align};${gap}">${escapeMarkup(text) || '<br>'}</div>`;
   });
   const style = `font-size:${size}pt;font-weight:${bold ? 700 : 400};padding:${padding}pt 0`;
@@ -49,12 +49,19 @@ function bandHtml({ cells, size, bold, padding, ruled, figure }: Band): string {
 }
 
 /** We break the pages ourselves, since WebKit does not repeat a table's header. */
-export function documentHtml(document: TextDocument, margin: number): string {
-  const pages = paginate(document, roughWidth, (PAGE.height - 2 * PAGE.margin) * PAGE_SHARE);
+export const layOutForHtml = (document: TextDocument): Layout =>
+  layOut(document, roughWidth, PAGE_SHARE);
+
+export function documentHtml(
+  document: TextDocument,
+  { pages, width, height, margin }: Layout = layOutForHtml(document),
+): string {
+  // A sheet's size is left to the print dialog.
+  const size = (document.paper ?? 'A4') === 'A4' ? '' : `size:${width}pt ${height}pt;`;
   return `<!DOCTYPE html><html><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
 <title>${escapeMarkup(document.title)}</title><style>
-@page{margin:${margin}pt}
+@page{${size}margin:${margin}pt}
 body{margin:0;color:#111;font-family:-apple-system,system-ui,sans-serif;line-height:${LINE_HEIGHT};-webkit-text-size-adjust:none}
 section+section{page-break-before:always}
 .band{display:flex;page-break-inside:avoid}

@@ -4,21 +4,21 @@ import { Platform } from 'react-native';
 import { files } from '../files';
 import { sourceAt } from '../files/native';
 import { newId } from '../ids';
-import { documentHtml } from './html';
-import { PAGE } from './pages';
+import { documentHtml, layOutForHtml } from './html';
 import type { Pdf, TextDocument } from './types';
 
 /** Android takes its margins from the page's CSS, and iOS from the options. */
 function printOptions(document: TextDocument): FilePrintOptions {
-  const { width, height, margin } = PAGE;
+  const layout = layOutForHtml(document);
+  const { width, height, margin } = layout;
   return Platform.OS === 'ios'
     ? {
         width,
         height,
-        html: documentHtml(document, 0),
+        html: documentHtml(document, { ...layout, margin: 0 }),
         margins: { top: margin, right: margin, bottom: margin, left: margin },
       }
-    : { width, height, html: documentHtml(document, margin), textZoom: 100 };
+    : { width, height, html: documentHtml(document, layout), textZoom: 100 };
 }
 
 const wasDismissed = (error: unknown): boolean =>

@@ -1,6 +1,5 @@
 import { blobSource } from '../files/web/blobSource';
 import { documentHtml } from './html';
-import { PAGE } from './pages';
 import type { Pdf } from './types';
 
 let printFrame: HTMLIFrameElement | undefined;
@@ -18,7 +17,7 @@ export const pdf: Pdf = {
     frame.ariaHidden = 'true';
     frame.tabIndex = -1;
     frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
-    frame.srcdoc = documentHtml(text, PAGE.margin);
+    frame.srcdoc = documentHtml(text);
     await new Promise((resolve) => {
       frame.onload = resolve;
       document.body.append(frame);

@@ -1,5 +1,5 @@
 import { documentHtml } from './html';
-import { heightOf, paginate, TEXT_WIDTH } from './pages';
+import { heightOf, layOut, paginate, TEXT_WIDTH } from './pages';
 
 const measure = (text, { size }) => text.length * size * 0.5;
 const columns = [{ heading: 'Item', width: 3 }, { heading: 'Price' }];
@@ -50,10 +50,22 @@ test('a cell taller than a page is wrapped and carried over whole', () => {
 
 test('users’ text stays text in the HTML', () => {
   const attack = '</title><img src="x" onerror=\'y\'>&amp;';
-  const html = documentHtml(
-    { title: attack, lines: [attack], table: { columns, rows: [[attack]] }, notes: [attack] },
-    0,
-  );
+  const html = documentHtml({
+    title: attack,
+    lines: [attack],
+    table: { columns, rows: [[attack]] },
+    notes: [attack],
+  });
   expect(html).not.toMatch(/<img|&amp;/);
   expect(html.match(/&#60;img src=&#34;x&#34;/g)).toHaveLength(5);
+});
+
+test('a receipt is one page, as wide as its roll and as long as it needs', () => {
+  const rows = Array.from({ length: 120 }, (_, n) => [`Part ${n}`, '1.00']);
+  const { pages, width, height } = layOut(
+    { paper: '58 mm', title: 'Bill', table: { columns, rows } },
+    measure,
+  );
+  expect([pages.length, width]).toEqual([1, 164]);
+  expect(height).toBeGreaterThan(pages[0].reduce((sum, band) => sum + heightOf(band), 0));
 });

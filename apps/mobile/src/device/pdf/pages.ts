@@ -1,9 +1,17 @@
 import type { Figure } from '@/core/images/figure';
-import type { DocumentColumn, TextDocument } from './types';
+import type { DocumentColumn, Paper, TextDocument } from './types';
 
 /** A4, in points. */
 export const PAGE = { width: 595, height: 842, margin: 48 };
 export const TEXT_WIDTH = PAGE.width - 2 * PAGE.margin;
+const MM = 72 / 25.4;
+/** Their printers mark the middle 72 and 48 mm. */
+const ROLLS = {
+  '80 mm': { width: Math.round(80 * MM), margin: 4 * MM, typeScale: 0.85 },
+  '58 mm': { width: Math.round(58 * MM), margin: 5 * MM, typeScale: 0.75 },
+};
+/** 200 inches, the longest page that PDF readers take. */
+const LONGEST_PAGE = 14_400;
 export const LINE_HEIGHT = 1.4;
 export const CELL_GAP = 8;
 
@@ -41,7 +49,6 @@ const TOTAL: Style = { size: 10.5, padding: 2 };
 const STRONG_TOTAL: Style = { ...TOTAL, size: 12, bold: true };
 const NOTE: Style = { size: 8.5, padding: 1 };
 const PAGE_NUMBER: Style = { ...NOTE, padding: 6 };
-const WHOLE: Column[] = [{ width: TEXT_WIDTH, align: 'left' }];
 const TOTAL_COLUMNS: DocumentColumn[] = [
   { heading: '', width: 3, align: 'right' },
   { heading: '', align: 'right' },
@@ -49,6 +56,10 @@ const TOTAL_COLUMNS: DocumentColumn[] = [
 /** A taller row goes on in another band, which may start another page. */
 const MOST_LINES = 20;
 const TALLEST_FIGURE = 440;
+
+function stockOf(paper: Paper = 'A4'): { width: number; margin: number; typeScale: number } {
+  return paper === 'A4' ? { ...PAGE, typeScale: 1 } : ROLLS[paper];
+}
 
 const linesIn = (cells: Cell[]): number => Math.max(1, ...cells.map(({ lines }) => lines.length));
 
@@ -82,10 +93,11 @@ function fitted(
   columns: DocumentColumn[],
   rows: string[][],
   widthOf: (text: string) => number,
+  textWidth: number,
 ): Column[] {
   const shares = columns.reduce((sum, { width = 1 }) => sum + width, 0);
   const given = columns.map(({ width: share = 1, align = 'left' }, index) => {
-    const width = (TEXT_WIDTH * share) / shares;
+    const width = (textWidth * share) / shares;
     const figures = align === 'right' ? rows.map((row) => row[index] ?? '') : [];
     const widest = figures.reduce((most, figure) => Math.max(most, widthOf(figure)), 0);
     return { width, align, lack: Math.max(0, Math.ceil(widest + CELL_GAP - width)) };
@@ -100,9 +112,14 @@ function fitted(
 
 /** Lays a document out in pages of `height`. Each of several has the table's header and a number. */
 export function paginate(document: TextDocument, measure: Measure, height: number): Band[][] {
+  const { width: paperWidth, margin, typeScale } = stockOf(document.paper);
+  const textWidth = paperWidth - 2 * margin;
+  const whole: Column[] = [{ width: textWidth, align: 'left' }];
+  const scaled = (style: Style): Style => ({ ...style, size: style.size * typeScale });
   const { title, lines = [], figure, table, totals = [], notes = [] } = document;
 
-  function bands(texts: string[], style: Style, columns = WHOLE): Band[] {
+  function bands(texts: string[], usual: Style, columns = whole): Band[] {
+    const style = scaled(usual);
     const cells = columns.map(({ width, align }, index): Cell => {
       const text = texts[index] ?? '';
       const fits = (line: string): boolean => measure(line, style) <= width - CELL_GAP;
@@ -137,14 +154,24 @@ export function paginate(document: TextDocument, measure: Measure, height: numbe
   for (const band of [...opening, ...space, ...drawing]) place([band]);
   if (table) {
     const headings = table.columns.map(({ heading }) => heading);
-    const columns = fitted(table.columns, table.rows, (text) => measure(text, ROW));
+    const columns = fitted(
+      table.columns,
+      table.rows,
+      (text) => measure(text, scaled(ROW)),
+      textWidth,
+    );
     const header = bands(headings, { ...ROW, bold: true }, columns);
     const rows = table.rows.flatMap((row) => bands(row, ROW, columns));
     place([...header, ...rows.slice(0, 1)]);
     for (const row of rows.slice(1)) place([row], header);
   }
   const amounts = totals.map(({ value }) => ['', value]);
-  const sumColumns = fitted(TOTAL_COLUMNS, amounts, (text) => measure(text, STRONG_TOTAL));
+  const sumColumns = fitted(
+    TOTAL_COLUMNS,
+    amounts,
+    (text) => measure(text, scaled(STRONG_TOTAL)),
+    textWidth,
+  );
   const sums = totals.flatMap(({ label, value, strong }) =>
     bands([label, value], strong ? STRONG_TOTAL : TOTAL, sumColumns),
   );
@@ -160,4 +187,23 @@ export function paginate(document: TextDocument, measure: Measure, height: numbe
     ...page,
     ...bands([`Page ${index + 1} of ${pages.length}`], PAGE_NUMBER),
   ]);
+}
+
+export interface Layout {
+  pages: Band[][];
+  width: number;
+  height: number;
+  margin: number;
+}
+
+/** The pages and their size. `fill` is the share of a page's height that the bands may take. */
+export function layOut(document: TextDocument, measure: Measure, fill = 1): Layout {
+  const { paper = 'A4' } = document;
+  const { width, margin } = stockOf(paper);
+  const tallest = paper === 'A4' ? PAGE.height : LONGEST_PAGE;
+  const pages = paginate(document, measure, (tallest - 2 * margin) * fill);
+  if (paper === 'A4' || pages.length > 1) return { pages, width, height: tallest, margin };
+  const used = pages.flat().reduce((sum, band) => sum + heightOf(band), 0);
+  // Android turns a page that is wider than it is tall.
+  return { pages, width, height: Math.max(width, Math.ceil(used / fill + 2 * margin)), margin };
 }

@@ -8,8 +8,13 @@ export interface DocumentColumn {
   align?: 'left' | 'right';
 }
 
+/** Sheets, or a receipt printer's roll, which takes one page of any length. */
+export type Paper = 'A4' | '80 mm' | '58 mm';
+
 /** A bill or a report. All of it is plain text, in any script. */
 export interface TextDocument {
+  /** A4 unless given. */
+  paper?: Paper;
   title: string;
   /** Under the title. An empty one leaves a space. */
   lines?: string[];
@@ -23,7 +28,7 @@ export interface TextDocument {
 }
 
 export interface Pdf {
-  /** A temporary file on A4 pages. `name` ends in ".pdf". */
+  /** A temporary file. `name` ends in ".pdf". */
   make: (document: TextDocument, name: string) => Promise<LocalFile>;
   /** Opens the system's print dialog. Closing it without printing is no error. */
   print: (document: TextDocument) => Promise<void>;

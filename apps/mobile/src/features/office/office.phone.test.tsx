@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
+import { alerts } from '@/device/alerts';
 import { deliverAlert, nativeAlerts, pendingAlerts, shownAlerts, tapAlert } from '@/testing/alerts';
 import { pass, press } from '@/testing/driving';
 import { fakeHardware } from '@/testing/hardware';
@@ -93,6 +94,35 @@ describe('reminders', () => {
     await press(/Call/);
     await press('Delete');
     expect(pendingTimes()).toEqual([]);
+  });
+
+  test('a daily item is set for weeks ahead, snoozes from its alert, and moves on when ticked', async () => {
+    await reminderItems.put(item('a', null));
+    await renderApp('/tool/reminders/list?item=home');
+    const nine = (day) => new Date(2031, 0, day, 9).getTime();
+    jest.setSystemTime(nine(6) - MINUTE);
+    await act(() => saveItem(item('a', null), { dueAt: nine(6), every: 'day' }));
+    expect(pendingTimes().slice(0, 2)).toEqual([nine(6), nine(7)]);
+    expect([...pendingAlerts.values()].at(-1).content.body).toContain('Open the app');
+
+    const [first] = pendingAlerts.keys();
+    jest.setSystemTime(nine(6) + MINUTE);
+    deliverAlert(first);
+    act(() => tapAlert(first, 'snooze'));
+    await press('10 minutes');
+    expect(shownAlerts.size).toBe(0);
+    expect(Math.round((Math.min(...pendingTimes()) - nine(6)) / MINUTE)).toBe(11);
+
+    await press('Task a', 'checkbox');
+    expect(await reminderItems.get('a')).toMatchObject({ done: false, dueAt: nine(7) });
+    expect(Math.min(...pendingTimes())).toBe(nine(7));
+  });
+
+  (android ? test : test.skip)('an alarm that a forced stop dropped is given late', async () => {
+    const missed = { id: 'a', at: Date.now() - MINUTE, title: 'Task a', body: 'Home' };
+    pendingAlerts.set('alert:a', { identifier: 'alert:a', content: missed });
+    await alerts.keepOnly([missed], { afresh: true, announcedUntil: Date.now() });
+    expect([[...shownAlerts.keys()], pendingAlerts.size]).toEqual([['alert:a'], 0]);
   });
 
   test('iOS gets the nearest 64, and the rest as those fire', async () => {

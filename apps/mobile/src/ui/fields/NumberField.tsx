@@ -21,11 +21,13 @@ export interface NumberInput {
   check: () => number | null;
 }
 
-const typed = (value?: number | string): string => String(value ?? '').replace('.', decimalMark());
+/** A number as a field holds it: with the user's decimal mark, and no grouping. */
+export const typedNumber = (value?: number | string): string =>
+  String(value ?? '').replace('.', decimalMark());
 
 /** The state of one number field. The text stays as typed, whatever it holds. */
 export function useNumberInput(rules: NumberRules = {}, initial?: number | string): NumberInput {
-  const [text, setText] = useState(() => typed(initial));
+  const [text, setText] = useState(() => typedNumber(initial));
   const [checked, setChecked] = useState(false);
   const parsed = parseNumber(text, decimalMark(), rules);
   const value = parsed.ok ? parsed.value : null;
@@ -41,7 +43,7 @@ export function useNumberInput(rules: NumberRules = {}, initial?: number | strin
       setChecked(false);
     },
     reset(next) {
-      setText(typed(next));
+      setText(typedNumber(next));
       setChecked(false);
     },
     check() {

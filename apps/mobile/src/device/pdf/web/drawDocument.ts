@@ -4,7 +4,7 @@ import { colord } from 'colord';
 import { Asset } from 'expo-asset';
 import type { Figure } from '@/core/images/figure';
 import { loadPdfLibrary } from '../library';
-import { heightOf, LINE_HEIGHT, PAGE, paginate, scaleOf, type Face, type Measure } from '../pages';
+import { heightOf, layOut, LINE_HEIGHT, PAGE, scaleOf, type Face, type Measure } from '../pages';
 import type { TextDocument } from '../types';
 
 /** From Hebrew to Tibetan and beyond, scripts need shaping or run right to left. */
@@ -104,12 +104,13 @@ export async function drawDocument(text: TextDocument): Promise<Uint8Array> {
     }
   }
 
-  for (const bands of paginate(text, measure, PAGE.height - 2 * PAGE.margin)) {
-    const page = pdf.addPage([PAGE.width, PAGE.height]);
-    let y = PAGE.height - PAGE.margin;
+  const layout = layOut(text, measure);
+  for (const bands of layout.pages) {
+    const page = pdf.addPage([layout.width, layout.height]);
+    let y = layout.height - layout.margin;
     for (const band of bands) {
       if (band.figure) await drawFigure(page, band.figure, y);
-      let left = PAGE.margin;
+      let left = layout.margin;
       for (const { lines, width, align } of band.cells) {
         for (const [index, line] of lines.entries()) {
           const x = align === 'left' ? left : left + width - measure(line, band);

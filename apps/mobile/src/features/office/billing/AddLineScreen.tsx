@@ -4,11 +4,11 @@ import { ToolScreen } from '@/widgets/ToolScreen';
 import { goBack } from '@/ui/controls/BackButton';
 import { products, type Product } from './billing.records';
 import { Catalogue, CreateProduct } from './Catalogue';
-import { changeQuantity } from './draft';
+import { addProduct } from './quantity';
 
-function addLine({ id }: Product): Promise<void> {
+function addLine(product: Product): Promise<void> {
   goBack();
-  return changeQuantity(id, (qty) => qty + 1);
+  return addProduct(product);
 }
 
 export default function AddLineScreen(): ReactElement {

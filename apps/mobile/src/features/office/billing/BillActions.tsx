@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { pdf } from '@/device/pdf';
+import type { TextDocument } from '@/device/pdf/types';
 import { shareFile } from '@/runtime/share';
 import { Button } from '@/ui/controls/Button';
 import { Across, Card } from '@/ui/layout';
 import { Text } from '@/ui/display/Text';
 import { space } from '@/ui/theme';
 import { billDocument } from './billDocument';
-import type { Bill } from './billing.records';
-import { labelledTotals, type Totals } from './money';
+import { billPaper, billVoids, type Bill } from './billing.records';
+import { labelledTotals, type Totals } from './totals';
 
 interface Props {
   totals: Totals;
@@ -22,11 +23,15 @@ interface Props {
 const PART = { variant: 'helper', tone: 'faint', maxFontSizeMultiplier: 1.4 } as const;
 const TOTAL = { ...PART, variant: 'heading', tone: 'main' } as const;
 
+async function documentOf(bill: Bill): Promise<TextDocument> {
+  return billDocument(bill, billPaper.get(), (await billVoids.get(bill.id)) !== undefined);
+}
+
 /** The foot of a bill, saved or not: its totals, Print and Share PDF. */
 export function BillActions({ totals, currency, obtainBill, children }: Props): ReactElement {
   async function share(): Promise<void> {
     const bill = await obtainBill();
-    await shareFile(await pdf.make(billDocument(bill), `Bill ${bill.number}.pdf`));
+    await shareFile(await pdf.make(await documentOf(bill), `Bill ${bill.number}.pdf`));
   }
 
   return (
@@ -50,7 +55,7 @@ export function BillActions({ totals, currency, obtainBill, children }: Props): 
           grow
           icon="print-outline"
           label="Print"
-          onPress={async () => pdf.print(billDocument(await obtainBill()))}
+          onPress={async () => pdf.print(await documentOf(await obtainBill()))}
         />
         <Button grow kind="primary" icon="share-outline" label="Share PDF" onPress={share} />
       </Across>

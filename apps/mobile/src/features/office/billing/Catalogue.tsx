@@ -10,7 +10,7 @@ import { EmptyState } from '@/ui/display/states';
 import { SearchField } from '@/ui/fields/TextField';
 import { searchBy } from '../kit/search';
 import { products, sellerDetails, type Product } from './billing.records';
-import { formatMoney, formatRate } from './money';
+import { formatMoney, formatTax } from './money';
 
 const SEARCH_FROM = 8;
 const searchProducts = searchBy<Product>(({ name }) => name);
@@ -53,9 +53,10 @@ export function Catalogue({ onPress, mark }: Props): ReactElement {
         }
         row={(product) => (
           <Row
+            wholeTitle
             title={product.name}
-            subtitle={`Tax ${formatRate(product.taxRatePct)}`}
-            value={formatMoney(product.price, currency)}
+            subtitle={`Tax ${formatTax(product)}`}
+            value={formatMoney(product.price, currency) + (product.unit ? `/${product.unit}` : '')}
             mark={mark}
             onPress={() => onPress(product)}
           />

@@ -1,21 +1,30 @@
 import type { ReactElement } from 'react';
-import { parseNumber } from '@/core/numbers/parseNumber';
-import { decimalMark } from '@/device/locale';
 import { usePreferenceValue } from '@/records/preferences';
 import type { RecordsView } from '@/records/recordSet';
 import { useRecords } from '@/records/useRecords';
 import { openTool } from '@/runtime/navigation';
 import { Button } from '@/ui/controls/Button';
-import { askForText } from '@/ui/dialogs';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
 import { List } from '@/ui/layout/List';
 import { EmptyState } from '@/ui/display/states';
+import { shownNumber } from '../kit/shownNumber';
 import { BillActions } from './BillActions';
-import { draftLines, products, sellerDetails, type Bill, type BillLine } from './billing.records';
+import {
+  bills,
+  draftDiscount,
+  draftLines,
+  products,
+  sellerDetails,
+  type Bill,
+  type BillLine,
+} from './billing.records';
+import { DiscountButton } from './DiscountButton';
 import { changeQuantity, issueBill, pricedLines } from './draft';
 import { LineRow } from './LineRow';
-import { QUANTITY, totalsOf } from './money';
+import { ProductButtons } from './ProductButtons';
+import { askForQuantity } from './quantity';
+import { totalsOf } from './totals';
 
 function useDraft(): RecordsView<BillLine & { id: string }> {
   const draft = useRecords(draftLines);
@@ -30,42 +39,26 @@ function useDraft(): RecordsView<BillLine & { id: string }> {
   };
 }
 
-async function askForQuantity({ productId, name, qty }: BillLine): Promise<void> {
-  const parse = (text: string): ReturnType<typeof parseNumber> =>
-    parseNumber(text, decimalMark(), { ...QUANTITY, min: 0 });
-  const typed = await askForText({
-    title: name,
-    label: 'Quantity',
-    initial: String(qty),
-    confirm: 'Set',
-    keyboardType: 'number-pad',
-    check(text) {
-      const parsed = parse(text);
-      return parsed.ok ? undefined : parsed.message;
-    },
-  });
-  const parsed = parse(typed ?? '');
-  if (parsed.ok) await changeQuantity(productId, () => parsed.value);
-}
-
 function Stepper({ line }: { line: BillLine }): ReactElement {
   const { productId, name, qty } = line;
   return (
     <Across style={{ gap: 0 }}>
       <IconButton
         look="bare"
-        icon={qty === 1 ? 'trash-outline' : 'remove'}
-        label={qty === 1 ? `Remove ${name}` : `Fewer ${name}`}
+        repeats={qty > 1}
+        icon={qty <= 1 ? 'trash-outline' : 'remove'}
+        label={qty <= 1 ? `Remove ${name}` : `Fewer ${name}`}
         onPress={() => changeQuantity(productId, (now) => now - 1)}
       />
       <Button
         small
-        label={String(qty)}
+        label={shownNumber(qty)}
         aria-label={`Quantity of ${name}: ${qty}`}
         onPress={() => askForQuantity(line)}
       />
       <IconButton
         look="bare"
+        repeats
         icon="add"
         label={`More ${name}`}
         onPress={() => changeQuantity(productId, (now) => now + 1)}
@@ -76,27 +69,37 @@ function Stepper({ line }: { line: BillLine }): ReactElement {
 
 export function DraftList(): ReactElement {
   const draft = useDraft();
-  const add = (
-    <Button icon="add" label="Add line" onPress={() => openTool('billing', { view: 'add' })} />
-  );
+  const catalogue = useRecords(products).records;
+  const sold = useRecords(bills);
+  const anyLines = draft.records.length > 0;
+  const addLine = (): void => openTool('billing', { view: 'add' });
   return (
-    <>
-      {draft.records.length > 0 && add}
-      <List
-        {...draft}
-        followsAdditions
-        empty={
-          <EmptyState
-            icon="receipt-outline"
-            title="No lines yet"
-            message="Add a product to start a bill."
-          >
-            {add}
-          </EmptyState>
-        }
-        row={(line) => <LineRow line={line} trailing={<Stepper line={line} />} />}
-      />
-    </>
+    <List
+      {...draft}
+      header={
+        <>
+          {catalogue.length > 0 && sold.status !== 'loading' && (
+            <ProductButtons catalogue={catalogue} bills={sold.records} />
+          )}
+          {anyLines && (
+            <Across>
+              <Button grow icon="add" label="Add line" onPress={addLine} />
+              <DiscountButton subtotal={totalsOf(draft.records).subtotal} />
+            </Across>
+          )}
+        </>
+      }
+      empty={
+        <EmptyState
+          icon="receipt-outline"
+          title="No lines yet"
+          message="Add a product to start a bill."
+        >
+          <Button icon="add" label="Add line" onPress={addLine} />
+        </EmptyState>
+      }
+      row={(line) => <LineRow line={line} trailing={<Stepper line={line} />} />}
+    />
   );
 }
 
@@ -108,8 +111,9 @@ async function saveAndShow(): Promise<Bill> {
 
 export function DraftFooter(): ReactElement {
   const { currency } = usePreferenceValue(sellerDetails);
+  const totals = totalsOf(useDraft().records, usePreferenceValue(draftDiscount));
   return (
-    <BillActions totals={totalsOf(useDraft().records)} currency={currency} obtainBill={saveAndShow}>
+    <BillActions totals={totals} currency={currency} obtainBill={saveAndShow}>
       <Button grow label="Save" onPress={saveAndShow} />
     </BillActions>
   );

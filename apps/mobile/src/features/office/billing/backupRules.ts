@@ -1,5 +1,5 @@
 import { rulesFor, type BackupRules } from '@/records/storedData';
-import { billCounter, draftLines } from './billing.records';
+import { billCounter, billVoids, draftLines } from './billing.records';
 
 export default {
   kinds: [
@@ -7,6 +7,7 @@ export default {
     rulesFor(billCounter, {
       combine: (here, arriving) => (arriving.last > here.last ? arriving : here),
     }),
+    rulesFor(billVoids, { combine: (here) => here }),
     rulesFor(draftLines, { combine: (here) => here }),
   ],
 } satisfies BackupRules;

@@ -1,28 +1,47 @@
 import { formatMoment } from '@/core/dates';
-import type { TextDocument } from '@/device/pdf/types';
-import type { Bill } from './billing.records';
-import { formatMoney, formatRate, labelledTotals, lineAmount } from './money';
+import type { Paper, TextDocument } from '@/device/pdf/types';
+import type { Bill, BillLine } from './billing.records';
+import { formatMoney, formatQuantity, formatTax } from './money';
+import { labelledTotals, lineAmount } from './totals';
 
-export function billDocument(bill: Bill): TextDocument {
+function sheetTable(lines: BillLine[]): TextDocument['table'] {
   return {
-    title: `Bill ${bill.number}`,
+    columns: [
+      { heading: 'Item', width: 3.2 },
+      { heading: 'Qty', align: 'right' },
+      { heading: 'Price', width: 1.6, align: 'right' },
+      { heading: 'Tax', align: 'right' },
+      { heading: 'Amount', width: 1.9, align: 'right' },
+    ],
+    rows: lines.map((line) => [
+      line.name,
+      formatQuantity(line),
+      formatMoney(line.unitPrice),
+      formatTax(line),
+      formatMoney(lineAmount(line)),
+    ]),
+  };
+}
+
+function receiptTable(lines: BillLine[]): TextDocument['table'] {
+  return {
+    columns: [
+      { heading: 'Item', width: 2 },
+      { heading: 'Amount', align: 'right' },
+    ],
+    rows: lines.map((line) => [
+      `${line.name}\n${formatQuantity(line)} × ${formatMoney(line.unitPrice)}, tax ${formatTax(line)}`,
+      formatMoney(lineAmount(line)),
+    ]),
+  };
+}
+
+export function billDocument(bill: Bill, paper: Paper, isVoid: boolean): TextDocument {
+  return {
+    paper,
+    title: `Bill ${bill.number}${isVoid ? ': VOID' : ''}`,
     lines: [formatMoment(bill.createdAt), ...(bill.seller ? ['', bill.seller] : [])],
-    table: {
-      columns: [
-        { heading: 'Item', width: 3.2 },
-        { heading: 'Qty', align: 'right' },
-        { heading: 'Price', width: 1.6, align: 'right' },
-        { heading: 'Tax', align: 'right' },
-        { heading: 'Amount', width: 1.9, align: 'right' },
-      ],
-      rows: bill.lines.map((line) => [
-        line.name,
-        String(line.qty),
-        formatMoney(line.unitPrice),
-        formatRate(line.taxRatePct),
-        formatMoney(lineAmount(line)),
-      ]),
-    },
+    table: paper === 'A4' ? sheetTable(bill.lines) : receiptTable(bill.lines),
     totals: labelledTotals(bill, bill.currency),
   };
 }

@@ -1,7 +1,15 @@
 import fc from 'fast-check';
-import { billCounter, bills, draftLines, products, sellerDetails } from './billing.records';
+import {
+  billCounter,
+  bills,
+  draftDiscount,
+  draftLines,
+  products,
+  sellerDetails,
+} from './billing.records';
 import { changeQuantity, issueBill } from './draft';
-import { formatMoney, storedDecimal, totalsOf } from './money';
+import { formatMoney, storedDecimal } from './money';
+import { labelledTotals, totalsOf } from './totals';
 
 const line = (qty, unitPrice, taxRatePct) => ({
   productId: 'p',
@@ -57,6 +65,34 @@ test('totals agree with whole-number arithmetic, and always add up', () => {
   );
 });
 
+const withTax = (...fields: [number, string, string]) => ({
+  ...line(...fields),
+  includesTax: true,
+});
+
+test.each([
+  [[withTax(3, '10', '18')], null, 'Subtotal 30.00, Total 30.00, Tax in the prices 4.58'],
+  [[line(0.75, '3.99', '0'), line(0.75, '3.99', '0')], null, 'Subtotal 5.98, Tax 0.00, Total 5.98'],
+  [
+    [line(3, '10', '5')],
+    { isPercent: true, value: '10' },
+    'Subtotal 30.00, Discount 10% −3.00, Tax 1.35, Total 28.35',
+  ],
+  [
+    [line(1, '10', '10'), withTax(1, '10', '25')],
+    { isPercent: false, value: '10' },
+    'Subtotal 20.00, Discount −10.00, Tax 0.50, Total 10.50, Tax in the prices 1.00',
+  ],
+  [
+    [line(1, '4', '5')],
+    { isPercent: false, value: '9' },
+    'Subtotal 4.00, Discount −4.00, Tax 0.00, Total 0.00',
+  ],
+])('%j less %j', (lines, discount, rows) => {
+  const shown = labelledTotals(totalsOf(lines, discount), '');
+  expect(shown.map(({ label, value }) => `${label} ${value}`).join(', ')).toBe(rows);
+});
+
 test('amounts are stored plainly and shown in full', () => {
   expect(['1e3', '010.50', '-0'].map(storedDecimal)).toEqual(['1000', '10.5', '0']);
   expect([formatMoney('10', '₹'), formatMoney('1.459'), formatMoney('2.5', 'USD')]).toEqual([
@@ -92,6 +128,13 @@ test('numbers never repeat: not after a lost bill or a lost counter', async () =
   expect((await billTea()).number).toBe(lost.number + 1);
   await billCounter.remove('bills');
   expect((await billTea()).number).toBe(lost.number + 2);
+});
+
+test('weights add exactly, and a discount stays with its own bill', async () => {
+  for (const more of [0.1, 0.2]) await changeQuantity('tea', (qty) => qty + more);
+  await draftDiscount.set({ isPercent: true, value: '50' });
+  expect(await issueBill()).toMatchObject({ lines: [{ qty: 0.3 }], discount: '1.50' });
+  expect((await billTea()).total).toBe('31.50');
 });
 
 test('a bill that cannot be stored keeps its draft', async () => {

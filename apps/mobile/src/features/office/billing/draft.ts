@@ -4,6 +4,7 @@ import { newId } from '@/device/ids';
 import {
   billCounter,
   bills,
+  draftDiscount,
   draftLines,
   products,
   sellerDetails,
@@ -12,7 +13,8 @@ import {
   type DraftLine,
   type Product,
 } from './billing.records';
-import { QUANTITY, totalsOf } from './money';
+import { QUANTITY } from './money';
+import { totalsOf } from './totals';
 
 const COUNTER = 'bills';
 
@@ -28,8 +30,8 @@ export function pricedLines(
   return draft.flatMap(({ id, qty }) => {
     const product = byId.get(id);
     if (!product) return [];
-    const { name, price, taxRatePct } = product;
-    return { productId: id, name, qty, unitPrice: price, taxRatePct };
+    const { name, price, taxRatePct, includesTax, unit } = product;
+    return { productId: id, name, qty, unitPrice: price, taxRatePct, includesTax, unit };
   });
 }
 
@@ -37,7 +39,10 @@ export function pricedLines(
 export function changeQuantity(id: string, change: (qty: number) => number): Promise<void> {
   return inTurn(async () => {
     const line = (await draftLines.get(id)) ?? { id, qty: 0, addedAt: Date.now() };
-    const qty = Math.min(change(line.qty), QUANTITY.max);
+    const qty = Math.min(Number(change(line.qty).toFixed(QUANTITY.places)), QUANTITY.max);
+    // A bill starts with no discount, however the one before it ended.
+    const isNewBill = pricedLines(await draftLines.all(), await products.all()).length === 0;
+    if (isNewBill && draftDiscount.get()) await draftDiscount.set(null);
     await (qty > 0 ? draftLines.put({ ...line, qty }) : draftLines.remove(id));
   });
 }
@@ -62,7 +67,7 @@ export function issueBill(): Promise<Bill> {
       createdAt: Date.now(),
       lines,
       ...sellerDetails.get(),
-      ...totalsOf(lines),
+      ...totalsOf(lines, draftDiscount.get()),
     };
     await bills.put(bill);
     await draftLines.remove(...draft.map(({ id }) => id));

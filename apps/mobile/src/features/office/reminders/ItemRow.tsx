@@ -7,19 +7,37 @@ import { openTool } from '@/runtime/navigation';
 import { Icon } from '@/ui/display/Icon';
 import { Across } from '@/ui/layout';
 import { palettes } from '@/ui/theme/palette';
+import { Button } from '@/ui/controls/Button';
 import { Tap } from '@/ui/controls/Tap';
 import { Text } from '@/ui/display/Text';
 import { space, TARGET, useColors } from '@/ui/theme';
 import { inert } from '../kit/inert';
+import { snoozeItem } from './alertSchedule';
 import { saveItem } from './changes';
 import type { ReminderItem } from './reminders.records';
+import { dueTime, isOverdue, PERIODS } from './repeat';
 
 const openItem = (item: string): void => openTool('reminders', { view: 'item', item });
 
+function DueLine({ item, now }: { item: ReminderItem; now: number }): ReactElement | null {
+  const { done, repeat, snoozedUntil = 0 } = item;
+  const dueAt = dueTime(item);
+  if (dueAt === null) return null;
+  const overdue = isOverdue(item, now);
+  const when =
+    !done && snoozedUntil > now
+      ? `Snoozed until ${formatMoment(snoozedUntil)}`
+      : `${done ? 'Was due' : overdue ? 'Overdue' : 'Due'} · ${formatMoment(dueAt)}`;
+  return (
+    <Text variant="helper" tone={overdue ? 'danger' : 'faint'}>
+      {repeat ? `${when} · ${PERIODS[repeat.every].label}` : when}
+    </Text>
+  );
+}
+
 export function ItemRow({ item, now }: { item: ReminderItem; now: number }): ReactElement {
   const colors = useColors();
-  const { id, text, done, dueAt } = item;
-  const overdue = !done && dueAt !== null && dueAt <= now;
+  const { id, text, done } = item;
 
   function toggle(): Promise<void> {
     haptic('choose');
@@ -49,14 +67,19 @@ export function ItemRow({ item, now }: { item: ReminderItem; now: number }): Rea
           <Text tone={done ? 'faint' : 'main'} style={done && styles.done}>
             {text}
           </Text>
-          {dueAt !== null && (
-            <Text variant="helper" tone={overdue ? 'danger' : 'faint'}>
-              {done ? 'Was due' : overdue ? 'Overdue' : 'Due'} · {formatMoment(dueAt)}
-            </Text>
-          )}
+          <DueLine item={item} now={now} />
         </View>
-        <Icon name="chevron-forward" size={17} tone="faint" />
+        {!isOverdue(item, now) && <Icon name="chevron-forward" size={17} tone="faint" />}
       </Tap>
+      {isOverdue(item, now) && (
+        <Button
+          small
+          label="Snooze"
+          aria-label={`Snooze ${text}`}
+          onPress={() => snoozeItem(id)}
+          style={styles.snooze}
+        />
+      )}
     </Across>
   );
 }
@@ -74,6 +97,7 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingRight: space.md,
   },
+  snooze: { paddingRight: space.sm },
   words: { flex: 1, paddingVertical: 10 },
   done: { textDecorationLine: 'line-through' },
 });

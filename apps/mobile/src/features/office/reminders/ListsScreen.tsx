@@ -11,6 +11,7 @@ import { useNow } from '@/ui/hooks/useNow';
 import { AlertStatus } from './AlertStatus';
 import { createList } from './changes';
 import { isWaiting, reminderItems, reminderLists, type ReminderItem } from './reminders.records';
+import { isOverdue } from './repeat';
 
 const openList = (item: string): void => openTool('reminders', { view: 'list', item });
 
@@ -22,7 +23,7 @@ async function askAndCreate(): Promise<void> {
 function summary(items: ReminderItem[], now: number): string {
   if (items.length === 0) return 'Empty';
   const open = items.filter(({ done }) => !done).length;
-  const overdue = items.filter((item) => isWaiting(item) && item.dueAt <= now).length;
+  const overdue = items.filter((item) => isOverdue(item, now)).length;
   return open === 0 ? 'All done' : `${open} to do${overdue ? ` · ${overdue} overdue` : ''}`;
 }
 

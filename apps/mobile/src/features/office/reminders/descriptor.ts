@@ -8,7 +8,7 @@ export default {
   icon: 'alarm-outline',
   words: ['to do', 'todo', 'checklist', 'tasks', 'alert', 'shopping list'],
   help: [
-    'Keeps checklists, and alerts you at an item’s due time. Alerts do not repeat.',
+    'Keeps checklists, and alerts you at an item’s due time. An item can repeat daily, weekly, monthly or yearly: ticking it moves it on to its next time. One that is overdue can be snoozed.',
     'On a phone they come with the app closed, and after a restart. In a browser they come only while the page is open.',
   ],
   screen: () => import('./ListsScreen'),
@@ -29,5 +29,6 @@ export default {
       records: () => import('./reminders.records'),
       rules: () => import('./backupRules'),
     },
+    { title: 'Alerts given', owner: 'device', preferences: ['reminders.announcedUntil'] },
   ],
 } satisfies ToolDescriptor;

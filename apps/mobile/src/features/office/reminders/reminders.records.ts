@@ -3,6 +3,16 @@ import { defineRecords } from '@/records/recordSet';
 
 const ListSchema = v.object({ id: v.string(), name: v.string(), createdAt: v.number() });
 
+export const EVERY = ['day', 'week', 'month', 'year'] as const;
+
+const RepeatSchema = v.object({
+  every: v.picklist(EVERY),
+  /** The first time, as `2027-03-13T09:00`, in whichever zone the phone is. */
+  from: v.pipe(v.string(), v.isoDateTime()),
+  /** How many of its times are over. */
+  done: v.pipe(v.number(), v.integer(), v.minValue(0)),
+});
+
 const ItemSchema = v.object({
   id: v.string(),
   listId: v.string(),
@@ -12,8 +22,11 @@ const ItemSchema = v.object({
   /** New with each due time, so that an alert for the old time is withdrawn. */
   notificationId: v.nullable(v.string()),
   createdAt: v.number(),
+  repeat: v.optional(RepeatSchema),
+  snoozedUntil: v.optional(v.number()),
 });
 
+export type Repeat = v.InferOutput<typeof RepeatSchema>;
 export type ReminderList = v.InferOutput<typeof ListSchema>;
 export type ReminderItem = v.InferOutput<typeof ItemSchema>;
 
@@ -26,7 +39,8 @@ export const reminderLists = defineRecords<ReminderList>({
 
 export const reminderItems = defineRecords<ReminderItem>({
   kind: 'reminderItem',
-  version: 1,
+  version: 2,
+  migrations: { 1: (data) => data },
   schema: ItemSchema,
   order: (a, b) => Number(a.done) - Number(b.done) || a.createdAt - b.createdAt,
 });

@@ -1,6 +1,6 @@
 import { UserError } from '@/core/errors';
 import { askToConfirm } from '@/ui/dialogs';
-import { askForNumber } from './askForNumber';
+import { askForNumber } from '@/ui/dialogs/askForNumber';
 import { formatIn, type ShownUnit } from './shownUnit';
 import type { Correction } from './useCalibration';
 

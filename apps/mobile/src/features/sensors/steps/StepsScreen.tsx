@@ -13,7 +13,7 @@ import { Reading, StatStrip } from '@/ui/display/Reading';
 import { Row } from '@/ui/layout/Row';
 import { EmptyState, EstimateLabel } from '@/ui/display/states';
 import { useActive } from '@/ui/hooks/useActive';
-import { askForNumber } from '../kit/askForNumber';
+import { askForNumber } from '@/ui/dialogs/askForNumber';
 import { formatIn, type ShownUnit } from '../kit/shownUnit';
 import { usePolled } from '../kit/useSamples';
 import { changeStepSettings, followSteps } from './stepLog';

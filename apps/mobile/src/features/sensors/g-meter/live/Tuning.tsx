@@ -5,7 +5,7 @@ import { Button } from '@/ui/controls/Button';
 import { askToChoose, showMenu } from '@/ui/dialogs';
 import { Across } from '@/ui/layout';
 import { space } from '@/ui/theme';
-import { askForNumber } from '../../kit/askForNumber';
+import { askForNumber } from '@/ui/dialogs/askForNumber';
 import { formatIn, type ShownUnit } from '../../kit/shownUnit';
 import { CATEGORIES, limitsText } from './flightGauge';
 import * as settings from '../settings';

@@ -1,6 +1,6 @@
 import type { NumberRules } from '@/core/numbers/parseNumber';
 import { decimalMark } from '@/device/locale';
-import { askForNumber } from '../../kit/askForNumber';
+import { askForNumber } from '@/ui/dialogs/askForNumber';
 import { formatIn, type ShownUnit } from '../../kit/shownUnit';
 import { MOST_TYPED_LUX } from './lux';
 

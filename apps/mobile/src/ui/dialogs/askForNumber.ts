@@ -1,6 +1,6 @@
 import { parseNumber, type NumberRules, type ParsedNumber } from '@/core/numbers/parseNumber';
 import { decimalMark } from '@/device/locale';
-import { askForText, type TextQuestion } from '@/ui/dialogs';
+import { askForText, type TextQuestion } from '.';
 
 /** Undefined when the user closes the sheet. `problemWith` can refuse a number that the rules allow. */
 export async function askForNumber(
