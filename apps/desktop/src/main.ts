@@ -8,6 +8,8 @@ const USAGE = `Usage:
       Show a code and a QR, and save whatever paired guests send, until stopped.
   phone-toolkit send --to ADDRESS:PORT --code CODE [--lan] PATH...
       Send files and folders. Exits 0 only when the receiver has verified them all.
+  phone-toolkit decrypt BACKUP [--out FILE | --vault DIR]
+      Turn an encrypted backup into a plain tar, or save its Vault's items as plain files.
 
 Without --lan, nothing leaves this computer.`;
 
@@ -16,6 +18,7 @@ const commands = new Map<string, () => Promise<{ run(args: string[]): Promise<nu
   ['serve', () => import('./commands/serve')],
   ['host', () => import('./commands/host')],
   ['send', () => import('./commands/send')],
+  ['decrypt', () => import('./commands/decrypt')],
 ]);
 
 async function main([name = '', ...args]: string[]): Promise<number> {

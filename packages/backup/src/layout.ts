@@ -16,6 +16,8 @@ export const VAULT_FOLDER = 'vault';
 export const INDEX = 'index.jsonl';
 
 export const TAR_BLOCK = 512;
+/** Of the manifest and the vault's key. */
+export const LARGEST_JSON = 2 ** 16;
 /** Room for the names of about half a million entries. */
 export const LARGEST_INDEX = 64 * 2 ** 20;
 

@@ -12,6 +12,7 @@ import { Row } from '@/ui/layout/Row';
 import { Screen } from '@/ui/layout/Screen';
 import { EmptyState } from '@/ui/display/states';
 import { SearchField } from '@/ui/fields/TextField';
+import { BackupReminder } from './backup/BackupReminder';
 import { toolById, tools } from './catalogue';
 import { CONNECT_ENTRY, searchTools } from './search';
 import { ToolGrid } from './ToolTile';
@@ -77,6 +78,7 @@ export function Home(): ReactElement {
       ) : (
         <>
           <ConnectCard />
+          <BackupReminder />
           <Shortcuts />
           <Groups />
         </>

@@ -1,5 +1,6 @@
 import { store } from '@/core/store';
 import { files } from '@/device/files';
+import { fillReserve } from '@/device/files/reserve';
 import { pick } from '@/device/pickers';
 import { report, startReporting } from '@/device/report';
 import { becomeSoleInstance } from '@/device/soleInstance';
@@ -26,4 +27,5 @@ export async function prepareLaunch(onOpenElsewhere: () => void): Promise<void> 
 export function finishLaunch(): void {
   for (const tool of tools) tool.atLaunch?.().catch(report);
   deleteExpired().catch(report);
+  fillReserve().catch(report);
 }

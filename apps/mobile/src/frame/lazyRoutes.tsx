@@ -19,3 +19,15 @@ export const SettingsRoute = lazyRoute('Settings', () => import('./settings/Sett
 export const PrivacyRoute = lazyRoute('Privacy', () => import('./settings/PrivacyScreen'));
 export const LicencesRoute = lazyRoute('Licences', () => import('./settings/LicencesScreen'));
 export const DeletedRoute = lazyRoute('Recently deleted', () => import('./settings/DeletedScreen'));
+
+// One chunk for the three, which share most of their code.
+const backupScreens = () => import('./backup/screens');
+export const BackupRoute = lazyRoute('Back up', async () => ({
+  default: (await backupScreens()).BackupScreen,
+}));
+export const RestoreRoute = lazyRoute('Restore', async () => ({
+  default: (await backupScreens()).RestoreScreen,
+}));
+export const MoveRoute = lazyRoute('Move to a new phone', async () => ({
+  default: (await backupScreens()).MoveScreen,
+}));

@@ -4,7 +4,12 @@ import { tools } from './catalogue';
 
 /** What the app keeps outside any tool. */
 const appData: StoredData[] = [
-  { title: 'Settings', owner: 'user', records: () => import('@/records/preferences') },
+  {
+    title: 'Settings',
+    owner: 'user',
+    records: () => import('@/records/preferences'),
+    rules: () => import('@/records/preferenceRules'),
+  },
   {
     title: 'Recently deleted',
     owner: 'device',
@@ -13,8 +18,8 @@ const appData: StoredData[] = [
   {
     title: 'This device',
     owner: 'device',
-    folders: ['tmp'],
-    preferences: ['deviceName', 'lastTool'],
+    folders: ['tmp', 'reserve', 'restored'],
+    preferences: ['deviceName', 'lastTool', 'backupDates'],
   },
 ];
 

@@ -15,6 +15,15 @@ export interface Preference<T> extends Observable<T> {
   set: (value: T) => Promise<void>;
 }
 
+let rereadings = 0;
+const reread = new Signal();
+
+/** For after preferences were stored by other means than their own `set`. */
+export function rereadPreferences(): void {
+  rereadings++;
+  reread.emit();
+}
+
 /** A small setting with a default. What the user made belongs in records instead. */
 export function definePreference<T>(
   id: string,
@@ -22,7 +31,7 @@ export function definePreference<T>(
   fallback: NoInfer<T>,
 ): Preference<T> {
   const changes = new Signal();
-  let current: { value: T } | undefined;
+  let current: { value: T; rereadings: number } | undefined;
 
   function show(next: typeof current): void {
     current = next;
@@ -31,21 +40,24 @@ export function definePreference<T>(
 
   return {
     get() {
-      if (current) return current.value;
+      if (current?.rereadings === rereadings) return current.value;
       const stored = storedPreferences.peek(id);
       if (stored === undefined) return fallback;
       const parsed = stored && v.safeParse(schema, stored.value);
-      current = { value: parsed?.success ? parsed.output : fallback };
+      current = { value: parsed?.success ? parsed.output : fallback, rereadings };
       return current.value;
     },
     async set(value) {
-      show({ value });
+      show({ value, rereadings });
       await storedPreferences.put({ id, value }).catch((error: unknown) => {
         show(undefined);
         throw error;
       });
     },
-    subscribe: changes.subscribe,
+    subscribe(listener) {
+      const stops = [changes.subscribe(listener), reread.subscribe(listener)];
+      return () => stops.forEach((stop) => stop());
+    },
   };
 }
 

@@ -66,6 +66,17 @@ export class RecordSet<T extends { id: string }> {
     return this.status === 'loading' ? undefined : (this.byId.get(id) ?? null);
   }
 
+  /** What is stored of the records that could not be read. */
+  damagedTexts(): string[] {
+    return [...this.unreadable.values()];
+  }
+
+  /** Without parsing them, which is most of the cost of loading. */
+  async isAnyStored(): Promise<boolean> {
+    if (this.status === 'ready') return this.byId.size > 0;
+    return (await keyValue.entries(this.format.kind)).length > 0;
+  }
+
   async all(): Promise<readonly T[]> {
     await this.load();
     return this.view().records;

@@ -1,3 +1,5 @@
+import { StorageFull } from '@/core/errors';
+import { formatBytes } from '@/core/numbers/format';
 import { files } from '@/device/files';
 
 export interface StoredFile {
@@ -5,12 +7,22 @@ export interface StoredFile {
   size: number;
 }
 
-/** Every file in a folder and the folders below it, by path. */
-export async function filesInFolder(folder: string): Promise<StoredFile[]> {
+/** Left free by work that keeps what it writes, so that the app can still save. */
+export const SPARE_BYTES = 20e6;
+
+export function needRoom(bytes: number, room: number): void {
+  if (bytes > room)
+    throw new StorageFull(`It needs ${formatBytes(bytes - room)} more free storage.`);
+}
+
+/** Every file in these folders, and in the folders below them. */
+export async function filesInFolders(folders: readonly string[]): Promise<StoredFile[]> {
   const found: StoredFile[][] = [];
-  for (const { name, isFolder, size } of await files.list(folder)) {
-    const path = `${folder}/${name}`;
-    found.push(isFolder ? await filesInFolder(path) : [{ path, size }]);
+  for (const folder of folders) {
+    for (const { name, isFolder, size } of await files.list(folder)) {
+      const path = `${folder}/${name}`;
+      found.push(isFolder ? await filesInFolders([path]) : [{ path, size }]);
+    }
   }
   return found.flat();
 }
@@ -19,7 +31,7 @@ export async function filesInFolder(folder: string): Promise<StoredFile[]> {
 export async function bytesAt(path: string): Promise<number> {
   // A browser refuses to give a folder's size.
   const size = await files.size(path).catch(() => null);
-  return size ?? totalSize(await filesInFolder(path));
+  return size ?? totalSize(await filesInFolders([path]));
 }
 
 export function totalSize(all: readonly { size: number }[]): number {

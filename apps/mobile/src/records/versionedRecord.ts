@@ -8,6 +8,8 @@ export interface Format<T> {
   migrations?: Record<number, (data: unknown) => unknown>;
 }
 
+export class LaterRecord extends Error {}
+
 const VersionedRecord = v.object({ v: v.pipe(v.number(), v.integer()), data: v.unknown() });
 
 export function encodeRecord<T>(format: Format<T>, value: T): string {
@@ -20,7 +22,7 @@ export function encodeRecord<T>(format: Format<T>, value: T): string {
 /** Throws for text that is damaged, or that a later release wrote. */
 export function decodeRecord<T>(format: Format<T>, text: string): T {
   const stored = v.parse(VersionedRecord, JSON.parse(text));
-  if (stored.v > format.version) throw new Error('A later release stored this record.');
+  if (stored.v > format.version) throw new LaterRecord('A later release stored this record.');
   let { data } = stored;
   for (let version = stored.v; version < format.version; version++) {
     const step = format.migrations?.[version];

@@ -45,7 +45,10 @@ async function deleteOnce(
     const item = await describe();
     await deleteItem(item, sets).then(
       () => offerUndo(`${item.noun} deleted`, () => restoreDeleted(item, sets).then(afterwards)),
-      (error: unknown) => askToDeleteForGood(error, item, sets),
+      (error: unknown) =>
+        confirmDeleteForGood(error, item.name).then(() =>
+          deleteItem(item, sets, { forGood: true }),
+        ),
     );
     await afterwards?.();
   } finally {
@@ -53,21 +56,22 @@ async function deleteOnce(
   }
 }
 
-async function askToDeleteForGood(
+/** Throws `error` again, unless it is a full disk and the user agrees. */
+export async function confirmDeleteForGood(
   error: unknown,
-  item: DeletedItem,
-  sets: AnyRecordSet[],
+  name: string,
+  signal?: AbortSignal,
 ): Promise<void> {
   const agreed =
     isDiskFull(error) &&
     (await askToConfirm({
-      title: `Delete “${item.name}” for good?`,
+      title: `Delete “${name}” for good?`,
       message: 'Storage is full, so it cannot be kept in Recently deleted.',
       confirm: 'Delete for good',
       danger: true,
+      signal,
     }));
   if (!agreed) throw error;
-  await deleteItem(item, sets, { forGood: true });
 }
 
 /** Moves a record, with the `files` that its kind declares, to Recently deleted, and offers Undo. */

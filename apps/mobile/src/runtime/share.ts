@@ -40,17 +40,19 @@ interface ShareOptions {
   signal?: AbortSignal;
   /** Runs the step that may put one of the system's screens in front of the app. */
   outside?: <T>(step: () => Promise<T>) => Promise<T>;
+  /** Not called if the user closes the menu. No system says whether its share sheet was used. */
+  onShared?: () => void;
 }
 
 /** The one way out for every export. It asks only when there is more than one place to go. */
 export async function shareFile(
   source: LocalFile,
-  { signal, outside = (step) => step() }: ShareOptions = {},
+  { signal, outside = (step) => step(), onShared }: ShareOptions = {},
 ): Promise<void> {
   const file = { ...source, name: safeFileName(source.name) };
   const phone = store.get(sendToPhoneAtom);
   const { hasShareSheet } = sharing;
-  const share = (): Promise<void> => outside(() => sharing.share(file));
+  const share = (): Promise<void> => outside(() => sharing.share(file)).then(onShared);
   const ways: MenuItem[] = [
     {
       label: hasShareSheet ? 'Share or save…' : 'Download',
@@ -67,7 +69,7 @@ export async function shareFile(
     ways.push({
       label: 'Send to connected phone',
       icon: 'phone-portrait-outline',
-      run: () => phone.send([file]),
+      run: () => phone.send([file]).then(onShared),
     });
   }
   await (ways.length > 1 ? showMenu(file.name, ways, signal) : share());

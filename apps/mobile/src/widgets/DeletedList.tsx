@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { counted, formatBytes } from '@/core/numbers/format';
 import { daysLeft, KEPT_DAYS, type DeletedItem } from '@/records/deleted/deleted.records';
 import type { RecordsView } from '@/records/recordSet';
+import { Button } from '@/ui/controls/Button';
 import { askToConfirm, showMenu } from '@/ui/dialogs';
 import { EmptyState } from '@/ui/display/states';
 import { List } from '@/ui/layout/List';
@@ -18,7 +19,7 @@ interface Props<T> extends Partial<RecordsView<T>> {
   signal?: AbortSignal;
 }
 
-export async function askToErase<T extends Listed>(
+async function askToErase<T extends Listed>(
   items: readonly T[],
   { erase, signal }: Pick<Props<T>, 'erase' | 'signal'>,
 ): Promise<void> {
@@ -32,6 +33,17 @@ export async function askToErase<T extends Listed>(
     signal,
   });
   if (agreed) await erase(items);
+}
+
+export function DeleteAllButton<T extends Listed>(props: Omit<Props<T>, 'restore'>): ReactElement {
+  return (
+    <Button
+      kind="danger"
+      icon="trash-outline"
+      label="Delete all now"
+      onPress={() => askToErase(props.records, props)}
+    />
+  );
 }
 
 /** Recently deleted, for the app and for the vault. */

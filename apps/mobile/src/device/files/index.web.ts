@@ -2,6 +2,7 @@ import { lastPart, toBytes } from './names';
 import type { FileStore } from './types';
 import { blobSource } from './web/blobSource';
 import type { Operations, Reply, Request } from './web/operations';
+import { withOverflow } from './web/overflow';
 
 const COPY_STEP = 4 * 2 ** 20;
 const waiting = new Map<number, (reply: Reply) => void>();
@@ -50,12 +51,11 @@ function own(content: Uint8Array | string): Uint8Array {
   return copy;
 }
 
-export const files: FileStore = {
+export const files: FileStore = withOverflow({
   write: (path, content) => call('write', path, own(content)),
   writeAt: (path, offset, bytes) => call('writeAt', path, offset, own(bytes)),
   append: (path, content) => call('writeAt', path, 'end', own(content)),
   read: (path, offset = 0, length = Infinity) => call('read', path, offset, length),
-  readText: async (path) => new TextDecoder().decode(await files.read(path)),
   size: (path) => call('size', path),
   async open(path, name = lastPart(path)) {
     const file = await call('file', path);
@@ -84,4 +84,4 @@ export const files: FileStore = {
     return quota - usage;
   },
   usedBytes: async () => (await navigator.storage.estimate()).usage ?? 0,
-};
+});

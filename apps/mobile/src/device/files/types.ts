@@ -46,5 +46,7 @@ export interface FileStore {
   /** Empty when there is no such folder. */
   list: (folder: string) => Promise<FileEntry[]>;
   freeBytes: () => Promise<number>;
+  /** The largest file that fits under `tmp/`. With storage full, there is still some room. */
+  roomToExport: () => Promise<number>;
   usedBytes: () => Promise<number>;
 }

@@ -1,4 +1,5 @@
 import { openDB, type IDBPDatabase } from 'idb';
+import { askToKeepData, readWhetherKept } from './eviction.web';
 import type { KeyValueStore } from './types';
 
 type Schema = {
@@ -8,11 +9,10 @@ type Schema = {
 let opened: Promise<IDBPDatabase<Schema>> | undefined;
 
 function database(): Promise<IDBPDatabase<Schema>> {
+  if (!opened) void readWhetherKept();
   opened ??= openDB<Schema>('toolkit', 1, {
     upgrade(created) {
       created.createObjectStore('records', { keyPath: ['kind', 'id'] });
-      // Asks the browser not to evict the user's data when the disk runs low.
-      void navigator.storage.persist();
     },
   });
   return opened;
@@ -26,6 +26,7 @@ export const keyValue: KeyValueStore = {
   async put(kind, entries) {
     const { store, done } = (await database()).transaction('records', 'readwrite');
     await Promise.all([...entries.map(([id, text]) => store.put({ kind, id, text })), done]);
+    void askToKeepData();
   },
   async remove(kind, ids) {
     const { store, done } = (await database()).transaction('records', 'readwrite');

@@ -1,13 +1,17 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 import { Asset } from 'expo-media-library';
-import { Platform } from 'react-native';
-import { sourceAt } from '../files/native';
+import { PermissionsAndroid, Platform } from 'react-native';
+import { privateRoot, sourceAt, uriUnder } from '../files/native';
+import type { LocalFile } from '../files/types';
+import { newId } from '../ids';
 import { pick } from '../pickers';
-import { MEDIA_TYPES, type Original, type Originals } from './types';
+import { pickedCopy } from '../pickers/picked';
+import { photosModule } from './photosModule';
+import { asOnePart, MEDIA_TYPES, type Original, type Originals, type Parts } from './types';
 
 const ios = Platform.OS === 'ios';
 const MEDIA_DOCUMENT =
@@ -22,7 +26,7 @@ async function pickFromIosPhotos(): Promise<Original[]> {
     shouldDownloadFromNetwork: true,
   });
   return (assets ?? []).map(({ uri, fileName, mimeType, assetId }) => ({
-    file: sourceAt(uri, { name: fileName ?? undefined, systemType: mimeType }),
+    file: pickedCopy(uri, { name: fileName ?? undefined, systemType: mimeType }),
     handle: assetId ? `ph://${assetId}` : null,
   }));
 }
@@ -72,16 +76,44 @@ async function deleteFromGallery(all: Original[]): Promise<Original[]> {
   return gone;
 }
 
-function discard(entry: File): void {
+/** Both of iOS's pickers hand over copies. Android's gives the original, unless that is in the cloud. */
+const isCopy = (file: LocalFile): boolean => !file.uri().startsWith('content:');
+
+function discard(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
+
+/** A Live Photo's video, a RAW half, and what an edit started from are files of their own. */
+async function partsInIosPhotos(original: Original, handle: string): Promise<Parts> {
+  const folder = new Directory(uriUnder(privateRoot(), `tmp/${newId()}`));
+  folder.create({ intermediates: true });
+  const copies = await photosModule()
+    .copyResources(handle.replace('ph://', ''), folder.uri)
+    // As when a part is only in iCloud, and the phone is offline.
+    .catch(() => []);
+  const files = copies.map(({ uri, name, mimeType }) =>
+    sourceAt(uri, { name, systemType: mimeType }),
+  );
+  const parts = files.length > 0 ? { files, isWhole: true } : asOnePart(original, false);
+  return { ...parts, discard: () => discard(folder) };
+}
+
+/** From Android 10, an app without this permission reads a photo or video with its place blanked. */
+const seesPlaces = async (): Promise<boolean> =>
+  Number(Platform.Version) < 29 ||
+  PermissionsAndroid.check('android.permission.ACCESS_MEDIA_LOCATION');
 
 export const originals: Originals = {
   async pick(place) {
     if (ios && place === 'gallery') return pickFromIosPhotos();
     // Android's photo picker hides which item was chosen; its document picker names it exactly.
     const picked = await pick.files({ types: MEDIA_TYPES[place], multiple: true });
-    return picked.map((file) => ({ file, handle: ios ? null : file.uri() }));
+    return picked.map((file) => ({ file, handle: isCopy(file) ? null : file.uri() }));
+  },
+  needsPhotoAccess: ({ file }) => !ios && !(file.systemType ?? file.mimeType).startsWith('audio/'),
+  async partsOf(original) {
+    if (ios && original.handle) return partsInIosPhotos(original, original.handle);
+    return asOnePart(original, !originals.needsPhotoAccess(original) || (await seesPlaces()));
   },
   async remove(all) {
     const deleted = all.filter(deleteDocument);
@@ -91,7 +123,6 @@ export const originals: Originals = {
     ];
   },
   discardCopies(all) {
-    // Both of iOS's pickers hand over copies. Android's hands over the original itself.
-    if (ios) for (const { file } of all) discard(new File(file.uri()));
+    for (const { file } of all) if (isCopy(file)) discard(new File(file.uri()));
   },
 };

@@ -1,5 +1,5 @@
 import { pick } from '../pickers';
-import { MEDIA_TYPES, type Originals } from './types';
+import { asOnePart, MEDIA_TYPES, type Originals } from './types';
 
 /** A page is given a file to read: it gets no copy, and cannot delete it. */
 export const originals: Originals = {
@@ -8,6 +8,8 @@ export const originals: Originals = {
       file,
       handle: null,
     })),
+  needsPhotoAccess: () => false,
+  partsOf: async (original) => asOnePart(original, true),
   remove: async () => [],
   discardCopies: () => undefined,
 };

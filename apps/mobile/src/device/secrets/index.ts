@@ -1,10 +1,11 @@
+import { KEY_BYTES, withMemoryLimit } from '@toolkit/backup/sealing';
 import { AuthenticationType, supportedAuthenticationTypesAsync } from 'expo-local-authentication';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 import { scrypt } from 'react-native-quick-crypto';
 import { UserError } from '@/core/errors';
 import { cipher } from '../link/cipher';
-import { KEY_BYTES, type BiometricStore, type Secrets } from './types';
+import type { BiometricStore, Secrets } from './types';
 
 const ON_THIS_DEVICE = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 const GUARDED_NAME = 'guarded';
@@ -44,11 +45,10 @@ const biometrics: BiometricStore = {
 
 export const secrets: Secrets = {
   cipher,
+  outliveApp: Platform.OS === 'ios',
   deriveKey: (password, salt, cost) =>
     new Promise((resolve, reject) => {
-      // OpenSSL needs a little over 128·N·r bytes, which the default limit does not allow.
-      const options = { ...cost, maxmem: 256 * cost.N * cost.r };
-      scrypt(password, salt, KEY_BYTES, options, (error, key) =>
+      scrypt(password, salt, KEY_BYTES, withMemoryLimit(cost), (error, key) =>
         key ? resolve(Uint8Array.from(key)) : reject(error ?? new Error('scrypt gave no key.')),
       );
     }),

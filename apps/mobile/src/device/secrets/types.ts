@@ -1,12 +1,4 @@
-import type { Cipher } from '@toolkit/link';
-
-export interface ScryptCost {
-  N: number;
-  r: number;
-  p: number;
-}
-
-export const KEY_BYTES = 32;
+import type { Cryptography } from '@toolkit/backup/sealing';
 
 /** One secret that the phone's hardware gives back only for an enrolled face or finger. */
 export interface BiometricStore {
@@ -19,10 +11,9 @@ export interface BiometricStore {
   forget: () => Promise<void>;
 }
 
-export interface Secrets {
-  cipher: Cipher;
-  /** scrypt, giving `KEY_BYTES` bytes without blocking the screen. */
-  deriveKey: (password: Uint8Array, salt: Uint8Array, cost: ScryptCost) => Promise<Uint8Array>;
+export interface Secrets extends Cryptography {
+  /** iOS keeps an app's Keychain entries after the app is removed. */
+  outliveApp: boolean;
   /** Short text in the Keychain or Keystore, which never leaves this device. A browser has neither. */
   read: (name: string) => Promise<string | null>;
   write: (name: string, text: string) => Promise<void>;

@@ -75,15 +75,26 @@ async function removeFromTool(item: DeletedItem, sets: readonly AnyRecordSet[]):
 
 /** Paths that the tool uses again: after a kill half-way, or when the same file came twice. */
 async function pathsInUse(item: DeletedItem, sets: readonly AnyRecordSet[]): Promise<Set<string>> {
-  const { part, records } = item;
+  const { part, records, paths } = item;
+  if (paths.length === 0) return new Set();
   const kinds = new Set(records.map(({ kind }) => kind));
   const used: string[][] = [];
   for (const set of sets.filter(({ format }) => kinds.has(format.kind))) {
     const whole = await set.get(records[0]?.id ?? '');
     if (!part) used.push(pathsOf({ set, records: await set.all() }));
-    else if (whole && partsOf(whole, part).some(({ id }) => id === part.id)) used.push(item.paths);
+    else if (whole && partsOf(whole, part).some(({ id }) => id === part.id)) used.push(paths);
   }
   return new Set(used.flat());
+}
+
+/** The files and folders that only deleted items still hold. */
+export async function deletedPaths(sets: readonly AnyRecordSet[]): Promise<Set<string>> {
+  const found = new Set<string>();
+  for (const item of await deletedItems.all()) {
+    const used = await pathsInUse(item, sets);
+    for (const path of item.paths) if (!used.has(path)) found.add(path);
+  }
+  return found;
 }
 
 async function erase(item: DeletedItem, sets: readonly AnyRecordSet[]): Promise<void> {

@@ -20,6 +20,7 @@ export default {
       owner: 'user',
       records: () => import('@/runtime/connection/transfers.records'),
       folders: ['received'],
+      rules: () => import('./backupRules'),
     },
     {
       title: 'Unfinished transfers',

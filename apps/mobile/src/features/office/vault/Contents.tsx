@@ -4,8 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { counted } from '@/core/numbers/format';
 import type { Place } from '@/device/originals/types';
+import { confirmDeleteForGood } from '@/runtime/deleteWithUndo';
+import { openSettings } from '@/runtime/navigation';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
+import { offerUndo } from '@/ui/notices';
 import { showMenu } from '@/ui/dialogs';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Section } from '@/ui/layout';
@@ -13,12 +16,13 @@ import { Row } from '@/ui/layout/Row';
 import { EmptyState, Hint } from '@/ui/display/states';
 import { READABLE_WIDTH, space } from '@/ui/theme';
 import { inert } from '../kit/inert';
-import type { VaultItem } from './container';
+import type { VaultItem } from '@toolkit/backup/vaultItem';
+import { Deleted } from './Deleted';
 import { importInto, type Outcome } from './importing';
 import type { OpenVault } from './OpenVault';
 import { Security } from './Security';
 import { Tile } from './Tile';
-import { useVaultJob } from './useVaultJob';
+import { useJobRow } from '@/widgets/useJobRow';
 import type { VaultSession } from './useVault';
 import { Viewer } from './Viewer';
 
@@ -34,8 +38,8 @@ interface Props {
 
 export function Contents({ vault, session, outcomes, setOutcomes }: Props): ReactElement {
   const [items, setItems] = useState(() => vault.items());
-  const [page, setPage] = useState<VaultItem | 'security'>();
-  const { progress, run } = useVaultJob();
+  const [page, setPage] = useState<VaultItem | 'security' | 'deleted'>();
+  const { progress, run } = useJobRow();
   const width = Math.min(useWindowDimensions().width, READABLE_WIDTH);
 
   function closePage(): void {
@@ -66,6 +70,28 @@ export function Contents({ vault, session, outcomes, setOutcomes }: Props): Reac
     );
   }
 
+  function showMore(): Promise<void> {
+    return showMenu(
+      'Vault',
+      [
+        { label: 'Recently deleted', icon: 'trash-outline', run: () => setPage('deleted') },
+        { label: 'Vault security', icon: 'key-outline', run: () => setPage('security') },
+        { label: 'Back up', icon: 'archive-outline', run: () => openSettings('backup') },
+      ],
+      vault.signal,
+    );
+  }
+
+  async function remove({ id, originalName }: VaultItem): Promise<void> {
+    const undo = (): Promise<void> => vault.restore(id).then(closePage);
+    await vault.remove(id).then(
+      () => offerUndo('Item deleted', undo),
+      (error: unknown) =>
+        confirmDeleteForGood(error, originalName, vault.signal).then(() => vault.erase(id)),
+    );
+    closePage();
+  }
+
   const importButton = <Button kind="primary" icon="add" label="Import" onPress={chooseSource} />;
 
   return (
@@ -75,11 +101,7 @@ export function Contents({ vault, session, outcomes, setOutcomes }: Props): Reac
           scroll={false}
           actions={
             <>
-              <IconButton
-                icon="key-outline"
-                label="Vault security"
-                onPress={() => setPage('security')}
-              />
+              <IconButton icon="ellipsis-horizontal" label="More" onPress={showMore} />
               <IconButton icon="lock-closed-outline" label="Lock" onPress={() => session.lock()} />
             </>
           }
@@ -137,8 +159,15 @@ export function Contents({ vault, session, outcomes, setOutcomes }: Props): Reac
         </ToolScreen>
       </View>
       {page === 'security' && <Security session={session} onClose={closePage} />}
+      {page === 'deleted' && <Deleted vault={vault} />}
       {typeof page === 'object' && (
-        <Viewer vault={vault} session={session} item={page} onClose={closePage} />
+        <Viewer
+          vault={vault}
+          session={session}
+          item={page}
+          onClose={closePage}
+          onDelete={() => remove(page)}
+        />
       )}
     </>
   );

@@ -1,19 +1,20 @@
+import type { ByteSource, Step } from '@toolkit/backup/chunks';
+import { VAULT_FOLDER } from '@toolkit/backup/layout';
+import { SealedItem, type VaultItem } from '@toolkit/backup/vaultItem';
 import type { CipherKey } from '@toolkit/link';
 import { safeFileName } from '@toolkit/link/fileNames';
 import { Cancelled, type Job } from '@/core/async';
 import { UserError } from '@/core/errors';
-import { formatBytes } from '@/core/numbers/format';
 import { files } from '@/device/files';
 import type { Bytes, LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import { secrets } from '@/device/secrets';
-import { Container, type Step, type VaultItem } from './container';
+import { needRoom, SPARE_BYTES } from '@/records/storedFiles';
+import { itemFiles, pathOf } from './folder';
 import { destroyKey } from './keyring';
 
-const FOLDER = 'vault';
 /** Unfinished copies and decrypted files. Wiped at each lock, and with all of `tmp/` at launch. */
 const SCRATCH = 'tmp/vault';
-const SPARE_BYTES = 20e6;
 
 export interface PlainFile {
   file: LocalFile;
@@ -26,14 +27,9 @@ export function mediaType({ mimeType, systemType }: LocalFile): VaultItem['type'
   return kindOf(mimeType) ?? kindOf(systemType ?? '');
 }
 
-async function needRoom(bytes: number): Promise<void> {
-  const missing = bytes + SPARE_BYTES - (await files.freeBytes());
-  if (missing > 0) throw new UserError(`It needs ${formatBytes(missing)} more free storage.`);
-}
-
 /** The files first: without them, a key that a kill leaves behind opens an empty vault. */
 export async function eraseVault(): Promise<void> {
-  await files.remove(FOLDER);
+  await files.remove(VAULT_FOLDER);
   await destroyKey();
 }
 
@@ -41,7 +37,8 @@ export async function eraseVault(): Promise<void> {
 export class OpenVault {
   /** Files that would not open. They are kept as they are. */
   damaged = 0;
-  private readonly containers = new Map<string, Container>();
+  private readonly sealed = new Map<string, SealedItem>();
+  private readonly deletedAt = new Map<string, number | undefined>();
   private readonly locking = new AbortController();
   /** Aborts when the vault locks. */
   readonly signal = this.locking.signal;
@@ -53,12 +50,13 @@ export class OpenVault {
     const key = await secrets.cipher.importKey(rawKey);
     rawKey.fill(0);
     const vault = new OpenVault(key);
-    const entries = await files.list(FOLDER);
+    const stored = await itemFiles();
+    for (const { id, deletedAt } of stored) vault.deletedAt.set(id, deletedAt);
     const found = await Promise.all(
-      entries.map(({ name }) => Container.open(key, `${FOLDER}/${name}`, name).catch(() => null)),
+      stored.map(({ id }) => SealedItem.open(key, vault.reader(id), id).catch(() => null)),
     );
-    for (const container of found) {
-      if (container) vault.containers.set(container.item.id, container);
+    for (const sealed of found) {
+      if (sealed) vault.sealed.set(sealed.item.id, sealed);
       else vault.damaged++;
     }
     return vault;
@@ -66,9 +64,19 @@ export class OpenVault {
 
   /** Newest first. */
   items(): VaultItem[] {
-    return [...this.containers.values()]
-      .map(({ item }) => item)
+    return [...this.sealed.values()]
+      .flatMap(({ item }) => (this.deletedAt.get(item.id) === undefined ? item : []))
       .sort((a, b) => b.addedAt - a.addedAt);
+  }
+
+  /** The last to be deleted first. */
+  deletedItems(): (VaultItem & { deletedAt: number })[] {
+    return [...this.sealed.values()]
+      .flatMap(({ item }) => {
+        const deletedAt = this.deletedAt.get(item.id);
+        return deletedAt === undefined ? [] : { ...item, deletedAt };
+      })
+      .sort((a, b) => b.deletedAt - a.deletedAt);
   }
 
   /** The item appears, by one rename, only after its copy has been read back and compared. */
@@ -78,7 +86,7 @@ export class OpenVault {
     if (!key) throw new Cancelled();
     if (!type) throw new UserError('The vault takes images, videos and music.');
     if (source.size === 0) throw new UserError('The file is empty, or not on this device yet.');
-    await needRoom(source.size);
+    needRoom(source.size + SPARE_BYTES, await files.freeBytes());
     const item: VaultItem = {
       id: newId(),
       type,
@@ -87,35 +95,40 @@ export class OpenVault {
       size: source.size,
       thumbnailBytes: thumbnail.length,
     };
-    const [draft, path] = [`${SCRATCH}/${item.id}`, `${FOLDER}/${item.id}`];
+    const [draft, path] = [`${SCRATCH}/${item.id}`, pathOf(item)];
     await this.inScratch(draft, source.size * 2, job, async (step) => {
-      const copy = new Container(key, draft, item);
-      await copy.write(source, thumbnail, step);
-      await copy.verify(source, step);
+      const copy = new SealedItem(key, (offset, length) => files.read(draft, offset, length), item);
+      await copy.write(
+        secrets.cipher,
+        { source, thumbnail },
+        (bytes) => files.append(draft, bytes),
+        step,
+      );
+      await copy.verify(secrets.cipher, source, step);
       step(0);
       await files.move(draft, path);
       await files.flush(path);
     });
-    if (this.key) this.containers.set(item.id, new Container(key, path, item));
+    if (this.key) this.sealed.set(item.id, new SealedItem(key, this.reader(item.id), item));
     return item;
   }
 
   async thumbnail(id: string): Promise<Bytes | null> {
-    const jpeg = await this.containers.get(id)?.thumbnail();
+    const jpeg = await this.sealed.get(id)?.thumbnail();
     return jpeg ? new Uint8Array(jpeg) : null;
   }
 
   /** Players and other apps need a plain file. It lasts until it is wiped or the vault locks. */
   async decrypt(id: string, job: Job = {}): Promise<PlainFile> {
-    const container = this.containers.get(id);
-    if (!container) throw new Cancelled();
-    const { originalName, size } = container.item;
-    await needRoom(size);
+    const sealed = this.sealed.get(id);
+    if (!sealed) throw new Cancelled();
+    const { originalName, size } = sealed.item;
+    needRoom(size, await files.roomToExport());
     const folder = `${SCRATCH}/${newId()}`;
     // Under its own name, or sharing would make a second plain copy elsewhere.
-    const path = `${folder}/${originalName}`;
+    const path = `${folder}/${safeFileName(originalName)}`;
     const file = await this.inScratch(folder, size, job, async (step) => {
-      await container.decryptTo(path, step);
+      await sealed.decrypt((bytes) => files.append(path, bytes), step);
       const opened = await files.open(path);
       step(0);
       return opened;
@@ -123,16 +136,41 @@ export class OpenVault {
     return { file, wipe: () => files.remove(folder) };
   }
 
-  async remove(id: string): Promise<void> {
-    await files.remove(`${FOLDER}/${id}`);
-    this.containers.delete(id);
+  /** To the vault's own Recently deleted. */
+  remove(id: string): Promise<void> {
+    return this.mark(id, Date.now());
+  }
+
+  restore(id: string): Promise<void> {
+    return this.mark(id, undefined);
+  }
+
+  async erase(id: string): Promise<void> {
+    await files.remove(this.pathNow(id));
+    this.sealed.delete(id);
   }
 
   async lock(): Promise<void> {
     this.key = null;
-    this.containers.clear();
+    this.sealed.clear();
     this.locking.abort();
     await files.remove(SCRATCH);
+  }
+
+  private pathNow(id: string): string {
+    return pathOf({ id, deletedAt: this.deletedAt.get(id) });
+  }
+
+  private reader(id: string): ByteSource['read'] {
+    return (offset, length) => files.read(this.pathNow(id), offset, length);
+  }
+
+  private async mark(id: string, deletedAt: number | undefined): Promise<void> {
+    if (!this.key)
+      throw new UserError('The vault has locked. Unlock it, and open its Recently deleted.');
+    if ((this.deletedAt.get(id) === undefined) === (deletedAt === undefined)) return;
+    await files.move(this.pathNow(id), pathOf({ id, deletedAt }));
+    this.deletedAt.set(id, deletedAt);
   }
 
   /** Runs work that reports its bytes, and removes `scratch` if it fails or is stopped. */

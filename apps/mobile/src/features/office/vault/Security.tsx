@@ -5,7 +5,7 @@ import { Section, SectionTitle } from '@/ui/layout';
 import { notify } from '@/ui/notices';
 import { SwitchRow } from '@/ui/layout/Row';
 import { changePassword, Refused, turnBiometricsOff, turnBiometricsOn } from './keyring';
-import { PasswordField } from './PasswordField';
+import { PasswordField } from '@/ui/fields/PasswordField';
 import { useKeyring } from './useKeyring';
 import { useNewPassword } from './useNewPassword';
 import type { VaultSession } from './useVault';

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/ui/display/Icon';
 import { Tap } from '@/ui/controls/Tap';
 import { Text } from '@/ui/display/Text';
 import { radius, space, useColors } from '@/ui/theme';
-import type { VaultItem } from './container';
+import type { VaultItem } from '@toolkit/backup/vaultItem';
 import type { OpenVault } from './OpenVault';
 
 const ICONS: Record<VaultItem['type'], IconName> = {

@@ -6,6 +6,7 @@ import { Button } from '@/ui/controls/Button';
 import { askForText } from '@/ui/dialogs';
 import { attempt } from '@/ui/notices';
 import { EmptyState, Hint } from '@/ui/display/states';
+import { useActive } from '@/ui/hooks/useActive';
 import { useNow } from '@/ui/hooks/useNow';
 import {
   createKey,
@@ -16,7 +17,7 @@ import {
   type VaultConfig,
 } from './keyring';
 import { eraseVault } from './OpenVault';
-import { PasswordField } from './PasswordField';
+import { PasswordField } from '@/ui/fields/PasswordField';
 import { useKeyring } from './useKeyring';
 import { useNewPassword } from './useNewPassword';
 import type { VaultSession } from './useVault';
@@ -44,9 +45,7 @@ function SetUp({ session, refresh }: Props): ReactElement {
         />
       </View>
       {fields}
-      <Hint tone="caution">
-        A forgotten password cannot be recovered, and the vault is in no backup.
-      </Hint>
+      <Hint tone="caution">A forgotten password cannot be recovered.</Hint>
     </ToolScreen>
   );
 }
@@ -75,17 +74,19 @@ function Unlock({ session, refresh, config, biometricName }: UnlockProps): React
   const now = useNow(config.lockedUntil === null ? 60_000 : 250);
   const wait = Math.ceil(Math.min(LOCKOUT_MS, (config.lockedUntil ?? 0) - now) / 1000);
   const barred = wait > 0 || trying;
+  // Whoever picks the phone up next must not find it typed.
+  if (!useActive() && password) setPassword('');
 
   async function tryKey(findKey: () => Promise<Uint8Array | null>): Promise<void> {
     if (barred) return;
     setError(undefined);
+    setPassword('');
     setTrying(true);
     await session
       .unlock(findKey)
       .catch((failure: unknown) => {
         if (!(failure instanceof Refused)) throw failure;
         haptic('fail');
-        setPassword('');
         setError(failure.message);
       })
       .finally(() => void refresh().then(() => setTrying(false)));

@@ -13,14 +13,13 @@ import { shareFile } from '@/runtime/share';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { VideoSound } from '@/widgets/VideoSound';
 import { Button } from '@/ui/controls/Button';
-import { askToConfirm } from '@/ui/dialogs';
 import { Across } from '@/ui/layout';
 import { EmptyState } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
 import { radius } from '@/ui/theme';
-import type { VaultItem } from './container';
+import type { VaultItem } from '@toolkit/backup/vaultItem';
 import { type OpenVault, type PlainFile } from './OpenVault';
-import { useVaultJob } from './useVaultJob';
+import { useJobRow } from '@/widgets/useJobRow';
 import type { VaultSession } from './useVault';
 
 const UNSUPPORTED = (
@@ -85,10 +84,11 @@ interface Props {
   session: VaultSession;
   item: VaultItem;
   onClose: () => void;
+  onDelete: () => Promise<void>;
 }
 
-export function Viewer({ vault, session, item, onClose }: Props): ReactElement {
-  const { progress, run } = useVaultJob();
+export function Viewer({ vault, session, item, onClose, onDelete }: Props): ReactElement {
+  const { progress, run } = useJobRow();
   const [plain, setPlain] = useState<PlainFile>();
   const [failure, setFailure] = useState<string>();
   // Another app may still be reading an export, so that file waits for the lock.
@@ -120,26 +120,13 @@ export function Viewer({ vault, session, item, onClose }: Props): ReactElement {
       await shareFile(plain.file, { signal: vault.signal, outside: session.autoLock.errand });
   }
 
-  async function remove(): Promise<void> {
-    const agreed = await askToConfirm({
-      title: 'Delete for good?',
-      message: 'The vault has no bin, and this may be the only copy.',
-      confirm: 'Delete for good',
-      danger: true,
-      signal: vault.signal,
-    });
-    if (!agreed) return;
-    await vault.remove(item.id);
-    onClose();
-  }
-
   return (
     <ToolScreen
       title={item.originalName}
       scroll={false}
       footer={
         <Across>
-          <Button grow kind="danger" icon="trash-outline" label="Delete" onPress={remove} />
+          <Button grow kind="danger" icon="trash-outline" label="Delete" onPress={onDelete} />
           <Button
             grow
             kind="primary"

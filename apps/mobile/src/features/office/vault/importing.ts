@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import * as v from 'valibot';
 import { Cancelled, type Job } from '@/core/async';
 import { messageOf } from '@/core/errors';
 import { counted } from '@/core/numbers/format';
@@ -7,15 +7,19 @@ import { images } from '@/device/images';
 import { originals } from '@/device/originals';
 import type { Original, Place } from '@/device/originals/types';
 import { videoPoster } from '@/device/poster';
+import { definePreference } from '@/records/preferences';
+import { openSettings } from '@/runtime/navigation';
 import { explainDenial, obtainPermission } from '@/runtime/permissions';
 import { askToConfirm } from '@/ui/dialogs';
+import { attempt } from '@/ui/notices';
 import type { AutoLock } from './autoLock';
 import { mediaType, type OpenVault } from './OpenVault';
 
 const THUMBNAIL = { side: 360, quality: 0.7 };
 const NO_THUMBNAIL = new Uint8Array();
 const NAMES_SHOWN = 3;
-const LIVE_PHOTOS = ' Of a Live Photo it keeps the still, not the motion.';
+
+const backupOffered = definePreference('vault.backupOffered', v.boolean(), false);
 
 /** A line for the user about how an import went. */
 export interface Outcome {
@@ -41,12 +45,33 @@ function named(all: Original[]): string {
   );
 }
 
+interface Copied extends Original {
+  /** The vault holds every part of it, so that removing it loses nothing. */
+  isWhole: boolean;
+}
+
+/** An original of several files, such as a Live Photo, becomes an item for each. */
+async function copyOne(vault: OpenVault, original: Original, job: Job): Promise<Copied> {
+  const { files, isWhole, discard } = await originals.partsOf(original);
+  try {
+    const media = files.filter(mediaType);
+    const taken = media.length > 0 ? media : [original.file];
+    for (const [index, file] of taken.entries()) {
+      const onProgress = (done: number): void => job.onProgress?.((index + done) / taken.length);
+      await vault.add(file, await thumbnailOf(file), { ...job, onProgress });
+    }
+    return { ...original, isWhole: isWhole && media.length === files.length };
+  } finally {
+    discard();
+  }
+}
+
 async function copyIn(
   vault: OpenVault,
   picked: Original[],
   { signal, onProgress }: Job,
-): Promise<{ copied: Original[]; failures: Outcome[] }> {
-  const copied: Original[] = [];
+): Promise<{ copied: Copied[]; failures: Outcome[] }> {
+  const copied: Copied[] = [];
   const failed = new Map<string, Original[]>();
   for (const [index, original] of picked.entries()) {
     const job = {
@@ -55,8 +80,7 @@ async function copyIn(
     };
     try {
       job.onProgress(0);
-      await vault.add(original.file, await thumbnailOf(original.file), job);
-      copied.push(original);
+      copied.push(await copyOne(vault, original, job));
     } catch (error) {
       if (error instanceof Cancelled) {
         const why = signal?.aborted ? 'The import was cancelled.' : 'The vault locked first.';
@@ -75,18 +99,32 @@ async function copyIn(
   return { copied, failures };
 }
 
+async function offerBackup({ signal }: OpenVault): Promise<void> {
+  const wanted = await askToConfirm({
+    title: 'Back up the vault?',
+    message:
+      'It now holds your only copy, which would go with a lost phone. In a backup it stays encrypted.',
+    confirm: 'Back up',
+    cancel: 'Not now',
+    signal,
+  });
+  if (wanted) openSettings('backup');
+  // A question that a lock took away was never answered.
+  if (wanted || !signal.aborted) await backupOffered.set(true);
+}
+
 async function offerRemoval(
   vault: OpenVault,
   autoLock: AutoLock,
-  copied: Original[],
+  whole: Copied[],
 ): Promise<Outcome> {
-  const title = `${counted(copied.length, 'item')} encrypted and verified`;
-  const removable = copied.filter(({ handle }) => handle !== null);
+  const title = `${counted(whole.length, 'item')} encrypted and verified`;
+  const removable = whole.filter(({ handle }) => handle !== null);
   let gone: Original[] = [];
   if (removable.length > 0) {
     const agreed = await askToConfirm({
       title: `Remove ${counted(removable.length, 'original')}?`,
-      message: `${title}. The vault will hold the only copy on this phone.${Platform.OS === 'ios' ? LIVE_PHOTOS : ''}`,
+      message: `${title}. The vault will hold the only copy on this phone.`,
       confirm: 'Remove',
       cancel: 'Keep',
       danger: true,
@@ -95,7 +133,8 @@ async function offerRemoval(
     if (!agreed) return { tone: 'good', title, text: 'The originals were kept.' };
     gone = await autoLock.errand(() => originals.remove(removable));
   }
-  const left = copied.filter((original) => !gone.includes(original));
+  if (gone.length > 0 && !backupOffered.get()) attempt(() => offerBackup(vault));
+  const left = whole.filter((original) => !gone.includes(original));
   return left.length === 0
     ? {
         tone: 'good',
@@ -107,6 +146,14 @@ async function offerRemoval(
         title,
         text: `The system did not let this app delete ${named(left)}. Delete ${left.length > 1 ? 'the originals' : 'the original'} yourself.`,
       };
+}
+
+function keptInPart(partial: Copied[]): Outcome {
+  return {
+    tone: 'caution',
+    title: `${counted(partial.length, 'item')} encrypted, perhaps in part`,
+    text: `Keep the ${partial.length > 1 ? 'originals' : 'original'} of ${named(partial)}. The system may have held back a place or other frames, as it does without full photo access.`,
+  };
 }
 
 /** Picks, encrypts and verifies, and only then offers to remove the originals. */
@@ -124,10 +171,21 @@ export async function importInto(
   let result: Awaited<ReturnType<typeof copyIn>>;
   try {
     picked = await autoLock.errand(() => originals.pick(place));
+    if (place === 'files' && picked.some(originals.needsPhotoAccess)) {
+      await autoLock.errand(() => obtainPermission('readPhotos'));
+    }
     result = await watch((job) => copyIn(vault, picked, job));
   } finally {
     originals.discardCopies(picked);
   }
   const { copied, failures } = result;
-  return copied.length > 0 ? [await offerRemoval(vault, autoLock, copied), ...failures] : failures;
+  const [whole, partial] = [
+    copied.filter((each) => each.isWhole),
+    copied.filter((each) => !each.isWhole),
+  ];
+  return [
+    ...(whole.length > 0 ? [await offerRemoval(vault, autoLock, whole)] : []),
+    ...(partial.length > 0 ? [keptInPart(partial)] : []),
+    ...failures,
+  ];
 }

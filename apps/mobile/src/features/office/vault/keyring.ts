@@ -1,28 +1,26 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
-import type { CipherKey } from '@toolkit/link';
+import {
+  KEY_BYTES,
+  unwrapKey,
+  wrapKey,
+  WrappingSchema,
+  type Wrapping,
+} from '@toolkit/backup/sealing';
 import * as v from 'valibot';
-import { oneAtATime } from '@/core/async';
+import { oneAtATime, sleep } from '@/core/async';
 import { UserError } from '@/core/errors';
-import { toBytes } from '@/device/files/names';
+import { report } from '@/device/report';
 import { secrets } from '@/device/secrets';
-import { KEY_BYTES, type ScryptCost } from '@/device/secrets/types';
 import { encodeRecord, decodeRecord } from '@/records/versionedRecord';
-import { openBlock, sealBlock } from './sealing';
+import { isInUse, markInUse } from './folder';
 
 export const MIN_PASSWORD_LENGTH = 6;
 export const LOCKOUT_MS = 30_000;
 const MAX_FAILURES = 5;
-const COST: ScryptCost = { N: 2 ** 15, r: 8, p: 3 };
-const SALT_BYTES = 16;
 const STORED_NAME = 'vault';
-const KEY_PLACE = 'key';
 
-const Hex = v.pipe(v.string(), v.hexadecimal());
 const ConfigSchema = v.object({
-  salt: Hex,
-  cost: v.object({ N: v.number(), r: v.number(), p: v.number() }),
-  /** The vault's key under the password's. That it opens is the proof of the password. */
-  wrappedKey: Hex,
+  ...WrappingSchema.entries,
   biometricOn: v.boolean(),
   failedCount: v.number(),
   lockedUntil: v.nullable(v.number()),
@@ -30,24 +28,42 @@ const ConfigSchema = v.object({
 const FORMAT = { version: 1, schema: ConfigSchema };
 
 export type VaultConfig = v.InferOutput<typeof ConfigSchema>;
-type Wrapping = Pick<VaultConfig, 'salt' | 'cost' | 'wrappedKey'>;
 
 /** A wrong password, or a try during the lockout. */
 export class Refused extends UserError {}
 
-const writeConfig = (config: VaultConfig): Promise<void> =>
-  secrets.write(STORED_NAME, encodeRecord(FORMAT, config));
+/** The count of tries, while a full disk keeps it from being stored. */
+let unstoredTries: Pick<VaultConfig, 'failedCount' | 'lockedUntil'> | undefined;
+
+async function writeConfig(config: VaultConfig): Promise<void> {
+  await secrets.write(STORED_NAME, encodeRecord(FORMAT, config));
+  unstoredTries = undefined;
+}
+
+/** Android's store does not say why it failed, so any failure is taken for a full disk. */
+async function writeTries(config: VaultConfig): Promise<void> {
+  await writeConfig(config).catch(() => {
+    unstoredTries = { failedCount: config.failedCount, lockedUntil: config.lockedUntil };
+  });
+}
+
+/** A key whose vault went with an earlier install is as good as none. */
+async function storedText(): Promise<string | null> {
+  return secrets.outliveApp && !(await isInUse()) ? null : secrets.read(STORED_NAME);
+}
 
 /** Null until a password is set. */
 export async function readConfig(): Promise<VaultConfig | null> {
-  const text = await secrets.read(STORED_NAME);
+  const text = await storedText();
   if (text === null) return null;
-  const config = decodeRecord(FORMAT, text);
+  // Format 1 left no mark, and the vault may yet be emptied.
+  if (secrets.outliveApp) await markInUse().catch(report);
+  const config = { ...decodeRecord(FORMAT, text), ...unstoredTries };
   // A clock that was set back must not stretch the lockout.
   const latest = Date.now() + LOCKOUT_MS;
   if (config.lockedUntil !== null && config.lockedUntil > latest) {
     config.lockedUntil = latest;
-    await writeConfig(config);
+    await writeTries(config);
   }
   return config;
 }
@@ -68,18 +84,10 @@ export function passwordProblem(password: string): string | undefined {
   return short ? `Use at least ${MIN_PASSWORD_LENGTH} characters` : undefined;
 }
 
-async function passwordKey(password: string, salt: string, cost: ScryptCost): Promise<CipherKey> {
-  // Keyboards differ in how they compose an accented letter.
-  const bytes = toBytes(password.normalize('NFKC'));
-  return secrets.cipher.importKey(await secrets.deriveKey(bytes, hexToBytes(salt), cost));
-}
-
 async function wrap(key: Uint8Array, password: string): Promise<Wrapping> {
   const problem = passwordProblem(password);
   if (problem) throw new UserError(problem);
-  const salt = bytesToHex(secrets.cipher.randomBytes(SALT_BYTES));
-  const block = await sealBlock(await passwordKey(password, salt, COST), KEY_PLACE, key);
-  return { salt, cost: COST, wrappedKey: bytesToHex(block) };
+  return wrapKey(secrets, key, password);
 }
 
 function refuseDuringLockout({ lockedUntil }: VaultConfig): void {
@@ -103,10 +111,11 @@ const afterSuccess = (config: VaultConfig): VaultConfig => ({
 async function unwrap(config: VaultConfig, password: string): Promise<Uint8Array> {
   refuseDuringLockout(config);
   // Counted before it is tried, so that killing the app buys no guess.
-  await writeConfig(afterFailure(config));
-  const wrapper = await passwordKey(password, config.salt, config.cost);
-  const key = await openBlock(wrapper, KEY_PLACE, hexToBytes(config.wrappedKey));
-  await writeConfig(key ? afterSuccess(config) : afterFailure(config));
+  await writeTries(afterFailure(config));
+  // A count in memory would not outlast a kill, so each try first waits out its share of a lockout.
+  if (unstoredTries) await sleep(LOCKOUT_MS / MAX_FAILURES);
+  const key = await unwrapKey(secrets, config, password);
+  await writeTries(key ? afterSuccess(config) : afterFailure(config));
   if (key) return key;
   const left = MAX_FAILURES - config.failedCount - 1;
   throw new Refused(
@@ -114,14 +123,28 @@ async function unwrap(config: VaultConfig, password: string): Promise<Uint8Array
   );
 }
 
+/** Sets up the vault with a key that is already wrapped, as a backup's is. */
+export function adoptKey(wrapping: Wrapping): Promise<void> {
+  return inTurn(async () => {
+    if ((await storedText()) !== null) throw new UserError('The vault already has a password.');
+    if (secrets.outliveApp) await destroyKey().then(markInUse);
+    await writeConfig({ ...wrapping, biometricOn: false, failedCount: 0, lockedUntil: null });
+  });
+}
+
 /** Makes the vault's random key, and returns it. */
 export async function createKey(password: string): Promise<Uint8Array> {
   const key = secrets.cipher.randomBytes(KEY_BYTES);
-  const wrapping = await wrap(key, password);
-  if ((await secrets.read(STORED_NAME)) !== null)
-    throw new UserError('The vault already has a password.');
-  await writeConfig({ ...wrapping, biometricOn: false, failedCount: 0, lockedUntil: null });
+  await adoptKey(await wrap(key, password));
   return key;
+}
+
+/** Outside this device, passwords can be guessed with no lockout. So only their owner gets it. */
+export function keyForBackup(password: string): Promise<Wrapping> {
+  return withConfig(async (config) => {
+    (await unwrap(config, password)).fill(0);
+    return v.parse(WrappingSchema, config);
+  });
 }
 
 export function keyFromPassword(password: string): Promise<Uint8Array> {
@@ -135,10 +158,10 @@ export function keyFromBiometrics(): Promise<Uint8Array | null> {
     const recalled = (await secrets.biometrics?.recall()) ?? 'gone';
     if (recalled === 'cancelled') return null;
     if (recalled === 'gone') {
-      await writeConfig({ ...config, biometricOn: false });
+      await writeTries({ ...config, biometricOn: false });
       throw new Refused('This phone’s biometrics have changed. Enter the password');
     }
-    await writeConfig(afterSuccess(config));
+    await writeTries(afterSuccess(config));
     return hexToBytes(recalled.secret);
   });
 }

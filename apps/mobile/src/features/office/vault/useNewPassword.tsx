@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useNextField } from '../kit/useNextField';
 import { MIN_PASSWORD_LENGTH, passwordProblem } from './keyring';
-import { PasswordField } from './PasswordField';
+import { PasswordField } from '@/ui/fields/PasswordField';
 
 interface NewPassword {
   fields: ReactElement;
@@ -10,7 +10,7 @@ interface NewPassword {
 }
 
 /** A password typed twice, since a slip of the finger could not be undone. */
-export function useNewPassword(): NewPassword {
+export function useNewPassword(label = 'New password'): NewPassword {
   const [password, setPassword] = useState('');
   const [repeat, setRepeat] = useState('');
   const [checked, setChecked] = useState(false);
@@ -21,7 +21,7 @@ export function useNewPassword(): NewPassword {
     fields: (
       <>
         <PasswordField
-          label="New password"
+          label={label}
           placeholder={`At least ${MIN_PASSWORD_LENGTH} characters`}
           value={password}
           onChangeText={setPassword}

@@ -1,12 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
-import { AppState, Platform } from 'react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import { files } from '@/device/files';
+import { filesInFolders } from '@/records/storedFiles';
 import { pass, press } from '@/testing/driving';
 import { nativeGallery } from '@/testing/gallery';
 import { fakeHardware } from '@/testing/hardware';
 import { renderApp } from '@/testing/renderApp';
 import { biometricPrompt, keychain, nativeScreenCapture } from '@/testing/secrets';
+import { createKey, readConfig } from './keyring';
 import { eraseVault } from './OpenVault';
 // Loaded here, so that a cold transform does not count against a test's time.
 import './VaultScreen';
@@ -25,6 +27,19 @@ jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({
 }));
 jest.mock('../../../../../../node_modules/expo-image-picker/src/ExponentImagePicker', () => ({
   launchImageLibraryAsync: () => mockPicker(),
+}));
+
+/** What iOS Photos keeps of the picked item, as names and types. */
+let mockResources: string[][];
+jest.mock('@/device/originals/photosModule', () => ({
+  photosModule: () => ({
+    copyResources: async (_id, folder) =>
+      mockResources.map(([name, mimeType]) => {
+        const file = new (require('expo-file-system').File)(folder, name);
+        file.write('sand and sea');
+        return { uri: file.uri, name, mimeType };
+      }),
+  }),
 }));
 
 const android = Platform.OS === 'android';
@@ -58,7 +73,13 @@ async function createVault() {
   await until('The vault is empty');
 }
 
-async function pickFromGallery(name: string, mimeType: string, meanwhile = () => {}) {
+async function pickFromGallery(
+  name: string,
+  mimeType: string,
+  meanwhile = () => {},
+  menuItem = 'Photos and videos',
+) {
+  mockResources = [[name, mimeType]];
   gallery.add(ASSET);
   new File(pickedUri).parentDirectory.create({ intermediates: true, idempotent: true });
   new File(pickedUri).write('sand and sea');
@@ -77,7 +98,7 @@ async function pickFromGallery(name: string, mimeType: string, meanwhile = () =>
     return { canceled: false, assets: [asset] };
   });
   await press('Import');
-  await press('Photos and videos');
+  await press(menuItem);
 }
 
 async function importVideo() {
@@ -95,6 +116,9 @@ function refuseDocumentDelete() {
   });
 }
 
+const seesPlaces = jest.spyOn(PermissionsAndroid, 'check');
+
+beforeEach(() => void seesPlaces.mockResolvedValue(true));
 afterEach(() => eraseVault());
 
 test('a gallery video moves in, plays, and is wiped and locked away on backgrounding', async () => {
@@ -106,6 +130,8 @@ test('a gallery video moves in, plays, and is wiped and locked away on backgroun
   await importVideo();
   await press('Remove');
   await until(/Originals removed/);
+  await until('Back up the vault?');
+  await press('Not now');
   expect(new File(pickedUri).exists).toBe(false);
   // Android's provider deletes the gallery's entry with the document.
   expect(deleteAssets).toHaveBeenCalledTimes(android ? 0 : 1);
@@ -155,6 +181,60 @@ test('a RAW photo goes in, by the type that the system gives it', async () => {
   await screen.findByRole('button', { name: 'IMG_1.DNG' });
 });
 
+test('an original is removed only when every part of it is in the vault', async () => {
+  await createVault();
+  const holdBack = () =>
+    void (android ? seesPlaces.mockResolvedValue(false) : (mockResources = []));
+  await pickFromGallery(
+    'IMG_1.HEIC',
+    'image/heic',
+    holdBack,
+    android ? 'Music and other media' : undefined,
+  );
+  await until(/Keep the original of “IMG_1.HEIC”/);
+  expect(screen.queryByText(/Remove 1 original/)).toBeNull();
+  if (android) return;
+
+  await pickFromGallery(
+    'IMG_2.HEIC',
+    'image/heic',
+    () => void mockResources.push(['IMG_2.MOV', 'video/quicktime']),
+  );
+  await until('Remove 1 original?');
+  await press('Keep');
+  await screen.findByRole('button', { name: 'IMG_2.MOV' });
+  expect(await filesInFolders(['tmp'])).toEqual([]);
+});
+
+test('a password is not left in its field, and a deleted item waits inside the vault', async () => {
+  await createVault();
+  await importVideo();
+  await press('Keep');
+  await press('beach.mp4');
+  await press('Delete');
+  await until('The vault is empty');
+  await press('Lock');
+
+  await type('Password', 'secret');
+  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+  act(() => ['background', 'active'].forEach(appGoes));
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Unlock' })).toBeEnabled());
+  expect(screen.getByLabelText('Password').props.value).toBe('');
+
+  await type('Password', 'secret');
+  for (const name of ['Unlock', 'More', 'Recently deleted', /^beach.mp4/, 'Restore'])
+    await press(name);
+  await until('Nothing was deleted lately');
+});
+
+test('an empty vault keeps its password, but not past the removal of the app', async () => {
+  await createKey('secret');
+  expect(await readConfig()).not.toBeNull();
+  await files.remove('vault');
+  if (android) keychain.clear();
+  await createVault();
+});
+
 test('what a lock kept out is named after the next unlock', async () => {
   await createVault();
   await pickFromGallery('beach.mp4', 'video/mp4', () => {
@@ -171,6 +251,7 @@ test('what a lock kept out is named after the next unlock', async () => {
 test('biometrics unlock once chosen, and give way to the password when enrolment changes', async () => {
   const name = `Unlock with ${android ? 'biometrics' : 'Face ID'}`;
   await createVault();
+  await press('More');
   await press('Vault security');
   await type('Current password', 'secret');
   fireEvent(await screen.findByLabelText(name), 'valueChange', true);

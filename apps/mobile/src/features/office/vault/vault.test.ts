@@ -7,7 +7,8 @@ import { memorySource, storedBytes } from '@/testing/memory/files';
 import { storedText } from '@/testing/memory/keyValue';
 import { samplePath } from '@/testing/storedSamples';
 import { AutoLock } from './autoLock';
-import { CHUNK_BYTES } from './container';
+import { CHUNK_BYTES } from '@toolkit/backup/chunks';
+import { eraseExpired } from './folder';
 import { changePassword, createKey, keyFromPassword, readConfig } from './keyring';
 import { eraseVault, OpenVault } from './OpenVault';
 
@@ -80,6 +81,27 @@ describe('files', () => {
     storedBytes.set(`vault/${id}`, damage(storedBytes.get(`vault/${id}`)));
     await expect(vault.decrypt(id)).rejects.toThrow('damaged');
     expect(await files.list('tmp')).toEqual([]);
+  });
+
+  test('a deleted item stays sealed in the vault for 30 days', async () => {
+    const vault = await open();
+    const { id } = await vault.add(memorySource('a.jpg', 'a picture'), THUMBNAIL);
+    await vault.remove(id);
+    const later = await open();
+    expect([later.items(), later.deletedItems().length]).toEqual([[], 1]);
+    await later.restore(id);
+    expect(String(await contentOf(await open(), id))).toBe('a picture');
+
+    await later.remove(id);
+    const deletedAt = Date.now();
+    for (const [days, kept] of [
+      [29.9, 1],
+      [30, 0],
+    ]) {
+      jest.spyOn(Date, 'now').mockReturnValue(deletedAt + days * 86_400_000);
+      await eraseExpired();
+      expect(storedBytes.size).toBe(kept);
+    }
   });
 
   test('a file that will not open is counted and kept, and the rest open', async () => {
@@ -196,6 +218,25 @@ describe('the password', () => {
       await expect(keyFromPassword('secret')).rejects.toThrow('Too many');
       now.mockReturnValue(5e11 + 30_000);
       expect(await keyFromPassword('secret')).toHaveLength(32);
+    });
+
+    test('opens with storage full, at no faster a pace of guesses', async () => {
+      const key = await createKey('secret');
+      jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+      jest.spyOn(secrets, 'write').mockRejectedValue(new Error('No space left'));
+      const tryPassword = async (password) => {
+        const derivations = jest.mocked(secrets.deriveKey).mock.calls.length;
+        const outcome = keyFromPassword(password).catch((error) => error.message);
+        await jest.advanceTimersByTimeAsync(5999);
+        expect(secrets.deriveKey).toHaveBeenCalledTimes(derivations);
+        await jest.advanceTimersByTimeAsync(1);
+        return outcome;
+      };
+      for (let guess = 0; guess < 5; guess++) expect(await tryPassword('wrong!')).toMatch('Wrong');
+      expect(await tryPassword('secret')).toMatch('Too many');
+      await jest.advanceTimersByTimeAsync(24_000);
+      expect(await tryPassword('secret')).toEqual(key);
+      jest.useRealTimers();
     });
 
     test('a try that is cut short still counts', async () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { TextField, type TextFieldProps } from '@/ui/fields/TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
 export function PasswordField(props: TextFieldProps): ReactElement {
   return (

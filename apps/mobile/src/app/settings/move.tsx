@@ -1,0 +1,1 @@
+export { MoveRoute as default } from '@/frame/lazyRoutes';

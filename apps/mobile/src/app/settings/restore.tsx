@@ -1,0 +1,1 @@
+export { RestoreRoute as default } from '@/frame/lazyRoutes';

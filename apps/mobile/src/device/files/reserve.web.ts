@@ -1,0 +1,2 @@
+/** A browser needs none: see `web/overflow`. */
+export async function fillReserve(): Promise<void> {}

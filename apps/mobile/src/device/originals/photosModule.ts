@@ -1,0 +1,12 @@
+import { requireNativeModule } from 'expo';
+
+interface PhotosModule {
+  /** Copies each file of an item. Empty for one that the app may not see, and for a burst. */
+  copyResources: (
+    assetId: string,
+    folderUri: string,
+  ) => Promise<{ uri: string; name: string; mimeType: string }[]>;
+}
+
+/** iOS only. */
+export const photosModule = (): PhotosModule => requireNativeModule('ToolkitPhotos');

@@ -1,0 +1,3 @@
+import type { ChooseFolder } from './types';
+
+export const chooseOutsideFolder: ChooseFolder = null;

@@ -1,0 +1,50 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { mayBeCleared } from '@/device/keyValue/eviction';
+import { report } from '@/device/report';
+import { openSettings } from '@/runtime/navigation';
+import { lastTool } from '@/runtime/settings';
+import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
+import { useActive } from '@/ui/hooks/useActive';
+import { useObserved } from '@/ui/hooks/useObserved';
+import { Section } from '@/ui/layout';
+import { Row } from '@/ui/layout/Row';
+import { backupDates, hasSomethingToLose, noteDate, reminderFor } from './reminder';
+
+/** Home's one line about a backup that is due. */
+export function BackupReminder(): ReactElement | null {
+  const dates = useObserved(backupDates);
+  const words = reminderFor(dates, useObserved(mayBeCleared));
+  const active = useActive();
+  // Looking loads every tool's schemas, which a first visit has no need of.
+  const worthLooking = useObserved(lastTool) !== '' && active && words !== undefined;
+  const [hasData, setHasData] = useState(false);
+
+  useEffect(() => {
+    if (backupDates.get().firstLaunch === undefined) noteDate('firstLaunch');
+  }, []);
+  useEffect(() => {
+    if (worthLooking) hasSomethingToLose().then(setHasData, report);
+  }, [worthLooking]);
+
+  if (!words || !hasData) return null;
+  return (
+    <Section>
+      <Row
+        title={words}
+        trailing={
+          <>
+            <Button small label="Back up" onPress={() => openSettings('backup')} />
+            <IconButton
+              look="bare"
+              icon="close"
+              tone="faint"
+              label="Dismiss"
+              onPress={() => noteDate('dismissed')}
+            />
+          </>
+        }
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,151 @@
+import { useState, type ReactElement } from 'react';
+import { formatMoment } from '@/core/dates';
+import { formatBytes } from '@/core/numbers/format';
+import type { LocalFile } from '@/device/files/types';
+import { chooseOutsideFolder } from '@/device/outsideFolder';
+import { sharing } from '@/device/sharing';
+import { useNewPassword } from '@/features/office/vault/useNewPassword';
+import { shareFile } from '@/runtime/share';
+import { goBack } from '@/ui/controls/BackButton';
+import { Button } from '@/ui/controls/Button';
+import { EmptyState, Loading } from '@/ui/display/states';
+import { useObserved } from '@/ui/hooks/useObserved';
+import { Across, Section } from '@/ui/layout';
+import { SwitchRow } from '@/ui/layout/Row';
+import { Screen } from '@/ui/layout/Screen';
+import { attempt } from '@/ui/notices';
+import { useJobRow } from '@/widgets/useJobRow';
+import { backUp } from '../backUp';
+import { backupDates, noteDate } from '../reminder';
+import { amountOf, Headline } from './ToolChoices';
+import { useFailure } from './useFailure';
+import { useSelection } from './useSelection';
+
+interface Made {
+  file: LocalFile;
+  folderName?: string;
+}
+
+/** A backup counts only once it has been handed out of the app. */
+const share = (file: LocalFile): Promise<void> =>
+  shareFile(file, { onShared: () => noteDate('lastBackup') });
+
+function Finished({ file, folderName }: Made): ReactElement {
+  const what = `“${file.name}”, ${formatBytes(file.size)}, was read back and is whole.`;
+  const again = sharing.hasShareSheet ? 'Share or save' : 'Download again';
+  return (
+    <Screen
+      title="Back up"
+      footer={
+        <Across>
+          {!folderName && <Button grow label={again} onPress={() => share(file)} />}
+          <Button grow kind="primary" label="Done" onPress={goBack} />
+        </Across>
+      }
+    >
+      <EmptyState
+        icon="checkmark-circle-outline"
+        title={folderName ? `Saved in ${folderName}` : 'The backup is ready'}
+        message={`${what} Keep a copy somewhere other than this device.`}
+      />
+    </Screen>
+  );
+}
+
+function Form({ onMade }: { onMade: (made: Made) => void }): ReactElement {
+  const { progress, run } = useJobRow({ cancelOnLeave: true });
+  const { failure, tryTo } = useFailure();
+  const { tools, chosen, fields, take } = useSelection(progress !== null);
+  const [encrypted, setEncrypted] = useState(true);
+  const newPassword = useNewPassword('Backup password');
+  const { lastBackup } = useObserved(backupDates);
+
+  async function make(toFolder: boolean): Promise<void> {
+    const password = encrypted ? newPassword.check() : undefined;
+    const contents = password === null ? undefined : await take();
+    if (password === null || !contents) return;
+    const folder = toFolder ? await chooseOutsideFolder?.() : undefined;
+    if (folder === null) return;
+    const file = await run('Backing up and checking', (job) =>
+      backUp(contents, { password, folder }, job),
+    );
+    onMade({ file, folderName: folder?.name });
+    if (folder) noteDate('lastBackup');
+    else attempt(() => share(file));
+  }
+
+  if (!tools?.length) {
+    return (
+      <Screen title="Back up">
+        {tools ? (
+          <EmptyState
+            icon="archive-outline"
+            title="Nothing to back up yet"
+            message="Come back once you have saved something in a tool."
+          />
+        ) : (
+          <Loading />
+        )}
+      </Screen>
+    );
+  }
+  const disabled = chosen.length === 0;
+  return (
+    <Screen
+      title="Back up"
+      footer={
+        progress ?? (
+          <>
+            {failure}
+            <Across>
+              {chooseOutsideFolder && (
+                <Button
+                  grow
+                  icon="folder-outline"
+                  label="To a folder"
+                  disabled={disabled}
+                  onPress={() => tryTo(() => make(true))}
+                />
+              )}
+              <Button
+                grow
+                kind="primary"
+                icon="archive-outline"
+                label="Back up"
+                disabled={disabled}
+                onPress={() => tryTo(() => make(false))}
+              />
+            </Across>
+          </>
+        )
+      }
+    >
+      <Headline
+        title={amountOf(chosen)}
+        detail={
+          lastBackup ? `Last backup: ${formatMoment(lastBackup)}` : 'No backup has been made yet'
+        }
+      />
+      {fields}
+      <Section>
+        <SwitchRow
+          title="Encrypt with a password"
+          subtitle={
+            encrypted
+              ? 'A forgotten password cannot be recovered'
+              : 'Anyone with the file can read all but the Vault'
+          }
+          value={encrypted}
+          disabled={progress !== null}
+          onChange={setEncrypted}
+        />
+      </Section>
+      {encrypted && newPassword.fields}
+    </Screen>
+  );
+}
+
+export function BackupScreen(): ReactElement {
+  const [made, setMade] = useState<Made>();
+  return made ? <Finished {...made} /> : <Form onMade={setMade} />;
+}

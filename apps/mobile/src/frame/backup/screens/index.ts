@@ -1,0 +1,3 @@
+export { BackupScreen } from './BackupScreen';
+export { MoveScreen } from './MoveScreen';
+export { RestoreScreen } from './RestoreScreen';
