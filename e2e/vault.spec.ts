@@ -128,8 +128,13 @@ test('the vault plays video and music, deletes, changes its password and locks o
   }
   await button(page, 'song.wav').click();
   await button(page, 'Delete').click();
-  await button(page, 'Delete for good').click();
+  await button(page, 'More').click();
+  await button(page, 'Recently deleted').click();
+  await expect(button(page, /^song.wav.*30 days left/)).toBeVisible();
+  await shoot(page, 'vault-deleted');
+  await button(page, 'Back').click();
 
+  await button(page, 'More').click();
   await button(page, 'Vault security').click();
   await field(page, 'Current password').fill('secret');
   await field(page, 'New password').fill('another');

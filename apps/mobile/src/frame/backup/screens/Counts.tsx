@@ -6,6 +6,7 @@ import { Section } from '@/ui/layout';
 import { Row } from '@/ui/layout/Row';
 import { Screen } from '@/ui/layout/Screen';
 import type { ToolCounts } from '../restore/Tally';
+import { Headline } from './ToolChoices';
 
 function inWords({ added, both, same, damaged }: ToolCounts): string {
   const parts = {
