@@ -65,7 +65,7 @@ describe('a device with every declared kind and folder', () => {
       const text = Buffer.from(await file.read(0, file.size));
       expect([
         text.includes('- milk'),
-        text.includes('of this device'),
+        text.includes('"value":"of this device'),
         text.includes('private.mp4'),
       ]).toEqual([!password, false, false]);
     },

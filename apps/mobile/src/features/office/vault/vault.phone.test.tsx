@@ -121,6 +121,16 @@ const seesPlaces = jest.spyOn(PermissionsAndroid, 'check');
 beforeEach(() => void seesPlaces.mockResolvedValue(true));
 afterEach(() => eraseVault());
 
+// First, since a process launches once.
+test('a launch after a kill deletes the picker’s plain copies', async () => {
+  new Directory(Paths.cache, 'ImagePicker').create({ idempotent: true });
+  const copy = new File(Paths.cache, 'ImagePicker', 'left.jpg');
+  copy.write('private');
+  await renderApp('/');
+  await pass(50);
+  expect(copy.exists).toBe(false);
+});
+
 test('a gallery video moves in, plays, and is wiped and locked away on backgrounding', async () => {
   await createVault();
   expect(nativeScreenCapture.preventScreenCapture).toHaveBeenCalled();
@@ -271,13 +281,4 @@ test('biometrics unlock once chosen, and give way to the password when enrolment
   await press(name);
   await until(/biometrics have changed/);
   expect(screen.queryByRole('button', { name })).toBeNull();
-});
-
-test('a launch after a kill deletes the picker’s plain copies', async () => {
-  new Directory(Paths.cache, 'ImagePicker').create({ idempotent: true });
-  const copy = new File(Paths.cache, 'ImagePicker', 'left.jpg');
-  copy.write('private');
-  await renderApp('/');
-  await pass(50);
-  expect(copy.exists).toBe(false);
 });

@@ -100,7 +100,7 @@ describe('files', () => {
     ]) {
       jest.spyOn(Date, 'now').mockReturnValue(deletedAt + days * 86_400_000);
       await eraseExpired();
-      expect(storedBytes.size).toBe(kept);
+      expect(await files.list('vault')).toHaveLength(kept);
     }
   });
 

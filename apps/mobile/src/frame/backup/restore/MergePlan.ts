@@ -152,14 +152,14 @@ export class MergePlan {
     return 'added';
   }
 
-  /** Without a version the record is here already, and only files that were lost are added. */
+  /** Without a version the record is here, or comes back from Recently deleted, and only files that were lost are added. */
   private async addMissing(
     { title, kind, record, own }: Arriving,
     version?: string,
   ): Promise<Outcome> {
     const made: NewFile[] = [];
     for (const file of own.flat()) made.push(...(await this.places.place(file)).made);
-    if (!version && made.length === 0) return 'same';
+    if (!version && made.length === 0) return kind.set.peek(record.id) ? 'same' : 'added';
     this.additions.push({
       title,
       files: made,

@@ -26,7 +26,8 @@ export const VAULT_PASSWORD = 'vault password';
 
 /** With no slow derivation, and no other thread for virtual time to run ahead of. */
 export function useQuickCryptography() {
-  secrets.cipher = testCipher;
+  // The vault zeroes a key once it has been imported.
+  secrets.cipher = { ...testCipher, importKey: (key) => testCipher.importKey(Buffer.from(key)) };
   secrets.deriveKey = async (password, salt) => scryptSync(password, salt, 32, { N: 2 });
 }
 
