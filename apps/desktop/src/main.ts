@@ -4,10 +4,13 @@ import { flushLines, printable, printLine } from './commands/terminal';
 const USAGE = `Usage:
   phone-toolkit serve [--port N] [--lan]
       Serve the app to a browser, as two separate devices.
-  phone-toolkit host --inbox DIR [--port N] [--lan] [--json]
+  phone-toolkit host --inbox DIR [--port N] [--lan] [--json] [--remember]
       Show a code and a QR, and save whatever paired guests send, until stopped.
-  phone-toolkit send --to ADDRESS:PORT --code CODE [--lan] PATH...
-      Send files and folders. Exits 0 only when the receiver has verified them all.
+  phone-toolkit send --to ADDRESS:PORT --code CODE [--lan] [--remember] [--text TEXT] [PATH...]
+  phone-toolkit send --to NAME [--lan] [--text TEXT] [PATH...]
+      Send files, folders or text. Exits 0 only when the receiver has verified them all.
+  phone-toolkit devices [--forget NAME]
+      List the devices that --remember has kept, which need no code.
   phone-toolkit decrypt BACKUP [--out FILE | --vault DIR]
       Turn an encrypted backup into a plain tar, or save its Vault's items as plain files.
 
@@ -17,6 +20,7 @@ Without --lan, nothing leaves this computer.`;
 const commands = new Map<string, () => Promise<{ run(args: string[]): Promise<number> }>>([
   ['serve', () => import('./commands/serve')],
   ['host', () => import('./commands/host')],
+  ['devices', () => import('./commands/devices')],
   ['send', () => import('./commands/send')],
   ['decrypt', () => import('./commands/decrypt')],
 ]);
@@ -39,9 +43,10 @@ async function main([name = '', ...args]: string[]): Promise<number> {
 }
 
 // A reader that has gone, as after `| head -1`, is no reason to stop receiving files.
-process.stdout.on('error', () => {});
+for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
 
 void main(process.argv.slice(2)).then((status) => {
   flushLines();
-  process.stdout.write('', () => process.exit(status));
+  // Exiting would drop the lines that a slow reader has not taken yet.
+  process.stdout.write('', () => process.stderr.write('', () => process.exit(status)));
 });

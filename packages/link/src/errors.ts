@@ -3,6 +3,7 @@ const fileSentences = {
   declined: 'The receiver declined this file.',
   cancelled: 'The transfer was cancelled.',
   'no-space': 'The receiving device is out of space. Free some, then retry.',
+  'read-only': 'The receiving device is not allowed to write in its folder.',
   'write-failed': 'The receiving device could not save this file.',
   'source-changed': 'The file changed while it was being sent. Retry to send it as it is now.',
   'source-gone': 'The file was moved or deleted, or can no longer be read.',
@@ -10,7 +11,11 @@ const fileSentences = {
   damaged: 'The file did not match its checksum. Retry to send it again.',
   'no-answer': 'The receiving device stopped saving this file. Retry to carry on.',
   'too-many': 'Too many files are waiting. Retry once those are done, up to 100,000 at a time.',
-  'link-lost': 'The connection was lost. Retry once both devices are on the same Wi-Fi.',
+  'link-lost': 'The connection was lost. It carries on once both devices are on the same Wi-Fi.',
+  'pick-again': 'Pick it again to carry on.',
+  restarted: 'The sender’s app was restarted. Send the file again to carry on.',
+  withdrawn: 'The sender no longer offers this file.',
+  other: 'The other device could not finish this file.',
   'peer-left': 'The connection has ended. Connect and send the file again to carry on.',
 } as const;
 

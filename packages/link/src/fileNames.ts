@@ -55,3 +55,7 @@ export function safeRelativePath(path: string): string[] | null {
   const escapes = names.some((name) => name === '' || name === '.' || name === '..');
   return escapes || names.length > MAX_DEPTH ? null : names.map((name) => safeFileName(name));
 }
+
+/** How a path is listed, given what `safeRelativePath` made of it. */
+export const shownPath = (path: string, names: readonly string[] | null): string =>
+  names?.join('/') || safeFileName(path.slice(0, MAX_NAME_BYTES));

@@ -43,8 +43,13 @@ export class Derived<T> implements Observable<T> {
   readonly get = (): T => (this.cached ??= { value: this.compute() }).value;
   readonly subscribe = this.signal.subscribe;
 
-  changed(): void {
+  /** Has the next read work it out again, and tells nobody. */
+  invalidate(): void {
     this.cached = null;
+  }
+
+  changed(): void {
+    this.invalidate();
     this.signal.emit();
   }
 }

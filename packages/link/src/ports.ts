@@ -108,6 +108,10 @@ export interface FileSource {
   size: number;
   /** Milliseconds since 1970, where known. */
   modifiedAt?: number;
+  /** Unix permissions, where there are any. */
+  mode?: number;
+  /** An empty folder, whose size is 0. */
+  isFolder?: boolean;
   /** Fewer bytes than asked come back only at the end of the file. */
   read: (offset: number, length: number) => Promise<Uint8Array>;
   /**
@@ -142,9 +146,11 @@ export interface Destination {
   folders: readonly string[];
   name: string;
   modifiedAt: number | null;
+  /** The permissions that it had at the sender. */
+  mode?: number;
 }
 
-/** Where received files are kept. The link picks the names, and finishes one file at a time. */
+/** Where received files are kept. The link picks the names, and may work on many files at once. */
 export interface Inbox {
   /** In bytes. */
   freeSpace(): Promise<number>;
@@ -161,4 +167,12 @@ export interface Inbox {
    * any form the caller likes. If the name is taken, it changes nothing and returns null.
    */
   finish(key: string, destination: Destination): Promise<string | null>;
+  /** Creates a folder and those above it, and returns where it is. */
+  makeFolder?(folders: readonly string[]): Promise<string>;
+  /** Resolves once these parts' bytes would outlast a power cut. */
+  flushParts?(keys: readonly string[]): Promise<void>;
+  /** The same, for every name given since the last call. */
+  flushNames?(): Promise<void>;
+  /** Files of this path and size that went where `list` cannot see, such as a gallery. */
+  findElsewhere?(names: readonly string[], size: number): Promise<FinishedFile[]>;
 }

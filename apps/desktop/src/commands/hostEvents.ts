@@ -1,3 +1,6 @@
+import { createHash } from 'node:crypto';
+import { createReadStream, openSync } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
 import {
   sentenceFor,
   type Link,
@@ -10,11 +13,13 @@ import {
 export type HostEvent =
   | { event: 'advertising'; code: string; address: string; port: number }
   | { event: 'pairing-paused' }
-  | { event: 'joined' | 'lost' | 'left'; peerName: string }
+  | { event: 'joined' | 'lost' | 'left' | 'remembered'; peerName: string }
+  | { event: 'text'; peerName: string; text: string }
   | { event: 'received'; peerName: string; path: string; bytes: number; checksum: string }
   | { event: 'failed'; peerName: string; fileName: string; cause: string; message: string };
 
-const FORGET_AFTER_MS = 5000;
+const FORGET_AFTER_MS = 1000;
+const MIB = 2 ** 20;
 
 const isIn = (peer?: PeerStatus): boolean => peer !== undefined && peer.state !== 'closed';
 
@@ -37,25 +42,52 @@ function* changesBetween(before: Session, now: Session): Generator<HostEvent> {
   }
 }
 
+/** It opens the file at once, so moving the file meanwhile does no harm. */
+async function sha256Of(path: string): Promise<string> {
+  const hash = createHash('sha256');
+  await pipeline(createReadStream('', { fd: openSync(path, 'r'), highWaterMark: MIB }), hash);
+  return hash.digest('hex');
+}
+
 function outcomeOf({ peerName, fileName, bytes, error, location, checksum }: Transfer): HostEvent {
   return error
     ? { event: 'failed', peerName, fileName, cause: error, message: sentenceFor(error) }
     : { event: 'received', peerName, path: location ?? '', bytes, checksum: checksum ?? '' };
 }
 
-export function watchHost(link: Link, report: (event: HostEvent) => void): void {
+/** A host may run for weeks. It accepts everything, so a retried file needs no earlier row. */
+function forgetSettled({ transfers }: Link): void {
+  const settled: string[] = [];
+  transfers.onSettled(({ id }) => {
+    if (settled.push(id) > 1) return;
+    setTimeout(() => transfers.forget(settled.splice(0), { keepParts: true }), FORGET_AFTER_MS);
+  });
+}
+
+/** Returns a way to wait for the events whose checksums are still being worked out. */
+export function watchHost(
+  link: Link,
+  report: (event: HostEvent) => void,
+  { withChecksums }: { withChecksums: boolean },
+): () => Promise<unknown> {
   let before = link.session.get();
+  let hashing: Promise<unknown> = Promise.resolve();
   link.session.subscribe(() => {
     const now = link.session.get();
-    for (const event of changesBetween(before, now)) report(event);
+    const events = [...changesBetween(before, now)];
     before = now;
+    // A guest's files are reported before its leaving.
+    void hashing.then(() => events.forEach(report));
   });
-  const received: string[] = [];
+  link.texts.onReceived(({ peerName, text }) => report({ event: 'text', peerName, text }));
   link.transfers.onSettled((transfer) => {
-    report(outcomeOf(transfer));
-    // A host may run for weeks. Failed files stay, since their sender may retry them.
-    if (transfer.state === 'done' && received.push(transfer.id) === 1) {
-      setTimeout(() => link.transfers.forget(received.splice(0)), FORGET_AFTER_MS);
-    }
+    const { location, bytes, isFolder, error } = transfer;
+    if (isFolder && !error) return;
+    // Past one chunk, the link's own checksum is not the one that `sha256sum` gives.
+    if (!withChecksums || !location || bytes <= MIB) return report(outcomeOf(transfer));
+    const hashed = sha256Of(location).catch(() => null);
+    hashing = hashing.then(async () => report(outcomeOf({ ...transfer, checksum: await hashed })));
   });
+  forgetSettled(link);
+  return () => hashing;
 }

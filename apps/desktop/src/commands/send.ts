@@ -1,41 +1,66 @@
 import { hostname } from 'node:os';
-import { createLink, sentenceFor, type Transfers, type TransferSummary } from '@toolkit/link';
-import { sourcePath } from '@toolkit/link/fileSource';
-import type { FileErrorCode } from '@toolkit/link/errors';
-import { parseCode, parseEndpoint } from '@toolkit/link/invitation';
-import { selectFiles } from '../files/sources';
+import { text as textOf } from 'node:stream/consumers';
+import { createLink, type Link, type LinkError, type Peer } from '@toolkit/link';
+import { CAN_REMEMBER } from '@toolkit/link/events';
+import { parseCode, parseEndpoint, type Invitation } from '@toolkit/link/invitation';
+import { selectFiles, type Selection } from '../files/sources';
 import { nodePlatform } from '../platform';
+import { fileKeychain } from '../platform/keychain';
 import { mayDial } from '../platform/network';
 import { readArguments, UsageError } from './arguments';
-import { formatBytes, interruption, printable, printLine } from './terminal';
+import { deviceCalled } from './devices';
+import { Sending } from './sendFiles';
+import { interruption, printable, printLine } from './terminal';
 
-const BAR_WIDTH = 24;
-const CLEAR_LINE = '\r\u001b[K';
+const NEEDS = 'send needs --to ADDRESS:PORT with --code CODE, or --to NAME, and a path or --text.';
 
-export function progressBar(summary: TransferSummary): string {
-  const { offered, active, bytes, sent, bytesPerSecond } = summary;
-  if (offered > 0 && active === 0) return 'Waiting for the receiver to accept…';
-  const share = bytes > 0 ? sent / bytes : 0;
-  const bar = '█'.repeat(Math.floor(share * BAR_WIDTH)).padEnd(BAR_WIDTH, '░');
-  const amount = `${bar} ${Math.floor(share * 100)}% of ${formatBytes(bytes)}`;
-  if (bytesPerSecond === 0) return amount;
-  const seconds = Math.ceil((bytes - sent) / bytesPerSecond);
-  return `${amount}, ${formatBytes(bytesPerSecond)}/s, ${seconds} s left`;
+/** Null where `to` names a remembered device. */
+function invitationIn(to: string, typedCode: string | undefined, lan: boolean): Invitation | null {
+  if (typedCode === undefined && !/:\d+$/.test(to)) return null;
+  if (!typedCode) throw new UsageError(NEEDS);
+  const code = parseCode(typedCode);
+  if (code === null) throw new UsageError('The code has six digits.');
+  const endpoint = parseEndpoint(to);
+  if (!mayDial(endpoint, lan)) throw new UsageError('Add --lan to reach another device.');
+  return { code, port: endpoint.port, addresses: [endpoint.address] };
 }
 
-function printFailure(path: string, cause: FileErrorCode): void {
-  console.error(`Failed: ${printable(path)}. ${sentenceFor(cause)}`);
+function select(paths: string[]): Selection {
+  const selection = selectFiles(paths);
+  const { sources, skipped, unreadable } = selection;
+  for (const path of skipped) console.error(`Skipped, as not a plain file: ${printable(path)}`);
+  for (const { path, reason } of unreadable) console.error(`Failed: ${printable(path)}. ${reason}`);
+  if (paths.length > 0 && sources.length === 0) throw new Error('There are no files to send.');
+  return selection;
 }
 
-function allSettled({ summary }: Transfers): Promise<void> {
-  return new Promise((resolve) => {
-    summary.subscribe(() => {
-      const now = summary.get();
-      const isOver = now.offered + now.active === 0;
-      if (process.stderr.isTTY) process.stderr.write(CLEAR_LINE + (isOver ? '' : progressBar(now)));
-      if (isOver) resolve();
-    });
+const connectTo = (link: Link, name: string, lan: boolean): Promise<Peer> =>
+  link.connect(deviceCalled(link.devices, name).id).catch((error: LinkError) => {
+    throw lan ? error : new Error(`${error.message} Add --lan to reach another device.`);
   });
+
+async function remember({ devices }: Link, peer: Peer): Promise<void> {
+  const { name } = peer.status.get();
+  if (!peer.can(CAN_REMEMBER)) throw new Error(`${name} remembers devices only with --remember.`);
+  if (!(await devices.remember(peer.id)))
+    throw new Error(`${name} did not agree to be remembered.`);
+  printLine(`${name} is remembered. From now on, give its name to --to, and no code.`);
+}
+
+async function sendText({ texts }: Link, peer: Peer, text: string): Promise<void> {
+  await texts.send(peer.id, text);
+  printLine(`${peer.status.get().name} has the text.`);
+}
+
+/** Returns whether all of it worked. */
+async function finish(link: Link, sending: Sending, others: Promise<void>[]): Promise<boolean> {
+  const outcomes = Promise.allSettled([sending.run(), ...others]);
+  await Promise.race([outcomes, interruption()]);
+  // Leaving, unlike cancelling, lets the receiver keep its part for another try.
+  await link.leave();
+  const failures = (await outcomes).filter((outcome) => outcome.status === 'rejected');
+  for (const { reason } of failures) console.error((reason as Error).message);
+  return sending.printOutcome() && failures.length === 0;
 }
 
 export async function run(args: string[]): Promise<number> {
@@ -45,44 +70,24 @@ export async function run(args: string[]): Promise<number> {
     options: {
       to: { type: 'string' },
       code: { type: 'string' },
+      text: { type: 'string' },
+      remember: { type: 'boolean', default: false },
       lan: { type: 'boolean', default: false },
     },
   });
-  if (!values.to || !values.code || positionals.length === 0) {
-    throw new UsageError('send needs --to ADDRESS:PORT, --code CODE and at least one path.');
-  }
-  const code = parseCode(values.code);
-  if (code === null) throw new UsageError('The code has six digits.');
-  const endpoint = parseEndpoint(values.to);
-  if (!mayDial(endpoint, values.lan)) throw new UsageError('Add --lan to reach another device.');
-  const { sources, skipped, unreadable } = selectFiles(positionals);
-  for (const path of skipped) console.error(`Skipped, as not a plain file: ${printable(path)}`);
-  for (const path of unreadable) printFailure(path, 'source-gone');
-  if (sources.length === 0) throw new Error('There are no files to send.');
+  const { to, lan } = values;
+  const hasWork = positionals.length > 0 || values.text || values.remember;
+  if (!to || !hasWork) throw new UsageError(NEEDS);
+  const invitation = invitationIn(to, values.code, lan);
+  const selection = select(positionals);
+  const text = values.text === '-' ? await textOf(process.stdin) : values.text;
 
-  const link = createLink({ platform: await nodePlatform(values.lan), deviceName: hostname });
-  const { transfers } = link;
-  const peer = await link.join({ code, port: endpoint.port, addresses: [endpoint.address] });
-  const settled = allSettled(transfers);
-  const ids = transfers.send(peer.id, sources);
-  await Promise.race([settled, interruption()]);
-  // Leaving, unlike cancelling, lets the receiver keep its part for another try.
-  await link.leave();
-
-  let verified = 0;
-  for (const [index, id] of ids.entries()) {
-    const transfer = transfers.get(id);
-    const source = sources[index];
-    const path = source ? sourcePath(source) : '';
-    if (transfer?.state === 'done') verified++;
-    if (transfer?.error) printFailure(path, transfer.error);
-    else if (transfer && transfer.fileName !== path) {
-      printLine(`Saved ${printable(path)} as ${transfer.fileName}`);
-    }
-  }
-  const total = ids.length + unreadable.length;
-  printLine(
-    `${peer.status.get().name} verified ${verified} of ${total} ${total === 1 ? 'file' : 'files'}.`,
-  );
-  return verified === total ? 0 : 1;
+  const keychain = values.remember || !invitation ? fileKeychain() : undefined;
+  const link = createLink({ platform: await nodePlatform(lan), deviceName: hostname, keychain });
+  const peer = await (invitation ? link.join(invitation) : connectTo(link, to, lan));
+  const others = [
+    ...(text ? [sendText(link, peer, text)] : []),
+    ...(values.remember ? [remember(link, peer)] : []),
+  ];
+  return (await finish(link, new Sending(link, peer, selection), others)) ? 0 : 1;
 }

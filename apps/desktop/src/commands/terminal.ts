@@ -5,8 +5,9 @@ export function formatBytes(bytes: number): string {
   return `${(bytes / 1000 ** power).toFixed(power === 0 ? 0 : 1)} ${UNITS[power]}`;
 }
 
-/** A file's name must not be able to steer the terminal. */
-export const printable = (text: string): string => text.replace(/\p{Cc}/gu, '?');
+/** A file's name must not be able to steer the terminal, or reorder the line. */
+export const printable = (text: string): string =>
+  text.replace(/[\p{Cc}\u2028-\u202e\u2066-\u2069]/gu, '?');
 
 /** Resolves on Ctrl+C or a request to terminate. A second one ends the process at once. */
 export const interruption = (): Promise<void> =>

@@ -16,7 +16,7 @@ afterEach(() => fs.rmSync(root, { recursive: true }));
 async function save(inboxManager: InboxManager, path: string) {
   await inbox.writePart('key', 0, Buffer.from('theirs'));
   const whole = { key: 'key', names: path.split('/'), size: 6, modifiedAt: null };
-  return (await inboxManager.finish({ ...whole, checksum: '', isOfBatch: true })).savedAs;
+  return (await inboxManager.finish({ ...whole, checksum: '' })).savedAs;
 }
 
 test('a file that appeared after the folder was listed is not overwritten', async () => {
@@ -48,4 +48,12 @@ test('a part that was deleted half-way is not carried on with a hole', async () 
   await inbox.writePart('key', 0, Buffer.from('abc'));
   await inbox.removePart('key');
   await expect(inbox.writePart('key', 3, Buffer.from('def'))).rejects.toThrow();
+});
+
+test('a part that a kill left linked to its finished file is never carried on', async () => {
+  await inbox.writePart('key', 0, Buffer.from('first'));
+  fs.linkSync(join(root, 'inbox/.phone-toolkit-parts/key'), join(root, 'inbox/a.txt'));
+  expect(await inbox.listParts()).toEqual([]);
+  await inbox.writePart('key', 0, Buffer.from('edited'));
+  expect(fs.readFileSync(join(root, 'inbox/a.txt'), 'utf8')).toBe('first');
 });

@@ -1,12 +1,11 @@
 import * as fs from 'node:fs';
-import { join, resolve, sep } from 'node:path';
+import { dirname, join, resolve, sep } from 'node:path';
 import type { Destination, FinishedFile, Inbox, InboxEntry, Part } from '@toolkit/link';
-import { readAt, writeAt } from './io';
+import { codeOf, flushFiles, flushFolders, readAt, writeAt } from './io';
 
 const PARTS = '.phone-toolkit-parts';
-
-const codeOf = (error: unknown): unknown =>
-  typeof error === 'object' && error !== null && 'code' in error ? error.code : undefined;
+const FLUSH_AHEAD_BYTES = 8 * 2 ** 20;
+const OWNER_MAY_WRITE = 0o600;
 
 const entriesOf = (path: string): fs.Dirent[] =>
   fs.existsSync(path) ? fs.readdirSync(path, { withFileTypes: true }) : [];
@@ -17,15 +16,10 @@ const finishedFileAt = async (location: string): Promise<FinishedFile> => ({
   read: (offset, length) => readAt(location, offset, length),
 });
 
-/** Makes the folder only if the work misses it, which saves a system call for most files. */
-async function inFolder<T>(folder: string, work: () => T | Promise<T>): Promise<T> {
-  try {
-    return await work();
-  } catch (error) {
-    if (codeOf(error) !== 'ENOENT') throw error;
-    fs.mkdirSync(folder, { recursive: true });
-    return work();
-  }
+function readUmask(): number {
+  const umask = process.umask(0o077);
+  process.umask(umask);
+  return umask;
 }
 
 /** Renaming would replace what is there, and linking refuses to. Returns false if it is taken. */
@@ -46,23 +40,30 @@ function moveUnlessTaken(from: string, to: string): boolean {
 export class FolderInbox implements Inbox {
   private readonly root: string;
   private readonly parts: string;
+  private readonly unflushedFolders = new Set<string>();
+  /** By part, the flush that runs beside its writes. One that has failed stays. */
+  private readonly flushes = new Map<string, Promise<void>>();
+  private readonly umask = readUmask();
 
   constructor(folder: string) {
     this.root = resolve(folder);
     this.parts = join(this.root, PARTS);
-    fs.mkdirSync(this.root, { recursive: true });
+    this.create(this.root);
     fs.accessSync(this.root, fs.constants.W_OK);
   }
 
   async freeSpace(): Promise<number> {
-    const { bavail, bsize } = fs.statfsSync(this.root);
+    const { bavail, bsize } = await this.inFolder(this.root, () => fs.statfsSync(this.root));
     return bavail * bsize;
   }
 
   async listParts(): Promise<Part[]> {
     return entriesOf(this.parts).flatMap(({ name: key }) => {
       const stats = fs.statSync(this.pathOf(key), { throwIfNoEntry: false });
-      return stats ? [{ key, size: stats.size, modifiedAt: stats.mtimeMs }] : [];
+      if (stats && stats.nlink < 2) return [{ key, size: stats.size, modifiedAt: stats.mtimeMs }];
+      // A kill half-way through a move leaves a second name for a finished file.
+      fs.rmSync(this.pathOf(key), { force: true, recursive: true });
+      return [];
     });
   }
 
@@ -74,10 +75,12 @@ export class FolderInbox implements Inbox {
     const path = this.pathOf(key);
     // Making a deleted part afresh would leave a hole where its first chunks were.
     if (offset > 0 && fs.statSync(path).size < offset) throw new Error('The part was cut short');
-    await inFolder(this.parts, () => writeAt(path, offset, bytes));
+    await this.inFolder(this.parts, () => writeAt(path, offset, bytes));
+    if (offset > 0 && offset % FLUSH_AHEAD_BYTES === 0) this.flushAhead(key);
   }
 
   async removePart(key: string): Promise<void> {
+    this.flushes.delete(key);
     fs.rmSync(this.pathOf(key), { force: true });
   }
 
@@ -92,22 +95,80 @@ export class FolderInbox implements Inbox {
     return folders.length > 0 ? entries : [...entries, { name: PARTS, isFolder: false }];
   }
 
-  async finish(key: string, { folders, name, modifiedAt }: Destination): Promise<string | null> {
+  async finish(
+    key: string,
+    { folders, name, modifiedAt, mode }: Destination,
+  ): Promise<string | null> {
     const part = this.pathOf(key);
     const folder = [this.root, ...folders].join(sep);
+    const permissions = ((mode ?? 0o666) | OWNER_MAY_WRITE) & 0o777 & ~this.umask;
+    try {
+      if (permissions !== (0o666 & ~this.umask)) fs.chmodSync(part, permissions);
+    } catch {
+      // FAT has no permissions.
+    }
     try {
       if (modifiedAt !== null) fs.utimesSync(part, new Date(), new Date(modifiedAt));
     } catch {
       // Not every file system lets a time be set, and the bytes matter more.
     }
     const path = folder + sep + name;
-    const isMoved = await inFolder(folder, () => moveUnlessTaken(part, path));
+    const isMoved = await this.inFolder(folder, () => moveUnlessTaken(part, path));
+    this.unflushedFolders.add(folder);
     return isMoved ? path : null;
+  }
+
+  async makeFolder(folders: readonly string[]): Promise<string> {
+    const folder = join(this.root, ...folders);
+    this.create(folder);
+    return folder;
+  }
+
+  async flushParts(keys: readonly string[]): Promise<void> {
+    const ahead = keys.flatMap((key) => this.flushes.get(key) ?? []);
+    for (const key of keys) this.flushes.delete(key);
+    await Promise.all([...ahead, flushFiles(keys.map((key) => this.pathOf(key)))]);
+  }
+
+  async flushNames(): Promise<void> {
+    const folders = [...this.unflushedFolders].filter((folder) => fs.existsSync(folder));
+    this.unflushedFolders.clear();
+    await flushFolders(folders);
   }
 
   /** Leaves no hidden folder behind unless it holds something to resume. */
   tidy(): void {
     if (fs.existsSync(this.parts) && entriesOf(this.parts).length === 0) fs.rmdirSync(this.parts);
+  }
+
+  /** Leaves little to wait for at the end of a large file. */
+  private flushAhead(key: string): void {
+    if (this.flushes.has(key)) return;
+    const flushing = flushFiles([this.pathOf(key)]);
+    this.flushes.set(key, flushing);
+    flushing.then(
+      () => this.flushes.delete(key),
+      () => {},
+    );
+  }
+
+  /** Makes the folder only if the work misses it, which saves a system call for most files. */
+  private async inFolder<T>(folder: string, work: () => T | Promise<T>): Promise<T> {
+    try {
+      return await work();
+    } catch (error) {
+      if (codeOf(error) !== 'ENOENT') throw error;
+      this.create(folder);
+      return work();
+    }
+  }
+
+  private create(folder: string): void {
+    if (fs.existsSync(folder) || folder === dirname(folder)) return;
+    this.create(dirname(folder));
+    // A private file must not be readable while it is a part.
+    fs.mkdirSync(folder, { mode: folder === this.parts ? 0o700 : 0o777, recursive: true });
+    this.unflushedFolders.add(dirname(folder));
   }
 
   private pathOf(key: string): string {

@@ -1,49 +1,76 @@
+import { isUtf8 } from 'node:buffer';
 import { readdirSync, statSync, type Stats } from 'node:fs';
-import { basename, join, resolve } from 'node:path';
+import { basename, resolve, sep } from 'node:path';
 import type { FileSource, FileStamp } from '@toolkit/link';
-import { readAt } from './io';
+import { codeOf, readAt } from './io';
+
+const SEPARATOR = Buffer.from(sep);
+
+const REASONS: Record<string, string> = {
+  EACCES: 'This user is not allowed to read it.',
+  ENAMETOOLONG: 'Its path is longer than the system allows.',
+};
 
 const stampOf = ({ size, mtimeMs }: Stats): FileStamp => ({ size, modifiedAt: mtimeMs });
 
-const sourceAt = (file: string, folders: string[], stats: Stats): FileSource => ({
-  name: basename(file),
+/** Paths are kept as bytes, since a name from an old disk may be Latin-1. */
+const textOf = (name: Buffer): string => name.toString(isUtf8(name) ? 'utf8' : 'latin1');
+
+const sourceAt = (file: Buffer, folders: string[], name: string, stats: Stats): FileSource => ({
+  name,
   folders,
   size: stats.size,
   modifiedAt: stats.mtimeMs,
+  mode: process.platform === 'win32' ? undefined : stats.mode & 0o777,
   read: (offset, length) => readAt(file, offset, length),
   stamp: async () => stampOf(statSync(file)),
 });
 
+const emptyFolder = (folders: string[], name: string): FileSource => ({
+  name,
+  folders,
+  size: 0,
+  isFolder: true,
+  read: async () => new Uint8Array(0),
+});
+
 export interface Selection {
   sources: FileSource[];
-  /** Links, special files and empty folders, which have no bytes to send. */
+  /** Links and special files. */
   skipped: string[];
-  unreadable: string[];
+  unreadable: { path: string; reason: string }[];
 }
 
 /** Inside a folder, symbolic links are not followed: they may loop, or lead to private files. */
+function walk(selection: Selection, folder: Buffer, above: string[], name: string): void {
+  const entries = readdirSync(folder, { withFileTypes: true, encoding: 'buffer' });
+  const folders = [...above, name];
+  if (entries.length === 0) selection.sources.push(emptyFolder(above, name));
+  for (const entry of entries.sort((a, b) => a.name.compare(b.name))) {
+    const [file, own] = [Buffer.concat([folder, SEPARATOR, entry.name]), textOf(entry.name)];
+    try {
+      if (entry.isDirectory()) walk(selection, file, folders, own);
+      else if (entry.isFile()) selection.sources.push(sourceAt(file, folders, own, statSync(file)));
+      else selection.skipped.push(textOf(file));
+    } catch (error) {
+      const reason = REASONS[codeOf(error)] ?? `It cannot be read (${codeOf(error)}).`;
+      selection.unreadable.push({ path: textOf(file), reason });
+    }
+  }
+}
+
 export function selectFiles(paths: readonly string[]): Selection {
   const selection: Selection = { sources: [], skipped: [], unreadable: [] };
-  const walk = (folder: string, folders: string[]): void => {
-    const entries = readdirSync(folder, { withFileTypes: true });
-    if (entries.length === 0) selection.skipped.push(folder);
-    for (const entry of entries.sort((a, b) => (a.name < b.name ? -1 : 1))) {
-      const file = join(folder, entry.name);
-      try {
-        if (entry.isDirectory()) walk(file, [...folders, entry.name]);
-        else if (entry.isFile()) selection.sources.push(sourceAt(file, folders, statSync(file)));
-        else selection.skipped.push(file);
-      } catch {
-        selection.unreadable.push(file);
-      }
-    }
-  };
   for (const given of paths) {
-    const file = resolve(given);
+    const [file, name] = [Buffer.from(resolve(given)), basename(resolve(given))];
     const stats = statSync(file, { throwIfNoEntry: false });
+    // Node puts this character in place of an argument's bytes that are not UTF-8.
+    if (!stats && given.includes('\ufffd')) {
+      throw new Error(`The name ${given} is not UTF-8. Send the folder that holds it instead.`);
+    }
     if (!stats) throw new Error(`There is no file or folder at ${given}.`);
-    if (stats.isDirectory()) walk(file, [basename(file) || 'Files']);
-    else if (stats.isFile()) selection.sources.push(sourceAt(file, [], stats));
+    if (stats.isDirectory()) walk(selection, file, [], name || 'Files');
+    else if (stats.isFile()) selection.sources.push(sourceAt(file, [], name, stats));
     else throw new Error(`${given} is neither a file nor a folder.`);
   }
   return selection;

@@ -10,8 +10,13 @@ export function buildCommand(folder: string) {
   cpSync(join(__dirname, '../../bin'), join(folder, 'bin'), { recursive: true });
   const started: ChildProcess[] = [];
 
+  /** Hosts have one home for what they remember, and the other commands another. */
   function start(...args: string[]) {
-    const child = spawn(process.execPath, [join(folder, 'bin/phone-toolkit.js'), ...args]);
+    const env = {
+      ...process.env,
+      XDG_CONFIG_HOME: join(folder, args[0] === 'host' ? 'host' : 'guest'),
+    };
+    const child = spawn(process.execPath, [join(folder, 'bin/phone-toolkit.js'), ...args], { env });
     started.push(child);
     const lines: string[] = [];
     const reader = createInterface(child.stdout).on('line', (line) => lines.push(line));
@@ -30,8 +35,8 @@ export function buildCommand(folder: string) {
     return { child, exited, line };
   }
 
-  async function host(inbox: string) {
-    const running = start('host', '--inbox', inbox, '--json');
+  async function host(inbox: string, ...flags: string[]) {
+    const running = start('host', '--inbox', inbox, '--json', ...flags);
     const { code, address, port } = JSON.parse(await running.line('advertising'));
     const send = (...paths: string[]) =>
       start('send', '--to', `${address}:${port}`, '--code', code, ...paths);

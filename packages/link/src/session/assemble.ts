@@ -16,7 +16,15 @@ import type { Link, LinkOptions } from './types';
 
 /** The whole link, over any carrier. */
 export function assembleLink(options: LinkOptions, carrier: Carrier): Link {
-  const { platform, inbox, deviceName, keychain, acceptAll = false, clock = systemClock } = options;
+  const {
+    platform,
+    inbox,
+    deviceName,
+    keychain,
+    journal,
+    acceptAll = false,
+    clock = systemClock,
+  } = options;
   const { cipher, discovery } = platform;
   const secrets = new SecretStore(keychain);
   const [identity = newIdentity(cipher)] = secrets.read('identity');
@@ -30,7 +38,13 @@ export function assembleLink(options: LinkOptions, carrier: Carrier): Link {
 
   const peers = new Peers(clock, secrets);
   const devices = new RememberedDevices({ ...platform, clock, secrets });
-  const transfers = new TransferManager({ cipher, clock, inbox, acceptAll });
+  const transfers = new TransferManager({
+    cipher,
+    clock,
+    inbox,
+    journal,
+    acceptsAllFrom: (id) => acceptAll || !!devices.stored.get(id)?.acceptsFiles,
+  });
   const texts = new TextManager(cipher);
   const messages = new Signal<[FeatureMessage, PairedPeer]>();
   const own = { identity, deviceId, launchId: randomId(cipher), profile };
@@ -65,7 +79,10 @@ export function assembleLink(options: LinkOptions, carrier: Carrier): Link {
     texts,
     devices,
     announceProfile,
-    restore: () => sessions.restore(),
+    restore() {
+      sessions.restore();
+      transfers.dropUnclaimedPages();
+    },
     host: ({ port = 0 } = {}) => sessions.invite(port),
     join: (invitation) => sessions.join(invitation),
     connect: (id) => sessions.connect(id),

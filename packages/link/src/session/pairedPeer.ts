@@ -161,7 +161,7 @@ export class PairedPeer implements Peer {
 
   /** Sends one of the link's own messages. */
   post<E extends SealedEvent>(event: E, payload: Payload<E>, bytes?: Uint8Array[]): void {
-    if (event in reliableEvents) this.sendReliably(event, payload);
+    if (event in reliableEvents) this.sendReliably(event, payload, bytes?.[0]);
     else this.channel?.send(packMessage(event, payload, bytes));
   }
 

@@ -5,7 +5,7 @@ import type { Invitation } from '../invitation';
 import type { Observable } from '../observable';
 import type { Clock, FoundHost, Inbox, Keychain, LinkPlatform, Unsubscribe } from '../ports';
 import type { Texts } from '../texts';
-import type { Transfers } from '../transfer/types';
+import type { Journal, Transfers } from '../transfer/types';
 
 /** `connecting` after 4 s of silence and `closed` after 10 s. A closed peer may still return. */
 export type PeerState = 'connected' | 'connecting' | 'closed';
@@ -70,6 +70,7 @@ export interface LinkOptions {
   deviceName: () => string;
   /** Without one, the device is a stranger to all at its next launch. */
   keychain?: Keychain;
+  journal?: Journal;
   /** Accept every offer without asking. */
   acceptAll?: boolean;
   clock?: Clock;

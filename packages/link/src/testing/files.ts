@@ -25,6 +25,7 @@ export function fileOf(path: string, content: Uint8Array | number, modifiedAt = 
 export class MemoryInbox implements Inbox {
   readonly parts = new Map<string, { chunks: Uint8Array[]; modifiedAt: number }>();
   readonly files = new Map<string, { bytes: Buffer; modifiedAt: number | null }>();
+  readonly folders = new Set<string>();
   room = Infinity;
   /** Runs before each write, to stall it or make it fail. */
   beforeWrite: (offset: number) => unknown = () => {};
@@ -76,6 +77,11 @@ export class MemoryInbox implements Inbox {
     this.files.set(path, { bytes: Buffer.concat(this.parts.get(key)!.chunks), modifiedAt });
     this.parts.delete(key);
     return `memory:${path}`;
+  }
+
+  async makeFolder(folders: readonly string[]) {
+    this.folders.add(folders.join('/'));
+    return `memory:${folders.join('/')}`;
   }
 
   holds(path: string, file: { content: Uint8Array | null }) {

@@ -3,14 +3,18 @@ import type { Clock, Discovery, FileSource, Unsubscribe } from '../ports';
 import type { Link, LinkOptions } from '../session/types';
 import { testCipher } from './cipher';
 import { MemoryInbox } from './files';
-import { MemoryKeychain } from './memory';
+import { MemoryJournal, MemoryKeychain } from './memory';
 import { SimulatedWifi, type WifiOptions } from './simulatedWifi';
 import { VirtualClock } from './virtualClock';
 
 export type LinkFactory = (options: LinkOptions) => Link;
 export type Device = ReturnType<World['device']>;
 
-type DeviceOptions = Partial<LinkOptions> & { inbox?: MemoryInbox; keychain?: MemoryKeychain };
+type DeviceOptions = Partial<LinkOptions> & {
+  inbox?: MemoryInbox;
+  keychain?: MemoryKeychain;
+  journal?: MemoryJournal;
+};
 
 const networks: SimulatedWifi[] = [];
 
@@ -32,7 +36,11 @@ export class World {
 
   device(name: string, options: DeviceOptions = {}, address?: string) {
     const { network, ...controls } = this.wifi.addDevice(address);
-    const { inbox = new MemoryInbox(), keychain = new MemoryKeychain() } = options;
+    const {
+      inbox = new MemoryInbox(),
+      keychain = new MemoryKeychain(),
+      journal = new MemoryJournal(),
+    } = options;
     let isAlive = true;
     const stops: Unsubscribe[] = [];
     const untilKilled = (stop: Unsubscribe) => (stops.push(stop), stop);
@@ -49,6 +57,7 @@ export class World {
       deviceName: () => name,
       clock,
       keychain,
+      journal,
       acceptAll: true,
       ...options,
       inbox,
@@ -67,6 +76,7 @@ export class World {
       name,
       options,
       keychain,
+      journal,
       link,
       network,
       inbox,
@@ -84,8 +94,8 @@ export class World {
   /** Kills the app and starts it again, with all that it had stored. */
   restart(device: Device): Device {
     device.kill();
-    const { name, options, inbox, keychain } = device;
-    const stored = { inbox, keychain: keychain.copy() };
+    const { name, options, inbox, keychain, journal } = device;
+    const stored = { inbox, keychain: keychain.copy(), journal: journal.copy() };
     const next = this.device(name, { ...options, ...stored }, device.address());
     next.link.restore();
     return next;

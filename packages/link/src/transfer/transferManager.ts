@@ -3,18 +3,28 @@ import { Derived, type Observable } from '../observable';
 import type { Cipher, Clock, FileSource, Inbox, Unsubscribe } from '../ports';
 import { randomId } from '../pairing/keys';
 import type { PairedPeer } from '../session/pairedPeer';
-import { Receiver } from './receiver';
-import { Sender } from './sender';
-import { InboxManager } from './inboxManager';
-import { groupBy, type TransferActions } from './actions';
+import { Receiver } from './receiving/receiver';
+import { Sender } from './sending/sender';
+import { InboxManager } from './inbox/inboxManager';
+import { JournalKeeper } from './journalKeeper';
+import { groupBy, isWorthRetrying, type TransferActions, type TransferContext } from './actions';
 import { TransferList } from './transferList';
-import type { Offer, Route, Transfer, Transfers, TransferSummary } from './types';
+import type {
+  Journal,
+  JournalPage,
+  Offer,
+  Route,
+  Transfer,
+  Transfers,
+  TransferSummary,
+} from './types';
 
 interface TransferManagerOptions {
   cipher: Cipher;
   clock: Clock;
   inbox?: Inbox;
-  acceptAll: boolean;
+  journal?: Journal;
+  acceptsAllFrom: (peerId: string) => boolean;
 }
 
 /** All peers' transfers behind one list. */
@@ -31,36 +41,56 @@ export class TransferManager implements Transfers {
   private readonly peers = new Map<string, { outgoing: Sender; incoming: Receiver }>();
   private readonly routes = new Map<string, Route>();
   private readonly inboxManagers = new WeakMap<Inbox, InboxManager>();
+  /** By peer, the last launch's pages that no peer has taken up yet. */
+  private readonly storedPages: Map<string, JournalPage[]>;
 
   constructor(private readonly options: TransferManagerOptions) {
     this.list = new TransferList(randomId(options.cipher).slice(0, 16), options.clock);
     this.ids = this.list.ids;
-    this.summary = this.list.summary;
+    this.summary = this.list.tally.summary;
+    this.storedPages = groupBy(options.journal?.pages ?? [], ({ peerId }) => peerId);
+    this.list.replaced.subscribe(({ id, peerId, direction }) =>
+      this.peers.get(peerId)?.[direction].forget(id, true),
+    );
     if (options.inbox) this.inboxManagerOf(options.inbox);
   }
 
   serve(peer: PairedPeer): void {
-    const { cipher, clock } = this.options;
-    const context = { peer, cipher, clock, list: this.list };
-    this.peers.set(peer.id, {
-      outgoing: new Sender(context),
-      incoming: new Receiver({
-        ...context,
-        inboxManagerFor: (purpose) => {
-          const inbox = purpose === null ? this.options.inbox : this.routes.get(purpose)?.inbox;
-          return inbox && this.inboxManagerOf(inbox);
-        },
-        judge: (offer) => {
-          if (offer.purpose === null) return this.options.acceptAll ? 'accept' : 'ask';
-          return this.routes.get(offer.purpose)?.accepts(offer) ? 'accept' : 'decline';
-        },
-        onOffersChange: () => this.offers.changed(),
-      }),
+    const { inbox, journal, acceptsAllFrom } = this.options;
+    const routeOf = (purpose: string): Route | undefined =>
+      peer.isLimited ? undefined : this.routes.get(purpose);
+    const outgoing = new Sender({ ...this.contextFor(peer, 'outgoing'), sources: journal });
+    const incoming = new Receiver({
+      ...this.contextFor(peer, 'incoming'),
+      inboxManagerFor: (purpose) => {
+        const target = purpose === null ? inbox : routeOf(purpose)?.inbox;
+        return target && this.inboxManagerOf(target);
+      },
+      judge: (offer) => {
+        if (offer.purpose === null) return acceptsAllFrom(peer.id) ? 'accept' : 'ask';
+        return routeOf(offer.purpose)?.accepts(offer) ? 'accept' : 'decline';
+      },
+      onOffersChange: () => this.offers.changed(),
+    });
+    this.peers.set(peer.id, { outgoing, incoming });
+    this.storedPages.delete(peer.id);
+    peer.status.subscribe(() => {
+      const isPeerAway = peer.state !== 'connected';
+      this.list.updateAllOf(peer.id, { peerName: peer.name, isPeerAway, bytesPerSecond: 0 });
     });
     peer.ended.subscribe(() => {
       this.peers.delete(peer.id);
+      this.list.updateAllOf(peer.id, { canRetry: false });
       this.offers.changed();
     });
+  }
+
+  /** Removes the journal's pages for peers that did not outlast the restart. */
+  dropUnclaimedPages(): void {
+    for (const page of [...this.storedPages.values()].flat()) {
+      this.options.journal?.write({ ...page, files: [] });
+    }
+    this.storedPages.clear();
   }
 
   readonly get = (id: string): Transfer | undefined => this.list.get(id);
@@ -94,28 +124,22 @@ export class TransferManager implements Transfers {
       actions?.cancel(group);
   }
 
-  canRetry(id: string): boolean {
-    return this.actionsFor(id)?.canRetry(id) ?? false;
-  }
-
   retry(ids: readonly string[]): void {
-    for (const [actions, group] of groupBy(new Set(ids), (id) => this.actionsFor(id)))
+    const retryable = [...new Set(ids)].filter((id) => this.get(id)?.canRetry);
+    for (const [actions, group] of groupBy(retryable, (id) => this.actionsFor(id)))
       actions?.retry(group);
   }
 
   retryAll(): void {
-    const isWanted = (id: string): boolean => {
-      const { error, purpose } = this.get(id) ?? {};
-      return purpose === null && error !== 'cancelled' && error !== 'declined';
-    };
-    this.retry(this.ids.get().filter(isWanted));
+    const all = this.ids.get().flatMap((id) => this.get(id) ?? []);
+    this.retry(all.filter(isWorthRetrying).map(({ id }) => id));
   }
 
-  forget(ids: readonly string[]): void {
+  forget(ids: readonly string[], { keepParts = false } = {}): void {
     for (const id of ids) {
       const state = this.get(id)?.state;
       if (state !== 'done' && state !== 'failed') continue;
-      this.actionsFor(id)?.forget(id);
+      this.actionsFor(id)?.forget(id, keepParts);
       this.list.remove(id);
     }
     this.list.announce();
@@ -126,6 +150,18 @@ export class TransferManager implements Transfers {
     return () => {
       if (this.routes.get(purpose) === route) this.routes.delete(purpose);
     };
+  }
+
+  private contextFor(peer: PairedPeer, direction: Transfer['direction']): TransferContext {
+    const { cipher, clock } = this.options;
+    const journal = new JournalKeeper(
+      peer.isLimited ? undefined : this.options.journal,
+      { peerId: peer.id, direction },
+      this.list.newId,
+      this.storedPages.get(peer.id) ?? [],
+    );
+    peer.ended.subscribe(() => journal.clear());
+    return { peer, cipher, clock, list: this.list, journal };
   }
 
   private receiverAsking(offerId: string): Receiver | undefined {
@@ -142,7 +178,7 @@ export class TransferManager implements Transfers {
     if (known) return known;
     const inboxManager = new InboxManager(inbox, this.options.cipher);
     this.inboxManagers.set(inbox, inboxManager);
-    inboxManager.sweep().catch(() => {});
+    inboxManager.parts.survey().catch(() => {});
     return inboxManager;
   }
 }

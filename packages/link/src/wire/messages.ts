@@ -4,6 +4,7 @@ import { fileErrorCodes } from '../errors';
 
 export const PROTOCOL_VERSION = 2;
 export const CHUNK_BYTES = 2 ** 20;
+export const CHECKSUM_BYTES = 32;
 export const MAX_SLICES_PER_MESSAGE = 128;
 export const MAX_TEXT_LENGTH = 100_000;
 const MAX_NAME_CHARACTERS = 40;
@@ -30,6 +31,22 @@ const slice = {
   fileChecksum: v.optional(digest),
 };
 
+/** A newer peer may know causes that this one does not. */
+const cause = v.fallback(v.picklist(fileErrorCodes), 'other');
+
+const fileMeta = v.object({
+  transferId: count,
+  path: v.string(),
+  bytes: count,
+  modifiedAt: v.nullable(v.pipe(v.number(), v.finite())),
+  mode: v.optional(count),
+  isFolder: v.optional(v.boolean()),
+  /** It is listed, and not offered. */
+  failure: v.optional(cause),
+});
+
+export type FileMeta = v.InferOutput<typeof fileMeta>;
+
 /** Read before the rest of `hello`, whose shape another version may change. */
 export const versioned = v.object({ version: v.number() });
 
@@ -50,26 +67,31 @@ export const reliableEvents = {
   'file-meta': v.object({
     offerId: count,
     purpose: v.nullable(v.pipe(v.string(), v.maxLength(200))),
+    /** No user at the sender asked for this attempt, so an earlier refusal stands. */
+    isAutomatic: v.optional(v.boolean()),
     /** A long offer takes several messages. */
     more: v.boolean(),
-    files: v.array(
-      v.object({
-        transferId: count,
-        path: v.string(),
-        bytes: count,
-        modifiedAt: v.nullable(v.pipe(v.number(), v.finite())),
-      }),
-    ),
+    files: v.array(fileMeta),
   }),
-  'file-stored': v.object({ offerId: count, transferId: count, sent: count, checksum: digest }),
+  /** Every unfinished file from before this session has now been named in a `file-meta`. */
+  'file-list-end': v.object({}),
+  /** Asks for checksums, each of a file's first chunks: its `transferId`, and how many. */
+  'file-query': v.object({ starts: v.pipe(v.array(v.tuple([count, count])), v.maxLength(10_000)) }),
+  /** The answer is in the message's bytes. */
+  'file-checksums': v.object({}),
+  'file-stored': v.object({ offerId: count, transferId: count, sent: count }),
   'file-accept': v.object({ offerId: count }),
-  'file-done': v.object({ files: v.array(v.object({ transferId: count, savedAs: v.string() })) }),
+  'file-done': v.object({
+    transferIds: v.array(count),
+    renamed: v.array(v.object({ transferId: count, savedAs: v.string() })),
+  }),
+  'file-forget': v.object({ transferIds: v.array(count) }),
   'file-failed': v.object({
     /** Each direction numbers its own offers and files. */
     by: v.picklist(['sender', 'receiver']),
     offerId: count,
     transferIds: v.array(count),
-    cause: v.picklist(fileErrorCodes),
+    cause,
   }),
   'file-retry': v.object({ transferIds: v.array(count) }),
   text: v.object({ id, text: v.pipe(v.string(), v.maxLength(MAX_TEXT_LENGTH)) }),

@@ -91,7 +91,7 @@ export function TransferRow({
       <Row
         {...row}
         trailing={
-          transfers.canRetry(id) && (
+          transfer.canRetry && (
             <Button
               small
               label="Retry"

@@ -1,10 +1,10 @@
-import type { FileErrorCode } from '../errors';
-import { currentStamp } from '../fileSource';
-import type { Cipher, Clock, FileSource, FileStamp, Unsubscribe } from '../ports';
-import type { PairedPeer } from '../session/pairedPeer';
-import { CHUNK_BYTES, MAX_SLICES_PER_MESSAGE, type SliceHead } from '../wire/messages';
-import { checksumOfChunks, chunkCount, chunkLength } from './chunks';
-import { FlowWindow, SLICE_OVERHEAD_BYTES } from './flowWindow';
+import type { FileErrorCode } from '../../errors';
+import { currentStamp } from '../../fileSource';
+import type { Cipher, Clock, FileSource, FileStamp, Unsubscribe } from '../../ports';
+import type { PairedPeer } from '../../session/pairedPeer';
+import { CHUNK_BYTES, MAX_SLICES_PER_MESSAGE, type SliceHead } from '../../wire/messages';
+import { checksumOfChunks, chunkCount, chunkLength } from '../chunks';
+import { FlowWindow, SLICE_OVERHEAD_BYTES } from '../flowWindow';
 
 const ACK_TIMEOUT_MS = 15_000;
 const READ_AHEAD_CHUNKS = 32;
@@ -27,7 +27,7 @@ export interface Run {
   confirmed: number;
   nextIndex: number;
   isOver: boolean;
-  onSent(fileChecksum: string): void;
+  onRead(fileChecksum: string): void;
   onProgress(moved: number): void;
 }
 
@@ -49,6 +49,8 @@ interface Slice {
   end: number;
   length: number;
   sentAt: number;
+  /** The number of its message on the connection. */
+  message: number;
 }
 
 interface ChunkSenderContext {
@@ -185,7 +187,7 @@ export class ChunkSender {
       if (at === bytes.length) Object.assign(head, { checksum, fileChecksum });
       this.addToBatch({ run, head, bytes: slice });
     } while (at < bytes.length);
-    if (fileChecksum) run.onSent(fileChecksum);
+    if (fileChecksum) run.onRead(fileChecksum);
   }
 
   private hasRoom(): boolean {
@@ -225,7 +227,14 @@ export class ChunkSender {
       bytes: { length },
     } of slices) {
       const end = head.index * CHUNK_BYTES + head.at + length;
-      this.inFlight.push({ run, serial: head.serial, end, length, sentAt });
+      this.inFlight.push({
+        run,
+        serial: head.serial,
+        end,
+        length,
+        sentAt,
+        message: peer.sentCount,
+      });
     }
     this.cancelWatch ??= this.watch();
   }
@@ -235,6 +244,8 @@ export class ChunkSender {
     const { peer, clock } = this.context;
     return clock.after(ACK_TIMEOUT_MS / 3, () => {
       this.cancelWatch = this.watch();
+      // On a slow link, the oldest slice may still be on its way.
+      if ((this.inFlight[0]?.message ?? 0) > peer.heardByPeer) this.answeredAt = clock.now();
       if (peer.state !== 'connected' || clock.now() - this.answeredAt < ACK_TIMEOUT_MS) return;
       const stalled = new Set(this.inFlight.map(({ run }) => run));
       if (this.hasResent) this.context.fail([...stalled], 'no-answer');

@@ -1,9 +1,9 @@
-import type { FileErrorCode } from '../errors';
-import { CHUNK_BYTES, type SliceHead } from '../wire/messages';
-import { checksumOfChunks, chunkCount, chunkLength } from './chunks';
-import { MAX_WINDOW_BYTES, SLICE_OVERHEAD_BYTES } from './flowWindow';
-import type { InboxManager } from './inboxManager';
-import type { TransferContext } from './actions';
+import type { FileErrorCode } from '../../errors';
+import { CHUNK_BYTES, type SliceHead } from '../../wire/messages';
+import { checksumOfChunks, chunkCount, chunkLength } from '../chunks';
+import { MAX_WINDOW_BYTES, SLICE_OVERHEAD_BYTES } from '../flowWindow';
+import type { InboxManager } from '../inbox/inboxManager';
+import type { TransferContext } from '../actions';
 
 // An honest sender has one window in flight, and one more after a resend or a reconnection.
 const MAX_UNWRITTEN_BYTES = 5 * MAX_WINDOW_BYTES;
@@ -20,23 +20,15 @@ export interface ReceiveAttempt {
   /** This file's share of the inbox's promised bytes. */
   owed: number;
   isOver: boolean;
+  /** The last of its slices that wait to be stored. */
+  storing?: Promise<void>;
   onProgress(sent: number, moved: number): void;
   /** Every chunk is written, and the file's checksum matches. */
   onVerified(checksum: string): void;
   onFailure(cause: FileErrorCode): void;
 }
 
-/** Inboxes report a full disk in many ways, so ask how much room is left as well. */
-export async function causeOfWriteFailure(
-  error: unknown,
-  arrival: ReceiveAttempt,
-): Promise<FileErrorCode> {
-  if (/ENOSPC|EDQUOT|quota|no space|enough space/i.test(String(error))) return 'no-space';
-  const free = await arrival.inboxManager.inbox.freeSpace().catch(() => Infinity);
-  return free < Math.min(arrival.size, CHUNK_BYTES) ? 'no-space' : 'write-failed';
-}
-
-/** Joins one peer's slices into chunks, then checks, writes and confirms them in order. */
+/** Joins one peer's slices into chunks, checks and writes them, several files at a time, and confirms them in order. */
 export class ChunkAssembler {
   private queue: Promise<unknown> = Promise.resolve();
   private assembly: { arrival: ReceiveAttempt; bytes: Uint8Array; filled: number } | null = null;
@@ -67,23 +59,22 @@ export class ChunkAssembler {
     const chunk = isWanted ? this.assemble(arrival, head, slice) : null;
     // Hashing starts now, and runs beside the writing of earlier chunks.
     const checksum = chunk && this.context.cipher.sha256(chunk).catch(() => '');
-    void this.afterWrites(async () => {
+    const store = async (): Promise<void> => {
       if (isWanted && !arrival.isOver) {
         if (chunk) await this.write(arrival, head, chunk, await checksum);
         const sent = head.index * CHUNK_BYTES + head.at + slice.length;
         if (!arrival.isOver) arrival.onProgress(sent, slice.length);
       }
       this.unwrittenBytes -= cost;
-    });
+    };
+    const storing = arrival?.storing ? arrival.storing.then(store) : store();
+    if (arrival) arrival.storing = storing;
+    void this.afterWrites(() => storing);
   }
 
   /** Confirms every slice up to this one, once they are written. */
   confirm({ transferId, index, serial }: SliceHead): void {
     void this.afterWrites(() => this.context.peer.post('chunk-ack', { transferId, index, serial }));
-  }
-
-  whenCaughtUp(step: () => void): void {
-    void Promise.resolve().then(() => this.afterWrites(step));
   }
 
   private isWhole(arrival: ReceiveAttempt): boolean {
@@ -120,11 +111,11 @@ export class ChunkAssembler {
   ): Promise<void> {
     if (!checksum || actual !== checksum) return arrival.onFailure('damaged');
     const { inboxManager, key, size, checksums } = arrival;
+    // A chunk comes again if its ack was lost.
+    if (checksums[index] === checksum) return;
+    if (index < checksums.length) return arrival.onFailure('source-changed');
     try {
-      // The sender started again, so what was stored is another file's.
-      if (index === 0 && checksums.length > 0) await inboxManager.inbox.removePart(key);
       await inboxManager.inbox.writePart(key, index * CHUNK_BYTES, chunk);
-      checksums.length = index;
       checksums.push(checksum);
       const paid = Math.min(arrival.owed, chunk.length);
       arrival.owed -= paid;
@@ -134,7 +125,7 @@ export class ChunkAssembler {
       if (whole === fileChecksum) arrival.onVerified(whole);
       else arrival.onFailure('damaged');
     } catch (error) {
-      arrival.onFailure(await causeOfWriteFailure(error, arrival));
+      arrival.onFailure(await inboxManager.causeOf(error, size));
     }
   }
 }
