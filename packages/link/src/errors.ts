@@ -28,6 +28,8 @@ const sentences = {
   full: 'This host already has 8 guests.',
   paused:
     'The host stopped pairing after too many wrong codes. Its owner can allow it again, or you can try in an hour.',
+  waiting: 'The host has not let this browser in yet.',
+  'not-admitted': 'The host did not let this browser in.',
   removed: 'The host removed this device.',
   left: 'The other device ended the connection.',
   replaced: 'This device connected again from another window or command.',

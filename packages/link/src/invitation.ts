@@ -57,6 +57,10 @@ export function parseEndpoint(text: string): Endpoint {
 export const invitationLink = ({ code, port, addresses }: Invitation): string =>
   `${SERVICE_TYPE}://join?code=${code}&port=${port}&at=${addresses.join(',')}`;
 
+/** For a browser. A fragment is never sent, so the code stays off the network. */
+export const pageUrl = ({ code, port, addresses }: Invitation): string =>
+  `http://${addresses[0]}:${port}/#${code}`;
+
 /** Reads the link's query, as a router hands it over. Throws `bad-link` or `not-local`. */
 export function parseInvitationQuery(query: Readonly<Record<string, unknown>>): Invitation {
   const text = (name: string): string => (typeof query[name] === 'string' ? query[name] : '');

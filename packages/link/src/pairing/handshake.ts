@@ -29,6 +29,7 @@ export interface Introduction {
   pairing: Pairing;
   channel: Channel;
   greeting: Payload<'greeting'>;
+  /** A browser, which gets files and text only. */
   isLimited?: boolean;
 }
 
@@ -112,8 +113,6 @@ export async function greetHost(
 /** One guess at a code. */
 export interface Attempt {
   code: string;
-  /** A guest that this code admits gets files and text only. */
-  isLimited?: boolean;
   /** Counts a wrong guess, and returns whether the guest may come in. */
   settle(isRight: boolean): boolean;
 }
@@ -156,5 +155,9 @@ export async function greetGuest(
   if (!(attempt ? attempt.settle(isRight) : isRight)) return refuse('wrong-code');
   say(wire, 'joined', { proof: keys.host.proof });
   const opened = await openChannel(wire, self, { role: 'host', credential, keys, nonces });
-  return { ...opened, greeting: await hearGreeting(opened.channel), isLimited: attempt?.isLimited };
+  return {
+    ...opened,
+    greeting: await hearGreeting(opened.channel),
+    isLimited: wire.line.isFromPage,
+  };
 }

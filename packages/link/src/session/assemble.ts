@@ -1,3 +1,4 @@
+import { browsersOf } from '../browsers/browsers';
 import { systemClock } from '../clock';
 import { RememberedDevices } from '../devices/rememberedDevices';
 import { CAN_REMEMBER } from '../events';
@@ -78,6 +79,7 @@ export function assembleLink(options: LinkOptions, carrier: Carrier): Link {
     transfers,
     texts,
     devices,
+    browsers: browsersOf(sessions),
     announceProfile,
     restore() {
       sessions.restore();

@@ -1,3 +1,5 @@
+import { BrowserAccess, type Admission } from '../browsers/browserAccess';
+import type { BrowserInvitation, GuestPage } from '../browsers/types';
 import type { Invitation } from '../invitation';
 import { greetGuest } from '../pairing/handshake';
 import type { Attempt, Introduction, KnownDevice, Refusal } from '../pairing/handshake';
@@ -26,6 +28,7 @@ export class Host {
   readonly codes: PairingCode;
   readonly port: HostPort;
   isInviting = false;
+  browsers: BrowserAccess | null = null;
   private readonly removed: { secret: string }[] = [];
 
   /** Guests recognise this host's advert by `advertKey`. */
@@ -39,6 +42,7 @@ export class Host {
     this.port = new HostPort(context, {
       onWire: (wire) => void this.greet(wire),
       onChange: owner.onChange,
+      page: () => this.browsers?.page,
       advert: () => ({
         name: this.isInviting ? profile().peerName : '',
         secrets: [advertKey, ...[...devices.stored.values()].map(({ secret }) => secret)],
@@ -57,6 +61,26 @@ export class Host {
     return this.isInviting && port !== 0 ? { code: this.codes.code, port, addresses } : null;
   }
 
+  browserInvitation(): BrowserInvitation | null {
+    const { port, addresses } = this.port;
+    const codes = this.browsers?.codes;
+    return codes ? { code: codes.code, port, addresses, isPaused: codes.isPaused } : null;
+  }
+
+  inviteBrowsers(page: GuestPage): void {
+    const owner = { onChange: this.owner.onChange, onLapse: () => this.stopBrowsers() };
+    this.browsers ??= new BrowserAccess(page, this.context, owner);
+    this.browsers.codes.resume();
+  }
+
+  stopBrowsers(): void {
+    const { browsers } = this;
+    if (!browsers) return;
+    this.browsers = null;
+    browsers.stop();
+    this.owner.onChange();
+  }
+
   describe(): Session {
     return {
       ...IDLE,
@@ -73,12 +97,13 @@ export class Host {
     if (!guest) return;
     if (this.removed.push({ secret: guest.secret }) > MAX_ABSENT_GUESTS) this.removed.shift();
     void guest.dismiss('removed');
-    this.codes.replace();
+    this.codesFor(guest.isLimited)?.replace();
   }
 
   stop(): void {
     this.codes.stop();
     this.port.stop();
+    this.stopBrowsers();
   }
 
   private state(): SessionState {
@@ -96,9 +121,14 @@ export class Host {
     );
   }
 
-  private beginAttempt(): Attempt | Refusal {
-    if (!this.isInviting) return 'wrong-code';
-    return this.codes.isPaused ? 'paused' : this.codes.begin();
+  private codesFor(isBrowser = false): PairingCode | undefined {
+    return isBrowser ? this.browsers?.codes : this.codes;
+  }
+
+  private beginAttempt(isBrowser?: boolean): Attempt | Refusal {
+    const codes = this.codesFor(isBrowser);
+    if (!this.isInviting || !codes) return 'wrong-code';
+    return codes.isPaused ? 'paused' : codes.begin();
   }
 
   private recall({ nonce, tag }: { nonce: string; tag: string }): KnownDevice | Refusal {
@@ -118,14 +148,21 @@ export class Host {
     const introduction = await greetGuest(wire, {
       cipher,
       identity,
-      beginAttempt: () => this.beginAttempt(),
+      beginAttempt: () => this.beginAttempt(wire.line.isFromPage),
       recall: (hello) => this.recall(hello),
     }).catch(() => wire.close());
     cancelExpiry();
     if (!introduction) return;
-    const bar = this.barTo(introduction);
+    const admission = introduction.isLimited ? await this.admissionOf(introduction) : 'admitted';
+    const bar = admission === 'admitted' ? this.barTo(introduction) : admission;
     if (bar) await introduction.channel.sayBye(bar, clock);
     else this.admit(introduction);
+  }
+
+  private async admissionOf(introduction: Introduction): Promise<Admission | 'left'> {
+    const { browsers } = this;
+    const admission = await browsers?.admissionOf(introduction);
+    return admission && browsers === this.browsers ? admission : 'left';
   }
 
   /** Things may have changed while the handshake ran. */

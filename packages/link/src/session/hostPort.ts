@@ -1,3 +1,4 @@
+import type { GuestPage } from '../browsers/types';
 import { advertTags } from '../devices/advertTags';
 import { dialableAddresses } from '../invitation';
 import type { Listener, Unsubscribe } from '../ports';
@@ -9,6 +10,7 @@ const UPKEEP_MS = 3000;
 interface HostPortOwner {
   onWire(wire: Wire): void;
   onChange(): void;
+  page(): GuestPage | undefined;
   /** The name to announce, if any, and the secrets whose holders are to recognise the advert. */
   advert(): { name: string; secrets: string[] };
   /** Whether anyone relies on the port's number. */
@@ -63,6 +65,7 @@ export class HostPort {
       port,
       (wire) => this.owner.onWire(wire),
       () => (this.listener = null),
+      () => this.owner.page(),
     );
     if (this.isStopped) listener.close();
     else this.listener = listener;

@@ -1,3 +1,4 @@
+import type { Browsers } from '../browsers/types';
 import type { Devices } from '../devices/types';
 import type { LinkError, LinkErrorCode } from '../errors';
 import type { LinkEvent } from '../events';
@@ -22,6 +23,8 @@ export interface PeerStatus {
 export interface Peer {
   /** Its `deviceId`. */
   readonly id: string;
+  /** A browser with no app: it exchanges files and text only. */
+  readonly isLimited: boolean;
   readonly status: Observable<PeerStatus>;
   /** Bytes of reliable messages that the peer has not confirmed, with 1 KiB more for each. */
   readonly unconfirmed: Observable<number>;
@@ -84,6 +87,7 @@ export interface Link {
   readonly transfers: Transfers;
   readonly texts: Texts;
   readonly devices: Devices;
+  readonly browsers: Browsers;
   /** Takes up the last launch's session. Call it once, when everything is listening. */
   restore(): void;
   /**

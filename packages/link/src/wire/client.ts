@@ -6,9 +6,11 @@ import { upgradeRequest } from './upgrade';
 import { RawWebSocket } from './webSocket';
 import { Wire } from './wire';
 
-const transportOver = (webSocket: RawWebSocket, onClose: () => void): typeof StockTransport =>
+export type ClientSocket = Omit<RawWebSocket, 'isFromPage'>;
+
+const transportOver = (webSocket: ClientSocket, onClose: () => void): typeof StockTransport =>
   class extends StockTransport {
-    override createSocket(): RawWebSocket {
+    override createSocket(): ClientSocket {
       webSocket.onOpen = () => this.onOpen();
       webSocket.onClose = () => {
         this.onClose();
@@ -30,6 +32,14 @@ export async function dialHost(
 ): Promise<Wire> {
   const request = upgradeRequest(cipher.randomBytes(16));
   const webSocket = new RawWebSocket(await network.dial(endpoint, timeoutMs), request);
+  return connectOver(webSocket, clock, timeoutMs);
+}
+
+export function connectOver(
+  webSocket: ClientSocket,
+  clock: Clock,
+  timeoutMs: number,
+): Promise<Wire> {
   return new Promise((resolve, reject) => {
     const cancelExpiry = clock.after(timeoutMs, () => wire.close());
     const transport = transportOver(webSocket, () => {

@@ -35,3 +35,34 @@ test('frames written by ws are read whole, masked or not, wherever the stream is
   );
   fc.assert(property, { seed: 1, numRuns: 40 });
 });
+
+const framed = (...frames: [opcode: number, fin: boolean, text: string][]) =>
+  Buffer.concat(
+    frames.flatMap(([opcode, fin, text]) =>
+      (Sender as any).frame(Buffer.from(text), { fin, opcode, mask: true, readOnly: true }),
+    ),
+  );
+
+test('a browser’s fragments make one message, with a ping between them', () => {
+  const read = [];
+  new FrameReader(8, (opcode, payload) =>
+    read.push([opcode, Buffer.from(payload).toString()]),
+  ).push(
+    framed([2, false, 'abc'], [9, true, '?'], [0, false, 'de'], [0, true, 'fgh'], [1, true, 'i']),
+  );
+  expect(read).toEqual([
+    [9, '?'],
+    [2, 'abcdefgh'],
+    [1, 'i'],
+  ]);
+});
+
+test.each([
+  ['Oversized', framed([2, false, 'abcde'], [0, true, 'fghi'])],
+  ['out of place', framed([0, true, 'a'])],
+  ['out of place', framed([2, false, 'a'], [2, true, 'b'])],
+  ['out of place', framed([9, false, 'a'])],
+  ['Too many', framed([2, false, ''], ...Array(1024).fill([0, false, '']))],
+])('refuses with “%s”', (cause, stream) =>
+  expect(() => new FrameReader(8, () => {}).push(stream)).toThrow(cause),
+);

@@ -120,7 +120,17 @@ export const sealedEvents = {
   profile: v.object(profile),
   /** `heard` counts this connection's messages, and `kept` the session's reliable ones. */
   heartbeat: v.object({ heard: count, kept: count, answer: v.boolean() }),
-  bye: v.object({ reason: v.picklist(['left', 'removed', 'full', 'replaced', 'protocol']) }),
+  bye: v.object({
+    reason: v.picklist([
+      'left',
+      'removed',
+      'full',
+      'replaced',
+      'protocol',
+      'waiting',
+      'not-admitted',
+    ]),
+  }),
   /** Small files share a message: the bytes of those `before` come first, in order. */
   chunk: v.object({
     ...slice,

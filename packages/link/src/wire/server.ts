@@ -1,7 +1,9 @@
 /** The real Socket.IO server, over raw sockets and with no HTTP server beneath it. */
 import { Server as Engine, Transport } from 'engine.io';
 import { Server } from 'socket.io';
+import type { GuestPage } from '../browsers/types';
 import type { Clock, Listener, Network } from '../ports';
+import { answerRequest } from './requests';
 import { MAX_FRAME_BYTES, RawWebSocket } from './webSocket';
 import { Wire } from './wire';
 
@@ -81,6 +83,7 @@ export async function listenForGuests(
   port: number,
   onWire: (wire: Wire) => void,
   onLost: () => void,
+  page: () => GuestPage | undefined,
 ): Promise<Listener> {
   const engine = new RawEngine({
     transports: ['websocket'],
@@ -97,6 +100,7 @@ export async function listenForGuests(
     }
     const wire = new Wire({
       emit: (event, ...data) => socket.emit(event, ...data),
+      isFromPage: caller.webSocket.isFromPage,
       trust: caller.trust,
       close: () => caller.webSocket.close(),
     });
@@ -110,10 +114,12 @@ export async function listenForGuests(
 
   // The one that has been silent longest comes first.
   const unpaired = new Set<RawWebSocket>();
-  const listener = await network.listen(
+  const listener: Listener = await network.listen(
     port,
     (socket) => {
-      const webSocket = new RawWebSocket(socket);
+      const webSocket = new RawWebSocket(socket, (request) =>
+        answerRequest(request, listener.port, page()),
+      );
       const [idlest] = unpaired;
       if (unpaired.size >= MAX_UNPAIRED) idlest?.close();
       unpaired.add(webSocket);

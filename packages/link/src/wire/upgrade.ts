@@ -3,6 +3,7 @@ import { sha1 } from '@noble/hashes/legacy.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 const LINK_PATH = '/phone-toolkit/';
+export const SOCKET_TARGET = `${LINK_PATH}?EIO=4&transport=websocket`;
 const KEY_SUFFIX = '258EAFA5-E914-47DA-95CA-C5AB0DC85B11';
 const UPGRADE = 'Upgrade: websocket\r\nConnection: Upgrade\r\n';
 
@@ -11,7 +12,7 @@ const keyIn = (head: string): string | undefined =>
   /^Sec-WebSocket-Key: *([\w+/]{22}==)\r$/im.exec(head)?.[1];
 
 const requestWith = (key: string): string =>
-  `GET ${LINK_PATH}?EIO=4&transport=websocket HTTP/1.1\r\nHost: phone-toolkit\r\n${UPGRADE}` +
+  `GET ${SOCKET_TARGET} HTTP/1.1\r\nHost: phone-toolkit\r\n${UPGRADE}` +
   `Sec-WebSocket-Version: 13\r\nSec-WebSocket-Key: ${key}\r\n\r\n`;
 
 export const upgradeRequest = (random16: Uint8Array): string => requestWith(toBase64(random16));
@@ -27,10 +28,10 @@ function acceptLine(request: string): string | null {
   return key ? `Sec-WebSocket-Accept: ${toBase64(sha1(utf8ToBytes(key + KEY_SUFFIX)))}\r\n` : null;
 }
 
-/** Null for any other request, and for a web page's, which always names its origin. */
+/** Null for any request but one for the link's WebSocket. */
 export function upgradeResponse(request: string): string | null {
   const accept = acceptLine(request);
-  const isOurs = request.startsWith(`GET ${LINK_PATH}?`) && !/^Origin:/im.test(request);
+  const isOurs = request.startsWith(`GET ${LINK_PATH}?`);
   return accept && isOurs ? `HTTP/1.1 101 Switching Protocols\r\n${UPGRADE}${accept}\r\n` : null;
 }
 

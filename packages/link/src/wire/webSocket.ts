@@ -1,7 +1,8 @@
 import type { RawSocket } from '../ports';
 import { FrameReader, frameHeader, Opcode } from './frames';
 import { CHUNK_BYTES } from './messages';
-import { acceptsUpgrade, upgradeResponse } from './upgrade';
+import type { Answer } from './requests';
+import { acceptsUpgrade } from './upgrade';
 
 export const MAX_FRAME_BYTES = 2 * CHUNK_BYTES;
 const MAX_UNPAIRED_BYTES = 4096;
@@ -17,21 +18,23 @@ export class RawWebSocket {
   onMessage: (data: string | Uint8Array) => void = () => {};
   onBytes: (count: number) => void = () => {};
   onClose = (): void => {};
+  isFromPage = false;
 
   private head: string | null = '';
   private framesLeft = MAX_UNPAIRED_FRAMES;
   private unsent: Uint8Array[] = [];
   private isClosed = false;
+  private isAnswered = false;
   private readonly reader = new FrameReader(MAX_UNPAIRED_BYTES, (opcode, payload) =>
     this.onFrame(opcode, payload),
   );
 
-  /** A client passes the request to open with; a server passes none. */
+  /** A client passes the request to open with; a server, how it answers one. */
   constructor(
     private readonly socket: RawSocket,
-    private readonly request?: string,
+    private readonly opening: string | ((request: string) => Answer | null),
   ) {
-    if (request) this.write(encoder.encode(request));
+    if (typeof opening === 'string') this.write(encoder.encode(opening));
     socket.read(
       (bytes) => this.onData(bytes),
       () => this.close(),
@@ -56,7 +59,7 @@ export class RawWebSocket {
   }
 
   private sendFrame(opcode: number, payload: Uint8Array): void {
-    this.write(frameHeader(opcode, payload.length, this.request !== undefined));
+    this.write(frameHeader(opcode, payload.length, typeof this.opening === 'string'));
     this.write(payload);
   }
 
@@ -71,7 +74,7 @@ export class RawWebSocket {
   }
 
   private onData(bytes: Uint8Array): void {
-    if (this.isClosed) return;
+    if (this.isClosed || this.isAnswered) return;
     this.onBytes(bytes.length);
     try {
       this.reader.push(this.head === null ? bytes : this.readHead(this.head, bytes));
@@ -90,16 +93,21 @@ export class RawWebSocket {
       return new Uint8Array(0);
     }
     const head = text.slice(0, end + HEAD_END.length);
-    if (this.request) {
-      if (!acceptsUpgrade(this.request, head)) throw new Error('Not a host');
-    } else {
-      const response = upgradeResponse(head);
-      if (!response) throw new Error('Not a guest');
-      this.write(encoder.encode(response));
-    }
+    if (typeof this.opening !== 'string') this.answer(this.opening(head));
+    else if (!acceptsUpgrade(this.opening, head)) throw new Error('Not a host');
+    if (this.isAnswered) return new Uint8Array(0);
     this.head = null;
     this.onOpen();
     return bytes.subarray(head.length - before.length);
+  }
+
+  /** After a whole response the browser closes, since closing here could lose its end. */
+  private answer(answer: Answer | null): void {
+    if (!answer) throw new Error('Not a guest');
+    this.write(encoder.encode(answer.head));
+    if (answer.body) this.write(answer.body);
+    else this.isFromPage = answer.isFromPage;
+    this.isAnswered = answer.body !== undefined;
   }
 
   private onFrame(opcode: number, payload: Uint8Array): void {
@@ -107,6 +115,8 @@ export class RawWebSocket {
     if (opcode === Opcode.binary) this.onMessage(payload);
     else if (opcode === Opcode.text && payload.length <= MAX_UNPAIRED_BYTES) {
       this.onMessage(decoder.decode(payload));
-    } else throw new Error('Closed, or a frame that Socket.IO never sends');
+    } else if (opcode === Opcode.ping) this.sendFrame(Opcode.pong, payload);
+    else if (opcode !== Opcode.pong)
+      throw new Error('Closed, or a frame that Socket.IO never sends');
   }
 }

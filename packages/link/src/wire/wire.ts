@@ -1,3 +1,4 @@
+import type { GuestPage } from '../browsers/types';
 import type { Endpoint, Listener } from '../ports';
 
 export interface WireMessage {
@@ -8,6 +9,8 @@ export interface WireMessage {
 
 /** The sending half of a connection, as a carrier provides it. */
 export interface Line {
+  /** At a host: whether the guest is the page that it served. */
+  isFromPage?: boolean;
   emit(event: string, payload: unknown, bytes?: Uint8Array): void;
   /** Lifts the limits on a connection that has not paired. */
   trust(): void;
@@ -64,6 +67,12 @@ export class Wire {
 
 /** What carries events between devices: Socket.IO, or the tests' stand-in for it. */
 export interface Carrier {
-  listen(port: number, onWire: (wire: Wire) => void, onLost: () => void): Promise<Listener>;
+  /** `page` gives what to serve to browsers at that moment, if anything. */
+  listen(
+    port: number,
+    onWire: (wire: Wire) => void,
+    onLost: () => void,
+    page: () => GuestPage | undefined,
+  ): Promise<Listener>;
   dial(endpoint: Endpoint, timeoutMs: number): Promise<Wire>;
 }

@@ -33,7 +33,7 @@ function paperTheme(scheme: 'light' | 'dark'): MD3Theme {
       outlineVariant: colors.hairline,
       error: colors.danger,
       backdrop: '#00000080',
-      elevation: { ...base.colors.elevation, level3: colors.card },
+      elevation: { ...base.colors.elevation, level3: colors.page },
     },
   };
 }
