@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
+import type { ScalarSample } from '@/core/signal/source';
 import { useColors } from '@/ui/theme';
 import { DialBox } from '../kit/dials/DialBox';
 import { DialFace, DialLayer, type DialLabel } from '../kit/dials/DialFace';
@@ -15,17 +16,23 @@ const LABELS = MAJOR.map((degrees): DialLabel => {
   return { degrees, text: compassPoint(degrees), tone: degrees ? 'main' : 'accent', large: true };
 });
 
-export function CompassRose({ heading }: { heading?: number }): ReactElement {
+interface Props {
+  /** False hides the needle. */
+  pointing: boolean;
+  headingNow: () => ScalarSample | null;
+}
+
+export function CompassRose({ pointing, headingNow }: Props): ReactElement {
   const colors = useColors();
   const size = useDialSize();
   return (
     <DialBox size={size}>
-      <Turning degrees={-(heading ?? 0)} endless>
+      <Turning degrees={() => -(headingNow()?.value ?? 0)} endless>
         <DialFace size={size} minor={MINOR} major={MAJOR} labels={LABELS} radial />
         <DialLayer size={size}>
           <Circle r={60} fill="none" stroke={colors.hairline} strokeWidth={0.8} />
           <Path d="M-42 0L0 -7L42 0L0 7Z" fill={colors.accentWash} />
-          {heading !== undefined && (
+          {pointing && (
             <>
               <Path d="M0 -58L9 0H-9Z" fill={colors.accent} />
               <Path d="M0 58L9 0H-9Z" fill={colors.faint} opacity={0.45} />

@@ -48,7 +48,9 @@ export default function CompassScreen(): ReactElement {
             sample && <Hint icon="navigate">{compassPoint(sample.value)} · magnetic</Hint>
           )
         }
-        dial={({ sample }) => <CompassRose heading={sample?.value} />}
+        dial={({ sample, sampleNow }) => (
+          <CompassRose pointing={sample !== null} headingNow={sampleNow} />
+        )}
       />
     </>
   );

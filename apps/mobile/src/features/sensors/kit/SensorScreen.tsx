@@ -4,6 +4,7 @@ import type { ScalarSample, SensorSource } from '@/core/signal/source';
 import { useTool } from '@/widgets/ToolScreen';
 import type { MenuItem } from '@/ui/dialogs';
 import { StatStrip } from '@/ui/display/Reading';
+import { useObserved } from '@/ui/hooks/useObserved';
 import { calibrateAgainst, type ReferenceCalibration } from './calibrateAgainst';
 import { CalibrateButton, HoldButton, ResetStatsButton } from './controls';
 import { LiveChart } from './LiveChart';
@@ -12,7 +13,7 @@ import { wrapped, type MeterRules } from './meter';
 import { SensorLayout } from './SensorLayout';
 import { formatIn, type ShownUnit, type UnitTable } from './shownUnit';
 import { offerCalibration, saveCalibration, useCalibration } from './useCalibration';
-import { useMeter, type LiveMeter } from './useMeter';
+import { useRunningMeter, type LiveMeter, type RunningMeter } from './useMeter';
 import { useUnit } from './useUnit';
 
 export interface Live<S extends ScalarSample> extends LiveMeter<S> {
@@ -45,7 +46,6 @@ export interface SensorScreenProps<S extends ScalarSample> extends MeterRules {
   waiting?: string;
   /** Sees every calibrated sample. */
   onSample?: (sample: S) => void;
-  drawHz?: number;
   actions?: ReactNode;
   header?: ReactNode;
   /** Beneath the reading, such as a `Hint`. */
@@ -53,6 +53,17 @@ export interface SensorScreenProps<S extends ScalarSample> extends MeterRules {
   dial?: Slot<S>;
   /** Rows beneath the chart. */
   children?: Slot<S>;
+}
+
+interface LivePartProps<S extends ScalarSample> {
+  meter: RunningMeter<S>;
+  unit: ShownUnit;
+  draw: (live: Live<S>) => ReactNode;
+}
+
+/** Only these parts are drawn again for a reading, not the screen around them. */
+function LivePart<S extends ScalarSample>({ meter, unit, draw }: LivePartProps<S>): ReactNode {
+  return draw({ ...useObserved(meter.shown), ...meter, unit });
 }
 
 /** The whole screen of a plain sensor tool. */
@@ -71,11 +82,10 @@ export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>
     return { ...sample, value };
   }
 
-  const meter = useMeter(stored === undefined ? null : source, {
+  const meter = useRunningMeter(stored === undefined ? null : source, {
     windowS: props.windowS,
     staleAfterS: props.staleAfterS,
     decibels: props.decibels,
-    drawHz: props.drawHz,
     onSample: props.onSample,
     restartOn: stored?.at,
     channels,
@@ -83,8 +93,8 @@ export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>
     wrap,
     adjust,
   });
-  const live = { ...meter, unit };
-  const fill = (slot: Slot<S>): ReactNode => (typeof slot === 'function' ? slot(live) : slot);
+  const fill = (slot: Slot<S>): ReactNode =>
+    typeof slot === 'function' ? <LivePart meter={meter} unit={unit} draw={slot} /> : slot;
 
   /** An angle that rounds up to a whole turn reads 0. */
   function digitsOf(value: number): string {
@@ -93,7 +103,8 @@ export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>
   }
 
   function ways(): MenuItem[] {
-    if (typeof calibration === 'function') return calibration(live);
+    if (typeof calibration === 'function')
+      return calibration({ ...meter.shown.get(), ...meter, unit });
     const run = async (): Promise<void> => {
       const correction = await calibrateAgainst(calibration, unit, () => meter.rawNow()?.value);
       if (correction) await saveCalibration(sensor, correction);
@@ -112,13 +123,15 @@ export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>
       }
       reading={
         <>
-          <LiveReading
-            value={meter.sample && digitsOf(meter.sample.value)}
-            unit={unit.symbol}
-            onPressUnit={nextUnit}
-            waiting={props.waiting}
-            error={meter.error}
-          />
+          {fill(({ sample }) => (
+            <LiveReading
+              value={sample && digitsOf(sample.value)}
+              unit={unit.symbol}
+              onPressUnit={nextUnit}
+              waiting={props.waiting}
+              error={meter.error}
+            />
+          ))}
           {fill(props.status)}
         </>
       }
@@ -130,18 +143,22 @@ export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>
         </>
       }
     >
-      <StatStrip
-        stats={[
-          { label: 'Min', value: digitsOf(meter.min) },
-          { label: props.decibels ? 'Leq' : 'Mean', value: digitsOf(meter.mean) },
-          { label: 'Max', value: digitsOf(meter.max) },
-        ]}
-      />
-      <LiveChart
-        caption={`Last ${formatSpan(meter.windowS)}${stored ? ' · calibrated' : ''}`}
-        points={meter.points}
-        leastSpan={props.leastSpan}
-      />
+      {fill(({ min, mean, max, windowS, points }) => (
+        <>
+          <StatStrip
+            stats={[
+              { label: 'Min', value: digitsOf(min) },
+              { label: props.decibels ? 'Leq' : 'Mean', value: digitsOf(mean) },
+              { label: 'Max', value: digitsOf(max) },
+            ]}
+          />
+          <LiveChart
+            caption={`Last ${formatSpan(windowS)}${stored ? ' · calibrated' : ''}`}
+            points={points}
+            leastSpan={props.leastSpan}
+          />
+        </>
+      ))}
       {fill(props.children)}
     </SensorLayout>
   );

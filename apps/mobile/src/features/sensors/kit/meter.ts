@@ -88,9 +88,13 @@ export class Meter<S extends ScalarSample = ScalarSample> {
     this.countedUntil = this.sampleTime(now);
   }
 
+  sampleAt(now: number): S | null {
+    return now - this.arrivedAt <= this.staleAfterS ? this.sample : null;
+  }
+
   view(now: number): MeterView<S> {
     const { stats, wrap, heading, level } = this;
-    const sample = now - this.arrivedAt <= this.staleAfterS ? this.sample : null;
+    const sample = this.sampleAt(now);
     const until = sample && this.onChange ? this.sampleTime(now) : this.countedUntil;
     const standing = Math.max(0, until - this.countedUntil);
     const shown = (value: number): number => (wrap ? wrapped(value, wrap) : value);

@@ -1,6 +1,9 @@
+import { ObservableValue, type Observable } from '@toolkit/link/observable';
 import { useState } from 'react';
 import { secondsNow, type ScalarSample, type SensorSource } from '@/core/signal/source';
+import { useObserved } from '@/ui/hooks/useObserved';
 import { Meter, type MeterRules, type MeterView } from './meter';
+import { CHART_HZ, READING_HZ } from './paces';
 import { useSamples, useTick } from './useSamples';
 
 export interface MeterOptions<S extends ScalarSample> extends MeterRules {
@@ -13,27 +16,37 @@ export interface MeterOptions<S extends ScalarSample> extends MeterRules {
   restartOn?: string | number;
   /** Sees every sample, after `adjust`. */
   onSample?: (sample: S) => void;
-  /** How often the screen is drawn: 10 unless given. */
-  drawHz?: number;
 }
 
-export interface LiveMeter<S extends ScalarSample = ScalarSample> extends MeterView<S> {
+export interface RunningMeter<S extends ScalarSample> {
+  /** What to draw. */
+  shown: Observable<MeterView<S>>;
   /** Hold freezes the view. The maths runs on. */
   held: boolean;
   setHeld: (held: boolean) => void;
   resetStats: () => void;
   /** The latest sample as the source gave it, also during Hold. Null while waiting. */
   rawNow: () => S | null;
+  /** For a needle: the latest sample, which may be newer than the one shown, unless held. */
+  sampleNow: () => S | null;
   error?: string;
 }
 
-const CHART_EVERY_S = 0.19;
+export interface LiveMeter<S extends ScalarSample = ScalarSample>
+  extends MeterView<S>, RunningMeter<S> {}
+
+/** A little short, since a tick may come early. */
+const CHART_EVERY_S = 0.9 / CHART_HZ;
+
+const samePoints = (a: readonly number[], b: readonly number[]): boolean =>
+  a.length === b.length && a.every((point, index) => point === b[index]);
 
 /** One channel's maths, with its latest sample from before `adjust`. */
 class Run<S extends ScalarSample> {
   readonly meter: Meter<S>;
+  readonly shown: ObservableValue<MeterView<S>>;
   private raw: S | null = null;
-  private chart: { at: number; points: readonly number[] } = { at: -Infinity, points: [] };
+  private chartedAt = -Infinity;
 
   constructor(
     readonly source: SensorSource<S> | null,
@@ -41,6 +54,7 @@ class Run<S extends ScalarSample> {
     private readonly pick?: (sample: S) => number,
   ) {
     this.meter = new Meter(options, source?.onChange);
+    this.shown = new ObservableValue(this.meter.view(0));
   }
 
   add(given: S, adjust: MeterOptions<S>['adjust']): S {
@@ -51,31 +65,33 @@ class Run<S extends ScalarSample> {
   }
 
   rawNow(): S | null {
-    return this.meter.view(secondsNow()).sample && this.raw;
+    return this.meter.sampleAt(secondsNow()) && this.raw;
   }
 
   /** The chart costs more than the rest of the screen, so its points change less often. */
-  view(): MeterView<S> {
-    const at = secondsNow();
+  show(): void {
+    const [at, before] = [secondsNow(), this.shown.get()];
     const view = this.meter.view(at);
-    if (at - this.chart.at >= CHART_EVERY_S) this.chart = { at, points: view.points };
-    return { ...view, points: this.chart.points };
+    if (at - this.chartedAt < CHART_EVERY_S || samePoints(view.points, before.points))
+      view.points = before.points;
+    else this.chartedAt = at;
+    const keys = Object.keys(view) as (keyof MeterView)[];
+    if (keys.some((key) => !Object.is(view[key], before[key]))) this.shown.set(view);
   }
 }
 
-/** A live reading with its statistics and chart. Keep `source` in a module or in state. */
-export function useMeter<S extends ScalarSample>(
+/** Runs a meter without drawing its caller again for each reading. Keep `source` in a module or in state. */
+export function useRunningMeter<S extends ScalarSample>(
   source: SensorSource<S> | null,
-  options: MeterOptions<S> = {},
-): LiveMeter<S> {
+  options: MeterOptions<S>,
+): RunningMeter<S> {
   const { channels = [undefined], channel = 0 } = options;
-  const begin = (): { runs: Run<S>[]; views: MeterView<S>[]; held: boolean } => {
-    const runs = channels.map((pick) => new Run(source, options, pick));
-    return { runs, views: runs.map(({ meter }) => meter.view(0)), held: false };
-  };
-  const [{ runs, views, held }, setState] = useState(begin);
-  const draw = (change?: { held: boolean }): void =>
-    setState((state) => ({ ...state, ...change, views: state.runs.map((each) => each.view()) }));
+  const begin = (): { runs: Run<S>[]; held: boolean } => ({
+    runs: channels.map((pick) => new Run(source, options, pick)),
+    held: false,
+  });
+  const [{ runs, held }, setState] = useState(begin);
+  const show = (): void => runs.forEach((each) => each.show());
   const run = runs[channel]!;
 
   // Each run subscribes anew, so that an on-change source repeats its standing value.
@@ -93,17 +109,30 @@ export function useMeter<S extends ScalarSample>(
     },
     () => runs.forEach(({ meter }) => meter.pause(secondsNow())),
   );
-  useTick(held ? 0 : (options.drawHz ?? 10), () => draw());
+  useTick(held ? 0 : READING_HZ, show);
 
   return {
-    ...views[channel]!,
+    shown: run.shown,
     held,
     error,
-    setHeld: (next) => draw({ held: next }),
+    setHeld(next) {
+      show();
+      setState({ runs, held: next });
+    },
     rawNow: () => run.rawNow(),
+    sampleNow: () => (held ? run.shown.get().sample : run.meter.sampleAt(secondsNow())),
     resetStats() {
       for (const { meter } of runs) meter.resetStats(secondsNow());
-      draw();
+      show();
     },
   };
+}
+
+/** A live reading with its statistics and chart. Its caller is drawn again for each change. */
+export function useMeter<S extends ScalarSample>(
+  source: SensorSource<S> | null,
+  options: MeterOptions<S> = {},
+): LiveMeter<S> {
+  const meter = useRunningMeter(source, options);
+  return { ...useObserved(meter.shown), ...meter };
 }

@@ -3,7 +3,7 @@ import { messageOf } from '@/core/errors';
 import type { SensorSource, Timed } from '@/core/signal/source';
 import { report } from '@/device/report';
 import { useActive } from '@/ui/hooks/useActive';
-import { staggeredInterval } from './staggeredInterval';
+import { alignedInterval } from './alignedInterval';
 
 /**
  * Hands over every sample while the screen is in view, and renders nothing for it. Keep `source`
@@ -49,7 +49,7 @@ export function useTick(hz: number, tick: () => void): void {
   const active = useActive();
   const run = useEffectEvent(tick);
   useEffect(() => {
-    return active && hz > 0 ? staggeredInterval(hz, () => run()) : undefined;
+    return active && hz > 0 ? alignedInterval(hz, () => run()) : undefined;
   }, [active, hz]);
 }
 

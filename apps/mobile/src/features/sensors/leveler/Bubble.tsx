@@ -18,24 +18,37 @@ const HALF_WAY_DEGREES = 5;
 
 interface Props {
   level: Level | null;
+  levelNow: () => Level | null;
   unit: ShownUnit;
 }
 
+const tiltOf = (level: Level | null): number =>
+  level?.pose === 'upright' ? Math.abs(level.lean) : (level?.value ?? NaN);
+
+/** As in a curved vial, the bubble moves most near the middle, and never leaves the glass. */
+function offsetOf(level: Level | null, size: number): { x: number; y: number } {
+  if (!level) return { x: NaN, y: NaN };
+  const reach = ((size / 202) * TRAVEL) / (tiltOf(level) + HALF_WAY_DEGREES);
+  return level.pose === 'upright'
+    ? { x: level.lean * reach, y: 0 }
+    : { x: level.x * reach, y: -level.y * reach };
+}
+
 /** A round vial for a flat phone. Upright, a tube for its edge, with that angle the right way up. */
-export function Bubble({ level, unit }: Props): ReactElement {
+export function Bubble({ level, levelNow, unit }: Props): ReactElement {
   const colors = useColors();
   const size = useDialSize();
-  const tilt = level?.pose === 'upright' ? Math.abs(level.lean) : (level?.value ?? NaN);
+  const tilt = tiltOf(level);
   const color = tilt < LEVEL_WITHIN ? colors.good : colors.accent;
-  // As in a curved vial, the bubble moves most near the middle, and never leaves the glass.
-  const reach = ((size / 202) * TRAVEL) / (tilt + HALF_WAY_DEGREES);
   const guide = { fill: 'none', stroke: colors.hairline, strokeWidth: 0.8 };
   const target = { fill: 'none', stroke: colors.soft, strokeWidth: 1.2 };
   const bubble = (
-    <DialLayer size={size}>
-      <Circle r={BUBBLE} fill={color} fillOpacity={0.3} stroke={color} strokeWidth={1.5} />
-      <Circle r={3} fill={color} />
-    </DialLayer>
+    <Sliding x={() => offsetOf(levelNow(), size).x} y={() => offsetOf(levelNow(), size).y}>
+      <DialLayer size={size}>
+        <Circle r={BUBBLE} fill={color} fillOpacity={0.3} stroke={color} strokeWidth={1.5} />
+        <Circle r={3} fill={color} />
+      </DialLayer>
+    </Sliding>
   );
   return (
     <DialBox size={size}>
@@ -46,9 +59,7 @@ export function Bubble({ level, unit }: Props): ReactElement {
             <Rect x={-82} y={-19} width={164} height={38} rx={19} {...guide} fill={colors.field} />
             <Path d="M-18 -19V19M18 -19V19" {...target} />
           </DialLayer>
-          <Sliding x={level.lean * reach} y={0}>
-            {bubble}
-          </Sliding>
+          {bubble}
           <Text
             aria-hidden
             variant="display"
@@ -71,11 +82,7 @@ export function Bubble({ level, unit }: Props): ReactElement {
             <Circle r={65} {...guide} />
             <Circle r={BUBBLE + 3} {...target} />
           </DialLayer>
-          {level && (
-            <Sliding x={level.x * reach} y={-level.y * reach}>
-              {bubble}
-            </Sliding>
-          )}
+          {level && bubble}
         </>
       )}
     </DialBox>

@@ -72,7 +72,9 @@ export default function LevelerScreen(): ReactElement {
           { label: 'Calibrate again', icon: 'locate-outline', run: () => calibrate(rawNow) },
         ]}
         status={status}
-        dial={({ sample, unit }) => <Bubble level={sample} unit={unit} />}
+        dial={({ sample, sampleNow, unit }) => (
+          <Bubble level={sample} levelNow={sampleNow} unit={unit} />
+        )}
       />
     </>
   );

@@ -25,7 +25,13 @@ const MINOR = steps(72, 5);
 const MAJOR = steps(12, 30);
 const LABELS = MAJOR.map((degrees) => ({ degrees, text: String(Math.abs(180 - degrees)) }));
 
-function Bob({ lean }: { lean?: number }): ReactElement {
+function Bob({
+  lean,
+  leanNow,
+}: {
+  lean?: number;
+  leanNow: () => { value: number } | null;
+}): ReactElement {
   const colors = useColors();
   const size = useDialSize();
   return (
@@ -40,7 +46,7 @@ function Bob({ lean }: { lean?: number }): ReactElement {
         <Circle r={4} fill={colors.soft} />
       </DialLayer>
       {lean !== undefined && (
-        <Turning degrees={-lean} endless>
+        <Turning degrees={() => -(leanNow()?.value ?? NaN)} endless>
           <DialLayer size={size}>
             <Path d="M0 0V38" stroke={colors.soft} strokeWidth={1.2} />
             <Path d="M-2.5 35H2.5V39Q9 39 9 45L0 68L-9 45Q-9 39 -2.5 39Z" fill={colors.accent} />
@@ -65,7 +71,7 @@ export default function PendulumScreen(): ReactElement {
           largest: 5,
           message: 'Hold the phone’s long edge against something that you know to be vertical.',
         }}
-        dial={({ sample }) => <Bob lean={sample?.value} />}
+        dial={({ sample, sampleNow }) => <Bob lean={sample?.value} leanNow={sampleNow} />}
       />
     </>
   );

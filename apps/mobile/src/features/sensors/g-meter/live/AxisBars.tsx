@@ -4,6 +4,7 @@ import { clamp } from '@/core/numbers/format';
 import { Across, Card } from '@/ui/layout';
 import { Text } from '@/ui/display/Text';
 import { space, useColors } from '@/ui/theme';
+import { READING_HZ } from '../../kit/paces';
 import { useDialSize } from '../../kit/SensorLayout';
 import type { ShownUnit } from '../../kit/shownUnit';
 import { largestAxis } from '../events/clipping';
@@ -16,7 +17,6 @@ const AXES = [
   { axis: 'y', label: 'Y', towards: 'Top' },
   { axis: 'z', label: 'Z', towards: 'Screen' },
 ] as const;
-const DRAW_HZ = 8;
 /** The smallest that holds every axis's extremes is used. A knock must not shrink 1 g to nothing. */
 const FULL_SCALES_G = [1.25, 2.5, 5];
 
@@ -86,7 +86,7 @@ function Bar({ label, towards, now, low, high }: BarProps): ReactElement {
 }
 
 export function AxisBars({ feed, unit }: { feed: Feed<TotalView>; unit: ShownUnit }): ReactElement {
-  const { axes, lowest, highest, sample, clipping, clipped } = useFeed(feed, DRAW_HZ);
+  const { axes, lowest, highest, sample, clipping, clipped } = useFeed(feed, READING_HZ);
   const minHeight = useDialSize();
   const furthest = Math.max(largestAxis(lowest), largestAxis(highest));
   const fullScale = FULL_SCALES_G.reduce((least, next) => (furthest > least ? next : least));

@@ -5,6 +5,7 @@ import { Hint } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
 import { LiveChart } from '../../kit/LiveChart';
 import { LiveReading } from '../../kit/LiveReading';
+import { CHART_HZ, READING_HZ } from '../../kit/paces';
 import type { ShownUnit } from '../../kit/shownUnit';
 import { usePolled } from '../../kit/useSamples';
 import type { ChannelView } from './channel';
@@ -12,10 +13,6 @@ import { asStats, type Figure } from './figures';
 import { filterName } from '../settings';
 import { formatLoad } from '../units';
 import { useFeed, type Feed, type Gauges } from './useGauges';
-
-const READING_HZ = 8;
-const PEAKS_HZ = 3;
-const CHART_HZ = 5;
 
 interface HeadlineProps {
   feed: Feed<ChannelView>;
@@ -75,7 +72,7 @@ interface PeaksProps<View> {
 }
 
 export function Peaks<View>({ feed, unit, figures }: PeaksProps<View>): ReactElement {
-  return <StatStrip stats={asStats(figures(useFeed(feed, PEAKS_HZ)), unit)} />;
+  return <StatStrip stats={asStats(figures(useFeed(feed, CHART_HZ)), unit)} />;
 }
 
 /** Its caption names the filter, right beneath the peaks that it shaped. */
