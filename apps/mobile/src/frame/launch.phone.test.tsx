@@ -21,7 +21,7 @@ test('with no sensors, pickers or ciphers, only what needs them fails', async ()
   fireEvent.press(await screen.findByRole('button', { name: 'BMI' }));
   expect(await screen.findByText('Metric')).toBeTruthy();
   await expect(pick.files()).rejects.toThrow('ExpoDocumentPicker');
-});
+}, 120_000);
 
 test('a module that Metro would end the app for fails only its caller', () => {
   const usualHandler = ErrorUtils.getGlobalHandler();

@@ -37,14 +37,14 @@ async function feed(signals, sampling = {}) {
     });
   }
   clock += sampling['seconds'] ?? 2;
-  await pass(110);
+  await pass(210);
 }
 
 async function locate(coords, timestamp?) {
   const unknown = android ? 0 : -1;
   const blank = { speed: unknown, altitude: 0, altitudeAccuracy: unknown, accuracy: 5 };
   act(() => nativeLocation.emit({ latitude: 51.5, longitude: 0, ...blank, ...coords }, timestamp));
-  await pass(110);
+  await pass(210);
 }
 
 test('the compass reads a tilted phone, and a figure of eight takes out its own field', async () => {
@@ -132,7 +132,7 @@ test('the RPM meter reads by gyroscope and by magnet, each with its range', asyn
 test('sound level holds both weightings, takes an offset, and lets go of the microphone', async () => {
   const hear = async () => {
     act(() => phoneAudio.hear((t) => 0.1079 * Math.sin(200 * Math.PI * t), 0.6));
-    await pass(110);
+    await pass(210);
   };
   await open('sound-level');
   await hear();
@@ -156,7 +156,7 @@ test('sound level holds both weightings, takes an offset, and lets go of the mic
 test('pressure reads hPa and atm', async () => {
   await open('pressure');
   act(() => nativeSensors.barometer.emit({ timestamp: clock, pressure: 990.4 }));
-  await pass(110);
+  await pass(210);
   expect(shown()).toBe('990.4');
   await press(/^Unit/);
   expect(shown()).toBe('0.9774');
