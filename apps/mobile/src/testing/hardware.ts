@@ -34,6 +34,7 @@ export const fakeHardware = {
   speakToFile: jest.fn(async () => undefined),
   excludeFromBackup: jest.fn(),
   flushToDisk: jest.fn(async () => undefined),
+  keepAccessTo: jest.fn(async (_documentUris) => undefined),
   listDocuments: jest.fn(async () => []),
   saveDocument: jest.fn(async (folderUri, name) => `${folderUri}/${encodeURIComponent(name)}`),
   makeSeekable: jest.fn(async (uri, _copyUri) => uri),

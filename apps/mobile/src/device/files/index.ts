@@ -104,7 +104,7 @@ export const files: FileStore = {
   move: async (from, to) => replaceWith(existingFile(from), to),
   async flush(path) {
     const file = existingFile(path);
-    for (const { uri } of [file, file.parentDirectory]) await hardware().flushToDisk(uri);
+    await hardware().flushToDisk([file.uri, file.parentDirectory.uri]);
   },
   async remove(path) {
     const uri = uriUnder(privateRoot(), path);

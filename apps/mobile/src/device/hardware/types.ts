@@ -65,8 +65,10 @@ export interface HardwareModule {
   ) => Promise<void>;
   /** Keeps a file or folder out of iOS backups. Android backs nothing up. */
   excludeFromBackup: (fileUri: string) => void;
-  /** Resolves once a file's bytes, or a folder's entries, would outlast a power cut. */
-  flushToDisk: (fileUri: string) => Promise<void>;
+  /** Resolves once these files' bytes, and these folders' entries, would outlast a power cut. */
+  flushToDisk: (fileUris: string[]) => Promise<void>;
+  /** Makes these the only picked Android documents, up to 100, that stay readable after a restart. */
+  keepAccessTo: (documentUris: string[]) => Promise<void>;
   /** Android only: what a picked folder, or a folder inside one, holds. */
   listDocuments: (folderUri: string) => Promise<(FileEntry & { uri: string })[]>;
   /** Android only: copies a file into such a folder, naming it once whole. Resolves to its URI. */

@@ -167,7 +167,7 @@ test('an original is removed through the gallery, kept on request, and named if 
   fakeHardware.flushToDisk.mockClear();
   await importVideo();
   await until(/Remove 1 original/);
-  const [[item], [folder]] = fakeHardware.flushToDisk.mock.calls as string[][];
+  const [[[item, folder]]] = fakeHardware.flushToDisk.mock.calls as string[][][];
   expect([new File(item).exists, item.startsWith(folder)]).toEqual([true, true]);
   await press('Keep');
   await until('The originals were kept.');
