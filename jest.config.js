@@ -59,19 +59,29 @@ const phone = (platform) => ({
   transformIgnorePatterns: allExcept([...esmOnly, ...nativeSource]),
 });
 
+const inNode = (displayName, testMatch) => ({
+  displayName,
+  testMatch,
+  moduleNameMapper: { ...inMemory, ...alias },
+  transform: { '\\.[cm]?[jt]s$': '@swc/jest' },
+  transformIgnorePatterns: allExcept(esmOnly),
+});
+
+// These bundle or prebuild something first, so the quick tests leave them out.
+const BUILDING = ['**/phoneBundle.test.ts', '**/releaseBuild.test.ts', '**/desktop/src/*.test.ts'];
+
 module.exports = {
   testTimeout: 20_000,
   // Jest's default leaves a core idle, which on two cores doubles the time.
   maxWorkers: Math.min(4, require('node:os').availableParallelism()),
   workerIdleMemoryLimit: '1500MB',
   projects: [
-    {
-      displayName: 'logic',
-      testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
-      moduleNameMapper: { ...inMemory, ...alias },
-      transform: { '\\.[cm]?[jt]s$': '@swc/jest' },
-      transformIgnorePatterns: allExcept(esmOnly),
-    },
+    inNode('logic', [
+      '**/*.test.ts',
+      '!**/*.phone.test.ts',
+      ...BUILDING.map((files) => `!${files}`),
+    ]),
+    inNode('builds', BUILDING),
     phone('android'),
     phone('ios'),
   ],

@@ -1,7 +1,3 @@
-import path from 'node:path';
-import { buildIfChanged } from './lib/buildIfChanged';
-import { APP, run } from './lib/run';
+import { buildWeb } from './lib/builds';
 
-buildIfChanged('web', path.join(APP, 'dist/index.html'), () =>
-  run('npx', ['expo', 'export', '--platform', 'web'], APP),
-);
+buildWeb();

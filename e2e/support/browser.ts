@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { chromium, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
 import type { Network } from '@toolkit/link';
-import { startServer } from '../../apps/desktop/src/serve/server';
+import { pagesIn, startServer } from '../../apps/desktop/src/serve/server';
 import { findBrowser } from '../../scripts/lib/findBrowser';
 import { APP } from '../../scripts/lib/run';
 
@@ -14,7 +14,7 @@ export interface Feeds {
 }
 
 export const serveApp = (network?: Network) =>
-  startServer({ appDir: path.join(APP, 'dist'), port: 0, lan: false, network });
+  startServer({ pages: pagesIn(path.join(APP, 'dist')), port: 0, lan: false, network });
 
 export function launchOptions({ camera, microphone, args = [] }: Feeds = {}) {
   return {

@@ -3,8 +3,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync
 import path from 'node:path';
 import { ROOT } from './run';
 
-const INPUT_FOLDERS = ['apps', 'packages', 'patches'];
-const NOT_BUNDLED = /^(\..*|node_modules|dist|android|ios|desktop|testing)$|\.test\.tsx?$/;
+const NOT_BUNDLED = /^(\..*|node_modules|dist|android|ios|testing)$|\.test\.tsx?$/;
 
 function inputsIn(folder: string): string[] {
   return readdirSync(folder, { withFileTypes: true })
@@ -15,9 +14,9 @@ function inputsIn(folder: string): string[] {
     });
 }
 
-function hashOfInputs(): string {
+function hashOfInputs(folders: string[]): string {
   const hash = createHash('sha256');
-  const files = INPUT_FOLDERS.flatMap((folder) => inputsIn(path.join(ROOT, folder)));
+  const files = folders.flatMap((folder) => inputsIn(path.join(ROOT, folder)));
   for (const file of [...files, path.join(ROOT, 'package-lock.json')]) {
     hash.update(file).update(readFileSync(file));
   }
@@ -26,10 +25,15 @@ function hashOfInputs(): string {
 }
 
 /** Skips `build` when `output` was made from the same source, libraries and settings. */
-export function buildIfChanged(name: string, output: string, build: () => void): void {
-  const stamp = path.join(ROOT, '.cache', `${name}.hash`);
-  const hash = hashOfInputs();
-  if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === hash) return;
+export function buildIfChanged(output: string, inputFolders: string[], build: () => void): void {
+  const stamp = path.join(ROOT, '.cache', `${path.basename(output)}.hash`);
+  const hash = hashOfInputs(inputFolders);
+  if (
+    existsSync(path.join(ROOT, output)) &&
+    existsSync(stamp) &&
+    readFileSync(stamp, 'utf8') === hash
+  )
+    return;
   rmSync(stamp, { force: true });
   build();
   mkdirSync(path.dirname(stamp), { recursive: true });

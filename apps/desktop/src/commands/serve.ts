@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { startServer } from '../serve/server';
+import { pagesIn, startServer } from '../serve/server';
 import { readArguments, readPort } from './arguments';
 import { interruption, printLine } from './terminal';
 
@@ -18,12 +18,14 @@ export async function run(args: string[]): Promise<number> {
   if (!existsSync(join(appDir, 'index.html'))) {
     throw new Error('The web app has not been built. Run `npm run build` first.');
   }
-  const server = await startServer({ appDir, port, lan: values.lan }).catch((cause: unknown) => {
-    if (!String(cause).includes('EADDRINUSE')) throw cause;
-    throw new Error(`Port ${port} or ${port + 1} is in use. Choose another with --port.`, {
-      cause,
-    });
-  });
+  const server = await startServer({ pages: pagesIn(appDir), port, lan: values.lan }).catch(
+    (cause: unknown) => {
+      if (!String(cause).includes('EADDRINUSE')) throw cause;
+      throw new Error(`Port ${port} or ${port + 1} is in use. Choose another with --port.`, {
+        cause,
+      });
+    },
+  );
   const stopped = interruption();
   printLine('Phone Toolkit is running. Each address is a separate device, to try Host and Join:');
   server.addresses.forEach((address, index) => printLine(`  Device ${index + 1}: ${address}`));

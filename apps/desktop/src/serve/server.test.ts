@@ -11,7 +11,7 @@ import { WebSocket } from 'ws';
 import { linkPlatform } from '@/device/link/index.web';
 import { nodePlatform } from '../platform';
 import { mayDial } from '../platform/network';
-import { startServer, type RunningServer } from './server';
+import { pagesIn, startServer, type RunningServer } from './server';
 
 const appDir = mkdtempSync(join(tmpdir(), 'app-'));
 let server: RunningServer;
@@ -21,7 +21,7 @@ let token: string;
 beforeAll(async () => {
   writeFileSync(join(appDir, 'index.html'), 'a'.repeat(5000));
   writeFileSync(join(appDir, 'reader.wasm'), '');
-  server = await startServer({ appDir, port: 0, lan: false });
+  server = await startServer({ pages: pagesIn(appDir), port: 0, lan: false });
   [origin] = server.addresses;
   ({ token } = await (await fetch(`${origin}/socket-proxy/info`)).json());
 });

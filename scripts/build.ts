@@ -1,0 +1,4 @@
+import { buildCommand, buildWeb } from './lib/builds';
+
+buildCommand();
+buildWeb();
