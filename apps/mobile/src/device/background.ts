@@ -6,8 +6,8 @@ import { report } from './report';
 
 const OPTIONS = {
   taskName: 'link',
-  taskTitle: 'Connected to another phone',
-  taskDesc: 'Toolkit keeps working with the screen off.',
+  taskTitle: 'Hosting or connected',
+  taskDesc: 'With the screen off, the connection rests after 10 minutes unused.',
   taskIcon: { name: 'notification_icon', type: 'drawable' },
   foregroundServiceType: ['connectedDevice' as const],
 };

@@ -1,12 +1,14 @@
 import { store } from '@/core/store';
 import { files } from '@/device/files';
 import { fillReserve } from '@/device/files/reserve';
+import { loadLate } from '@/device/loadLate';
 import { pick } from '@/device/pickers';
 import { report, startReporting } from '@/device/report';
 import { becomeSoleInstance } from '@/device/soleInstance';
 import { storedPreferences } from '@/records/preferences';
 import { probeCapabilities } from '@/runtime/capabilities';
 import { liveModesAtom } from '@/runtime/connection/meetings/modes';
+import type { ToolDescriptor } from '@/runtime/descriptor';
 import { toolsAtom } from '@/runtime/tools';
 import { tools } from './catalogue';
 import { deleteExpired } from './settings/deleted';
@@ -25,7 +27,9 @@ export async function prepareLaunch(onOpenElsewhere: () => void): Promise<void> 
 }
 
 export function finishLaunch(): void {
-  for (const tool of tools) tool.atLaunch?.().catch(report);
+  const start = async ({ atLaunch }: ToolDescriptor): Promise<void> =>
+    atLaunch && loadLate(atLaunch);
+  for (const tool of tools) start(tool).catch(report);
   deleteExpired().catch(report);
   fillReserve().catch(report);
 }

@@ -32,6 +32,11 @@ export const PERMISSION_TEXTS: Record<
     why: 'This tool reads the phone’s motion sensors.',
     icon: 'walk-outline',
   },
+  localNetwork: {
+    title: 'Local Network access is off',
+    why: 'Without it, this phone cannot find or reach another on the same Wi-Fi.',
+    icon: 'wifi-outline',
+  },
   readPhotos: {
     title: 'Photo access is off',
     why: 'It is needed to move photos and videos out of your gallery.',

@@ -2,7 +2,7 @@ import { safeFileName } from '@toolkit/link/fileNames';
 import { atom } from 'jotai';
 import { store } from '@/core/store';
 import { files } from '@/device/files';
-import { isGalleryType } from '@/device/files/names';
+import { extensionOf, isGalleryType } from '@/device/files/names';
 import type { LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import { sharing } from '@/device/sharing';
@@ -15,7 +15,7 @@ export const sendToPhoneAtom = atom<{ send: (files: LocalFile[]) => Promise<void
 
 /** A fresh path that is swept at the next launch. Its name keeps only the extension. */
 export function temporaryPath(name: string): string {
-  return `tmp/${newId()}${/\.[a-z0-9]{1,8}$/i.exec(name)?.[0] ?? ''}`;
+  return `tmp/${newId()}${extensionOf(name)}`;
 }
 
 /** Puts content in a temporary file. Build a large one with `files.append` on a `temporaryPath`. */

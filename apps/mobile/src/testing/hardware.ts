@@ -17,6 +17,7 @@ export const fakeHardware = {
     hygrometer: android,
   })),
   networkAddresses: jest.fn(() => [{ name: android ? 'wlan0' : 'en0', address: '127.0.0.1' }]),
+  mayUseLocalNetwork: jest.fn(async () => true),
   sensorRange: jest.fn(() => null),
   startSensor: jest.fn(),
   stopSensor: jest.fn(),

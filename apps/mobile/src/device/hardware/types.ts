@@ -33,6 +33,8 @@ export interface HardwareModule {
   features: () => HardwareFeatures;
   /** Every interface that is up, but for loopback. */
   networkAddresses: () => NetworkAddress[];
+  /** The first call raises iOS's question, and it gives false until that is answered with Allow. */
+  mayUseLocalNetwork: (bonjourType: string) => Promise<boolean>;
   /** The largest value that a sensor reports, in m/s², rad/s, µT or lx. Null where the OS does not say. */
   sensorRange: (sensor: RangedSensor) => number | null;
   startSensor: (sensor: RawSensor) => void;

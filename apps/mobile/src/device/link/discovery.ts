@@ -2,6 +2,7 @@ import type { Discovery, FoundHost } from '@toolkit/link';
 import { advertRecord, hostsIn } from '@toolkit/link/advertRecord';
 import { SERVICE_TYPE } from '@toolkit/link/invitation';
 import Zeroconf from 'react-native-zeroconf';
+import { onReturnFromSuspension } from './suspension';
 
 const SERVICE = [SERVICE_TYPE, 'tcp', 'local.'] as const;
 
@@ -18,13 +19,27 @@ zeroconf.on('published', ({ name }) => {
   if (withdrawn.delete(name)) zeroconf.unpublishService(name);
 });
 
+onReturnFromSuspension(() => browsers.size > 0 && zeroconf.scan(...SERVICE));
+
+function publish(host: FoundHost): () => void {
+  const { name, port, txt } = advertRecord(host);
+  zeroconf.publishService(...SERVICE, name, port, txt);
+  return () => {
+    withdrawn.add(name);
+    zeroconf.unpublishService(name);
+  };
+}
+
 export const discovery: Discovery = {
   advertise(host) {
-    const { name, port, txt } = advertRecord(host);
-    zeroconf.publishService(...SERVICE, name, port, txt);
+    let withdraw = publish(host);
+    const suspension = onReturnFromSuspension(() => {
+      withdraw();
+      withdraw = publish(host);
+    });
     return () => {
-      withdrawn.add(name);
-      zeroconf.unpublishService(name);
+      suspension.remove();
+      withdraw();
     };
   },
   browse(onHosts) {

@@ -1,13 +1,14 @@
 import { testCipher } from '@toolkit/link/testing/cipher';
 import { AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { fakeHardware } from '@/testing/hardware';
 
-const mockInterfaces = [
+const interfaces = [
   { name: 'rmnet_data0', address: '10.44.3.2' },
   { name: 'tun0', address: '10.8.0.2' },
   { name: 'wlan0', address: '192.168.1.20' },
   { name: 'swlan0', address: '192.168.43.1' },
 ];
-jest.mock('../hardware', () => ({ hardware: () => ({ networkAddresses: () => mockInterfaces }) }));
+fakeHardware.networkAddresses.mockReturnValue(interfaces);
 jest.mock('expo-crypto/build/ExpoCrypto', () => require('./testing/nativeModules').expoCrypto);
 jest.mock(
   'expo-crypto/build/aes/ExpoCryptoAES',
@@ -33,6 +34,7 @@ const { network, discovery, cipher } = require('.').linkPlatform;
 const isAndroid = Platform.OS === 'android';
 const emit = (event: string, body: unknown) => DeviceEventEmitter.emit(event, body);
 const lastCall = (spy: jest.Mock) => spy.mock.calls.at(-1);
+const [, onAppStateForSearches] = lastCall(AppState.addEventListener as jest.Mock);
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -116,6 +118,36 @@ test('an advert is found again, searches share one scan, and an early withdrawal
   emit('RNZeroconfServiceRegistered', { name });
   expect(mdns.unregisterService.mock.calls.map(([called]) => called)).toEqual([name, name]);
 });
+
+test('iOS publishes and searches again after each suspension, and only then', () => {
+  const withdraw = discovery.advertise({ id: 'a', name: '', tags: '', port: 1, addresses: [] });
+  const listeners = [onAppStateForSearches, lastCall(AppState.addEventListener as jest.Mock)[1]];
+  const stop = discovery.browse(jest.fn());
+  for (const listener of listeners)
+    ['background', 'active', 'inactive', 'active'].forEach(listener);
+  for (const call of [mdns.registerService, mdns.scan])
+    expect(call).toHaveBeenCalledTimes(isAndroid ? 1 : 2);
+  withdraw();
+  stop();
+});
+
+(isAndroid ? test.skip : test)(
+  'a dial behind the Local Network question is made again',
+  async () => {
+    jest.useFakeTimers();
+    fakeHardware.mayUseLocalNetwork.mockResolvedValueOnce(false);
+    const dialling = network.dial({ address: '192.168.1.9', port: 1 }, 2000);
+    emit('error', { id: lastCall(tcp.connect)[0], error: 'No route to host' });
+    AppState.currentState = 'inactive';
+    await jest.advanceTimersByTimeAsync(20_000);
+    expect(tcp.connect).toHaveBeenCalledTimes(1);
+    AppState.currentState = 'active';
+    await jest.advanceTimersByTimeAsync(1000);
+    emit('connect', { id: lastCall(tcp.connect)[0], connection: {} });
+    await expect(dialling).resolves.toHaveProperty('write');
+    jest.useRealTimers();
+  },
+);
 
 test('the cipher agrees with Node’s, and rejects another event’s name', async () => {
   const [secret, nonce, event] = [cipher.randomBytes(32), new Uint8Array(12), Uint8Array.of(7)];

@@ -1,10 +1,12 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { Endpoint, Network, RawSocket } from '@toolkit/link';
 import { isLocalAddress } from '@toolkit/link/invitation';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import TcpSocket from 'react-native-tcp-socket';
 import { hardware } from '../hardware';
+import { mayUseLocalNetwork } from '../permissions/localNetwork';
 import { hostingAddresses, isOverWifi } from './interfaces';
+import { onReturnFromSuspension } from './suspension';
 
 type Socket = InstanceType<typeof TcpSocket.Socket>;
 
@@ -47,13 +49,15 @@ function connect({ address, port }: Endpoint, timeoutMs: number, via?: 'wifi'): 
   });
 }
 
-/** iOS takes a suspended app's listening socket away, and does not say so. */
-function onReturnFromSuspension(run: () => void): { remove(): void } {
-  let wasAway = false;
-  return AppState.addEventListener('change', (state) => {
-    wasAway ||= state === 'background';
-    if (wasAway && state === 'active' && Platform.OS === 'ios') run();
-  });
+/** iOS fails a dial at once, for want of a route, while its Local Network question is showing. */
+async function connectOnceAllowed(endpoint: Endpoint, timeoutMs: number): Promise<RawSocket> {
+  try {
+    return await connect(endpoint, timeoutMs);
+  } catch (error) {
+    if (!String(error).includes('No route to host') || !(await mayUseLocalNetwork(true)))
+      throw error;
+    return connect(endpoint, timeoutMs);
+  }
 }
 
 export const network: Network = {
@@ -85,9 +89,9 @@ export const network: Network = {
     }),
 
   async dial(endpoint, timeoutMs) {
+    if (Platform.OS === 'ios') return connectOnceAllowed(endpoint, timeoutMs);
     // Android sends traffic over mobile data when its Wi-Fi has no internet, unless told not to.
-    const isTied =
-      Platform.OS === 'android' && isOverWifi(endpoint.address, hardware().networkAddresses());
+    const isTied = isOverWifi(endpoint.address, hardware().networkAddresses());
     if (!isTied) return connect(endpoint, timeoutMs);
     return connect(endpoint, timeoutMs, 'wifi').catch((error: unknown) => {
       // No Wi-Fi to tie it to: on some phones, wlan0 is the hotspot.

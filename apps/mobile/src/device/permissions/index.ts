@@ -1,5 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import { loadLate } from '../loadLate';
+import { mayUseLocalNetwork } from './localNetwork';
 import type { PermissionKind, Permissions } from './types';
 
 type Asker = (ask: boolean) => Promise<{ granted: boolean }>;
@@ -36,6 +37,7 @@ const askers: Record<PermissionKind, Asker> = {
     const { Pedometer } = require('expo-sensors') as typeof import('expo-sensors');
     return ask ? Pedometer.requestPermissionsAsync() : Pedometer.getPermissionsAsync();
   },
+  localNetwork: async (ask) => ({ granted: await mayUseLocalNetwork(ask) }),
   readPhotos: (ask) => photos(ask, false),
   // From Android 11 adding needs no permission, and the library would ask for photos' places.
   addPhotos: async (ask) =>

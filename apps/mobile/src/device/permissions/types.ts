@@ -1,5 +1,12 @@
 export type PermissionKind =
-  'camera' | 'microphone' | 'location' | 'notifications' | 'activity' | 'readPhotos' | 'addPhotos';
+  | 'camera'
+  | 'microphone'
+  | 'location'
+  | 'notifications'
+  | 'activity'
+  | 'readPhotos'
+  | 'addPhotos'
+  | 'localNetwork';
 
 export interface Permissions {
   /** Asks the user nothing. */

@@ -23,7 +23,7 @@ const WAYS = [
   { value: 'scan', label: 'Scan the QR' },
 ] as const;
 
-export default function JoinScreen(): ReactElement {
+function Joining(): ReactElement {
   const params = useLocalSearchParams();
   const { camera } = useCapabilities();
   const [way, setWay] = useState<'type' | 'scan'>('type');
@@ -111,6 +111,17 @@ export default function JoinScreen(): ReactElement {
         </PermissionGate>
       )}
     </Screen>
+  );
+}
+
+export default function JoinScreen(): ReactElement {
+  return (
+    <PermissionGate
+      kinds={['localNetwork']}
+      around={(message) => <Screen title="Join">{message}</Screen>}
+    >
+      <Joining />
+    </PermissionGate>
   );
 }
 
