@@ -98,7 +98,13 @@ test('a listener admits local callers only, is lost when iOS suspends it, and cl
 });
 
 test('an advert is found again, searches share one scan, and an early withdrawal is repeated', () => {
-  const host = { id: 'ab'.repeat(16), name: 'Zoë', port: 4000, addresses: ['192.168.1.20'] };
+  const host = {
+    id: 'ab'.repeat(16),
+    name: 'Zoë',
+    tags: '',
+    port: 4000,
+    addresses: ['192.168.1.20'],
+  };
   const withdraw = discovery.advertise(host);
   const [type, protocol, domain, name, port, txt] = lastCall(mdns.registerService);
   expect([type, protocol, domain]).toEqual(['phonetoolkit', 'tcp', 'local.']);

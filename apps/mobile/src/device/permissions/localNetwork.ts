@@ -1,6 +1,6 @@
 import { SERVICE_TYPE } from '@toolkit/link/invitation';
 import { AppState, Platform } from 'react-native';
-import { sleep } from '@/core/async';
+import { sleep } from '../../core/async';
 import { hardware } from '../hardware';
 
 const LOOK_EVERY_MS = 500;
