@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-import { PNG } from 'pngjs';
 import { button, downloadFrom, field, pickWith, shoot, text } from './support/actions';
 import {
   canvas,
@@ -9,6 +7,7 @@ import {
   difference,
   draw,
   expectInk,
+  exported,
   isDark,
   line,
   onScreen,
@@ -17,19 +16,12 @@ import {
   radio,
   saved,
   sheetClosed,
+  skyPhoto,
   touch,
   type Picture,
   type Spot,
 } from './support/drawing';
 import { expect, test } from './support/test';
-
-async function exported(page: Page, format: string, ...choices: string[]) {
-  await button(page, 'Export').click();
-  for (const choice of [format, ...choices]) await radio(page, choice).click();
-  const file = await downloadFrom(page, () => button(page, `Export ${format}`).click());
-  await sheetClosed(page);
-  return file;
-}
 
 const darkIn = (picture: Picture, x: number) =>
   Array.from({ length: picture.height }, (_, y) => isDark(picture, x, y)).filter(Boolean).length;
@@ -258,10 +250,7 @@ test('symmetry, shapes, the lasso and replay', async ({ page }) => {
 
 test('a photo to draw on, and the gallery', async ({ page }) => {
   await open(page);
-  const photo = new PNG({ width: 80, height: 60 });
-  photo.data.fill(Buffer.from([40, 160, 220, 255]));
-  const file = { name: 'sky.png', mimeType: 'image/png', buffer: PNG.sync.write(photo) };
-  await pickWith(page, () => choose(page, 'More', 'Paper', 'Draw on a photo'), file);
+  await pickWith(page, () => choose(page, 'More', 'Paper', 'Draw on a photo'), skyPhoto());
   await expect(page.getByTestId('photo')).toBeVisible();
   await sheetClosed(page);
   await draw(page, line([100, 422], [290, 422]));

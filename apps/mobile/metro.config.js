@@ -1,6 +1,7 @@
 const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 const { resolveLinkAlias } = require('./metro/linkAliases');
+const { packPdfReader } = require('./metro/packPdfReader');
 const { keepingPortable } = require('./metro/portableCache');
 
 const config = getDefaultConfig(__dirname);
@@ -10,6 +11,7 @@ config.maxWorkers = Math.max(config.maxWorkers, Math.min(4, availableParallelism
 
 // The code reader's and text recogniser's engines and language data ship inside the app.
 config.resolver.assetExts.push('wasm', 'gz');
+packPdfReader();
 
 // jotai's ES module build uses import.meta, which a Metro bundle cannot run in a browser.
 config.resolver.resolveRequest = (context, name, platform) =>

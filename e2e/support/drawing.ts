@@ -1,12 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
-import { button } from './actions';
+import { button, downloadFrom } from './actions';
 
 export type Spot = [x: number, y: number, pressure?: number];
 
 export const radio = (page: Page, name: string) =>
   page.getByRole('radio', { name, exact: true }).filter({ visible: true });
-export const canvas = (page: Page) => page.getByTestId('canvas').filter({ visible: true });
+export const canvas = (page: Page) => page.getByTestId('canvas').filter({ visible: true }).last();
 export const saved = (page: Page) => expect(canvas(page)).not.toHaveAttribute('aria-busy', 'true');
 export const sheetClosed = (page: Page) => expect(page.getByRole('dialog')).toHaveCount(0);
 
@@ -112,7 +112,7 @@ export async function open(page: Page, tool = 'scribbler') {
   await expect(canvas(page)).toBeVisible();
 }
 
-export async function choose(page: Page, opener: string, ...items: (string | RegExp)[]) {
+export async function choose(page: Page, opener: string | RegExp, ...items: (string | RegExp)[]) {
   await button(page, opener).click();
   for (const item of items)
     await page.getByRole('dialog').getByRole('button', { name: item }).click();
@@ -126,3 +126,19 @@ export const expectInk = (page: Page, spots: Spot[], wanted: boolean[]) =>
       return spots.map(([x, y]) => isDark(screen, x, y));
     })
     .toEqual(wanted);
+
+export async function exported(page: Page, format: string, ...choices: string[]) {
+  await button(page, 'Export').click();
+  for (const choice of [format, ...choices]) await radio(page, choice).click();
+  const file = await downloadFrom(page, () => button(page, `Export ${format}`).click());
+  await sheetClosed(page);
+  return file;
+}
+
+export const SKY = [40, 160, 220];
+
+export function skyPhoto() {
+  const photo = new PNG({ width: 80, height: 60 });
+  photo.data.fill(Buffer.from([...SKY, 255]));
+  return { name: 'sky.png', mimeType: 'image/png', buffer: PNG.sync.write(photo) };
+}

@@ -18,6 +18,7 @@ import { restoreFile, restoreRecords, samplePath } from '@/testing/storedSamples
 
 jest.mock('@/ui/notices', () => require('@/testing/memory/notices'));
 jest.mock('@/device/raster', () => ({}));
+jest.mock('@/device/pdfReader', () => ({}));
 
 test('a drawing of format 1 opens with its marks and its photo', async () => {
   await restoreRecords('drawing');
@@ -25,7 +26,7 @@ test('a drawing of format 1 opens with its marks and its photo', async () => {
   const photo = await restoreFile('drawings/d1/photo-1.jpg');
   await openDrawing(await drawings.get('d1'));
   const content = currentDrawing.scribble.get().sketch.content.get();
-  expect(content.marks).toHaveLength(2);
+  expect([...content.marks.values()].flat()).toHaveLength(2);
   const scene = await sceneOf('d1', content, frameOf(content));
   expect(svgOf(scene, { width: 60, height: 45 })).toContain(Buffer.from(photo).toString('base64'));
 });

@@ -15,6 +15,7 @@ interface Entry extends RunOptions {
 export function jobQueue<J extends Jobs>(start: (link: PageLink) => () => void): RunJob<J> {
   const entries: Entry[] = [];
   let page: { stop: () => void; taker?: (job: Job) => void; busy: boolean } | undefined;
+  let idleMs = IDLE_MS;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function stopPage(): void {
@@ -30,7 +31,7 @@ export function jobQueue<J extends Jobs>(start: (link: PageLink) => () => void):
           stopPage();
           drop(first, new UserError('That took too long, and was stopped. Try again.'));
         }, first.timeoutMs ?? SILENCE_MS)
-      : setTimeout(stopPage, IDLE_MS);
+      : setTimeout(stopPage, idleMs);
   }
 
   function drop(entry: Entry, error: Error): void {
@@ -90,6 +91,7 @@ export function jobQueue<J extends Jobs>(start: (link: PageLink) => () => void):
 
   return (name, input, options = {}) => {
     const { signal } = options;
+    idleMs = options.idleMs ?? IDLE_MS;
     let cancel = (): void => undefined;
     return new Promise<never>((resolve, reject) => {
       const entry = { ...options, job: { name, input }, resolve, reject } as Entry;

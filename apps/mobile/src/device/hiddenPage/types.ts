@@ -16,6 +16,8 @@ export interface RunOptions {
   signal?: AbortSignal;
   /** How long the page may stay silent. 60 s by default. */
   timeoutMs?: number;
+  /** How long the page then waits for another job before it goes. 5 s by default. */
+  idleMs?: number;
 }
 
 /** Runs one job at a time. The page starts with the first, and goes when it has been idle a while. */

@@ -1,4 +1,5 @@
 import type { Size } from '@/core/images/pixels';
+import type { Bytes } from '../files/types';
 
 /** A whole SVG document, with its `xmlns` and a `viewBox`, and the pixels that it is to fill. */
 export interface PngOrder extends Size {
@@ -19,4 +20,31 @@ export interface GifFrame {
 
 export interface GifOrder extends Size {
   frames: GifFrame[];
+}
+
+export interface Area extends Size {
+  x: number;
+  y: number;
+}
+
+export interface BlackOutOrder {
+  /** A JPEG or PNG. The result is of the same type and size. */
+  picture: Bytes;
+  type: string;
+  /** Where it lies, in the boxes' units. */
+  area: Area;
+  boxes: Area[];
+}
+
+export interface TextOrder {
+  text: string;
+  /** As CSS writes it. */
+  font: string;
+  width: number;
+}
+
+export interface TextLines {
+  lines: string[];
+  /** Of the widest. */
+  width: number;
 }

@@ -8,7 +8,7 @@ export interface WorkerOrder {
   assets: Record<string, string>;
 }
 
-async function download(address = ''): Promise<Bytes> {
+export async function download(address = ''): Promise<Bytes> {
   const response = await fetch(address);
   if (!response.ok) throw new Error('A part of the app could not be loaded. Reload the page.');
   return new Uint8Array(await response.arrayBuffer());

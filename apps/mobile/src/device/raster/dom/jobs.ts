@@ -4,12 +4,15 @@ import type { Bytes } from '../../files/types';
 import type { JobTools } from '../../hiddenPage/types';
 import { blankCanvas } from '../../images/dom/canvas';
 import { gifDelays } from '../limits';
-import type { GifOrder, PngOrder } from '../types';
+import type { BlackOutOrder, GifOrder, PngOrder, TextLines, TextOrder } from '../types';
+import { wrap } from '../../pdf/pages';
+import { paintBlack } from './paintBlack';
 
 type Surface = OffscreenCanvasRenderingContext2D;
 
 const INNER_IMAGE_MS = 250;
 const LEAVE_IN_PLACE = 1;
+const JPEG_QUALITY = 0.92;
 
 async function draw(svg: string, surface: Surface): Promise<void> {
   const image = new Image();
@@ -48,6 +51,24 @@ export const jobs = {
     const surface = blankCanvas(order);
     await draw(order.svg, surface);
     return new Uint8Array(await (await surface.canvas.convertToBlob()).arrayBuffer());
+  },
+
+  async blackOut({ picture, type, area, boxes }: BlackOutOrder): Promise<Bytes> {
+    const bitmap = await createImageBitmap(new Blob([picture]));
+    const surface = blankCanvas(bitmap);
+    surface.drawImage(bitmap, 0, 0);
+    bitmap.close();
+    paintBlack(surface, area, boxes);
+    const blob = await surface.canvas.convertToBlob({ type, quality: JPEG_QUALITY });
+    return new Uint8Array(await blob.arrayBuffer());
+  },
+
+  async wrap({ text, font, width }: TextOrder): Promise<TextLines> {
+    const surface = blankCanvas({ width: 1, height: 1 });
+    surface.font = font;
+    const widthOf = (line: string): number => surface.measureText(line).width;
+    const lines = wrap(text, (line) => widthOf(line) <= width);
+    return { lines, width: Math.max(...lines.map(widthOf)) };
   },
 
   async gif(order: GifOrder, { progress }: JobTools): Promise<Bytes> {

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { use, useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { messageOf } from '@/core/errors';
 import { counted } from '@/core/numbers/format';
 import { report } from '@/device/report';
@@ -7,9 +7,10 @@ import { Button } from '@/ui/controls/Button';
 import { notify } from '@/ui/notices';
 import { EmptyState } from '@/ui/display/states';
 import { useObserved } from '@/ui/hooks/useObserved';
-import { DrawingEditor } from './editor/DrawingEditor';
+import { SchemeContext } from '@/ui/theme';
+import { editorOf, type DrawingEditor } from './editor/DrawingEditor';
 import type { DrawingKind } from './sketch/drawings.records';
-import { KINDS } from './sketch/kinds';
+import { KINDS, newPaper } from './sketch/kinds';
 import { currentDrawing, resume, startDrawing } from './sketch/library';
 import type { OpenDrawing } from './sketch/OpenDrawing';
 
@@ -29,7 +30,7 @@ function Opened({
   drawing: OpenDrawing;
   EditorView: EditorView;
 }): ReactElement {
-  const [editor] = useState(() => new DrawingEditor(drawing));
+  const editor = editorOf(drawing);
   useEffect(() => {
     if (drawing.damaged === 0) return;
     notify(`${counted(drawing.damaged, 'saved change')} could not be read. Nothing was deleted.`);
@@ -48,15 +49,16 @@ export function DrawingLoader({
 }): ReactElement | null {
   const drawing = useObserved(currentDrawing[kind]);
   const [failure, setFailure] = useState<string>();
+  const initial = newPaper(kind, use(SchemeContext));
   const { noun } = KINDS[kind];
 
   useEffect(() => {
     if (drawing) return;
-    resume(kind).catch((error: unknown) => {
+    resume(kind, initial).catch((error: unknown) => {
       report(error);
       setFailure(messageOf(error));
     });
-  }, [kind, drawing]);
+  }, [kind, drawing, initial]);
 
   if (drawing)
     return <Opened key={drawing.record().id} drawing={drawing} EditorView={EditorView} />;
@@ -68,8 +70,8 @@ export function DrawingLoader({
         title={`The ${noun} could not be opened`}
         message={failure}
       >
-        <Button kind="primary" label="Retry" onPress={() => resume(kind)} />
-        <Button label={`New ${noun}`} onPress={() => startDrawing(kind)} />
+        <Button kind="primary" label="Retry" onPress={() => resume(kind, initial)} />
+        <Button label={`New ${noun}`} onPress={() => startDrawing(kind, initial)} />
       </EmptyState>
     </ToolScreen>
   );

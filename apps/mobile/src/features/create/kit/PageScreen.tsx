@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ToolScreen, useTool } from '@/widgets/ToolScreen';
+import { ToolScreen } from '@/widgets/ToolScreen';
 import { showMenu, type MenuItem } from '@/ui/dialogs';
 import { IconButton } from '@/ui/controls/IconButton';
 import { space } from '@/ui/theme';
 import { HistoryButton } from './controls/HistoryButton';
-import { libraryItems } from './controls/menu';
+import { useLibraryItems } from './controls/menu';
 import { SaveWarning } from './controls/SaveWarning';
 import type { DrawingEditor } from './editor/DrawingEditor';
 import type { Box } from './ink/geometry';
@@ -26,7 +26,7 @@ interface Props {
 }
 
 export function PageScreen({ editor, page, ghost, menu, children }: Props): ReactElement {
-  const { id } = useTool();
+  const libraryItems = useLibraryItems(editor);
   const { width, height } = useWindowDimensions();
   const sideways = width > height;
   const narrow = width < ROOM_FOR_REDO;
@@ -34,7 +34,7 @@ export function PageScreen({ editor, page, ghost, menu, children }: Props): Reac
   const more = (): Promise<void> =>
     showMenu(editor.drawing.record().name, [
       narrow && editor.sketch.canRedo.get() && redo,
-      ...libraryItems(id, editor),
+      ...libraryItems,
       ...menu(),
     ]);
   return (

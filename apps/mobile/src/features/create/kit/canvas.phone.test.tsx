@@ -49,7 +49,7 @@ test('a stylus draws by its pressure past a resting palm, from the very edge', a
   await send('Up', { x: 320, y: 640, time: 100 }, 0);
   expect(manager.fail).toHaveBeenCalledTimes(1);
 
-  const [{ spine }, ...others] = currentDrawing.scribble.get().sketch.content.get().marks;
+  const [{ spine }, ...others] = currentDrawing.scribble.get().sketch.content.get().marks.get(0);
   expect([others, drawnPaths().length]).toEqual([[], 1]);
   expect(spine.at(-1).r).toBeGreaterThan(spine[0].r * 3);
 
@@ -80,7 +80,7 @@ test('an ordinary touch of the stylus gives the set width; keys undo it, and the
   await send('Down', { ...pen, x: 100, time: 0 });
   await send('Up', { ...pen, x: 200, time: 50 }, 0);
   const drawing = currentDrawing.scribble.get();
-  expect(drawing.sketch.content.get().marks[0].spine[0].r).toBe(150);
+  expect(drawing.sketch.content.get().marks.get(0)[0].spine[0].r).toBe(150);
 
   const { lastCall, results } = jest.mocked(watchKeys).mock;
   const [press, turn] = lastCall;
@@ -114,5 +114,8 @@ test("the installed library sends each touch's own fields", () => {
   });
   expect(readFileSync(path.join(library, source), 'utf8')).toMatch(
     /"stylus".*\n.*"pressure".*\n.*"time"/,
+  );
+  expect(readFileSync(path.join(library, source), 'utf8')).toMatch(
+    /getHistoricalX|coalescedTouchesForTouch/,
   );
 });

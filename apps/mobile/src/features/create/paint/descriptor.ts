@@ -1,6 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
 import { storedDrawings } from '../kit/stores';
-import { purgeDeleted } from '../kit/sketch/purge';
 
 export default {
   id: 'paint',
@@ -15,6 +14,5 @@ export default {
   screen: () => import('./PaintScreen'),
   views: { gallery: { screen: () => import('./GalleryScreen') } },
   ownsEdges: true,
-  atLaunch: () => purgeDeleted('paint'),
   stores: storedDrawings,
 } satisfies ToolDescriptor;

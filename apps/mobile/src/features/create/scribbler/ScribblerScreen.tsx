@@ -1,161 +1,135 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLiveMode } from '@/runtime/connection/meetings/liveMode';
 import { ToolHelp } from '@/widgets/ToolScreen';
-import { goBack } from '@/ui/controls/BackButton';
 import { Button } from '@/ui/controls/Button';
-import { showMenu } from '@/ui/dialogs';
-import { IconButton } from '@/ui/controls/IconButton';
 import { useNoticeInset } from '@/ui/notices/noticeInset';
-import { GUTTER, space, TARGET } from '@/ui/theme';
+import { GUTTER, space, useColors } from '@/ui/theme';
 import { useActive } from '@/ui/hooks/useActive';
 import { useObserved } from '@/ui/hooks/useObserved';
 import { defineBrush } from '../kit/controls/brush';
-import { Dock, LIFT } from '../kit/controls/Dock';
-import { HistoryButton } from '../kit/controls/HistoryButton';
-import { clearItem, libraryItems } from '../kit/controls/menu';
+import { Dock } from '../kit/controls/Dock';
 import { SaveWarning } from '../kit/controls/SaveWarning';
-import { isOutOfSight, type DrawingEditor } from '../kit/editor/DrawingEditor';
+import { editorOf, type DrawingEditor } from '../kit/editor/DrawingEditor';
 import { DrawingLoader } from '../kit/DrawingLoader';
+import { currentDrawing } from '../kit/sketch/library';
 import { Canvas } from '../kit/view/Canvas';
-import { choosePaper } from './choosePaper';
-import { ExportSheet } from './ExportSheet';
-import { ReplayBar } from './ReplayBar';
+import { ExportSheet } from './export/ExportSheet';
+import { FloatingBar } from './FloatingBar';
+import { LockedPdf } from './import/LockedPdf';
+import { SignaturePad } from './insert/SignaturePad';
+import { TextSheet } from './insert/TextSheet';
+import type { Panel } from './menus';
+import { ReplayBar } from './replay/ReplayBar';
 import { SelectionBar } from './SelectionBar';
 import { SymmetryButton } from './SymmetryButton';
+import { drawTogether, usePresence } from './together/drawTogether';
+import { NameTags } from './together/NameTags';
+import { PeopleChip } from './together/PeopleChip';
+import { TopBar } from './TopBar';
+import { NextChip, PlaceChip } from './ViewChips';
 
 const brush = defineBrush('scribbler', 'pen');
 const TOOLS = ['pen', 'marker', 'highlighter', 'eraser', 'lasso'] as const;
 
-function ZoomChip({ editor }: { editor: DrawingEditor }): ReactElement | null {
-  const percent = Math.round(useObserved(editor.restingCamera).zoom * 100);
-  if (percent === 100) return null;
+interface PanelProps {
+  editor: DrawingEditor;
+  onDone: () => void;
+}
+
+function RedactBar({ editor, onDone }: PanelProps): ReactElement {
+  useEffect(() => {
+    editor.redacting.set(true);
+    return () => editor.redacting.set(false);
+  }, [editor]);
   return (
-    <Button
-      small
-      label={`${percent}%`}
-      aria-label={`Zoom ${percent}%, back to 100%`}
-      style={styles.zoom}
-      onPress={() => editor.actualSize()}
-    />
+    <FloatingBar label="Drag over what to hide">
+      <Button small label="Done" onPress={onDone} />
+    </FloatingBar>
   );
 }
 
-function WayBack({ editor }: { editor: DrawingEditor }): ReactElement | null {
-  const lost = isOutOfSight(useObserved(editor.sketch.content), useObserved(editor.restingCamera));
-  if (!lost) return null;
+/** The dock, or what takes its place. */
+function Controls({ panel, ...props }: PanelProps & { panel?: Panel }): ReactElement {
+  const { editor } = props;
+  const signature = useObserved(currentDrawing.signature);
+  if (panel === 'replay') return <ReplayBar {...props} />;
+  if (panel === 'redact') return <RedactBar {...props} />;
+  if (panel === 'signature' && signature)
+    return <SignaturePad pad={editorOf(signature)} {...props} />;
   return (
-    <Button
-      small
-      icon="scan-outline"
-      label="Back to the drawing"
-      style={styles.wayBack}
-      onPress={() => editor.fit()}
-    />
+    <>
+      <NextChip editor={editor} />
+      <Dock editor={editor} preference={brush} tools={TOOLS} full>
+        <SymmetryButton editor={editor} />
+      </Dock>
+    </>
   );
+}
+
+/** Pages scroll beneath the clock, so there it gets a ground of its own. */
+function SystemBar({ editor }: { editor: DrawingEditor }): ReactElement | null {
+  const { pages, setup } = useObserved(editor.sketch.content);
+  const [{ top }, { page }, active] = [useSafeAreaInsets(), useColors(), useActive()];
+  if (pages.length > 0)
+    return <View style={[styles.systemBar, { height: top, backgroundColor: page }]} />;
+  return active ? <StatusBar style={setup.paper === 'dark' ? 'light' : 'dark'} /> : null;
 }
 
 function EditorView({ editor }: { editor: DrawingEditor }): ReactElement {
   const insets = useSafeAreaInsets();
-  const active = useActive();
-  const { marks, setup } = useObserved(editor.sketch.content);
   const keepClear = useNoticeInset();
-  const [showing, setShowing] = useState<'export' | 'help' | 'replay'>();
-  const close = (): void => setShowing(undefined);
-  const inked = marks.length > 0;
+  const { color } = useObserved(brush);
+  const presence = usePresence(editor);
+  const [panel, setPanel] = useState<Panel>();
+  const close = (): void => setPanel(undefined);
   const padding = {
     paddingTop: Math.max(insets.top, 8) + 4,
     paddingLeft: insets.left + GUTTER,
     paddingRight: insets.right + GUTTER,
   };
 
-  function replay(): void {
-    editor.selection.set([]);
-    editor.fit();
-    setShowing('replay');
-  }
-
-  const more = (): Promise<void> =>
-    showMenu(editor.drawing.record().name, [
-      ...libraryItems('scribbler', editor),
-      { label: 'Paper', icon: 'grid-outline', run: () => choosePaper(editor) },
-      { label: 'Fit to drawing', icon: 'scan-outline', run: () => editor.fit() },
-      inked && { label: 'Replay', icon: 'play-outline', run: replay },
-      {
-        label: 'About Scribbler',
-        icon: 'information-circle-outline',
-        run: () => setShowing('help'),
-      },
-      clearItem(editor),
-    ]);
-
   return (
     <View style={styles.fill}>
-      {active && <StatusBar style={setup.paper === 'dark' ? 'light' : 'dark'} />}
-      <Canvas editor={editor} style={StyleSheet.absoluteFill} />
+      <Canvas editor={editor} covered={panel === 'signature'} style={StyleSheet.absoluteFill}>
+        {presence && <NameTags presence={presence} />}
+      </Canvas>
+      <SystemBar editor={editor} />
       <View style={[styles.fill, styles.over, padding]}>
-        <View style={[styles.bar, styles.over]}>
-          <IconButton
-            icon="chevron-back"
-            label="Back"
-            style={styles.round}
-            onPress={showing === 'replay' ? close : goBack}
-          />
-          <View style={[styles.fill, styles.over]} />
-          {showing !== 'replay' && (
-            <>
-              <HistoryButton editor={editor} step="undo" style={styles.round} />
-              <HistoryButton editor={editor} step="redo" style={styles.round} />
-              <IconButton
-                icon="share-outline"
-                label="Export"
-                disabled={!inked && !setup.photo}
-                style={styles.round}
-                onPress={() => setShowing('export')}
-              />
-              <IconButton
-                icon="ellipsis-horizontal"
-                label="More"
-                style={styles.round}
-                onPress={more}
-              />
-            </>
-          )}
-        </View>
+        <TopBar editor={editor} shared={presence !== null} panel={panel} show={setPanel} />
         <SaveWarning drawing={editor.drawing} />
-        <ZoomChip editor={editor} />
+        <View style={[styles.over, styles.chips]}>
+          {presence && <PeopleChip presence={presence} />}
+          <View style={[styles.fill, styles.over]} />
+          {panel !== 'replay' && <PlaceChip editor={editor} />}
+        </View>
         <View style={[styles.fill, styles.over]} />
         <View
           onLayout={keepClear}
           style={[styles.over, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}
         >
-          <WayBack editor={editor} />
-          <SelectionBar editor={editor} />
-          {showing === 'replay' ? (
-            <ReplayBar editor={editor} onDone={close} />
-          ) : (
-            <Dock editor={editor} preference={brush} tools={TOOLS} full>
-              <SymmetryButton editor={editor} />
-            </Dock>
-          )}
+          <LockedPdf drawing={editor.drawing} />
+          <SelectionBar editor={editor} onEditText={() => setPanel('text')} />
+          <Controls editor={editor} panel={panel} onDone={close} />
         </View>
       </View>
-      {showing === 'export' && <ExportSheet drawing={editor.drawing} onClose={close} />}
-      <ToolHelp open={showing === 'help'} onClose={close} />
+      {panel === 'export' && <ExportSheet editor={editor} onClose={close} />}
+      {panel === 'text' && <TextSheet editor={editor} color={color} onClose={close} />}
+      <ToolHelp open={panel === 'help'} onClose={close} />
     </View>
   );
 }
 
 export default function ScribblerScreen(): ReactElement {
+  useLiveMode(drawTogether);
   return <DrawingLoader kind="scribble" EditorView={EditorView} />;
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   over: { pointerEvents: 'box-none', gap: space.sm },
-  bar: { flexDirection: 'row' },
-  round: { borderRadius: TARGET / 2, boxShadow: LIFT },
-  wayBack: { alignSelf: 'center' },
-  zoom: { alignSelf: 'flex-end' },
+  chips: { flexDirection: 'row' },
+  systemBar: { position: 'absolute', left: 0, right: 0 },
 });

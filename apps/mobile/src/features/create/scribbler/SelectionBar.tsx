@@ -1,24 +1,34 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Floating } from '@/ui/layout/Floating';
 import { IconButton } from '@/ui/controls/IconButton';
-import { Text } from '@/ui/display/Text';
-import { radius, space } from '@/ui/theme';
 import { useObserved } from '@/ui/hooks/useObserved';
-import { LIFT } from '../kit/controls/Dock';
 import type { DrawingEditor } from '../kit/editor/DrawingEditor';
 import { deleteSelection, duplicateSelection } from '../kit/editor/selecting';
+import { FloatingBar } from './FloatingBar';
+import { copySelection } from './insert/clipboard';
 
-export function SelectionBar({ editor }: { editor: DrawingEditor }): ReactElement | null {
-  const { length } = useObserved(editor.selection);
-  if (length === 0) return null;
+export function SelectionBar({
+  editor,
+  onEditText,
+}: {
+  editor: DrawingEditor;
+  onEditText: () => void;
+}): ReactElement | null {
+  const marks = useObserved(editor.selection);
+  if (marks.length === 0) return null;
+  const isText = marks.length === 1 && marks[0]?.block?.kind === 'text';
   return (
-    <Floating style={styles.bar}>
-      <Text variant="strong" tone="soft" role="status" style={styles.count}>
-        {length} selected
-      </Text>
+    <FloatingBar label={isText ? 'Text' : `${marks.length} selected`}>
+      {isText && (
+        <IconButton icon="pencil-outline" label="Edit text" look="bare" onPress={onEditText} />
+      )}
       <IconButton
-        icon="copy-outline"
+        icon="clipboard-outline"
+        label="Copy"
+        look="bare"
+        onPress={() => copySelection(editor)}
+      />
+      <IconButton
+        icon="duplicate-outline"
         label="Duplicate"
         look="bare"
         onPress={() => duplicateSelection(editor, editor.pixel())}
@@ -30,18 +40,13 @@ export function SelectionBar({ editor }: { editor: DrawingEditor }): ReactElemen
         tone="danger"
         onPress={() => deleteSelection(editor)}
       />
-    </Floating>
+      <IconButton
+        icon="checkmark"
+        label="Deselect"
+        look="bare"
+        tone="accent"
+        onPress={() => editor.selection.set([])}
+      />
+    </FloatingBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: space.xs,
-    borderRadius: radius.sheet,
-    boxShadow: LIFT,
-  },
-  count: { paddingLeft: space.lg, paddingRight: space.sm },
-});

@@ -7,8 +7,10 @@ import { Segments } from '@/ui/controls/Segments';
 import { Sheet } from '@/ui/dialogs/Sheet';
 import { Slider } from '@/ui/controls/Slider';
 import { useObserved } from '@/ui/hooks/useObserved';
+import { seenFrom } from '../kit/editor/camera';
 import type { DrawingEditor } from '../kit/editor/DrawingEditor';
 import { makesCopies, MOST_SPOKES } from '../kit/ink/symmetry';
+import { placeOf } from '../kit/sketch/layout';
 
 const MODES = {
   Off: { spokes: 1, mirror: false },
@@ -20,7 +22,8 @@ type Mode = keyof typeof MODES;
 export function SymmetryButton({ editor }: { editor: DrawingEditor }): ReactElement {
   const symmetry = useObserved(editor.symmetry);
   const [open, setOpen] = useState(false);
-  const { x, y } = useObserved(editor.restingCamera);
+  const page = placeOf(useObserved(editor.sketch.content).pages, useObserved(editor.frame));
+  const { x, y } = seenFrom(page?.box, useObserved(editor.restingCamera));
   const on = symmetry !== null && makesCopies(symmetry);
   const mode: Mode = !on ? 'Off' : symmetry.spokes > 1 ? 'Radial' : 'Mirror';
 

@@ -1,6 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
 import { storedDrawings } from '../kit/stores';
-import { purgeDeleted } from '../kit/sketch/purge';
 
 export default {
   id: 'stop-motion',
@@ -16,6 +15,5 @@ export default {
   screen: () => import('./StopMotionScreen'),
   views: { gallery: { screen: () => import('./GalleryScreen') } },
   ownsEdges: true,
-  atLaunch: () => purgeDeleted('animation'),
   stores: storedDrawings,
 } satisfies ToolDescriptor;

@@ -5,7 +5,7 @@ import { inkScene } from '../kit/export/scene';
 import { svgOf } from '../kit/export/svg';
 import { makeMark, type Mark } from '../kit/ink/mark';
 import { PAGES } from '../kit/sketch/kinds';
-import type { Content } from '../kit/sketch/Sketch';
+import { marksOn, type Content } from '../kit/sketch/content';
 
 export const MOST_FRAMES = 600;
 export const FPS = { least: 1, most: 24 };
@@ -13,13 +13,11 @@ const GIF_SIZE = { width: 720, height: 720 };
 
 export interface Frame {
   id: number;
-  marks: Mark[];
+  marks: readonly Mark[];
 }
 
-export function framesOf({ marks, setup }: Content): Frame[] {
-  const frames = new Map(setup.frames.map((id): [number, Frame] => [id, { id, marks: [] }]));
-  for (const mark of marks) frames.get(mark.frame)?.marks.push(mark);
-  return [...frames.values()];
+export function framesOf(content: Content): Frame[] {
+  return content.setup.frames.map((id) => ({ id, marks: marksOn(content, id) }));
 }
 
 function position(editorState: EditorState): { frames: number[]; at: number } {

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { haptic } from '@/device/haptics';
+import { report } from '@/device/report';
 import type { Preference } from '@/records/preferences';
 import { usePreference } from '@/runtime/usePreference';
 import { Floating } from '@/ui/layout/Floating';
@@ -12,8 +13,18 @@ import { useObserved } from '@/ui/hooks/useObserved';
 import type { DrawingEditor } from '../editor/DrawingEditor';
 import { recolorSelection } from '../editor/selecting';
 import { HIGHLIGHT_OPACITY } from '../ink/mark';
-import { inkOn } from '../sketch/paper';
-import { colorOf, remembering, toolOf, TOOLS, withColor, type Brush, type ToolName } from './brush';
+import { placeOf } from '../sketch/layout';
+import { inkOn, paperOf, type Paper } from '../sketch/paper';
+import {
+  colorOf,
+  eraserOf,
+  remembering,
+  toolOf,
+  TOOLS,
+  withColor,
+  type Brush,
+  type ToolName,
+} from './brush';
 import { BrushSheet } from './BrushSheet';
 import { SizeSlider } from './SizeSlider';
 import { Swatch } from './Swatch';
@@ -52,6 +63,11 @@ interface Props {
   children?: ReactNode;
 }
 
+function usePaper(editor: DrawingEditor): Paper {
+  const { pages, setup } = useObserved(editor.sketch.content);
+  return paperOf(setup, placeOf(pages, useObserved(editor.frame))?.page);
+}
+
 function SizePreview({
   editor,
   brush,
@@ -60,7 +76,7 @@ function SizePreview({
   brush: Brush;
 }): ReactElement | null {
   const { zoom } = useObserved(editor.restingCamera);
-  const { paper } = useObserved(editor.sketch.content).setup;
+  const paper = usePaper(editor);
   const { faint } = useColors();
   const tool = toolOf(brush);
   if (tool.kind === 'lasso') return null;
@@ -83,7 +99,7 @@ function SizePreview({
 /** The tools, colours and size. It puts the chosen tool in the editor. */
 export function Dock({ editor, preference, tools, full, children }: Props): ReactElement {
   const [brush, setBrush] = usePreference(preference);
-  const { paper } = useObserved(editor.sketch.content).setup;
+  const paper = usePaper(editor);
   const [tuning, setTuning] = useState<{ dipped: boolean }>();
   const [sizing, setSizing] = useState(false);
   const width = useWindowDimensions().width - 2 * GUTTER;
@@ -95,9 +111,17 @@ export function Dock({ editor, preference, tools, full, children }: Props): Reac
   const tune = (): void => setTuning({ dipped: false });
 
   useEffect(
-    () => editor.pickUp(toolOf(brush, full ? () => haptic('choose') : undefined)),
+    () => editor.pickUp(toolOf(brush, full ? () => haptic('choose') : undefined), eraserOf(brush)),
     [editor, brush, full],
   );
+
+  // An eraser or a lasso left in hand would do nothing on a new drawing.
+  useEffect(() => {
+    const [held, tool] = [preference.get(), tools[0]!];
+    const isUntouched =
+      editor.sketch.content.get().marks.size === 0 && !editor.sketch.canUndo.get();
+    if (isUntouched && held.tool !== tool) preference.set({ ...held, tool }).catch(report);
+  }, [editor, preference, tools]);
 
   function pick(tool: ToolName): void {
     haptic('choose');

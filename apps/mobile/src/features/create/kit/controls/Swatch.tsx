@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tap } from '@/ui/controls/Tap';
 import { space, TARGET, useColors } from '@/ui/theme';
-import { inkOn, type Paper } from '../sketch/paper';
+import { BLACK_INK, inkOn, type Paper } from '../sketch/paper';
 import { colorName } from './brush';
 
 interface Props {
@@ -24,7 +24,7 @@ export function Swatch({ color, paper, chosen, onPress }: Props): ReactElement {
     >
       <View style={[styles.ring, chosen && { borderColor: accent }]}>
         <View
-          style={[styles.disc, { backgroundColor: inkOn(paper, color), borderColor: `${faint}66` }]}
+          style={[styles.disc, { backgroundColor: inkOn(paper, color), borderColor: color === BLACK_INK ? faint : `${faint}66` }]}
         />
       </View>
     </Tap>

@@ -2,7 +2,8 @@ import * as v from 'valibot';
 import { definePreference, type Preference } from '@/records/preferences';
 import type { IconName } from '@/ui/display/Icon';
 import type { Tool } from '../editor/DrawingEditor';
-import { ColorSchema } from '../sketch/journal';
+import type { EraserTool } from '../editor/erasing';
+import { ColorSchema } from '../sketch/packing';
 import { BLACK_INK } from '../sketch/paper';
 
 export const TOOLS = {
@@ -95,13 +96,17 @@ export function remembering(brush: Brush, color: string): Brush {
   return { ...brush, recent: [color, ...others].slice(0, RECENT_KEPT) };
 }
 
+export function eraserOf({ sizes, wholeStrokes }: Brush): EraserTool {
+  return { kind: 'eraser', size: sizes.eraser, wholeStrokes };
+}
+
 export function toolOf(brush: Brush, onSnap?: () => void): Tool {
-  const { tool, sizes, smoothing, wholeStrokes } = brush;
+  const { tool, sizes, smoothing } = brush;
   const size = sizes[TOOLS[tool].sized ?? 'marker'];
   const ink = { color: colorOf(brush), highlight: tool === 'highlighter', size };
   switch (tool) {
     case 'eraser':
-      return { kind: tool, size, wholeStrokes };
+      return eraserOf(brush);
     case 'lasso':
       return { kind: tool };
     case 'line':

@@ -1,11 +1,13 @@
+import { use } from 'react';
 import { askForText, type MenuItem } from '@/ui/dialogs';
 import { openTool } from '@/runtime/navigation';
+import { SchemeContext } from '@/ui/theme';
+import { useTool } from '@/widgets/ToolScreen';
 import type { DrawingEditor } from '../editor/DrawingEditor';
 import { drawings, type Drawing } from '../sketch/drawings.records';
-import { KINDS } from '../sketch/kinds';
-import { startDrawing } from '../sketch/library';
-
-const LONGEST_NAME = 80;
+import { KINDS, newPaper } from '../sketch/kinds';
+import { keepDeleted, startDrawing } from '../sketch/library';
+import { LONGEST_NAME } from '../sketch/names';
 
 export async function renameDrawing(drawing: Drawing): Promise<void> {
   const name = await askForText({
@@ -19,20 +21,35 @@ export async function renameDrawing(drawing: Drawing): Promise<void> {
 }
 
 /** What every canvas's menu starts with. */
-export function libraryItems(toolId: string, editor: DrawingEditor): MenuItem[] {
+export function useLibraryItems(editor: DrawingEditor): MenuItem[] {
+  const { id: toolId } = useTool();
+  const scheme = use(SchemeContext);
   const { kind } = editor.drawing.record();
   return [
     { label: 'Gallery', icon: 'albums-outline', run: () => openTool(toolId, { view: 'gallery' }) },
-    { label: `New ${KINDS[kind].noun}`, icon: 'add', run: () => startDrawing(kind) },
+    {
+      label: `New ${KINDS[kind].noun}`,
+      icon: 'add',
+      run: () => startDrawing(kind, newPaper(kind, scheme)),
+    },
   ];
+}
+
+async function clearKeepingCopy(editor: DrawingEditor): Promise<void> {
+  await keepDeleted(
+    editor.drawing,
+    'before clearing',
+    editor.sketch.replica.page(editor.frame.get()),
+  );
+  editor.clear();
 }
 
 export function clearItem(editor: DrawingEditor, label = 'Clear'): MenuItem | false {
   const item = {
     label,
-    detail: 'Undo brings it back',
+    detail: 'A copy goes to Recently deleted, in Settings',
     icon: 'trash-outline',
     danger: true,
   } as const;
-  return editor.marks().length > 0 && { ...item, run: () => editor.clear() };
+  return editor.marks().length > 0 && { ...item, run: () => clearKeepingCopy(editor) };
 }

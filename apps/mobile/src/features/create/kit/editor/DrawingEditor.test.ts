@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { distanceToSegment, encloses, sizeOf, UNIT } from '../ink/geometry';
 import { areaOf } from '../ink/mark';
 import { journalEntry, readJournal } from '../sketch/journal';
-import { Sketch } from '../sketch/Sketch';
-import { curve, testEditor, line, MARKER, PEN, through } from '../testing/testEditor';
-import { isOutOfSight } from './DrawingEditor';
+import { Replica } from '../sketch/Replica';
+import { curve, testEditor, line, MARKER, PEN, textOf, through } from '../testing/testEditor';
+import { isOutOfSight } from './framing';
 import { deleteSelection, duplicateSelection, recolorSelection } from './selecting';
 
 const eraser = (wholeStrokes) => ({ kind: 'eraser', size: 20, wholeStrokes }) as const;
@@ -38,7 +38,7 @@ test('any run of edits, undone, gives the start; redone or reloaded, the end', (
       const { sketch } = editor;
       const start = sketch.content.get();
       let journal = '';
-      Object.assign(sketch, { onChange: (edit) => (journal += journalEntry(edit)) });
+      sketch.changed.subscribe((changes) => (journal += changes.map(journalEntry).join('')));
       for (const each of steps) {
         if (typeof each === 'function') each(editor);
         else {
@@ -46,20 +46,20 @@ test('any run of edits, undone, gives the start; redone or reloaded, the end', (
           draw(each[1]);
         }
       }
-      const end = JSON.stringify(sketch.content.get());
+      const end = textOf(sketch.content.get());
       let undone = 0;
       for (; sketch.canUndo.get(); undone++) editor.undo();
       expect(sketch.content.get()).toEqual(start);
       while (undone-- > 0) editor.redo();
-      expect(JSON.stringify(sketch.content.get())).toBe(end);
-      expect(JSON.stringify(readJournal(journal, start.setup).content)).toBe(end);
+      expect(textOf(sketch.content.get())).toBe(end);
+      expect(textOf(new Replica(start.setup, readJournal(journal).changes).content)).toBe(end);
     }),
     { seed: 5, numRuns: 60 },
   );
 });
 
 test('undo goes 1,000 deep', () => {
-  const sketch = new Sketch(testEditor().editor.sketch.content.get());
+  const { sketch } = testEditor().editor;
   for (let fps = 1; fps <= 1200; fps++) sketch.arrange({ fps });
   while (sketch.canUndo.get()) sketch.undo();
   expect(sketch.content.get().setup.fps).toBe(200);
@@ -227,6 +227,7 @@ test('a crowded page is painted over while the eraser moves, and cut as it lifts
   const { editor, draw, press, send, marks, inkAt } = testEditor();
   editor.setSymmetry({ spokes: 12, mirror: true });
   for (let x = 0; x < 26; x++) draw([{ x, y: 200 }]);
+  editor.symmetry.set(null);
   editor.pickUp(eraser(false));
   press(line(0, 200, 40, 200));
   expect(editor.draft.get()).toBeNull();

@@ -1,22 +1,15 @@
 import { ObservableValue } from '@toolkit/link/observable';
-import type { Box, Point } from '../ink/geometry';
-import type { Ink, Mark } from '../ink/mark';
+import type { Point } from '../ink/geometry';
+import type { Mark } from '../ink/mark';
+import type { Disc } from '../ink/outline';
 import type { Symmetry } from '../ink/symmetry';
-import type { Edit, Sketch } from '../sketch/Sketch';
+import { marksOn, type Content, type Edit } from '../sketch/content';
+import type { Sketch } from '../sketch/Sketch';
+import { Paced } from './Paced';
+import type { WetInk } from './wetInk';
 
-/** A drawing of more marks is not redrawn in the course of a pan or an erase. */
+/** A page of more marks is not redrawn in the course of a pan or an erase. */
 export const QUICK_TO_DRAW = 600;
-
-export interface WetPiece {
-  d: string;
-  box: Box;
-}
-
-/** A stroke in progress. Only `tip` changes with each sample. */
-export interface WetInk extends Ink {
-  laid: readonly WetPiece[];
-  tip: WetPiece;
-}
 
 /** Selected marks on their way: scaled about `pivot`, then shifted. */
 export interface SelectionDrag {
@@ -26,29 +19,35 @@ export interface SelectionDrag {
   shift: Point;
 }
 
-/** What tools read, and where they show their work before it becomes an edit. All in paper units. */
+/** The ids of a notebook's pages, or of an animation's frames. */
+export function frameIds({ pages, setup }: Content): readonly number[] {
+  return pages.length > 0 ? pages.map(({ id }) => id) : setup.frames;
+}
+
+/** What tools read, and where they show their work before it becomes an edit. All in the page's units. */
 export class EditorState {
+  /** The page or frame that tools work on. */
   readonly frame: ObservableValue<number>;
   readonly symmetry = new ObservableValue<Symmetry | null>(null);
   readonly selection = new ObservableValue<readonly Mark[]>([]);
-  readonly wet = new ObservableValue<WetInk | null>(null);
   readonly draft = new ObservableValue<Edit | null>(null);
-  readonly eraser = new ObservableValue<(Point & { r: number }) | null>(null);
-  readonly loop = new ObservableValue<readonly Point[] | null>(null);
-  readonly selectionDrag = new ObservableValue<SelectionDrag | null>(null);
+  readonly wet = new Paced<WetInk | null>(null);
+  /** One for each copy under symmetry. */
+  readonly erasers = new Paced<readonly Disc[]>([]);
+  readonly loop = new Paced<readonly Point[] | null>(null);
+  readonly selectionDrag = new Paced<SelectionDrag | null>(null);
 
   constructor(readonly sketch: Sketch) {
-    this.frame = new ObservableValue(sketch.content.get().setup.frames[0] ?? 0);
+    this.frame = new ObservableValue(frameIds(sketch.content.get())[0] ?? 0);
   }
 
-  /** The marks on the frame in view. */
-  marks(): Mark[] {
-    const frame = this.frame.get();
-    return this.sketch.content.get().marks.filter((mark) => mark.frame === frame);
+  marks(): readonly Mark[] {
+    return marksOn(this.sketch.content.get(), this.frame.get());
   }
 
   /** Where a new mark goes. */
   place(): Pick<Mark, 'order' | 'frame'> {
-    return { order: this.sketch.nextOrder(), frame: this.frame.get() };
+    const marks = this.marks();
+    return { order: (marks[marks.length - 1]?.order ?? -1) + 1, frame: this.frame.get() };
   }
 }

@@ -39,10 +39,25 @@ export function inView(camera: Camera, beyond = 0): Box {
   return mapBox(screen, (point) => toPaper(camera, point));
 }
 
-export function dragged(camera: Camera, from: Point, to: Point, factor: number): Camera {
+/** The same view, measured from the corner of a page. */
+export function seenFrom(page: Box | undefined, camera: Camera): Camera {
+  return page ? { ...camera, x: camera.x - page.left, y: camera.y - page.top } : camera;
+}
+
+export function dragged(
+  camera: Camera,
+  from: Point,
+  to: Point,
+  factor: number,
+  least = ZOOM.least,
+): Camera {
   const zoomed = {
     ...camera,
-    zoom: clamp(camera.zoom * factor, Math.min(ZOOM.least, camera.zoom), ZOOM.most),
+    zoom: clamp(
+      camera.zoom * factor,
+      Math.min(least, camera.zoom),
+      Math.max(ZOOM.most, camera.zoom),
+    ),
   };
   const [held, under] = [toPaper(camera, from), toPaper(zoomed, to)];
   return { ...zoomed, x: camera.x + held.x - under.x, y: camera.y + held.y - under.y };

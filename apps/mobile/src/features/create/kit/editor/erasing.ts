@@ -1,7 +1,8 @@
-import { cut, touchedBy } from '../ink/cutting';
-import { distance, UNIT } from '../ink/geometry';
+import { cut, touchedBy, type Sweep } from '../ink/cutting';
+import { distance, UNIT, type Point } from '../ink/geometry';
 import type { Mark } from '../ink/mark';
 import type { Sample } from '../ink/StrokeBuilder';
+import { copiesUnder } from '../ink/symmetry';
 import type { Action } from '../input/Touches';
 import { paperColor } from '../sketch/paper';
 import { drawStroke } from './inking';
@@ -26,7 +27,7 @@ function paintOver(editorState: EditorState, radius: number, first: Sample, pixe
     { kind: 'pen', ...ink, varies: false, smoothing: 0 },
     first,
     pixel,
-    null,
+    editorState.symmetry.get(),
   );
 }
 
@@ -37,7 +38,8 @@ export function erase(
   pixel: number,
 ): Action {
   const radius = (tool.size * pixel) / 2;
-  const untouched = new Set(editorState.marks());
+  const untouched = new Set(editorState.marks().filter(({ block }) => !block));
+  const copies = copiesUnder(editorState.symmetry.get());
   const pieces = new Set<Mark>();
   const remove: Mark[] = [];
   const crowded = untouched.size > QUICK_TO_DRAW && !tool.wholeStrokes;
@@ -46,15 +48,19 @@ export function erase(
   let path = [first];
   let resting: ReturnType<typeof setTimeout> | undefined;
 
-  function sweep(): void {
-    const swept = { path, radius };
+  function eraseAlong(swept: Sweep): Mark[] {
     const touched = touchedBy(swept, [...untouched, ...pieces]);
-    path = path.slice(-1);
     for (const mark of touched) {
       if (untouched.delete(mark)) remove.push(mark);
       pieces.delete(mark);
       if (!tool.wholeStrokes) for (const piece of cut(mark, swept)) pieces.add(piece);
     }
+    return touched;
+  }
+
+  function sweep(): void {
+    const touched = copies.flatMap((copy) => eraseAlong({ path: path.map(copy), radius }));
+    path = path.slice(-1);
     if (touched.length > 0 && !trail)
       editorState.draft.set({ remove: [...remove], add: [...pieces] });
   }
@@ -75,14 +81,18 @@ export function erase(
     clearTimeout(resting);
     trail?.withdraw();
     editorState.draft.set(null);
-    editorState.eraser.set(null);
+    editorState.erasers.set([]);
   }
 
-  editorState.eraser.set({ x: first.x, y: first.y, r: radius });
+  function showCursors(at: Point): void {
+    editorState.erasers.follow(() => copies.map((copy) => ({ ...copy(at), r: radius })));
+  }
+
+  showCursors(first);
   sweepThenRest();
   return {
     move(to) {
-      editorState.eraser.set({ x: to.x, y: to.y, r: radius });
+      showCursors(to);
       if (distance(path[path.length - 1]!, to) < pixel / 4) return;
       trail?.move(to);
       path.push(to);

@@ -176,7 +176,7 @@ test('the smallest eraser at 8× erases what its cursor shows, even inside a thi
   expect(editor.camera.get().zoom).toBe(8);
   editor.pickUp({ kind: 'eraser', size: 4, wholeStrokes: false });
   press([{ x: 220, y: 240 }]);
-  expect(editor.eraser.get().r / editor.pixel()).toBe(2);
+  expect(editor.erasers.get()[0].r / editor.pixel()).toBe(2);
   send('up', { x: 220, y: 240 });
   for (let angle = 0; angle < 6.3; angle += 0.3) {
     const at = (radius) => inkAt(220 + radius * Math.cos(angle), 240 + radius * Math.sin(angle));

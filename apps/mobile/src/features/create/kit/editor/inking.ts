@@ -5,16 +5,29 @@ import {
   distance,
   ellipseIn,
   lengthOf,
+  overlap,
   UNIT,
   whole,
+  wholePoint,
   type Point,
 } from '../ink/geometry';
-import { figurePath, makeMark, mapSpine, type Figure, type Ink, type InkPoint } from '../ink/mark';
+import {
+  figurePath,
+  makeMark,
+  mapSpine,
+  type Block,
+  type Figure,
+  type Ink,
+  type InkPoint,
+  type Mark,
+} from '../ink/mark';
 import { StrokeBuilder, type Sample } from '../ink/StrokeBuilder';
 import { recognise } from '../ink/shapes';
 import { copiesUnder, type Symmetry } from '../ink/symmetry';
 import type { Action } from '../input/Touches';
-import type { EditorState, WetPiece } from './EditorState';
+import { pageBox } from '../sketch/layout';
+import type { EditorState } from './EditorState';
+import { wetOutliner, type WetInk } from './wetInk';
 
 export interface PenTool extends Ink {
   kind: 'pen';
@@ -29,10 +42,18 @@ export interface PenTool extends Ink {
 export interface FigureTool extends Ink {
   kind: 'line' | 'rectangle' | 'ellipse';
   size: number;
+  /** What the rectangle holds in place of ink. */
+  block?: Block;
 }
 
-/** A stroke in progress is drawn in pieces this long, so that a long one costs no more to extend. */
-const PIECE_POINTS = 32;
+export const REDACTOR: FigureTool = {
+  kind: 'rectangle',
+  color: '#000000',
+  highlight: false,
+  size: 1,
+  block: { kind: 'redaction' },
+};
+
 const PAUSE_MS = 550;
 // In points of the screen.
 const STILL = 5;
@@ -48,6 +69,12 @@ function evenSpine(path: readonly Point[], r: number, durationMs: number): InkPo
   });
 }
 
+/** Leaves out what lies wholly off the page, where it could be neither seen nor erased. */
+function addMarks({ sketch }: EditorState, marks: Mark[]): void {
+  const page = marks[0] && sketch.replica.page(marks[0].frame);
+  sketch.edit({ add: marks.filter(({ box }) => !page || overlap(box, pageBox(page))) });
+}
+
 /** `pixel` is the paper units in a point of the screen. */
 export function drawStroke(
   editorState: EditorState,
@@ -59,26 +86,18 @@ export function drawStroke(
   const { color, highlight, varies, smoothing, onSnap } = tool;
   const radius = (tool.size * UNIT) / 2;
   const builder = new StrokeBuilder(first, { radius, varies, smoothing, pixel });
-  const copies = copiesUnder(symmetry);
-  let laid: WetPiece[] = [];
-  let laidTo = 0;
+  const outlined = wetOutliner();
   let restedAt: Point = first;
   let pause: ReturnType<typeof setTimeout> | undefined;
   let snapped: InkPoint[] | undefined;
 
-  function pieceOf(points: InkPoint[]): WetPiece {
-    const spines = copies.map((copy) => mapSpine(points, copy));
-    return { d: spines.map((spine) => figurePath({ spine })).join(''), box: boxOf(spines.flat()) };
-  }
-
-  function show(): void {
-    if (builder.spine.length - laidTo > PIECE_POINTS) {
-      laid = [...laid, pieceOf(builder.spine.slice(laidTo))];
-      laidTo = builder.spine.length - 1;
-    }
-    const tip = pieceOf(snapped ?? [...builder.spine.slice(laidTo), ...builder.tip()]);
-    editorState.wet.set({ color, highlight, laid: snapped ? [] : laid, tip });
-  }
+  const wetInk = (): WetInk =>
+    outlined(tool, {
+      spine: snapped ? [] : builder.spine,
+      ahead: snapped ?? builder.tip(),
+      symmetry,
+    });
+  const show = (): void => editorState.wet.follow(wetInk);
 
   function snap(): void {
     const stroke = [...builder.spine, ...builder.tip()];
@@ -109,8 +128,11 @@ export function drawStroke(
     finish() {
       const spine = snapped ?? builder.finish();
       const shared = { ...editorState.place(), color, highlight };
-      const add = copies.map((copy) => makeMark({ ...shared, spine: mapSpine(spine, copy) }));
-      editorState.sketch.edit({ add });
+      const spines = copiesUnder(symmetry).map((copy) => mapSpine(spine, copy));
+      addMarks(
+        editorState,
+        spines.map((copy) => makeMark({ ...shared, spine: copy })),
+      );
       withdraw();
     },
     withdraw,
@@ -119,7 +141,7 @@ export function drawStroke(
 
 /** A straight line, or a filled rectangle or ellipse, dragged out from corner to corner. */
 export function drawFigure(editorState: EditorState, tool: FigureTool, first: Point): Action {
-  const { color, highlight } = tool;
+  const { color, highlight, block } = tool;
   const r = (tool.size * UNIT) / 2;
   let figure: Figure = { spine: [] };
 
@@ -130,23 +152,22 @@ export function drawFigure(editorState: EditorState, tool: FigureTool, first: Po
       figure = { spine: evenSpine([first, to], tool.kind === 'line' ? r : UNIT, 0) };
     } else {
       const ring = tool.kind === 'ellipse' ? ellipseIn(box) : cornersOf(box);
-      figure = { spine: [], rings: [ring.map(({ x, y }) => ({ x: whole(x), y: whole(y) }))] };
+      figure = { spine: [], rings: [ring.map(wholePoint)] };
     }
-    editorState.wet.set({
+    editorState.wet.follow(() => ({
       color,
       highlight,
       laid: [],
       tip: { d: figurePath(figure), box: boxOf(figure.rings?.flat() ?? figure.spine) },
-    });
+    }));
   }
 
   move(first);
   return {
     move,
     finish() {
-      editorState.sketch.edit({
-        add: [makeMark({ ...editorState.place(), color, highlight, ...figure })],
-      });
+      const mark = makeMark({ ...editorState.place(), color, highlight, block, ...figure });
+      if (figure.rings || !block) addMarks(editorState, [mark]);
       editorState.wet.set(null);
     },
     withdraw: () => editorState.wet.set(null),

@@ -1,4 +1,6 @@
 import { ramerDouglasPeucker } from 'clipper2-ts';
+import { clamp } from '@/core/numbers/format';
+import { bottomUp } from '../ink/batches';
 import { touchedBy } from '../ink/cutting';
 import {
   boxAround,
@@ -7,18 +9,21 @@ import {
   encloses,
   grown,
   lengthOf,
+  middleOf,
   overlap,
   type Box,
   type Point,
 } from '../ink/geometry';
-import { makeMark, mapMark, type Mark } from '../ink/mark';
+import { makeMark, mapMark, type Mapping, type Mark } from '../ink/mark';
 import type { Action } from '../input/Touches';
+import { pageAt, placeOf } from '../sketch/layout';
 import type { SelectionDrag, EditorState } from './EditorState';
 
 // In points of the screen.
 export const SELECTION_MARGIN = 10;
 const HANDLE_REACH = 24;
 const TAP_REACH = 10;
+const TAP_SLOP = 3;
 const LOOP_STEP = 4;
 const SMALLEST = 8;
 const COPY_OFFSET = 20;
@@ -43,19 +48,20 @@ function isCaught({ rings, spine }: Mark, loop: Point[]): boolean {
   return inside * 2 > probes;
 }
 
-function drawLoop(editorState: EditorState, first: Point, pixel: number): Action {
-  let loop = [first];
+export function lasso(editorState: EditorState, first: Point, pixel: number): Action {
+  const loop = [first];
   return {
     move(point) {
       if (distance(loop[loop.length - 1]!, point) < LOOP_STEP * pixel) return;
-      editorState.loop.set((loop = [...loop, point]));
+      loop.push(point);
+      editorState.loop.follow(() => [...loop]);
     },
     finish() {
       const [box, radius] = [boxOf(loop), TAP_REACH * pixel];
       const corners = ramerDouglasPeucker(loop, pixel);
       editorState.selection.set(
         lengthOf(loop) < radius
-          ? touchedBy({ path: [first], radius }, editorState.marks()).slice(-1)
+          ? bottomUp(touchedBy({ path: [first], radius }, editorState.marks())).slice(-1)
           : editorState.marks().filter((mark) => overlap(box, mark.box) && isCaught(mark, corners)),
       );
       editorState.loop.set(null);
@@ -64,7 +70,38 @@ function drawLoop(editorState: EditorState, first: Point, pixel: number): Action
   };
 }
 
-function replaceSelection(
+/** The action, unless the touch turns out to be a tap, for which `onTap` is called instead. */
+export function unlessTap(action: Action, first: Point, pixel: number, onTap?: () => void): Action {
+  let isTap = true;
+  return {
+    move(to) {
+      isTap &&= distance(first, to) < TAP_SLOP * pixel;
+      action.move(to);
+    },
+    finish() {
+      if (!isTap) return action.finish();
+      action.withdraw();
+      onTap?.();
+    },
+    withdraw: action.withdraw,
+  };
+}
+
+/** Marks dropped in a notebook go to the page under their middle, or the nearest. */
+function onNearestPage(editorState: EditorState, marks: Mark[]): Mark[] {
+  const { pages } = editorState.sketch.content.get();
+  const from = placeOf(pages, editorState.frame.get())?.box;
+  const { x, y } = middleOf(boxAround(marks));
+  const to = from && pageAt(pages, from.top + y);
+  if (!to) return marks;
+  const dx = clamp(from.left + x - to.box.left, 0, to.page.width) - x;
+  const dy = clamp(from.top + y - to.box.top, 0, to.page.height) - y;
+  const frame = to.page.id;
+  editorState.frame.set(frame);
+  return marks.map((mark) => mapMark({ ...mark, frame }, (at) => ({ x: at.x + dx, y: at.y + dy })));
+}
+
+export function replaceSelection(
   editorState: EditorState,
   add: Mark[],
   remove = editorState.selection.get(),
@@ -90,7 +127,7 @@ function carrySelection(
   return {
     move(to) {
       editorState.draft.set(lifted);
-      editorState.selectionDrag.set({ ...rest, ...follow(to) });
+      editorState.selectionDrag.follow(() => ({ ...rest, ...follow(to) }));
     },
     finish() {
       const drag = editorState.selectionDrag.get();
@@ -99,17 +136,19 @@ function carrySelection(
       // Another finger may have deleted or copied them meanwhile.
       if (editorState.selection.get() !== marks) return;
       const map = (point: Point): Point => draggedPoint(drag, point);
-      replaceSelection(
-        editorState,
-        marks.map((mark) => mapMark(mark, map, drag.scale)),
-      );
+      const moved = marks.map((mark) => mapMark(mark, map, drag.scale));
+      replaceSelection(editorState, onNearestPage(editorState, moved));
     },
     withdraw,
   };
 }
 
-/** Moves the selection from inside, resizes it by its corner, and elsewhere draws a new loop. */
-export function lasso(editorState: EditorState, first: Point, pixel: number): Action {
+/** With any tool, a touch on the selection moves it, resizes it by its corner, or as a tap ends it. */
+export function dragSelection(
+  editorState: EditorState,
+  first: Point,
+  pixel: number,
+): Action | undefined {
   const box = boxAround(editorState.selection.get());
   const frame = grown(box, SELECTION_MARGIN * pixel);
   const touch = boxOf([first]);
@@ -122,36 +161,47 @@ export function lasso(editorState: EditorState, first: Point, pixel: number): Ac
       return { scale: Math.max(least, 1 + growth) };
     });
   }
-  return overlap(frame, touch)
-    ? carrySelection(editorState, box, ({ x, y }) => ({
-        shift: { x: x - first.x, y: y - first.y },
-      }))
-    : drawLoop(editorState, first, pixel);
+  if (!overlap(frame, touch)) return undefined;
+  const carry = carrySelection(editorState, box, ({ x, y }) => ({
+    shift: { x: x - first.x, y: y - first.y },
+  }));
+  return unlessTap(carry, first, pixel, () => editorState.selection.set([]));
 }
 
 export function recolorSelection(editorState: EditorState, color: string): void {
   const marks = editorState.selection.get();
-  if (marks.every((mark) => mark.color === color)) return;
+  const changes = (mark: Mark): boolean =>
+    mark.color !== color && (!mark.block || mark.block.kind === 'text');
+  if (!marks.some(changes)) return;
   replaceSelection(
     editorState,
-    marks.map((mark) => ({ ...mark, color })),
+    marks.map((mark) => (changes(mark) ? { ...mark, color } : mark)),
   );
 }
 
-export function duplicateSelection(editorState: EditorState, pixel: number): void {
-  const marks = editorState.selection.get();
-  const top = editorState.sketch.nextOrder();
+/** Lays copies of marks on top of the page in use, and selects them. */
+export function addCopies(
+  editorState: EditorState,
+  marks: readonly Mark[],
+  map: Mapping,
+  scale = 1,
+): void {
+  const { order: top, frame } = editorState.place();
   const orders = new Map(
     [...new Set(marks.map(({ order }) => order))].map((was, at) => [was, top + at]),
   );
-  const aside = ({ x, y }: Point): Point => ({
-    x: x + COPY_OFFSET * pixel,
-    y: y + COPY_OFFSET * pixel,
-  });
   const copies = marks.map((mark) =>
-    makeMark({ ...mapMark(mark, aside), order: orders.get(mark.order)! }),
+    makeMark({ ...mapMark(mark, map, scale), frame, order: orders.get(mark.order)! }),
   );
-  replaceSelection(editorState, copies, []);
+  if (copies.length > 0) replaceSelection(editorState, onNearestPage(editorState, copies), []);
+}
+
+export function duplicateSelection(editorState: EditorState, pixel: number): void {
+  const offset = COPY_OFFSET * pixel;
+  addCopies(editorState, editorState.selection.get(), ({ x, y }) => ({
+    x: x + offset,
+    y: y + offset,
+  }));
 }
 
 export function deleteSelection(editorState: EditorState): void {

@@ -1,10 +1,12 @@
 import { fromByteArray } from 'base64-js';
 import type { Size } from '@/core/images/pixels';
+import { escapeMarkup } from '@/core/markup';
 import type { InkPath } from '../ink/batches';
 import { sizeOf, type Box } from '../ink/geometry';
 import { HIGHLIGHT_OPACITY } from '../ink/mark';
+import { TEXT_FONT, type TextLine } from '../ink/text';
 import { rulingPath } from '../sketch/paper';
-import { pointsOf, type Scene } from './scene';
+import { pointsOf, type Picture, type Scene } from './scene';
 
 function covering(box: Box): string {
   const { width, height } = sizeOf(box);
@@ -17,17 +19,26 @@ function inked({ d, color, highlight, clip }: InkPath): string {
   return `<clipPath id="${clip.id}"><path d="${clip.d}"/></clipPath><g clip-path="url(#${clip.id})">${path}</g>`;
 }
 
+function pictured({ bytes, type, box }: Picture): string {
+  return `<image ${covering(box)} preserveAspectRatio="none" xlink:href="data:${type};base64,${fromByteArray(bytes)}"/>`;
+}
+
+/** Scaled from an ordinary size, since viewers limit a font's. */
+function written({ text, x, y, size, color }: TextLine): string {
+  return `<text transform="translate(${x} ${y}) scale(${size / 16})" font-size="16" font-family="${TEXT_FONT}" fill="${color}">${escapeMarkup(text.replace(/\p{Cc}/gu, ''))}</text>`;
+}
+
 export function svgOf(scene: Scene, size: Size = pointsOf(scene.frame)): string {
-  const { frame, ground, ruling, photo, paths } = scene;
+  const { frame, ground, ruling, pictures = [], paths = [], lines = [] } = scene;
   const { width, height } = sizeOf(frame);
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="${size.width}" height="${size.height}" viewBox="${frame.left} ${frame.top} ${width} ${height}" preserveAspectRatio="xMidYMid slice">`,
     ground && `<rect ${covering(frame)} fill="${ground}"/>`,
     ruling &&
       `<path d="${rulingPath(ruling)}" fill="none" stroke="${ruling.color}" stroke-width="${ruling.width}" stroke-linecap="round"/>`,
-    photo &&
-      `<image ${covering(photo.box)} preserveAspectRatio="none" xlink:href="data:image/jpeg;base64,${fromByteArray(photo.jpeg)}"/>`,
+    ...pictures.map(pictured),
     ...paths.map(inked),
+    ...lines.map(written),
     '</svg>\n',
   ]
     .filter(Boolean)

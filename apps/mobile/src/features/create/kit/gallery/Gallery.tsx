@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { counted } from '@/core/numbers/format';
 import { useRecords } from '@/records/useRecords';
@@ -7,18 +7,21 @@ import { backToTool } from '@/runtime/navigation';
 import { ToolScreen, useTool } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
 import { EmptyState, Hint, Loading } from '@/ui/display/states';
+import { SchemeContext } from '@/ui/theme';
 import { drawings, type DrawingKind } from '../sketch/drawings.records';
-import { KINDS } from '../sketch/kinds';
+import { KINDS, newPaper } from '../sketch/kinds';
 import { openDrawing, startDrawing } from '../sketch/library';
 import { Tile } from './Tile';
 
 const TILE_WIDTH = 200;
 
-export function Gallery({ kind }: { kind: DrawingKind }): ReactElement {
+/** `children` are a tool's other ways to start. */
+export function Gallery({ kind, children }: { kind: DrawingKind; children?: ReactNode }): ReactElement {
   const tool = useTool();
   const { records, status, damaged } = useRecords(drawings);
   const columns = Math.max(2, Math.floor(useWindowDimensions().width / TILE_WIDTH));
   const shown = records.filter((drawing) => drawing.kind === kind && !drawing.deleted);
+  const scheme = use(SchemeContext);
   const { noun } = KINDS[kind];
   const back = (): void => backToTool(tool.id);
   const create = (
@@ -26,12 +29,12 @@ export function Gallery({ kind }: { kind: DrawingKind }): ReactElement {
       kind="primary"
       icon="add"
       label={`Create ${noun}`}
-      onPress={() => startDrawing(kind).then(back)}
+      onPress={() => startDrawing(kind, newPaper(kind, scheme)).then(back)}
     />
   );
 
   return (
-    <ToolScreen title="Gallery" scroll={false} wide footer={shown.length > 0 && create}>
+    <ToolScreen title="Gallery" scroll={false} wide footer={<>{children}{create}</>}>
       {status === 'loading' && <Loading />}
       {status === 'failed' && (
         <Hint tone="danger">Storage could not be read. Open this tool again.</Hint>
@@ -45,10 +48,7 @@ export function Gallery({ kind }: { kind: DrawingKind }): ReactElement {
         <EmptyState
           icon={tool.icon}
           title={`No ${noun}s yet`}
-          message="Each is saved here as you draw."
-        >
-          {create}
-        </EmptyState>
+          message="Each is saved here as you draw." />
       ) : (
         <View style={styles.grid}>
           <FlashList

@@ -12,6 +12,7 @@ import { sizeOf } from '../ink/geometry';
 import type { Drawing } from '../sketch/drawings.records';
 import { KINDS } from '../sketch/kinds';
 import { deleteDrawing, duplicateDrawing } from '../sketch/library';
+import { withEnding } from '../sketch/names';
 import { thumbnailUri } from './thumbnail';
 
 function showActions(drawing: Drawing): Promise<void> {
@@ -44,6 +45,7 @@ export function Tile({
 }): ReactElement {
   const { card, field } = useColors();
   const { page } = KINDS[drawing.kind];
+  const [stem, ending] = withEnding(drawing.name);
   const aspectRatio = page ? sizeOf(page).width / sizeOf(page).height : 1;
   return (
     <View style={[styles.tile, { backgroundColor: card }]}>
@@ -56,9 +58,12 @@ export function Tile({
           <Thumbnail key={drawing.id} drawing={drawing} />
         </View>
         <View style={styles.caption}>
-          <Text variant="strong" numberOfLines={1} style={styles.name}>
-            {drawing.name}
-          </Text>
+          <View style={styles.name}>
+            <Text variant="strong" numberOfLines={1} style={styles.stem}>
+              {stem}
+            </Text>
+            <Text variant="strong">{ending.replaceAll(' ', '\u00a0')}</Text>
+          </View>
           <Text variant="fine" tone="faint" numberOfLines={1}>
             {formatMoment(drawing.updatedAt)}
           </Text>
@@ -78,6 +83,7 @@ export function Tile({
 const styles = StyleSheet.create({
   tile: { margin: 6, borderRadius: radius.card, overflow: 'hidden' },
   caption: { paddingHorizontal: space.md, paddingVertical: space.sm },
-  name: { marginRight: 28 },
+  name: { flexDirection: 'row', marginRight: 28 },
+  stem: { flexShrink: 1 },
   more: { position: 'absolute', right: 0, bottom: 10 },
 });

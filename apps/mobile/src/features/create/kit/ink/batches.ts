@@ -52,7 +52,15 @@ export function inkPaths(marks: readonly Mark[]): InkPath[] {
   return paths;
 }
 
-/** The highlights, then the ink that lies over them. */
-export function byDepth(marks: readonly Mark[]): [Mark[], Mark[]] {
-  return [marks.filter((mark) => mark.highlight), marks.filter((mark) => !mark.highlight)];
+/** Marks by kind, from the bottom up. */
+export type Depths = Record<'picture' | 'highlight' | 'ink' | 'text' | 'redaction', Mark[]>;
+
+export function byDepth(marks: readonly Mark[]): Depths {
+  const depths: Depths = { picture: [], highlight: [], ink: [], text: [], redaction: [] };
+  for (const mark of marks) {
+    depths[mark.block?.kind ?? (mark.highlight ? 'highlight' : 'ink')].push(mark);
+  }
+  return depths;
 }
+
+export const bottomUp = (marks: readonly Mark[]): Mark[] => Object.values(byDepth(marks)).flat();

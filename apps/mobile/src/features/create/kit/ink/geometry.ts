@@ -20,6 +20,7 @@ export type Ring = Point[];
 
 /** Never -0, which JSON would not keep. */
 export const whole = (value: number): number => Math.round(value) + 0;
+export const wholePoint = ({ x, y }: Point): Point => ({ x: whole(x), y: whole(y) });
 
 export const distance = (a: Point, b: Point): number => Math.hypot(b.x - a.x, b.y - a.y);
 export const mix = (from: number, to: number, share: number): number => from + (to - from) * share;
@@ -98,6 +99,16 @@ export function grown({ left, top, right, bottom }: Box, by: number): Box {
 
 export function overlap(a: Box, b: Box): boolean {
   return a.left <= b.right && b.left <= a.right && a.top <= b.bottom && b.top <= a.bottom;
+}
+
+/** The part that two overlapping boxes share. */
+export function common(a: Box, b: Box): Box {
+  return {
+    left: Math.max(a.left, b.left),
+    top: Math.max(a.top, b.top),
+    right: Math.min(a.right, b.right),
+    bottom: Math.min(a.bottom, b.bottom),
+  };
 }
 
 export function sizeOf(box: Box): { width: number; height: number } {

@@ -13,8 +13,8 @@ import type { Phase } from './Touches';
 import type { SurfaceProps } from './types';
 import { useEdges } from './useEdges';
 
-/** With the fields that `patches/react-native-gesture-handler` adds to each touch. */
-type Touch = TouchData & { stylus: boolean; pressure: number; time: number };
+/** With the fields that `patches/react-native-gesture-handler` adds. A move lists every sample since the last. */
+type Touch = TouchData & { stylus: boolean; eraser?: boolean; pressure: number; time: number };
 
 /** An Apple Pencil's ordinary touch is a quarter of its greatest force, where others' is half. */
 const evened = (pressure: number): number =>
@@ -34,10 +34,18 @@ export function Surface({ active, onContact, onWheel, onKey }: SurfaceProps): Re
   useEffect(() => (active ? listen() : undefined), [active]);
 
   function hear(phase: Phase, touches: TouchData[]): void {
-    for (const { id, x, y, absoluteX, stylus, pressure, time } of touches as Touch[]) {
+    for (const { id, x, y, absoluteX, stylus, eraser, pressure, time } of touches as Touch[]) {
       if (phase === 'down') noteTouch(absoluteX);
       const kind = stylus ? 'stylus' : 'finger';
-      onContact(phase, { id, kind, x, y, time, pressure: stylus ? evened(pressure) : undefined });
+      onContact(phase, {
+        id,
+        kind,
+        eraser,
+        x,
+        y,
+        time,
+        pressure: stylus ? evened(pressure) : undefined,
+      });
     }
   }
 

@@ -10,6 +10,7 @@ const PHASES = {
 } as const satisfies Record<string, Phase>;
 
 const LINE_HEIGHT = 16;
+const ERASER_BUTTON = 32;
 
 function kindOf({ pointerType, button }: PointerEvent): Contact['kind'] {
   if (pointerType === 'mouse') return button > 0 ? 'grip' : 'mouse';
@@ -38,6 +39,7 @@ export function Surface({ active, onContact, onWheel, onKey }: SurfaceProps): Re
         onContact(phase, {
           id: event.pointerId,
           kind,
+          eraser: (event.buttons & ERASER_BUTTON) > 0,
           x: clientX - corner.left,
           y: clientY - corner.top,
           time: timeStamp,
@@ -52,12 +54,20 @@ export function Surface({ active, onContact, onWheel, onKey }: SurfaceProps): Re
       const [dx, dy] = [event.deltaX * scale, event.deltaY * scale];
       // A trackpad's pinch comes as small steps with the control key down.
       const gain = event.ctrlKey && Math.abs(dy) < 50 ? 5 : 1;
-      onWheel({ x: event.offsetX, y: event.offsetY, dx, dy: dy * gain, shift: event.shiftKey });
+      onWheel({
+        x: event.offsetX,
+        y: event.offsetY,
+        dx,
+        dy: dy * gain,
+        shift: event.shiftKey,
+        control: event.ctrlKey,
+      });
     }
 
     function press(event: KeyboardEvent): void {
       const key = event.key.toLowerCase();
-      const typing = event.target instanceof HTMLInputElement;
+      const typing =
+        event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement;
       if (typing || !(event.ctrlKey || event.metaKey) || !['z', 'y'].includes(key)) return;
       event.preventDefault();
       onKey(key === 'y' || event.shiftKey ? 'redo' : 'undo');

@@ -6,6 +6,8 @@ export interface Contact extends Sample {
   id: number;
   /** A `grip` is a mouse button that drags the paper. */
   kind: 'finger' | 'stylus' | 'mouse' | 'grip';
+  /** The stylus is turned over. */
+  eraser?: boolean;
 }
 
 export type Phase = 'down' | 'move' | 'up' | 'cancel';
@@ -19,7 +21,7 @@ export interface Action {
 }
 
 export interface TouchTarget {
-  begin: (sample: Sample) => Action;
+  begin: (contact: Contact) => Action;
   /** The paper under `from` goes to `to`, and is magnified by `factor`. */
   drag: (from: Point, to: Point, factor: number) => void;
   release: () => void;
@@ -35,21 +37,42 @@ interface Track {
   reach: number;
 }
 
+/** Pointers that move the paper, or tap it. */
+interface Movement {
+  tracks: Track[];
+  began: number;
+  /** The most that have been down at once. */
+  most: number;
+  moved: boolean;
+}
+
 const SLOP = 12;
 /** A finger that has drawn for longer or farther than this is not the start of a pinch. */
 const YOUNG = { ms: 200, reach: 32 };
+/** Two fingers that land within this time and then both travel are a pan, however far the first has drawn. */
+const LATE_FINGER_MS = 300;
+/** Fingers that part or close by this much are a pinch, though neither has gone far. */
+const PINCH_SLOP = 8;
+/** A touch that has gone this far, or has drawn for this long, was no palm. */
+const DELIBERATE = { reach: 80, ms: 400 };
 const TAP_MS = 350;
 /** A finger that lands this shortly before the drawing one lifts is the next stroke. */
 const OVERLAP_MS = 150;
 /** For this long after the stylus lifts, a touch is surely the hand that holds it. */
 const PALM_MS = 2000;
 
+function isDeliberate({ first, last, reach }: Track): boolean {
+  const lasted = last.time - first.time > DELIBERATE.ms;
+  return first.kind !== 'finger' || reach > (lasted ? YOUNG.reach : DELIBERATE.reach);
+}
+
 /** Decides what each pointer is doing: drawing, moving the paper, tapping, or only resting. */
 export class Touches {
   private readonly tracks = new Map<number, Track>();
   private drawing?: { track: Track; action: Action };
-  private moving?: { tracks: Track[]; began: number; most: number; moved: boolean };
-  private waiting?: { track: Track; samples: Contact[] };
+  private moving?: Movement;
+  /** A finger that landed during a stroke, and where the stroke was then. */
+  private waiting?: { track: Track; samples: Contact[]; strokeAt: Contact };
   /** A touch while a stylus is in use: it can join a pinch, but does not draw. */
   private resting?: Track;
   /** When a stylus last lifted, if one is in use. */
@@ -78,6 +101,10 @@ export class Touches {
     this.tracks.clear();
   }
 
+  isDrawing(): boolean {
+    return this.drawing !== undefined;
+  }
+
   letFingersDraw(): void {
     this.stylusAt = -Infinity;
   }
@@ -98,24 +125,41 @@ export class Touches {
       if (this.stylusAt > -Infinity) this.resting = track;
       else this.startDrawing(track);
     } else if (drawing.track.first.kind === 'finger') {
-      const { first, reach } = drawing.track;
-      if (reach < SLOP || (reach < YOUNG.reach && contact.time - first.time < YOUNG.ms)) {
-        this.withdraw();
-        this.startMoving([drawing.track, track]);
-      } else {
-        this.waiting = { track, samples: [] };
-      }
+      this.landDuringStroke(drawing.track, track);
     }
     this.tracks.set(contact.id, track);
+  }
+
+  private landDuringStroke(stroke: Track, track: Track): void {
+    const { first, last, reach } = stroke;
+    if (reach < SLOP || (reach < YOUNG.reach && track.first.time - first.time < YOUNG.ms)) {
+      this.withdraw();
+      this.startMoving([stroke, track]);
+    } else {
+      this.waiting = { track, samples: [], strokeAt: last };
+    }
+  }
+
+  /** The paper then catches up with all that the first finger has travelled. */
+  private panIfBothTravel(
+    stroke: Track,
+    { track, strokeAt }: NonNullable<typeof this.waiting>,
+  ): void {
+    if (track.first.time - stroke.first.time > LATE_FINGER_MS) return;
+    if (track.reach <= SLOP || distance(strokeAt, stroke.last) <= SLOP) return;
+    this.withdraw();
+    this.waiting = undefined;
+    this.startMoving([stroke, track], true);
+    this.target.drag(stroke.first, stroke.last, 1);
   }
 
   private startDrawing(track: Track): void {
     this.drawing = { track, action: this.target.begin(track.first) };
   }
 
-  private startMoving(tracks: Track[]): void {
+  private startMoving(tracks: Track[], moved = false): void {
     this.resting = undefined;
-    this.moving = { tracks, began: tracks[0]!.first.time, most: tracks.length, moved: false };
+    this.moving = { tracks, began: tracks[0]!.first.time, most: tracks.length, moved };
   }
 
   private withdraw(): void {
@@ -130,13 +174,17 @@ export class Touches {
     track.reach = Math.max(track.reach, distance(track.first, contact));
     if (drawing?.track === track) drawing.action.move(contact);
     if (waiting?.track === track) waiting.samples.push(contact);
-    if (!moving?.tracks.includes(track) || !before) return;
+    if (drawing && waiting) this.panIfBothTravel(drawing.track, waiting);
+    if (before && moving?.tracks.includes(track)) this.movePaper(moving, before, track);
+  }
 
-    moving.moved ||= track.reach > SLOP;
-    if (!moving.moved) return;
+  private movePaper(moving: Movement, before: Contact[], { reach }: Track): void {
     const [a, b = a] = before as [Contact, Contact?];
     const [c, d = c] = moving.tracks.map(({ last }) => last) as [Contact, Contact?];
-    const factor = Math.max(SLOP, distance(c, d)) / Math.max(SLOP, distance(a, b));
+    const [was, is] = [distance(a, b), distance(c, d)];
+    moving.moved ||= reach > SLOP || Math.abs(is - was) > PINCH_SLOP;
+    if (!moving.moved) return;
+    const factor = Math.max(SLOP, is) / Math.max(SLOP, was);
     this.target.drag(between(a, b, 0.5), between(c, d, 0.5), factor);
   }
 
@@ -151,25 +199,30 @@ export class Touches {
       if (meant && phase === 'up') this.target.refuse();
     }
     if (waiting?.track === track) this.waiting = undefined;
+    if (drawing?.track === track) this.endStroke(drawing, phase);
+    else if (moving?.tracks.includes(track)) this.leaveMovement(moving, track, phase);
+  }
 
-    if (drawing?.track === track) {
-      // The system cancels a touch that it takes for a palm.
-      if (phase === 'cancel' && kind === 'finger') drawing.action.withdraw();
-      else drawing.action.finish();
-      this.drawing = this.waiting = undefined;
-      if (waiting && time - waiting.track.first.time < OVERLAP_MS) {
-        this.startDrawing(waiting.track);
-        for (const sample of waiting.samples) this.move(waiting.track, sample);
-      }
-    } else if (moving?.tracks.includes(track)) {
-      moving.tracks = moving.tracks.filter((other) => other !== track);
-      moving.moved ||= phase === 'cancel';
-      if (moving.tracks.length > 0) return;
-      this.moving = undefined;
-      this.target.release();
-      const handSettled = moving.began - this.stylusAt > TAP_MS;
-      if (!moving.moved && handSettled && time - moving.began < TAP_MS)
-        this.target.tap(moving.most);
+  private endStroke({ track, action }: NonNullable<typeof this.drawing>, phase: Phase): void {
+    const { waiting } = this;
+    // The system cancels a touch that it takes for a palm, and any touch when a call comes.
+    if (phase === 'cancel' && !isDeliberate(track)) action.withdraw();
+    else action.finish();
+    this.drawing = this.waiting = undefined;
+    if (waiting && track.last.time - waiting.track.first.time < OVERLAP_MS) {
+      this.startDrawing(waiting.track);
+      for (const sample of waiting.samples) this.move(waiting.track, sample);
     }
+  }
+
+  private leaveMovement(moving: Movement, track: Track, phase: Phase): void {
+    moving.tracks = moving.tracks.filter((other) => other !== track);
+    moving.moved ||= phase === 'cancel';
+    if (moving.tracks.length > 0) return;
+    this.moving = undefined;
+    this.target.release();
+    const handSettled = moving.began - this.stylusAt > TAP_MS;
+    if (!moving.moved && handSettled && track.last.time - moving.began < TAP_MS)
+      this.target.tap(moving.most);
   }
 }

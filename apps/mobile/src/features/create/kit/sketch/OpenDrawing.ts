@@ -1,27 +1,41 @@
 import { files } from '@/device/files';
+import { report } from '@/device/report';
+import { warnBeforeUnload } from '@/device/unload';
 import { ObservableValue } from '@toolkit/link/observable';
-import { drawings, journalOf, type Drawing } from './drawings.records';
-import { journalEntry } from './journal';
-import { Sketch, type Content, type Edit } from './Sketch';
+import { drawings, folderOf, journalOf, type Drawing } from './drawings.records';
+import { journalEntry, type JournalReading } from './journal';
+import { KINDS } from './kinds';
+import { Replica, type Change } from './Replica';
+import { Sketch } from './Sketch';
 
 /** A drawing in memory, which appends each change to its journal. It has no record until the first. */
 export class OpenDrawing {
   readonly sketch: Sketch;
+  readonly folder: string;
+  /** How many of the journal's entries could not be read. */
+  readonly damaged: number;
   readonly saving = new ObservableValue(false);
   /** Why the last save failed. The changes wait in memory for the next try. */
   readonly failure = new ObservableValue<Error | null>(null);
-  private readonly unsaved: Edit[] = [];
-  private noted: Pick<Drawing, 'camera' | 'symmetry'> = {};
+  /** The files that another device has yet to send. */
+  readonly awaitedFiles = new ObservableValue<readonly string[]>([]);
+  private readonly unsaved: Change[] = [];
+  /** How new paper starts. It is written with the first edit. */
+  private readonly initial: Change[];
+  private noted: Pick<Drawing, 'camera' | 'symmetry' | 'sharedId'> = {};
   private work = Promise.resolve();
+  private stopWarning?: () => void;
 
   constructor(
     private readonly opened: Drawing,
-    content: Content,
-    /** How many of the journal's entries could not be read. */
-    readonly damaged = 0,
+    { changes = [], damaged = 0 }: Partial<JournalReading> = {},
   ) {
-    this.sketch = new Sketch(content, (edit) => {
-      this.unsaved.push(edit);
+    this.folder = folderOf(opened.id);
+    this.damaged = damaged;
+    this.initial = drawings.peek(opened.id) ? [] : [...changes];
+    this.sketch = new Sketch(new Replica(KINDS[opened.kind].setup, changes));
+    this.sketch.changed.subscribe((news) => {
+      for (const change of [...this.initial.splice(0), ...news]) this.unsaved.push(change);
       void this.save();
     });
   }
@@ -34,15 +48,38 @@ export class OpenDrawing {
     return this.unsaved.length === 0;
   }
 
-  /** Saved with the next edit. */
+  /** Whether it is new paper that nobody has touched. */
+  isNew(): boolean {
+    return this.isSaved() && !drawings.peek(this.opened.id);
+  }
+
+  /** Saved with the next edit, or by `saveNoted`. */
   note(change: typeof this.noted): void {
     this.noted = { ...this.noted, ...change };
+  }
+
+  saveNoted(): void {
+    const stored = drawings.peek(this.opened.id);
+    if (!stored || JSON.stringify(stored) === JSON.stringify(this.record())) return;
+    drawings.putEvenIfFull(this.record()).catch(report);
   }
 
   /** Never rejects: see `failure`. */
   save(): Promise<void> {
     if (!this.saving.get()) this.work = this.drain();
     return this.work;
+  }
+
+  /** For a drawing that has been deleted, which a late save would bring back. */
+  dropUnsaved(): void {
+    this.unsaved.length = 0;
+    this.setFailure(null);
+  }
+
+  private setFailure(failure: Error | null): void {
+    this.stopWarning?.();
+    this.stopWarning = failure ? warnBeforeUnload() : undefined;
+    this.failure.set(failure);
   }
 
   private async drain(): Promise<void> {
@@ -56,9 +93,9 @@ export class OpenDrawing {
         ]);
         this.unsaved.splice(0, count);
       }
-      this.failure.set(null);
+      this.setFailure(null);
     } catch (error) {
-      this.failure.set(error instanceof Error ? error : new Error(String(error)));
+      this.setFailure(error instanceof Error ? error : new Error(String(error)));
     }
     this.saving.set(false);
   }

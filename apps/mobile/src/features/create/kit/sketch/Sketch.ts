@@ -1,94 +1,97 @@
-import { ObservableValue } from '@toolkit/link/observable';
-import type { Box } from '../ink/geometry';
-import type { Mark } from '../ink/mark';
-import type { Paper } from './paper';
+import { ObservableValue, Signal } from '@toolkit/link/observable';
+import { keysOf, partOf, type Content, type Edit, type Key, type Setup } from './content';
+import type { Change, Replica } from './Replica';
 
-export interface Setup {
-  paper: Paper;
-  /** `file` is a JPEG in the drawing's folder. */
-  photo: { file: string; box: Box } | null;
-  /** The ids of an animation's frames, in order. */
-  frames: number[];
-  fps: number;
-}
-
-export interface Content {
-  /** Oldest first. */
-  marks: readonly Mark[];
-  setup: Setup;
-}
-
-/** One action, and so one undo. A changed mark is removed and added. */
-export interface Edit {
-  add?: readonly Mark[];
-  remove?: readonly Mark[];
-  setup?: Setup;
+/** What reverses an action, and the values that the action left. */
+interface Step {
+  reversal: Edit;
+  left: Map<Key, unknown>;
 }
 
 const UNDO_DEPTH = 1000;
 
-export const byOrder = (a: Mark, b: Mark): number => a.order - b.order || a.id - b.id;
+const same = (a: unknown, b: unknown): boolean =>
+  a === b || JSON.stringify(a) === JSON.stringify(b);
 
-export function applied(content: Content, { add = [], remove = [], setup }: Edit): Content {
-  const gone = new Set([...remove, ...add].map(({ id }) => id));
-  const kept = content.marks.filter(({ id }) => !gone.has(id));
-  const added = [...add].sort(byOrder);
-  const marks = kept.concat(added);
-  const [top, first] = [kept[kept.length - 1], added[0]];
-  if (top && first && byOrder(top, first) > 0) marks.sort(byOrder);
-  return { marks, setup: setup ?? content.setup };
-}
-
-/** A drawing's content and its history. */
+/** A drawing's content, and the history of this device's own work on it. */
 export class Sketch {
   readonly content: ObservableValue<Content>;
   readonly canUndo = new ObservableValue(false);
   readonly canRedo = new ObservableValue(false);
-  private readonly undos: Edit[] = [];
-  private redos: Edit[] = [];
+  /** Every change, an undo as much as a stroke, with the device that it came from if not this one. */
+  readonly changed = new Signal<[changes: readonly Change[], from?: string]>();
+  private readonly undos: Step[] = [];
+  private redos: Step[] = [];
 
-  /** `onChange` hears every change, an undo as much as a stroke. */
-  constructor(
-    content: Content,
-    private readonly onChange: (edit: Edit) => void = () => undefined,
-  ) {
-    this.content = new ObservableValue(content);
-  }
-
-  nextOrder(): number {
-    const { marks } = this.content.get();
-    return (marks[marks.length - 1]?.order ?? -1) + 1;
+  constructor(readonly replica: Replica) {
+    this.content = new ObservableValue(replica.content);
   }
 
   edit(edit: Edit): void {
-    if (!edit.add?.length && !edit.remove?.length && !edit.setup) return;
+    if (keysOf(edit).length === 0) return;
     this.redos = [];
     this.apply(edit, this.undos);
     if (this.undos.length > UNDO_DEPTH) this.undos.shift();
   }
 
   /** Changes the paper, photo or frames, with any marks that go with the change. */
-  arrange(change: Partial<Setup>, marks: Omit<Edit, 'setup'> = {}): void {
-    this.edit({ ...marks, setup: { ...this.content.get().setup, ...change } });
+  arrange(setup: Partial<Setup>, marks: Omit<Edit, 'setup'> = {}): void {
+    this.edit({ ...marks, setup });
   }
 
-  /** Gives the change that it made. */
-  undo(): Edit | undefined {
-    return this.apply(this.undos.pop(), this.redos);
+  /** Takes in another device's work, which is no part of this one's history. */
+  merge(changes: readonly Change[], from: string): void {
+    const news = this.replica.merge(changes);
+    this.content.set(this.replica.content);
+    if (news.length > 0) this.changed.emit(news, from);
   }
 
-  redo(): Edit | undefined {
-    return this.apply(this.redos.pop(), this.undos);
+  /** Gives the page or frame on which a mark changed, if one did. */
+  undo(): number | undefined {
+    return this.reverse(this.undos, this.redos);
   }
 
-  private apply(edit: Edit | undefined, reversals: Edit[]): Edit | undefined {
-    if (!edit) return undefined;
-    const before = this.content.get();
-    reversals.push({ add: edit.remove, remove: edit.add, setup: edit.setup && before.setup });
-    this.content.set(applied(before, edit));
+  redo(): number | undefined {
+    return this.reverse(this.redos, this.undos);
+  }
+
+  /** Whatever someone else has changed since stays as they left it. A step with nothing else is passed over. */
+  private reverse(steps: Step[], opposite: Step[]): number | undefined {
+    for (let step = steps.pop(); step; step = steps.pop()) {
+      const { reversal, left } = step;
+      const edit = partOf(reversal, (key) => same(this.replica.valueAt(key), left.get(key)));
+      if (keysOf(edit).length === 0) continue;
+      const back = this.apply(edit, opposite);
+      return (edit.add?.[0] ?? back.add?.[0])?.frame;
+    }
+    this.showHistory();
+    return undefined;
+  }
+
+  private reversalOf({ add = [], remove = [], pages = [], setup = {} }: Edit): Edit {
+    const { replica } = this;
+    const ids = new Set([...remove, ...add].map(({ id }) => id));
+    return {
+      add: [...ids].flatMap((id) => replica.mark(id) ?? []),
+      remove: add.filter(({ id }) => !replica.mark(id)),
+      pages: pages.map((page) => replica.page(page.id) ?? { ...page, removed: true }),
+      setup: partOf({ setup: replica.content.setup }, (key) => key in setup).setup,
+    };
+  }
+
+  private apply(edit: Edit, steps: Step[]): Edit {
+    const { replica } = this;
+    const reversal = this.reversalOf(edit);
+    const news = replica.merge([{ ...edit, stamp: replica.nextStamp() }]);
+    steps.push({ reversal, left: new Map(keysOf(edit).map((key) => [key, replica.valueAt(key)])) });
+    this.content.set(replica.content);
+    this.showHistory();
+    this.changed.emit(news);
+    return reversal;
+  }
+
+  private showHistory(): void {
     this.canUndo.set(this.undos.length > 0);
     this.canRedo.set(this.redos.length > 0);
-    this.onChange(edit);
-    return edit;
   }
 }

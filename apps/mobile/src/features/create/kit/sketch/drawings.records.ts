@@ -3,11 +3,11 @@ import { defineRecords } from '@/records/recordSet';
 
 const DrawingSchema = v.object({
   id: v.string(),
-  kind: v.picklist(['scribble', 'paint', 'animation']),
+  kind: v.picklist(['scribble', 'paint', 'animation', 'signature']),
   name: v.string(),
   createdAt: v.number(),
   updatedAt: v.number(),
-  /** Where the paper was at the last edit. */
+  /** Where the paper was left. */
   camera: v.optional(v.object({ x: v.number(), y: v.number(), zoom: v.number() })),
   symmetry: v.optional(
     v.object({
@@ -16,7 +16,9 @@ const DrawingSchema = v.object({
       mirror: v.boolean(),
     }),
   ),
-  /** Only format 1 marked a deleted drawing so. `purgeDeleted` removes it at launch. */
+  /** The same in every copy that was drawn together, so that they can merge again. */
+  sharedId: v.optional(v.string()),
+  /** Only format 1 set this. Such a drawing is removed at launch. */
   deleted: v.optional(v.boolean()),
 });
 
@@ -25,10 +27,11 @@ export type DrawingKind = Drawing['kind'];
 
 export const drawings = defineRecords<Drawing>({
   kind: 'drawing',
-  version: 1,
+  version: 2,
+  migrations: { 1: (drawing) => drawing },
+  files: ({ id }) => [folderOf(id)],
   schema: DrawingSchema,
   order: (a, b) => b.updatedAt - a.updatedAt,
-  files: ({ id }) => [folderOf(id)],
 });
 
 export const folderOf = (id: string): string => `drawings/${id}`;

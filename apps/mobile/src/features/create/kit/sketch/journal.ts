@@ -1,34 +1,75 @@
 import * as v from 'valibot';
 import { encodeRecord, decodeRecord } from '@/records/versionedRecord';
-import type { Point } from '../ink/geometry';
-import { makeMark, type InkPoint, type Mark } from '../ink/mark';
+import { makeMark, type Mark } from '../ink/mark';
+import type { Edit } from './content';
+import {
+  ColorSchema,
+  CoordinateSchema,
+  CountSchema,
+  packRing,
+  packSpine,
+  stepsSchema,
+  unpackRing,
+  unpackSpine,
+} from './packing';
 import { PAPERS } from './paper';
-import { byOrder, type Content, type Edit, type Setup } from './Sketch';
+import type { Change } from './Replica';
 
-/** Checked in one pass, since a large drawing holds half a million of these. */
-const steps = (stride: number): v.GenericSchema<number[]> =>
-  v.custom(
-    (list) => Array.isArray(list) && list.length % stride === 0 && list.every(Number.isInteger),
-  );
+const Length = v.pipe(CoordinateSchema, v.minValue(1));
+const PhotoFile = v.pipe(v.string(), v.regex(/^photo-[\w-]+\.(jpg|png)$/));
 
-export const ColorSchema = v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/));
+const StoredMark = v.pipe(
+  v.object({
+    id: v.number(),
+    order: v.number(),
+    frame: v.number(),
+    color: ColorSchema,
+    highlight: v.boolean(),
+    spine: stepsSchema(4),
+    rings: v.optional(v.array(v.pipe(stepsSchema(2), v.minLength(2)))),
+    runs: v.optional(v.array(v.tuple([CountSchema, CountSchema]))),
+    block: v.optional(
+      v.variant('kind', [
+        v.object({
+          kind: v.literal('text'),
+          text: v.string(),
+          lines: v.pipe(v.array(v.string()), v.minLength(1)),
+        }),
+        v.object({ kind: v.literal('picture'), file: PhotoFile }),
+        v.object({ kind: v.literal('redaction') }),
+      ]),
+    ),
+  }),
+  v.check(({ spine, rings, runs = [] }) =>
+    rings
+      ? rings.length + runs.length > 0 &&
+        runs.every(([first, last]) => first <= last && last < spine.length / 4)
+      : spine.length > 0,
+  ),
+);
 
-const StoredMark = v.object({
+const StoredPage = v.object({
   id: v.number(),
   order: v.number(),
-  frame: v.number(),
-  color: ColorSchema,
-  highlight: v.boolean(),
-  spine: steps(4),
-  rings: v.optional(v.array(steps(2))),
+  width: Length,
+  height: Length,
+  source: v.optional(CountSchema),
+  removed: v.optional(v.boolean()),
 });
 
 const StoredSetup = v.object({
   paper: v.picklist(PAPERS),
   photo: v.nullable(
     v.object({
-      file: v.pipe(v.string(), v.regex(/^photo-[\w-]+\.jpg$/)),
-      box: v.object({ left: v.number(), top: v.number(), right: v.number(), bottom: v.number() }),
+      file: PhotoFile,
+      box: v.object(v.entriesFromList(['left', 'top', 'right', 'bottom'], CoordinateSchema)),
+    }),
+  ),
+  pdf: v.nullable(
+    v.object({
+      file: v.pipe(v.string(), v.regex(/^document-[\w-]+\.pdf$/)),
+      pageCount: CountSchema,
+      locked: v.boolean(),
     }),
   ),
   frames: v.pipe(v.array(v.number()), v.minLength(1)),
@@ -36,94 +77,77 @@ const StoredSetup = v.object({
 });
 
 const format = {
-  version: 1,
+  version: 2,
   schema: v.object({
+    stamp: v.optional(v.pipe(CountSchema, v.maxValue(2 ** 52))),
     remove: v.optional(v.array(v.number())),
     add: v.optional(v.array(StoredMark)),
-    setup: v.optional(StoredSetup),
+    pages: v.optional(v.array(StoredPage)),
+    setup: v.optional(v.partial(StoredSetup)),
   }),
+  migrations: { 1: (entry: unknown) => entry },
 };
 
-const ORIGIN: InkPoint = { x: 0, y: 0, r: 0, t: 0 };
-
 function packMark({ box, spine, rings, ...rest }: Mark): v.InferOutput<typeof StoredMark> {
-  return {
-    ...rest,
-    spine: spine.flatMap(({ x, y, r, t }, index) => {
-      const last = spine[index - 1] ?? ORIGIN;
-      return [x - last.x, y - last.y, r - last.r, t - last.t];
-    }),
-    rings: rings?.map((ring) =>
-      ring.flatMap(({ x, y }, index) => {
-        const last = ring[index - 1] ?? ORIGIN;
-        return [x - last.x, y - last.y];
-      }),
-    ),
-  };
+  return { ...rest, spine: packSpine(spine), rings: rings?.map(packRing) };
 }
 
 function unpackMark(stored: v.InferOutput<typeof StoredMark>): Mark {
-  const spine: InkPoint[] = [];
-  const list = stored.spine;
-  for (let at = 0, x = 0, y = 0, r = 0, t = 0; at < list.length; at += 4) {
-    x += list[at]!;
-    y += list[at + 1]!;
-    r += list[at + 2]!;
-    t += list[at + 3]!;
-    spine.push({ x, y, r, t });
-  }
-  const rings = stored.rings?.map((pairs) => {
-    const ring: Point[] = [];
-    for (let at = 0, x = 0, y = 0; at < pairs.length; at += 2) {
-      ring.push({ x: (x += pairs[at]!), y: (y += pairs[at + 1]!) });
-    }
-    return ring;
-  });
-  return makeMark({ ...stored, spine, rings }, stored.id);
+  const { id, spine, rings } = stored;
+  return makeMark({ ...stored, spine: unpackSpine(spine), rings: rings?.map(unpackRing) }, id);
+}
+
+function listed<T, Stored>(
+  items: readonly T[] = [],
+  pack: (item: T) => Stored,
+): Stored[] | undefined {
+  return items.length > 0 ? items.map(pack) : undefined;
 }
 
 /**
- * The text to append for one edit. It starts its own line, so that one torn by a kill or a full
+ * The text to append for one change. It starts its own line, so that one torn by a kill or a full
  * disk cannot spoil the next, and writing it twice does no harm.
  */
-export function journalEntry({ add, remove, setup }: Edit): string {
-  return `\n${encodeRecord(format, { remove: remove?.map(({ id }) => id), add: add?.map(packMark), setup })}`;
+export function journalEntry({ stamp, add, remove, pages, setup }: Change): string {
+  return `\n${encodeRecord(format, {
+    stamp,
+    remove: listed(remove, ({ id }) => id),
+    add: listed(add, packMark),
+    pages: listed(pages, (page) => page),
+    setup,
+  })}`;
 }
 
 const MARKS_IN_LINE = 100;
 
-/** A journal with no history. */
-export function wholeJournal({ marks, setup }: Content): string {
-  let text = journalEntry({ setup });
-  for (let at = 0; at < marks.length; at += MARKS_IN_LINE) {
-    text += journalEntry({ add: marks.slice(at, at + MARKS_IN_LINE) });
+/** The journal of a new drawing that starts as this edit leaves it. */
+export function freshJournal({ add = [], ...rest }: Edit): string {
+  let text = journalEntry({ ...rest, stamp: 0 });
+  for (let at = 0; at < add.length; at += MARKS_IN_LINE) {
+    text += journalEntry({ add: add.slice(at, at + MARKS_IN_LINE), stamp: 0 });
   }
   return text;
 }
 
 export interface JournalReading {
-  content: Content;
+  changes: Change[];
   /** Whole entries that could not be read. They stay in the file. */
   damaged: number;
-  /** Marks in the file that were since erased or replaced. */
-  spent: number;
 }
 
-export function readJournal(text: string, setup: Setup): JournalReading {
-  const marks = new Map<number, v.InferOutput<typeof StoredMark>>();
-  let [damaged, written] = [0, 0];
-  for (const line of text.split('\n')) {
+export function readJournal(text: string): JournalReading {
+  const changes: Change[] = [];
+  let damaged = 0;
+  for (const line of text.split('\n').filter(Boolean)) {
     try {
-      const entry = line ? decodeRecord(format, line) : {};
-      for (const id of entry.remove ?? []) marks.delete(id);
-      for (const mark of entry.add ?? []) marks.set(mark.id, mark);
-      written += entry.add?.length ?? 0;
-      setup = entry.setup ?? setup;
+      // Format 1 has no stamps, and its entries hold in the order written.
+      const { stamp = changes.length, add, remove, pages, setup } = decodeRecord(format, line);
+      const removed = remove?.map((id) => ({ id }));
+      changes.push({ stamp, add: add?.map(unpackMark), remove: removed, pages, setup });
     } catch {
       // A line cut short was never saved, and is no loss to report.
       if (line.endsWith('}}')) damaged++;
     }
   }
-  const content = { marks: [...marks.values()].map(unpackMark).sort(byOrder), setup };
-  return { content, damaged, spent: written - marks.size };
+  return { changes, damaged };
 }

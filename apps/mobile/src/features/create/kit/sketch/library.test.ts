@@ -1,24 +1,31 @@
 import { readFileSync } from 'node:fs';
 import { files } from '@/device/files';
+import { warnBeforeUnload } from '@/device/unload';
 import { deletedItems } from '@/records/deleted/deleted.records';
-import { eraseDeleted } from '@/records/deleted/recentlyDeleted';
+import { eraseDeleted, restoreDeleted } from '@/records/deleted/recentlyDeleted';
+import { notices } from '@/testing/memory/notices';
 import { dataPath, describeWithData } from '@/testing/sharedData';
 import { samplePath } from '@/testing/storedSamples';
 import { testEditor, line } from '../testing/testEditor';
 import { everyRealStroke } from '../testing/realStrokes';
+import { allMarks } from './content';
 import { drawings, journalOf } from './drawings.records';
 import { readJournal } from './journal';
-import { KINDS } from './kinds';
+import { KINDS, newPaper } from './kinds';
 import {
   deleteDrawing,
   duplicateDrawing,
+  keepDeleted,
   listOf,
+  openDrawing,
   currentDrawing,
   resume,
   startDrawing,
 } from './library';
+import { Replica } from './Replica';
 
 jest.mock('@/ui/notices', () => require('@/testing/memory/notices'));
+jest.mock('@/device/unload', () => ({ warnBeforeUnload: jest.fn() }));
 
 const current = () => currentDrawing.scribble.get();
 const journal = () => journalOf(current().record().id);
@@ -85,6 +92,8 @@ test('a kill in mid-write costs only that stroke, and spoils none after it', asy
 
 test('a full disk is shown, holds the drawing open, and Retry loses nothing', async () => {
   const { draw } = await newDesk();
+  const stopWarning = jest.fn();
+  jest.mocked(warnBeforeUnload).mockReturnValue(stopWarning);
   const { append } = files;
   const full = jest.spyOn(files, 'append').mockImplementation(async (file, text) => {
     await append(file, text.slice(0, 30));
@@ -94,9 +103,12 @@ test('a full disk is shown, holds the drawing open, and Retry loses nothing', as
   draw(line(50, 90, 150, 90));
   await expect(startDrawing('scribble')).rejects.toThrow('ENOSPC');
   expect(current().failure.get()).not.toBeNull();
+  const warnings = () =>
+    jest.mocked(warnBeforeUnload).mock.calls.length - stopWarning.mock.calls.length;
+  expect(warnings()).toBe(1);
   full.mockRestore();
   await current().save();
-  expect(current().failure.get()).toBeNull();
+  expect([current().failure.get(), warnings()]).toEqual([null, 0]);
   expect((await relaunch()).marks()).toHaveLength(2);
 });
 
@@ -107,7 +119,7 @@ test('a journal of mostly erased ink is shortened, unless some of it cannot be r
   draw(line(50, 50, 150, 50));
   await current().save();
   const text = await files.readText(journal());
-  await files.append(journal(), '\n{"v":2,"data":{}}');
+  await files.append(journal(), '\n{"v":3,"data":{}}');
   await relaunch();
   expect([current().damaged, await files.readText(journal())]).toEqual([
     1,
@@ -134,6 +146,54 @@ test('a copy is its own drawing, and outlives the original', async () => {
   expect(await files.readText(journalOf(copy.id))).toContain('"spine"');
 });
 
+test('copies, and copies of copies, have names of their own that fit', async () => {
+  (await newDesk()).draw(line(50, 50, 150, 50));
+  const original = { ...current().record(), name: 'Plan'.repeat(20) };
+  const first = await duplicateDrawing(original);
+  const copies = [first, await duplicateDrawing(original), await duplicateDrawing(first)];
+  expect(copies.map(({ name }) => name.slice(68))).toEqual([
+    'Pla copy',
+    'Pla copy 2',
+    'Pla copy 3',
+  ]);
+});
+
+test('deleting the drawing in hand, then Undo, puts it back in hand, and its name stays its own', async () => {
+  (await newDesk()).draw(line(50, 50, 150, 50));
+  const open = current();
+  await deleteDrawing(open.record());
+  await resume('scribble');
+  expect(current().record().name).not.toBe(open.record().name);
+  await notices.at(-1).action.run();
+  expect(current()).toBe(open);
+  expect((await relaunch()).marks()).toHaveLength(1);
+});
+
+test('what was cleared comes back from Recently deleted after a restart', async () => {
+  const { draw, editor } = await newDesk();
+  draw(line(50, 50, 150, 50));
+  await keepDeleted(current(), 'before clearing');
+  editor.clear();
+  expect((await relaunch()).marks()).toEqual([]);
+  const item = (await deletedItems.all()).find(({ name }) => name.endsWith('before clearing'));
+  await restoreDeleted(item, [drawings as any]);
+  await openDrawing(await drawings.get(item.records[0].id));
+  expect((await relaunch()).inkAt(100, 50)).toBe(true);
+});
+
+test('symmetry turned off stays off, and paper that began dark stays dark', async () => {
+  const before = testEditor(await startDrawing('scribble', newPaper('scribble', 'dark')));
+  before.editor.setSymmetry({ spokes: 6, mirror: false });
+  before.draw(line(50, 50, 150, 50));
+  await current().save();
+  before.editor.setSymmetry({ spokes: 1, mirror: false });
+  const { editor } = await relaunch();
+  expect([editor.symmetry.get().spokes, editor.sketch.content.get().setup.paper]).toEqual([
+    1,
+    'dark',
+  ]);
+});
+
 test('a mandala keeps its centre through a pan, a pause and a kill, until it is out of view', async () => {
   const radial = { spokes: 6, mirror: false };
   const before = await newDesk();
@@ -152,7 +212,8 @@ test('a mandala keeps its centre through a pan, a pause and a kill, until it is 
 
 test('a journal of format 1 opens', () => {
   const fixture = samplePath('files/drawings/d1/marks.jsonl');
-  const { content, damaged } = readJournal(readFileSync(fixture, 'utf8'), KINDS.scribble.setup);
+  const { changes, damaged } = readJournal(readFileSync(fixture, 'utf8'));
+  const { content } = new Replica(KINDS.scribble.setup, changes);
   expect(damaged).toBe(0);
   expect(content.setup).toMatchObject({
     paper: 'lined',
@@ -160,7 +221,7 @@ test('a journal of format 1 opens', () => {
     frames: [1, 0],
     fps: 12,
   });
-  expect(content.marks).toMatchObject([
+  expect(allMarks(content)).toMatchObject([
     {
       id: 1,
       spine: [

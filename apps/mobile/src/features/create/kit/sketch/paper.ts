@@ -1,9 +1,16 @@
-import { sizeOf, UNIT, type Box } from '../ink/geometry';
+import { boxOf, overlap, sizeOf, UNIT, type Box } from '../ink/geometry';
+import type { Mark } from '../ink/mark';
+import { textLines, type TextLine } from '../ink/text';
 
 export const PAPERS = ['plain', 'dotted', 'squared', 'lined', 'dark', 'white'] as const;
 export type Paper = (typeof PAPERS)[number];
 
 export const BLACK_INK = '#16171b';
+
+/** A PDF's own pages are white, whatever the notebook's paper. */
+export function paperOf({ paper }: { paper: Paper }, page?: { source?: number }): Paper {
+  return page?.source === undefined ? paper : 'white';
+}
 
 export function paperColor(paper: Paper): string {
   return paper === 'dark' ? '#17191e' : paper === 'white' ? '#ffffff' : '#fcfbf7';
@@ -12,6 +19,15 @@ export function paperColor(paper: Paper): string {
 /** Black ink turns white on dark paper, so that changing the paper hides nothing. */
 export function inkOn(paper: Paper, color: string): string {
   return paper === 'dark' && color === BLACK_INK ? '#f3f4f8' : color;
+}
+
+/** The marks' lines of text. One whose middle lies on a picture keeps its own colour. */
+export function textOn(paper: Paper, marks: readonly Mark[], pictures: readonly { box: Box }[]): TextLine[] {
+  return textLines(marks).map((line) => {
+    const middle = boxOf([{ x: line.x + line.width / 2, y: line.y }]);
+    const onPicture = pictures.some(({ box }) => overlap(box, middle));
+    return onPicture ? line : { ...line, color: inkOn(paper, line.color) };
+  });
 }
 
 /** Strokes to draw with round caps. */
@@ -23,7 +39,7 @@ export interface Ruling {
 
 const SPACING = 24 * UNIT;
 /** In points as shown. A finer ruling would be a grey wash, so every other line goes. */
-const CLOSEST = 14;
+const CLOSEST = 12;
 
 /** The paper's dots or lines within `box`, when it is shown at `zoom`. */
 export function rulingOf(paper: Paper, box: Box, zoom: number): Ruling | undefined {

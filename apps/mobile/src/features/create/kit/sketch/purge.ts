@@ -1,11 +1,11 @@
 import { files } from '@/device/files';
-import { drawings, folderOf, type DrawingKind } from './drawings.records';
+import { drawings, folderOf } from './drawings.records';
 
-/** Removes for good what was deleted before this launch. */
-export async function purgeDeleted(kind: DrawingKind): Promise<void> {
-  for (const drawing of await drawings.all()) {
-    if (drawing.kind !== kind || !drawing.deleted) continue;
-    await files.remove(folderOf(drawing.id));
-    await drawings.remove(drawing.id);
+/** Removes for good the drawings that format 1 marked as deleted. */
+export async function purgeDeleted(): Promise<void> {
+  for (const { id, deleted } of await drawings.all()) {
+    if (!deleted) continue;
+    await files.remove(folderOf(id));
+    await drawings.remove(id);
   }
 }

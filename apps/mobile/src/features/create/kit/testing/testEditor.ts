@@ -1,8 +1,8 @@
 import { toPaper } from '../editor/camera';
-import { DrawingEditor } from '../editor/DrawingEditor';
+import { editorOf } from '../editor/DrawingEditor';
 import { encloses } from '../ink/geometry';
 import { areaOf } from '../ink/mark';
-import { KINDS } from '../sketch/kinds';
+import { allMarks } from '../sketch/content';
 import { OpenDrawing } from '../sketch/OpenDrawing';
 
 export const PEN = {
@@ -25,19 +25,19 @@ export const through = (...corners) =>
 
 let drawings = 0;
 
-function blank(kind) {
+export function blank(kind, changes = []) {
   const record = { id: `test-${drawings++}`, kind, name: 'Test', createdAt: 0, updatedAt: 0 };
-  return new OpenDrawing(record, { marks: [], setup: KINDS[kind].setup });
+  return new OpenDrawing(record, { changes });
 }
 
 /** An editor of 400 × 400 points with a pen in hand, and hands to use it. */
 export function testEditor(drawing = blank('scribble')) {
-  const editor = new DrawingEditor(drawing);
+  const editor = editorOf(drawing);
   editor.resize({ width: 400, height: 400 });
   editor.pickUp(PEN);
   let clock = 0;
   const send = (phase, contact, afterMs = 8) =>
-    editor.touches.handle(phase, { id: 1, kind: 'finger', time: (clock += afterMs), ...contact });
+    editor.touch(phase, { id: 1, kind: 'finger', time: (clock += afterMs), ...contact });
   const press = (points, contact = {}) =>
     points.forEach((point, at) => send(at === 0 ? 'down' : 'move', { ...point, ...contact }));
 
@@ -51,10 +51,18 @@ export function testEditor(drawing = blank('scribble')) {
     },
     marks: () => editor.marks(),
     inkAt(x, y) {
-      const point = toPaper(editor.camera.get(), { x, y });
+      const point = toPaper(editor.view(), { x, y });
       return editor.marks().some((mark) => encloses(areaOf(mark), point));
     },
   };
 }
 
 export const animationEditor = () => testEditor(blank('animation'));
+
+/** The same text for drawings that are the same. */
+export const textOf = (content) =>
+  JSON.stringify([
+    allMarks(content).sort((a, b) => a.frame - b.frame),
+    content.pages,
+    content.setup,
+  ]);

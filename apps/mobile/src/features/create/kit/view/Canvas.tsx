@@ -1,19 +1,14 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useActive } from '@/ui/hooks/useActive';
 import { useObserved } from '@/ui/hooks/useObserved';
+import { useColors } from '@/ui/theme';
 import { toScreen, type Camera } from '../editor/camera';
 import type { DrawingEditor } from '../editor/DrawingEditor';
-import { byDepth } from '../ink/batches';
-import type { Mark } from '../ink/mark';
 import { Surface } from '../input/Surface';
-import { folderOf } from '../sketch/drawings.records';
 import { paperColor } from '../sketch/paper';
-import { applied } from '../sketch/Sketch';
-import { EraserCursor, Loop, Selection, SymmetryGuide } from './Guides';
-import { DryInk, Wet } from './InkLayers';
-import { Photo, Ruled } from './PaperLayers';
+import { Sheets } from './Sheets';
 
 function placementOf(camera: Camera): { x: number; y: number; zoom: number } {
   return { ...toScreen(camera, { x: 0, y: 0 }), zoom: camera.zoom };
@@ -49,68 +44,38 @@ function Moving({
   );
 }
 
-interface Props {
-  editor: DrawingEditor;
-  /** Shown faintly beneath the ink. */
-  ghost?: readonly Mark[];
+interface Props extends ComponentProps<typeof Sheets> {
+  /** Another canvas is in use in front of it. */
+  covered?: boolean;
   style?: StyleProp<ViewStyle>;
+  /** Moves with the paper. It is placed for the resting camera. */
+  children?: ReactNode;
 }
 
-function Picture({ editor, ghost }: Props): ReactElement {
-  const camera = useObserved(editor.restingCamera);
-  const content = useObserved(editor.sketch.content);
-  const draft = useObserved(editor.draft);
-  const frame = useObserved(editor.frame);
-  const playing = useObserved(editor.playing);
-  const { paper, photo } = content.setup;
-  const { marks } = draft ? applied(content, draft) : content;
-  const [highlights, ink] = byDepth(playing ?? marks.filter((mark) => mark.frame === frame));
-  const folder = folderOf(editor.drawing.record().id);
-  const around = { camera, paper };
-  return (
-    <>
-      <Ruled {...around} />
-      {photo && (
-        <Photo key={photo.file} camera={camera} path={`${folder}/${photo.file}`} box={photo.box} />
-      )}
-      {ghost && !playing && (
-        <View testID="onion-skin" style={styles.ghost}>
-          <DryInk marks={ghost} {...around} />
-        </View>
-      )}
-      {!playing && <SymmetryGuide editorState={editor} {...around} />}
-      <DryInk marks={highlights} {...around} />
-      <Wet wet={editor.wet} highlight {...around} />
-      <DryInk marks={ink} {...around} />
-      <Wet wet={editor.wet} highlight={false} {...around} />
-      <Selection editorState={editor} {...around} />
-      <Loop editorState={editor} {...around} />
-      <EraserCursor editorState={editor} {...around} />
-    </>
-  );
-}
-
-export function Canvas({ editor, ghost, style }: Props): ReactElement {
-  const active = useActive();
+export function Canvas({ editor, ghost, covered, style, children }: Props): ReactElement {
+  const active = useActive() && !covered;
   const { width } = useObserved(editor.restingCamera);
-  const backgroundColor = paperColor(useObserved(editor.sketch.content).setup.paper);
+  const { pages, setup } = useObserved(editor.sketch.content);
+  const colors = useColors();
+  const backgroundColor = pages.length > 0 ? colors.page : paperColor(setup.paper);
   const saving = useObserved(editor.drawing.saving);
   useEffect(() => (active ? () => editor.putDown() : undefined), [editor, active]);
   return (
     <View
       testID="canvas"
       aria-busy={saving}
-      style={[styles.canvas, { backgroundColor }, style]}
+      style={[styles.canvas, { backgroundColor }, covered && styles.covered, style]}
       onLayout={({ nativeEvent }) => editor.resize(nativeEvent.layout)}
     >
       {width > 0 && (
         <Moving editor={editor}>
-          <Picture editor={editor} ghost={ghost} />
+          <Sheets editor={editor} ghost={ghost} />
+          {children}
         </Moving>
       )}
       <Surface
         active={active}
-        onContact={(phase, contact) => editor.touches.handle(phase, contact)}
+        onContact={(phase, contact) => editor.touch(phase, contact)}
         onWheel={(wheel) => editor.turnWheel(wheel)}
         onKey={(command) => editor[command]()}
       />
@@ -122,5 +87,5 @@ const styles = StyleSheet.create({
   canvas: { overflow: 'hidden', direction: 'ltr' },
   // With no size, it scales about the canvas's corner.
   origin: { position: 'absolute', pointerEvents: 'none' },
-  ghost: { position: 'absolute', opacity: 0.22 },
+  covered: { pointerEvents: 'none' },
 });

@@ -7,13 +7,12 @@ import { useObserved } from '@/ui/hooks/useObserved';
 import { inView, mapBox, OVERSCAN, toScreen, type Camera } from '../editor/camera';
 import { draggedPoint, SELECTION_MARGIN } from '../editor/selecting';
 import type { EditorState } from '../editor/EditorState';
-import { byDepth } from '../ink/batches';
 import { boxAround, boxOf, distance, grown, turned, UNIT, type Box } from '../ink/geometry';
-import type { Mark } from '../ink/mark';
 import { makesCopies, spokeAngles } from '../ink/symmetry';
+import type { OpenDrawing } from '../sketch/OpenDrawing';
 import type { Paper } from '../sketch/paper';
-import { DryInk } from './InkLayers';
 import { Layer, placed } from './Layer';
+import { Marks } from './Marks';
 
 interface Props {
   editorState: EditorState;
@@ -68,29 +67,14 @@ export function Loop({ editorState, ...rest }: Props): ReactElement | null {
   );
 }
 
-export function EraserCursor({ editorState, camera, paper }: Props): ReactElement | null {
-  const disc = useObserved(editorState.eraser);
-  if (!disc) return null;
+export function EraserCursors({ editorState, camera, paper }: Props): ReactElement[] {
   const borderColor = colorsOn(paper).faint;
-  return (
-    <View testID="eraser" style={[placed(camera, boxOf([disc])), styles.cursor, { borderColor }]} />
-  );
+  return useObserved(editorState.erasers).map((disc, index) => (
+    <View key={index} testID="eraser" style={[placed(camera, boxOf([disc])), styles.cursor, { borderColor }]} />
+  ));
 }
 
-function Lifted({
-  marks,
-  ...rest
-}: Omit<Props, 'editorState'> & { marks: readonly Mark[] }): ReactElement {
-  const [highlights, ink] = byDepth(marks);
-  return (
-    <>
-      <DryInk marks={highlights} {...rest} />
-      <DryInk marks={ink} {...rest} />
-    </>
-  );
-}
-
-export function Selection({ editorState, camera, paper }: Props): ReactElement | null {
+export function Selection({ editorState, drawing, camera, paper }: Props & { drawing: OpenDrawing }): ReactElement | null {
   const marks = useObserved(editorState.selection);
   const drag = useObserved(editorState.selectionDrag);
   if (marks.length === 0) return null;
@@ -110,7 +94,7 @@ export function Selection({ editorState, camera, paper }: Props): ReactElement |
     <>
       {drag && (
         <View style={[styles.origin, { transform }]}>
-          <Lifted marks={marks} camera={camera} paper={paper} />
+          <Marks drawing={drawing} marks={marks} camera={camera} paper={paper} />
         </View>
       )}
       <View testID="selection" style={[frame, styles.frame, { borderColor: accent }]}>

@@ -2,16 +2,16 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ClipPath, Defs, Path } from 'react-native-svg';
 import { useObserved } from '@/ui/hooks/useObserved';
-import { type ObservableValue } from '@toolkit/link/observable';
+import type { Observable } from '@toolkit/link/observable';
 import { inView, OVERSCAN, type Camera } from '../editor/camera';
-import type { WetInk, WetPiece } from '../editor/EditorState';
+import type { WetInk, WetPiece } from '../editor/wetInk';
 import { batchesOf, inkPaths, type Batch } from '../ink/batches';
 import { boxAround, overlap } from '../ink/geometry';
 import { HIGHLIGHT_OPACITY, type Mark } from '../ink/mark';
 import { inkOn, type Paper } from '../sketch/paper';
 import { Layer } from './Layer';
 
-interface Surroundings {
+export interface Surroundings {
   camera: Camera;
   paper: Paper;
 }
@@ -107,7 +107,7 @@ function LaidPieces({ pieces, ...rest }: PiecesProps): ReactElement {
 }
 
 interface WetProps extends Surroundings {
-  wet: ObservableValue<WetInk | null>;
+  wet: Observable<WetInk | null>;
   highlight: boolean;
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Image, Platform, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
+import type { Size } from '@/core/images/pixels';
 import { mapBox, OVERSCAN, toPaper, toScreen, type Camera } from '../editor/camera';
 import { sizeOf, type Box } from '../ink/geometry';
 
@@ -15,9 +16,25 @@ interface Props {
 }
 
 /** Where a box of the paper lies on the canvas, as a style. */
-export function placed(camera: Camera, box: Box): ViewStyle {
+export function placed(camera: Camera, box: Box): Size & { position: 'absolute'; left: number; top: number } {
   const screen = mapBox(box, (point) => toScreen(camera, point));
   return { position: 'absolute', left: screen.left, top: screen.top, ...sizeOf(screen) };
+}
+
+export function PlacedImage({ camera, box, uri, testID }: Omit<Props, 'children'> & { uri: string; testID: string }): ReactElement {
+  return (
+    <Image testID={testID} source={{ uri }} resizeMode="stretch" resizeMethod="scale" fadeDuration={0} style={placed(camera, box)} />
+  );
+}
+
+/** Shows its children only within a box of the paper. They are placed as they would be outside it. */
+export function Clipped({ camera, box, color, children }: Props & { color?: string }): ReactElement {
+  const place = placed(camera, box);
+  return (
+    <View style={[place, styles.clip, { backgroundColor: color }]}>
+      <View style={[styles.origin, { left: -place.left, top: -place.top }]}>{children}</View>
+    </View>
+  );
 }
 
 /**
@@ -47,6 +64,8 @@ export function Layer({ camera, box, children }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  clip: { overflow: 'hidden' },
+  origin: { position: 'absolute' },
   layer: {
     position: 'absolute',
     // A browser then keeps each layer's pixels, as a phone does.

@@ -7,12 +7,10 @@ import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
 import { Slider } from '@/ui/controls/Slider';
 import { space } from '@/ui/theme';
-import { dockFace } from '../kit/controls/Dock';
-import type { DrawingEditor } from '../kit/editor/DrawingEditor';
-import { sceneOf } from '../kit/export/pictures';
-import { frameOf } from '../kit/export/scene';
-import { useGifExport } from '../kit/export/useGifExport';
-import { useClock } from '../kit/useClock';
+import { dockFace } from '../../kit/controls/Dock';
+import type { DrawingEditor } from '../../kit/editor/DrawingEditor';
+import { useGifExport } from '../../kit/export/useGifExport';
+import { useClock } from '../../kit/useClock';
 import { Replay, replayGif } from './replay';
 
 export function ReplayBar({
@@ -44,9 +42,7 @@ export function ReplayBar({
   async function share(): Promise<void> {
     setPaused(true);
     const { id, name } = editor.drawing.record();
-    const content = editor.sketch.content.get();
-    const sheet = await sceneOf(id, { ...content, marks: [] }, frameOf(content));
-    await exportGif(name, replayGif(replay, sheet, content.setup.paper));
+    await exportGif(name, await replayGif(id, editor.sketch.content.get(), editor.frame.get()));
   }
 
   return (

@@ -1,11 +1,15 @@
-import type { Size } from '@/core/images/pixels';
+import { pixelsFor } from '@/device/raster/limits';
 import type { GifFrame, GifOrder } from '@/device/raster/types';
-import { inkScene, pointsOf, type Scene } from '../kit/export/scene';
-import { svgOf } from '../kit/export/svg';
-import { byDepth } from '../kit/ink/batches';
-import { between, boxOf, mix } from '../kit/ink/geometry';
-import type { InkPoint, Mark } from '../kit/ink/mark';
-import type { Paper } from '../kit/sketch/paper';
+import { sceneOf } from '../../kit/export/pictures';
+import { withoutCoveredInk } from '../../kit/export/redaction';
+import { frameOf, inkScene, pointsOf } from '../../kit/export/scene';
+import { svgOf } from '../../kit/export/svg';
+import { byDepth } from '../../kit/ink/batches';
+import { between, boxOf, mix } from '../../kit/ink/geometry';
+import type { InkPoint, Mark } from '../../kit/ink/mark';
+import { marksOn, type Content } from '../../kit/sketch/content';
+import { placeOf } from '../../kit/sketch/layout';
+import { paperOf } from '../../kit/sketch/paper';
 
 const BETWEEN_STROKES_MS = 150;
 const LONGEST_MS = 15_000;
@@ -61,16 +65,25 @@ const GIF_SIDE = 640;
 const FRAME_MS = 80;
 const LAST_FRAME_MS = 2000;
 
-/** `sheet` is the drawing's paper, with no ink on it. */
-export function replayGif(replay: Replay, sheet: Scene, paper: Paper): GifOrder {
-  const points = pointsOf(sheet.frame);
+/** The strokes of one page in turn. Its paper, pictures, text and redactions are there from the start. */
+export async function replayGif(id: string, content: Content, on: number): Promise<GifOrder> {
+  const frame = frameOf(content, on);
+  const points = pointsOf(frame);
   const scale = Math.min(2, GIF_SIDE / Math.max(points.width, points.height));
-  const side = (length: number): number => Math.max(1, Math.round(length * scale));
-  const size: Size = { width: side(points.width), height: side(points.height) };
-  const svgsOf = (marks: readonly Mark[]): (string | undefined)[] =>
-    byDepth(marks).map((some) =>
-      some.length > 0 ? svgOf(inkScene(sheet.frame, some, paper), size) : undefined,
+  const { width, height } = pixelsFor(points, scale);
+  const size = { width, height };
+  const marks = withoutCoveredInk(marksOn(content, on));
+  const replay = new Replay(marks.filter(({ block }) => !block));
+  const blocks = new Map([[on, marks.filter(({ block }) => block)]]);
+  const sheet = await sceneOf(id, { ...content, marks: blocks }, frame, { on, pdfScale: scale });
+  const paper = paperOf(content.setup, placeOf(content.pages, on)?.page);
+
+  function svgsOf(some: readonly Mark[]): (string | undefined)[] {
+    const { highlight, ink } = byDepth(some);
+    return [highlight, ink].map((layer) =>
+      layer.length > 0 ? svgOf(inkScene(frame, layer, paper, sheet.pictures), size) : undefined,
     );
+  }
 
   const count = Math.ceil(replay.durationMs / FRAME_MS) + 1;
   let drawn = 0;

@@ -1,13 +1,16 @@
 import { inflateSync } from 'node:zlib';
-import { PDFDocument, PDFRawStream, type PDFArray } from '@cantoo/pdf-lib';
-import { frameOf, inkScene, onPaper, pointsOf } from '../kit/export/scene';
-import { svgOf } from '../kit/export/svg';
-import { toPaper } from '../kit/editor/camera';
-import { boxAround, distanceToSegment, encloses } from '../kit/ink/geometry';
-import { areaOf } from '../kit/ink/mark';
-import { testEditor, line, MARKER } from '../kit/testing/testEditor';
+import { PDFDocument, PDFRawStream } from '@cantoo/pdf-lib';
+import { frameOf, inkScene, pointsOf } from '../../kit/export/scene';
+import { svgOf } from '../../kit/export/svg';
+import { toPaper } from '../../kit/editor/camera';
+import { boxAround, distanceToSegment, encloses } from '../../kit/ink/geometry';
+import { areaOf } from '../../kit/ink/mark';
+import { testEditor, line, MARKER } from '../../kit/testing/testEditor';
 import { pdfOf } from './pdf';
-import { Replay, replayGif } from './replay';
+import { Replay, replayGif } from '../replay/replay';
+
+jest.mock('@/device/raster', () => ({}));
+jest.mock('@/device/pdfReader', () => ({}));
 
 /** A marker line with a gap erased in it, then a highlight over that. */
 function drawing() {
@@ -20,7 +23,7 @@ function drawing() {
   editor.pickUp({ kind: 'eraser', size: 30, wholeStrokes: false });
   draw(line(200, 60, 200, 140));
   const content = editor.sketch.content.get();
-  return { ...hands, content, scene: inkScene(frameOf(content), content.marks, 'dark') };
+  return { ...hands, content, scene: inkScene(frameOf(content), editor.marks(), 'dark') };
 }
 
 test('an SVG is framed round the ink, with highlights beneath and black turned white on dark', () => {
@@ -38,18 +41,23 @@ test('an SVG is framed round the ink, with highlights beneath and black turned w
 });
 
 test('a PDF is one page of the same frame, with the same points as vectors', async () => {
-  const { scene, content } = drawing();
-  const pdf = await PDFDocument.load(await pdfOf(onPaper(scene, 'lined'), 'Plan (1)'));
+  const { scene, content, marks, editor } = drawing();
+  const pdf = await PDFDocument.load(
+    await pdfOf({ ...editor.drawing.record(), name: 'Plan (1)' }, content),
+  );
   expect([pdf.getTitle(), pdf.getPages().map((page) => page.getSize())]).toEqual([
     'Plan (1)',
-    [pointsOf(scene.frame)],
+    [{ width: pointsOf(scene.frame).width, height: pointsOf(scene.frame).height }],
   ]);
-  const stream = (pdf.getPage(0).node.Contents() as PDFArray).lookup(0, PDFRawStream);
+  const [form] = pdf.getPage(0).node.normalizedEntries().XObject.values();
+  const stream = pdf.context.lookup(form, PDFRawStream);
   const operators = inflateSync(stream.contents).toString();
-  for (const { x, y } of content.marks.flatMap(({ rings = [] }) => rings).flat())
+  for (const { x, y } of marks()
+    .flatMap(({ rings = [] }) => rings)
+    .flat())
     expect(operators).toContain(`\n${x} ${y} `);
 
-  const [edge] = areaOf(content.marks.find(({ rings }) => !rings));
+  const edges = marks().flatMap(areaOf);
   const curves = [...operators.matchAll(/(?<=\s(\S+ \S+) [mlc]\n)(.*) c$/gm)];
   expect(curves.length).toBeGreaterThan(20);
   for (const [, start, rest] of curves) {
@@ -57,14 +65,16 @@ test('a PDF is one page of the same frame, with the same points as vectors', asy
     const [x, y] = [0, 1].map((axis) =>
       [1, 3, 3, 1].reduce((sum, weight, at) => sum + (weight * numbers[2 * at + axis]) / 8, 0),
     );
-    const gaps = edge.map((to, at) => distanceToSegment({ x, y }, edge.at(at - 1), to));
+    const gaps = edges.flatMap((edge) =>
+      edge.map((to, at) => distanceToSegment({ x, y }, edge.at(at - 1), to)),
+    );
     expect(Math.min(...gaps)).toBeLessThan(3);
   }
 });
 
 test('replay grows each stroke in turn, and never shows erased ink', () => {
-  const { editor, content } = drawing();
-  const replay = new Replay(content.marks);
+  const { editor, content, marks } = drawing();
+  const replay = new Replay(marks());
   const gap = toPaper(editor.camera.get(), { x: 200, y: 100 });
   const shownAt = (ms) => Object.values(replay.at(ms)).flat();
   const coversGap = (mark) =>
@@ -75,7 +85,7 @@ test('replay grows each stroke in turn, and never shows erased ink', () => {
     -3.3,
   );
   expect(shownAt(900).some(({ highlight }) => highlight)).toBe(false);
-  expect(shownAt(replay.durationMs)).toEqual(content.marks);
+  expect(shownAt(replay.durationMs)).toEqual(marks());
   for (let ms = 0; ms < replay.durationMs; ms += 20) {
     expect(shownAt(ms).some(coversGap)).toBe(false);
   }
@@ -84,12 +94,11 @@ test('replay grows each stroke in turn, and never shows erased ink', () => {
   );
 });
 
-test('a long replay is sped up, and its GIF draws each finished mark once', () => {
+test('a long replay is sped up, and its GIF draws each finished mark once', async () => {
   const { draw, editor, marks } = testEditor();
   for (let stroke = 0; stroke < 300; stroke++) draw(line(stroke, 10, stroke, 90));
   const replay = new Replay(marks());
-  const sheet = onPaper(inkScene(frameOf(editor.sketch.content.get()), [], 'plain'), 'plain');
-  const { frames } = replayGif(replay, sheet, 'plain');
+  const { frames } = await replayGif('id', editor.sketch.content.get(), 0);
   const kept = frames.map(({ layers }) => layers[2].keep ?? '').join('');
   expect([replay.durationMs, kept.match(/M-?\d+ /g).length]).toEqual([15_000, 300]);
 });

@@ -1,0 +1,86 @@
+import type { PDFDocumentLoadingTask, PDFDocumentProxy } from 'pdfjs-dist';
+import { UserError } from '@/core/errors';
+import type { Size } from '@/core/images/pixels';
+import type { Bytes } from '../../files/types';
+import type { JobTools } from '../../hiddenPage/types';
+import { blankCanvas, encodeJpeg } from '../../images/dom/canvas';
+import { paintBlack } from '../../raster/dom/paintBlack';
+import { IDLE_MS, MOST_PAGES, type PageOrder, type PdfFile, type ReadRange } from '../types';
+import { openDocument } from './openDocument';
+
+const QUALITY = 0.92;
+/** PDF.js keeps every font and shared picture that it has met until it is told to let go. */
+const DRAWS_BETWEEN_CLEANUPS = 24;
+
+export type PdfJobs = {
+  sizes: (file: PdfFile, tools: JobTools) => Promise<Size[] | null>;
+  draw: (order: PageOrder, tools: JobTools) => Promise<Bytes>;
+};
+
+function sizesOf(pdf: PDFDocumentProxy): Promise<Size[]> {
+  if (pdf.numPages > MOST_PAGES) {
+    throw new UserError(`This PDF has ${pdf.numPages} pages. The limit is ${MOST_PAGES}.`);
+  }
+  return Promise.all(
+    Array.from({ length: pdf.numPages }, async (_, index) => {
+      const { width, height } = (await pdf.getPage(index + 1)).getViewport({ scale: 1 });
+      return { width, height };
+    }),
+  );
+}
+
+export function pdfJobs(read: ReadRange): PdfJobs {
+  let open: { key: string; task: PDFDocumentLoadingTask } | undefined;
+  let closing: ReturnType<typeof setTimeout> | undefined;
+  let draws = 0;
+
+  function close(): void {
+    void open?.task.destroy();
+    open = undefined;
+  }
+
+  /** The last document stays open for a while, since the next job is likely to want it. */
+  async function using<T>(
+    file: PdfFile,
+    { asset }: JobTools,
+    work: (pdf: PDFDocumentProxy) => Promise<T>,
+  ): Promise<T> {
+    clearTimeout(closing);
+    const key = `${file.path} ${file.password ?? ''}`;
+    try {
+      if (open?.key !== key) {
+        close();
+        open = { key, task: await openDocument(file, read, asset) };
+      }
+      return await work(await open.task.promise);
+    } finally {
+      closing = setTimeout(close, IDLE_MS);
+    }
+  }
+
+  return {
+    sizes: (file, tools) =>
+      using(file, tools, sizesOf).catch((error: Error) => {
+        if (error.name === 'PasswordException') return null;
+        throw error instanceof UserError
+          ? error
+          : new UserError('This PDF is damaged, and cannot be opened.');
+      }),
+
+    draw: ({ file, page: index, area, pixels, blackOut = [] }, tools) =>
+      using(file, tools, async (pdf) => {
+        const page = await pdf.getPage(index + 1);
+        const surface = blankCanvas(pixels);
+        const [across, down] = [pixels.width / area.width, pixels.height / area.height];
+        await page.render({
+          canvasContext: surface as unknown as CanvasRenderingContext2D,
+          viewport: page.getViewport({ scale: 1 }),
+          transform: [across, 0, 0, down, -area.x * across, -area.y * down],
+        }).promise;
+        page.cleanup();
+        if (++draws % DRAWS_BETWEEN_CLEANUPS === 0) await pdf.cleanup();
+        paintBlack(surface, area, blackOut);
+        return (await encodeJpeg(surface, QUALITY)).bytes;
+      }),
+  };
+}

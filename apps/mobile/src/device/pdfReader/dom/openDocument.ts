@@ -1,0 +1,66 @@
+import type { PDFDocumentLoadingTask } from 'pdfjs-dist';
+import type { JobTools } from '../../hiddenPage/types';
+import type { PdfFile, ReadRange } from '../types';
+
+type PdfJs = typeof import('pdfjs-dist');
+type Asset = JobTools['asset'];
+
+const RANGE_BYTES = 256 * 1024;
+
+async function unzipped(zip: Uint8Array, name: string): Promise<Uint8Array<ArrayBuffer>> {
+  const { unzipSync } = await import('fflate');
+  const bytes = unzipSync(zip, { filter: (entry) => entry.name === name })[name];
+  if (!bytes) throw new Error(`PDF.js has no file ${name}.`);
+  return bytes as Uint8Array<ArrayBuffer>;
+}
+
+let library: PdfJs | undefined;
+
+async function loadLibrary(asset: Asset): Promise<PdfJs> {
+  const engine = await asset('engine');
+  const addressOf = async (name: string): Promise<string> =>
+    URL.createObjectURL(new Blob([await unzipped(engine, name)], { type: 'text/javascript' }));
+  const address = await addressOf('pdf.min.mjs');
+  const loaded = (await import(/* @metro-ignore */ address)) as PdfJs;
+  loaded.GlobalWorkerOptions.workerSrc = await addressOf('pdf.worker.min.mjs');
+  return loaded;
+}
+
+/** Reads only the parts that are wanted. No script in the file runs, and nothing is fetched for it. */
+export async function openDocument(
+  { path, size, password }: PdfFile,
+  read: ReadRange,
+  asset: Asset,
+): Promise<PDFDocumentLoadingTask> {
+  library ??= await loadLibrary(asset);
+  const range = new library.PDFDataRangeTransport(size, null);
+  range.requestDataRange = (begin, end) =>
+    void read(path, begin, end - begin).then(
+      (bytes) => range.onDataRange(begin, bytes),
+      () => task.destroy(),
+    );
+  const task = library.getDocument({
+    range,
+    password,
+    rangeChunkSize: RANGE_BYTES,
+    disableAutoFetch: true,
+    disableStream: true,
+    isEvalSupported: false,
+    useSystemFonts: false,
+    verbosity: library.VerbosityLevel.ERRORS,
+    CMapReaderFactory: class {
+      async fetch({ name }: { name: string }): Promise<object> {
+        return {
+          cMapData: await unzipped(await asset('cmaps'), `${name}.bcmap`),
+          isCompressed: true,
+        };
+      }
+    },
+    StandardFontDataFactory: class {
+      async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
+        return unzipped(await asset('fonts'), filename);
+      }
+    },
+  });
+  return task;
+}

@@ -1,0 +1,106 @@
+import type { Peer } from '@toolkit/link';
+import type { PayloadOf } from '@toolkit/link/events';
+import { ObservableValue } from '@toolkit/link/observable';
+import { oneAtATime } from '@/core/async';
+import { messageOf } from '@/core/errors';
+import { files } from '@/device/files';
+import type { Meeting } from '@/runtime/connection/meetings/meeting';
+import { editorOf } from '../../kit/editor/DrawingEditor';
+import type { OpenDrawing } from '../../kit/sketch/OpenDrawing';
+import { ChangeStream } from './ChangeStream';
+import * as events from './events';
+import { Presence } from './Presence';
+import { SharedFiles } from './SharedFiles';
+
+export type Offer = PayloadOf<typeof events.offer>;
+
+const offerOf = (drawing: OpenDrawing): Offer => {
+  const { sharedId = '', name } = drawing.record();
+  return { sharedId, name };
+};
+
+/**
+ * Keeps one drawing the same on every device in a meeting. Two devices send each other all that
+ * they have once they agree on the drawing, and then each change. The host passes changes on.
+ */
+export class SharedDrawing {
+  /** Null until the drawing is agreed, and after the end. */
+  readonly presence = new ObservableValue<Presence | null>(null);
+  private readonly streams = new Map<string, ChangeStream>();
+  private files?: SharedFiles;
+
+  /** The device that invites gives its drawing. Any other opens its own copy of what it is offered. */
+  constructor(
+    private readonly meeting: Meeting,
+    private drawing: OpenDrawing | undefined,
+    private readonly openCopy: (offer: Offer) => Promise<OpenDrawing>,
+  ) {
+    const inTurn = oneAtATime();
+    const fail = (error: unknown): void => meeting.end('failed', messageOf(error));
+    if (drawing && meeting.isHost) inTurn(() => this.attach(drawing)).catch(fail);
+    meeting.onJoin((peer) => void (this.drawing && peer.send(events.offer, offerOf(this.drawing))));
+    meeting.on(
+      events.offer,
+      (offer, _, peer) => void inTurn(() => this.consider(offer, peer)).catch(fail),
+    );
+    meeting.on(
+      events.changes,
+      (slice, _, peer) => void inTurn(() => this.receive(slice, peer)).catch(fail),
+    );
+    meeting.onSync(
+      (peer) => void (this.streams.has(peer.id) && this.presence.get()?.catchUp(peer)),
+    );
+    meeting.onLeave(({ id }) => this.closeStream(id));
+    meeting.onEnd(() => {
+      for (const id of this.streams.keys()) this.closeStream(id);
+      this.presence.set(null);
+    });
+  }
+
+  /** When host and guest invite each other at once, the host's drawing is the one. */
+  private async consider(offer: Offer, peer: Peer): Promise<void> {
+    const { meeting } = this;
+    const isOther = this.drawing?.record().sharedId !== offer.sharedId;
+    if (isOther && (this.files || !meeting.isMember(peer.id))) return;
+    const drawing = isOther || !this.drawing ? await this.openCopy(offer) : this.drawing;
+    if (!this.files) await this.attach(drawing);
+    if (isOther) meeting.send(events.offer, offerOf(drawing));
+    if (!meeting.isMember(peer.id) || this.streams.has(peer.id)) return;
+
+    const stream = new ChangeStream(peer);
+    this.streams.set(peer.id, stream);
+    stream.send(drawing.sketch.replica.history());
+    this.files?.askForAwaited(peer);
+    this.presence.get()?.catchUp(peer);
+    if (isOther) this.presence.get()?.follow(peer.id);
+  }
+
+  private async attach(drawing: OpenDrawing): Promise<void> {
+    const { meeting, streams } = this;
+    const present = (await files.list(drawing.folder)).map(({ name }) => name);
+    if (meeting.state.get().ended) return;
+    this.drawing = drawing;
+    this.files = new SharedFiles(meeting, drawing, present);
+    meeting.onEnd(
+      drawing.sketch.changed.subscribe((changes, from) => {
+        for (const [id, stream] of streams) if (id !== from) stream.send(changes);
+      }),
+    );
+    const peers = (): Peer[] => [...streams.values()].map(({ peer }) => peer);
+    this.presence.set(new Presence(meeting, editorOf(drawing), peers));
+  }
+
+  private closeStream(peerId: string): void {
+    this.streams.get(peerId)?.close();
+    this.streams.delete(peerId);
+  }
+
+  private receive(slice: PayloadOf<typeof events.changes>, peer: Peer): void {
+    const changes = this.streams.get(peer.id)?.receive(slice);
+    if (changes) this.drawing?.sketch.merge(changes, peer.id);
+    if (changes === null) {
+      const { name } = peer.status.get();
+      this.meeting.end('failed', `${name} sent what this Toolkit cannot read. Update both phones.`);
+    }
+  }
+}

@@ -1,0 +1,30 @@
+import { newId } from '@/device/ids';
+import { addDrawing, contentOf, listOf, openDrawing, startDrawing } from '../../kit/sketch/library';
+import { stemOf } from '../../kit/sketch/names';
+import type { OpenDrawing } from '../../kit/sketch/OpenDrawing';
+import { cleanCopyOf, hasRedactions, hidesSomething, writeCopy } from '../export/cleanCopy';
+import type { Offer } from './SharedDrawing';
+
+/** The drawing, ready to share. One that hides something gives way to a copy without it. */
+export async function drawingToShare(open: OpenDrawing): Promise<OpenDrawing> {
+  const [record, content] = [open.record(), open.sketch.content.get()];
+  if (hidesSomething(content)) {
+    const clean = await cleanCopyOf(record, content);
+    const named = { ...record, name: `${stemOf(record.name)} shared` };
+    open = await openDrawing(await addDrawing(named, (folder) => writeCopy(clean, folder)));
+  }
+  open.note({ sharedId: open.record().sharedId ?? newId() });
+  open.saveNoted();
+  return open;
+}
+
+/** The copy kept from an earlier meeting, or a new one. One that has been redacted since stays apart. */
+export async function openCopy({ sharedId, name }: Offer): Promise<OpenDrawing> {
+  for (const kept of await listOf('scribble')) {
+    if (kept.sharedId === sharedId && !hasRedactions(await contentOf(kept)))
+      return openDrawing(kept);
+  }
+  const open = await startDrawing('scribble', undefined, stemOf(name));
+  open.note({ sharedId });
+  return open;
+}
