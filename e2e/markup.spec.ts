@@ -113,6 +113,7 @@ test('a notebook takes text, a picture and a signature, and its file opens on an
   await choose(page, 'More', 'Paste');
   await sheetClosed(page);
   await draw(page, line([195, 380], [195, 200]));
+  await expect(text(page, 'Γεια 你好')).toBeVisible();
   await shoot(page, 'text');
   await choose(page, 'More', /^Insert/, /^Signature/);
   await sheetClosed(page);

@@ -24,7 +24,13 @@ export function Swatch({ color, paper, chosen, onPress }: Props): ReactElement {
     >
       <View style={[styles.ring, chosen && { borderColor: accent }]}>
         <View
-          style={[styles.disc, { backgroundColor: inkOn(paper, color), borderColor: color === BLACK_INK ? faint : `${faint}66` }]}
+          style={[
+            styles.disc,
+            {
+              backgroundColor: inkOn(paper, color),
+              borderColor: color === BLACK_INK ? faint : `${faint}66`,
+            },
+          ]}
         />
       </View>
     </Tap>

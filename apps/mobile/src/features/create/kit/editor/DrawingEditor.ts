@@ -14,6 +14,7 @@ import { dragged, fitted, inView, OVERSCAN, seenFrom, toPaper, type Camera } fro
 import { EditorState, frameIds, QUICK_TO_DRAW } from './EditorState';
 import { erase, type EraserTool } from './erasing';
 import { isOutOfSight, leastZoom, onPages, showingAll, showingPage, widthZoom } from './framing';
+import { glide } from './glide';
 import { drawFigure, drawStroke, REDACTOR, type FigureTool, type PenTool } from './inking';
 import { dragSelection, lasso, unlessTap } from './selecting';
 import type { WetInk } from './wetInk';
@@ -21,6 +22,7 @@ import type { WetInk } from './wetInk';
 export type Tool = PenTool | FigureTool | EraserTool | { kind: 'lasso' };
 
 const NO_ACTION: Action = { move() {}, finish() {}, withdraw() {} };
+const PINCHED = 0.25;
 const REST_MS = 150;
 const WHEEL_TO_DOUBLE = 350;
 
@@ -41,12 +43,12 @@ export class DrawingEditor extends EditorState {
   /** The one size of its tool's paper, if it has one. */
   readonly page?: Box;
   readonly fingerRefused = new Signal();
-  /** The user has begun to draw, or has moved the paper. */
+  /** The user has touched or moved the paper. */
   readonly handled = new Signal();
   readonly touches = new Touches({
     begin: (contact) => this.begin(contact),
     drag: (from, to, factor) => this.drag(from, to, factor),
-    release: () => this.rest(),
+    release: (speed) => this.release(speed),
     tap: (fingers) => {
       if (fingers === 2) this.undo();
       if (fingers === 3) this.redo();
@@ -58,6 +60,9 @@ export class DrawingEditor extends EditorState {
   private restTimer?: ReturnType<typeof setTimeout>;
   /** Touches that came before the canvas knew its size, and so where they were. */
   private readonly early: [Phase, Contact][] = [];
+  private stopGliding?: () => void;
+  /** When the last pointer landed, which tells a pinch from a pan. */
+  private zoomAtTouch = 1;
   private frames: readonly number[];
 
   constructor(readonly drawing: OpenDrawing) {
@@ -68,6 +73,7 @@ export class DrawingEditor extends EditorState {
     this.camera = new ObservableValue({ ...camera, width: 0, height: 0 });
     this.restingCamera = new ObservableValue(this.camera.get());
     this.frames = frameIds(this.sketch.content.get());
+    this.handled.subscribe(() => this.stopGliding?.());
     this.sketch.changed.subscribe((_, from) => {
       this.keepFrame();
       if (from !== undefined) this.keepSelection();
@@ -92,6 +98,10 @@ export class DrawingEditor extends EditorState {
   }
 
   touch(phase: Phase, contact: Contact): void {
+    if (phase === 'down') {
+      this.handled.emit();
+      this.zoomAtTouch = this.camera.get().zoom;
+    }
     if (this.camera.get().width > 0) this.touches.handle(phase, contact);
     else this.early.push([phase, contact]);
   }
@@ -184,6 +194,7 @@ export class DrawingEditor extends EditorState {
 
   /** Keeps any stroke in progress and the place on the paper, and stops the timers. */
   putDown(): void {
+    this.stopGliding?.();
     this.touches.interrupt();
     this.rest();
     this.drawing.saveNoted();
@@ -235,6 +246,16 @@ export class DrawingEditor extends EditorState {
     this.selection.set(now.filter(({ frame }) => frame === this.frame.get()));
   }
 
+  private release(speed = 0): void {
+    this.rest();
+    const pinched = Math.abs(this.camera.get().zoom / this.zoomAtTouch - 1) > PINCHED;
+    if (pinched || this.pages().length === 0) return;
+    this.stopGliding = glide(speed, (points) => {
+      const camera = this.camera.get();
+      this.moveTo({ ...camera, y: camera.y - points * this.pixel() });
+    });
+  }
+
   private look(camera: Camera): void {
     this.camera.set(onPages(camera, this.pages()));
     this.rest();
@@ -259,7 +280,6 @@ export class DrawingEditor extends EditorState {
 
   private begin(contact: Contact): Action {
     if (this.playing.get()) return NO_ACTION;
-    this.handled.emit();
     this.rest();
     const onPaper = (at: Sample): Sample => ({ ...at, ...toPaper(this.view(), at) });
     let action = contact.eraser ? undefined : dragSelection(this, onPaper(contact), this.pixel());

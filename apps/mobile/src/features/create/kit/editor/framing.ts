@@ -8,6 +8,8 @@ import { fitted, inView, type Camera } from './camera';
 // In points of the screen.
 /** What the floating controls take from the canvas. */
 const CONTROLS = { width: 48, height: 300, top: 112, bottom: 170 };
+/** A notebook scrolls this much further at each end, to clear a notch or a second bar. */
+const OVERSCROLL = 64;
 const PAGE_MARGIN = 6;
 const FIT_ZOOM = 3;
 /** Zoomed out further, a notebook would draw too many pages at once. */
@@ -63,8 +65,8 @@ export function onPages(camera: Camera, pages: readonly Page[]): Camera {
   if (!first || !last) return camera;
   const pixel = UNIT / camera.zoom;
   const spare = Math.max(0, box.right + (PAGE_MARGIN - camera.width / 2) * pixel);
-  const top = heightAtTop(camera, first);
-  const end = last.bottom - (camera.height / 2 - CONTROLS.bottom) * pixel;
+  const top = heightAtTop(camera, first) - OVERSCROLL * pixel;
+  const end = last.bottom - (camera.height / 2 - CONTROLS.bottom - OVERSCROLL) * pixel;
   const bottom = Math.max(top, end, middleOf(last).y, heightAtTop(camera, last));
   return { ...camera, x: clamp(camera.x, -spare, spare), y: clamp(camera.y, top, bottom) };
 }

@@ -20,7 +20,12 @@ interface SceneOptions {
 }
 
 /** The PDF's page that a page shows, if it shows one, with its redactions painted in. */
-export async function pdfPictures(id: string, content: Content, page: Page, scale: number): Promise<Picture[]> {
+export async function pdfPictures(
+  id: string,
+  content: Content,
+  page: Page,
+  scale: number,
+): Promise<Picture[]> {
   const { pdf } = content.setup;
   if (!pdf || page.source === undefined) return [];
   const box = pageBox(page);

@@ -42,17 +42,27 @@ export function withoutCoveredInk(marks: readonly Mark[]): readonly Mark[] {
  * Every export starts here. Ink under a redaction is cut away, a picture is encoded again without
  * those pixels, and a text box that one touches becomes such a picture.
  */
-export async function redactedPage(folder: string, content: Content, frame: number): Promise<RedactedPage> {
+export async function redactedPage(
+  folder: string,
+  content: Content,
+  frame: number,
+): Promise<RedactedPage> {
   const boxes = redactionsAmong(marksOn(content, frame));
   const paper = paperOf(content.setup, placeOf(content.pages, frame)?.page);
   const made = new Map<string, Bytes>();
-  const read = async (file: string): Promise<Bytes> => made.get(file) ?? files.read(`${folder}/${file}`);
+  const read = async (file: string): Promise<Bytes> =>
+    made.get(file) ?? files.read(`${folder}/${file}`);
   const isCovered = (box: Box): boolean => boxes.some((each) => overlap(each, box));
 
   /** Gives the new picture's file. */
   async function blackened(picture: Bytes, ending: string, box: Box): Promise<string> {
     const file = `photo-${newId()}${ending}`;
-    const order = { picture, type: mimeTypeOf(file), area: pointsOf(box), boxes: boxes.map(pointsOf) };
+    const order = {
+      picture,
+      type: mimeTypeOf(file),
+      area: pointsOf(box),
+      boxes: boxes.map(pointsOf),
+    };
     made.set(file, await blackOut(order));
     return file;
   }
@@ -78,5 +88,9 @@ export async function redactedPage(folder: string, content: Content, frame: numb
     marks.push(mark.block ? await redactedBlock(mark) : mark);
   }
   const { photo } = content.setup;
-  return { marks, photo: photo && { ...photo, file: await redactedFile(photo.file, photo.box) }, read };
+  return {
+    marks,
+    photo: photo && { ...photo, file: await redactedFile(photo.file, photo.box) },
+    read,
+  };
 }

@@ -61,16 +61,28 @@ export function pointsOf(box: Box): Area {
 }
 
 /** The ink and text alone. On dark paper, ink is drawn again in its own colour where it lies on a picture. */
-export function inkScene(frame: Box, marks: readonly Mark[], paper: Paper, pictures: readonly { box: Box }[] = []): Scene {
+export function inkScene(
+  frame: Box,
+  marks: readonly Mark[],
+  paper: Paper,
+  pictures: readonly { box: Box }[] = [],
+): Scene {
   const { highlight, ink, text, redaction } = byDepth(marks);
-  const paths = inkPaths([...highlight, ...ink]).map((path) => ({ ...path, color: inkOn(paper, path.color) }));
+  const paths = inkPaths([...highlight, ...ink]).map((path) => ({
+    ...path,
+    color: inkOn(paper, path.color),
+  }));
   const onPictures = (paper === 'dark' ? pictures : []).flatMap(({ box }, picture) =>
     inkPaths(ink.filter((mark) => overlap(box, mark.box) && !mark.within)).map((path, at) => ({
       ...path,
       clip: { id: `picture${picture}-${at}`, d: pathOf([cornersOf(box)]) },
     })),
   );
-  return { frame, paths: [...paths, ...onPictures, ...inkPaths(redaction)], lines: textOn(paper, text, pictures) };
+  return {
+    frame,
+    paths: [...paths, ...onPictures, ...inkPaths(redaction)],
+    lines: textOn(paper, text, pictures),
+  };
 }
 
 export function onPaper(scene: Scene, paper: Paper): Scene {

@@ -16,7 +16,13 @@ import { Tile } from './Tile';
 const TILE_WIDTH = 200;
 
 /** `children` are a tool's other ways to start. */
-export function Gallery({ kind, children }: { kind: DrawingKind; children?: ReactNode }): ReactElement {
+export function Gallery({
+  kind,
+  children,
+}: {
+  kind: DrawingKind;
+  children?: ReactNode;
+}): ReactElement {
   const tool = useTool();
   const { records, status, damaged } = useRecords(drawings);
   const columns = Math.max(2, Math.floor(useWindowDimensions().width / TILE_WIDTH));
@@ -34,7 +40,17 @@ export function Gallery({ kind, children }: { kind: DrawingKind; children?: Reac
   );
 
   return (
-    <ToolScreen title="Gallery" scroll={false} wide footer={<>{children}{create}</>}>
+    <ToolScreen
+      title="Gallery"
+      scroll={false}
+      wide
+      footer={
+        <>
+          {children}
+          {create}
+        </>
+      }
+    >
       {status === 'loading' && <Loading />}
       {status === 'failed' && (
         <Hint tone="danger">Storage could not be read. Open this tool again.</Hint>
@@ -48,7 +64,8 @@ export function Gallery({ kind, children }: { kind: DrawingKind; children?: Reac
         <EmptyState
           icon={tool.icon}
           title={`No ${noun}s yet`}
-          message="Each is saved here as you draw." />
+          message="Each is saved here as you draw."
+        />
       ) : (
         <View style={styles.grid}>
           <FlashList

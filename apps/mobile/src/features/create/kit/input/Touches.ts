@@ -24,7 +24,8 @@ export interface TouchTarget {
   begin: (contact: Contact) => Action;
   /** The paper under `from` goes to `to`, and is magnified by `factor`. */
   drag: (from: Point, to: Point, factor: number) => void;
-  release: () => void;
+  /** `speed` is downwards, in points a millisecond, if the pointers lifted in motion. */
+  release: (speed?: number) => void;
   tap: (fingers: number) => void;
   /** A finger seems to have meant a stroke, which it may not draw while a stylus is in use. */
   refuse: () => void;
@@ -35,6 +36,8 @@ interface Track {
   last: Contact;
   /** The farthest that it has been from where it landed. */
   reach: number;
+  /** Downwards, in points a millisecond, over its last moments. */
+  speed: number;
 }
 
 /** Pointers that move the paper, or tap it. */
@@ -55,6 +58,7 @@ const LATE_FINGER_MS = 300;
 const PINCH_SLOP = 8;
 /** A touch that has gone this far, or has drawn for this long, was no palm. */
 const DELIBERATE = { reach: 80, ms: 400 };
+const SPEED_MS = 30;
 const TAP_MS = 350;
 /** A finger that lands this shortly before the drawing one lifts is the next stroke. */
 const OVERLAP_MS = 150;
@@ -110,7 +114,7 @@ export class Touches {
   }
 
   private land(contact: Contact): void {
-    const track = { first: contact, last: contact, reach: 0 };
+    const track = { first: contact, last: contact, reach: 0, speed: 0 };
     const { drawing, moving, resting } = this;
     if (contact.kind !== 'finger') {
       if (drawing?.track.first.kind === 'finger') this.withdraw();
@@ -170,6 +174,8 @@ export class Touches {
   private move(track: Track, contact: Contact): void {
     const { drawing, moving, waiting } = this;
     const before = moving?.tracks.map(({ first, last }) => (moving.moved ? last : first));
+    const ms = Math.max(0, contact.time - track.last.time);
+    track.speed = (track.speed * SPEED_MS + contact.y - track.last.y) / (SPEED_MS + ms);
     track.last = contact;
     track.reach = Math.max(track.reach, distance(track.first, contact));
     if (drawing?.track === track) drawing.action.move(contact);
@@ -220,7 +226,7 @@ export class Touches {
     moving.moved ||= phase === 'cancel';
     if (moving.tracks.length > 0) return;
     this.moving = undefined;
-    this.target.release();
+    this.target.release(moving.moved ? track.speed : 0);
     const handSettled = moving.began - this.stylusAt > TAP_MS;
     if (!moving.moved && handSettled && track.last.time - moving.began < TAP_MS)
       this.target.tap(moving.most);

@@ -63,7 +63,9 @@ export function wholeEdit(content: Content): Edit {
 }
 
 export function picturesAmong(marks: readonly Mark[]): { id: number; file: string; box: Box }[] {
-  return marks.flatMap(({ id, block, box }) => (block?.kind === 'picture' ? { id, file: block.file, box } : []));
+  return marks.flatMap(({ id, block, box }) =>
+    block?.kind === 'picture' ? { id, file: block.file, box } : [],
+  );
 }
 
 /** The files in the drawing's folder that an edit refers to. */

@@ -22,7 +22,11 @@ export function inkOn(paper: Paper, color: string): string {
 }
 
 /** The marks' lines of text. One whose middle lies on a picture keeps its own colour. */
-export function textOn(paper: Paper, marks: readonly Mark[], pictures: readonly { box: Box }[]): TextLine[] {
+export function textOn(
+  paper: Paper,
+  marks: readonly Mark[],
+  pictures: readonly { box: Box }[],
+): TextLine[] {
   return textLines(marks).map((line) => {
     const middle = boxOf([{ x: line.x + line.width / 2, y: line.y }]);
     const onPicture = pictures.some(({ box }) => overlap(box, middle));

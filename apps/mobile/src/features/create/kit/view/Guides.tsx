@@ -70,11 +70,20 @@ export function Loop({ editorState, ...rest }: Props): ReactElement | null {
 export function EraserCursors({ editorState, camera, paper }: Props): ReactElement[] {
   const borderColor = colorsOn(paper).faint;
   return useObserved(editorState.erasers).map((disc, index) => (
-    <View key={index} testID="eraser" style={[placed(camera, boxOf([disc])), styles.cursor, { borderColor }]} />
+    <View
+      key={index}
+      testID="eraser"
+      style={[placed(camera, boxOf([disc])), styles.cursor, { borderColor }]}
+    />
   ));
 }
 
-export function Selection({ editorState, drawing, camera, paper }: Props & { drawing: OpenDrawing }): ReactElement | null {
+export function Selection({
+  editorState,
+  drawing,
+  camera,
+  paper,
+}: Props & { drawing: OpenDrawing }): ReactElement | null {
   const marks = useObserved(editorState.selection);
   const drag = useObserved(editorState.selectionDrag);
   if (marks.length === 0) return null;

@@ -16,19 +16,39 @@ interface Props {
 }
 
 /** Where a box of the paper lies on the canvas, as a style. */
-export function placed(camera: Camera, box: Box): Size & { position: 'absolute'; left: number; top: number } {
+export function placed(
+  camera: Camera,
+  box: Box,
+): Size & { position: 'absolute'; left: number; top: number } {
   const screen = mapBox(box, (point) => toScreen(camera, point));
   return { position: 'absolute', left: screen.left, top: screen.top, ...sizeOf(screen) };
 }
 
-export function PlacedImage({ camera, box, uri, testID }: Omit<Props, 'children'> & { uri: string; testID: string }): ReactElement {
+export function PlacedImage({
+  camera,
+  box,
+  uri,
+  testID,
+}: Omit<Props, 'children'> & { uri: string; testID: string }): ReactElement {
   return (
-    <Image testID={testID} source={{ uri }} resizeMode="stretch" resizeMethod="scale" fadeDuration={0} style={placed(camera, box)} />
+    <Image
+      testID={testID}
+      source={{ uri }}
+      resizeMode="stretch"
+      resizeMethod="scale"
+      fadeDuration={0}
+      style={placed(camera, box)}
+    />
   );
 }
 
 /** Shows its children only within a box of the paper. They are placed as they would be outside it. */
-export function Clipped({ camera, box, color, children }: Props & { color?: string }): ReactElement {
+export function Clipped({
+  camera,
+  box,
+  color,
+  children,
+}: Props & { color?: string }): ReactElement {
   const place = placed(camera, box);
   return (
     <View style={[place, styles.clip, { backgroundColor: color }]}>

@@ -34,24 +34,46 @@ function Line({ line, camera }: { line: TextLine; camera: Camera }): ReactElemen
       allowFontScaling={false}
       numberOfLines={1}
       ellipsizeMode="clip"
-      style={[styles.line, { left, top, width, fontSize, lineHeight: fontSize * LINE_HEIGHT, color: line.color }]}
+      style={[
+        styles.line,
+        {
+          left,
+          top,
+          width,
+          maxWidth: width,
+          fontSize,
+          lineHeight: fontSize * LINE_HEIGHT,
+          color: line.color,
+        },
+      ]}
     >
       {line.text}
     </Text>
   );
 }
 
-function Ink({ marks, wet, highlight = false, ...around }: InkProps & { highlight?: boolean }): ReactElement {
+function Ink({
+  marks,
+  wet,
+  highlight = false,
+  ...around
+}: InkProps & { highlight?: boolean }): ReactElement {
   return (
     <>
       <DryInk marks={marks} {...around} />
-      {wet?.map((each, index) => <Wet key={index} wet={each} highlight={highlight} {...around} />)}
+      {wet?.map((each, index) => (
+        <Wet key={index} wet={each} highlight={highlight} {...around} />
+      ))}
     </>
   );
 }
 
 /** Everything on one page. On dark paper, ink keeps its own colour where it lies on a picture. */
-export function Marks({ drawing, photo, ...props }: InkProps & { drawing: OpenDrawing; photo?: { box: Box } | null }): ReactElement {
+export function Marks({
+  drawing,
+  photo,
+  ...props
+}: InkProps & { drawing: OpenDrawing; photo?: { box: Box } | null }): ReactElement {
   const { camera, paper } = props;
   const { picture, highlight, ink, text, redaction } = byDepth(props.marks);
   const view = inView(camera, OVERSCAN);

@@ -18,7 +18,15 @@ interface Props {
   camera: Camera;
 }
 
-function Ruled({ camera, paper, page }: { camera: Camera; paper: Paper; page?: Page }): ReactElement | null {
+function Ruled({
+  camera,
+  paper,
+  page,
+}: {
+  camera: Camera;
+  paper: Paper;
+  page?: Page;
+}): ReactElement | null {
   const view = inView(camera, OVERSCAN);
   const box = page ? common(view, pageBox(page)) : view;
   const ruling = rulingOf(paper, box, camera.zoom);
@@ -36,7 +44,12 @@ function Ruled({ camera, paper, page }: { camera: Camera; paper: Paper; page?: P
   );
 }
 
-export function Photo({ drawing, camera, file, box }: Props & { file: string; box: Box }): ReactElement | null {
+export function Photo({
+  drawing,
+  camera,
+  file,
+  box,
+}: Props & { file: string; box: Box }): ReactElement | null {
   const [uri, setUri] = useState<string>();
   const awaited = useObserved(drawing.awaitedFiles).includes(file);
   const path = `${drawing.folder}/${file}`;
@@ -47,7 +60,12 @@ export function Photo({ drawing, camera, file, box }: Props & { file: string; bo
 }
 
 /** What lies beneath the marks: the ruling and photo, or a page of the PDF. */
-export function Ground({ drawing, camera, setup, page }: Props & { setup: Setup; page?: Page }): ReactElement | null {
+export function Ground({
+  drawing,
+  camera,
+  setup,
+  page,
+}: Props & { setup: Setup; page?: Page }): ReactElement | null {
   const { paper, photo, pdf } = setup;
   const locked = needsPassword(pdf, useObserved(pdfPasswords));
   const awaited = useObserved(drawing.awaitedFiles);
@@ -61,6 +79,12 @@ export function Ground({ drawing, camera, setup, page }: Props & { setup: Setup;
   }
   if (locked || awaited.includes(pdf.file)) return null;
   return (
-    <PdfPicture folder={drawing.folder} pdf={pdf} source={page.source} box={pageBox(page)} camera={camera} />
+    <PdfPicture
+      folder={drawing.folder}
+      pdf={pdf}
+      source={page.source}
+      box={pageBox(page)}
+      camera={camera}
+    />
   );
 }

@@ -37,7 +37,14 @@ function remember(key: string, uri: string): void {
 }
 
 /** The last picture stays until the next is ready. One that is no longer wanted by its turn is not drawn. */
-function Part({ folder, pdf, source, box, camera, pixels }: Props & { pixels: Size }): ReactElement | null {
+function Part({
+  folder,
+  pdf,
+  source,
+  box,
+  camera,
+  pixels,
+}: Props & { pixels: Size }): ReactElement | null {
   const [shown, setShown] = useState<{ uri: string; box: Box }>();
   const key = JSON.stringify([pdf.file, source, box, pixels]);
   const load = useEffectEvent(async (signal: AbortSignal) => {
@@ -55,7 +62,9 @@ function Part({ folder, pdf, source, box, camera, pixels }: Props & { pixels: Si
     attempt(() => load(wanted.signal));
     return () => wanted.abort();
   }, [key]);
-  return shown ? <PlacedImage testID={`pdf-page-${source + 1}`} camera={camera} {...shown} /> : null;
+  return shown ? (
+    <PlacedImage testID={`pdf-page-${source + 1}`} camera={camera} {...shown} />
+  ) : null;
 }
 
 /** A page of a PDF, as sharp as the screen at any zoom. */

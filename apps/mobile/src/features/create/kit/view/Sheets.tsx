@@ -20,14 +20,21 @@ interface Props {
 }
 
 /** One page of a notebook, one frame of an animation, or unbounded paper. */
-function Sheet({ editor, ghost, frame, place }: Props & { frame: number; place?: PlacedPage }): ReactElement {
+function Sheet({
+  editor,
+  ghost,
+  frame,
+  place,
+}: Props & { frame: number; place?: PlacedPage }): ReactElement {
   const { drawing } = editor;
   const camera = seenFrom(place?.box, useObserved(editor.restingCamera));
   const content = useObserved(editor.sketch.content);
   const draft = useObserved(editor.draft);
   const playing = useObserved(editor.playing);
   const inUse = useObserved(editor.frame) === frame;
-  const others = useObserved(editor.othersWet).flatMap((each) => (each.frame === frame ? each.wet : []));
+  const others = useObserved(editor.othersWet).flatMap((each) =>
+    each.frame === frame ? each.wet : [],
+  );
   const { setup } = content;
   const saved = marksOn(content, frame);
   const marks = inUse ? (playing ?? (draft ? applied(saved, draft) : saved)) : saved;
@@ -37,7 +44,13 @@ function Sheet({ editor, ghost, frame, place }: Props & { frame: number; place?:
     <>
       <Ground drawing={drawing} camera={camera} setup={setup} page={place?.page} />
       {inUse && !playing && <Aids editor={editor} ghost={ghost} {...around} />}
-      <Marks drawing={drawing} marks={marks} wet={inUse ? [editor.wet, ...others] : others} photo={setup.photo} {...around} />
+      <Marks
+        drawing={drawing}
+        marks={marks}
+        wet={inUse ? [editor.wet, ...others] : others}
+        photo={setup.photo}
+        {...around}
+      />
     </>
   );
   if (!place) return layers;

@@ -9,7 +9,7 @@ import { ToolScreen } from '@/widgets/ToolScreen';
 import { HistoryButton } from '../../kit/controls/HistoryButton';
 import { DrawingLoader } from '../../kit/DrawingLoader';
 import type { DrawingEditor } from '../../kit/editor/DrawingEditor';
-import { placeOf } from '../../kit/sketch/layout';
+import { layoutOf, placeOf } from '../../kit/sketch/layout';
 import { addPageAfter } from './pageEdits';
 import { PageTile } from './PageTile';
 import { startNotebook } from './startNotebook';
@@ -66,18 +66,18 @@ function Pages({ editor }: { editor: DrawingEditor }): ReactElement {
     >
       <View style={styles.grid}>
         <FlashList
-          data={pages}
+          data={layoutOf(pages).places}
           numColumns={columns}
           initialScrollIndex={first}
-          keyExtractor={({ id }) => String(id)}
+          keyExtractor={({ page }) => String(page.id)}
           maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item, index }) => (
+          renderItem={({ item: { page, index } }) => (
             <PageTile
               editor={editor}
-              page={item}
+              page={page}
               index={index}
               width={Math.min(width / columns, 1.1 * TILE_WIDTH) - TILE_EDGES}
-              onOpen={() => open(item.id)}
+              onOpen={() => open(page.id)}
             />
           )}
         />

@@ -25,8 +25,36 @@ test('a page fills the width, and cannot be scrolled out of sight', () => {
   const start = corner();
   expect(start.x).toBeCloseTo(6);
   editor.drag({ x: 0, y: 0 }, { x: 900, y: 900 }, 1);
-  expect([corner().x, corner().y]).toEqual([expect.closeTo(start.x), expect.closeTo(start.y)]);
+  expect([corner().x, corner().y]).toEqual([expect.closeTo(start.x), expect.closeTo(start.y + 64)]);
   editor.putDown();
+});
+
+test('a flick of two fingers scrolls on, until a touch stops it', () => {
+  jest.useFakeTimers();
+  Object.assign(globalThis, {
+    requestAnimationFrame: (tick) => setTimeout(() => tick(Date.now()), 16),
+    cancelAnimationFrame: clearTimeout,
+  });
+  const { editor, sketch, pages, send } = notebook();
+  for (let count = 0; count < 9; count++) addPageAfter(sketch, pages()[0]);
+  for (const [phase, y] of [
+    ['down', 380],
+    ['move', 340],
+    ['move', 300],
+    ['move', 260],
+    ['up', 260],
+  ] as const) {
+    for (const id of [1, 2]) send(phase, { id, x: id * 100, y });
+  }
+  const travelIn = (ms) => {
+    const before = editor.camera.get().y;
+    jest.advanceTimersByTime(ms);
+    return (editor.camera.get().y - before) / editor.pixel();
+  };
+  expect(travelIn(300)).toBeGreaterThan(100);
+  send('down', { x: 100, y: 100 });
+  expect(travelIn(300)).toBe(0);
+  jest.useRealTimers();
 });
 
 test('pages are added, copied, moved and deleted with their ink, and undo turns to what it changes', () => {

@@ -36,21 +36,19 @@ export function PeopleChip({ presence }: { presence: Presence }): ReactElement {
   const { peers } = useSession();
 
   function showPeople(): Promise<void> {
-    const following = presence.people
-      .get()
-      .map((person): MenuItem =>
-        person === presence.followed.get()
-          ? {
-              label: `Stop following ${person.name}`,
-              icon: 'eye-off-outline',
-              run: () => presence.followed.set(null),
-            }
-          : {
-              label: `Follow ${person.name}`,
-              icon: 'eye-outline',
-              run: () => presence.follow(person.id),
-            },
-      );
+    const following = presence.people.get().map((person): MenuItem =>
+      person === presence.followed.get()
+        ? {
+            label: `Stop following ${person.name}`,
+            icon: 'eye-off-outline',
+            run: () => presence.followed.set(null),
+          }
+        : {
+            label: `Follow ${person.name}`,
+            icon: 'eye-outline',
+            run: () => presence.follow(person.id),
+          },
+    );
     const inviting = invitablePeers(peers)
       .filter(({ id }) => !meeting.includes(id))
       .map(({ id, name }): MenuItem => ({
