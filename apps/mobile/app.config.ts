@@ -74,6 +74,23 @@ const config: ExpoConfig = {
     ],
     './plugins/withLinkService',
     [
+      'expo-sharing',
+      {
+        android: { enabled: true, singleShareMimeTypes: ['*/*'], multipleShareMimeTypes: ['*/*'] },
+        // This adds a share extension and an app group, which the signing team must allow.
+        ios: {
+          enabled: true,
+          activationRule: {
+            supportsText: true,
+            supportsWebUrlWithMaxCount: 1,
+            supportsImageWithMaxCount: 500,
+            supportsMovieWithMaxCount: 500,
+            supportsFileWithMaxCount: 500,
+          },
+        },
+      },
+    ],
+    [
       'expo-build-properties',
       {
         // Plain HTTP is for a speed test server on the local network, which has no certificate.

@@ -24,3 +24,5 @@ export const reliableEvent = <Payload>(
 
 /** The ability of a device that has a keychain, and so can remember another. */
 export const CAN_REMEMBER = 'remember';
+
+export const MAX_TEXT_LENGTH = 100_000;

@@ -11,3 +11,11 @@ export const stampAsPicked = ({ size, modifiedAt }: FileSource): FileStamp => ({
 
 export const currentStamp = async (source: FileSource): Promise<FileStamp | null> =>
   source.stamp ? source.stamp() : stampAsPicked(source);
+
+export const emptyFolder = (names: readonly string[]): FileSource => ({
+  name: names.at(-1) ?? '',
+  folders: names.slice(0, -1),
+  size: 0,
+  isFolder: true,
+  read: async () => new Uint8Array(0),
+});

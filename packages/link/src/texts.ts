@@ -1,9 +1,9 @@
 import { LinkError } from './errors';
+import { MAX_TEXT_LENGTH } from './events';
 import { Signal } from './observable';
 import { randomId } from './pairing/keys';
 import type { Cipher, Unsubscribe } from './ports';
 import type { PairedPeer } from './session/pairedPeer';
-import { MAX_TEXT_LENGTH } from './wire/messages';
 
 export interface ReceivedText {
   /** The same if a restart has the text arrive again. */

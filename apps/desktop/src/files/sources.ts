@@ -2,6 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { readdirSync, statSync, type Stats } from 'node:fs';
 import { basename, resolve, sep } from 'node:path';
 import type { FileSource, FileStamp } from '@toolkit/link';
+import { emptyFolder } from '@toolkit/link/fileSource';
 import { codeOf, readAt } from './io';
 
 const SEPARATOR = Buffer.from(sep);
@@ -26,14 +27,6 @@ const sourceAt = (file: Buffer, folders: string[], name: string, stats: Stats): 
   stamp: async () => stampOf(statSync(file)),
 });
 
-const emptyFolder = (folders: string[], name: string): FileSource => ({
-  name,
-  folders,
-  size: 0,
-  isFolder: true,
-  read: async () => new Uint8Array(0),
-});
-
 export interface Selection {
   sources: FileSource[];
   /** Links and special files. */
@@ -42,14 +35,13 @@ export interface Selection {
 }
 
 /** Inside a folder, symbolic links are not followed: they may loop, or lead to private files. */
-function walk(selection: Selection, folder: Buffer, above: string[], name: string): void {
+function walk(selection: Selection, folder: Buffer, folders: string[]): void {
   const entries = readdirSync(folder, { withFileTypes: true, encoding: 'buffer' });
-  const folders = [...above, name];
-  if (entries.length === 0) selection.sources.push(emptyFolder(above, name));
+  if (entries.length === 0) selection.sources.push(emptyFolder(folders));
   for (const entry of entries.sort((a, b) => a.name.compare(b.name))) {
     const [file, own] = [Buffer.concat([folder, SEPARATOR, entry.name]), textOf(entry.name)];
     try {
-      if (entry.isDirectory()) walk(selection, file, folders, own);
+      if (entry.isDirectory()) walk(selection, file, [...folders, own]);
       else if (entry.isFile()) selection.sources.push(sourceAt(file, folders, own, statSync(file)));
       else selection.skipped.push(textOf(file));
     } catch (error) {
@@ -69,7 +61,7 @@ export function selectFiles(paths: readonly string[]): Selection {
       throw new Error(`The name ${given} is not UTF-8. Send the folder that holds it instead.`);
     }
     if (!stats) throw new Error(`There is no file or folder at ${given}.`);
-    if (stats.isDirectory()) walk(selection, file, [], name || 'Files');
+    if (stats.isDirectory()) walk(selection, file, [name || 'Files']);
     else if (stats.isFile()) selection.sources.push(sourceAt(file, [], name, stats));
     else throw new Error(`${given} is neither a file nor a folder.`);
   }

@@ -2,9 +2,12 @@ import type { Link } from '@toolkit/link';
 import type { ReactElement } from 'react';
 import { counted } from '@/core/numbers/format';
 import { GuestList } from '@/features/connect/kit/GuestList';
+import { RememberedList } from '@/features/connect/kit/RememberedList';
+import { RememberRow, useRememberablePeers } from '@/features/connect/kit/RememberRow';
 import { InvitationCard } from '@/widgets/connection/InvitationCard';
 import { PairingButtons } from '@/widgets/connection/Pairing';
 import { SessionRow } from '@/widgets/connection/SessionRow';
+import { startHosting } from '@/widgets/connection/startHosting';
 import { liveModeWarning } from '@/runtime/connection/meetings/state';
 import { useLink, useSession } from '@/runtime/connection/state';
 import { Button } from '@/ui/controls/Button';
@@ -28,9 +31,23 @@ async function leave(link: Link): Promise<void> {
   if (sure) await link.leave();
 }
 
+function Hosting(): ReactElement {
+  const { state, peers, invitation } = useSession();
+  return (
+    <>
+      {peers.length > 0 && <GuestList guests={peers} />}
+      {invitation && <InvitationCard invitation={invitation} />}
+      {!invitation && state === 'connected' && (
+        <Button icon="qr-code-outline" label="Invite another phone" onPress={startHosting} />
+      )}
+    </>
+  );
+}
+
 export default function ConnectHub(): ReactElement {
   const link = useLink();
   const { role, state, peers, invitation } = useSession();
+  const rememberable = useRememberablePeers();
   const modes = <ToolGrid title="Together" tools={tools.filter((tool) => tool.usesLink)} />;
   const leaving = role === 'host' && invitation ? 'Stop hosting' : 'Disconnect';
   return (
@@ -45,10 +62,12 @@ export default function ConnectHub(): ReactElement {
         </>
       }
     >
-      <SessionRow />
+      <SessionRow>
+        {link && rememberable.map((peer) => <RememberRow key={peer.id} link={link} peer={peer} />)}
+      </SessionRow>
       {(peers.length > 0 || !invitation) && modes}
-      {role === 'host' && peers.length > 0 && <GuestList guests={peers} />}
-      {invitation && <InvitationCard invitation={invitation} />}
+      {role === 'host' && <Hosting />}
+      {link && <RememberedList link={link} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { scryptSync } from 'node:crypto';
+import { createHash, scryptSync } from 'node:crypto';
 
 /** The Keychain or Keystore, by service and name. */
 export const keychain = new Map<string, { value: string; options: any }>();
@@ -33,6 +33,7 @@ export const nativeScreenCapture = Object.fromEntries(
 
 /** Node's scrypt is OpenSSL's too, with the same limit on memory. */
 export const quickCrypto = {
+  createHash,
   scrypt: (password, salt, length, options, done) =>
     done(null, scryptSync(password, salt, length, options)),
 };

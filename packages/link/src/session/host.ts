@@ -1,5 +1,6 @@
 import { BrowserAccess, type Admission } from '../browsers/browserAccess';
 import type { BrowserInvitation, GuestPage } from '../browsers/types';
+import { LinkError } from '../errors';
 import type { Invitation } from '../invitation';
 import { greetGuest } from '../pairing/handshake';
 import type { Attempt, Introduction, KnownDevice, Refusal } from '../pairing/handshake';
@@ -82,13 +83,16 @@ export class Host {
   }
 
   describe(): Session {
+    const [state, guests] = [this.state(), this.context.peers.all()];
     return {
       ...IDLE,
       role: 'host',
-      state: this.state(),
+      state,
       invitation: this.invitation(),
       pairingPaused: this.codes.isPaused,
-      peers: this.context.peers.all().map(({ status }) => status.get()),
+      peers: guests.map(({ status }) => status.get()),
+      redialling: guests.some((guest) => guest.isAwaited && guest.state !== 'connected'),
+      error: state === 'closed' ? new LinkError('silent') : null,
     };
   }
 

@@ -59,7 +59,7 @@ export interface Session {
   readonly pairingPaused: boolean;
   /** A host's guests, or a guest's one host. Those who left or were removed are not listed. */
   readonly peers: readonly PeerStatus[];
-  /** A guest is looking for its lost host, also once `closed`. After two minutes it looks less often. */
+  /** A peer is away, and expected back: for two minutes, also once `closed`. */
   readonly redialling: boolean;
   /** Why the session is `closed`. */
   readonly error: LinkError | null;

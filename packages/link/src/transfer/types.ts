@@ -90,8 +90,8 @@ export interface Journal {
   /** A page with no files is to be removed. */
   write(page: JournalPage): void;
   /** What `reopen` will need, or nothing if this source cannot be opened again. */
-  referenceTo(source: FileSource): string | undefined;
-  reopen(reference: string, known: Omit<FileSource, 'read'>): FileSource | undefined;
+  referenceTo: (source: FileSource) => string | undefined;
+  reopen: (reference: string, known: Omit<FileSource, 'read'>) => FileSource | undefined;
 }
 
 export interface Transfers {

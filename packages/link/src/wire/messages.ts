@@ -1,12 +1,12 @@
 /** The link's own messages, with their schemas. Examples are in `contracts/wire/v2`. */
 import * as v from 'valibot';
 import { fileErrorCodes } from '../errors';
+import { MAX_TEXT_LENGTH } from '../events';
 
 export const PROTOCOL_VERSION = 2;
 export const CHUNK_BYTES = 2 ** 20;
 export const CHECKSUM_BYTES = 32;
 export const MAX_SLICES_PER_MESSAGE = 128;
-export const MAX_TEXT_LENGTH = 100_000;
 const MAX_NAME_CHARACTERS = 40;
 
 /** A device's name as others see it. Control characters would steer a terminal, or reorder text. */

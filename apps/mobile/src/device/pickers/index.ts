@@ -6,7 +6,7 @@ import { hardware } from '../hardware';
 import { loadLate } from '../loadLate';
 import { folderName, pickDirectory } from './directories';
 import { pickedCopy, pickedDocument } from './picked';
-import type { Pickers } from './types';
+import type { OnEmptyFolder, Pickers } from './types';
 
 type DocumentPicker = typeof import('expo-document-picker');
 type ImagePicker = typeof import('expo-image-picker');
@@ -14,11 +14,18 @@ type ImagePicker = typeof import('expo-image-picker');
 /** iOS lists a file that is only in the cloud as `.name.icloud`. */
 const CLOUD_STUB = /(?<=^|\/)\.([^/]+)\.icloud$/;
 
-async function filesUnder(folder: Directory, folders: string[]): Promise<LocalFile[]> {
+async function filesUnder(
+  folder: Directory,
+  folders: string[],
+  onEmpty?: OnEmptyFolder,
+): Promise<LocalFile[]> {
   const found: (LocalFile | LocalFile[])[] = [];
-  for (const entry of folder.list()) {
+  const entries = folder.list();
+  if (entries.length === 0) onEmpty?.(folders);
+  for (const entry of entries) {
     const name = entry.name.replace(CLOUD_STUB, '$1');
-    if (entry instanceof Directory) found.push(await filesUnder(entry, [...folders, entry.name]));
+    if (entry instanceof Directory)
+      found.push(await filesUnder(entry, [...folders, entry.name], onEmpty));
     else if (name === entry.name) found.push(sourceAt(entry.uri, { folders }));
     else found.push(await pickedDocument(entry.uri.replace(CLOUD_STUB, '$1'), { name, folders }));
   }
@@ -26,12 +33,18 @@ async function filesUnder(folder: Directory, folders: string[]): Promise<LocalFi
 }
 
 /** On Android the library gives no names, and asks the provider once for each fact of each file. */
-async function documentsUnder(folderUri: string, folders: string[]): Promise<LocalFile[]> {
+async function documentsUnder(
+  folderUri: string,
+  folders: string[],
+  onEmpty?: OnEmptyFolder,
+): Promise<LocalFile[]> {
   const found: (LocalFile | LocalFile[])[] = [];
-  for (const { uri, isFolder, ...known } of await hardware().listDocuments(folderUri)) {
+  const entries = await hardware().listDocuments(folderUri);
+  if (entries.length === 0) onEmpty?.(folders);
+  for (const { uri, isFolder, ...known } of entries) {
     found.push(
       isFolder
-        ? await documentsUnder(uri, [...folders, known.name])
+        ? await documentsUnder(uri, [...folders, known.name], onEmpty)
         : await pickedDocument(uri, { ...known, folders }),
     );
   }
@@ -72,13 +85,13 @@ export const pick: Pickers = {
       pickedCopy(uri, { name: fileName ?? undefined }),
     );
   },
-  async folder() {
+  async folder(onEmpty) {
     const folder = await pickDirectory();
     if (!folder) return [];
     const folders = [folderName(folder)];
     return folder.uri.startsWith('content:')
-      ? documentsUnder(folder.uri, folders)
-      : filesUnder(folder, folders);
+      ? documentsUnder(folder.uri, folders, onEmpty)
+      : filesUnder(folder, folders, onEmpty);
   },
   discardCopies() {
     const folders = ['ImagePicker', 'ImageManipulator'].map(

@@ -1,5 +1,8 @@
 import type { LocalFile } from '../files/types';
 
+/** Hears of a folder with nothing in it, by the names that lead to it. */
+export type OnEmptyFolder = (folders: string[]) => unknown;
+
 /** Each resolves to no files when the user cancels. None needs a permission. */
 export interface Pickers {
   /** `types` are MIME types, such as `audio/*`. */
@@ -11,7 +14,7 @@ export interface Pickers {
    */
   photos: (options?: { videos?: boolean; multiple?: boolean }) => Promise<LocalFile[]>;
   /** Every file under a folder, each with its `folders`. */
-  folder: () => Promise<LocalFile[]>;
+  folder: (onEmpty?: OnEmptyFolder) => Promise<LocalFile[]>;
   /** Deletes the copies that a phone's pickers have made. For the launch, when none is in use. */
   discardCopies: () => void;
 }

@@ -52,6 +52,12 @@ export const receivedFiles: ReceivedFiles = {
     if (!new File(uri).exists) throw new UserError(GONE);
     return sourceAt(uri, { name });
   },
+  async sourceIfAllowed(location, name) {
+    const needsAccess = !android && location.startsWith('gallery:');
+    if (needsAccess && !(await permissions.isGranted('readPhotos'))) return null;
+    return receivedFiles.source(location, name).catch(() => null);
+  },
+  downloadAll: null,
   async view(location, name) {
     const file = await receivedFiles.source(location, name);
     // The share sheet of iOS offers a preview and every app that opens the type.

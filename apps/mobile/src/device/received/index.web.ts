@@ -1,4 +1,5 @@
 import { files } from '../files';
+import { blobSource } from '../files/web/blobSource';
 import { sharing } from '../sharing';
 import { privatePathOf, privateTarget } from './privateTarget';
 import type { ReceivedFiles } from './types';
@@ -11,6 +12,17 @@ export const receivedFiles: ReceivedFiles = {
   canUseFolder: () => false,
   target: () => privateTarget,
   source: (location, name) => files.open(privatePathOf(location) ?? '', name),
+  sourceIfAllowed: (location, name) => receivedFiles.source(location, name).catch(() => null),
+  async downloadAll(entries) {
+    async function* inputs(): AsyncGenerator<{ name: string } | { name: string; input: Response }> {
+      for (const { fileName: name, location } of entries) {
+        if (location === null) yield { name: `${name}/` };
+        else yield { name, input: await fetch((await receivedFiles.source(location, name)).uri()) };
+      }
+    }
+    const { downloadZip } = await import('client-zip');
+    await sharing.share(blobSource(await downloadZip(inputs()).blob(), 'Received files.zip'));
+  },
   async view(location, name) {
     const file = await receivedFiles.source(location, name);
     if (SAFE_TO_SHOW.test(file.mimeType)) window.open(file.uri(), '_blank', 'noopener');

@@ -9,6 +9,9 @@ export function privatePathOf(location: Location): string | null {
   return location.startsWith(PREFIX) ? location.slice(PREFIX.length) : null;
 }
 
+/** By folder, a file placed there since the last flush. Flushing a file flushes its folder too. */
+const unflushed = new Map<string, string>();
+
 /** In a browser, and on Android until a folder is chosen. */
 export const privateTarget: SaveTarget = {
   async list(folders) {
@@ -22,6 +25,12 @@ export const privateTarget: SaveTarget = {
     const target = ['received', ...folders, name].join('/');
     if ((await files.size(target)) !== null) return null;
     await files.move(path, target);
+    unflushed.set(folders.join('/'), target);
     return PREFIX + target;
+  },
+  async flush() {
+    const paths = [...unflushed.values()];
+    unflushed.clear();
+    await files.flush(...paths);
   },
 };

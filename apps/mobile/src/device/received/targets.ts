@@ -1,13 +1,23 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Asset } from 'expo-media-library';
+import { Platform } from 'react-native';
+import { oneAtATime } from '@/core/async';
 import { files } from '../files';
 import { isGalleryType, mimeTypeOf } from '../files/names';
 import { fileUnder, nativeFile, sourceAt, uriUnder } from '../files/native';
 import { hardware } from '../hardware';
 import { newId } from '../ids';
 import { permissions } from '../permissions';
+import { report } from '../report';
 import { entryAt } from './entry';
 import type { SaveTarget } from './types';
+
+const unflushedFolders = new Set<string>();
+
+function noteChangeIn(folders: readonly string[]): void {
+  unflushedFolders.add(uriUnder(Paths.document, folders.join('/')));
+  if (folders.length > 0) noteChangeIn(folders.slice(0, -1));
+}
 
 /** The app's folder in the iOS Files app. */
 export const documentsTarget: SaveTarget = {
@@ -26,7 +36,22 @@ export const documentsTarget: SaveTarget = {
     const target = fileUnder(Paths.document, relative);
     if (Paths.info(target.uri).exists) return null;
     nativeFile(path).moveSync(target);
+    noteChangeIn(folders);
     return `documents:${relative}`;
+  },
+  async makeFolder(folders) {
+    const relative = folders.join('/');
+    new Directory(uriUnder(Paths.document, relative)).create({
+      intermediates: true,
+      idempotent: true,
+    });
+    noteChangeIn(folders);
+    return `documents:${relative}`;
+  },
+  async flush() {
+    const uris = [...unflushedFolders];
+    unflushedFolders.clear();
+    await hardware().flushToDisk(uris);
   },
 };
 
@@ -67,6 +92,7 @@ export function chosenFolderTarget(rootUri: string): SaveTarget {
       }
       return entries.map((entry) => entryAt(entry.uri, entry, () => sourceAt(entry.uri)));
     },
+    makeFolder: async (folders) => (await folderUri(folders, true)) ?? rootUri,
     async place(path, { folders, name }) {
       const folder = (await folderUri(folders, true)) ?? rootUri;
       written.add(folder);
@@ -77,29 +103,34 @@ export function chosenFolderTarget(rootUri: string): SaveTarget {
   };
 }
 
+const flushAsset = async (asset: Asset): Promise<void> =>
+  hardware().flushToDisk([await asset.getUri()]);
+
 async function intoGallery(path: string, name: string): Promise<string | null> {
   // The gallery takes the name and the type from the file itself.
   const folder = `tmp/${newId()}`;
   await files.move(path, `${folder}/${name}`);
   const asset = await Asset.create(nativeFile(`${folder}/${name}`).uri).catch(() => null);
   if (!asset) await files.move(`${folder}/${name}`, path);
+  // Android's gallery takes a plain copy. On iOS, Photos has committed it by now.
+  if (asset && Platform.OS === 'android') await flushAsset(asset).catch(report);
   await files.remove(folder);
   return asset && `gallery:${asset.id}`;
 }
 
 /** Loose photos and videos go to the gallery. A folder stays whole, and what the gallery refuses is kept too. */
 export function withGallery(saveTarget: SaveTarget): SaveTarget {
-  return {
-    list: saveTarget.list,
-    async place(path, destination) {
-      const { folders, name, modifiedAt } = destination;
-      if (modifiedAt !== null) hardware().setModifiedTime(nativeFile(path).uri, modifiedAt);
-      const loosePicture = folders.length === 0 && isGalleryType(mimeTypeOf(name));
-      const inGallery =
-        loosePicture && (await permissions.isGranted('addPhotos'))
-          ? await intoGallery(path, name)
-          : null;
-      return inGallery ?? saveTarget.place(path, destination);
-    },
+  // So that photos keep their order, and only one file at a time needs room for a copy.
+  const inTurn = oneAtATime();
+  const place: SaveTarget['place'] = async (path, destination) => {
+    const { folders, name, modifiedAt } = destination;
+    if (modifiedAt !== null) hardware().setModifiedTime(nativeFile(path).uri, modifiedAt);
+    const loosePicture = folders.length === 0 && isGalleryType(mimeTypeOf(name));
+    const inGallery =
+      loosePicture && (await permissions.isGranted('addPhotos'))
+        ? await intoGallery(path, name)
+        : null;
+    return inGallery ?? saveTarget.place(path, destination);
   };
+  return { ...saveTarget, place: (path, destination) => inTurn(() => place(path, destination)) };
 }

@@ -12,6 +12,9 @@ export interface SaveTarget {
   list: (folders: readonly string[]) => Promise<InboxEntry[]>;
   /** Takes the file at a private path. Null, with nothing changed, if the name is taken. */
   place: (path: string, destination: Destination) => Promise<Location | null>;
+  makeFolder?: (folders: readonly string[]) => Promise<Location>;
+  /** Resolves once the names given so far would outlast a power cut. */
+  flush?: () => Promise<void>;
 }
 
 export interface ReceivedFiles {
@@ -21,6 +24,11 @@ export interface ReceivedFiles {
   canUseFolder: (uri: string) => boolean;
   target: (folderUri: string | null) => SaveTarget;
   source: (location: Location, name: string) => Promise<LocalFile>;
+  /** Null where it is gone, or where reading it would need a permission that is not yet given. */
+  sourceIfAllowed: (location: Location, name: string) => Promise<LocalFile | null>;
+  /** A browser only: as one ZIP. An entry with no location is an empty folder. */
+  downloadAll:
+    ((entries: { fileName: string; location: Location | null }[]) => Promise<void>) | null;
   /** Shows the file in the app that the system has for it. */
   view: (location: Location, name: string) => Promise<void>;
 }

@@ -7,7 +7,7 @@ import { usePreferenceValue } from '@/records/preferences';
 import { appearance, chosenDeviceName, speedTestServer, unitSystem } from '@/runtime/settings';
 import { receivingFolder } from '@/runtime/connection/transfers.records';
 import { chooseTestServer } from '@/runtime/chooseTestServer';
-import { chooseReceivingFolder } from '@/runtime/connection/receiving';
+import { chooseReceivingFolder } from '@/runtime/connection/transfers/receiving';
 import { openSettings } from '@/runtime/navigation';
 import { usePreference } from '@/runtime/usePreference';
 import { ChoiceRow } from '@/ui/layout/ChoiceRow';

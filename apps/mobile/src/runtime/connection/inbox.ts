@@ -23,5 +23,11 @@ export function createInbox(partsFolder: string, target: () => SaveTarget): Inbo
     removePart: (key) => files.remove(pathOf(key)),
     list: (folders) => target().list(folders),
     finish: (key, destination) => target().place(pathOf(key), destination),
+    makeFolder: async (folders) => (await target().makeFolder?.(folders)) ?? '',
+    // What is temporary need not outlast a power cut.
+    flushParts: partsFolder.startsWith('tmp/')
+      ? undefined
+      : (keys) => files.flush(...keys.map(pathOf)),
+    flushNames: async () => target().flush?.(),
   };
 }

@@ -2,34 +2,26 @@ import { createLink, type Link } from '@toolkit/link';
 import { systemClock } from '@toolkit/link/clock';
 import { store } from '@/core/store';
 import { keepRunning } from '@/device/background';
-import type { LocalFile } from '@/device/files/types';
 import { keepAwake } from '@/device/keepAwake';
 import { linkPlatform } from '@/device/link';
-import { notify } from '@/ui/notices';
+import { report } from '@/device/report';
 import { beginActivity } from '../activities';
 import { deviceName } from '../deviceName';
-import { openTool } from '../navigation';
-import { sendToPhoneAtom } from '../share';
-import { keepHistory, keepTransferList } from './history';
+import { chosenDeviceName } from '../settings';
+import { toolsAtom } from '../tools';
 import { createInbox } from './inbox';
+import { openKeychain } from './keychain';
 import { MeetingCoordinator } from './meetings/coordinator';
 import { liveModesAtom } from './meetings/modes';
 import { askAboutInvites } from './meetings/prompts';
-import { askAboutOffers, receivingTarget } from './receiving';
-import { sendFiles } from './sending';
+import { askAboutRemembering, standByWhileOpen } from './remembering';
 import { linkAtom } from './state';
-
-const TOOL = 'file-transfer';
-
-function offerInShareMenu(link: Link): void {
-  async function send(sources: LocalFile[]): Promise<void> {
-    if (await sendFiles(link, sources))
-      notify('Offered to the other phone', { label: 'View', run: () => openTool(TOOL) });
-  }
-  link.session.subscribe(() =>
-    store.set(sendToPhoneAtom, link.session.get().state === 'connected' ? { send } : null),
-  );
-}
+import { announceArrivals } from './transfers/arrivals';
+import { findInGallery, keepHistory, keepTransferList } from './transfers/history';
+import { openJournal } from './transfers/journal';
+import { askAboutOffers, receivingTarget } from './transfers/receiving';
+import { offerInShareMenu, sendOutboxOnPairing } from './transfers/sending';
+import { receiveTexts } from './transfers/texts';
 
 function stayAliveWhileBusy({ transfers: { summary } }: Link): void {
   let holds: (() => void)[] = [];
@@ -42,25 +34,44 @@ function stayAliveWhileBusy({ transfers: { summary } }: Link): void {
       ? [
           keepRunning(),
           keepAwake(),
-          beginActivity({ label: 'Transferring files', icon: 'swap-horizontal', tool: TOOL }),
+          beginActivity({
+            label: 'Transferring files',
+            icon: 'swap-horizontal',
+            tool: 'file-transfer',
+          }),
         ]
       : [];
   });
 }
 
-export const link = createLink({
-  platform: linkPlatform,
-  inbox: createInbox('parts', receivingTarget),
-  deviceName,
-});
+/** Where storage cannot be read, the link still works, and remembers nothing. */
+const orNothing = <T>(opening: Promise<T>): Promise<T | undefined> =>
+  opening.catch((error: unknown) => void report(error));
 
-for (const attach of [
-  keepTransferList,
-  keepHistory,
-  askAboutOffers,
-  offerInShareMenu,
-  stayAliveWhileBusy,
-])
-  attach(link);
-askAboutInvites(new MeetingCoordinator(link, systemClock, () => store.get(liveModesAtom)));
-store.set(linkAtom, link);
+export async function startLink(): Promise<Link> {
+  const [keychain, journal] = await Promise.all([
+    orNothing(openKeychain()),
+    orNothing(openJournal()),
+  ]);
+  const inbox = { ...createInbox('parts', receivingTarget), findElsewhere: findInGallery };
+  const link = createLink({ platform: linkPlatform, inbox, deviceName, keychain, journal });
+  for (const attach of [
+    keepTransferList,
+    keepHistory,
+    announceArrivals,
+    askAboutOffers,
+    askAboutRemembering,
+    receiveTexts,
+    offerInShareMenu,
+    stayAliveWhileBusy,
+  ])
+    attach(link);
+  askAboutInvites(new MeetingCoordinator(link, systemClock, () => store.get(liveModesAtom)));
+  chosenDeviceName.subscribe(() => link.announceProfile());
+  await Promise.all(store.get(toolsAtom).map(async ({ onLink }) => onLink?.(link).catch(report)));
+  store.set(linkAtom, link);
+  link.restore();
+  sendOutboxOnPairing(link);
+  standByWhileOpen(link);
+  return link;
+}

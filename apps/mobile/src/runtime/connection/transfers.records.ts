@@ -9,7 +9,12 @@ const PastTransferSchema = v.object({
   peerName: v.string(),
   fileName: v.string(),
   bytes: v.number(),
+  /** The link's own, which `sha256sum` does not give for every file. */
   checksum: v.string(),
+  sha256: v.optional(v.string()),
+  /** For an entry that is a text or an empty folder, and no file. */
+  text: v.optional(v.string()),
+  isFolder: v.optional(v.boolean()),
   /** Null for a file that was sent. */
   location: v.nullable(v.string()),
   at: v.number(),
@@ -17,7 +22,7 @@ const PastTransferSchema = v.object({
 
 export type PastTransfer = v.InferOutput<typeof PastTransferSchema>;
 
-/** Files that arrived whole, at either end. */
+/** Files and texts that arrived whole, at either end. */
 export const transferHistory = defineRecords<PastTransfer>({
   kind: 'transfer',
   version: 1,

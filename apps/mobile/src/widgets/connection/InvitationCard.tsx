@@ -1,6 +1,6 @@
 import type { Invitation } from '@toolkit/link';
 import { invitationLink } from '@toolkit/link/invitation';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLink, useSession } from '@/runtime/connection/state';
 import { Button } from '@/ui/controls/Button';
@@ -16,13 +16,14 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
   const link = useLink();
   const { pairingPaused } = useSession();
   const { code, addresses, port } = invitation;
+  const [firstCode] = useState(code);
 
   if (pairingPaused) {
     return (
       <EmptyState
         icon="shield-outline"
         title="Pairing is paused"
-        message="Many wrong codes were tried on this network. Guests who are already in stay connected."
+        message="Many wrong codes were tried on this network. Guests who are already in stay connected. One more try is allowed each hour."
       >
         <Button kind="primary" label="Allow pairing again" onPress={() => link?.resumePairing()} />
       </EmptyState>
@@ -51,6 +52,9 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
       >
         {code.slice(0, 3)} {code.slice(3)}
       </Text>
+      {code !== firstCode && (
+        <Hint tone="caution">This is a new code. The one before no longer works.</Hint>
+      )}
       <Text testID="pairing-address" variant="helper" tone="faint" center selectable>
         {addresses.map((address) => `${address}:${port}`).join(' or ')}
       </Text>

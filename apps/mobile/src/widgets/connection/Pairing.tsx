@@ -6,6 +6,7 @@ import { Button } from '@/ui/controls/Button';
 import { Across } from '@/ui/layout';
 import { EmptyState } from '@/ui/display/states';
 import { InvitationCard } from './InvitationCard';
+import { NearDevices } from './NearDevices';
 import { SessionRow } from './SessionRow';
 import { startHosting } from './startHosting';
 
@@ -14,10 +15,9 @@ export function PairingButtons(): ReactElement | null {
   const link = useLink();
   const { role, state, peers, redialling } = useSession();
   if (state !== 'idle' && state !== 'closed') return null;
-  if (role === 'host' && peers.length > 0) return null;
   return (
     <Across>
-      {peers.length > 0 && !redialling && (
+      {role === 'guest' && peers.length > 0 && !redialling && (
         <Button grow label="Reconnect" onPress={() => link?.reconnect()} />
       )}
       <Button grow icon="scan-outline" label="Join" onPress={() => openJoin({ thenBack: true })} />
@@ -35,6 +35,7 @@ export function PairingPrompt({
   return (
     <>
       {state !== 'idle' && <SessionRow onPress={() => openConnect()} />}
+      <NearDevices />
       {invitation ? (
         <InvitationCard invitation={invitation} />
       ) : (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useSession } from '@/runtime/connection/state';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/layout/Row';
@@ -12,12 +12,18 @@ const LOOKS = {
   closed: { icon: 'unlink-outline', iconTone: 'danger' },
 } as const;
 
-export function SessionRow({ onPress }: { onPress?: () => void }): ReactElement {
-  const session = useSession();
-  const { title, detail } = sessionWords(session);
+export function SessionRow({
+  onPress,
+  children,
+}: {
+  onPress?: () => void;
+  children?: ReactNode;
+}): ReactElement {
+  const { title, detail, look } = sessionWords(useSession());
   return (
     <Section>
-      <Row {...LOOKS[session.state]} title={title} subtitle={detail} onPress={onPress} />
+      <Row {...LOOKS[look]} title={title} subtitle={detail} onPress={onPress} />
+      {children}
     </Section>
   );
 }

@@ -1,21 +1,15 @@
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { contactIn, type ContactField } from '@/core/codes/contact';
 import { OPEN_NETWORK, wifiIn, type WifiNetwork } from '@/core/codes/wifi';
-import { UserError } from '@/core/errors';
+import { linkIn } from '@/core/links';
 import type { Code } from '@/device/codes/types';
+import { openLink } from '@/device/openLink';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
 import { copyText } from '@/ui/notices/copyText';
 import { Across, Card } from '@/ui/layout';
 import { Text } from '@/ui/display/Text';
-import { linkIn } from './link';
-
-async function openLink(link: string): Promise<void> {
-  await Linking.openURL(link).catch(() => {
-    throw new UserError('No app here can open this link. Copy it instead.');
-  });
-}
 
 const LINK_STARTS: Record<string, string | undefined> = {
   Phone: 'tel:',

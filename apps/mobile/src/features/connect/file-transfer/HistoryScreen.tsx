@@ -2,19 +2,22 @@ import type { ReactElement } from 'react';
 import { formatMoment } from '@/core/dates';
 import { counted, formatBytes } from '@/core/numbers/format';
 import { privatePathOf } from '@/device/received/privateTarget';
+import { unlistDeleted } from '@/runtime/connection/transfers/history';
 import { transferHistory, type PastTransfer } from '@/runtime/connection/transfers.records';
 import { deleteWithUndo, recordsOf } from '@/runtime/deleteWithUndo';
 import { useRecords } from '@/records/useRecords';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { goBack } from '@/ui/controls/BackButton';
 import { Button } from '@/ui/controls/Button';
-import { askToConfirm } from '@/ui/dialogs';
+import { askToConfirm, type MenuItem } from '@/ui/dialogs';
 import { IconButton } from '@/ui/controls/IconButton';
 import { List } from '@/ui/layout/List';
 import { Row } from '@/ui/layout/Row';
 import { EmptyState } from '@/ui/display/states';
-import { fileIcon } from './fileIcon';
-import { showFileMenu } from './fileMenu';
+import { showFileMenu } from './rows/fileMenu';
+import { previewOf, TextRow } from './rows/TextRow';
+import { useThumbnail } from './rows/useThumbnail';
+import { isUnsaved, saveAll } from './saveAll';
 
 async function clear([first, ...rest]: readonly PastTransfer[]): Promise<void> {
   const agreed = await askToConfirm({
@@ -29,16 +32,35 @@ async function clear([first, ...rest]: readonly PastTransfer[]): Promise<void> {
     name: counted(rest.length + 1, 'transfer'),
     also: [recordsOf(transferHistory, rest)],
   });
+  unlistDeleted();
 }
 
-function showEntry(entry: PastTransfer): Promise<void> {
-  const onlyHere = entry.location !== null && privatePathOf(entry.location) !== null;
-  return showFileMenu(entry, {
-    label: onlyHere ? 'Delete' : 'Remove from history',
+function deletion(entry: PastTransfer): MenuItem {
+  const { text, location } = entry;
+  const noun = text !== undefined ? 'Text' : privatePathOf(location ?? '') ? 'File' : 'Entry';
+  const name = text === undefined ? undefined : previewOf(text);
+  return {
+    label: noun === 'Entry' ? 'Remove from history' : 'Delete',
     icon: 'trash-outline',
     danger: true,
-    run: () => deleteWithUndo(transferHistory, entry, onlyHere ? 'File' : 'Entry'),
-  });
+    run: () => deleteWithUndo(transferHistory, entry, noun, { name }).then(unlistDeleted),
+  };
+}
+
+function EntryRow({ entry }: { entry: PastTransfer }): ReactElement {
+  const { text, isFolder, bytes, direction, peerName, at } = entry;
+  const thumbnail = useThumbnail(entry);
+  const what = text !== undefined ? 'Text' : isFolder ? 'Empty folder' : formatBytes(bytes);
+  const subtitle = `${what} ${direction === 'incoming' ? 'from' : 'to'} ${peerName} · ${formatMoment(at)}`;
+  if (text !== undefined) return <TextRow text={text} subtitle={subtitle} more={deletion(entry)} />;
+  return (
+    <Row
+      {...thumbnail}
+      title={entry.fileName}
+      subtitle={subtitle}
+      onPress={() => showFileMenu(entry, null, deletion(entry))}
+    />
+  );
 }
 
 export default function HistoryScreen(): ReactElement {
@@ -49,11 +71,20 @@ export default function HistoryScreen(): ReactElement {
       scroll={false}
       actions={
         history.records.length > 0 && (
-          <IconButton
-            icon="trash-outline"
-            label="Clear history"
-            onPress={() => clear(history.records)}
-          />
+          <>
+            {history.records.some(isUnsaved) && (
+              <IconButton
+                icon="download-outline"
+                label="Save all"
+                onPress={() => saveAll(history.records)}
+              />
+            )}
+            <IconButton
+              icon="trash-outline"
+              label="Clear history"
+              onPress={() => clear(history.records)}
+            />
+          </>
         )
       }
     >
@@ -68,14 +99,7 @@ export default function HistoryScreen(): ReactElement {
             <Button kind="primary" label="Send a file" onPress={goBack} />
           </EmptyState>
         }
-        row={(entry) => (
-          <Row
-            icon={fileIcon(entry.fileName)}
-            title={entry.fileName}
-            subtitle={`${formatBytes(entry.bytes)} ${entry.direction === 'incoming' ? 'from' : 'to'} ${entry.peerName} · ${formatMoment(entry.at)}`}
-            onPress={() => showEntry(entry)}
-          />
-        )}
+        row={(entry) => <EntryRow entry={entry} />}
       />
     </ToolScreen>
   );

@@ -1,14 +1,16 @@
-import type { Link } from '@toolkit/link';
-import type { ReactElement } from 'react';
+import type { Link, Transfers } from '@toolkit/link';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { counted, formatBytes } from '@/core/numbers/format';
-import { acceptOffer, offerTitle } from '@/runtime/connection/receiving';
+import { transferHistory, type PastTransfer } from '@/runtime/connection/transfers.records';
+import { acceptOffer, offerTitle } from '@/runtime/connection/transfers/receiving';
 import { Button } from '@/ui/controls/Button';
 import { Across, Card, SectionTitle } from '@/ui/layout';
 import { Reading } from '@/ui/display/Reading';
 import { Text } from '@/ui/display/Text';
 import { useObserved } from '@/ui/hooks/useObserved';
 import { paceOf } from './pace';
+import { isUnsaved, saveAll } from './saveAll';
 
 export function WaitingOffers({ link }: { link: Link }): ReactElement[] {
   return useObserved(link.transfers.offers).map((offer) => (
@@ -35,14 +37,35 @@ export function WaitingOffers({ link }: { link: Link }): ReactElement[] {
   ));
 }
 
+const unsavedIn = ({ ids }: Transfers): PastTransfer[] =>
+  ids
+    .get()
+    .flatMap((id) => transferHistory.peek(id) ?? [])
+    .filter(isUnsaved);
+
+function SaveAllButton({ transfers }: { transfers: Transfers }): ReactElement | null {
+  const count = useSyncExternalStore(transferHistory.subscribe, () => unsavedIn(transfers).length);
+  if (count < 2) return null;
+  return (
+    <Button
+      small
+      icon="download-outline"
+      label="Save all"
+      onPress={() => saveAll(unsavedIn(transfers))}
+    />
+  );
+}
+
 /** Progress over the whole batch, and what has come of it. */
-export function Overview({ link: { transfers } }: { link: Link }): ReactElement {
+export function Overview({ link: { transfers } }: { link: Link }): ReactElement | null {
   const summary = useObserved(transfers.summary);
-  const { active, offered, done, failed, bytes, sent } = summary;
+  const { active, offered, done, failed, retryable, reconnecting, bytes, sent } = summary;
+  if (active + offered + done + failed === 0) return null;
+  const pace = reconnecting >= active + offered ? ['Reconnecting'] : paceOf(summary);
   const tally = [
     active + offered > 0 && `${active + offered} to go`,
     done > 0 && `${counted(done, 'file')} verified`,
-    failed > 0 && `${failed} failed`,
+    failed > 0 && `${failed} unfinished`,
   ];
   return (
     <>
@@ -50,13 +73,14 @@ export function Overview({ link: { transfers } }: { link: Link }): ReactElement 
         <View>
           <Reading value={String(bytes > 0 ? Math.floor((100 * sent) / bytes) : 0)} unit="%" />
           <Text variant="helper" tone="faint" center tabular>
-            {[`${formatBytes(sent)} of ${formatBytes(bytes)}`, ...paceOf(summary)].join(' · ')}
+            {[`${formatBytes(sent)} of ${formatBytes(bytes)}`, ...pace].join(' · ')}
           </Text>
         </View>
       )}
-      <Across style={{ justifyContent: 'space-between' }}>
+      <Across style={{ justifyContent: 'space-between', flexWrap: 'wrap' }}>
         <SectionTitle>{tally.filter(Boolean).join(' · ')}</SectionTitle>
-        {failed > 1 && <Button small label="Retry all" onPress={() => transfers.retryAll()} />}
+        {retryable > 1 && <Button small label="Retry all" onPress={() => transfers.retryAll()} />}
+        {active === 0 && <SaveAllButton transfers={transfers} />}
       </Across>
     </>
   );

@@ -1,114 +1,161 @@
 import type { Link } from '@toolkit/link';
 import { useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
-import type { LocalFile } from '@/device/files/types';
-import { pick } from '@/device/pickers';
-import { sendFiles } from '@/runtime/connection/sending';
-import { listedTransfersAtom, useLink, useSession } from '@/runtime/connection/state';
+import { useEffect, type ReactElement } from 'react';
+import { store } from '@/core/store';
+import { sources } from '@/device/sources';
+import { useLink, useSession } from '@/runtime/connection/state';
+import { send } from '@/runtime/connection/transfers/sending';
+import {
+  isTransferScreenShownAtom,
+  listedTransfersAtom,
+  TRANSFER_TOOL,
+  type ListedText,
+} from '@/runtime/connection/transfers/state';
+import type { ToolScreenProps } from '@/runtime/descriptor';
 import { openConnect, openTool } from '@/runtime/navigation';
-import { ToolScreen } from '@/widgets/ToolScreen';
-import { Button } from '@/ui/controls/Button';
-import { showMenu } from '@/ui/dialogs';
 import { IconButton } from '@/ui/controls/IconButton';
-import { Across } from '@/ui/layout';
-import { List } from '@/ui/layout/List';
+import { showMenu } from '@/ui/dialogs';
 import { EmptyState } from '@/ui/display/states';
+import { useActive } from '@/ui/hooks/useActive';
+import { List } from '@/ui/layout/List';
+import { attempt } from '@/ui/notices';
+import { InvitationCard } from '@/widgets/connection/InvitationCard';
+import { NearDevices } from '@/widgets/connection/NearDevices';
 import { PairingButtons, PairingPrompt } from '@/widgets/connection/Pairing';
 import { SessionRow } from '@/widgets/connection/SessionRow';
+import { ToolScreen } from '@/widgets/ToolScreen';
+import { RememberRow, useRememberablePeers } from '../kit/RememberRow';
 import { Overview, WaitingOffers } from './Overview';
-import { TransferRow } from './TransferRow';
+import { TextRow } from './rows/TextRow';
+import { TransferRow } from './rows/TransferRow';
+import { Outbox } from './sending/Outbox';
+import { takeShared } from './sending/picking';
+import { SendButtons } from './sending/SendButtons';
 
-function SendButtons({ link }: { link: Link }): ReactElement {
-  const send = async (picking: Promise<LocalFile[]>): Promise<boolean> =>
-    sendFiles(link, await picking);
-  return (
-    <Across>
-      <Button grow icon="folder-outline" label="Folder" onPress={() => send(pick.folder())} />
-      <Button
-        grow
-        icon="images-outline"
-        label="Photos"
-        onPress={() => send(pick.photos({ videos: true, multiple: true }))}
-      />
-      <Button
-        grow
-        kind="primary"
-        icon="add"
-        label="Files"
-        onPress={() => send(pick.files({ multiple: true }))}
-      />
-    </Across>
+const listedIds = (): string[] => store.get(listedTransfersAtom).map(({ id }) => id);
+
+function clearFinished(link: Link | null): void {
+  link?.transfers.forget(listedIds());
+  store.set(listedTransfersAtom, (rows) =>
+    rows.filter((row) => !('text' in row) || row.state === 'sending'),
   );
 }
 
-function showOptions(link: Link | null, listed: readonly { id: string }[]): Promise<void> {
-  const ids = listed.map(({ id }) => id);
-  const { active = 0, offered = 0, done = 0, failed = 0 } = link?.transfers.summary.get() ?? {};
+function showOptions(link: Link | null): Promise<void> {
+  const { active = 0, offered = 0, retryable = 0 } = link?.transfers.summary.get() ?? {};
   return showMenu('File transfer', [
     {
       label: 'History',
       icon: 'time-outline',
-      run: () => openTool('file-transfer', { view: 'history' }),
+      run: () => openTool(TRANSFER_TOOL, { view: 'history' }),
     },
-    failed > 0 && {
+    retryable > 0 && {
       label: 'Retry all',
       icon: 'refresh-outline',
       run: () => link?.transfers.retryAll(),
     },
-    done + failed > 0 && {
+    listedIds().length > active + offered && {
       label: 'Clear finished',
-      detail: 'Verified files stay in the history',
+      detail: 'What arrived stays in the history',
       icon: 'list-outline',
-      run: () => link?.transfers.forget(ids),
+      run: () => clearFinished(link),
     },
     active + offered > 0 && {
       label: 'Cancel all',
       icon: 'close-outline',
       danger: true,
-      run: () => link?.transfers.cancel(ids),
+      run: () => link?.transfers.cancel(listedIds()),
     },
   ]);
 }
 
-export default function TransferScreen(): ReactElement {
-  const link = useLink();
-  const { state, peers } = useSession();
-  const listed = useAtomValue(listedTransfersAtom);
-  const paired = peers.length > 0 && state !== 'closed';
-  const actions = (
-    <IconButton icon="ellipsis-horizontal" label="More" onPress={() => showOptions(link, listed)} />
-  );
+function textStatus({ direction, state, peerName }: ListedText): string {
+  if (direction === 'incoming') return `From ${peerName}`;
+  return `${{ sending: 'Sending to', done: 'Sent to', failed: 'It did not reach' }[state]} ${peerName}`;
+}
 
-  if (!link || (!paired && listed.length === 0)) {
+/** A share from another app arrives with an `item` of its own. */
+function useHandedFiles(share: string | undefined): void {
+  const isActive = useActive();
+  useEffect(() => void (share && attempt(takeShared)), [share]);
+  useEffect(() => {
+    if (!isActive) return;
+    store.set(isTransferScreenShownAtom, true);
+    const stopListening = sources.onDropped((dropped) => attempt(() => dropped.then(send)));
+    return () => {
+      store.set(isTransferScreenShownAtom, false);
+      stopListening();
+    };
+  }, [isActive]);
+}
+
+function Connection({ link }: { link: Link }): ReactElement {
+  const { state, peers, invitation, redialling } = useSession();
+  const [peer] = useRememberablePeers();
+  return (
+    <>
+      <SessionRow onPress={() => openConnect()}>
+        {peer && peers.length === 1 && <RememberRow link={link} peer={peer} />}
+      </SessionRow>
+      <NearDevices />
+      <Outbox />
+      {invitation && state === 'advertising' && !redialling && (
+        <InvitationCard invitation={invitation} />
+      )}
+    </>
+  );
+}
+
+export default function TransferScreen({ item }: ToolScreenProps): ReactElement {
+  const link = useLink();
+  const isPaired = useSession().peers.some(({ state }) => state !== 'closed');
+  const listed = useAtomValue(listedTransfersAtom);
+  useHandedFiles(item);
+  const frame = {
+    actions: (
+      <IconButton icon="ellipsis-horizontal" label="More" onPress={() => showOptions(link)} />
+    ),
+    footer: (
+      <>
+        <SendButtons isPaired={isPaired} />
+        <PairingButtons />
+      </>
+    ),
+  };
+
+  if (!link || (!isPaired && listed.length === 0)) {
     return (
-      <ToolScreen actions={actions} footer={<PairingButtons />}>
+      <ToolScreen {...frame}>
+        <Outbox />
         <PairingPrompt icon="swap-horizontal" title="File transfer" />
       </ToolScreen>
     );
   }
   return (
-    <ToolScreen
-      scroll={false}
-      actions={actions}
-      footer={paired ? <SendButtons link={link} /> : <PairingButtons />}
-    >
+    <ToolScreen {...frame} scroll={false}>
       <List
         records={listed}
         header={
           <>
-            <SessionRow onPress={() => openConnect()} />
+            <Connection link={link} />
             <WaitingOffers link={link} />
-            {listed.length > 0 && <Overview link={link} />}
+            <Overview link={link} />
           </>
         }
         empty={
           <EmptyState
             icon="swap-horizontal-outline"
             title="Nothing sent yet"
-            message="Choose files below. What the other phone offers shows here too."
+            message="Choose files or text below. What the other phone offers shows here too."
           />
         }
-        row={({ id }) => <TransferRow transfers={link.transfers} id={id} />}
+        row={(row) =>
+          'text' in row ? (
+            <TextRow text={row.text} subtitle={textStatus(row)} />
+          ) : (
+            <TransferRow transfers={link.transfers} id={row.id} />
+          )
+        }
       />
     </ToolScreen>
   );

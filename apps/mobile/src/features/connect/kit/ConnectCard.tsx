@@ -3,10 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSession } from '@/runtime/connection/state';
 import { openConnect, openJoin } from '@/runtime/navigation';
 import { Button } from '@/ui/controls/Button';
+import { Tap } from '@/ui/controls/Tap';
 import { Icon } from '@/ui/display/Icon';
 import { Across, Card } from '@/ui/layout';
 import { Text } from '@/ui/display/Text';
-import { space, useColors } from '@/ui/theme';
+import { space, TARGET, useColors } from '@/ui/theme';
+import { NearDevices } from '@/widgets/connection/NearDevices';
 import { SessionRow } from '@/widgets/connection/SessionRow';
 import { sessionWords } from '@/widgets/connection/sessionWords';
 import { startHosting } from '@/widgets/connection/startHosting';
@@ -19,12 +21,13 @@ async function host(): Promise<void> {
 const ROOM_FOR_ICON = 380;
 const ROOM_FOR_ONE_ROW = 340;
 
-export function ConnectCard(): ReactElement {
+function SessionCard(): ReactElement {
   const session = useSession();
   const { field } = useColors();
   const { width, fontScale } = useWindowDimensions();
   const stacked = width / fontScale < ROOM_FOR_ONE_ROW;
-  if (session.state !== 'idle') return <SessionRow onPress={() => openConnect()} />;
+  const isFree = session.state === 'idle' || (session.state === 'closed' && !session.redialling);
+  if (!isFree) return <SessionRow onPress={() => openConnect()} />;
   const { title, detail } = sessionWords(session);
   return (
     <Card style={[styles.card, stacked && styles.wrapped]}>
@@ -33,12 +36,12 @@ export function ConnectCard(): ReactElement {
           <Icon name="phone-portrait-outline" size={20} tone="accent" />
         </View>
       )}
-      <View style={styles.words}>
+      <Tap onPress={() => openConnect()} style={styles.words}>
         <Text variant="strong">{title}</Text>
         <Text variant="helper" tone="faint">
           {detail}
         </Text>
-      </View>
+      </Tap>
       <Across style={[styles.buttons, stacked && styles.ownRow]}>
         <Button small grow={stacked} label="Join" onPress={() => openJoin()} />
         <Button small grow={stacked} kind="primary" label="Host" onPress={host} />
@@ -47,10 +50,19 @@ export function ConnectCard(): ReactElement {
   );
 }
 
+export function ConnectCard(): ReactElement {
+  return (
+    <>
+      <SessionCard />
+      <NearDevices onConnected={openConnect} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 10 },
   well: { width: 36, height: 36, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
-  words: { flex: 1 },
+  words: { flex: 1, minHeight: TARGET, justifyContent: 'center' },
   buttons: { gap: 6 },
   wrapped: { flexWrap: 'wrap', rowGap: 6, paddingBottom: space.sm },
   ownRow: { width: '100%' },

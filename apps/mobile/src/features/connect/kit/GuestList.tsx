@@ -1,7 +1,7 @@
 import type { PeerStatus } from '@toolkit/link';
 import type { ReactElement } from 'react';
 import { liveModeWarning } from '@/runtime/connection/meetings/state';
-import { useLink } from '@/runtime/connection/state';
+import { useLink, useRememberedDevices } from '@/runtime/connection/state';
 import { Button } from '@/ui/controls/Button';
 import { askToConfirm } from '@/ui/dialogs';
 import { Section } from '@/ui/layout';
@@ -10,11 +10,14 @@ import { PEER_STATES } from '@/widgets/connection/sessionWords';
 
 export function GuestList({ guests }: { guests: readonly PeerStatus[] }): ReactElement {
   const link = useLink();
+  const remembered = useRememberedDevices();
 
   async function remove({ id, name }: PeerStatus): Promise<void> {
     const message = [
       liveModeWarning(id),
-      'Its transfers stop, and the code changes so that it cannot come back.',
+      remembered.some((device) => device.id === id)
+        ? 'Its transfers stop. It is remembered, so it can connect again unless you forget it.'
+        : 'Its transfers stop, and the code changes so that it cannot come back.',
     ]
       .join(' ')
       .trim();

@@ -1,5 +1,5 @@
 import type { Invitation } from '@toolkit/link';
-import { LinkError } from '@toolkit/link/errors';
+import { LinkError, sentenceFor } from '@toolkit/link/errors';
 import { parseCode, parseEndpoint } from '@toolkit/link/invitation';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { messageOf } from '@/core/errors';
@@ -85,6 +85,9 @@ export function TypedCode({ onInvitation }: Props): ReactElement {
           onSubmit={() => attempt(submit)}
         />
         {errors.code ? <Hint tone="danger">{errors.code}</Hint> : null}
+        {errors.code === sentenceFor('wrong-code') && (
+          <Hint>Look at the host again: its code changes after five wrong tries.</Hint>
+        )}
       </Card>
       {errors.joining ? <Hint tone="danger">{errors.joining}</Hint> : null}
       {addressText !== null && (

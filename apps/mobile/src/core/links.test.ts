@@ -1,4 +1,4 @@
-import { linkIn } from './link';
+import { linkIn } from './links';
 
 test.each([
   ['https://example.org/a?b=1\n', 'https://example.org/a?b=1'],

@@ -7,7 +7,7 @@ const LABEL = /^(URL:|URLTO:[^:]*:)\s*/i;
 /** An address with no scheme. Without `www.`, a path or a label, it could be a file's name. */
 const BARE = /^([a-z\d-]+\.)+[a-z]{2,}(:\d+)?([/?#]\S*)?$/i;
 
-/** The link to open, if the code's whole text is one. */
+/** The link to open, if the whole text is one. */
 export function linkIn(text: string): string | null {
   const whole = text.trim();
   const address = whole.replace(LABEL, '');

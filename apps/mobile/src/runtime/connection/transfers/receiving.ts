@@ -4,10 +4,10 @@ import { isGalleryType, mimeTypeOf } from '@/device/files/names';
 import { haptic } from '@/device/haptics';
 import { receivedFiles } from '@/device/received';
 import type { SaveTarget } from '@/device/received/types';
-import { receivingFolder } from './transfers.records';
 import { askToChoose, askToConfirm } from '@/ui/dialogs';
-import { obtainPermission } from '../permissions';
-import { askAboutEach } from './askAboutEach';
+import { obtainPermission } from '../../permissions';
+import { askAboutEach } from '../askAboutEach';
+import { receivingFolder } from '../transfers.records';
 
 const NAMES_SHOWN = 3;
 let current: { folderUri: string | null; target: SaveTarget } | undefined;
@@ -19,16 +19,18 @@ export function receivingTarget(): SaveTarget {
   return current.target;
 }
 
-export async function chooseReceivingFolder(): Promise<void> {
+/** False if the user cancels. */
+export async function chooseReceivingFolder(): Promise<boolean> {
   const chosen = await receivedFiles.chooseFolder?.();
   if (chosen) await receivingFolder.set(chosen);
+  return !!chosen;
 }
 
 const namesIn = (link: Link, ids: readonly string[]): string[] =>
   ids.map((id) => link.transfers.get(id)?.fileName ?? '');
 
 /** Asks for what saving these files needs. Whatever is refused, they still arrive, inside the app. */
-async function prepareToSave(names: string[], forLaterOffers: boolean): Promise<void> {
+export async function prepareToSave(names: string[], forLaterOffers: boolean): Promise<void> {
   const pictures = names.filter((name) => !name.includes('/') && isGalleryType(mimeTypeOf(name)));
   const toGallery =
     (pictures.length > 0 || forLaterOffers) && (await obtainPermission('addPhotos'));
@@ -82,7 +84,8 @@ async function askAbout(link: Link, offer: Offer, signal: AbortSignal): Promise<
 export function askAboutOffers(link: Link): void {
   askAboutEach(
     link.transfers.offers,
-    ({ id }) => id,
+    // An offer whose words have changed is asked about afresh.
+    (offer) => `${offer.id} ${offerTitle(offer)}`,
     (offer, signal) => askAbout(link, offer, signal),
   );
 }

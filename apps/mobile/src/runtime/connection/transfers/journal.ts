@@ -1,0 +1,29 @@
+import type { Journal, JournalPage } from '@toolkit/link';
+import { files } from '@/device/files';
+import { report } from '@/device/report';
+import { sources } from '@/device/sources';
+import { KEPT_FOLDER } from '@/device/sources/types';
+import { gatheredSaves } from './gatheredSaves';
+import { unfinishedTransfers } from './journal.records';
+
+async function save(pages: JournalPage[]): Promise<void> {
+  const isEmpty = (page: JournalPage): boolean => page.files.length === 0;
+  await unfinishedTransfers.removeAll(pages.filter(isEmpty).map(({ id }) => id));
+  await unfinishedTransfers.putAll(pages.filter((page) => !isEmpty(page)));
+}
+
+export async function openJournal(): Promise<Journal> {
+  const { referenceTo, reopen } = sources;
+  const pages = await unfinishedTransfers.all();
+  return { pages, write: gatheredSaves(save, report), referenceTo, reopen };
+}
+
+/** Deletes the copies that earlier launches kept for transfers that are over. */
+export async function discardSentCopies(): Promise<void> {
+  const copies = (await files.list(KEPT_FOLDER)).map(({ name }) => `${KEPT_FOLDER}/${name}`);
+  if (copies.length === 0) return;
+  const unfinished = (await unfinishedTransfers.all()).flatMap((page) => page.files);
+  const needed = new Set(unfinished.map(({ reference }) => reference));
+  for (const path of copies)
+    if (!needed.has(path) && !sources.isKeptNow(path)) await files.remove(path);
+}
