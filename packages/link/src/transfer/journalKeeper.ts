@@ -64,5 +64,6 @@ export class JournalKeeper {
       this.journal?.write({ id, ...this.owner, files: [...files.values()] });
     }
     this.changed.clear();
+    this.last = undefined;
   }
 }

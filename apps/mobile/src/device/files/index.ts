@@ -102,9 +102,10 @@ export const files: FileStore = {
     return fillDraft(path, (draft) => copyFrom(source.uri(), draft));
   },
   move: async (from, to) => replaceWith(existingFile(from), to),
-  async flush(path) {
-    const file = existingFile(path);
-    await hardware().flushToDisk([file.uri, file.parentDirectory.uri]);
+  async flush(...paths) {
+    const stored = paths.map(existingFile).map(({ uri }) => uri);
+    const folders = new Set(stored.map((uri) => uri.slice(0, uri.lastIndexOf('/') + 1)));
+    if (stored.length > 0) await hardware().flushToDisk([...stored, ...folders]);
   },
   async remove(path) {
     const uri = uriUnder(privateRoot(), path);

@@ -39,8 +39,8 @@ export interface FileStore {
   copyIn: (source: LocalFile, path: string) => Promise<void>;
   /** Moves a file, replacing what is there. */
   move: (from: string, to: string) => Promise<void>;
-  /** Resolves once the file would outlast a power cut. For before its only other copy is deleted. */
-  flush: (path: string) => Promise<void>;
+  /** Resolves once the files would outlast a power cut. For before their other copies are deleted. */
+  flush: (...paths: string[]) => Promise<void>;
   /** Removes a file or a whole folder; nothing there is no error. */
   remove: (path: string) => Promise<void>;
   /** Empty when there is no such folder. */

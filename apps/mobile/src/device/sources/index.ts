@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { UserError } from '@/core/errors';
 import { nativeFile, privateRoot, sourceAt, uriUnder } from '../files/native';
 import type { LocalFile } from '../files/types';
+import { hardware } from '../hardware';
 import { pickedCopy } from '../pickers/picked';
 import { isLocalFile, KEPT_FOLDER, type Sources } from './types';
 
@@ -59,6 +60,8 @@ export const sources: Sources = {
       return undefined;
     }
   },
+  keepAccessTo: async (references) =>
+    hardware().keepAccessTo(references.filter((each) => each.startsWith('content:'))),
   // The library's `useIncomingShare` would fetch a shared link from the internet, to learn its type.
   async takeShared() {
     const payloads = Sharing.getSharedPayloads();
@@ -66,5 +69,4 @@ export const sources: Sources = {
     const taking = sharedFiles(payloads.filter(isSharedFile));
     return { texts, files: await taking.finally(Sharing.clearSharedPayloads) };
   },
-  onDropped: () => () => undefined,
 };

@@ -18,11 +18,14 @@ export interface Sources extends Pick<Journal, 'referenceTo' | 'reopen'> {
   keep: (files: FileSource[]) => FileSource[];
   /** Whether `keep` made the copy at this path since launch. */
   isKeptNow: (path: string) => boolean;
+  /** Keeps the right to read the documents among these references, and gives up any other. */
+  keepAccessTo: (references: string[]) => Promise<void>;
   /** What came through the system's share sheet, once. */
   takeShared: () => Promise<Handed>;
-  /** A browser only. */
-  onDropped: (listener: (dropped: Promise<Handed>) => void) => Unsubscribe;
 }
+
+/** Hears of files dropped on the page, in a browser. */
+export type OnDropped = (listener: (dropped: Promise<Handed>) => void) => Unsubscribe;
 
 export const KEPT_FOLDER = 'outgoing';
 

@@ -2,7 +2,7 @@ import type { Link } from '@toolkit/link';
 import { useAtomValue } from 'jotai';
 import { useEffect, type ReactElement } from 'react';
 import { store } from '@/core/store';
-import { sources } from '@/device/sources';
+import { onDropped } from '@/device/sources/dropped';
 import { useLink, useSession } from '@/runtime/connection/state';
 import { send } from '@/runtime/connection/transfers/sending';
 import {
@@ -81,7 +81,7 @@ function useHandedFiles(share: string | undefined): void {
   useEffect(() => {
     if (!isActive) return;
     store.set(isTransferScreenShownAtom, true);
-    const stopListening = sources.onDropped((dropped) => attempt(() => dropped.then(send)));
+    const stopListening = onDropped((dropped) => attempt(() => dropped.then(send)));
     return () => {
       store.set(isTransferScreenShownAtom, false);
       stopListening();

@@ -1,27 +1,15 @@
-import { store } from '@/core/store';
-import { sources } from '@/device/sources';
-import type { Handed } from '@/device/sources/types';
+import { files } from '@/device/files';
+import { report } from '@/device/report';
+import { onDropped } from '@/device/sources/dropped';
+import { KEPT_FOLDER } from '@/device/sources/types';
 import { loadLink } from '@/runtime/connection/loadLink';
 import { linkSecretNames } from '@/runtime/connection/state';
-import { discardSentCopies } from '@/runtime/connection/transfers/journal';
-import {
-  addToOutbox,
-  isTransferScreenShownAtom,
-  TRANSFER_TOOL,
-} from '@/runtime/connection/transfers/state';
-import { openTool } from '@/runtime/navigation';
-import { attempt } from '@/ui/notices';
 
-/** File transfer's own screen sends what is dropped on it. */
-async function takeDroppedElsewhere(dropped: Promise<Handed>): Promise<void> {
-  if (store.get(isTransferScreenShownAtom)) return;
-  addToOutbox(await dropped);
-  openTool(TRANSFER_TOOL);
-}
+const loadWork = (): Promise<typeof import('./launchWork')> => import('./launchWork');
 
 export async function atLaunch(): Promise<void> {
-  sources.onDropped((dropped) => attempt(() => takeDroppedElsewhere(dropped)));
+  onDropped((dropped) => void loadWork().then(({ takeDropped }) => takeDropped(dropped), report));
   // Only a session to take up, or a remembered device to listen for, needs the link this early.
-  const knowsADevice = linkSecretNames.get().some((name) => name !== 'identity');
-  await Promise.all([discardSentCopies(), knowsADevice && loadLink()]);
+  if (linkSecretNames.get().some((name) => name !== 'identity')) await loadLink();
+  if ((await files.list(KEPT_FOLDER)).length > 0) await (await loadWork()).discardSentCopies();
 }

@@ -8,7 +8,9 @@ import { NativeModules, Platform } from 'react-native';
 import { store } from '@/core/store';
 import { MeetingCoordinator } from '@/runtime/connection/meetings/coordinator';
 import { linkAtom } from '@/runtime/connection/state';
+import { fakeHardware } from '@/testing/hardware';
 import { renderApp } from '@/testing/renderApp';
+import { keychain } from '@/testing/secrets';
 import { cctv } from '../cctv/mode';
 import { wifiCall } from '../wifi-call/mode';
 import { frame, frameAck } from './camera/events';
@@ -68,6 +70,15 @@ test('a phone hosts, receives a file, watches a camera and takes a call', async 
   await press('File transfer');
   await shows('1 file verified');
   expect(NativeModules.RNBackgroundActions.start).toHaveBeenCalled();
+
+  expect(fakeHardware.flushToDisk).toHaveBeenCalledTimes(2);
+
+  void other.devices.remember(hostId);
+  await press('Remember');
+  await until(() => keychain.has(`app/link.device.${other.deviceId}`));
+  expect([...keychain.keys()]).toContain(`app/link.device.${other.deviceId}`);
+  void other.texts.send(hostId, 'See you at six');
+  await shows('See you at six');
 
   const camera = coordinator.open({ mode: cctv, role: 'camera' }, [hostId], (meeting) => meeting);
   const shown = jest.fn();

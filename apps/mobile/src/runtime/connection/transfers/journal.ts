@@ -6,10 +6,17 @@ import { KEPT_FOLDER } from '@/device/sources/types';
 import { gatheredSaves } from './gatheredSaves';
 import { unfinishedTransfers } from './journal.records';
 
+async function neededReferences(): Promise<string[]> {
+  const unfinished = (await unfinishedTransfers.all()).flatMap((page) => page.files);
+  return unfinished.flatMap(({ reference }) => reference ?? []);
+}
+
 async function save(pages: JournalPage[]): Promise<void> {
   const isEmpty = (page: JournalPage): boolean => page.files.length === 0;
+  const hasNewPages = pages.some(({ id }) => !unfinishedTransfers.peek(id));
   await unfinishedTransfers.removeAll(pages.filter(isEmpty).map(({ id }) => id));
   await unfinishedTransfers.putAll(pages.filter((page) => !isEmpty(page)));
+  if (hasNewPages || pages.some(isEmpty)) await sources.keepAccessTo(await neededReferences());
 }
 
 export async function openJournal(): Promise<Journal> {
@@ -22,8 +29,7 @@ export async function openJournal(): Promise<Journal> {
 export async function discardSentCopies(): Promise<void> {
   const copies = (await files.list(KEPT_FOLDER)).map(({ name }) => `${KEPT_FOLDER}/${name}`);
   if (copies.length === 0) return;
-  const unfinished = (await unfinishedTransfers.all()).flatMap((page) => page.files);
-  const needed = new Set(unfinished.map(({ reference }) => reference));
+  const needed = new Set(await neededReferences());
   for (const path of copies)
     if (!needed.has(path) && !sources.isKeptNow(path)) await files.remove(path);
 }

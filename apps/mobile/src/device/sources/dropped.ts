@@ -1,0 +1,3 @@
+import type { OnDropped } from './types';
+
+export const onDropped: OnDropped = () => () => undefined;

@@ -1,0 +1,18 @@
+import { store } from '@/core/store';
+import type { Handed } from '@/device/sources/types';
+import {
+  addToOutbox,
+  isTransferScreenShownAtom,
+  TRANSFER_TOOL,
+} from '@/runtime/connection/transfers/state';
+import { openTool } from '@/runtime/navigation';
+import { attempt } from '@/ui/notices';
+
+export { discardSentCopies } from '@/runtime/connection/transfers/journal';
+
+/** File transfer's own screen sends what is dropped on it. */
+export function takeDropped(dropped: Promise<Handed>): void {
+  if (store.get(isTransferScreenShownAtom)) return;
+  openTool(TRANSFER_TOOL);
+  attempt(() => dropped.then(addToOutbox));
+}
