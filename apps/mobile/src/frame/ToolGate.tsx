@@ -1,8 +1,9 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
+import { useAtomValue } from 'jotai';
 import { useEffect, type ReactElement } from 'react';
 import { report } from '@/device/report';
 import { lastTool } from '@/runtime/settings';
-import { canRun, NOT_AVAILABLE, useCapabilities } from '@/runtime/capabilities';
+import { canRun, NOT_AVAILABLE, readsElsewhereAtom, useCapabilities } from '@/runtime/capabilities';
 import { ToolContext, type ToolDescriptor } from '@/runtime/descriptor';
 import { openTool } from '@/runtime/navigation';
 import { PermissionGate } from '@/widgets/PermissionGate';
@@ -15,7 +16,10 @@ import { LazyScreen } from './LazyScreen';
 import { NotFound } from './NotFound';
 
 function MainScreen({ tool, item }: { tool: ToolDescriptor; item?: string }): ReactElement {
-  const runs = canRun(tool, useCapabilities());
+  const readsElsewhere = useAtomValue(readsElsewhereAtom)[tool.id];
+  const has = useCapabilities();
+  const runs = readsElsewhere || canRun(tool, has);
+  const kinds = (!readsElsewhere && tool.permissions) || [];
   const offers = Object.entries(tool.views ?? {}).flatMap(([view, { offer }]) =>
     offer ? <Button key={view} label={offer} onPress={() => openTool(tool.id, { view })} /> : [],
   );
@@ -36,7 +40,8 @@ function MainScreen({ tool, item }: { tool: ToolDescriptor; item?: string }): Re
   }
   return (
     <PermissionGate
-      kinds={tool.permissions ?? []}
+      key={kinds.join()}
+      kinds={kinds}
       offers={offers}
       around={(message) => <ToolScreen>{message}</ToolScreen>}
     >

@@ -12,6 +12,9 @@ export type Capabilities = Partial<Record<Capability, boolean>>;
 
 const capabilitiesAtom = atom<Capabilities>({});
 
+/** By tool: whether it reads another phone's sensor, and so needs neither hardware nor permission. */
+export const readsElsewhereAtom = atom<Record<string, boolean>>({});
+
 async function probe(capability: Capability): Promise<boolean> {
   try {
     return await probes[capability]();

@@ -23,6 +23,13 @@ export interface SensorSource<S extends Timed = ScalarSample> {
   onChange?: boolean;
   /** The largest value that it can report on one axis, or null where the platform does not say. */
   range?: () => number | null;
+  /** For another phone's sensor. It goes on in the background, and its samples may come late. */
+  remote?: {
+    phone: string;
+    isLive: () => boolean;
+    /** Resolves once all that was measured until now has arrived, or never will. */
+    caughtUp: () => Promise<void>;
+  };
 }
 
 export const secondsNow = (): number => performance.now() / 1000;

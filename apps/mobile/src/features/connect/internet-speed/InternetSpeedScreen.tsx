@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { formatMoment } from '@/core/dates';
 import { serverInUse } from '@/core/serverAddress';
 import { usePreferenceValue } from '@/records/preferences';
@@ -6,9 +6,13 @@ import { speedTestServer } from '@/runtime/settings';
 import { useRecords } from '@/records/useRecords';
 import { deleteWithUndo } from '@/runtime/deleteWithUndo';
 import { chooseTestServer } from '@/runtime/chooseTestServer';
+import { useSession } from '@/runtime/connection/state';
+import { openConnect } from '@/runtime/navigation';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
+import { Segments } from '@/ui/controls/Segments';
+import { ChoiceRow } from '@/ui/layout/ChoiceRow';
 import { Section, SectionTitle } from '@/ui/layout';
 import { List } from '@/ui/layout/List';
 import { attempt } from '@/ui/notices';
@@ -17,8 +21,9 @@ import { Reading, StatStrip } from '@/ui/display/Reading';
 import { Row } from '@/ui/layout/Row';
 import { EmptyState, Hint } from '@/ui/display/states';
 import type { Speeds } from './measureSpeed';
+import { SPEED_TEST } from './peerTest';
 import { speedTestResults, type SpeedTestResult } from './speedTest.records';
-import { useSpeedTest } from './useSpeedTest';
+import { useSpeedTest, type Attempt } from './useSpeedTest';
 
 function digits(mbps?: number): string {
   return mbps?.toFixed(mbps < 9.995 ? 2 : mbps < 99.95 ? 1 : 0) ?? '–';
@@ -44,20 +49,76 @@ function ResultRow({ result }: { result: SpeedTestResult }): ReactElement {
   );
 }
 
+function Figures({ test }: { test: Attempt }): ReactElement {
+  const speeds: Partial<Speeds> = 'pingMs' in test ? test : {};
+  const uploading = test.state === 'running' && test.stage === 'Upload';
+  return (
+    <>
+      <Reading value={digits(uploading ? speeds.upMbps : speeds.downMbps)} unit="Mbit/s" />
+      {test.state === 'running' && (
+        <>
+          <Hint icon="hourglass-outline">Measuring {test.stage.toLowerCase()}</Hint>
+          <ProgressBar label="Speed test" fraction={test.fraction} />
+        </>
+      )}
+      {test.state === 'failed' && <Hint tone="danger">{test.message}</Hint>}
+      <StatStrip
+        stats={[
+          { label: 'Download', value: withUnit(speeds.downMbps) },
+          { label: 'Upload', value: withUnit(speeds.upMbps) },
+          { label: 'Ping', value: speeds.pingMs === undefined ? '–' : `${speeds.pingMs} ms` },
+        ]}
+      />
+    </>
+  );
+}
+
+const TARGETS = [
+  { value: false, label: 'Internet' },
+  { value: true, label: 'Wi-Fi to a phone' },
+];
+
 export default function InternetSpeedScreen(): ReactElement {
   const history = useRecords(speedTestResults);
   const server = serverInUse(usePreferenceValue(speedTestServer));
-  const [test, start, cancel] = useSpeedTest(server);
-  const speeds: Partial<Speeds> = 'pingMs' in test ? test : {};
-  const uploading = test.state === 'running' && test.stage === 'Upload';
+  const phones = useSession()
+    .peers.filter(({ state, abilities }) => state !== 'closed' && abilities.includes(SPEED_TEST))
+    .map(({ id, name }) => ({ value: id, label: name }));
+  const [toPhone, setToPhone] = useState(false);
+  const [chosenId, setChosenId] = useState<string>();
+  const phone = phones.find(({ value }) => value === chosenId) ?? phones[0];
+  const [test, start, cancel] = useSpeedTest({
+    server,
+    peerId: toPhone ? (phone?.value ?? null) : undefined,
+  });
 
   function mainAction(): ReactElement {
     if (test.state === 'running') return <Button label="Cancel" onPress={cancel} />;
-    if (!server && test.state === 'idle') {
+    if (toPhone && !phone)
+      return <Button kind="primary" label="Connect a phone" onPress={() => openConnect()} />;
+    if (!toPhone && !server && test.state === 'idle') {
       return <Button kind="primary" label="Set a server" onPress={chooseTestServer} />;
     }
     const label = test.state === 'failed' ? 'Retry' : 'Start';
     return <Button kind="primary" label={label} onPress={() => attempt(start)} />;
+  }
+
+  function targetRow(): ReactElement {
+    if (!toPhone)
+      return (
+        <Row
+          title="Server"
+          icon="server-outline"
+          subtitle={server ?? 'Not set'}
+          onPress={chooseTestServer}
+        />
+      );
+    const row = { title: 'Phone', icon: 'phone-portrait-outline' } as const;
+    return phones.length > 1 ? (
+      <ChoiceRow {...row} options={phones} value={phone?.value} onChange={setChosenId} />
+    ) : (
+      <Row {...row} subtitle={phone?.label ?? 'None is connected'} />
+    );
   }
 
   return (
@@ -66,30 +127,10 @@ export default function InternetSpeedScreen(): ReactElement {
         {...history}
         header={
           <>
-            <Reading value={digits(uploading ? speeds.upMbps : speeds.downMbps)} unit="Mbit/s" />
-            {test.state === 'running' && (
-              <>
-                <Hint icon="hourglass-outline">Measuring {test.stage.toLowerCase()}</Hint>
-                <ProgressBar label="Speed test" fraction={test.fraction} />
-              </>
-            )}
-            {test.state === 'failed' && <Hint tone="danger">{test.message}</Hint>}
-            {!server && <Hint tone="caution">No test server is set</Hint>}
-            <StatStrip
-              stats={[
-                { label: 'Download', value: withUnit(speeds.downMbps) },
-                { label: 'Upload', value: withUnit(speeds.upMbps) },
-                { label: 'Ping', value: speeds.pingMs === undefined ? '–' : `${speeds.pingMs} ms` },
-              ]}
-            />
-            <Section>
-              <Row
-                title="Server"
-                icon="server-outline"
-                subtitle={server ?? 'Not set'}
-                onPress={chooseTestServer}
-              />
-            </Section>
+            <Segments label="Test" options={TARGETS} value={toPhone} onChange={setToPhone} />
+            <Figures test={test} />
+            {!toPhone && !server && <Hint tone="caution">No test server is set</Hint>}
+            <Section>{targetRow()}</Section>
             <SectionTitle>History</SectionTitle>
           </>
         }

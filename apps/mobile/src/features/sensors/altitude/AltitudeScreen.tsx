@@ -14,8 +14,10 @@ const UNITS: UnitTable = [
   { ...length.ft, digits: 0, imperial: true },
 ];
 
+// With no position, since another phone may read these.
 const altitudes = derivedSource(positions, () => (fix) => ({
-  ...fix,
+  t: fix.t,
+  altitudeAccuracy: fix.altitudeAccuracy,
   value: (fix.altitude ?? NaN) - seaLevelAt(fix.latitude, fix.longitude),
 }));
 

@@ -1,7 +1,7 @@
-import type { ToolDescriptor } from '@/runtime/descriptor';
+import { remoteMeter } from '../kit/remote/mode';
 import { storedCalibrations } from '../kit/stores';
 
-export default {
+export default remoteMeter('altimeter', {
   id: 'altitude',
   title: 'Altitude',
   group: 'Sensors',
@@ -14,4 +14,4 @@ export default {
   permissions: ['location'],
   screen: () => import('./AltitudeScreen'),
   stores: [storedCalibrations],
-} satisfies ToolDescriptor;
+});

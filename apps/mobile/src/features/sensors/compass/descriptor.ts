@@ -1,7 +1,7 @@
-import type { ToolDescriptor } from '@/runtime/descriptor';
+import { remoteMeter } from '../kit/remote/mode';
 import { storedCalibrations } from '../kit/stores';
 
-export default {
+export default remoteMeter('compass', {
   id: 'compass',
   title: 'Compass',
   group: 'Sensors',
@@ -14,4 +14,4 @@ export default {
   needs: ['magnetometer', 'accelerometer'],
   screen: () => import('./CompassScreen'),
   stores: [storedCalibrations],
-} satisfies ToolDescriptor;
+});

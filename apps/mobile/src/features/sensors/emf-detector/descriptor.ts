@@ -1,7 +1,7 @@
-import type { ToolDescriptor } from '@/runtime/descriptor';
+import { remoteMeter } from '../kit/remote/mode';
 import { storedCalibrations } from '../kit/stores';
 
-export default {
+export default remoteMeter('magnetometer', {
   id: 'emf-detector',
   title: 'EMF detector',
   group: 'Sensors',
@@ -14,4 +14,4 @@ export default {
   needs: ['magnetometer'],
   screen: () => import('./EmfDetectorScreen'),
   stores: [storedCalibrations],
-} satisfies ToolDescriptor;
+});

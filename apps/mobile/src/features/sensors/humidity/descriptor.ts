@@ -1,7 +1,7 @@
-import type { ToolDescriptor } from '@/runtime/descriptor';
+import { remoteMeter } from '../kit/remote/mode';
 import { storedCalibrations } from '../kit/stores';
 
-export default {
+export default remoteMeter('humidity sensor', {
   id: 'humidity',
   title: 'Humidity',
   group: 'Sensors',
@@ -13,4 +13,4 @@ export default {
   needs: ['hygrometer'],
   screen: () => import('./HumidityScreen'),
   stores: [storedCalibrations],
-} satisfies ToolDescriptor;
+});

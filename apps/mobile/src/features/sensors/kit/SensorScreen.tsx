@@ -1,23 +1,31 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { clamp, formatSpan } from '@/core/numbers/format';
 import type { ScalarSample, SensorSource } from '@/core/signal/source';
+import { definePreference } from '@/records/preferences';
 import { useTool } from '@/widgets/ToolScreen';
 import type { MenuItem } from '@/ui/dialogs';
 import { StatStrip } from '@/ui/display/Reading';
 import { useObserved } from '@/ui/hooks/useObserved';
+import { Section } from '@/ui/layout';
+import { AlertHint, AlertRow } from './alert/AlertRow';
+import { AlertRuleSchema, NO_ALERT } from './alert/alertRule';
+import { useAlert } from './alert/useAlert';
 import { calibrateAgainst, type ReferenceCalibration } from './calibrateAgainst';
 import { CalibrateButton, HoldButton, ResetStatsButton } from './controls';
 import { LiveChart } from './LiveChart';
 import { LiveReading } from './LiveReading';
 import { wrapped, type MeterRules } from './meter';
-import { SensorLayout } from './SensorLayout';
+import { MeterLayout } from './remote/MeterLayout';
+import { SourceRow } from './remote/sourceControls';
 import { formatIn, type ShownUnit, type UnitTable } from './shownUnit';
-import { offerCalibration, saveCalibration, useCalibration } from './useCalibration';
+import { useCalibratedSource } from './useCalibratedSource';
+import { offerCalibration, saveCalibration } from './useCalibration';
 import { useRunningMeter, type LiveMeter, type RunningMeter } from './useMeter';
 import { useUnit } from './useUnit';
 
 export interface Live<S extends ScalarSample> extends LiveMeter<S> {
   unit: ShownUnit;
+  calibrated: boolean;
 }
 
 type Slot<S extends ScalarSample> = ReactNode | ((live: Live<S>) => ReactNode);
@@ -40,8 +48,10 @@ export interface SensorScreenProps<S extends ScalarSample> extends MeterRules {
   calibration: ReferenceCalibration | ((live: Live<S>) => MenuItem[]);
   /** A calibrated value is kept within these, such as 0 and 100 for humidity. */
   bounds?: readonly [number, number];
-  /** The least span of the chart, in base units. */
+  /** The least span of the chart, in base units. An alert takes a fifth of it for noise. */
   leastSpan?: number;
+  /** For a speed: "still" means near zero, not steady. */
+  restsAtZero?: boolean;
   /** In place of "Waiting for the sensor". */
   waiting?: string;
   /** Sees every calibrated sample. */
@@ -55,23 +65,23 @@ export interface SensorScreenProps<S extends ScalarSample> extends MeterRules {
   children?: Slot<S>;
 }
 
-interface LivePartProps<S extends ScalarSample> {
+interface LivePartProps<S extends ScalarSample> extends Pick<Live<S>, 'unit' | 'calibrated'> {
   meter: RunningMeter<S>;
-  unit: ShownUnit;
   draw: (live: Live<S>) => ReactNode;
 }
 
 /** Only these parts are drawn again for a reading, not the screen around them. */
-function LivePart<S extends ScalarSample>({ meter, unit, draw }: LivePartProps<S>): ReactNode {
-  return draw({ ...useObserved(meter.shown), ...meter, unit });
+function LivePart<S extends ScalarSample>({ meter, draw, ...rest }: LivePartProps<S>): ReactNode {
+  return draw({ ...useObserved(meter.shown), ...meter, ...rest });
 }
 
 /** The whole screen of a plain sensor tool. */
 export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>): ReactElement {
-  const { source, units, channels, wrap, bounds, calibration } = props;
+  const { units, channels, wrap, bounds, calibration, leastSpan = 0 } = props;
   const tool = useTool();
   const sensor = props.sensor ?? tool.id;
-  const stored = useCalibration(sensor);
+  const { source, setup: stored } = useCalibratedSource(props.source, sensor);
+  const calibrated = stored !== null;
   const [unit, nextUnit] = useUnit(units);
 
   function adjust(sample: S): S {
@@ -82,7 +92,7 @@ export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>
     return { ...sample, value };
   }
 
-  const meter = useRunningMeter(stored === undefined ? null : source, {
+  const meter = useRunningMeter(source, {
     windowS: props.windowS,
     staleAfterS: props.staleAfterS,
     decibels: props.decibels,
@@ -93,8 +103,29 @@ export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>
     wrap,
     adjust,
   });
+  const [preference] = useState(() =>
+    definePreference(`${tool.id}.alert`, AlertRuleSchema, NO_ALERT),
+  );
+  const pick = channels?.[units.indexOf(unit)];
+  const alert = useAlert(source, {
+    preference,
+    unit,
+    restartOn: `${stored?.at} ${pick && unit.symbol}`,
+    scale: {
+      read: (sample) => adjust(pick ? { ...sample, value: pick(sample) } : sample).value,
+      noise: () => leastSpan / 5,
+      movement(from, to) {
+        const change = Math.abs(to.value - (props.restsAtZero ? 0 : from.value));
+        return Math.min(change, (wrap ?? Infinity) - change);
+      },
+    },
+  });
   const fill = (slot: Slot<S>): ReactNode =>
-    typeof slot === 'function' ? <LivePart meter={meter} unit={unit} draw={slot} /> : slot;
+    typeof slot === 'function' ? (
+      <LivePart meter={meter} unit={unit} calibrated={calibrated} draw={slot} />
+    ) : (
+      slot
+    );
 
   /** An angle that rounds up to a whole turn reads 0. */
   function digitsOf(value: number): string {
@@ -104,7 +135,7 @@ export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>
 
   function ways(): MenuItem[] {
     if (typeof calibration === 'function')
-      return calibration({ ...meter.shown.get(), ...meter, unit });
+      return calibration({ ...meter.shown.get(), ...meter, unit, calibrated });
     const run = async (): Promise<void> => {
       const correction = await calibrateAgainst(calibration, unit, () => meter.rawNow()?.value);
       if (correction) await saveCalibration(sensor, correction);
@@ -113,7 +144,7 @@ export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>
   }
 
   return (
-    <SensorLayout
+    <MeterLayout
       header={props.header}
       actions={
         <>
@@ -133,13 +164,14 @@ export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>
             />
           ))}
           {fill(props.status)}
+          <AlertHint alert={alert} />
         </>
       }
       dial={fill(props.dial)}
       controls={
         <>
           <HoldButton held={meter.held} onChange={meter.setHeld} />
-          <CalibrateButton onPress={() => offerCalibration(sensor, ways())} />
+          {!source?.remote && <CalibrateButton onPress={() => offerCalibration(sensor, ways())} />}
         </>
       }
     >
@@ -160,6 +192,10 @@ export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>
         </>
       ))}
       {fill(props.children)}
-    </SensorLayout>
+      <Section>
+        <AlertRow alert={alert} />
+        <SourceRow />
+      </Section>
+    </MeterLayout>
   );
 }

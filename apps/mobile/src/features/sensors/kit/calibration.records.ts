@@ -4,7 +4,7 @@ import { defineRecords } from '@/records/recordSet';
 const finite = v.pipe(v.number(), v.finite());
 export const VectorSchema = v.object({ x: finite, y: finite, z: finite });
 
-const CalibrationSchema = v.object({
+export const CalibrationSchema = v.object({
   /** The sensor, or the tool where the correction is the tool's own. */
   id: v.string(),
   /** A reading is `raw * factor + offset`, in the sensor's base unit. */

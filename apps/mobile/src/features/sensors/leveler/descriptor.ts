@@ -1,7 +1,7 @@
-import type { ToolDescriptor } from '@/runtime/descriptor';
+import { remoteMeter } from '../kit/remote/mode';
 import { storedCalibrations } from '../kit/stores';
 
-export default {
+export default remoteMeter('tilt sensor', {
   id: 'leveler',
   title: 'Leveler',
   group: 'Sensors',
@@ -14,4 +14,4 @@ export default {
   needs: ['accelerometer'],
   screen: () => import('./LevelerScreen'),
   stores: [storedCalibrations],
-} satisfies ToolDescriptor;
+});

@@ -1,7 +1,7 @@
-import type { ToolDescriptor } from '@/runtime/descriptor';
+import { remoteMeter } from '../kit/remote/mode';
 import { storedCalibrations } from '../kit/stores';
 
-export default {
+export default remoteMeter('tilt sensor', {
   id: 'pendulum',
   title: 'Pendulum bob',
   group: 'Sensors',
@@ -14,4 +14,4 @@ export default {
   needs: ['accelerometer'],
   screen: () => import('./PendulumScreen'),
   stores: [storedCalibrations],
-} satisfies ToolDescriptor;
+});

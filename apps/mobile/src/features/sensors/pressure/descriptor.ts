@@ -1,7 +1,7 @@
-import type { ToolDescriptor } from '@/runtime/descriptor';
+import { remoteMeter } from '../kit/remote/mode';
 import { storedCalibrations } from '../kit/stores';
 
-export default {
+export default remoteMeter('barometer', {
   id: 'pressure',
   title: 'Pressure',
   group: 'Sensors',
@@ -15,4 +15,4 @@ export default {
   // iOS counts the barometer as motion data.
   permissions: process.env.EXPO_OS === 'ios' ? ['activity'] : [],
   stores: [storedCalibrations],
-} satisfies ToolDescriptor;
+});

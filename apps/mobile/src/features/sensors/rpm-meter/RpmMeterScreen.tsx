@@ -10,6 +10,7 @@ import { Segments } from '@/ui/controls/Segments';
 import { Hint } from '@/ui/display/states';
 import { LiveGauge } from '../kit/dials/Gauge';
 import { PortraitOnly } from '../kit/PortraitOnly';
+import { useOtherPhone } from '../kit/remote/useMeterSource';
 import { SensorScreen } from '../kit/SensorScreen';
 import type { UnitTable } from '../kit/shownUnit';
 import {
@@ -58,6 +59,7 @@ const rpmMethod = definePreference('rpmMethod', v.picklist(NAMES), 'gyroscope');
 
 function Tachometer({ method, header }: { method: Method; header: ReactNode }): ReactElement {
   const { source, lowest, waiting, placing } = METHODS[method];
+  const isOwn = useOtherPhone() === undefined;
   const [highest, setHighest] = useState<number>();
   const [beyond, setBeyond] = useState<RpmSample['beyond']>();
   return (
@@ -66,6 +68,7 @@ function Tachometer({ method, header }: { method: Method; header: ReactNode }): 
       sensor={`rpm-meter.${method}`}
       units={UNITS}
       leastSpan={2}
+      restsAtZero
       waiting={beyond ? BEYOND[beyond] : waiting}
       calibration={{
         by: 'factor',
@@ -77,8 +80,11 @@ function Tachometer({ method, header }: { method: Method; header: ReactNode }): 
         setHighest(Math.round(sample.highest / 10) * 10);
         setBeyond(sample.beyond);
       }}
-      header={header}
-      status={<Hint>{highest ? `${placing} · ${lowest} to ${highest} rpm` : placing}</Hint>}
+      // The method is the choice of the phone that measures.
+      header={isOwn && header}
+      status={
+        isOwn && <Hint>{highest ? `${placing} · ${lowest} to ${highest} rpm` : placing}</Hint>
+      }
       dial={(live) => <LiveGauge live={live} high={60} />}
     />
   );

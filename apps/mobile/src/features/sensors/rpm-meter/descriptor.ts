@@ -1,7 +1,7 @@
-import type { ToolDescriptor } from '@/runtime/descriptor';
+import { remoteMeter } from '../kit/remote/mode';
 import { storedCalibrations } from '../kit/stores';
 
-export default {
+export default remoteMeter('rotation sensor', {
   id: 'rpm-meter',
   title: 'RPM meter',
   group: 'Sensors',
@@ -14,4 +14,4 @@ export default {
   needs: [['gyroscope', 'magnetometer']],
   screen: () => import('./RpmMeterScreen'),
   stores: [storedCalibrations],
-} satisfies ToolDescriptor;
+});

@@ -8,9 +8,9 @@ import { LOSS_MESSAGES } from '@/device/audio/session';
 import { Button } from '@/ui/controls/Button';
 import { Hint } from '@/ui/display/states';
 import { LiveGauge } from '../kit/dials/Gauge';
+import { useOtherPhone } from '../kit/remote/useMeterSource';
 import { SensorScreen, type Live } from '../kit/SensorScreen';
 import type { UnitTable } from '../kit/shownUnit';
-import { useCalibration } from '../kit/useCalibration';
 import { useUnit } from '../kit/useUnit';
 
 const SENSOR = 'microphone';
@@ -50,10 +50,10 @@ function listening(): SensorSource<BothWeightings> {
 export default function SoundLevelScreen(): ReactElement {
   const [source, setSource] = useState(listening);
   const [unit] = useUnit(UNITS);
-  const calibrated = Boolean(useCalibration(SENSOR));
+  const isOwn = useOtherPhone() === undefined;
 
-  function status({ sample, error }: Live<BothWeightings>): ReactElement | null {
-    if (error) return <Button label="Try again" onPress={() => setSource(listening())} />;
+  function status({ sample, error, calibrated }: Live<BothWeightings>): ReactElement | null {
+    if (error && isOwn) return <Button label="Try again" onPress={() => setSource(listening())} />;
     if (!sample) return null;
     if (sample.clipped) return <Hint tone="caution">Too loud for this microphone</Hint>;
     const name = unit === UNITS[0] ? 'A-weighted' : 'Flat';

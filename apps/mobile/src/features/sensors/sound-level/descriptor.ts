@@ -1,7 +1,7 @@
-import type { ToolDescriptor } from '@/runtime/descriptor';
+import { remoteMeter } from '../kit/remote/mode';
 import { storedCalibrations } from '../kit/stores';
 
-export default {
+export default remoteMeter('sound level meter', {
   id: 'sound-level',
   title: 'Sound level',
   group: 'Sensors',
@@ -15,4 +15,4 @@ export default {
   permissions: ['microphone'],
   screen: () => import('./SoundLevelScreen'),
   stores: [storedCalibrations],
-} satisfies ToolDescriptor;
+});

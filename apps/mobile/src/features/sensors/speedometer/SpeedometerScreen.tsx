@@ -16,7 +16,12 @@ const UNITS: UnitTable = [
   { ...speed.knots, digits: 1 },
 ];
 
-const speeds = derivedSource(positions, () => (fix) => ({ ...fix, value: fix.speed ?? NaN }));
+// With no position, since another phone may read these.
+const speeds = derivedSource(positions, () => (fix) => ({
+  t: fix.t,
+  accuracy: fix.accuracy,
+  value: fix.speed ?? NaN,
+}));
 
 export default function SpeedometerScreen(): ReactElement {
   return (
@@ -26,6 +31,7 @@ export default function SpeedometerScreen(): ReactElement {
       windowS={60}
       staleAfterS={FIX_LASTS_S}
       leastSpan={3}
+      restsAtZero
       waiting="Waiting for a speed from satellites"
       calibration={{
         by: 'factor',

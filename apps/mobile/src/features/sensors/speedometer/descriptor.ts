@@ -1,7 +1,7 @@
-import type { ToolDescriptor } from '@/runtime/descriptor';
+import { remoteMeter } from '../kit/remote/mode';
 import { storedCalibrations } from '../kit/stores';
 
-export default {
+export default remoteMeter('speedometer', {
   id: 'speedometer',
   title: 'Speedometer',
   group: 'Sensors',
@@ -15,4 +15,4 @@ export default {
   permissions: ['location'],
   screen: () => import('./SpeedometerScreen'),
   stores: [storedCalibrations],
-} satisfies ToolDescriptor;
+});

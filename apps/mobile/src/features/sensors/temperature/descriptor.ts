@@ -1,7 +1,7 @@
-import type { ToolDescriptor } from '@/runtime/descriptor';
+import { remoteMeter } from '../kit/remote/mode';
 import { storedCalibrations } from '../kit/stores';
 
-export default {
+export default remoteMeter('thermometer', {
   id: 'temperature',
   title: 'Room temperature',
   group: 'Sensors',
@@ -14,4 +14,4 @@ export default {
   needs: ['thermometer'],
   screen: () => import('./TemperatureScreen'),
   stores: [storedCalibrations],
-} satisfies ToolDescriptor;
+});

@@ -46,6 +46,7 @@ export default function VibrometerScreen(): ReactElement {
       units={UNITS}
       windowS={30}
       leastSpan={1}
+      restsAtZero
       calibration={{
         by: 'factor',
         largest: 3,

@@ -1,7 +1,7 @@
-import type { ToolDescriptor } from '@/runtime/descriptor';
+import { remoteMeter } from '../kit/remote/mode';
 import { storedCalibrations } from '../kit/stores';
 
-export default {
+export default remoteMeter('accelerometer', {
   id: 'vibrometer',
   title: 'Vibrometer',
   group: 'Sensors',
@@ -14,4 +14,4 @@ export default {
   needs: ['accelerometer'],
   screen: () => import('./VibrometerScreen'),
   stores: [storedCalibrations],
-} satisfies ToolDescriptor;
+});

@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+import * as v from 'valibot';
+import { sharedSource, type SensorSource, type Timed } from '@/core/signal/source';
+import { CalibrationSchema, type Calibration } from './calibration.records';
+import { useMeterSource, type MeterSource } from './remote/useMeterSource';
+import { useCalibration } from './useCalibration';
+
+const SetupSchema = v.nullable(CalibrationSchema);
+
+/** A plain meter's source with its calibration as `setup`, both from whichever phone measures. */
+export function useCalibratedSource<S extends Timed>(
+  own: SensorSource<S> | null,
+  sensor: string,
+): MeterSource<S, Calibration | null> {
+  const stored = useCalibration(sensor);
+  // The reading, the alert and another phone share one stream, which a calibration starts afresh.
+  const source = useMemo(
+    () => (own && stored !== undefined ? sharedSource(own.subscribe, own) : null),
+    [own, stored],
+  );
+  return useMeterSource({ source, setup: stored ?? null }, SetupSchema);
+}
