@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { fitWithin, type Size } from '@/core/images/pixels';
 import { clamp } from '@/core/numbers/format';
 import { blobSource } from '../files/web/blobSource';
@@ -81,9 +82,16 @@ export const openCamera: OpenCamera = async (setup, onFault) => {
     return { data: context.getImageData(0, 0, width, height).data, width, height, time };
   };
 
+  // Chromium encodes a Blob only in idle time, for which a busy page waits up to a second a frame.
+  const jpegCanvas = document.createElement('canvas');
   const grabJpeg: Camera['grabJpeg'] = async ({ side, quality }) => {
     const time = await nextFrame();
-    return { ...(await encodeJpeg(draw(side), quality)), time };
+    const size = fitWithin({ width: video.videoWidth, height: video.videoHeight }, side);
+    Object.assign(jpegCanvas, size)
+      .getContext('2d', { willReadFrequently: true })
+      ?.drawImage(video, 0, 0, size.width, size.height);
+    const url = jpegCanvas.toDataURL('image/jpeg', quality);
+    return { ...size, time, bytes: new Uint8Array(toByteArray(url.slice(url.indexOf(',') + 1))) };
   };
 
   const extras = track.getCapabilities() as Extras;

@@ -28,8 +28,8 @@ const LOOK_EVERY_MS = 50;
 const SHORTEST_CORRECTION_MS = 500;
 /** A player takes up a new rate within this time. */
 const RATE_LAG_MS = 500;
-/** 2% is a third of a semitone, and needed only for a second or two after a start. */
-const MOST_RATE_CHANGE = 0.02;
+/** 4% is two thirds of a semitone, and needed only for a second or so after a start. */
+const MOST_RATE_CHANGE = 0.04;
 const RESTART_PAST_MS = 250;
 /** Time to seek before the moment of starting. */
 const CUE_MS = 300;

@@ -1,4 +1,5 @@
 import { clamp } from '@/core/numbers/format';
+import { median } from '@/core/signal/stats';
 import type { JpegOrder } from '@/device/images/types';
 
 export const FRAME_SIDE = 640;
@@ -18,9 +19,12 @@ const STEPS: JpegOrder[] = [
 
 export const MOST_IN_FLIGHT = 2;
 const SLOW_MS = 115;
+/** With two frames in flight, a usual trip much longer gives under 15 a second. */
+const USUALLY_SLOW_MS = 105;
 const QUICK_MS = 75;
 /** A hiccup of the Wi-Fi delays only the frames in flight, and smaller ones would not help. */
 const FRAMES_TO_FALL = MOST_IN_FLIGHT + 1;
+const FRAMES_TO_JUDGE = 9;
 const FRAMES_TO_RISE = 30;
 /** A frame that is unanswered for this long was lost with its connection. */
 const LOST_MS = 3000;
@@ -29,6 +33,11 @@ function stepsDown(tripsMs: number[]): number {
   if (tripsMs.length < FRAMES_TO_FALL) return 0;
   const latelyMs = Math.min(...tripsMs.slice(-FRAMES_TO_FALL));
   if (latelyMs > SLOW_MS) return Math.ceil(Math.log(SLOW_MS / latelyMs) / Math.log(0.75));
+  if (
+    tripsMs.length >= FRAMES_TO_JUDGE &&
+    median(tripsMs.slice(-FRAMES_TO_JUDGE)) > USUALLY_SLOW_MS
+  )
+    return 1;
   return tripsMs.filter((ms) => ms < QUICK_MS).length >= FRAMES_TO_RISE * 0.8 ? -1 : 0;
 }
 

@@ -95,3 +95,10 @@ test('Wi-Fi that hiccups each second costs no quality', () => {
   for (let frame = 0; frame < 300; frame++) pacer.shown(pacer.sent(0), frame % 25 < 2 ? 250 : 40);
   expect(pacer.order()).toEqual({ side: 640, quality: 0.75 });
 });
+
+test('a link that is slow for most frames, though not for three in a row, gets smaller ones', () => {
+  const pacer = new FramePacer();
+  const { quality } = pacer.order();
+  for (let frame = 0; frame < 12; frame++) pacer.shown(pacer.sent(0), frame % 3 ? 160 : 100);
+  expect(pacer.order().quality).toBeLessThan(quality);
+});
