@@ -31,3 +31,4 @@ export const RestoreRoute = lazyRoute('Restore', async () => ({
 export const MoveRoute = lazyRoute('Move to a new phone', async () => ({
   default: (await backupScreens()).MoveScreen,
 }));
+export const CheckRoute = lazyRoute('Check this phone', () => import('./phoneCheck/CheckScreen'));

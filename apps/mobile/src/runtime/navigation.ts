@@ -27,7 +27,7 @@ export function openJoin({ thenBack = false } = {}): void {
 }
 
 export function openSettings(
-  page?: 'privacy' | 'licences' | 'deleted' | 'backup' | 'restore' | 'move',
+  page?: 'check' | 'privacy' | 'licences' | 'deleted' | 'backup' | 'restore' | 'move',
 ): void {
   router.push(page ? `/settings/${page}` : '/settings');
 }

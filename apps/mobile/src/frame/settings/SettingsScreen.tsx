@@ -90,6 +90,7 @@ export default function SettingsScreen(): ReactElement {
       </Section>
       <YourData />
       <Section title="About" note={`Toolkit ${Constants.expoConfig?.version ?? ''}`}>
+        <Row icon="pulse-outline" title="Check this phone" onPress={() => openSettings('check')} />
         <Row
           icon="shield-checkmark-outline"
           title="Privacy"

@@ -16,12 +16,15 @@ import { liveModesAtom } from './meetings/modes';
 import { askAboutInvites } from './meetings/prompts';
 import { askAboutRemembering, standByWhileOpen } from './remembering';
 import { linkAtom } from './state';
+import { stayReachable } from './stayReachable';
 import { announceArrivals } from './transfers/arrivals';
 import { findInGallery, keepHistory, keepTransferList } from './transfers/history';
 import { openJournal } from './transfers/journal';
 import { askAboutOffers, receivingTarget } from './transfers/receiving';
 import { offerInShareMenu, sendOutboxOnPairing } from './transfers/sending';
 import { receiveTexts } from './transfers/texts';
+
+export { createLink, linkPlatform };
 
 function stayAliveWhileBusy({ transfers: { summary } }: Link): void {
   let holds: (() => void)[] = [];
@@ -64,6 +67,7 @@ export async function startLink(): Promise<Link> {
     receiveTexts,
     offerInShareMenu,
     stayAliveWhileBusy,
+    stayReachable,
   ])
     attach(link);
   askAboutInvites(new MeetingCoordinator(link, systemClock, () => store.get(liveModesAtom)));
