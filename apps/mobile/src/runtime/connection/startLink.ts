@@ -4,6 +4,7 @@ import { store } from '@/core/store';
 import { keepRunning } from '@/device/background';
 import { keepAwake } from '@/device/keepAwake';
 import { linkPlatform } from '@/device/link';
+import { loadLate } from '@/device/loadLate';
 import { report } from '@/device/report';
 import { beginActivity } from '../activities';
 import { deviceName } from '../deviceName';
@@ -72,7 +73,8 @@ export async function startLink(): Promise<Link> {
     attach(link);
   askAboutInvites(new MeetingCoordinator(link, systemClock, () => store.get(liveModesAtom)));
   chosenDeviceName.subscribe(() => link.announceProfile());
-  await Promise.all(store.get(toolsAtom).map(async ({ onLink }) => onLink?.(link).catch(report)));
+  const hooks = store.get(toolsAtom).map(async ({ onLink }) => loadLate(() => onLink?.(link)));
+  await Promise.all(hooks.map((hook) => hook.catch(report)));
   store.set(linkAtom, link);
   link.restore();
   sendOutboxOnPairing(link);
