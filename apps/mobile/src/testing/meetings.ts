@@ -5,8 +5,7 @@ import { MeetingCoordinator } from '@/runtime/connection/meetings/coordinator';
 export async function pairDevices(...guestNames: string[]) {
   const world = new World({ roundTripMs: 20 });
   const modes = [];
-  const phone = (name) => {
-    const device = world.device(name);
+  const phone = (device) => {
     const coordinator = new MeetingCoordinator(device.link, world.clock, () => modes);
     /** Invites every peer unless told which. From then on, every phone knows the mode. */
     const open = (mode, role = 'member', attach = (meeting) => meeting, peerIds?: string[]) => {
@@ -16,14 +15,23 @@ export async function pairDevices(...guestNames: string[]) {
     };
     return { ...device, coordinator, open };
   };
-  const host = phone('Host');
+  const host = phone(world.device('Host'));
   const add = async (name) => {
-    const guest = phone(name);
+    const guest = phone(world.device(name));
     await world.connect(host, guest);
     await world.clock.pass(100);
     return guest;
   };
   const guests = [];
   for (const name of guestNames) guests.push(await add(name));
-  return { world, clock: world.clock, host, guests, add, settle: () => world.clock.pass(100) };
+  const restart = (before) => phone(world.restart(before));
+  return {
+    restart,
+    world,
+    clock: world.clock,
+    host,
+    guests,
+    add,
+    settle: () => world.clock.pass(100),
+  };
 }

@@ -81,6 +81,21 @@ test('a mode that outlasts outages keeps its members and its reliable events for
   expect([names(here), names(there), heard]).toEqual([['Ann'], ['Host'], [1, 2]]);
 });
 
+test.each([0, 1])(
+  'a restart (of phone %i) ends its part, even in a mode that outlasts outages',
+  async (who) => {
+    const { host, guests, restart, clock, settle } = await pairDevices('Ann');
+    const phones = [host, ...guests];
+    const ends = phones.map((phone) => phone.open({ ...musicGroup, outlastsOutage: true }));
+    await settle();
+    const again = restart(phones[who]);
+    await clock.pass(20_000);
+    expect(names(ends[1 - who])).toEqual([]);
+    // A host invites the guest again, as it would any newcomer.
+    expect(again.coordinator.invites.get()).toHaveLength(who);
+  },
+);
+
 test('a phone that slept through a lost connection is told on its return', async () => {
   const {
     world,
