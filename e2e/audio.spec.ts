@@ -198,7 +198,7 @@ test('music imports past a damaged file, and plays, seeks and moves on', async (
 
 test('the tinytag samples show their titles', async ({ page }) => {
   const folder = path.resolve(__dirname, '../../shared/data/mp3-id3');
-  test.skip(!existsSync(folder), '../shared/data is absent');
+  test.skip(!existsSync(path.dirname(folder)), '../shared/data is absent');
   const expected = JSON.parse(readFileSync(path.join(folder, 'expected.json'), 'utf8'));
   const playable = Object.keys(expected).filter((name) => !expected[name]._damaged);
   await page.setViewportSize({ width: 390, height: 2000 });

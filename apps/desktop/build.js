@@ -1,5 +1,6 @@
 // Bundles the command into one file with no dependencies. An argument names another folder for it.
 const { join } = require('node:path');
+const buildGuestPage = require('@toolkit/browser-guest/build');
 const { shimFor } = require('@toolkit/link/shims');
 const { build } = require('esbuild');
 const { writeCodeCache } = require('./bin/codeCache');
@@ -16,6 +17,7 @@ const socketIoShims = {
   },
 };
 
+buildGuestPage();
 build({
   entryPoints: [join(__dirname, 'src/main.ts')],
   outfile,

@@ -1,8 +1,12 @@
 const { availableParallelism } = require('node:os');
+const buildGuestPage = require('@toolkit/browser-guest/build');
 const { getDefaultConfig } = require('expo/metro-config');
 const { resolveLinkAlias } = require('./metro/linkAliases');
 const { packPdfReader } = require('./metro/packPdfReader');
 const { keepingPortable } = require('./metro/portableCache');
+
+// Here, so that every way of bundling the app ships the present page.
+buildGuestPage();
 
 const config = getDefaultConfig(__dirname);
 

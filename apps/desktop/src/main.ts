@@ -6,6 +6,8 @@ const USAGE = `Usage:
       Serve the app to a browser, as two separate devices.
   phone-toolkit host --inbox DIR [--port N] [--lan] [--json] [--remember]
       Show a code and a QR, and save whatever paired guests send, until stopped.
+  phone-toolkit host --inbox DIR --browser [--lan] [--text TEXT] [PATH...]
+      Also invite browsers, and offer the paths and text to each that you let in.
   phone-toolkit send --to ADDRESS:PORT --code CODE [--lan] [--remember] [--text TEXT] [PATH...]
   phone-toolkit send --to NAME [--lan] [--text TEXT] [PATH...]
       Send files, folders or text. Exits 0 only when the receiver has verified them all.

@@ -1,43 +1,14 @@
 import { hostname } from 'node:os';
 import { createLink, LinkError, type Link } from '@toolkit/link';
 import { CAN_REMEMBER } from '@toolkit/link/events';
-import { invitationLink } from '@toolkit/link/invitation';
-import { renderUnicodeCompact } from 'uqr';
 import { FolderInbox } from '../files/folderInbox';
 import { nodePlatform } from '../platform';
 import { fileKeychain } from '../platform/keychain';
 import { readArguments, readPort, UsageError } from './arguments';
 import { watchHost, type HostEvent } from './hostEvents';
-import { formatBytes, interruption, printable, printLine } from './terminal';
-
-function inWords(event: HostEvent, link: Link): string {
-  switch (event.event) {
-    case 'advertising': {
-      const { invitation } = link.session.get();
-      const qr = invitation ? renderUnicodeCompact(invitationLink(invitation), { border: 2 }) : '';
-      return `${qr}\nCode ${event.code}, at ${event.address}:${event.port}. Press Ctrl+C to stop.`;
-    }
-    case 'pairing-paused':
-      return 'Pairing has stopped after too many wrong codes. Press Enter to allow it again, or wait an hour.';
-    case 'joined':
-      return `${event.peerName} joined.`;
-    case 'lost':
-      return `${event.peerName} stopped answering.`;
-    case 'left':
-      return `${event.peerName} left.`;
-    case 'remembered':
-      return `${event.peerName} is remembered, and needs no code from now on.`;
-    case 'text':
-      return [
-        `${event.peerName} wrote:`,
-        ...event.text.replaceAll('\t', ' ').split(/\r?\n/).map(printable),
-      ].join('\n  ');
-    case 'received':
-      return `Received ${printable(event.path)} (${formatBytes(event.bytes)}).`;
-    case 'failed':
-      return `Failed: ${event.fileName}. ${event.message}`;
-  }
-}
+import { inWords } from './hostWords';
+import { select } from './selection';
+import { interruption, printLine } from './terminal';
 
 /** Asks each guest that can remember, and agrees with each that asks. */
 function rememberGuests(link: Link, report: (event: HostEvent) => void): void {
@@ -62,17 +33,24 @@ function rememberGuests(link: Link, report: (event: HostEvent) => void): void {
 }
 
 export async function run(args: string[]): Promise<number> {
-  const { values } = readArguments({
+  const { values, positionals } = readArguments({
     args,
+    allowPositionals: true,
     options: {
       inbox: { type: 'string' },
       port: { type: 'string', default: '0' },
       lan: { type: 'boolean', default: false },
       remember: { type: 'boolean', default: false },
+      browser: { type: 'boolean', default: false },
+      text: { type: 'string' },
       json: { type: 'boolean', default: false },
     },
   });
   if (!values.inbox) throw new UsageError('host needs --inbox DIR, the folder to save files in.');
+  if ((positionals.length > 0 || values.text) && !values.browser) {
+    throw new UsageError('host offers paths and --text only to browsers. Add --browser.');
+  }
+  const { sources } = select(positionals);
   const port = readPort(values.port);
   const inbox = new FolderInbox(values.inbox);
   const platform = await nodePlatform(values.lan);
@@ -91,6 +69,9 @@ export async function run(args: string[]): Promise<number> {
     const reason = error instanceof LinkError && error.cause instanceof Error ? error.cause : null;
     throw reason ? new Error(`Could not start hosting: ${reason.message}`) : error;
   });
+  if (values.browser) {
+    (await import('./visitors')).inviteBrowsers(link, { sources, text: values.text }, report);
+  }
   await stopped;
   await link.leave();
   await allReported();

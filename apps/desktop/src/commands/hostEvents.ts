@@ -12,10 +12,12 @@ import {
 /** What `host` reports: a line of JSON each with `--json`, and otherwise a sentence. */
 export type HostEvent =
   | { event: 'advertising'; code: string; address: string; port: number }
-  | { event: 'pairing-paused' }
-  | { event: 'joined' | 'lost' | 'left' | 'remembered'; peerName: string }
+  | { event: 'browser-invited'; url: string; code: string }
+  | { event: 'pairing-paused' | 'browser-paused' | 'browser-ended' }
+  | { event: 'joined' | 'lost' | 'left' | 'remembered' | 'visitor'; peerName: string }
   | { event: 'text'; peerName: string; text: string }
   | { event: 'received'; peerName: string; path: string; bytes: number; checksum: string }
+  | { event: 'sent'; peerName: string; fileName: string; bytes: number }
   | { event: 'failed'; peerName: string; fileName: string; cause: string; message: string };
 
 const FORGET_AFTER_MS = 1000;
@@ -49,16 +51,20 @@ async function sha256Of(path: string): Promise<string> {
   return hash.digest('hex');
 }
 
-function outcomeOf({ peerName, fileName, bytes, error, location, checksum }: Transfer): HostEvent {
-  return error
-    ? { event: 'failed', peerName, fileName, cause: error, message: sentenceFor(error) }
-    : { event: 'received', peerName, path: location ?? '', bytes, checksum: checksum ?? '' };
+function outcomeOf(transfer: Transfer): HostEvent {
+  const { peerName, fileName, bytes, error, location, checksum } = transfer;
+  if (error)
+    return { event: 'failed', peerName, fileName, cause: error, message: sentenceFor(error) };
+  if (transfer.direction === 'outgoing') return { event: 'sent', peerName, fileName, bytes };
+  return { event: 'received', peerName, path: location ?? '', bytes, checksum: checksum ?? '' };
 }
 
 /** A host may run for weeks. It accepts everything, so a retried file needs no earlier row. */
 function forgetSettled({ transfers }: Link): void {
   const settled: string[] = [];
-  transfers.onSettled(({ id }) => {
+  transfers.onSettled(({ id, direction, canRetry }) => {
+    // A visitor may yet ask again for a file that it cancelled or had no room for.
+    if (direction === 'outgoing' && canRetry) return;
     if (settled.push(id) > 1) return;
     setTimeout(() => transfers.forget(settled.splice(0), { keepParts: true }), FORGET_AFTER_MS);
   });

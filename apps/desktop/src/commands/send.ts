@@ -3,14 +3,14 @@ import { text as textOf } from 'node:stream/consumers';
 import { createLink, type Link, type LinkError, type Peer } from '@toolkit/link';
 import { CAN_REMEMBER } from '@toolkit/link/events';
 import { parseCode, parseEndpoint, type Invitation } from '@toolkit/link/invitation';
-import { selectFiles, type Selection } from '../files/sources';
 import { nodePlatform } from '../platform';
 import { fileKeychain } from '../platform/keychain';
 import { mayDial } from '../platform/network';
 import { readArguments, UsageError } from './arguments';
 import { deviceCalled } from './devices';
+import { select } from './selection';
 import { Sending } from './sendFiles';
-import { interruption, printable, printLine } from './terminal';
+import { interruption, printLine } from './terminal';
 
 const NEEDS = 'send needs --to ADDRESS:PORT with --code CODE, or --to NAME, and a path or --text.';
 
@@ -23,15 +23,6 @@ function invitationIn(to: string, typedCode: string | undefined, lan: boolean): 
   const endpoint = parseEndpoint(to);
   if (!mayDial(endpoint, lan)) throw new UsageError('Add --lan to reach another device.');
   return { code, port: endpoint.port, addresses: [endpoint.address] };
-}
-
-function select(paths: string[]): Selection {
-  const selection = selectFiles(paths);
-  const { sources, skipped, unreadable } = selection;
-  for (const path of skipped) console.error(`Skipped, as not a plain file: ${printable(path)}`);
-  for (const { path, reason } of unreadable) console.error(`Failed: ${printable(path)}. ${reason}`);
-  if (paths.length > 0 && sources.length === 0) throw new Error('There are no files to send.');
-  return selection;
 }
 
 const connectTo = (link: Link, name: string, lan: boolean): Promise<Peer> =>

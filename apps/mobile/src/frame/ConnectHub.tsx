@@ -10,8 +10,11 @@ import { SessionRow } from '@/widgets/connection/SessionRow';
 import { startHosting } from '@/widgets/connection/startHosting';
 import { liveModeWarning } from '@/runtime/connection/meetings/state';
 import { useLink, useSession } from '@/runtime/connection/state';
+import { openTool } from '@/runtime/navigation';
 import { Button } from '@/ui/controls/Button';
 import { askToConfirm } from '@/ui/dialogs';
+import { Section } from '@/ui/layout';
+import { Row } from '@/ui/layout/Row';
 import { Screen } from '@/ui/layout/Screen';
 import { tools } from './catalogue';
 import { ToolGrid } from './ToolTile';
@@ -67,6 +70,16 @@ export default function ConnectHub(): ReactElement {
       </SessionRow>
       {(peers.length > 0 || !invitation) && modes}
       {role === 'host' && <Hosting />}
+      {role !== 'guest' && (
+        <Section>
+          <Row
+            icon="globe-outline"
+            title="Invite a browser"
+            subtitle="For a phone or laptop with no Toolkit"
+            onPress={() => openTool('file-transfer', { view: 'browser' })}
+          />
+        </Section>
+      )}
       {link && <RememberedList link={link} />}
     </Screen>
   );

@@ -15,6 +15,8 @@ export default {
     'text',
     'link',
     'clipboard',
+    'browser',
+    'laptop',
     'airdrop',
     'wifi',
   ],
@@ -26,7 +28,10 @@ export default {
   usesLink: true,
   atLaunch,
   screen: () => import('./TransferScreen'),
-  views: { history: { screen: () => import('./HistoryScreen') } },
+  views: {
+    history: { screen: () => import('./HistoryScreen') },
+    browser: { screen: () => import('./browser/BrowserScreen') },
+  },
   stores: [
     {
       title: 'Received files',
