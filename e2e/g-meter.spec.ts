@@ -92,6 +92,9 @@ test('Drive finds a leaning mount from a launch, and holds a long corner', async
   await shoot(page, 'mount');
   await feel(car(0.3, 0));
   await expectNear(reading(page), 0.3);
+  await expect(text(page, /Does the back of the phone face forward/)).toBeVisible();
+  await shoot(page, 'guessed');
+  await button(page, 'It does').click();
   await feel(car(-0.8, 0));
   await expectNear(stat(page, 'Brake'), 0.8, 0.08);
   await feel(car(0, 0.6));
@@ -109,7 +112,8 @@ test('Drive finds a leaning mount from a launch, and holds a long corner', async
   await page.reload();
   await feel([0, 0, 1]);
   await expect(text(page, /The phone has moved/)).toBeVisible();
-  await button(page, 'Mount').click();
+  await shoot(page, 'moved');
+  await button(page, 'Level again').click();
   await button(page, 'Level now').click();
   await choose(page, 'Top edge');
   await feel([-0.4, 0, 1]);
@@ -166,7 +170,8 @@ test('calibration by six faces and at rest is kept, and can be reset', async ({ 
   await expect(page.getByRole('dialog')).toContainText(/Left edge up\s*Missing/);
   await shoot(page, 'faces');
   await feel(off([-1, 0, 0]));
-  await expect(text(page, 'Calibrated')).toBeVisible();
+  await expectNear(stat(page, 'Gain y'), 1.05, 0.01);
+  await shoot(page, 'calibrated');
   await page.reload();
   await feel(off([0, 0, -1]));
   await expect(reading(page)).toHaveText('1.00');
@@ -228,17 +233,18 @@ test('without the sensor, an imported drive gives events and a picture', async (
     pickWith(page, () => button(page, 'Import CSV').click(), csv(header));
   await importCsv('Time (s);Linear Acceleration x;Linear Acceleration y;Linear Acceleration z');
   await expect(text(page, /Gravity has been removed/)).toBeVisible();
+  await choose(page, 'Close');
 
   await importCsv('TIME;X;Y;Z');
   await expect(button(page, /Free fall/)).toContainText('400 ms');
   await expect(button(page, /Impact/)).toContainText('6.50 g');
   await button(page, /Find driving or ride loads/).click();
   await choose(page, 'The first launch');
+  await choose(page, 'Speeding up');
   await expect(button(page, /Hard acceleration/)).toContainText('0.4');
   await expect(button(page, /Hard cornering/)).toContainText('0.6');
   await expect(button(page, /Hard braking/)).toContainText('0.8');
   await expectNear(stat(page, 'Right'), 0.6);
-  await showView(page, 'Forward');
   await expect(text(page, '-0.80 g to 0.40 g')).toBeVisible();
   await shoot(page, 'detail');
   await expect(text(page, /^0:20\.\d$/)).toHaveCount(0);

@@ -4,7 +4,15 @@ import { LowPass } from '@/core/signal/lowPass';
 import { resample } from '@/core/signal/resample';
 import type { VectorSample } from '@/core/signal/source';
 import { statsOf } from '@/core/signal/stats';
-import { across, cross, degreesBetween, direction, dot, type Vector } from '@/core/signal/vector';
+import {
+  across,
+  cross,
+  degreesBetween,
+  direction,
+  dot,
+  magnitude,
+  type Vector,
+} from '@/core/signal/vector';
 import { findColumn, numberField, openTable, readColumns } from '@/core/tables/table';
 import { STANDARD_GRAVITY } from '@/core/units';
 import type { CalibratedSample } from '@/features/sensors/g-meter/live/channel';
@@ -15,7 +23,7 @@ import {
 } from '@/features/sensors/g-meter/calibration/correction';
 import { DriveGauge } from '@/features/sensors/g-meter/drive/driveGauge';
 import { FlightGauge } from '@/features/sensors/g-meter/live/flightGauge';
-import { LaunchFinder, Leveller } from '@/features/sensors/g-meter/mount/mount';
+import { LaunchFinder, levelledBy, Leveller } from '@/features/sensors/g-meter/mount/mount';
 import {
   fitSixFaces,
   missingFaces,
@@ -23,9 +31,12 @@ import {
   residualOf,
 } from '@/features/sensors/g-meter/calibration/sixFaces';
 import { ON_A_TABLE, POSE, Steadiness } from '@/features/sensors/g-meter/calibration/steadiness';
+import { speedChangeIn } from '@/features/sensors/g-meter/recording/speedChange';
+import { frequenciesOf } from '@/features/sensors/kit/recordings/analysis/frequencies';
 import { readAcceleration } from '@/features/sensors/kit/acceleration/readAcceleration';
-import { analysisOf } from '../analyse/g-meter.analyse';
+import { analysisOf, envelopesOf } from '../analyse/g-meter.analyse';
 import { dataPath, openFileSource } from '../lib/fileSource';
+import { seededNormal } from '../lib/seededNormal';
 import { atMost, judge } from '../lib/targets';
 
 const COUNTS_A_G = 2048;
@@ -166,10 +177,7 @@ async function drops(): Promise<void> {
 
 /** Rotations spread over all attitudes, the same at every run. */
 function* attitudes(count: number): Generator<(a: Vector) => Vector> {
-  let seed = 20_270_106;
-  const uniform = (): number => (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647;
-  const normal = (): number =>
-    Math.sqrt(-2 * Math.log(uniform())) * Math.cos(2 * Math.PI * uniform());
+  const normal = seededNormal(20_270_106);
   const any = (): Vector => ({ x: normal(), y: normal(), z: normal() });
   for (let made = 0; made < count; made++) {
     const first = direction(any());
@@ -195,8 +203,8 @@ async function car(): Promise<void> {
 
   const results = [...attitudes(10)].map((turn) => {
     const samples = drive.map((sample) => ({ t: sample.t, ...turn(sample) }));
-    const up = firstFound(new Leveller(), between(samples, 44, 50));
-    const forward = firstFound(new LaunchFinder(up), between(samples, 0, 8));
+    const { up } = levelledBy(firstFound(new Leveller(), between(samples, 44, 50)));
+    const forward = firstFound(new LaunchFinder({ up }), between(samples, 0, 8));
     const gauge = new DriveGauge({ cornerHz: 1, range: null }, { up, forward });
     const errors = samples.flatMap((sample) => {
       gauge.add(feltOf(sample));
@@ -229,7 +237,10 @@ async function lift(): Promise<void> {
   const raw = between(samplesOf(columns, 1000, STANDARD_GRAVITY), 4, 34.5);
   const correction = correctedAtRest(firstFound(new Steadiness(ON_A_TABLE), raw), UNCORRECTED);
   const ride = raw.map((sample) => ({ t: sample.t, ...corrected(sample, correction) }));
-  const gauge = new FlightGauge({ cornerHz: 2, range: null }, firstFound(new Leveller(), ride));
+  const gauge = new FlightGauge(
+    { cornerHz: 2, range: null },
+    levelledBy(firstFound(new Leveller(), ride)).up,
+  );
 
   const intervals: { sign: number; from: number; to: number }[] = [];
   for (const sample of ride) {
@@ -253,9 +264,55 @@ async function lift(): Promise<void> {
   );
 }
 
+async function liftSpeed(): Promise<void> {
+  const [file, answers] = [dataPath('lift-ride/skyscrapper_up.csv'), { 'time-unit': 'ms' }];
+  const { rest, durationS, rateHz } = await analysisOf(file, answers);
+  const [total] = await envelopesOf(file, answers, { from: 0, to: durationS }, rateHz);
+  if (!rest || !total) throw new Error('The lift is never at rest.');
+  const { largest } = speedChangeIn(
+    { envelope: total, overview: total, range: { from: 4, to: 34.5 } },
+    magnitude(rest),
+  );
+  atMost(
+    `Lift’s top speed, ${largest.toFixed(2)} m/s against 4.01`,
+    Math.abs(largest / 4.01 - 1) * 100,
+    5,
+    '%',
+    1,
+  );
+}
+
+/** The frequencies that the app lists for each axis of a whole file. */
+async function linesIn(name: string, column?: string): Promise<number[][]> {
+  const [file, answers] = [
+    dataPath('oscillation', name),
+    { column, unit: 'm/s2', gravity: 'removed' },
+  ];
+  const { durationS, rateHz } = await analysisOf(file, answers);
+  const [, ...axes] = await envelopesOf(file, answers, { from: 0, to: durationS }, rateHz);
+  return axes.map((axis) => frequenciesOf(axis).lines.map(({ hz }) => hz));
+}
+
+async function oscillation(): Promise<void> {
+  const [swingHz = NaN] = (await linesIn('swing-a.csv', '2')).flat();
+  atMost(
+    `Swing’s period, ${(1 / swingHz).toFixed(3)} s against 2.745`,
+    Math.abs(0.364276 / swingHz - 1) * 100,
+    0.5,
+    '%',
+    2,
+  );
+  const known = { 'washer-slow.csv': [5, 50], 'washer-fast.csv': [19.15, 57.45] };
+  for (const [name, lines] of Object.entries(known)) {
+    const listed = (await linesIn(name)).flat();
+    const errors = lines.map((hz) => Math.min(...listed.map((each) => Math.abs(each - hz))));
+    atMost(`${name}, lines at ${lines.join(' and ')} Hz`, Math.max(...errors), 0.1, 'Hz', 3);
+  }
+}
+
 async function main(): Promise<void> {
   if (!existsSync(dataPath())) return console.log('Skipped, since ../shared/data is absent.');
-  for (const check of [calibration, drops, car, lift]) await check();
+  for (const check of [calibration, drops, car, lift, liftSpeed, oscillation]) await check();
 }
 
 void main();

@@ -4,6 +4,12 @@ export function formatFixed(value: number, digits: number): string {
   return Number(text) === 0 ? text.replace('-', '') : text;
 }
 
+/** "+1.5" or "−1.5", and "0.0" for what rounds to nothing. */
+export function formatSigned(value: number, digits: number): string {
+  const size = Math.abs(value).toFixed(digits);
+  return Number(size) === 0 ? size : `${value < 0 ? '−' : '+'}${size}`;
+}
+
 /** Rounded to so many significant digits, with no trailing zeros. */
 export function formatSignificant(value: number, digits: number): string {
   return String(Number(value.toPrecision(digits)));

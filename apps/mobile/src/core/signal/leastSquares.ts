@@ -19,6 +19,13 @@ function solved(equations: number[][]): number[] {
   return rows.map((row) => row.at(-1) ?? NaN);
 }
 
+/** How much of each column makes up the values best. */
+export function linearFit(columns: readonly number[][], values: number[]): number[] {
+  return solved(
+    columns.map((column) => [...columns, values].map((other) => sumOfProducts(column, other))),
+  );
+}
+
 /** The terms that make the errors smallest, by Gauss-Newton steps from a guess that is close. */
 export function leastSquares(guess: number[], errorsOf: (terms: number[]) => number[]): number[] {
   let terms = guess;
@@ -29,9 +36,7 @@ export function leastSquares(guess: number[], errorsOf: (terms: number[]) => num
         (error, index) => (error - (errors[index] ?? NaN)) / NUDGE,
       ),
     );
-    const excess = solved(
-      slopes.map((slope) => [...slopes, errors].map((other) => sumOfProducts(slope, other))),
-    );
+    const excess = linearFit(slopes, errors);
     terms = terms.map((term, index) => term - (excess[index] ?? NaN));
   }
   return terms;

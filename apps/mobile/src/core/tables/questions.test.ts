@@ -67,6 +67,7 @@ test.each([
   ['clock-forward', 'join', SPRING, [0, 60, 120]],
   ['clock-forward', 'keep', SPRING, [0, 60, 3720]],
   ['decimal-mark', 'comma', 't;lux\n1,000;5\n1,500;5\n', [0, 0.5]],
+  ['decimal-mark', 'point', 't;level\n0;6.000\n1;6.000\n', [0, 1]],
   ['time-column', '2', 'lux,aika\n5,1\n4,3\n', [0, 2]],
   ['table', '2', zipOf([log(0, 1), log(0, 2)]), [0, 2]],
 ])('asks for the %s, and takes %s', async (key, value, content, expected) => {

@@ -110,7 +110,9 @@ function numbersIn(cells: string[], read: (cell: string) => number): number[] {
     try {
       const value = read(cell);
       if (!Number.isNaN(value)) numbers.push(value);
-    } catch {
+    } catch (error) {
+      // It is a number either way, and reading the rows will ask which.
+      if (error instanceof CellError && error.question) return [parseFloat(cell)];
       // Throwing for each cell of a column of words would take longer than reading the file.
       if (++wrong > numbers.length + 20) break;
     }

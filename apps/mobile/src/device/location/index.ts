@@ -2,7 +2,7 @@ import {
   Accuracy,
   hasServicesEnabledAsync,
   watchPositionAsync,
-  type LocationObjectCoords,
+  type LocationObject,
 } from 'expo-location';
 import { Platform } from 'react-native';
 import { UserError } from '@/core/errors';
@@ -14,8 +14,9 @@ const SATELLITE_ACCURACY_M = 15;
 
 const positive = (value: number | null): number | null => (value && value > 0 ? value : null);
 
-// iOS marks what it does not know with a negative speed or accuracy; Android, with zeros.
-function toFix({ latitude, longitude, speed, altitude, ...coords }: LocationObjectCoords): Fix {
+// iOS marks what it does not know with a negative speed, heading or accuracy; Android, with zeros.
+function toFix({ coords, timestamp }: LocationObject): Fix {
+  const { latitude, longitude, speed, altitude } = coords;
   const android = Platform.OS === 'android';
   const accuracy = positive(coords.accuracy);
   const altitudeAccuracy = positive(coords.altitudeAccuracy);
@@ -26,6 +27,8 @@ function toFix({ latitude, longitude, speed, altitude, ...coords }: LocationObje
     longitude,
     accuracy,
     speed: still ? 0 : positive(speed),
+    heading: positive(coords.heading),
+    measuredAtS: timestamp / 1000,
     altitude: altitudeAccuracy !== null || (android && altitude !== 0) ? altitude : null,
     altitudeAccuracy,
   };
@@ -49,7 +52,7 @@ export const positions: Positions = sharedSource((onFix, onError) => {
       // Only the first may come from a cache. The age of later ones would just test the clock.
       const cached = opening && Date.now() - timestamp > FIX_LASTS_S * 1000;
       opening = false;
-      if (!cached && (coords.accuracy ?? 0) >= 0) onFix(toFix(coords));
+      if (!cached && (coords.accuracy ?? 0) >= 0) onFix(toFix({ coords, timestamp }));
     },
     fail,
   ).catch(fail);

@@ -7,6 +7,10 @@ export interface Fix extends Timed {
   accuracy: number | null;
   /** In m/s. */
   speed: number | null;
+  /** The course, in degrees clockwise from north. */
+  heading: number | null;
+  /** The receiver's own time of the fix, in epoch seconds. `t` is when it arrived. */
+  measuredAtS: number;
   /** As the platform gives it: `seaLevelAt` tells what to subtract. */
   altitude: number | null;
   altitudeAccuracy: number | null;

@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { sensors } from '@/device/sensors';
 import { usePreferenceValue } from '@/records/preferences';
 import { usePreference } from '@/runtime/usePreference';
 import { Button } from '@/ui/controls/Button';
@@ -14,18 +15,24 @@ import {
 } from '../kit/recordings/view/RecordControls';
 import { SensorLayout } from '../kit/SensorLayout';
 import { formatIn } from '../kit/shownUnit';
-import { offerCalibration, useCalibration } from '../kit/useCalibration';
+import { useCalibration } from '../kit/useCalibration';
 import { useUnit } from '../kit/useUnit';
 import { AxisBars } from './live/AxisBars';
-import { RestSheet, SixFaceSheet } from './calibration/calibrationSheets';
+import { useCalibrating } from './calibration/useCalibrating';
 import { correctionOf } from './calibration/correction';
 import { driveFigures, flightFigures, totalFigures } from './live/figures';
 import { limitsText } from './live/flightGauge';
 import { FrictionCircle } from './drive/FrictionCircle';
 import { LoadDial } from './live/LoadDial';
+import { lapFixes, trackFixes } from './gps/fixSource';
+import { offerLaps } from './laps/lapMenu';
+import { LapPanel } from './laps/LapPanel';
+import { useLaps } from './laps/useLaps';
+import { MountPrompt } from './mount/MountPrompt';
 import { MountSheet } from './mount/MountSheet';
 import { Headline, History, Peaks } from './live/panels';
-import { recordingPlan } from './recording/recordingPlan';
+import { recordingPlan, type RecordedSetup } from './recording/recordingPlan';
+import { RunsView } from './runs/RunsView';
 import * as settings from './settings';
 import { Tuning } from './live/Tuning';
 import { UNITS } from './units';
@@ -40,20 +47,42 @@ interface ViewParts {
 }
 
 export default function GMeterScreen(): ReactElement {
-  const [view, setView] = usePreference(settings.shownView);
+  const [shown, show] = usePreference(settings.shownView);
+  const view = shown === 'runs' ? 'drive' : shown;
   const [unit, nextUnit] = useUnit(UNITS);
-  const [sheet, setSheet] = useState<'rest' | 'faces' | 'drive' | 'flight' | null>(null);
-  const correction = correctionOf(useCalibration(settings.SENSOR));
+  const [levelling, setLevelling] = useState(false);
+  const source = sensors.accelerometer;
+  const stored = useCalibration(settings.SENSOR);
+  const correction = correctionOf(stored);
+  const calibrating = useCalibrating();
   const corner = usePreferenceValue(settings.corners)[view];
   const alarm = usePreferenceValue(settings.alarms)[view];
   const withGravity = usePreferenceValue(settings.gravityShown);
   const mount = usePreferenceValue(settings.carMount);
   const up = usePreferenceValue(settings.flightUp);
   const limits = usePreferenceValue(settings.flightLimits);
-  const gauges = useGauges(view);
-  const close = (): void => setSheet(null);
-  const level = (): void => setSheet(view === 'drive' ? 'drive' : 'flight');
-  const mounts = { total: null, drive: mount, flight: up && { up } };
+  const lapsOn = usePreferenceValue(settings.lapsOn);
+  const gauges = useGauges(view, {
+    source: stored === undefined ? null : source,
+    correction,
+    mount,
+    up,
+  });
+  const laps = useLaps(lapsOn && shown === 'drive', correction);
+  const level = (): void => setLevelling(true);
+
+  const recorded: Record<typeof shown, RecordedSetup> = {
+    total: {},
+    drive: { mount, fixes: lapFixes, line: lapsOn ? laps.line : null },
+    runs: { mount, fixes: trackFixes },
+    flight: { mount: up && { up } },
+  };
+  const recordButton = (
+    <RecordButton plan={() => recordingPlan(source, correction, recorded[shown])} />
+  );
+  const header = <Segments label="View" options={settings.VIEWS} value={shown} onChange={show} />;
+  if (shown === 'runs')
+    return <RunsView header={header} recordButton={recordButton} correction={correction} />;
 
   const views: Record<settings.ViewName, ViewParts> = {
     total: {
@@ -64,14 +93,20 @@ export default function GMeterScreen(): ReactElement {
     drive: {
       caption: 'Horizontal',
       dial: <FrictionCircle feed={gauges.drive} />,
-      peaks: <Peaks key={view} feed={gauges.drive} unit={unit} figures={driveFigures} />,
+      peaks: (
+        <>
+          {mount?.guessed && <MountPrompt mount={mount} />}
+          {lapsOn && <LapPanel {...laps} />}
+          <Peaks key={view} feed={gauges.drive} unit={unit} figures={driveFigures} />
+        </>
+      ),
       setUp: !mount && (
         <EmptyState
           icon="car-sport-outline"
           title="Any mount will do"
           message="Level the phone once at rest and show it which way is forward. Do this before you drive."
         >
-          <Button kind="primary" label="Set the mount" onPress={() => setSheet('drive')} />
+          <Button kind="primary" label="Set the mount" onPress={level} />
         </EmptyState>
       ),
     },
@@ -85,27 +120,13 @@ export default function GMeterScreen(): ReactElement {
           title="Any mount will do"
           message="Level the phone once, so that it knows which way is up. It works in lifts and on rides too."
         >
-          <Button kind="primary" label="Level the phone" onPress={() => setSheet('flight')} />
+          <Button kind="primary" label="Level the phone" onPress={level} />
         </EmptyState>
       ),
     },
   };
   const { caption, dial, peaks, setUp } = views[view];
 
-  const ways: MenuItem[] = [
-    {
-      label: 'At rest',
-      detail: 'Two seconds. Makes one pose read 1 g.',
-      icon: 'phone-portrait-outline',
-      run: () => setSheet('rest'),
-    },
-    {
-      label: 'Six faces',
-      detail: 'Half a minute. Corrects every axis, in every pose.',
-      icon: 'cube-outline',
-      run: () => setSheet('faces'),
-    },
-  ];
   const relevel: MenuItem[] = [
     {
       label: view === 'drive' ? 'Set the mount' : 'Level',
@@ -124,7 +145,7 @@ export default function GMeterScreen(): ReactElement {
             <RecordingsButton />
           </>
         }
-        header={<Segments label="View" options={settings.VIEWS} value={view} onChange={setView} />}
+        header={header}
         reading={
           setUp || (
             <Headline
@@ -133,6 +154,7 @@ export default function GMeterScreen(): ReactElement {
               gauges={gauges}
               unit={unit}
               onPressUnit={nextUnit}
+              onLevel={level}
               caption={`${caption} · ${settings.filterName(corner)}`}
               warning={
                 typeof alarm === 'number'
@@ -143,31 +165,37 @@ export default function GMeterScreen(): ReactElement {
           )
         }
         dial={!setUp && dial}
-        aboveControls={<RecordingBar />}
+        aboveControls={
+          <>
+            {!setUp && (
+              <Tuning
+                view={view}
+                unit={unit}
+                onMount={level}
+                onLaps={() => offerLaps(laps.drive)}
+              />
+            )}
+            <RecordingBar />
+          </>
+        }
         controls={
           <>
             <HoldButton held={gauges.held} onChange={gauges.setHeld} />
-            <CalibrateButton
-              onPress={() =>
-                offerCalibration(settings.SENSOR, view === 'total' ? ways : [...relevel, ...ways])
-              }
-            />
-            <RecordButton plan={() => recordingPlan(correction, mounts[view])} />
+            <CalibrateButton onPress={() => calibrating.offer(view === 'total' ? [] : relevel)} />
+            {recordButton}
           </>
         }
       >
         {!setUp && (
           <>
             {peaks}
-            <History key={`${view} chart`} feed={gauges[view]} corner={corner} />
-            <Tuning view={view} unit={unit} onMount={level} />
+            <History key={`${view} chart`} feed={gauges[view]} corner={corner} unit={unit} />
           </>
         )}
       </SensorLayout>
-      {sheet === 'rest' && <RestSheet correction={correction} onClose={close} />}
-      {sheet === 'faces' && <SixFaceSheet onClose={close} />}
-      {(sheet === 'drive' || sheet === 'flight') && (
-        <MountSheet vehicle={sheet} correction={correction} onClose={close} />
+      {calibrating.sheet}
+      {levelling && view !== 'total' && (
+        <MountSheet vehicle={view} correction={correction} onClose={() => setLevelling(false)} />
       )}
     </>
   );

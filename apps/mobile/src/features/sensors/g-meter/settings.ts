@@ -1,14 +1,20 @@
 import * as v from 'valibot';
 import { definePreference } from '@/records/preferences';
 import { VectorSchema } from '../kit/calibration.records';
+import { StartLineSchema } from './laps/startLine';
 import { CATEGORIES } from './live/flightGauge';
+import { GoalSchema } from './runs/goal';
+
+export const TOOL = 'g-meter';
 
 export const VIEWS = [
   { value: 'total', label: 'Total' },
   { value: 'drive', label: 'Drive' },
+  { value: 'runs', label: 'Runs' },
   { value: 'flight', label: 'Flight' },
 ] as const;
-export type ViewName = (typeof VIEWS)[number]['value'];
+/** The views that have a gauge. */
+export type ViewName = Exclude<(typeof VIEWS)[number]['value'], 'runs'>;
 
 /** The key of the stored calibration. */
 export const SENSOR = 'accelerometer';
@@ -40,7 +46,14 @@ export const alarms = definePreference(
 );
 export const carMount = definePreference(
   'gMeter.carMount',
-  v.nullable(v.object({ up: VectorSchema, forward: VectorSchema })),
+  v.nullable(
+    v.object({
+      up: VectorSchema,
+      forward: VectorSchema,
+      restG: v.optional(v.number()),
+      guessed: v.optional(v.boolean()),
+    }),
+  ),
   null,
 );
 export const flightUp = definePreference('gMeter.flightUp', v.nullable(VectorSchema), null);
@@ -49,3 +62,7 @@ export const flightLimits = definePreference(
   v.object({ name: v.string(), positive: v.number(), negative: v.number() }),
   CATEGORIES[0],
 );
+/** Drive uses GPS, and its recordings hold position and speed. */
+export const lapsOn = definePreference('gMeter.laps', v.boolean(), false);
+export const startLine = definePreference('gMeter.startLine', v.nullable(StartLineSchema), null);
+export const runGoal = definePreference('gMeter.runGoal', v.nullable(GoalSchema), null);

@@ -7,6 +7,10 @@ export const UNITS: UnitTable = [
   { ...acceleration.fts2, digits: 1 },
 ];
 
+/** To about 0.001 g, which only a mean is worth. */
+export const formatFinely = (unit: ShownUnit, g: number): string =>
+  formatIn({ ...unit, digits: unit.symbol === 'g' ? 3 : 2 }, g);
+
 /** A value measured at the sensor's limit is only a bound. */
 export function formatLoad(unit: ShownUnit, g: number | undefined, clipped = false): string {
   const digits = formatIn(unit, g);

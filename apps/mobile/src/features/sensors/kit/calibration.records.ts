@@ -15,6 +15,8 @@ export const CalibrationSchema = v.object({
   gain: v.optional(VectorSchema),
   /** How far the other two axes are from square, about each axis. */
   skew: v.optional(VectorSchema),
+  /** The RMS error that was left, in the base unit. */
+  residual: v.optional(finite),
   at: v.number(),
 });
 

@@ -1,32 +1,38 @@
 import { useState, type ReactElement } from 'react';
+import type { Vector } from '@/core/signal/vector';
 import { beep } from '@/device/audio/tones';
 import { haptic } from '@/device/haptics';
 import { sensors } from '@/device/sensors';
 import { Section } from '@/ui/layout';
-import { attempt } from '@/ui/notices';
 import { Row } from '@/ui/layout/Row';
 import { Sheet } from '@/ui/dialogs/Sheet';
-import { saveCalibration } from '../../kit/useCalibration';
 import { usePolled, useSamples } from '../../kit/useSamples';
 import { correctedAtRest, type AxisCorrection } from './correction';
-import { SENSOR } from '../settings';
 import { FACES, fitSixFaces, missingFaces, PoseCollector } from './sixFaces';
-import { ON_A_TABLE, Steadiness } from './steadiness';
+import { ON_A_TABLE, POSE, Steadiness } from './steadiness';
 import { Step } from './Step';
 
-interface Props {
-  correction: AxisCorrection;
+export interface Fitting {
+  /** Takes the still means, and what works out their correction or refuses them. */
+  onPoses: (means: Vector[], fit: () => AxisCorrection) => void;
   onClose: () => void;
 }
 
-export function RestSheet({ correction, onClose }: Props): ReactElement {
-  const [steadiness] = useState(() => new Steadiness(ON_A_TABLE));
-  const progress = usePolled(8, () => steadiness.progress);
+export function RestSheet({
+  correction,
+  onPoses,
+  onClose,
+}: Fitting & { correction: AxisCorrection }): ReactElement {
+  const [{ whole, part, means }] = useState(() => ({
+    whole: new Steadiness(ON_A_TABLE),
+    part: new Steadiness(POSE),
+    means: [] as Vector[],
+  }));
+  const progress = usePolled(8, () => whole.progress);
   useSamples(sensors.accelerometer, (raw) => {
-    const mean = steadiness.add(raw);
-    if (!mean) return;
-    onClose();
-    attempt(() => saveCalibration(SENSOR, correctedAtRest(mean, correction)));
+    const [mean, partMean] = [whole.add(raw), part.add(raw)];
+    if (partMean) means.push(partMean);
+    if (mean) onPoses([mean, ...means.slice(-3)], () => correctedAtRest(mean, correction));
   });
   return (
     <Sheet open title="Calibrate at rest" onClose={onClose}>
@@ -37,7 +43,7 @@ export function RestSheet({ correction, onClose }: Props): ReactElement {
   );
 }
 
-export function SixFaceSheet({ onClose }: Pick<Props, 'onClose'>): ReactElement {
+export function SixFaceSheet({ onPoses, onClose }: Fitting): ReactElement {
   const [poses] = useState(() => new PoseCollector());
   const [missing, setMissing] = useState(FACES);
   const facing = usePolled(5, () => poses.facing);
@@ -50,8 +56,7 @@ export function SixFaceSheet({ onClose }: Pick<Props, 'onClose'>): ReactElement 
     // The screen may be facing the floor.
     beep({ hz: 1320, ms: 90 });
     if (left.length > 0) return haptic('choose');
-    onClose();
-    attempt(() => saveCalibration(SENSOR, fitSixFaces(poses.means)));
+    onPoses(poses.means, () => fitSixFaces(poses.means));
   });
 
   return (

@@ -5,9 +5,9 @@ const SCALE = { middle: 0, radius: 90, reach: 0.9 };
 
 test('straight braking and one corner enclose a triangle, with braking up', () => {
   const used = new GripTracker();
-  used.add(-0.8, 0);
-  used.add(-0.1, 0.1);
-  used.add(0, 0.6);
+  used.add(0, { ahead: -0.8, right: 0 });
+  used.add(0, { ahead: -0.1, right: 0.1 });
+  used.add(0, { ahead: 0, right: 0.6 });
   expect(reachOf(used.grip.envelope)).toBeCloseTo(0.9);
   expect(outlineOf(used.grip.envelope, SCALE)).toBe('M0,0L60,0L0,-80Z');
 });

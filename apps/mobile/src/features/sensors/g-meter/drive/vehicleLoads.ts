@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { RunningStats } from '@/core/signal/stats';
 import { dot, type Vector } from '@/core/signal/vector';
-import { GripSchema, GripTracker } from './grip';
-import { isDriving, type RoadAxes } from '../mount/mount';
+import { CENTRE, GripSchema, GripTracker, RoadFrame } from './grip';
+import type { TimedMount } from '../recording/circumstances';
 import { SettledFilter } from '../live/settledFilter';
 import { ThresholdDetector, type Found, type ThresholdRule } from '../events/thresholdDetector';
 
@@ -34,7 +34,7 @@ export interface VehicleAnalyser {
  * Filters rows, and hands `take` each result with its largest raw axis, or null while the filter
  * settles. Short runs of rows are averaged first, or an hour would take seconds on a phone.
  */
-function filtering(
+export function filtering(
   cornerHz: number,
   take: (t: number, g: Vector | null, axis: number) => void,
 ): VehicleAnalyser['add'] {
@@ -65,37 +65,70 @@ function filtering(
   };
 }
 
-export function driveAnalyser({ forward, right, up }: RoadAxes, found: Found[]): VehicleAnalyser {
+/** Gives the mount that holds at each of some rising times, and none before the first. */
+function mountReader(mounts: readonly TimedMount[]): (t: number) => TimedMount | undefined {
+  let next = 0;
+  return (t) => {
+    while (next < mounts.length && t >= (mounts[next] as TimedMount).fromS) next++;
+    return mounts[next - 1];
+  };
+}
+
+export function driveAnalyser(mounts: readonly TimedMount[], events: Found[]): VehicleAnalyser {
+  const found: Found[] = [];
   const braking = new ThresholdDetector(BRAKING, found);
   const launch = new ThresholdDetector(LAUNCH, found);
   const corner = new ThresholdDetector(CORNER, found);
   const closeIntervals = (): void =>
     [braking, launch, corner].forEach((intervals) => intervals.close());
   const used = new GripTracker();
+  const mountAt = mountReader(mounts);
+  let mount: TimedMount | undefined;
+  let road: RoadFrame | undefined;
   let largestAxis = 0;
+
+  function undoEvents(sinceS: number): void {
+    closeIntervals();
+    found.splice(0, Infinity, ...found.filter(({ atS }) => atS < sinceS));
+  }
+
+  function remount(next: TimedMount | undefined): void {
+    closeIntervals();
+    // With no driving under the old mount, all that it measured was its own error.
+    const sinceS = mount?.fromS ?? Infinity;
+    if (found.every(({ atS }) => atS < sinceS)) used.undo(sinceS);
+    mount = next;
+    road = next?.forward && new RoadFrame({ ...next, forward: next.forward }, used, undoEvents);
+  }
+
   return {
     add: filtering(DRIVE_CORNER_HZ, (t, g, axis) => {
-      if (!g) return closeIntervals();
-      let ahead = dot(g, forward);
-      let aside = dot(g, right);
-      if (!isDriving(dot(g, up), ahead * ahead + aside * aside)) ahead = aside = 0;
-      else if (axis > largestAxis) largestAxis = axis;
-      used.add(ahead, aside);
+      if (mountAt(t) !== mount) remount(mountAt(t));
+      if (!g || !road) return closeIntervals();
+      const counts = road.add(t, g);
+      const { ahead, right } = counts ? road.point : CENTRE;
+      if (counts && axis > largestAxis) largestAxis = axis;
       braking.add(t, -ahead, axis);
       launch.add(t, ahead, axis);
-      corner.add(t, Math.abs(aside), axis);
+      corner.add(t, Math.abs(right), axis);
     }),
     finish(clipLevel) {
       closeIntervals();
+      events.push(...found.splice(0));
       return { drive: { ...used.grip, clipped: largestAxis >= clipLevel } };
     },
   };
 }
 
-export function flightAnalyser(up: Vector): VehicleAnalyser {
+export function flightAnalyser(mounts: readonly TimedMount[]): VehicleAnalyser {
   const loads = new RunningStats();
+  const mountAt = mountReader(mounts);
   return {
-    add: filtering(FLIGHT_CORNER_HZ, (_, g) => g && loads.add(dot(g, up))),
+    add: filtering(FLIGHT_CORNER_HZ, (t, g) => {
+      // Levelling again resets the live tell-tales, so only the last level counts here too.
+      const mount = mountAt(t);
+      if (g && mount && mount === mounts.at(-1)) loads.add(dot(g, mount.up));
+    }),
     finish(clipLevel) {
       const { count, min, max } = loads;
       return count > 0 ? { flight: { min, max, clipped: clipLevel < Infinity } } : {};

@@ -7,7 +7,7 @@ import { Analyser } from './events';
 import { summarySvg } from '../recording/summaryPicture';
 import { UNITS } from '../units';
 
-const FLAT = { up: { x: 0, y: 0, z: 1 }, forward: { x: 0, y: 1, z: 0 } };
+const FLAT = { fromS: 0, up: { x: 0, y: 0, z: 1 }, forward: { x: 0, y: 1, z: 0 } };
 
 /** Intervals of [seconds, x, y, z] at 100 Hz. */
 function analysed(intervals, circumstances?) {
@@ -63,24 +63,28 @@ test('no event or rate runs across a gap', () => {
 
 test('driving events need a mount, and a jolt or a phone picked up is none', () => {
   const drive = [REST, [2, 0, 0.4, 1], REST, [2, -0.6, 0, 1], REST, [2, 0, -0.7, 1], REST];
-  expect(kinds(analysed(drive, { mount: FLAT }))).toEqual(['acceleration', 'cornering', 'braking']);
+  expect(kinds(analysed(drive, { mounts: [FLAT] }))).toEqual([
+    'acceleration',
+    'cornering',
+    'braking',
+  ]);
   expect(kinds(analysed(drive))).toEqual([]);
   expect(
-    kinds(analysed([REST, [0.05, 0, -1.5, 1], REST, [3, 0, 1, 0], REST], { mount: FLAT })),
+    kinds(analysed([REST, [0.05, 0, -1.5, 1], REST, [3, 0, 1, 0], REST], { mounts: [FLAT] })),
   ).toEqual([]);
 });
 
 test('a drive has its grip, which a phone tilted in the hand does not swell', () => {
   const tilted = [3, 0, 0.6, 0.8];
-  const result = analysed([REST, [2, -0.6, 0, 1], REST, tilted], { mount: FLAT });
+  const result = analysed([REST, [2, -0.6, 0, 1], REST, tilted], { mounts: [FLAT] });
   expect(kinds(result)).toEqual(['cornering']);
   expect(result.drive.peaks.left).toBeCloseTo(0.62, 1.5);
-  expect(result.drive.peaks.accelerating).toBeLessThan(0.35);
+  expect(result.drive.peaks.accelerating).toBeLessThan(0.13);
 });
 
 test('a flight has its signed extremes', () => {
   const { flight, drive } = analysed([REST, [2, 0, 0, 3], REST, [2, 0, 0, -1]], {
-    mount: { up: FLAT.up },
+    mounts: [{ fromS: 0, up: FLAT.up }],
   });
   expect([flight, drive]).toEqual([
     { min: expect.closeTo(-1.09, 1), max: expect.closeTo(3.09, 1), clipped: false },

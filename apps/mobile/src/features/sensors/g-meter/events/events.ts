@@ -1,7 +1,10 @@
 import * as v from 'valibot';
+import { ZERO, type Vector } from '@/core/signal/vector';
 import type { TimeSpan } from '../../kit/recordings/store/rows';
 import { clipLevel } from './clipping';
-import { roadAxesOf, type Levelled } from '../mount/mount';
+import { Leveller } from '../mount/mount';
+import type { Circumstances } from '../recording/circumstances';
+import { isDrive } from '../recording/traces';
 import {
   EventSchema,
   ThresholdDetector,
@@ -10,6 +13,7 @@ import {
 } from './thresholdDetector';
 import {
   driveAnalyser,
+  filtering,
   flightAnalyser,
   VehicleLoadsSchema,
   type VehicleAnalyser,
@@ -23,6 +27,8 @@ export const AnalysisSchema = v.object({
   peakG: v.number(),
   rmsG: v.number(),
   clipped: v.boolean(),
+  /** What the axes read at the first rest, if there is one. */
+  rest: v.nullable(v.object({ x: v.number(), y: v.number(), z: v.number() })),
   events: v.array(EventSchema),
   ...VehicleLoadsSchema.entries,
 });
@@ -36,6 +42,7 @@ const IMPACT: ThresholdRule = { kind: 'impact', enter: 3, stay: 2.5, leastS: 0, 
 const LANDING = { withinS: 0.25, enter: 1.9 };
 /** A silence is a gap when it is this long, and ten times the step before it. */
 const GAP_S = 0.5;
+const REST = { cornerHz: 1, withinS: 120 };
 
 /** Whether a value from within a span may have been cut off by the sensor's limit. */
 export function isBound(g: number, { from, to }: TimeSpan, { events }: Analysis): boolean {
@@ -43,15 +50,6 @@ export function isBound(g: number, { from, to }: TimeSpan, { events }: Analysis)
     Math.abs(g) > LANDING.enter &&
     events.some(({ clipped, atS, durationS }) => clipped && atS <= to && atS + durationS >= from)
   );
-}
-
-export interface Circumstances {
-  /** With a forward it is a car's, and with only an up, an aircraft's or a ride's. */
-  mount?: Levelled | null;
-  /** The sensor's range in g, where it is known. */
-  range?: number | null;
-  /** False for an imported file that reads 0 at rest. */
-  hasGravity?: boolean;
 }
 
 /** Reads a recording once, in flat memory. */
@@ -72,10 +70,16 @@ export class Analyser {
   private squares = 0;
   private peakG = 0;
   private largestAxis = 0;
+  private rest: Vector | null;
+  private readonly leveller = new Leveller();
+  private readonly seekRest = filtering(REST.cornerHz, (t, g) => {
+    if (g) this.rest ??= this.leveller.add({ t, ...g });
+  });
 
-  constructor({ mount, range, hasGravity = true }: Circumstances = {}) {
-    const road = roadAxesOf(mount);
-    if (mount) this.vehicle = road ? driveAnalyser(road, this.found) : flightAnalyser(mount.up);
+  constructor({ mounts = [], range, hasGravity = true }: Partial<Circumstances> = {}) {
+    if (mounts.length > 0)
+      this.vehicle = isDrive(mounts) ? driveAnalyser(mounts, this.found) : flightAnalyser(mounts);
+    this.rest = hasGravity ? null : ZERO;
     this.range = range ?? null;
     this.lightest = hasGravity ? -FALL.enter : 0;
   }
@@ -83,10 +87,15 @@ export class Analyser {
   /** Rows of seconds, x, y and z in g. NaN values mark a gap. */
   add(rows: ArrayLike<number>): void {
     this.vehicle?.add(rows);
+    if (!this.rest && (rows[0] ?? 0) < REST.withinS) this.seekRest(rows);
+    this.measure(rows);
+  }
+
+  private measure(rows: ArrayLike<number>): void {
     // Phones have no JIT, so an ordinary sample costs one call and touches few fields.
     const { fall, impact, lightest } = this;
     const heaviest = LANDING.enter;
-    let { last, step, inGap, samples, steps, coveredS, squares, peakG, largestAxis } = this;
+    let { last, step, inGap, samples, steps, coveredS, squares, peakG } = this;
     for (let at = 0, end = rows.length; at < end; at += 4) {
       const t = rows[at] as number;
       const x = rows[at + 1] as number;
@@ -110,25 +119,18 @@ export class Analyser {
       const size = Math.sqrt(square);
       squares += square;
       if (size > peakG) peakG = size;
-      // Only an axis of 2 g or more can be clipped.
-      const axis = size > heaviest ? Math.max(Math.abs(x), Math.abs(y), Math.abs(z)) : 0;
-      if (axis > largestAxis) largestAxis = axis;
-      if (size < lightest || fall.isOpen) fall.add(t, -size, axis);
-      if (size > heaviest || impact.isOpen) {
-        impact.add(t, size, axis, t - fall.endedAt < LANDING.withinS ? heaviest : IMPACT.enter);
+      if (size < lightest || size > heaviest || fall.isOpen || impact.isOpen) {
+        this.detect(t, size, Math.max(Math.abs(x), Math.abs(y), Math.abs(z)));
       }
     }
-    Object.assign(this, {
-      last,
-      step,
-      inGap,
-      samples,
-      steps,
-      coveredS,
-      squares,
-      peakG,
-      largestAxis,
-    });
+    Object.assign(this, { last, step, inGap, samples, steps, coveredS, squares, peakG });
+  }
+
+  private detect(t: number, size: number, axis: number): void {
+    const { fall, impact } = this;
+    this.largestAxis = Math.max(this.largestAxis, axis);
+    if (size < this.lightest || fall.isOpen) fall.add(t, -size, axis);
+    impact.add(t, size, axis, t - fall.endedAt < LANDING.withinS ? LANDING.enter : IMPACT.enter);
   }
 
   result(): Analysis {
@@ -142,6 +144,7 @@ export class Analyser {
       peakG: this.peakG,
       rmsG: Math.sqrt(this.squares / this.samples) || 0,
       clipped: level < Infinity,
+      rest: this.rest,
       events: this.found
         .map(({ axis, ...event }) => ({ ...event, clipped: axis >= level }))
         .sort((a, b) => a.atS - b.atS),

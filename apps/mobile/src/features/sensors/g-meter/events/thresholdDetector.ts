@@ -6,6 +6,8 @@ export const EventSchema = v.object({
   durationS: v.number(),
   /** The largest magnitude; for driving, along that direction; for free fall, 0. */
   peakG: v.number(),
+  /** The load summed over the interval, in g·s. Along the road, that is the change of speed. */
+  impulse: v.number(),
   clipped: v.boolean(),
 });
 
@@ -38,6 +40,7 @@ export class ThresholdDetector {
   private lastAbove = NaN;
   private end = NaN;
   private peak = 0;
+  private impulse = 0;
   private axis = 0;
 
   constructor(
@@ -47,7 +50,8 @@ export class ThresholdDetector {
 
   add(t: number, value: number, axis: number, enter = this.rule.enter): void {
     if (value > enter || (this.isOpen && value > this.rule.stay)) {
-      if (!this.isOpen) this.start = t;
+      if (this.isOpen) this.impulse += value * (t - this.lastAbove);
+      else this.start = t;
       this.isOpen = true;
       this.lastAbove = this.end = t;
       this.peak = Math.max(this.peak, value);
@@ -69,10 +73,11 @@ export class ThresholdDetector {
         atS: this.start,
         durationS,
         peakG: this.peak,
+        impulse: this.impulse,
         axis: this.axis,
       });
     }
     this.isOpen = false;
-    this.peak = this.axis = 0;
+    this.peak = this.impulse = this.axis = 0;
   }
 }

@@ -1,8 +1,6 @@
 import { indexAtOrBefore, interpolate } from '@/core/signal/interpolate';
 import { scale, subtract, type Vector } from '@/core/signal/vector';
 
-const STEP_S = 0.015;
-
 /** The running integral of each axis, which gives the mean acceleration between any two moments. */
 export class AccelerationLog {
   private readonly times: number[] = [];
@@ -10,6 +8,9 @@ export class AccelerationLog {
   private readonly sum = { x: 0, y: 0, z: 0 };
   private readonly last = { t: NaN, x: 0, y: 0, z: 0 };
   private keptAt = -Infinity;
+
+  /** The integrals are kept at least `stepS` apart. */
+  constructor(private readonly stepS = 0.015) {}
 
   add(t: number, x: number, y: number, z: number): void {
     const { sum, last, sums } = this;
@@ -21,7 +22,7 @@ export class AccelerationLog {
     last.x = x;
     last.y = y;
     last.z = z;
-    if (t - this.keptAt < STEP_S) return;
+    if (t - this.keptAt < this.stepS) return;
     this.times.push((this.keptAt = t));
     sums.x.push(sum.x);
     sums.y.push(sum.y);
@@ -34,6 +35,10 @@ export class AccelerationLog {
       const x = rows[at + 1] as number;
       if (x === x) this.add(rows[at] as number, x, rows[at + 2] as number, rows[at + 3] as number);
     }
+  }
+
+  covers(t: number): boolean {
+    return t >= (this.times[0] ?? Infinity) && t <= this.last.t;
   }
 
   forgetBefore(t: number): void {

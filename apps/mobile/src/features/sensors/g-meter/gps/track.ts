@@ -64,6 +64,10 @@ export function loadBetween(from: TrackFix, to: TrackFix): { ahead: number; righ
   };
 }
 
+/** The distance that two fixes' speeds give. */
+export const travelBetween = (from: TrackFix, to: TrackFix): number =>
+  ((from.speed + to.speed) / 2) * (to.t - from.t);
+
 /** Each fix with the one after it. */
 export const pairsOf = (track: readonly TrackFix[]): [TrackFix, TrackFix][] =>
   track.slice(1).map((fix, before) => [track[before] as TrackFix, fix]);
@@ -77,6 +81,12 @@ export const fixValues = (fix: TrackFix): number[] => [
   fix.bearing,
   fix.altitude,
 ];
+
+export function rowsOf(track: readonly TrackFix[]): Float64Array {
+  const rows = new Float64Array(track.length * FIX_STRIDE);
+  track.forEach((fix, index) => rows.set([fix.t, ...fixValues(fix)], index * FIX_STRIDE));
+  return rows;
+}
 
 export function trackOf(rows: ArrayLike<number>): TrackFix[] {
   const track: TrackFix[] = [];

@@ -63,7 +63,8 @@ function mayHaveCrossedUnseen(from: Approach, to: Approach): boolean {
 
 /** Times crossings of a line. Between fixes the path is the curve that their speeds and bearings give. */
 export class LapTimer {
-  readonly laps: Lap[] = [];
+  /** A new array after each lap, so that a screen sees the change. */
+  laps: Lap[] = [];
   /** When the lap in hand began. NaN before the first crossing, and after one that could not be timed. */
   startedAt = NaN;
   private last: Approach | undefined;
@@ -128,7 +129,7 @@ export class LapTimer {
       return;
     }
     const atS = this.wide && this.wide.aside <= halfWidth ? this.wide.t : this.startedAt;
-    if (t > atS) this.laps.push({ atS, timeS: t - atS });
+    if (t > atS) this.laps = [...this.laps, { atS, timeS: t - atS }];
     this.startLap(t);
   }
 

@@ -87,12 +87,14 @@ interface Props {
   view: settings.ViewName;
   unit: ShownUnit;
   onMount: () => void;
+  onLaps: () => Promise<void>;
 }
 
 /** The settings of one view, as pills. */
-export function Tuning({ view, unit, onMount }: Props): ReactElement {
+export function Tuning({ view, unit, onMount, onLaps }: Props): ReactElement {
   const alarm = usePreferenceValue(settings.alarms)[view];
   const withGravity = usePreferenceValue(settings.gravityShown);
+  const lapsOn = usePreferenceValue(settings.lapsOn);
   const level = typeof alarm === 'number' ? `${formatIn(unit, alarm)} ${unit.symbol}` : 'on';
   return (
     <Across style={styles.pills}>
@@ -112,6 +114,9 @@ export function Tuning({ view, unit, onMount }: Props): ReactElement {
         />
       )}
       {view === 'drive' && <Button small grow label="Mount" onPress={onMount} />}
+      {view === 'drive' && (
+        <Button small grow kind={lapsOn ? 'primary' : 'plain'} label="Laps" onPress={onLaps} />
+      )}
       {view === 'flight' && <Button small grow label="Limits" onPress={chooseLimits} />}
       {view === 'flight' && <Button small grow label="Level" onPress={onMount} />}
     </Across>

@@ -27,6 +27,8 @@ export interface ChannelView extends MeterView {
   clipped: boolean;
   /** The phone rests at another angle than it was levelled at. */
   moved?: boolean;
+  /** The mean, while the phone is still. */
+  steady?: number;
 }
 
 /** What each gauge has: a filter, a meter for its main reading, and a watch for clipping. */

@@ -75,7 +75,7 @@ test('levelling ignores an engine, and a launch must be straight', () => {
   const up = find(leveller, 5, (t) => inCar(0.2 * Math.sin(170 * t), 0));
   expect(degreesBetween(up, MOUNT.up)).toBeLessThan(1.5);
 
-  const launch = new LaunchFinder(MOUNT.up);
+  const launch = new LaunchFinder(MOUNT);
   expect(find(launch, 8, (t) => inCar(0.15 * Math.cos(t), 0.15 * Math.sin(t)))).toBeUndefined();
   find(launch, 3, inCar(0, 0));
   const withGearChange = (t) => inCar(t > 1.5 && t < 2.5 ? 0 : 0.2, 0);
@@ -139,4 +139,12 @@ test('the alarm sounds for one sample, and repeats at its own pace', () => {
   ]);
   during(2, null, (t) => alarm.trip(t));
   expect(sound).toHaveBeenCalledTimes(4);
+});
+
+test('a still phone gives a mean finer than its noise, until it moves', () => {
+  const gauge = new TotalGauge(RAW, true);
+  feed(gauge, 3, (t) => flat(1.003 + 0.01 * Math.sin(t * 170)));
+  expect(gauge.view(now).steady).toBeCloseTo(1.003, 3);
+  feed(gauge, 0.2, flat(1.3));
+  expect(gauge.view(now).steady).toBeUndefined();
 });

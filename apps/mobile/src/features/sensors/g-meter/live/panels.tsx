@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/ui/controls/Button';
 import { StatStrip } from '@/ui/display/Reading';
 import { Hint } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
+import { Across } from '@/ui/layout';
 import { LiveChart } from '../../kit/LiveChart';
 import { LiveReading } from '../../kit/LiveReading';
 import { CHART_HZ, READING_HZ } from '../../kit/paces';
@@ -11,7 +13,7 @@ import { usePolled } from '../../kit/useSamples';
 import type { ChannelView } from './channel';
 import { asStats, type Figure } from './figures';
 import { filterName } from '../settings';
-import { formatLoad } from '../units';
+import { formatFinely, formatLoad } from '../units';
 import { useFeed, type Feed, type Gauges } from './useGauges';
 
 interface HeadlineProps {
@@ -23,6 +25,7 @@ interface HeadlineProps {
   caption: string;
   /** Shown while the alarm sounds. */
   warning: string;
+  onLevel: () => void;
 }
 
 export function Headline({
@@ -32,13 +35,14 @@ export function Headline({
   onPressUnit,
   caption,
   warning,
+  onLevel,
 }: HeadlineProps): ReactElement {
   // The alarm shows during Hold too.
   const { view, alarming } = usePolled(READING_HZ, () => ({
     view: feed.read(),
     alarming: gauges.isAlarming(),
   }));
-  const { sample, clipping, moved } = feed.held ?? view;
+  const { sample, clipping, moved, steady } = feed.held ?? view;
   return (
     <>
       <LiveReading
@@ -53,10 +57,15 @@ export function Headline({
           {alarming ? (
             <Hint tone="danger">{warning}</Hint>
           ) : moved ? (
-            <Hint tone="caution">The phone has moved. Level it again.</Hint>
+            <Across style={styles.offer}>
+              <Hint tone="caution">The phone has moved</Hint>
+              <Button small label="Level again" onPress={onLevel} />
+            </Across>
           ) : (
             <Text variant="helper" tone="faint" center>
-              {caption}
+              {steady === undefined
+                ? caption
+                : `Steady at ${formatFinely(unit, steady)} ${unit.symbol} · ${caption}`}
             </Text>
           )}
         </View>
@@ -79,9 +88,11 @@ export function Peaks<View>({ feed, unit, figures }: PeaksProps<View>): ReactEle
 export function History({
   feed,
   corner,
+  unit,
 }: {
   feed: Feed<ChannelView>;
   corner: number;
+  unit: ShownUnit;
 }): ReactElement {
   const { points, windowS, rateHz } = useFeed(feed, CHART_HZ);
   const rate = rateHz > 0 ? ` · ${Math.round(rateHz)} Hz` : '';
@@ -90,10 +101,12 @@ export function History({
       caption={`Last ${windowS} s${rate} · ${filterName(corner)}`}
       points={points}
       leastSpan={0.2}
+      format={(g) => formatLoad(unit, g)}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  offer: { justifyContent: 'center', flexWrap: 'wrap', rowGap: 0 },
   status: { minHeight: 20, marginTop: -6, justifyContent: 'center' },
 });

@@ -2,6 +2,7 @@ import { VectorStats } from '@/core/signal/stats';
 import { magnitude, subtract, ZERO, type Vector } from '@/core/signal/vector';
 import { Channel, type ChannelSetup, type ChannelView, type CalibratedSample } from './channel';
 import { GravityTracker } from './gravity';
+import { SteadyReading } from './steadyReading';
 
 export interface TotalView extends ChannelView {
   axes: Vector;
@@ -15,6 +16,7 @@ export class TotalGauge {
   readonly channel: Channel;
   /** Null while gravity is included. */
   readonly gravity: GravityTracker | null;
+  private readonly steady = new SteadyReading();
   private axes = ZERO;
   private extremes = new VectorStats();
 
@@ -29,6 +31,7 @@ export class TotalGauge {
     if (!axes) return NaN;
     this.axes = axes;
     this.extremes.add(axes);
+    this.steady.add(felt.t, axes);
     return this.channel.measure(felt, magnitude(axes));
   }
 
@@ -41,6 +44,7 @@ export class TotalGauge {
     const { x, y, z } = this.extremes;
     return {
       ...this.channel.view(now),
+      steady: this.steady.value,
       axes: this.axes,
       lowest: { x: x.min, y: y.min, z: z.min },
       highest: { x: x.max, y: y.max, z: z.max },

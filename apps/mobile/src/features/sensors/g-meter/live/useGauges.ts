@@ -1,19 +1,21 @@
 import { useState } from 'react';
-import { secondsNow } from '@/core/signal/source';
+import { secondsNow, type SensorSource, type VectorSample } from '@/core/signal/source';
+import type { Vector } from '@/core/signal/vector';
 import { beep } from '@/device/audio/tones';
 import { haptic } from '@/device/haptics';
 import { sensors } from '@/device/sensors';
 import { usePreferenceValue } from '@/records/preferences';
-import { useCalibration } from '../../kit/useCalibration';
 import { usePolled, useSamples } from '../../kit/useSamples';
 import { Alarm } from './alarm';
 import type { ChannelSetup, ChannelView } from './channel';
 import { largestAxis } from '../events/clipping';
-import { corrected, correctionOf } from '../calibration/correction';
+import { corrected, type AxisCorrection } from '../calibration/correction';
 import { DriveGauge, type DriveView } from '../drive/driveGauge';
 import { FlightGauge, isBeyond } from './flightGauge';
+import type { Mount } from '../mount/mount';
 import * as settings from '../settings';
 import { TotalGauge, type TotalView } from './totalGauge';
+import { useRenewed } from './useRenewed';
 
 /** A gauge as the screen sees it. Each part of the screen polls it at its own pace. */
 export interface Feed<View> {
@@ -39,12 +41,13 @@ export interface Gauges {
   error?: string;
 }
 
-/** Keeps one object until its settings change, since peaks mean nothing under other settings. */
-function useRenewed<T>(dependsOn: unknown[], make: () => T): T {
-  const key = JSON.stringify(dependsOn);
-  const [kept, setKept] = useState(() => ({ key, value: make() }));
-  if (kept.key !== key) setKept({ key, value: make() });
-  return kept.value;
+/** An accelerometer, and how it is calibrated and mounted. */
+export interface MeterSetup {
+  /** Null until its calibration has loaded. */
+  source: SensorSource<VectorSample> | null;
+  correction: AxisCorrection;
+  mount: Mount | null;
+  up: Vector | null;
 }
 
 function sound(): void {
@@ -53,30 +56,30 @@ function sound(): void {
 }
 
 /** Feeds every sample to all three gauges, so that a change of view loses no peak. */
-export function useGauges(view: settings.ViewName): Gauges {
-  const stored = useCalibration(settings.SENSOR);
+export function useGauges(
+  view: settings.ViewName,
+  { source, correction, mount, up }: MeterSetup,
+): Gauges {
   const corners = usePreferenceValue(settings.corners);
   const withGravity = usePreferenceValue(settings.gravityShown);
   const alarms = usePreferenceValue(settings.alarms);
-  const mount = usePreferenceValue(settings.carMount);
-  const up = usePreferenceValue(settings.flightUp);
   const limits = usePreferenceValue(settings.flightLimits);
 
-  const correction = correctionOf(stored);
+  const range = source?.range?.() ?? null;
   const setup = (corner: number): ChannelSetup => ({
     cornerHz: corner || Infinity,
-    range: sensors.accelerometer.range?.() ?? null,
+    range,
   });
   const total = useRenewed(
-    [correction, corners.total, withGravity],
+    [correction, range, corners.total, withGravity],
     () => new TotalGauge(setup(corners.total), withGravity),
   );
   const drive = useRenewed(
-    [correction, corners.drive, mount],
+    [correction, range, corners.drive, mount?.up, mount?.forward],
     () => new DriveGauge(setup(corners.drive), mount),
   );
   const flight = useRenewed(
-    [correction, corners.flight, up],
+    [correction, range, corners.flight, up],
     () => new FlightGauge(setup(corners.flight), up),
   );
   const [alarm] = useState(() => new Alarm(sound));
@@ -88,7 +91,7 @@ export function useGauges(view: settings.ViewName): Gauges {
     : undefined;
 
   const error = useSamples(
-    stored === undefined ? null : sensors.accelerometer,
+    source,
     (raw) => {
       const now = secondsNow();
       const felt = { t: raw.t, now, g: corrected(raw, correction), rawAxis: largestAxis(raw) };

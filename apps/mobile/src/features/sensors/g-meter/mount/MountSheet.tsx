@@ -3,14 +3,15 @@ import type { Vector } from '@/core/signal/vector';
 import { haptic } from '@/device/haptics';
 import { sensors } from '@/device/sensors';
 import { Button } from '@/ui/controls/Button';
+import { Hint } from '@/ui/display/states';
 import { Section } from '@/ui/layout';
 import { attempt, notify } from '@/ui/notices';
 import { Row } from '@/ui/layout/Row';
 import { Sheet } from '@/ui/dialogs/Sheet';
 import { usePolled, useSamples } from '../../kit/useSamples';
 import { corrected, type AxisCorrection } from '../calibration/correction';
-import { EDGES, forwardFromEdge, LaunchFinder, Leveller } from './mount';
-import { carMount, flightUp } from '../settings';
+import { EDGES, forwardFromEdge, LaunchFinder, levelledBy, Leveller } from './mount';
+import { setCarMount, setFlightUp } from './setMount';
 import { Step } from '../calibration/Step';
 
 interface Props {
@@ -28,6 +29,7 @@ const PLACING = {
 export function MountSheet({ vehicle, correction, onClose }: Props): ReactElement {
   const [finder, setFinder] = useState<Leveller | LaunchFinder | null>(null);
   const progress = usePolled(8, () => finder?.progress ?? 0);
+  const refusedG = usePolled(2, () => (finder instanceof Leveller ? finder.refusedG : undefined));
 
   async function finish(saving: Promise<void>): Promise<void> {
     onClose();
@@ -36,16 +38,16 @@ export function MountSheet({ vehicle, correction, onClose }: Props): ReactElemen
     notify(vehicle === 'drive' ? 'Mount set' : 'Levelled');
   }
 
-  function found(direction: Vector): void {
+  function found(vector: Vector): void {
     if (finder instanceof LaunchFinder) {
-      attempt(() => finish(carMount.set({ up: finder.up, forward: direction })));
-    } else if (vehicle === 'flight') attempt(() => finish(flightUp.set(direction)));
-    else setFinder(new LaunchFinder(direction));
+      attempt(() => finish(setCarMount({ ...finder.level, forward: vector, guessed: true })));
+    } else if (vehicle === 'flight') attempt(() => finish(setFlightUp(levelledBy(vector).up)));
+    else setFinder(new LaunchFinder(levelledBy(vector)));
   }
 
   useSamples(finder && sensors.accelerometer, (raw) => {
-    const direction = finder?.add({ t: raw.t, ...corrected(raw, correction) });
-    if (direction) found(direction);
+    const vector = finder?.add({ t: raw.t, ...corrected(raw, correction) });
+    if (vector) found(vector);
   });
 
   return (
@@ -57,6 +59,9 @@ export function MountSheet({ vehicle, correction, onClose }: Props): ReactElemen
         </>
       )}
       {finder instanceof Leveller && <Step progress={progress}>Levelling. Keep still.</Step>}
+      {refusedG !== undefined && (
+        <Hint tone="caution">{`It reads a steady ${refusedG.toFixed(2)} g, which is not rest. Stop, or calibrate the phone first.`}</Hint>
+      )}
       {finder instanceof LaunchFinder && (
         <>
           <Step progress={progress}>
@@ -64,10 +69,14 @@ export function MountSheet({ vehicle, correction, onClose }: Props): ReactElemen
           </Step>
           <Section title="Or choose what faces forward">
             {EDGES.map((edge) => {
-              const forward = forwardFromEdge(edge, finder.up);
+              const forward = forwardFromEdge(edge, finder.level.up);
               return (
                 forward && (
-                  <Row key={edge.label} title={edge.label} onPress={() => found(forward)} />
+                  <Row
+                    key={edge.label}
+                    title={edge.label}
+                    onPress={() => finish(setCarMount({ ...finder.level, forward }))}
+                  />
                 )
               );
             })}

@@ -1,45 +1,45 @@
-import { checkpoint, type Job } from '@/core/async';
-import { UserError } from '@/core/errors';
-import type { Recording } from '../../kit/recordings/store/recording.records';
-import { countRows, readRowsAt } from '../../kit/recordings/store/rows';
-import { forwardFromEdge, LaunchFinder, Leveller, type Edge, type Levelled } from './mount';
+import type { VectorSample } from '@/core/signal/source';
+import { degreesBetween, magnitude, type Vector } from '@/core/signal/vector';
+import type { AccelerationLog } from '../gps/accelerationLog';
+import { isTiltOf, LaunchFinder, levelledBy, Leveller, type Levelled } from './mount';
 
-/** Where forward comes from. A flight or a ride has none. */
-export type Heading = Edge | 'launch' | 'none';
+const STEP_S = 0.1;
+const SAME_POSE_DEGREES = 4;
 
-const BLOCK_ROWS = 2 ** 13;
-
-function headed({ up }: LaunchFinder, heading: Edge | 'none'): Levelled {
-  if (heading === 'none') return { up };
-  const forward = forwardFromEdge(heading, up);
-  if (!forward) throw new UserError(`${heading.label} pointed up or down. Choose another side.`);
-  return { up, forward };
+function* samplesOf(log: AccelerationLog, fromS: number, toS: number): Generator<VectorSample> {
+  for (let t = fromS + STEP_S; t <= toS; t += STEP_S)
+    yield { t, ...log.meanBetween(t - STEP_S, t) };
 }
 
-/** Sets a mount as the sheet does live: the first rest, then the edge or the next launch. */
-export async function findMount(
-  recording: Recording,
-  heading: Heading,
-  job: Job,
-): Promise<Levelled> {
-  const count = await countRows(recording);
+/**
+ * The level at a recording's first rest. A long bend is steady too, but it weighs more than rest
+ * does: more than any phone at rest, or than another steady stretch of the same recording.
+ */
+export function findLevel(log: AccelerationLog, durationS: number): Levelled | null {
   const leveller = new Leveller();
-  let launch: LaunchFinder | undefined;
-  for (let first = 0; first < count; first += BLOCK_ROWS) {
-    const rows = await readRowsAt(recording, first, Math.min(BLOCK_ROWS, count - first));
-    for (let at = 0; at < rows.length; at += 4) {
-      const [t = NaN, x = NaN, y = NaN, z = NaN] = rows.subarray(at, at + 4);
-      const found = Number.isNaN(x) ? null : (launch ?? leveller).add({ t, x, y, z });
-      if (!found) continue;
-      if (launch) return { up: launch.up, forward: found };
-      launch = new LaunchFinder(found);
-      if (heading !== 'launch') return headed(launch, heading);
-    }
-    await checkpoint(job, first / count);
+  const poses: Vector[] = [];
+  for (const sample of samplesOf(log, 0, durationS)) {
+    const mean = leveller.add(sample);
+    if (mean && poses.every((pose) => degreesBetween(pose, mean) > SAME_POSE_DEGREES))
+      poses.push(mean);
   }
-  throw new UserError(
-    launch
-      ? 'No straight launch follows the first rest. Choose the side that faced forward.'
-      : 'The phone is never still for two seconds in this recording, so it cannot be levelled.',
-  );
+  const isLoadOn = (rest: Vector, mean: Vector): boolean =>
+    magnitude(mean) > magnitude(rest) && !isTiltOf(levelledBy(rest), mean);
+  const rest = poses.find((mean) => !poses.some((other) => isLoadOn(other, mean)));
+  return rest ? levelledBy(rest) : null;
+}
+
+/** The first straight push, which may have been a launch or a brake, and when it was found. */
+export function findPush(
+  log: AccelerationLog,
+  up: Vector,
+  fromS: number,
+  toS: number,
+): { push: Vector; atS: number } | null {
+  const finder = new LaunchFinder({ up });
+  for (const sample of samplesOf(log, fromS, toS)) {
+    const push = finder.add(sample);
+    if (push) return { push, atS: sample.t };
+  }
+  return null;
 }

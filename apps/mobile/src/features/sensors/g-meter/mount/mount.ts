@@ -3,8 +3,6 @@ import type { VectorSample } from '@/core/signal/source';
 import {
   across,
   add,
-  cross,
-  degreesBetween,
   direction,
   dot,
   magnitude,
@@ -13,13 +11,16 @@ import {
   type Vector,
 } from '@/core/signal/vector';
 import { STANDARD_GRAVITY } from '@/core/units';
-import { LARGEST_ERROR } from '../calibration/correction';
 import { IN_A_VEHICLE, Steadiness } from '../calibration/steadiness';
 
 /** The vehicle's directions as unit vectors on the phone's axes. */
 export interface Mount {
   up: Vector;
   forward: Vector;
+  /** What the phone read at rest. */
+  restG?: number;
+  /** Forward came from one push, which may have been a brake. */
+  guessed?: boolean;
 }
 
 /** A flight or a ride needs no forward. */
@@ -48,8 +49,37 @@ export function forwardFromEdge(edge: Edge, up: Vector): Vector | null {
   return magnitude(level) >= LEAST_LEVEL_SHARE ? direction(level) : null;
 }
 
-/** Finds "up" from the first steady interval. */
+export function edgeFacing(forward: Vector): Edge {
+  return EDGES.reduce((best, edge) =>
+    dot(edge.points, forward) > dot(best.points, forward) ? edge : best,
+  );
+}
+
+/** Ends the doubt about a guessed forward. */
+export function settled({ up, restG, forward }: Mount, wasRight: boolean): Mount {
+  return { up, restG, forward: wasRight ? forward : scale(forward, -1) };
+}
+
+/** Phones read up to 5% off at rest. A steady bend of 0.36 g weighs more than that. */
+const REST_TOLERANCE = 0.062;
+
+export const couldBeRest = (mean: Vector): boolean =>
+  Math.abs(magnitude(mean) - 1) < REST_TOLERANCE;
+
+export const levelledBy = (rest: Vector): Levelled => ({
+  up: scale(rest, 1 / magnitude(rest)),
+  restG: magnitude(rest),
+});
+
+/** A tilt keeps the weight that rest had, whereas a level load adds to it. */
+export function isTiltOf({ up, restG = 1 }: Levelled, mean: Vector): boolean {
+  return magnitude(mean) ** 2 - restG ** 2 < magnitude(across(mean, up)) ** 2 / 2;
+}
+
+/** Gives the mean of each steady interval that could be rest. */
 export class Leveller {
+  /** What the last steady interval read, if that was no rest. */
+  refusedG: number | undefined;
   private readonly steadiness = new Steadiness(IN_A_VEHICLE);
 
   get progress(): number {
@@ -58,7 +88,8 @@ export class Leveller {
 
   add(sample: VectorSample): Vector | null {
     const mean = this.steadiness.add(sample);
-    return mean && Math.abs(magnitude(mean) - 1) < LARGEST_ERROR ? direction(mean) : null;
+    if (mean) this.refusedG = couldBeRest(mean) ? undefined : magnitude(mean);
+    return this.refusedG === undefined ? mean : null;
   }
 }
 
@@ -74,7 +105,7 @@ export class LaunchFinder {
   private last = NaN;
   private pushedAt = NaN;
 
-  constructor(readonly up: Vector) {}
+  constructor(readonly level: Levelled) {}
 
   get progress(): number {
     return this.effort / LAUNCH.speedGain;
@@ -82,10 +113,11 @@ export class LaunchFinder {
 
   add(sample: VectorSample): Vector | null {
     const felt = this.filter.next(sample.t, sample);
-    const push = across(felt, this.up);
+    const push = across(felt, this.level.up);
     const gain = (sample.t - this.last) * STANDARD_GRAVITY;
     this.last = sample.t;
-    const unbroken = sample.t - this.pushedAt < LONGEST_LULL_S && isUpright(dot(felt, this.up));
+    const unbroken =
+      sample.t - this.pushedAt < LONGEST_LULL_S && isUpright(dot(felt, this.level.up));
     if (magnitude(push) >= LAUNCH.leastG) {
       this.pushedAt = sample.t;
       this.velocity = add(this.velocity, scale(push, gain));
@@ -101,33 +133,4 @@ export class LaunchFinder {
 }
 
 /** A vertical load far from 1 g means that the phone was picked up, or the wheels left the road. */
-const isUpright = (verticalG: number): boolean => Math.abs(verticalG - 1) < 0.25;
-
-/** A phone tilted in the hand reads a level load too, but loses weight by it, as no car does. */
-export function isDriving(verticalG: number, levelSquare: number): boolean {
-  const isTilted = levelSquare > 0.1 && verticalG < Math.min(0.93, 1 - levelSquare / 3);
-  return !isTilted && isUpright(verticalG);
-}
-
-/** Forward is positive when speeding up, and right in a right turn. */
-export interface RoadAxes extends Mount {
-  right: Vector;
-}
-
-export function roadAxesOf(mount: Levelled | null | undefined): RoadAxes | null {
-  if (!mount?.forward) return null;
-  const { up, forward } = mount;
-  return { up, forward, right: cross(forward, up) };
-}
-
-/** Tells when the phone has come to rest at another angle than it was levelled at. */
-export class MountWatch {
-  moved = false;
-  private readonly steadiness = new Steadiness(IN_A_VEHICLE);
-
-  add(t: number, { x, y, z }: Vector, up: Vector): void {
-    const mean = this.steadiness.add({ t, x, y, z });
-    // A steady 1 g from another direction is a tilt: a corner that far off "up" would weigh more.
-    if (mean) this.moved = degreesBetween(mean, up) > 20 && Math.abs(magnitude(mean) - 1) < 0.04;
-  }
-}
+export const isUpright = (verticalG: number): boolean => Math.abs(verticalG - 1) < 0.25;

@@ -1,16 +1,18 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { STANDARD_GRAVITY } from '@/core/units';
 import { svgToPng } from '@/device/raster';
 import { useRecord } from '@/records/useRecords';
 import type { ToolScreenProps } from '@/runtime/descriptor';
 import { traceRecording } from '../../kit/recordings/store/open';
-import { recordings } from '../../kit/recordings/store/recording.records';
+import type { ExtraColumns } from '../../kit/recordings/store/exportCsv';
+import { recordings, type Recording } from '../../kit/recordings/store/recording.records';
 import { shareFile, temporaryFile } from '@/runtime/share';
 import { Button } from '@/ui/controls/Button';
 import { askToChoose } from '@/ui/dialogs';
 import type { IconName } from '@/ui/display/Icon';
 import { Section } from '@/ui/layout';
-import { StatStrip } from '@/ui/display/Reading';
+import { StatStrip, type Stat } from '@/ui/display/Reading';
 import { Row } from '@/ui/layout/Row';
 import { Hint } from '@/ui/display/states';
 import { space } from '@/ui/theme';
@@ -21,10 +23,22 @@ import { useUnit } from '../../kit/useUnit';
 import { isBound, type Analysis } from '../events/events';
 import { EVENT_NAMES, eventFigure, formatDuration, highlightsOf } from '../events/eventText';
 import { asStats, gripFigures, peakFigures } from '../live/figures';
-import { findMount, type Heading } from '../mount/findMount';
+import { readTrack } from '../gps/readDrive';
+import { formatRoad } from '../gps/roadUnits';
+import { hasPlace } from '../gps/track';
+import { useRecordedDrive, type RecordedDrive } from '../gps/useRecordedDrive';
+import { formatLap } from '../laps/lapText';
+import { bestOf } from '../laps/lapTimer';
+import { RecordedLaps } from '../laps/RecordedLaps';
+import { askForMount } from '../mount/askForMount';
+import { RecordedRuns } from '../runs/RecordedRuns';
 import { GripCircle } from '../drive/GripCircle';
-import { EDGES } from '../mount/mount';
-import { circumstancesOf, gRecordings, notesOf, totalAt } from './recordingKind';
+import { circumstancesOf } from './circumstances';
+import { driveColumns } from './driveColumns';
+import { PAGE, PagedSection } from './PagedSection';
+import { gRecordings } from './recordingKind';
+import { speedStats } from './speedStats';
+import { totalAt } from './traces';
 import { filterName } from '../settings';
 import type { GEvent } from '../events/thresholdDetector';
 import { summarySvg } from './summaryPicture';
@@ -41,7 +55,7 @@ const ICONS: Record<GEvent['kind'], IconName> = {
   acceleration: 'speedometer-outline',
   cornering: 'mc:steering',
 };
-const PAGE = 20;
+const SPEED_SIGNS: Partial<Record<GEvent['kind'], string>> = { braking: '−', acceleration: '+' };
 const CIRCLE_SIZE = 240;
 const PICTURE_SCALE = 3;
 
@@ -60,24 +74,30 @@ async function sharePicture({ recording, result, unit, run }: Opened): Promise<v
   await shareFile(await temporaryFile(`${recording.name}.png`, png));
 }
 
-async function askForMount({ recording, run }: Opened): Promise<void> {
-  const heading = await askToChoose<Heading>({
-    title: 'Which way was forward?',
-    message: 'The recording is levelled on its first two still seconds.',
-    options: [
-      {
-        value: 'launch',
-        label: 'The first launch',
-        detail: 'The car pulled away straight after resting',
-      },
-      { value: 'none', label: 'Only the vertical load', detail: 'For a flight, a ride or a lift' },
-      ...EDGES.map((value) => ({ value, label: value.label })),
-    ],
-  });
-  const mount = heading && (await run('Levelling', (job) => findMount(recording, heading, job)));
-  if (!mount) return;
-  const notes = notesOf({ ...circumstancesOf(recording.notes), mount });
-  await recordings.put({ ...recording, notes });
+async function exportColumns(recording: Recording): Promise<ExtraColumns | null> {
+  const track = await readTrack(recording);
+  const withPositions =
+    track.some(hasPlace) &&
+    (await askToChoose({
+      title: 'Export CSV',
+      options: [
+        { value: false, label: 'Without positions', detail: 'Loads and speed only' },
+        {
+          value: true,
+          label: 'With positions',
+          detail: 'Whoever has the file can see where you were. Laps need them.',
+        },
+      ],
+    }));
+  return withPositions === undefined ? null : driveColumns(recording.notes, track, withPositions);
+}
+
+function driveStats({ laps, topSpeed, distanceM }: RecordedDrive): Stat[] {
+  return [
+    ...(laps.length > 0 ? [{ label: 'Best lap', value: formatLap(bestOf(laps)?.timeS) }] : []),
+    { label: 'Top speed', value: formatRoad('speed', topSpeed) },
+    { label: 'Distance', value: formatRoad('journey', distanceM) },
+  ];
 }
 
 function VehicleLoads({ result: { drive, flight }, unit }: Opened): ReactElement | null {
@@ -106,20 +126,22 @@ function VehicleLoads({ result: { drive, flight }, unit }: Opened): ReactElement
 
 function Findings(opened: Opened): ReactElement {
   const { recording, result, show, unit } = opened;
-  const [listed, setListed] = useState(PAGE);
   const { peakG, rmsG, rateHz, clipped, events } = result;
-  const hasMount = Boolean(circumstancesOf(recording.notes).mount);
+  const { mounts, hasGravity } = circumstancesOf(recording.notes);
+  const hasMount = mounts.length > 0;
 
   function row(event: GEvent): ReactElement {
     const { kind, atS, durationS } = event;
     const margin = Math.max(0.15, durationS / 2);
     const lasting = kind === 'free-fall' ? '' : ` · ${formatDuration(durationS)}`;
+    const sign = SPEED_SIGNS[kind];
+    const gain = sign ? ` · ${sign}${formatRoad('speed', event.impulse * STANDARD_GRAVITY)}` : '';
     return (
       <Row
         key={`${kind} ${atS}`}
         icon={ICONS[kind]}
         title={EVENT_NAMES[kind]}
-        subtitle={`At ${formatPlace(recording, atS, 0.01)}${lasting}`}
+        subtitle={`At ${formatPlace(recording, atS, 0.01)}${lasting}${gain}`}
         value={eventFigure(event, unit)}
         mark={null}
         onPress={() =>
@@ -143,33 +165,24 @@ function Findings(opened: Opened): ReactElement {
       {events.length > PAGE && (
         <Section title="Biggest">{highlightsOf(result).map(({ best }) => row(best))}</Section>
       )}
-      <Section title={`Events · ${events.length}`}>
-        {events.slice(0, listed).map(row)}
-        {events.length === 0 && <Row title="None found" tone="faint" />}
-        {events.length > listed && (
+      <PagedSection title="Events" items={events} row={row} empty="None found" />
+      {hasGravity && (
+        <Section>
           <Row
-            title="Show more"
-            tone="accent"
-            mark="chevron-down"
-            onPress={() => setListed(2 * listed)}
+            icon="car-sport-outline"
+            title={hasMount ? 'Change the forward direction' : 'Find driving or ride loads'}
+            subtitle={hasMount ? undefined : 'Say which way was forward'}
+            onPress={() => askForMount(recording, opened.run)}
           />
-        )}
-      </Section>
-      <Section>
-        <Row
-          icon="car-sport-outline"
-          title={hasMount ? 'Change the forward direction' : 'Find driving or ride loads'}
-          subtitle={hasMount ? undefined : 'Say which way was forward'}
-          onPress={() => askForMount(opened)}
-        />
-      </Section>
+        </Section>
+      )}
     </>
   );
 }
 
 export default function RecordingScreen({ item }: ToolScreenProps): ReactElement {
   const [unit] = useUnit(UNITS);
-  const notes = useRecord(recordings, item ?? '')?.notes;
+  const drive = useRecordedDrive(useRecord(recordings, item ?? ''));
   return (
     <RecordingDetail
       kind={gRecordings}
@@ -178,7 +191,9 @@ export default function RecordingScreen({ item }: ToolScreenProps): ReactElement
       format={(g, within, result) =>
         `${formatLoad(unit, g, isBound(g, within, result))} ${unit.symbol}`
       }
-      settings={JSON.stringify(notes)}
+      rangeStats={(selected, result) => speedStats(selected, result, drive?.track)}
+      exportColumns={exportColumns}
+      headline={() => drive && <StatStrip stats={driveStats(drive)} />}
       buttons={(opened) => (
         <Button
           grow
@@ -189,7 +204,15 @@ export default function RecordingScreen({ item }: ToolScreenProps): ReactElement
         />
       )}
     >
-      {(opened) => <Findings {...opened} unit={unit} />}
+      {(opened) => (
+        <>
+          {drive?.track.some(hasPlace) && (
+            <RecordedLaps key={JSON.stringify(drive.gate)} {...opened} {...drive} unit={unit} />
+          )}
+          {drive && <RecordedRuns {...opened} track={drive.track} />}
+          <Findings {...opened} unit={unit} />
+        </>
+      )}
     </RecordingDetail>
   );
 }

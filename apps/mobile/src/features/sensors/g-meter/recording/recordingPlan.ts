@@ -1,19 +1,29 @@
-import type { VectorSample } from '@/core/signal/source';
-import { sensors } from '@/device/sensors';
+import { derivedSource, type SensorSource, type VectorSample } from '@/core/signal/source';
 import type { RecordingPlan } from '../../kit/recordings/store/running';
 import { storedAxes, type AxisCorrection } from '../calibration/correction';
+import { fixValues, type TrackFix } from '../gps/track';
+import type { StartLine } from '../laps/startLine';
 import type { Levelled } from '../mount/mount';
-import { gRecordings, notesOf } from './recordingKind';
+import { withCircumstances } from './circumstances';
+import { gRecordings } from './recordingKind';
+
+export interface RecordedSetup {
+  mount?: Levelled | null;
+  fixes?: SensorSource<TrackFix>;
+  line?: StartLine | null;
+}
 
 export function recordingPlan(
+  source: SensorSource<VectorSample>,
   correction: AxisCorrection,
-  mount: Levelled | null,
+  { mount, fixes, line = null }: RecordedSetup,
 ): RecordingPlan<VectorSample> {
-  const range = sensors.accelerometer.range?.() ?? null;
+  const range = source.range?.() ?? null;
   return {
     format: gRecordings,
-    source: sensors.accelerometer,
+    source,
     values: (raw) => storedAxes(raw, correction, range),
-    notes: notesOf({ mount, range }),
+    fixes: fixes && derivedSource(fixes, () => (fix) => ({ t: fix.t, values: fixValues(fix) })),
+    notes: withCircumstances({}, { mounts: mount ? [{ ...mount, fromS: 0 }] : [], range, line }),
   };
 }

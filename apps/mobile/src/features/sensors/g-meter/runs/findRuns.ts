@@ -6,13 +6,18 @@ import type { Goal } from './goal';
 import { RunFinder } from './runFinder';
 import { contextOf, timeRun, type Run } from './timeRun';
 
-/** Every run in a recording, and how many more had too poor a reception to time. */
+export interface FoundRuns {
+  runs: Run[];
+  /** How many more had too poor a reception to be timed. */
+  untimed: number;
+}
+
 export async function findRuns(
   goal: Goal,
   track: readonly TrackFix[],
   logOf: (span: TimeSpan) => AccelerationLog | Promise<AccelerationLog>,
   job?: Job,
-): Promise<{ runs: Run[]; untimed: number }> {
+): Promise<FoundRuns> {
   const finder = new RunFinder(goal);
   const fixes = track.filter(({ speed }) => speed >= 0);
   const spans = fixes.flatMap((fix) => finder.add(fix) ?? []);

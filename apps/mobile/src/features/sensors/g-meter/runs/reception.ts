@@ -1,7 +1,24 @@
 import { statsOf, stepsOf } from '@/core/signal/stats';
 import type { TimeSpan } from '../../kit/recordings/store/rows';
-import { distanceBetween, LONGEST_STEP_S, pairsOf, type TrackFix } from '../gps/track';
+import {
+  distanceBetween,
+  LONGEST_STEP_S,
+  pairsOf,
+  thinned,
+  travelBetween,
+  type TrackFix,
+} from '../gps/track';
 import type { Tuning } from './speedFit';
+
+const LOOK_BACK_S = [30, 120];
+/** Long steps keep the positions' noise out of their path. A good speed may lag them by `lagS`. */
+const SLOW_READING = {
+  stepS: 1.9,
+  fromSpeed: 5,
+  share: 0.03,
+  lagS: 0.5,
+  noiseM: 8,
+};
 
 /** Whether sharp fixes run from one end of a span to the other. */
 export function isUnbroken(sharp: readonly TrackFix[], { from, to }: TimeSpan): boolean {
@@ -13,6 +30,30 @@ export function isUnbroken(sharp: readonly TrackFix[], { from, to }: TimeSpan): 
   );
 }
 
+/** Whether the positions cover more ground than the speeds allow. */
+function readsSlow(lately: readonly TrackFix[]): boolean {
+  const { stepS, fromSpeed, share, lagS, noiseM } = SLOW_READING;
+  let [excessM, travelM, gained] = [0, 0, 0];
+  for (const [from, to] of pairsOf(thinned(lately, stepS))) {
+    if (Math.min(from.speed, to.speed) < fromSpeed || to.t - from.t > 2 * stepS) continue;
+    travelM += travelBetween(from, to);
+    excessM += distanceBetween(from, to) - travelBetween(from, to);
+    gained += to.speed - from.speed;
+  }
+  return excessM > noiseM + share * travelM + lagS * Math.abs(gained);
+}
+
+/** Whether the receiver has gone wrong in the minutes up to a time: by reading slow, or by losing the sky again and again. */
+export function hasFaltered(track: readonly TrackFix[], untilS: number): boolean {
+  return LOOK_BACK_S.some((seconds) => {
+    const lately = track.filter(({ t }) => t > untilS - seconds && t <= untilS);
+    const silences = pairsOf(lately).filter(
+      ([from, to]) => to.t - from.t > LONGEST_STEP_S && from.speed > SLOW_READING.fromSpeed,
+    );
+    return silences.length > 1 || readsSlow(lately);
+  });
+}
+
 /**
  * A receiver may claim more accuracy than it has. The less the accelerometer bears out its speeds,
  * the closer they must be to those that its own positions give.
@@ -22,7 +63,7 @@ export function agreesWithPositions(
   { noise, wander, usesAccelerometer }: Tuning,
 ): boolean {
   const differences = pairsOf(fixes).map(
-    ([from, to]) => distanceBetween(from, to) / (to.t - from.t) - (from.speed + to.speed) / 2,
+    ([from, to]) => (distanceBetween(from, to) - travelBetween(from, to)) / (to.t - from.t),
   );
   // In m/s, and NaN for a recording without positions.
   const { rms } = statsOf(differences);

@@ -1,8 +1,8 @@
 import type { TimeSpan } from '../../kit/recordings/store/rows';
-import { STILL_SPEED, type TrackFix } from '../gps/track';
+import { STILL_SPEED, travelBetween, type TrackFix } from '../gps/track';
 import { isBraking, type Goal } from './goal';
 
-export const LONGEST_RUN_S = 120;
+const LONGEST_RUN_S = 120;
 /** A change of gear loses less speed than this, in m/s. More means that the run was given up. */
 const SETBACK = 2.5;
 
@@ -36,7 +36,7 @@ export class RunFinder {
     }
     if (this.phase === 'waiting') return null;
     this.furthest = Math.max(this.furthest, sign * speed);
-    this.distanceM += ((last.speed + speed) / 2) * (t - last.t);
+    this.distanceM += travelBetween(last, fix);
     const isDone = 'to' in goal ? isPast(goal.to) : this.distanceM >= goal.distanceM;
     const givenUp = sign * speed < this.furthest - SETBACK || t - this.startS > LONGEST_RUN_S;
     this.phase = isDone || givenUp ? 'waiting' : 'running';

@@ -2,7 +2,7 @@ import { magnitude } from '@/core/signal/vector';
 import { STANDARD_GRAVITY } from '@/core/units';
 import type { TimeSpan } from '../../kit/recordings/store/rows';
 import type { AccelerationLog } from '../gps/accelerationLog';
-import { loadBetween, pairsOf, STILL_SPEED, thinned, type TrackFix } from '../gps/track';
+import { loadBetween, pairsOf, STILL_SPEED, travelBetween, type TrackFix } from '../gps/track';
 import type { SpeedFit } from './speedFit';
 
 /** No road is steeper, so more means a jump in altitude or a phone that moved. */
@@ -23,20 +23,21 @@ export function slopeOf(
   const { delayS, usesAccelerometer } = fit.tuning;
   const steps = pairsOf(fixes).filter(([a, b]) => b.t > from + delayS && a.t < to + delayS);
   const rises = steps.map(([a, b]) => b.altitude - a.altitude);
-  const byAltitude =
-    sumOf(rises) / sumOf(steps.map(([a, b]) => ((a.speed + b.speed) / 2) * (b.t - a.t)));
+  const byAltitude = sumOf(rises) / sumOf(steps.map(([a, b]) => travelBetween(a, b)));
 
-  const restG = Math.min(
-    ...pairsOf(thinned(fixes, 0.9))
+  const [stopped, stillStopped] =
+    pairsOf(fixes)
       .filter((pair) => pair.every(({ speed }) => speed < STILL_SPEED))
-      .map(([a, b]) => magnitude(log.meanBetween(a.t - delayS, b.t - delayS))),
-  );
+      .slice(-2)[0] ?? [];
+  const restG =
+    stopped && stillStopped
+      ? magnitude(log.meanBetween(stopped.t - delayS, stillStopped.t - delayS))
+      : NaN;
   const ahead = (fit.speedAt(to) - fit.speedAt(from)) / (to - from) / STANDARD_GRAVITY;
   const right = sumOf(steps.map(([a, b]) => loadBetween(a, b).right * (b.t - a.t))) / (to - from);
   const felt = magnitude(log.meanBetween(from, to)) / restG;
   const byLoad = (felt ** 2 - 1 - ahead ** 2 - right ** 2) / (2 * ahead);
 
-  const slope =
-    rises.some(Boolean) || !usesAccelerometer || restG === Infinity ? byAltitude : byLoad;
+  const slope = rises.some(Boolean) || !usesAccelerometer || !restG ? byAltitude : byLoad;
   return Math.abs(slope) < STEEPEST ? slope : null;
 }

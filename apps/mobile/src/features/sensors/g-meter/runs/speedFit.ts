@@ -66,6 +66,7 @@ export class SpeedFit {
     speeds: readonly { t: number; speed: number; atRest: boolean }[],
     private readonly pointAt: (t: number) => Point,
     readonly tuning: Tuning,
+    private readonly moving = { from: -Infinity, to: Infinity },
   ) {
     this.points = speeds.map(({ t }) => pointAt(t - tuning.delayS));
     let logDeterminant = 0;
@@ -85,6 +86,7 @@ export class SpeedFit {
   }
 
   speedAt(t: number): number {
+    if (t < this.moving.from || t > this.moving.to) return 0;
     return sumOfProducts(this.weightsOf(this.pointAt(t)), this.whitened);
   }
 
@@ -150,13 +152,16 @@ export function fitSpeed(
     ...tried({ ...USUAL, delayS: 0, usesAccelerometer: false }, spreads),
   ]);
   if (!tuning.usesAccelerometer) {
-    // A smooth curve would round off the corner at rest, so it is drawn through the moving fixes only.
-    const moving = speeds.filter(({ t }) =>
-      speeds.every(
-        (other) => other.speed > STILL_SPEED || (other.t - t) * (other.t - movingAtS) > 0,
+    // A smooth curve would round off the corner at rest, so it is drawn only from one stop to the next.
+    const still = speeds.filter(({ speed }) => speed <= STILL_SPEED).map(({ t }) => t);
+    const from = Math.max(...still.filter((t) => t < movingAtS));
+    const to = Math.min(...still.filter((t) => t > movingAtS));
+    const moving = speeds.filter(({ t }) => t > from && t < to);
+    const alone = likeliest(
+      spreads.map(
+        (spread) => new SpeedFit(moving, pointAt, { ...tuning, ...spread }, { from, to }),
       ),
     );
-    const alone = new SpeedFit(moving, pointAt, tuning);
     return { best: alone, later: alone };
   }
   const byDelay = tried(tuning, delays);

@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 import { interpolate } from '@/core/signal/interpolate';
+import { median, stepsOf } from '@/core/signal/stats';
 import type { TimeSpan } from '../../kit/recordings/store/rows';
 import type { AccelerationLog } from '../gps/accelerationLog';
 import { isSharp, STILL_SPEED, thinned, type TrackFix } from '../gps/track';
-import { agreesWithPositions, isUnbroken } from './reception';
+import { agreesWithPositions, hasFaltered, isUnbroken } from './reception';
 import { slopeOf } from './slope';
 import { isBraking, type Goal } from './goal';
 import { fitSpeed, type SpeedFit } from './speedFit';
@@ -31,7 +32,7 @@ const STEP_S = 0.04;
 const LEAST_PUSH = 0.3;
 /** For what the model leaves out, such as the sensor's own lag. */
 const LEAST_SPREAD_S = 0.015;
-const WORST_UNCERTAINTY_S = 0.75;
+const WORST_UNCERTAINTY_S = 1;
 
 /** The fitted speed at even steps. */
 interface Curve {
@@ -146,7 +147,7 @@ export function timeRun(
 ): Run | null {
   const { from, to } = contextOf(seen);
   const sharp = track.filter((fix) => fix.t >= from && fix.t <= to && isSharp(fix));
-  if (!isUnbroken(sharp, seen)) return null;
+  if (!isUnbroken(sharp, seen) || hasFaltered(track, to)) return null;
   const fixes = thinned(sharp, (to - from) / MOST_FIXES);
   const { best, later } = fitSpeed(fixes, log, isBraking(goal) ? seen.from : seen.to);
   if (!agreesWithPositions(fixes, best.tuning)) return null;
@@ -154,8 +155,11 @@ export function timeRun(
   const other = locate(later, goal, seen);
   const timeS = run.to - run.from;
   const spreads = spreadsOf(best, goal, run);
-  const uncertaintyS =
-    2 * Math.hypot(spreads.s, other.to - other.from - timeS || 0, LEAST_SPREAD_S);
+  // By GPS alone, each end still lies between two fixes.
+  const spreadS = best.tuning.usesAccelerometer
+    ? spreads.s
+    : Math.min(spreads.s, median(stepsOf(fixes.map(({ t }) => t))) / Math.sqrt(6));
+  const uncertaintyS = 2 * Math.hypot(spreadS, other.to - other.from - timeS || 0, LEAST_SPREAD_S);
   if (!(uncertaintyS <= WORST_UNCERTAINTY_S)) return null;
   return {
     atS: run.from,
@@ -164,6 +168,14 @@ export function timeRun(
     uncertaintyS,
     uncertaintyM: 2 * Math.hypot(spreads.m, other.distanceM - run.distanceM || 0),
     endSpeed: 'to' in goal ? goal.to : best.speedAt(run.to),
-    slope: slopeOf(run, best, fixes, log),
+    slope: slopeOf(
+      run,
+      best,
+      thinned(
+        track.filter(({ t }) => t <= to && log.covers(t - best.tuning.delayS)),
+        0.9,
+      ),
+      log,
+    ),
   };
 }

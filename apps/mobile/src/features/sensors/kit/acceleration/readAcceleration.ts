@@ -40,6 +40,16 @@ const UNIT: Question<Choice & { size: number }> = {
 
 export interface AccelerationFacts extends SeriesFacts {
   hasGravity: boolean;
+  /** From the table's first row to its first sample. */
+  originS: number;
+}
+
+interface Options {
+  needsGravity?: boolean;
+  /** The size in g of the unit, where neither the headings nor gravity show it. */
+  usualSize?: number;
+  /** Other columns to read in the same pass. Their values start at `rows[at]`, timed from the first row. */
+  beside?: { fields: Field[]; take: (t: number, rows: Float64Array, at: number) => void };
 }
 
 /** A single axis is read as z, with nothing on x and y. */
@@ -53,7 +63,7 @@ function axisFields(axes: Column[], sizeOf: (column: Column) => number): Field[]
 async function sizeFromGravity(
   table: Table,
   axes: Column[],
-  needsGravity: boolean,
+  { needsGravity = true, usualSize }: Options,
 ): Promise<number> {
   const evidence = new GravityEvidence();
   await readSeries(
@@ -65,7 +75,7 @@ async function sizeFromGravity(
     },
   );
   evidence.endBlock();
-  const { unitSize, meanSize, seemsToLackGravity } = evidence;
+  const { unitSize = usualSize, meanSize, seemsToLackGravity } = evidence;
   if (unitSize) return unitSize;
   if (seemsToLackGravity) {
     return ask(table, UNIT, needsGravity ? `${GRAVITY_REMOVED} ${NO_UNIT}` : NO_UNIT).size;
@@ -95,7 +105,7 @@ function signOf(table: Table, size: number): number {
 
 /** It holds gravity whatever it reads, so even a recording of nothing but a fall comes back. */
 const isOwnExport = (table: Table): boolean =>
-  /acceleration z \(g\),(date,)?mark$/.test(headerOf(table));
+  /acceleration z \(g\),(date,)?mark(,|$)/.test(headerOf(table));
 
 function checkLoads(table: Table, { largest, misreadRest }: GravityEvidence): void {
   if (largest > HARDEST_SHOCK_G) {
@@ -119,6 +129,21 @@ function checkTimeUnit(table: Table): void {
   );
 }
 
+async function scaledFields(
+  table: Table,
+  axes: Column[],
+  namedLinear: boolean,
+  options: Options,
+): Promise<Field[]> {
+  const answered = answerTo(table, UNIT)?.size;
+  const usual =
+    answered ??
+    axes.map(statedSize).find(Boolean) ??
+    (namedLinear ? ask(table, UNIT, NO_UNIT).size : await sizeFromGravity(table, axes, options));
+  const sign = signOf(table, usual);
+  return axisFields(axes, (column) => sign * (answered ?? statedSize(column) ?? usual));
+}
+
 /**
  * Streams an accelerometer's table as rows of seconds, x, y and z in g. NaN values mark a gap.
  * A refusal or a question can come after the last row, so keep nothing until this resolves.
@@ -126,28 +151,25 @@ function checkTimeUnit(table: Table): void {
 export async function readAcceleration(
   table: Table,
   sink: RowSink,
-  { needsGravity = true } = {},
+  options: Options = {},
 ): Promise<AccelerationFacts> {
+  const { needsGravity = true, beside } = options;
   const { axes, namedLinear } = axisColumns(table);
   if (namedLinear && needsGravity) ask(table, GRAVITY, GRAVITY_REMOVED);
   checkTimeUnit(table);
-  const answered = answerTo(table, UNIT)?.size;
-  const usual =
-    answered ??
-    axes.map(statedSize).find(Boolean) ??
-    (namedLinear
-      ? ask(table, UNIT, NO_UNIT).size
-      : await sizeFromGravity(table, axes, needsGravity));
-  const sign = signOf(table, usual);
-  const fields = axisFields(axes, (column) => sign * (answered ?? statedSize(column) ?? usual));
+  const fields = await scaledFields(table, axes, namedLinear, options);
+  const width = 4 + (beside?.fields.length ?? 0);
 
   const evidence = new GravityEvidence();
   const tidier = new RowTidier();
-  const facts = await readSeries(table, fields, (rows, fraction) => {
-    const kept = tidier.tidy(rows);
+  const take: RowSink = (rows, fraction) => {
+    for (let at = 0; beside && at < rows.length; at += width)
+      beside.take(rows[at] as number, rows, at + 4);
+    const kept = tidier.tidy(rows, width);
     evidence.add(kept);
     return kept.length > 0 ? sink(kept, fraction) : undefined;
-  });
+  };
+  const facts = await readSeries(table, fields, take, beside?.fields);
   evidence.endBlock();
 
   const { ticks, lastS } = tidier;
@@ -159,5 +181,5 @@ export async function readAcceleration(
   if (!isOwnExport(table)) checkLoads(table, evidence);
   const hasGravity = !namedLinear && (isOwnExport(table) || evidence.hasGravity);
   if (needsGravity && !hasGravity) ask(table, GRAVITY, GRAVITY_REMOVED);
-  return { ...facts, durationS: lastS, hasGravity };
+  return { ...facts, durationS: lastS, hasGravity, originS: tidier.origin };
 }

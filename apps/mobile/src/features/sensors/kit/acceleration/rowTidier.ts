@@ -9,15 +9,17 @@ export class RowTidier {
   lastS = NaN;
   /** How many different times the samples have. */
   ticks = 0;
-  private origin = NaN;
+  /** The time that the first sample had. */
+  origin = NaN;
   private gapAt = NaN;
   private step = NaN;
 
-  tidy(rows: Float64Array): Float64Array<ArrayBuffer> {
+  /** Rows may have `width` numbers, of which the first four are kept. */
+  tidy(rows: Float64Array, width: number): Float64Array<ArrayBuffer> {
     let { lastS, ticks, origin, gapAt, step } = this;
     let kept = new Float64Array(rows.length);
     let filled = 0;
-    for (let at = 0, end = rows.length; at < end; at += STRIDE) {
+    for (let at = 0, end = rows.length; at < end; at += width) {
       const x = rows[at + 1] as number;
       if (origin !== origin && x === x) origin = rows[at] as number;
       const t = (rows[at] as number) - origin;

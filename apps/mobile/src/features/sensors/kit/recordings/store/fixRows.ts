@@ -10,3 +10,5 @@ export const FIX_CHANNELS: Channel[] = [
   { name: 'Altitude', unit: 'm' },
 ];
 export const FIX_STRIDE = FIX_CHANNELS.length + 1;
+/** The note of a recording that has them. */
+export const WITH_FIXES = { fixes: 'kept' };

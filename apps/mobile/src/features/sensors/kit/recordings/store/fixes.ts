@@ -1,7 +1,9 @@
 import { files } from '@/device/files';
-import { FIX_CHANNELS } from './fixRows';
+import { FIX_CHANNELS, WITH_FIXES } from './fixRows';
 import type { Recording } from './recording.records';
 import { countRows, fixesId, readRowsAt, rowsPath, type Rows } from './rows';
+
+export const hasFixes = ({ notes }: Recording): boolean => notes.fixes === WITH_FIXES.fixes;
 
 /** The fixes as a recording, to scan or to chart. */
 export const fixesOf = (recording: Recording): Recording => ({

@@ -6,6 +6,7 @@ import { openTable, type RowSink, type Table } from '@/core/tables/table';
 import { files } from '@/device/files';
 import type { LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
+import { WITH_FIXES } from './fixRows';
 import { recordings, type Recording, type RecordingFormat } from './recording.records';
 import {
   bytesOf,
@@ -58,7 +59,10 @@ export async function createRecording(
     await write();
     await writing;
     const recording: Recording = { id, tool, channels, holds, createdAt: Date.now(), ...contents };
-    if (fixRows?.length) await files.write(rowsPath(fixesId(id)), bytesOf(fixRows));
+    if (fixRows?.length) {
+      recording.notes = { ...recording.notes, ...WITH_FIXES };
+      await files.write(rowsPath(fixesId(id)), bytesOf(fixRows));
+    }
     await files.move(draft, rowsPath(id));
     await recordings.put(recording);
     return recording;

@@ -9,7 +9,7 @@ import { beginActivity } from '@/runtime/activities';
 import { openTool } from '@/runtime/navigation';
 import { recoverRecordings } from './library';
 import type { Recording, RecordingFormat } from './recording.records';
-import { RecordingWriter } from './writer';
+import { RecordingWriter, type Amendment } from './writer';
 
 export interface RecordingPlan<S extends Timed> {
   format: RecordingFormat;
@@ -17,6 +17,8 @@ export interface RecordingPlan<S extends Timed> {
   source: SensorSource<S>;
   /** A value for each channel, in the channel's unit. */
   values: (sample: S) => number[];
+  /** Timed by `secondsNow`, with a value for each of `FIX_CHANNELS`. The recording outlives their failure. */
+  fixes?: SensorSource<Timed & { values: number[] }>;
   notes?: Recording['notes'];
 }
 
@@ -43,10 +45,15 @@ const TICK_MS = 1000;
 
 const runningAtom = atom<Record<string, RunningRecording | undefined>>({});
 /** Outlasts the entry above, until the last write is done. */
-const unfinished = new Set<string>();
+const unfinished = new Map<string, RecordingWriter>();
 
 export function useRunningRecording(tool: string): RunningRecording | undefined {
   return useAtomValue(runningAtom)[tool];
+}
+
+/** Does nothing unless the tool is recording. */
+export function amendRunningRecording(tool: string, change: Amendment): void {
+  unfinished.get(store.get(runningAtom)[tool]?.id ?? '')?.amend(change);
 }
 
 export function recoverAbandoned(): Promise<void> {
@@ -55,7 +62,7 @@ export function recoverAbandoned(): Promise<void> {
 
 /** Records until stopped, on whatever screen. A pause or an interval in the background leaves a gap. */
 export function startRecording<S extends Timed>(
-  { format, source, values, notes }: RecordingPlan<S>,
+  { format, source, values, fixes, notes }: RecordingPlan<S>,
   { label, delayS = 0, locked = false }: StartOptions,
 ): void {
   const { tool } = format;
@@ -74,12 +81,20 @@ export function startRecording<S extends Timed>(
     attempt(() => Promise.resolve().then(stop));
   }
 
+  function listen(): () => void {
+    const stops = [
+      source.subscribe((sample) => writer.add(sample.t, values(sample)), fail),
+      fixes?.subscribe((fix) => writer.addFix(fix.t, fix.values), notifyError),
+    ];
+    return () => stops.forEach((release) => release?.());
+  }
+
   function change(changes: Partial<typeof state> = {}): void {
     state = { ...state, ...changes };
     const running = stopped ? undefined : { ...state, id, change, stop };
     store.set(runningAtom, (all) => ({ ...all, [tool]: running }));
     if (running?.countdownS === 0 && !state.paused && AppState.currentState !== 'background') {
-      unsubscribe ??= source.subscribe((sample) => writer.add(sample.t, values(sample)), fail);
+      unsubscribe ??= listen();
     } else if (unsubscribe) {
       unsubscribe();
       unsubscribe = undefined;
@@ -112,7 +127,7 @@ export function startRecording<S extends Timed>(
     keepAwake(),
     beginActivity({ label, icon: 'radio-button-on', tool, stop }),
   ];
-  unfinished.add(id);
+  unfinished.set(id, writer);
   try {
     change();
   } catch (error) {

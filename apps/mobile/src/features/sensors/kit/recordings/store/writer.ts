@@ -2,14 +2,18 @@ import { formatMoment } from '@/core/dates';
 import { secondsNow } from '@/core/signal/source';
 import { files } from '@/device/files';
 import { newId } from '@/device/ids';
+import { WITH_FIXES } from './fixRows';
 import { recordings, type Recording, type RecordingFormat } from './recording.records';
-import { bytesOf, rowsPath, strideOf } from './rows';
+import { bytesOf, fixesId, rowsPath, strideOf } from './rows';
 
 export interface WriterSettings extends RecordingFormat {
   notes?: Recording['notes'];
   /** The source reports only changes, so its last value stands for as long as it is listened to. */
   onChange?: boolean;
 }
+
+/** Gives a recording's notes after something changed `atS` into it. */
+export type Amendment = (notes: Recording['notes'], atS: number) => Recording['notes'];
 
 const BUFFER_ROWS = 2048;
 /** A source that should report steadily, and has not for this long, has left a gap. */
@@ -20,6 +24,8 @@ export class RecordingWriter {
   readonly id = newId();
   private readonly stride: number;
   private readonly buffer: Float64Array;
+  private notes: Recording['notes'];
+  private lastFixS = 0;
   private filled = 0;
   private writtenBytes = 0;
   private startedAt: number | undefined;
@@ -34,6 +40,7 @@ export class RecordingWriter {
     private readonly settings: WriterSettings,
     private readonly onFailure: (error: unknown) => void,
   ) {
+    this.notes = settings.notes ?? {};
     this.stride = strideOf(settings);
     this.buffer = new Float64Array((BUFFER_ROWS + 1) * this.stride);
   }
@@ -49,6 +56,25 @@ export class RecordingWriter {
     if (silent && !this.settings.onChange) this.push(this.lastS);
     this.offsets ??= this.beginStretch(t);
     this.push(Math.max(this.lastS, Math.round((t + this.offsets.sample) * 1e6) / 1e6), values);
+  }
+
+  /** `now` is the fix's time by `secondsNow`. One that falls in a gap is dropped. */
+  addFix(now: number, values: readonly number[]): void {
+    const seconds = Math.round((now + (this.offsets?.now ?? NaN)) * 1e6) / 1e6;
+    if (!(seconds > this.lastFixS)) return;
+    this.inTurn(() =>
+      files.append(rowsPath(fixesId(this.id)), bytesOf(Float64Array.of(seconds, ...values))),
+    );
+    if (this.lastFixS === 0) this.amend((notes) => ({ ...notes, ...WITH_FIXES }));
+    this.lastFixS = seconds;
+  }
+
+  amend(change: Amendment): void {
+    const notes = (this.notes = change(this.notes, this.durationS));
+    this.inTurn(async () => {
+      const growing = await recordings.get(this.id);
+      if (growing) await recordings.put({ ...growing, notes });
+    });
   }
 
   /** Nothing is known from now until the next sample. */
@@ -95,14 +121,14 @@ export class RecordingWriter {
   }
 
   private create(now: number): void {
-    const { tool, channels, holds, notes = {} } = this.settings;
+    const { tool, channels, holds } = this.settings;
     this.inTurn(() =>
       recordings.put({
         id: this.id,
         tool,
         channels,
         holds,
-        notes,
+        notes: this.notes,
         name: formatMoment(now),
         createdAt: now,
         start: { epochMs: now, written: false },

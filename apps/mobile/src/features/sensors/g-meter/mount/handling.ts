@@ -1,0 +1,99 @@
+import { degreesBetween, dot, magnitude, type Vector } from '@/core/signal/vector';
+import { Steadiness, type SteadyRule } from '../calibration/steadiness';
+import { couldBeRest, isTiltOf, isUpright, type Levelled } from './mount';
+
+/** Stiller than a car that is moving. */
+const PARKED: SteadyRule = { seconds: 2, tolerance: 0.02, cornerHz: 2 };
+const LEVEL_DEGREES = 4;
+
+/** Tells when the phone has come to rest at another angle than it was levelled at. */
+export class MountWatch {
+  moved = false;
+  /** Learnt at the first level rest, for a mount that was stored without it. */
+  restG: number | undefined;
+  private readonly steadiness = new Steadiness(PARKED);
+
+  constructor(
+    private readonly mount: Levelled,
+    private readonly leastDegrees: number,
+  ) {
+    this.restG = mount.restG;
+  }
+
+  add(t: number, { x, y, z }: Vector): void {
+    const mean = this.steadiness.add({ t, x, y, z });
+    if (!mean) return;
+    const { up } = this.mount;
+    const degrees = degreesBetween(mean, up);
+    if (degrees < LEVEL_DEGREES && couldBeRest(mean)) this.restG ??= magnitude(mean);
+    if (degrees < this.leastDegrees) this.moved = false;
+    else this.moved ||= couldBeRest(mean) && isTiltOf({ up, restG: this.restG }, mean);
+  }
+}
+
+/** Roads steeper than this are rare. */
+const STEEPEST_DEGREES = 10;
+const WATCH_STEP_S = 0.1;
+const CALM = { levelSquare: 0.12 ** 2, vertical: 0.04, seconds: 0.4 };
+/** About 1 g from over 30° off, for this long, is a hand, and no crest or kerb. */
+const LIFTED = { vertical: 0.85, squareOffOne: 0.25, seconds: 0.4, settlesS: 3 };
+/** Enough for the phone to be moved and then found still. */
+const LONGEST_UNDO_S = 6;
+
+/**
+ * Tells a car's loads from a phone that is picked up or knocked askew. A tilt reads as a level load
+ * too, but loses weight by it, as no car does. That shows only once it is under way, so `undo` is
+ * given the time from which nothing should have counted.
+ */
+export class HandlingWatch {
+  private readonly watch: MountWatch;
+  private isLifted = false;
+  /** The last moments at which each was so. */
+  private watchedAt = -Infinity;
+  private calmAt = -Infinity;
+  private stirredAt = -Infinity;
+  private uprightAt = NaN;
+  private liftedAt = -Infinity;
+
+  constructor(
+    private readonly mount: Levelled,
+    private readonly undo: (sinceS: number) => void,
+  ) {
+    this.watch = new MountWatch(mount, STEEPEST_DEGREES);
+  }
+
+  get moved(): boolean {
+    return this.watch.moved;
+  }
+
+  /** Whether this filtered sample counts as driving. */
+  add(t: number, g: Vector): boolean {
+    const { watch } = this;
+    const wasHandled = this.isLifted || watch.moved;
+    const restG = watch.restG ?? 1;
+    const vertical = dot(g, this.mount.up) / restG;
+    const square = dot(g, g) / (restG * restG);
+    const levelSquare = square - vertical * vertical;
+    const isTilted = levelSquare > 0.1 && vertical < Math.min(0.93, 1 - levelSquare / 3);
+    if (t - this.watchedAt >= WATCH_STEP_S) watch.add((this.watchedAt = t), g);
+    this.followLift(t, vertical < LIFTED.vertical && Math.abs(square - 1) < LIFTED.squareOffOne);
+    this.followCalm(t, levelSquare < CALM.levelSquare && Math.abs(vertical - 1) < CALM.vertical);
+    if (!this.isLifted && !watch.moved) return !isTilted && isUpright(vertical);
+    if (!wasHandled) this.undo(Math.max(this.calmAt - CALM.seconds, t - LONGEST_UNDO_S));
+    return false;
+  }
+
+  private followLift(t: number, isSteep: boolean): void {
+    if (isSteep) this.liftedAt = t;
+    else this.uprightAt = t;
+    if (!(t - this.uprightAt < LIFTED.seconds)) this.isLifted = true;
+    else if (t - this.liftedAt > LIFTED.settlesS) this.isLifted = false;
+  }
+
+  private followCalm(t: number, isCalm: boolean): void {
+    if (!isCalm) this.stirredAt = t;
+    if (t - this.stirredAt < CALM.seconds) return;
+    this.calmAt = t;
+    this.isLifted = this.watch.moved = false;
+  }
+}
