@@ -13,7 +13,7 @@ import { seededNormal } from '../lib/seededNormal';
 import { atMost, judge } from '../lib/targets';
 
 const numbers = <Key extends string>(...keys: Key[]): v.GenericSchema<Record<Key, number>> =>
-  v.object(v.entriesFromList(keys, v.number())) as v.GenericSchema<Record<Key, number>>;
+  v.object(v.entriesFromList(keys, v.number()));
 const TruthSchema = v.object({
   gps_hz: v.number(),
   gate: numbers('lat', 'lon', 'heading_deg'),

@@ -47,6 +47,12 @@ export function decimalMarkOf(cells: readonly string[]): DecimalMark | undefined
   return undefined;
 }
 
+function withoutUnit(cell: string, headedUnit: string): string {
+  const [, text = cell.trim(), unit] = WITH_UNIT.exec(cell.trim()) ?? [];
+  if (!unit || unit.toLowerCase() === headedUnit) return text;
+  throw new CellError('is not a plain number. A unit belongs in the heading, in brackets');
+}
+
 /** Reads one column's cells as numbers times `scale`, and a missing value as NaN. */
 export function numberReader(
   column: { mark: DecimalMark | undefined; unit: string },
@@ -56,10 +62,7 @@ export function numberReader(
 
   function readUnusual(cell: string): number {
     if (isMissing(cell)) return NaN;
-    const [, text = cell.trim(), unit] = WITH_UNIT.exec(cell.trim()) ?? [];
-    if (unit && unit.toLowerCase() !== column.unit) {
-      throw new CellError('is not a plain number. A unit belongs in the heading, in brackets');
-    }
+    const text = withoutUnit(cell, column.unit);
     const shown = markShownBy(text);
     if (mark && shown && shown !== mark) {
       throw new CellError(`has another decimal mark than the "${mark}" of the rows around it`);

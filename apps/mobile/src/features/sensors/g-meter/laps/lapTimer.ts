@@ -52,6 +52,27 @@ function hermite(
     from + rise * share + share * (1 - share) * (early * (1 - share) - late * share);
 }
 
+/** When the path passes the line, and how far from its middle. */
+function crossingBetween(
+  from: Approach,
+  to: Approach,
+  heading: number,
+): { t: number; aside: number } {
+  const stepS = to.fix.t - from.fix.t;
+  const curve = (
+    axis: 'ahead' | 'aside',
+    part: (angle: number) => number,
+  ): ((share: number) => number) => {
+    const slope = ({ fix }: Approach): number =>
+      fix.speed * stepS * part((fix.bearing - heading) * RADIANS);
+    return hermite(from[axis], to[axis], slope(from), slope(to));
+  };
+  const ahead = curve('ahead', Math.cos);
+  let share = 0.5;
+  for (let step = 0.25; step > 1e-5; step /= 2) share += ahead(share) < 0 ? step : -step;
+  return { t: from.fix.t + share * stepS, aside: Math.abs(curve('aside', Math.sin)(share)) };
+}
+
 /** Whether a silence was long enough to drive by way of the line. */
 function mayHaveCrossedUnseen(from: Approach, to: Approach): boolean {
   const silenceS = to.fix.t - from.fix.t;
@@ -101,19 +122,7 @@ export class LapTimer {
   }
 
   private cross(from: Approach, to: Approach): void {
-    const stepS = to.fix.t - from.fix.t;
-    const curve = (
-      axis: 'ahead' | 'aside',
-      part: (angle: number) => number,
-    ): ((share: number) => number) => {
-      const slope = ({ fix }: Approach): number =>
-        fix.speed * stepS * part((fix.bearing - this.gate.heading) * RADIANS);
-      return hermite(from[axis], to[axis], slope(from), slope(to));
-    };
-    const ahead = curve('ahead', Math.cos);
-    let share = 0.5;
-    for (let step = 0.25; step > 1e-5; step /= 2) share += ahead(share) < 0 ? step : -step;
-    const aside = Math.abs(curve('aside', Math.sin)(share));
+    const { t, aside } = crossingBetween(from, to, this.gate.heading);
     const halfWidth = halfWidthFor(this.sizeM);
     const stepM = distanceBetween(from.fix, to.fix);
     if (this.reachM < Math.max(LEAST_LAP_REACH_M, 2 * halfWidth)) return;
@@ -122,7 +131,6 @@ export class LapTimer {
       if (aside < halfWidth + 2 * Math.max(from.fix.accuracy, to.fix.accuracy)) this.startLap(NaN);
       return;
     }
-    const t = from.fix.t + share * stepS;
     if (aside > halfWidth) {
       if (this.reachM === Infinity && aside < (this.wide?.aside ?? Infinity))
         this.wide = { t, aside };

@@ -14,6 +14,7 @@ import { LiveLaps } from './liveLaps';
 import type { StartLine } from './startLine';
 
 export interface Laps {
+  on: boolean;
   drive: RecentDrive;
   live: LiveLaps;
   line: StartLine | null;
@@ -47,5 +48,5 @@ export function useLaps(on: boolean, correction: AxisCorrection): Laps {
     settleForward(drive, t);
     if (live.follow(drive.track)) beep({ hz: 1320, ms: 120 });
   });
-  return { ...recent, live, line };
+  return { ...recent, on, live, line };
 }

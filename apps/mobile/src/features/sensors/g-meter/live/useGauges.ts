@@ -57,7 +57,7 @@ function sound(): void {
 
 /** Feeds every sample to all three gauges, so that a change of view loses no peak. */
 export function useGauges(
-  view: settings.ViewName,
+  view: settings.ViewName | null,
   { source, correction, mount, up }: MeterSetup,
 ): Gauges {
   const corners = usePreferenceValue(settings.corners);
@@ -100,7 +100,7 @@ export function useGauges(
         drive: drive.add(felt) >= (alarms.drive ?? Infinity),
         flight: isBeyond(flight.add(felt), limits) && alarms.flight,
       };
-      if (tripped[view]) alarm.trip(now);
+      if (view && tripped[view]) alarm.trip(now);
     },
     () => [total, drive, flight].forEach(({ channel }) => channel.meter.pause(secondsNow())),
   );
@@ -122,7 +122,7 @@ export function useGauges(
       setHeldUnder(next ? [total, drive, flight] : []);
     },
     reset() {
-      ({ total, drive, flight })[view].reset(secondsNow());
+      if (view) ({ total, drive, flight })[view].reset(secondsNow());
       setHeldUnder([]);
       haptic('choose');
     },

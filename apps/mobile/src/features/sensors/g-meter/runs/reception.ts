@@ -10,10 +10,10 @@ import {
 } from '../gps/track';
 import type { Tuning } from './speedFit';
 
-const LOOK_BACK_S = [30, 120];
-/** Long steps keep the positions' noise out of their path. A good speed may lag them by `lagS`. */
+const LOOK_BACK_S = 120;
+/** A good speed may lag the positions by `lagS`, and their noise may add `noiseM`. */
 const SLOW_READING = {
-  stepS: 1.9,
+  stepS: 0.9,
   fromSpeed: 5,
   share: 0.03,
   lagS: 0.5,
@@ -30,28 +30,18 @@ export function isUnbroken(sharp: readonly TrackFix[], { from, to }: TimeSpan): 
   );
 }
 
-/** Whether the positions cover more ground than the speeds allow. */
-function readsSlow(lately: readonly TrackFix[]): boolean {
+/** Whether, up to a time, the positions have lately covered more ground than the speeds allow. */
+export function readsSlow(track: readonly TrackFix[], untilS: number): boolean {
   const { stepS, fromSpeed, share, lagS, noiseM } = SLOW_READING;
+  const lately = track.filter(({ t }) => t > untilS - LOOK_BACK_S && t <= untilS);
   let [excessM, travelM, gained] = [0, 0, 0];
   for (const [from, to] of pairsOf(thinned(lately, stepS))) {
-    if (Math.min(from.speed, to.speed) < fromSpeed || to.t - from.t > 2 * stepS) continue;
+    if (Math.min(from.speed, to.speed) < fromSpeed || to.t - from.t > LONGEST_STEP_S) continue;
     travelM += travelBetween(from, to);
     excessM += distanceBetween(from, to) - travelBetween(from, to);
     gained += to.speed - from.speed;
   }
   return excessM > noiseM + share * travelM + lagS * Math.abs(gained);
-}
-
-/** Whether the receiver has gone wrong in the minutes up to a time: by reading slow, or by losing the sky again and again. */
-export function hasFaltered(track: readonly TrackFix[], untilS: number): boolean {
-  return LOOK_BACK_S.some((seconds) => {
-    const lately = track.filter(({ t }) => t > untilS - seconds && t <= untilS);
-    const silences = pairsOf(lately).filter(
-      ([from, to]) => to.t - from.t > LONGEST_STEP_S && from.speed > SLOW_READING.fromSpeed,
-    );
-    return silences.length > 1 || readsSlow(lately);
-  });
 }
 
 /**

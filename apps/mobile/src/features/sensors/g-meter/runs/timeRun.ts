@@ -4,7 +4,7 @@ import { median, stepsOf } from '@/core/signal/stats';
 import type { TimeSpan } from '../../kit/recordings/store/rows';
 import type { AccelerationLog } from '../gps/accelerationLog';
 import { isSharp, STILL_SPEED, thinned, type TrackFix } from '../gps/track';
-import { agreesWithPositions, hasFaltered, isUnbroken } from './reception';
+import { agreesWithPositions, isUnbroken, readsSlow } from './reception';
 import { slopeOf } from './slope';
 import { isBraking, type Goal } from './goal';
 import { fitSpeed, type SpeedFit } from './speedFit';
@@ -147,7 +147,7 @@ export function timeRun(
 ): Run | null {
   const { from, to } = contextOf(seen);
   const sharp = track.filter((fix) => fix.t >= from && fix.t <= to && isSharp(fix));
-  if (!isUnbroken(sharp, seen) || hasFaltered(track, to)) return null;
+  if (!isUnbroken(sharp, seen) || readsSlow(track, to)) return null;
   const fixes = thinned(sharp, (to - from) / MOST_FIXES);
   const { best, later } = fitSpeed(fixes, log, isBraking(goal) ? seen.from : seen.to);
   if (!agreesWithPositions(fixes, best.tuning)) return null;

@@ -1,16 +1,6 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { unlessCancelled } from '@/core/async';
-import { messageOf } from '@/core/errors';
 import type { Unit } from '@/core/units';
-import { report } from '@/device/report';
 import { useRecord } from '@/records/useRecords';
 import { backToTool } from '@/runtime/navigation';
 import { recordingCsv, type ExtraColumns } from '../store/exportCsv';
@@ -33,10 +23,11 @@ import { EmptyState, EstimateLabel, Hint, Loading } from '@/ui/display/states';
 import { space } from '@/ui/theme';
 import { useLandscape } from '../../SensorLayout';
 import { spanAround } from '../chart/chartScale';
-import { chartRecording, type Charted, type Overlay } from '../chart/lines';
-import type { RecordingKind } from '../kind';
+import type { Overlay } from '../chart/lines';
+import type { RecordingKind, Trace } from '../kind';
 import { askForOverlay } from './askForOverlay';
 import { ChartPanel, type Jump, type SelectedRange } from './ChartPanel';
+import { useCharted } from './useCharted';
 import { useLongWork, type LongWork } from './useLongWork';
 
 export interface OpenedRecording<Result> {
@@ -99,6 +90,24 @@ export function RecordingDetail<Result>(props: Props<Result>): ReactElement {
   );
 }
 
+function TraceChoice({
+  traces,
+  shown,
+  onChange,
+}: {
+  traces: [Trace, ...Trace[]];
+  shown?: string;
+  onChange: (label: string) => void;
+}): ReactNode {
+  const options = traces.map(({ label }) => ({ label, value: label }));
+  const chosen = traces.find(({ label }) => label === shown) ?? traces[0];
+  return (
+    traces.length > 1 && (
+      <Segments label="Trace" options={options} value={chosen.label} onChange={onChange} />
+    )
+  );
+}
+
 function OpenRecording<Result>({
   kind,
   recording,
@@ -114,35 +123,11 @@ function OpenRecording<Result>({
   const [shown, setShown] = useState<string>();
   const [overlay, setOverlay] = useState<Overlay>({});
   const [jump, setJump] = useState<Jump>({ span: wholeSpan(recording) });
-  const [charted, setCharted] = useState<Charted<Result>>();
-  const [fraction, setFraction] = useState<number>();
-  const [failure, setFailure] = useState<string>();
+  const { charted, fraction, failure } = useCharted(kind, { recording, shown, overlay, settings });
   const scroller = useRef<ScrollView>(null);
   const work = useLongWork();
   const landscape = useLandscape();
 
-  const scan = useEffectEvent((signal: AbortSignal, onProgress: (share: number) => void) =>
-    unlessCancelled(
-      signal,
-      chartRecording(kind, { recording, shown, overlay, settings }, { signal, onProgress }),
-    ),
-  );
-  const notes = JSON.stringify(recording.notes);
-  useEffect(() => {
-    const scanning = new AbortController();
-    scan(scanning.signal, setFraction).then(
-      (fresh) => {
-        if (!fresh) return;
-        setCharted(fresh);
-        setFraction(undefined);
-      },
-      (error: unknown) => {
-        report(error);
-        setFailure(messageOf(error));
-      },
-    );
-    return () => scanning.abort();
-  }, [shown, overlay, notes, settings]);
   useEffect(() => void scroller.current?.scrollTo({ y: 0 }), [jump]);
 
   function show(fromS: number, toS: number, marked?: TimeSpan): void {
@@ -161,7 +146,6 @@ function OpenRecording<Result>({
       { label: 'Rename', icon: 'pencil-outline', run: () => rename(recording) },
       { label: 'Delete', icon: 'trash-outline', danger: true, run: () => remove(recording) },
     ]);
-  const traces = kind.traces(recording).map(({ label }) => ({ label, value: label }));
   const opened = charted && { recording, result: charted.result, show, run: work.run };
   const waysOut = (
     <Across>
@@ -188,14 +172,7 @@ function OpenRecording<Result>({
           contentContainerStyle={styles.content}
         >
           {headline?.(opened)}
-          {traces.length > 1 && (
-            <Segments
-              label="Trace"
-              options={traces}
-              value={(traces.find(({ value }) => value === shown) ?? traces[0])?.value}
-              onChange={setShown}
-            />
-          )}
+          <TraceChoice traces={kind.traces(recording)} shown={shown} onChange={setShown} />
           <ChartPanel
             kind={kind}
             recording={recording}
