@@ -6,6 +6,8 @@ import { importLux } from '@/features/sensors/light-meter/recording/importLux';
 import { wallClock } from '@/features/sensors/kit/recordings/store/wallClock';
 import { dataPath, openFileSource } from '../lib/fileSource';
 import { atMost, judge } from '../lib/targets';
+import { judgeFlickerCheck } from './light-meter/flicker';
+import { judgeExposureTags, judgeSpots } from './light-meter/spots';
 
 const Computed = v.record(
   v.string(),
@@ -27,6 +29,7 @@ async function luxHoursByDate(
 }
 
 async function main(): Promise<void> {
+  judgeSpots();
   const answers = dataPath('lux-logs/computed.json');
   if (!existsSync(answers)) return console.log('Skipped, since ../shared/data is absent');
   const logs = v.parse(Computed, JSON.parse(readFileSync(answers, 'utf8')));
@@ -44,6 +47,8 @@ async function main(): Promise<void> {
       4,
     );
   }
+  await judgeExposureTags();
+  judgeFlickerCheck();
 }
 
 void main();

@@ -1,52 +1,43 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { usePreferenceValue } from '@/records/preferences';
-import { useCapabilities } from '@/runtime/capabilities';
 import { openTool } from '@/runtime/navigation';
-import { PermissionGate } from '@/widgets/PermissionGate';
-import type { RecordingPlan } from '../kit/recordings/store/running';
-import { ToolScreen } from '@/widgets/ToolScreen';
 import { usePreference } from '@/runtime/usePreference';
 import { Button } from '@/ui/controls/Button';
-import { StatStrip } from '@/ui/display/Reading';
 import { Segments } from '@/ui/controls/Segments';
 import { Hint } from '@/ui/display/states';
+import { PermissionGate } from '@/widgets/PermissionGate';
+import { ToolScreen } from '@/widgets/ToolScreen';
 import { CalibrateButton, ResetStatsButton } from '../kit/controls';
-import { LiveChart } from '../kit/LiveChart';
-import { LiveReading } from '../kit/LiveReading';
+import { useRunningRecording, type RecordingPlan } from '../kit/recordings/store/running';
 import {
   RecordButton,
   RecordingBar,
   RecordingsButton,
 } from '../kit/recordings/view/RecordControls';
 import { SensorLayout } from '../kit/SensorLayout';
-import { formatIn } from '../kit/shownUnit';
+import type { ShownUnit } from '../kit/shownUnit';
 import { useUnit } from '../kit/useUnit';
 import { calibrated } from './calibration/calibration';
-import { CalibrationSheet, useProfiles } from './calibration/CalibrationSheet';
+import { CalibrationSheet } from './calibration/CalibrationSheet';
+import type { Profile } from './calibration/profile.records';
+import { useProfiles } from './calibration/useProfiles';
+import { LuxFan } from './gauges/LuxFan';
+import { PhotoButtons, PhotoHeadline, PhotoView } from './photo/PhotoView';
+import { MeasureDayButton } from './plants/MeasureDayButton';
+import { PlantsHeadline, PlantsView } from './plants/PlantsView';
+import { alertLevel, chosenTask, chosenView } from './preferences';
 import { CameraAim } from './reading/CameraAim';
 import { DelayedHoldButton } from './reading/DelayedHoldButton';
-import { LIGHT_FORMAT } from './recording/importLux';
-import {
-  atLeast,
-  isSteady,
-  LIGHT_UNITS,
-  sceneLike,
-  SOURCE_NAMES,
-  type LightSample,
-  type LiveSourceId,
-} from './reading/lux';
-import { LuxFan } from './gauges/LuxFan';
-import { LuxGauge } from './gauges/LuxGauge';
+import { LIGHT_UNITS, SOURCE_NAMES, type LightSample, type LiveSourceId } from './reading/lux';
+import { LightHistory, LuxReading, NoReading, Steadiness } from './reading/LuxReading';
 import { describeAlert, MeterOptions } from './reading/MeterOptions';
-import { PhotoView } from './photo/PhotoView';
-import { PlantsVerdict, PlantsView } from './plants/PlantsView';
-import { alertLevel, chosenCamera, chosenView } from './preferences';
-import type { Profile } from './calibration/profile.records';
-import { RoomVerdict, RoomView, useRoom } from './survey/RoomView';
 import { lightSources, sensorLimit } from './reading/sources';
 import { TiltWarning } from './reading/TiltWarning';
 import { useLight, type LiveLight } from './reading/useLight';
-import { ALL_VIEWS } from './views';
+import { chooseSource, useSource } from './reading/useSource';
+import { LIGHT_FORMAT } from './recording/importLux';
+import { RoomVerdict, RoomView, SurveyButton } from './room/RoomView';
+import { ALL_VIEWS, type ViewId } from './views';
 
 function recordingPlan(source: LiveSourceId, profile?: Profile): RecordingPlan<LightSample> {
   const limitLux = source === 'sensor' ? calibrated(profile, sensorLimit()) : Infinity;
@@ -62,66 +53,96 @@ function recordingPlan(source: LiveSourceId, profile?: Profile): RecordingPlan<L
   };
 }
 
-function Steadiness({
-  light: { sample, held, points },
-}: {
+interface ViewProps {
+  view: ViewId;
   light: LiveLight;
-}): ReactElement | null {
-  if (!sample) return null;
-  const steady = isSteady(points);
-  const state = held ? 'held' : steady ? 'steady' : 'changing';
+  unit: ShownUnit;
+}
+
+/** Each view leads with its own answer. */
+function Headline({ view, light, unit }: ViewProps): ReactElement {
+  const { reading, min, max } = light;
+  const alert = usePreferenceValue(alertLevel);
+  const task = usePreferenceValue(chosenTask);
+  if (view === 'meter') {
+    const alertLux = alert.when === 'off' ? undefined : alert.lux;
+    return (
+      <>
+        <LuxFan unit={unit} lux={reading?.lux} minLux={min} maxLux={max} alertLux={alertLux} />
+        <LuxReading light={light} />
+        <Steadiness light={light} />
+      </>
+    );
+  }
+  if (view === 'room') {
+    return (
+      <>
+        <LuxReading light={light} targetLux={task.lux} />
+        <RoomVerdict unit={unit} reading={reading} />
+      </>
+    );
+  }
+  const Answer = view === 'photo' ? PhotoHeadline : PlantsHeadline;
   return (
-    <Hint tone={steady ? 'good' : 'caution'} icon={steady ? undefined : 'pulse'}>
-      {sceneLike(sample.value).words} · {state}
-    </Hint>
+    <>
+      <Answer unit={unit} reading={reading} />
+      <NoReading light={light} />
+    </>
+  );
+}
+
+function Details({ view, light, unit, from }: ViewProps & { from: string }): ReactElement {
+  const { reading } = light;
+  if (view === 'photo') return <PhotoView unit={unit} reading={reading} />;
+  if (view === 'plants') return <PlantsView reading={reading} />;
+  return (
+    <>
+      {view === 'room' && <RoomView unit={unit} reading={reading} />}
+      <LightHistory light={light} unit={unit} from={from} />
+      {view === 'meter' && <MeterOptions unit={unit} />}
+    </>
   );
 }
 
 function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
-  const [unit, nextUnit] = useUnit(LIGHT_UNITS);
+  const [unit] = useUnit(LIGHT_UNITS);
   const [view, setView] = usePreference(chosenView);
   const [calibrating, setCalibrating] = useState(false);
   const alert = usePreferenceValue(alertLevel);
-  const { task } = useRoom();
+  const recording = useRunningRecording('light-meter');
   const { active: profile, loaded } = useProfiles(source);
   const light = useLight(source, profile, loaded);
-  const { sample, ceilingLux } = light;
-  const reading = sample && { lux: sample.value, saturated: sample.saturated, source };
-  const figure = (lux: number, saturated: boolean): string =>
-    atLeast(formatIn(unit, lux), saturated);
-  const alertLux = alert.when === 'off' ? undefined : alert.lux;
+  const recordable = { plan: () => recordingPlan(source, profile), disabled: !loaded };
+  const from = [SOURCE_NAMES[source].toLowerCase(), profile?.name].filter(Boolean).join(' · ');
+
+  const withCalibrate = (main: ReactElement): ReactElement => (
+    <>
+      <CalibrateButton onPress={() => setCalibrating(true)} />
+      {main}
+    </>
+  );
+  const buttons: Record<ViewId, ReactNode> = {
+    meter: withCalibrate(<RecordButton {...recordable} />),
+    room: withCalibrate(<SurveyButton />),
+    photo: <PhotoButtons reading={light.reading} />,
+    plants: <MeasureDayButton {...recordable} />,
+  };
 
   return (
     <>
       <SensorLayout
         actions={
           <>
-            <ResetStatsButton onPress={light.resetStats} />
+            {(view === 'meter' || view === 'room') && (
+              <ResetStatsButton onPress={light.resetStats} />
+            )}
             <RecordingsButton />
           </>
         }
         header={<Segments label="View" options={ALL_VIEWS} value={view} onChange={setView} />}
         reading={
           <>
-            {view === 'meter' && (
-              <LuxFan
-                unit={unit}
-                lux={sample?.value}
-                minLux={light.min}
-                maxLux={light.max}
-                alertLux={alertLux}
-              />
-            )}
-            <LiveReading
-              value={sample && figure(sample.value, sample.saturated)}
-              unit={unit.symbol}
-              onPressUnit={nextUnit}
-              waiting={source === 'sensor' ? undefined : 'Waiting for the camera'}
-              error={light.error}
-            />
-            {view === 'meter' && <Steadiness light={light} />}
-            {view === 'room' && <RoomVerdict unit={unit} reading={reading} />}
-            {view === 'plants' && <PlantsVerdict reading={reading} />}
+            <Headline view={view} light={light} unit={unit} />
             {light.alerting && (
               <Hint tone="danger" icon="notifications">
                 {describeAlert(unit, alert)}
@@ -134,42 +155,19 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
         controls={
           <>
             <DelayedHoldButton held={light.held} onChange={light.setHeld} />
-            <CalibrateButton onPress={() => setCalibrating(true)} />
-            <RecordButton plan={() => recordingPlan(source, profile)} disabled={!loaded} />
+            {/* A recording can be stopped from every view. */}
+            {buttons[recording ? 'meter' : view]}
           </>
         }
       >
         {source !== 'sensor' && <CameraAim facing={source} />}
-        {(view === 'meter' || view === 'room') && (
-          <>
-            {view === 'room' && <LuxGauge unit={unit} lux={sample?.value} targetLux={task.lux} />}
-            <StatStrip
-              stats={[
-                { label: 'Min', value: figure(light.min, light.min >= ceilingLux) },
-                { label: 'Mean', value: figure(light.mean, light.max >= ceilingLux) },
-                { label: 'Max', value: figure(light.max, light.max >= ceilingLux) },
-              ]}
-            />
-            <LiveChart
-              caption={`Last ${light.windowS} s · ${SOURCE_NAMES[source].toLowerCase()}${profile ? ` · ${profile.name}` : ''}`}
-              points={light.points}
-              leastSpan={Math.max(2, (light.points.at(-1) ?? 0) / 5)}
-            />
-          </>
-        )}
-        {view === 'meter' && <MeterOptions unit={unit} />}
-        {view === 'room' && (
-          // A hold that stayed on would give the next point this one's reading.
-          <RoomView unit={unit} reading={reading} onAdded={() => light.setHeld(false)} />
-        )}
-        {view === 'photo' && <PhotoView reading={reading} />}
-        {view === 'plants' && <PlantsView reading={reading} />}
+        <Details view={view} light={light} unit={unit} from={from} />
       </SensorLayout>
       {calibrating && (
         <CalibrationSheet
           source={source}
           unit={unit}
-          sample={() => sample}
+          sample={() => light.sample}
           onClose={() => setCalibrating(false)}
         />
       )}
@@ -178,20 +176,25 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
 }
 
 export default function LightMeterScreen(): ReactElement {
-  const facing = usePreferenceValue(chosenCamera);
-  if (useCapabilities().light) return <LiveScreen source="sensor" />;
+  const { source, sources } = useSource();
+  if (!source) return <ToolScreen />;
   return (
     <PermissionGate
-      kinds={['camera']}
+      key={source}
+      kinds={source === 'sensor' ? [] : ['camera']}
       around={(message) => <ToolScreen actions={<RecordingsButton />}>{message}</ToolScreen>}
       offers={
-        <Button
-          label="Type a light level"
-          onPress={() => openTool('light-meter', { view: 'typed' })}
-        />
+        sources.includes('sensor') ? (
+          <Button label="Use the light sensor" onPress={() => chooseSource('sensor')} />
+        ) : (
+          <Button
+            label="Type a light level"
+            onPress={() => openTool('light-meter', { view: 'typed' })}
+          />
+        )
       }
     >
-      <LiveScreen key={facing} source={facing} />
+      <LiveScreen source={source} />
     </PermissionGate>
   );
 }

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 import { beep } from '@/device/audio/tones';
+import { images } from '@/device/images';
 import { unitSystem } from '@/runtime/settings';
 import { recordings } from '../kit/recordings/store/recording.records';
 import { scanRows } from '../kit/recordings/store/rows';
@@ -127,6 +128,34 @@ onIos('the camera estimates from its exposure, and a switch shows waiting', asyn
   screen.unmount();
   await pass(50);
   expect(nativeCamera.session).toBeUndefined();
+});
+
+onAndroid(
+  'without a sensor it estimates from a still’s tags, or says that there are none',
+  async () => {
+    nativeCamera.exposure = { iso: 100, exposureDuration: 1 / 50, lensAperture: 2 };
+    nativeCamera.color = [118, 118, 118];
+    await renderApp('/tool/light-meter', { lacks: ['light'] });
+    await screen.findByText('Back camera estimate');
+    await film(2);
+    expect(shown()).toBe('503');
+    nativeCamera.tagsStills = false;
+    await film(5);
+    expect(shown()).toBe('–');
+    expect(screen.getByText(/does not tell its exposure/)).toBeTruthy();
+    nativeCamera.tagsStills = true;
+  },
+);
+
+test('the spot meter reads the whole view from the camera', async () => {
+  nativeCamera.exposure = { iso: 100, exposureDuration: 1 / 1024, lensAperture: 2 };
+  const data = new Uint8Array(4 * 60 * 80).fill(118);
+  jest.spyOn(images, 'decodeJpeg').mockResolvedValue({ data, width: 60, height: 80 });
+  await renderApp('/tool/light-meter/spot');
+  await screen.findByLabelText('Viewfinder');
+  await press('Whole view');
+  await film(0.4);
+  expect(screen.getByText('Whole picture · EV 12.0')).toBeTruthy();
 });
 
 onIos('with the camera refused it says why, and offers a typed value', async () => {

@@ -1,8 +1,7 @@
 import * as v from 'valibot';
 import { definePreference } from '@/records/preferences';
 import { LAMP_IDS } from './plants/plants';
-import { DESK_WORK } from './survey/room';
-import { TaskSchema } from './survey/survey.records';
+import { DESK_WORK, TaskSchema } from './room/tasks';
 
 export const chosenView = definePreference(
   'lightView',
@@ -10,6 +9,14 @@ export const chosenView = definePreference(
   'meter',
 );
 export const chosenCamera = definePreference('lightCamera', v.picklist(['back', 'front']), 'back');
+/** Whether to estimate from the camera on a phone that has a light sensor. */
+export const prefersCamera = definePreference('lightPrefersCamera', v.boolean(), false);
+/** What a mains lamp has shown of each camera. */
+export const cameraTimings = definePreference(
+  'lightCameraTimings',
+  v.record(v.string(), v.object({ readoutS: v.number(), mainsHz: v.number() })),
+  {},
+);
 /** The id of the calibration profile in use, for each source. */
 export const chosenProfiles = definePreference(
   'lightProfiles',
@@ -23,7 +30,7 @@ export const alertLevel = definePreference(
   { when: 'off', lux: 500 },
 );
 export const chosenTask = definePreference('lightTask', TaskSchema, DESK_WORK);
-/** The survey that new points go to. Empty for none. */
+/** The survey under way. Every other is finished. */
 export const openSurveyId = definePreference('lightSurvey', v.string(), '');
 export const photoSettings = definePreference(
   'lightPhoto',
@@ -35,17 +42,23 @@ export const photoSettings = definePreference(
     shutter: v.number(),
     filter: v.number(),
     compensation: v.number(),
+    film: v.optional(v.string(), ''),
+    camera: v.optional(v.string(), ''),
   }),
   {
     priority: 'aperture',
-    clicks: 3,
+    clicks: 1,
     iso: 100,
     aperture: 6,
     shutter: 7,
     filter: 0,
     compensation: 0,
+    film: '',
+    camera: '',
   },
 );
+/** The roll that frames are logged on. Empty for none. */
+export const loadedRollId = definePreference('lightRoll', v.string(), '');
 export const chosenLamp = definePreference('lightLamp', v.picklist(LAMP_IDS), 'sun');
 export const lightHours = definePreference('lightHours', v.number(), 12);
 /** A recording shows how long the light was above this. */

@@ -5,3 +5,5 @@ export const APPLIED_VIEWS = [
 ] as const;
 
 export const ALL_VIEWS = [{ value: 'meter', label: 'Meter' }, ...APPLIED_VIEWS] as const;
+
+export type ViewId = (typeof ALL_VIEWS)[number]['value'];

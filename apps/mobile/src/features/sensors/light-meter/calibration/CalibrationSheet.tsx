@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { haptic } from '@/device/haptics';
 import { newId } from '@/device/ids';
-import { usePreferenceValue } from '@/records/preferences';
-import { useRecords } from '@/records/useRecords';
 import { deleteWithUndo } from '@/runtime/deleteWithUndo';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
@@ -19,6 +17,8 @@ import { doubtAbout, gainOf, rawForDark, rawForGain } from './calibration';
 import { formatLight, SOURCE_NAMES, type LightSample, type LiveSourceId } from '../reading/lux';
 import { chosenProfiles } from '../preferences';
 import { profiles, type Profile } from './profile.records';
+import { unusedNumber } from '../parts/names';
+import { useProfiles } from './useProfiles';
 
 interface Props {
   source: LiveSourceId;
@@ -30,18 +30,6 @@ interface Props {
 
 const choose = (source: LiveSourceId, id: string): Promise<void> =>
   chosenProfiles.set({ ...chosenProfiles.get(), [source]: id });
-
-/** This source's profiles, and the one in use. `loaded` is false until that is known. */
-export function useProfiles(source: LiveSourceId): {
-  own: Profile[];
-  active?: Profile;
-  loaded: boolean;
-} {
-  const { records, status } = useRecords(profiles);
-  const id = usePreferenceValue(chosenProfiles)[source];
-  const own = records.filter((profile) => profile.source === source);
-  return { own, active: own.find((profile) => profile.id === id), loaded: status !== 'loading' };
-}
 
 async function save(profile: Profile, message: string): Promise<void> {
   await profiles.put(profile);
@@ -55,7 +43,7 @@ const saveNew = (fields: Omit<Profile, 'id' | 'at'>): Promise<void> =>
 
 function NewProfile({ source, unit, rawLux, onClose }: Props & { rawLux: number }): ReactElement {
   const { own } = useProfiles(source);
-  const suggested = `Profile ${own.length + 1}`;
+  const suggested = `Profile ${unusedNumber('Profile', own)}`;
   const [name, setName] = useState('');
   const [doubt, setDoubt] = useState<string>();
   const reference = useNumberInput({ ...lightRules(unit), above: 0 });

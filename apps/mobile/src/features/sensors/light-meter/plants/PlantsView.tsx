@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { clamp } from '@/core/numbers/format';
-import { openTool } from '@/runtime/navigation';
 import { usePreference } from '@/runtime/usePreference';
 import { ChoiceRow } from '@/ui/layout/ChoiceRow';
 import { Section } from '@/ui/layout';
-import { StatStrip } from '@/ui/display/Reading';
+import { Reading } from '@/ui/display/Reading';
 import { Row } from '@/ui/layout/Row';
 import { Hint } from '@/ui/display/states';
-import { NO_VALUE } from '../../kit/shownUnit';
-import { atLeast, type LightReading } from '../reading/lux';
+import { Text } from '@/ui/display/Text';
+import { NO_VALUE, type ShownUnit } from '../../kit/shownUnit';
+import { atLeast, formatLight, type LightReading } from '../reading/lux';
 import {
   CANNOT_TELL,
   dailyLightIntegral,
@@ -21,7 +21,7 @@ import {
   suitability,
 } from './plants';
 import { chosenLamp, lightHours } from '../preferences';
-import { StepperRow } from '../photo/StepperRow';
+import { StepperRow } from '../parts/StepperRow';
 
 const LAMP_OPTIONS = LAMP_IDS.map((value) => ({ value, label: LAMPS[value].label }));
 const FITS = {
@@ -36,16 +36,15 @@ export function LampRow(): ReactElement {
 }
 
 interface RangesProps {
-  title: string;
   integral: number | null;
   /** Of a steady light that gives this integral, so that more of them can be advised. */
   hours?: number;
 }
 
 /** How a daily light integral suits each group of plants. */
-export function PlantRanges({ title, integral, hours }: RangesProps): ReactElement {
+export function PlantRanges({ integral, hours }: RangesProps): ReactElement {
   return (
-    <Section title={title} note="Ranges are usual guidance, in mol/m² a day.">
+    <Section title="Daily light integral" note="Ranges are usual guidance, in mol/m² a day.">
       {PLANT_GROUPS.map((group) => {
         const fit = integral === null ? undefined : suitability(group, integral);
         const needed =
@@ -70,10 +69,7 @@ function useIntegral(reading: LightReading | null): number | null {
   return reading && dailyLightIntegral(reading.lux * hours, lamp);
 }
 
-export function PlantsVerdict({ reading }: { reading: LightReading | null }): ReactElement | null {
-  const integral = useIntegral(reading);
-  if (integral === null) return null;
-  if (reading?.saturated) return <Hint tone="caution">There may be more light than this</Hint>;
+export function PlantsVerdict({ integral }: { integral: number }): ReactElement {
   const { suits, words } = plantsVerdict(integral);
   return (
     <Hint tone={suits ? 'good' : 'caution'} icon="leaf">
@@ -82,22 +78,37 @@ export function PlantsVerdict({ reading }: { reading: LightReading | null }): Re
   );
 }
 
-export function PlantsView({ reading }: { reading: LightReading | null }): ReactElement {
+interface Props {
+  unit: ShownUnit;
+  reading: LightReading | null;
+}
+
+export function PlantsHeadline({ unit, reading }: Props): ReactElement {
   const [lamp] = usePreference(chosenLamp);
-  const [hours, setHours] = usePreference(lightHours);
   const flux = reading && photonFlux(reading.lux, lamp);
   const integral = useIntegral(reading);
-  const figure = (value: number | null, digits: number): string =>
-    value === null ? NO_VALUE : atLeast(value.toFixed(digits), reading?.saturated ?? false);
+  const saturated = reading?.saturated ?? false;
+  const figure = (value: number | null): string =>
+    value === null ? NO_VALUE : atLeast(value.toFixed(value < 99.95 ? 1 : 0), saturated);
   return (
     <>
-      <StatStrip
-        stats={[
-          { label: 'PPFD, µmol/m²/s', value: figure(flux, (flux ?? 0) < 100 ? 1 : 0) },
-          { label: 'Daily, mol/m²', value: figure(integral, 1) },
-        ]}
-      />
+      <Reading value={figure(flux)} unit="µmol/m²/s" />
+      {reading && (
+        <Text testID="daily-light" variant="strong" tone="faint" center tabular>
+          PPFD · {figure(integral)} mol/m² a day · {formatLight(unit, reading.lux, saturated)}
+        </Text>
+      )}
+      {saturated && <Hint tone="caution">There may be more light than this</Hint>}
+      {integral !== null && !saturated && <PlantsVerdict integral={integral} />}
       {LAMPS[lamp].luxPerMicromole === null && <Hint tone="caution">{CANNOT_TELL}</Hint>}
+    </>
+  );
+}
+
+export function PlantsView({ reading }: Pick<Props, 'reading'>): ReactElement {
+  const [hours, setHours] = usePreference(lightHours);
+  return (
+    <>
       <Section>
         <LampRow />
         <StepperRow
@@ -106,15 +117,7 @@ export function PlantsView({ reading }: { reading: LightReading | null }): React
           onStep={(by) => setHours(clamp(hours + by, 1, 24))}
         />
       </Section>
-      <PlantRanges title="Daily light integral" integral={integral} hours={hours} />
-      <Section>
-        <Row
-          icon="time-outline"
-          title="Measure a whole day"
-          subtitle="Daylight changes, so a recording tells better than one reading"
-          onPress={() => openTool('light-meter', { view: 'recordings' })}
-        />
-      </Section>
+      <PlantRanges integral={useIntegral(reading)} hours={hours} />
     </>
   );
 }

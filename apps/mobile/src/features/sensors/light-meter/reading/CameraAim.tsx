@@ -1,25 +1,32 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Facing } from '@/device/camera/types';
-import { useRunningRecording } from '../../kit/recordings/store/running';
 import { Button } from '@/ui/controls/Button';
 import { useObserved } from '@/ui/hooks/useObserved';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/layout/Row';
 import { useColors } from '@/ui/theme';
+import { useRunningRecording } from '../../kit/recordings/store/running';
 import { SOURCE_NAMES } from './lux';
-import { chosenCamera } from '../preferences';
 import { meteringCamera } from './sources';
+import { chooseSource } from './useSource';
 
-const AIMS = {
+export const AIMS = {
   back: 'Fill the picture with a grey card that lies in the light.',
   front: 'Lay white paper over the lens, face the light, and calibrate once.',
 };
 
+export function CameraThumbnail(): ReactElement {
+  const camera = useObserved(meteringCamera);
+  return (
+    <View aria-hidden style={[styles.picture, { backgroundColor: useColors().field }]}>
+      {camera && <camera.Preview fit="cover" />}
+    </View>
+  );
+}
+
 /** Says that the reading is a camera's estimate, and how to aim it. */
 export function CameraAim({ facing }: { facing: Facing }): ReactElement {
-  const camera = useObserved(meteringCamera);
-  const { field } = useColors();
   const other = facing === 'back' ? 'front' : 'back';
   // A recording keeps the camera that it started with.
   const recording = useRunningRecording('light-meter');
@@ -28,18 +35,14 @@ export function CameraAim({ facing }: { facing: Facing }): ReactElement {
       <Row
         title={SOURCE_NAMES[facing]}
         subtitle={AIMS[facing]}
-        leading={
-          <View aria-hidden style={[styles.picture, { backgroundColor: field }]}>
-            {camera && <camera.Preview fit="cover" />}
-          </View>
-        }
+        leading={<CameraThumbnail />}
         trailing={
           !recording && (
             <Button
               small
               label="Switch"
               aria-label={`Use the ${other} camera`}
-              onPress={() => chosenCamera.set(other)}
+              onPress={() => chooseSource(other)}
             />
           )
         }

@@ -5,10 +5,12 @@ import { ChoiceRow } from '@/ui/layout/ChoiceRow';
 import { askToChoose } from '@/ui/dialogs';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/layout/Row';
+import { useRunningRecording } from '../../kit/recordings/store/running';
 import type { ShownUnit } from '../../kit/shownUnit';
 import { askForLight } from './askForLight';
 import type { AlertLevel } from './levelAlert';
-import { formatLight } from './lux';
+import { formatLight, SOURCE_NAMES } from './lux';
+import { chooseSource, useSource } from './useSource';
 import { alertLevel, holdDelayS } from '../preferences';
 
 const DELAYS = [0, 3, 5, 10].map((value) => ({ value, label: value ? `${value} s` : 'None' }));
@@ -27,6 +29,8 @@ export function describeAlert(unit: ShownUnit, { when, lux }: AlertLevel): strin
 export function MeterOptions({ unit }: { unit: ShownUnit }): ReactElement {
   const [alert, setAlert] = usePreference(alertLevel);
   const [delayS, setDelayS] = usePreference(holdDelayS);
+  const { source, sources } = useSource();
+  const recording = useRunningRecording('light-meter');
 
   async function changeAlert(): Promise<void> {
     const message = 'It beeps and vibrates while the meter is on screen.';
@@ -43,6 +47,7 @@ export function MeterOptions({ unit }: { unit: ShownUnit }): ReactElement {
 
   return (
     <Section>
+      <Row title="Flicker check" onPress={() => openTool('light-meter', { view: 'flicker' })} />
       <Row
         title="Alert"
         value={describeAlert(unit, alert)}
@@ -50,6 +55,14 @@ export function MeterOptions({ unit }: { unit: ShownUnit }): ReactElement {
         onPress={changeAlert}
       />
       <ChoiceRow title="Hold delay" options={DELAYS} value={delayS} onChange={setDelayS} />
+      {source && sources.length > 1 && !recording && (
+        <ChoiceRow
+          title="Source"
+          options={sources.map((value) => ({ value, label: SOURCE_NAMES[value] }))}
+          value={source}
+          onChange={chooseSource}
+        />
+      )}
       <Row title="Type a light level" onPress={() => openTool('light-meter', { view: 'typed' })} />
     </Section>
   );

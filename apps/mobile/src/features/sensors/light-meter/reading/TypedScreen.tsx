@@ -5,24 +5,30 @@ import { Button } from '@/ui/controls/Button';
 import { NumberField, useNumberInput } from '@/ui/fields/NumberField';
 import { Segments } from '@/ui/controls/Segments';
 import { EstimateLabel, Hint } from '@/ui/display/states';
+import { Across } from '@/ui/layout';
 import { RecordingsButton } from '../../kit/recordings/view/RecordControls';
 import { formatIn } from '../../kit/shownUnit';
 import { useUnit } from '../../kit/useUnit';
 import { lightRules } from './askForLight';
 import { LIGHT_UNITS, type LightReading } from './lux';
-import { LuxGauge } from '../gauges/LuxGauge';
-import { PhotoView } from '../photo/PhotoView';
-import { PlantsVerdict, PlantsView } from '../plants/PlantsView';
+import { PhotoButtons, PhotoHeadline, PhotoView } from '../photo/PhotoView';
+import { PlantsHeadline, PlantsView } from '../plants/PlantsView';
 import { chosenView } from '../preferences';
-import { RoomVerdict, RoomView, useRoom } from '../survey/RoomView';
+import { RoomVerdict, RoomView, SurveyButton } from '../room/RoomView';
 import { APPLIED_VIEWS } from '../views';
+
+const PARTS = {
+  room: { Headline: RoomVerdict, Details: RoomView, Buttons: SurveyButton },
+  photo: { Headline: PhotoHeadline, Details: PhotoView, Buttons: PhotoButtons },
+  plants: { Headline: PlantsHeadline, Details: PlantsView, Buttons: undefined },
+};
 
 /** Room, Photo and Plants from another meter's reading, on any device. */
 export default function TypedScreen(): ReactElement {
   const [unit, nextUnit] = useUnit(LIGHT_UNITS);
   const [chosen, setView] = usePreference(chosenView);
   const view = chosen === 'meter' ? 'room' : chosen;
-  const { task } = useRoom();
+  const { Headline, Details, Buttons } = PARTS[view];
   const input = useNumberInput(lightRules(unit));
   const reading: LightReading | null =
     input.value === null
@@ -36,7 +42,19 @@ export default function TypedScreen(): ReactElement {
   }
 
   return (
-    <ToolScreen actions={<RecordingsButton />} footer={<EstimateLabel />}>
+    <ToolScreen
+      actions={<RecordingsButton />}
+      footer={
+        <>
+          {Buttons && (
+            <Across>
+              <Buttons reading={reading} />
+            </Across>
+          )}
+          <EstimateLabel />
+        </>
+      }
+    >
       <Segments label="View" options={APPLIED_VIEWS} value={view} onChange={setView} />
       <NumberField
         label="Light level"
@@ -51,20 +69,8 @@ export default function TypedScreen(): ReactElement {
         }
       />
       <Hint icon="keypad-outline">Typed value, not measured by this device</Hint>
-      {view === 'room' && (
-        <>
-          <RoomVerdict unit={unit} reading={reading} />
-          <LuxGauge unit={unit} lux={reading?.lux} targetLux={task.lux} />
-          <RoomView unit={unit} reading={reading} />
-        </>
-      )}
-      {view === 'photo' && <PhotoView reading={reading} />}
-      {view === 'plants' && (
-        <>
-          <PlantsVerdict reading={reading} />
-          <PlantsView reading={reading} />
-        </>
-      )}
+      <Headline unit={unit} reading={reading} />
+      <Details unit={unit} reading={reading} />
     </ToolScreen>
   );
 }

@@ -2,8 +2,6 @@ import type { Pixels } from '@/core/images/pixels';
 
 /** The linear level that automatic exposure aims a frame at. */
 export const MID_GREY = 0.18;
-/** JPEG's noise keeps a clipped channel from being exactly 255. */
-export const CLIPPED_BYTE = 250;
 
 /** Undoes sRGB's curve, so that a level is proportional to light. */
 const LINEAR = Float64Array.from({ length: 256 }, (_, byte) => {

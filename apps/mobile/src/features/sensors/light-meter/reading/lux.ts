@@ -47,9 +47,18 @@ export function formatLight(unit: ShownUnit, lux: number, saturated = false): st
   return `${atLeast(formatIn(unit, lux), saturated)} ${unit.symbol}`;
 }
 
-/** Judged on the digits shown, so that "500" is never said to be below 500. */
-export function reaches(unit: ShownUnit, lux: number, targetLux: number): boolean {
-  return Number(formatIn(unit, lux)) >= Number(formatIn(unit, targetLux));
+const shownLux = (lux: number): number => Number(lux.toFixed(digits(lux)));
+
+/** Judged on the digits shown in lux, so that the verdict is the same in every unit. */
+export const reaches = (lux: number, targetLux: number): boolean =>
+  lux >= targetLux || shownLux(lux) >= shownLux(targetLux);
+
+/** A reading's digits, which never contradict `reaches` beside those of the target. */
+export function figureAgainst(unit: ShownUnit, lux: number, targetLux: number): string {
+  if (reaches(lux, targetLux)) return formatIn(unit, Math.max(lux, targetLux));
+  const [figure, target] = [formatIn(unit, lux), formatIn(unit, targetLux)];
+  const places = target.split('.')[1]?.length ?? 0;
+  return figure === target ? (Number(target) - 10 ** -places).toFixed(places) : figure;
 }
 
 interface Scene {

@@ -6,12 +6,15 @@ import { useMeter, type LiveMeter } from '../../kit/useMeter';
 import { useTick } from '../../kit/useSamples';
 import { calibrated } from '../calibration/calibration';
 import { isAlerting } from './levelAlert';
-import type { LightSample, LiveSourceId } from './lux';
+import type { LightReading, LightSample, LiveSourceId } from './lux';
 import { alertLevel } from '../preferences';
 import type { Profile } from '../calibration/profile.records';
 import { lightSources } from './sources';
 
 export interface LiveLight extends LiveMeter<LightSample> {
+  reading: LightReading | null;
+  /** What to say until there is one. */
+  waiting: string;
   /** The lowest value at which the source was saturated since the statistics began. */
   ceilingLux: number;
   alerting: boolean;
@@ -56,8 +59,11 @@ export function useLight(
     setAlerting(on);
   });
 
+  const { sample } = meter;
   return {
     ...meter,
+    reading: sample && { lux: sample.value, saturated: sample.saturated, source },
+    waiting: `Waiting for the ${source === 'sensor' ? 'sensor' : 'camera'}`,
     ceilingLux,
     alerting,
     resetStats() {

@@ -1,14 +1,18 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { counted, formatSpan } from '@/core/numbers/format';
+import { localNumber } from '@/core/numbers/localNumbers';
 import { usePreferenceValue } from '@/records/preferences';
 import { useRecord } from '@/records/useRecords';
 import type { ToolScreenProps } from '@/runtime/descriptor';
 import { recordings, type Recording } from '../../kit/recordings/store/recording.records';
 import { formatWallDay, wallClock } from '../../kit/recordings/store/wallClock';
 import { Section } from '@/ui/layout';
-import { StatStrip } from '@/ui/display/Reading';
+import { Reading, StatStrip } from '@/ui/display/Reading';
 import { Row } from '@/ui/layout/Row';
 import { Hint } from '@/ui/display/states';
+import { Text } from '@/ui/display/Text';
+import { space } from '@/ui/theme';
 import { RecordingDetail, type OpenedRecording } from '../../kit/recordings/view/RecordingDetail';
 import { formatIn, type ShownUnit } from '../../kit/shownUnit';
 import { useUnit } from '../../kit/useUnit';
@@ -17,7 +21,7 @@ import { BarRow } from '../gauges/BarRow';
 import { dailyDose, percentCovered, type DayDose, type Dose } from './dose';
 import { atLeast, formatLight, LIGHT_UNITS } from '../reading/lux';
 import { CANNOT_TELL, dailyLightIntegral, LAMPS } from '../plants/plants';
-import { LampRow, PlantRanges } from '../plants/PlantsView';
+import { LampRow, PlantRanges, PlantsVerdict } from '../plants/PlantsView';
 import { chosenLamp, recordingLevelLux } from '../preferences';
 import { lightRecordings } from './recordingKind';
 
@@ -28,35 +32,59 @@ function isSaturated(recording: Recording | null | undefined, lux: number): bool
   return typeof limitLux === 'number' && lux >= limitLux;
 }
 
-function ForPlants({ dose }: { dose: Dose }): ReactElement | null {
+const totalIn = (unit: ShownUnit, luxHours: number): string =>
+  localNumber(formatIn(unit, luxHours), '.');
+
+type Props = OpenedRecording<Dose> & { unit: ShownUnit };
+
+/** The light of a day, or the mean of a recording that is too short to give one. */
+function DailyLight({ recording, result: dose, unit }: Props): ReactElement {
   const lamp = usePreferenceValue(chosenLamp);
+  const saturated = isSaturated(recording, dose.maxLux);
   const daily = dailyDose(dose);
-  if (!daily) {
-    return <Hint icon="leaf-outline">Record from dawn to dusk to judge it for plants.</Hint>;
-  }
-  const integral = dailyLightIntegral(daily.luxHours, lamp);
-  if (integral === null) return null;
-  const span = daily.partS ? `in ${formatSpan(daily.partS)}` : 'a day';
+  const integral = daily && dailyLightIntegral(daily.luxHours, lamp);
+  const aDay = `${unit.symbol}·h a day`;
+  const reading = (value: string, symbol: string): ReactElement => (
+    <Reading value={atLeast(value, saturated)} unit={symbol} />
+  );
+  if (!daily) return reading(formatIn(unit, dose.meanLux), `${unit.symbol} mean`);
   return (
-    <>
-      <PlantRanges title={`For plants: ${integral.toFixed(1)} ${span}`} integral={integral} />
-      {daily.partS ? <Hint tone="caution">This takes the rest of that day as dark</Hint> : null}
-    </>
+    <View style={{ gap: space.xs }}>
+      {integral === null ? (
+        reading(totalIn(unit, daily.luxHours), aDay)
+      ) : (
+        <>
+          {reading(integral.toFixed(1), 'mol/m² a day')}
+          <Text variant="strong" tone="faint" center tabular>
+            {totalIn(unit, daily.luxHours)} {aDay} · {LAMPS[lamp].label}
+          </Text>
+          <PlantsVerdict integral={integral} />
+        </>
+      )}
+      {daily.partS ? (
+        <Hint>From {formatSpan(daily.partS)} of the day. The rest is taken as dark.</Hint>
+      ) : null}
+    </View>
   );
 }
 
-function DoseSummary({
-  recording,
-  result: dose,
-  show,
-  unit,
-}: OpenedRecording<Dose> & { unit: ShownUnit }): ReactElement {
+function ForPlants({ dose }: { dose: Dose }): ReactElement {
+  const lamp = usePreferenceValue(chosenLamp);
+  const daily = dailyDose(dose);
+  return daily ? (
+    <PlantRanges integral={dailyLightIntegral(daily.luxHours, lamp)} />
+  ) : (
+    <Hint icon="leaf-outline">Record from dawn to dusk to judge it for plants.</Hint>
+  );
+}
+
+function DoseSummary({ recording, result: dose, show, unit }: Props): ReactElement {
   const levelLux = usePreferenceValue(recordingLevelLux);
   const lamp = usePreferenceValue(chosenLamp);
   const [daysShown, setDaysShown] = useState(DAYS_AT_ONCE);
   const { start, notes } = recording;
   const saturated = isSaturated(recording, dose.maxLux);
-  const total = (luxHours: number): string => `${formatIn(unit, luxHours)} ${unit.symbol}·h`;
+  const total = (luxHours: number): string => `${totalIn(unit, luxHours)} ${unit.symbol}·h`;
 
   const brightestDay = Math.max(...dose.days.map(({ luxHours }) => luxHours));
 
@@ -143,6 +171,7 @@ export default function RecordingScreen({ item }: ToolScreenProps): ReactElement
       item={item}
       unit={unit}
       format={(lux) => formatLight(unit, lux, isSaturated(recording, lux))}
+      headline={(opened) => <DailyLight {...opened} unit={unit} />}
       settings={usePreferenceValue(recordingLevelLux)}
     >
       {(opened) => <DoseSummary {...opened} unit={unit} />}

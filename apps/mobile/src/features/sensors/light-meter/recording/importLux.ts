@@ -125,7 +125,7 @@ function lightField(table: Table): Field {
 }
 
 /** The app's own exports mark their gaps, and every other silence in them is a steady light. */
-const marksItsGaps = ({ columns }: Table): boolean => columns.at(-1)?.label === 'Mark';
+const marksItsGaps = ({ columns }: Table): boolean => columns.some(({ label }) => label === 'Mark');
 
 /** Lux, unless the file says foot-candles or kilolux. */
 export const importLux: TableImporter = async (table, sink) => {

@@ -1,26 +1,22 @@
 import type { ReactElement } from 'react';
-import { counted } from '@/core/numbers/format';
+import { usePreferenceValue } from '@/records/preferences';
 import { useRecords } from '@/records/useRecords';
-import { backToTool, openTool } from '@/runtime/navigation';
-import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
+import { EmptyState } from '@/ui/display/states';
 import { List } from '@/ui/layout/List';
 import { Row } from '@/ui/layout/Row';
-import { EmptyState } from '@/ui/display/states';
+import { ToolScreen } from '@/widgets/ToolScreen';
 import { useUnit } from '../../kit/useUnit';
+import { openSurveyId } from '../preferences';
 import { LIGHT_UNITS } from '../reading/lux';
-import { summarise } from './room';
-import { describeSurvey } from './RoomView';
+import { describeSurvey, summarise } from './summary';
 import { surveys } from './survey.records';
-import { createSurvey } from './surveyActions';
-
-async function startSurvey(): Promise<void> {
-  if (await createSurvey()) backToTool('light-meter');
-}
+import { showSurvey, startSurvey } from './surveyActions';
 
 export default function SurveysScreen(): ReactElement {
   const [unit] = useUnit(LIGHT_UNITS);
   const stored = useRecords(surveys);
+  const openId = usePreferenceValue(openSurveyId);
   const create = <Button kind="primary" icon="add" label="Create a survey" onPress={startSurvey} />;
   return (
     <ToolScreen title="Surveys" scroll={false} footer={stored.records.length > 0 && create}>
@@ -30,7 +26,7 @@ export default function SurveysScreen(): ReactElement {
           <EmptyState
             icon="grid-outline"
             title="No surveys yet"
-            message="A survey keeps readings from several points of a room, and says whether the light is enough and even."
+            message="A survey maps the light on a plan of the room, and shows where it falls short."
           >
             {create}
           </EmptyState>
@@ -39,11 +35,11 @@ export default function SurveysScreen(): ReactElement {
           const { enough } = summarise(unit, survey).verdict;
           return (
             <Row
+              {...describeSurvey(unit, survey)}
               icon={enough ? 'checkmark-circle' : 'grid-outline'}
               iconTone={enough ? 'good' : undefined}
-              title={`${survey.name} · ${counted(survey.points.length, 'point')}`}
-              subtitle={describeSurvey(unit, survey)}
-              onPress={() => openTool('light-meter', { view: 'survey', item: survey.id })}
+              value={survey.id === openId ? 'Under way' : undefined}
+              onPress={() => showSurvey(survey)}
             />
           );
         }}

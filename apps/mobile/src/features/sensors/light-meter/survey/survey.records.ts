@@ -1,12 +1,9 @@
 import * as v from 'valibot';
 import { defineRecords } from '@/records/recordSet';
+import { TaskSchema } from '../room/tasks';
 
-export const TaskSchema = v.object({
-  label: v.string(),
-  lux: v.number(),
-  /** The least minimum ÷ mean advised. Only workplaces have one. */
-  uniformity: v.optional(v.number()),
-});
+/** Both run from 0 to 1, from the plan's top left corner. */
+const PlaceSchema = v.object({ x: v.number(), y: v.number() });
 
 const PointSchema = v.object({
   id: v.string(),
@@ -14,7 +11,18 @@ const PointSchema = v.object({
   lux: v.number(),
   saturated: v.boolean(),
   source: v.picklist(['sensor', 'back', 'front', 'typed']),
+  /** Null when uncalibrated. Typed points and those of version 1 have none. */
+  calibration: v.nullish(v.object({ name: v.string(), gain: v.number() })),
+  place: v.optional(PlaceSchema),
   at: v.number(),
+});
+
+const PlanSchema = v.object({
+  /** Height ÷ width. */
+  shape: v.number(),
+  /** The id of a JPEG in the survey's folder. Without one the plan is a grid. */
+  picture: v.optional(v.pipe(v.string(), v.regex(/^[\w-]+$/))),
+  walls: v.array(v.tuple([PlaceSchema, PlaceSchema])),
 });
 
 const SurveySchema = v.object({
@@ -22,16 +30,30 @@ const SurveySchema = v.object({
   name: v.string(),
   task: TaskSchema,
   points: v.array(PointSchema),
+  /** Deleted ones too, so that a point that is restored finds its name free. */
+  pointsTaken: v.number(),
+  plan: v.optional(PlanSchema),
   createdAt: v.number(),
 });
 
-export type Task = v.InferOutput<typeof TaskSchema>;
+export type Place = v.InferOutput<typeof PlaceSchema>;
+export type Plan = v.InferOutput<typeof PlanSchema>;
+export type Wall = Plan['walls'][number];
 export type SurveyPoint = v.InferOutput<typeof PointSchema>;
 export type Survey = v.InferOutput<typeof SurveySchema>;
+export type Measurement = Pick<SurveyPoint, 'lux' | 'saturated' | 'source' | 'calibration'>;
+
+export const PLAIN_GRID: Plan = { shape: 1, walls: [] };
+
+const folderOf = (id: string): string => `light-plans/${id}`;
+export const picturePath = (surveyId: string, picture: string): string =>
+  `${folderOf(surveyId)}/${picture}.jpg`;
 
 export const surveys = defineRecords<Survey>({
   kind: 'lightSurvey',
-  version: 1,
+  version: 2,
   schema: SurveySchema,
+  migrations: { 1: (survey) => ({ ...(survey as object), pointsTaken: 0 }) },
   order: (a, b) => b.createdAt - a.createdAt,
+  files: ({ id }) => [folderOf(id)],
 });

@@ -1,70 +1,78 @@
 import { UserError } from '@/core/errors';
-import { haptic } from '@/device/haptics';
 import { newId } from '@/device/ids';
-import { askForText, askToChoose } from '@/ui/dialogs';
-import type { ShownUnit } from '../../kit/shownUnit';
-import { askForLight } from '../reading/askForLight';
-import { formatLight, type LightReading } from '../reading/lux';
+import { deletePartWithUndo } from '@/runtime/deleteWithUndo';
+import { openTool } from '@/runtime/navigation';
+import { askForText } from '@/ui/dialogs';
+import { changeRecord } from '../parts/changeRecord';
+import { unusedNumber } from '../parts/names';
 import { chosenTask, openSurveyId } from '../preferences';
-import { OWN_TARGET, TASKS } from './room';
-import { surveys, type Survey, type Task } from './survey.records';
-import { describeTask } from './surveyReport';
+import {
+  PLAIN_GRID,
+  surveys,
+  type Measurement,
+  type Place,
+  type Survey,
+  type SurveyPoint,
+} from './survey.records';
 
-/** Changes the survey as it is stored now, which may be newer than the one on screen. */
-export async function changeSurvey(
-  id: string,
-  changes: (survey: Survey) => Partial<Survey>,
-): Promise<void> {
-  const survey = await surveys.get(id);
-  if (survey) await surveys.put({ ...survey, ...changes(survey) });
-}
+const MOST_POINTS = 2000;
 
-export async function askForTask(unit: ShownUnit, current: Task): Promise<Task | undefined> {
-  const label = await askToChoose({
-    title: 'Task',
-    selected: current.label,
-    options: [
-      { value: OWN_TARGET, label: OWN_TARGET, detail: 'A level that you type' },
-      ...TASKS.map((task) => ({
-        value: task.label,
-        label: task.label,
-        detail: `${task.uniformity ? 'Workplace' : 'Home'} · ${describeTask(unit, task)}`,
-      })),
-    ],
-  });
-  if (label !== OWN_TARGET) return TASKS.find((task) => task.label === label);
-  const lux = await askForLight(OWN_TARGET, unit, current.lux);
-  return lux === undefined ? undefined : { label, lux };
-}
+export const showSurvey = ({ id }: Survey): void =>
+  openTool('light-meter', { view: 'survey', item: id });
 
-/** New points then go to it. */
-export async function createSurvey(): Promise<Survey | undefined> {
+/** It takes a copy of the Room view's task, and finishes the survey that was under way. */
+export async function startSurvey(): Promise<void> {
   const name = await askForText({ title: 'New survey', label: 'Room', confirm: 'Create' });
-  if (!name) return undefined;
-  const survey = { id: newId(), name, task: chosenTask.get(), points: [], createdAt: Date.now() };
+  if (!name) return;
+  const survey: Survey = {
+    id: newId(),
+    name,
+    task: chosenTask.get(),
+    points: [],
+    pointsTaken: 0,
+    plan: PLAIN_GRID,
+    createdAt: Date.now(),
+  };
   await surveys.put(survey);
   await openSurveyId.set(survey.id);
-  return survey;
+  showSurvey(survey);
 }
 
-/** The reading is taken before the name is asked for, since typing shades the sensor. */
-export async function addPoint(
-  survey: Survey,
-  unit: ShownUnit,
-  reading: LightReading | null,
-  onAdded?: () => void,
-): Promise<void> {
-  if (!reading) throw new UserError('There is no reading to add yet.');
-  const at = Date.now();
-  const name = await askForText({
-    title: `Add ${formatLight(unit, reading.lux, reading.saturated)}`,
-    label: 'Name of this point',
-    initial: `Point ${survey.points.length + 1}`,
+export function addPoint(surveyId: string, measured: Measurement, place?: Place): Promise<void> {
+  return changeRecord(surveys, surveyId, ({ points, pointsTaken }) => {
+    if (points.length >= MOST_POINTS)
+      throw new UserError(`A survey holds up to ${MOST_POINTS} points. Start another.`);
+    const number = unusedNumber('Point', points, pointsTaken);
+    const point = { ...measured, place, id: newId(), name: `Point ${number}`, at: Date.now() };
+    return { points: [...points, point], pointsTaken: number };
   });
-  if (!name) return;
-  await changeSurvey(survey.id, ({ points }) => ({
-    points: [...points, { ...reading, id: newId(), name, at }],
+}
+
+export function changePoint(
+  surveyId: string,
+  { id }: SurveyPoint,
+  changes: Partial<SurveyPoint>,
+): Promise<void> {
+  return changeRecord(surveys, surveyId, ({ points }) => ({
+    points: points.map((point) => (point.id === id ? { ...point, ...changes } : point)),
   }));
-  haptic('succeed');
-  onAdded?.();
+}
+
+export async function renamePoint({ id, points }: Survey, point: SurveyPoint): Promise<void> {
+  const name = await askForText({
+    title: 'Rename',
+    label: 'Name',
+    initial: point.name,
+    check(text) {
+      if (!text.trim()) return 'Enter a name';
+      const taken = points.some((other) => other.id !== point.id && other.name === text.trim());
+      return taken ? 'Another point has this name' : undefined;
+    },
+  });
+  if (name) await changePoint(id, point, { name });
+}
+
+export function deletePoint(survey: Survey, { id, name }: SurveyPoint): Promise<void> {
+  const about = { noun: 'Point', name: `${name} of ${survey.name}` };
+  return deletePartWithUndo(surveys, survey.id, { list: 'points', id, ...about });
 }

@@ -1,65 +1,91 @@
 import { fileStamp, formatMoment } from '@/core/dates';
+import type { Figure } from '@/core/images/figure';
 import { csvFile } from '@/core/tables/writeCsv';
 import type { TextDocument } from '@/device/pdf/types';
-import { formatIn, type ShownUnit } from '../../kit/shownUnit';
-import { formatLight, SOURCE_NAMES } from '../reading/lux';
-import { GUIDANCE, summarise } from './room';
-import type { Survey, Task } from './survey.records';
+import type { ShownUnit } from '../../kit/shownUnit';
+import { figureAgainst, SOURCE_NAMES } from '../reading/lux';
+import { describeTask, GUIDANCE } from '../room/tasks';
+import { formatLevel, resultOf, summarise } from './summary';
+import type { Survey, SurveyPoint } from './survey.records';
 
-export function describeTask(unit: ShownUnit, { lux, uniformity }: Task): string {
-  return formatLight(unit, lux) + (uniformity ? `, uniformity ${uniformity.toFixed(2)}` : '');
+const ABOUT_PLAN =
+  'On the plan a dot passes and a triangle fails. Between points the light is interpolated, not measured.';
+const NOT_CERTIFIED = 'These readings are estimates from a phone, not a certified measurement.';
+
+function describeCalibration({ calibration }: SurveyPoint): string {
+  if (calibration) return `${calibration.name}, ×${calibration.gain.toFixed(2)}`;
+  return calibration === null ? 'Uncalibrated' : 'Not recorded';
 }
 
-export function surveyDocument(unit: ShownUnit, survey: Survey): TextDocument {
-  const { meanLux, minLux, saturated, allSaturated, uniformity, verdict } = summarise(unit, survey);
+export function surveyDocument(unit: ShownUnit, survey: Survey, plan?: Figure): TextDocument {
+  const { points, task } = survey;
+  const { mean, minimum, below, uniformity, verdict } = summarise(unit, survey);
   return {
     title: `Light survey: ${survey.name}`,
     lines: [
       formatMoment(survey.createdAt),
-      `Task: ${survey.task.label} (${describeTask(unit, survey.task)})`,
+      `Task: ${task.label} (${describeTask(unit, task)})`,
       `Verdict: ${verdict.words}`,
     ],
+    figure: plan,
     table: {
       columns: [
-        { heading: 'Point', width: 2 },
-        { heading: 'Source', width: 1.5 },
-        { heading: 'Illuminance', align: 'right' },
+        { heading: 'Point', width: 1.5 },
+        { heading: 'Source', width: 1.6 },
+        { heading: 'Calibration', width: 1.4 },
+        { heading: 'Result', width: 0.8 },
+        { heading: 'Illuminance', align: 'right', width: 1.2 },
       ],
-      rows: survey.points.map((point) => [
+      rows: points.map((point) => [
         point.name,
         SOURCE_NAMES[point.source],
-        formatLight(unit, point.lux, point.saturated),
+        describeCalibration(point),
+        resultOf(point, task),
+        formatLevel(unit, point, task),
       ]),
     },
     totals: [
-      { label: 'Mean', value: formatLight(unit, meanLux, saturated), strong: true },
-      { label: 'Minimum', value: formatLight(unit, minLux, allSaturated) },
+      { label: 'Mean', value: formatLevel(unit, mean, task), strong: true },
+      { label: 'Minimum', value: formatLevel(unit, minimum, task) },
       { label: 'Uniformity (minimum ÷ mean)', value: uniformity },
+      { label: 'Points below the target', value: `${below} of ${points.length}` },
     ],
-    notes: [GUIDANCE, 'These readings are estimates from a phone, not a certified measurement.'],
+    notes: [...(plan ? [ABOUT_PLAN] : []), GUIDANCE, NOT_CERTIFIED],
   };
 }
 
 export function surveyCsv(unit: ShownUnit, survey: Survey): string {
-  const summary = summarise(unit, survey);
-  const yesOrNo = (saturated: boolean): string => (saturated ? 'yes' : 'no');
-  const shown = (lux: number): number => Number(formatIn(unit, lux));
+  const { points, task } = survey;
+  const { mean, minimum, below, uniformity, verdict } = summarise(unit, survey);
+  const cells = ({ lux, saturated }: typeof mean): [number, string] => [
+    Number(figureAgainst(unit, lux, task.lux)),
+    saturated ? 'yes' : 'no',
+  ];
+  const percent = (share?: number): number | '' =>
+    share === undefined ? '' : Math.round(1000 * share) / 10;
   return csvFile([
-    ['Point', `Illuminance (${unit.symbol})`, 'At the sensor’s limit', 'Source', 'Time'],
-    ...survey.points.map(({ name, lux, saturated, source, at }) => [
-      name,
-      shown(lux),
-      yesOrNo(saturated),
-      SOURCE_NAMES[source],
-      fileStamp(at).replaceAll('.', ':'),
+    [
+      ...['Point', `Illuminance (${unit.symbol})`, 'At the sensor’s limit', 'Source', 'Time'],
+      ...['Result', 'Calibration', 'Across the plan (%)', 'Down the plan (%)'],
+    ],
+    ...points.map((point) => [
+      point.name,
+      ...cells(point),
+      SOURCE_NAMES[point.source],
+      fileStamp(point.at).replaceAll('.', ':'),
+      resultOf(point, task),
+      describeCalibration(point),
+      percent(point.place?.x),
+      percent(point.place?.y),
     ]),
     [],
     ['Room', survey.name],
-    ['Task', survey.task.label],
-    ['Target', shown(survey.task.lux)],
-    ['Mean', shown(summary.meanLux), yesOrNo(summary.saturated)],
-    ['Minimum', shown(summary.minLux), yesOrNo(summary.allSaturated)],
-    ['Uniformity', summary.uniformity],
-    ['Verdict', summary.verdict.words],
+    ['Task', task.label],
+    ['Target', cells({ lux: task.lux, saturated: false })[0]],
+    ['Mean', ...cells(mean)],
+    ['Minimum', ...cells(minimum)],
+    ['Uniformity', uniformity],
+    ['Points below the target', below],
+    ['Verdict', verdict.words],
   ]);
 }

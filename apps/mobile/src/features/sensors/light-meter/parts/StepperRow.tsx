@@ -10,19 +10,20 @@ import { space } from '@/ui/theme';
 interface Props {
   title: string;
   value: string;
-  onStep: (by: 1 | -1) => void;
+  onStep: (by: 1 | -1) => unknown;
 }
 
 export function StepperRow({ title, value, onStep }: Props): ReactElement {
   const button = (by: 1 | -1): ReactElement => (
     <IconButton
+      repeats
       look="bare"
       tone="accent"
       icon={by > 0 ? 'add' : 'remove'}
       label={`${by > 0 ? 'Increase' : 'Decrease'} ${title.toLowerCase()}`}
       onPress={() => {
         haptic('choose');
-        onStep(by);
+        return onStep(by);
       }}
     />
   );

@@ -1,0 +1,46 @@
+import { UserError } from '@/core/errors';
+import { readExposureTags, type ExposureSettings } from '@/core/images/exposureTags';
+import type { Camera } from '@/device/camera/types';
+import type { LocalFile } from '@/device/files/types';
+import { images } from '@/device/images';
+import type { Jpeg } from '@/device/images/types';
+import { noExposure } from '../reading/cameraEstimate';
+import { readAverage, type Scene, type SpotReading } from './spots';
+
+/** It is held in memory only. */
+export interface ShownScene extends Scene {
+  uri: string;
+  /** The camera's picture fills the viewfinder as its preview did, and a photo shows whole. */
+  fit: 'cover' | 'contain';
+  average: SpotReading;
+}
+
+export const SCENE_PICTURE = { side: 800, quality: 0.92 };
+/** A photo's tags lie at its start. */
+const TAGS_WITHIN_BYTES = 4e6;
+
+async function sceneOf(
+  jpeg: Jpeg,
+  exposure: ExposureSettings,
+  gain: number,
+  fit: ShownScene['fit'],
+): Promise<ShownScene> {
+  const scene = { pixels: await images.decodeJpeg(jpeg), exposure, gain };
+  return { ...scene, uri: images.jpegUri(jpeg.bytes), fit, average: readAverage(scene) };
+}
+
+export async function sceneFromCamera(camera: Camera, gain: number): Promise<ShownScene> {
+  const { exposure, ...jpeg } = await camera.meterJpeg(SCENE_PICTURE);
+  if (!exposure) throw noExposure();
+  return sceneOf(jpeg, exposure, gain, 'cover');
+}
+
+export async function sceneFromPhoto(photo: LocalFile): Promise<ShownScene> {
+  const jpeg = await images.uprightJpeg(photo, SCENE_PICTURE);
+  const opening = await photo.read(0, Math.min(photo.size, TAGS_WITHIN_BYTES));
+  const exposure = await readExposureTags(opening);
+  if (exposure) return sceneOf(jpeg, exposure, 1, 'contain');
+  throw new UserError(
+    `“${photo.name}” does not say its shutter speed, aperture and ISO. Pick a photo as the camera saved it.`,
+  );
+}

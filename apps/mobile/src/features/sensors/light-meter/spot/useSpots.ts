@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import type { ShownScene } from './scenes';
+import { readSpot, type Aim, type Placing, type Spot } from './spots';
+
+const MOST_SPOTS = 9;
+
+interface Spots {
+  /** Without one, the viewfinder is live. */
+  scene?: ShownScene;
+  spots: Spot[];
+  placing?: Placing;
+  /** Why the last tap gave no spot. */
+  refusal?: string;
+}
+
+export interface SpotMeter extends Spots {
+  /** The spots keep their readings, since the light is the same, but lose their markers. */
+  show: (scene?: ShownScene) => void;
+  add: (aim: Aim) => void;
+  remove: (spot: Spot) => void;
+  place: (placing?: Placing) => void;
+  clear: () => void;
+}
+
+function withSpot(state: Spots, aim: Aim): Spots {
+  const { scene, spots } = state;
+  if (!scene) return state;
+  if (spots.length >= MOST_SPOTS)
+    return { ...state, refusal: `${MOST_SPOTS} spots are the most. Remove one first.` };
+  const reading = readSpot(scene, aim);
+  if ('trouble' in reading)
+    return {
+      ...state,
+      refusal: `That spot is ${reading.trouble} in this picture, or nearly, so it has no figure`,
+    };
+  const number = (spots.at(-1)?.number ?? 0) + 1;
+  return { ...state, spots: [...spots, { ...reading, number, aim }], refusal: undefined };
+}
+
+export function useSpots(): SpotMeter {
+  const [state, setState] = useState<Spots>({ spots: [] });
+  return {
+    ...state,
+    show: (scene) =>
+      setState(({ spots, placing }) => ({
+        scene,
+        placing,
+        spots: spots.map(({ number, ev100 }) => ({ number, ev100 })),
+      })),
+    add: (aim) => setState((current) => withSpot(current, aim)),
+    remove: ({ number }) =>
+      setState(({ scene, spots, placing }) => ({
+        scene,
+        spots: spots.filter((spot) => spot.number !== number),
+        placing: placing?.number === number ? undefined : placing,
+      })),
+    place: (placing) => setState((current) => ({ ...current, placing, refusal: undefined })),
+    clear: () => setState(({ scene }) => ({ scene, spots: [] })),
+  };
+}

@@ -1,0 +1,130 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { beep } from '@/device/audio/tones';
+import { Button } from '@/ui/controls/Button';
+import { Text } from '@/ui/display/Text';
+import { NumberField, useNumberInput } from '@/ui/fields/NumberField';
+import { useAwake } from '@/ui/hooks/useActive';
+import { Across } from '@/ui/layout';
+import { attempt } from '@/ui/notices';
+import { space } from '@/ui/theme';
+import { NO_VALUE, type ShownUnit } from '../../kit/shownUnit';
+import { useTick } from '../../kit/useSamples';
+import { gainOf } from '../calibration/calibration';
+import { useProfiles } from '../calibration/useProfiles';
+import { holdDelayS } from '../preferences';
+import { lightRules } from '../reading/askForLight';
+import { AIMS, CameraThumbnail } from '../reading/CameraAim';
+import { isSteady, type LiveSourceId } from '../reading/lux';
+import { TiltWarning } from '../reading/TiltWarning';
+import { useLight } from '../reading/useLight';
+import type { Task } from '../room/tasks';
+import { formatLevel } from './summary';
+import type { Measurement } from './survey.records';
+
+interface Props {
+  unit: ShownUnit;
+  /** Set while a point waits for its reading, and different for each. */
+  wanted?: string;
+  onTake: (measured: Measurement) => Promise<void>;
+  onCancel: () => void;
+  /** The buttons for when no point is waiting. */
+  children: ReactNode;
+}
+
+const LOOKS_A_SECOND = 2;
+
+/** Watches only from when it appears, since the tap itself shades the sensor. */
+function SteadyWatch({ lux, onSteady }: { lux: number; onSteady: () => void }): null {
+  const seen = useRef<number[]>([]);
+  useTick(LOOKS_A_SECOND, () => {
+    const looks = seen.current.push(lux);
+    if (looks >= holdDelayS.get() * LOOKS_A_SECOND && isSteady(seen.current)) onSteady();
+  });
+  return null;
+}
+
+/** Takes the point by itself once the reading is steady, and beeps, as the user has stepped away. */
+export function LiveTaker({
+  unit,
+  task,
+  source,
+  wanted,
+  onTake,
+  onCancel,
+  children,
+}: Props & { task: Task; source: LiveSourceId }): ReactElement {
+  useAwake();
+  const { active: profile, loaded } = useProfiles(source);
+  const { reading, error } = useLight(source, profile, loaded);
+  const calibration = profile ? { name: profile.name, gain: gainOf(profile) } : null;
+  const advice = source === 'sensor' ? 'Lay the phone face up where you stand.' : AIMS[source];
+
+  function take(): void {
+    if (!reading) return;
+    beep({ hz: 1320 });
+    attempt(() => onTake({ ...reading, calibration }));
+  }
+
+  return (
+    <>
+      {wanted && reading && <SteadyWatch key={wanted} lux={reading.lux} onSteady={take} />}
+      {wanted && source !== 'back' && <TiltWarning />}
+      <Across style={styles.status}>
+        {source !== 'sensor' && <CameraThumbnail />}
+        <Text testID="survey-reading" variant="title" tabular maxFontSizeMultiplier={1.3}>
+          {reading ? formatLevel(unit, reading, task) : NO_VALUE}
+        </Text>
+        <View aria-live="polite" style={styles.advice}>
+          <Text variant="helper" tone={error ? 'danger' : 'faint'} maxFontSizeMultiplier={1.3}>
+            {error ?? (wanted ? 'Keep your shadow off. It beeps once steady.' : advice)}
+          </Text>
+        </View>
+      </Across>
+      {wanted ? (
+        <Across>
+          <Button grow label="Cancel" onPress={onCancel} />
+          <Button grow kind="primary" label="Take now" disabled={!reading} onPress={take} />
+        </Across>
+      ) : (
+        children
+      )}
+    </>
+  );
+}
+
+function TypedLevel({ unit, onTake, onCancel }: Props): ReactElement {
+  const input = useNumberInput(lightRules(unit));
+
+  async function take(): Promise<void> {
+    const typed = input.check();
+    if (typed === null) return;
+    const lux = unit.toBase(typed);
+    await onTake({ lux, saturated: false, source: 'typed', calibration: undefined });
+  }
+
+  return (
+    <>
+      <NumberField
+        autoFocus
+        label="Light level"
+        input={input}
+        onSubmitEditing={() => attempt(take)}
+      />
+      <Across>
+        <Button grow label="Cancel" onPress={onCancel} />
+        <Button grow kind="primary" label="Save point" onPress={take} />
+      </Across>
+    </>
+  );
+}
+
+/** For readings from another meter. */
+export function TypedTaker(props: Props): ReactNode {
+  return props.wanted ? <TypedLevel {...props} /> : props.children;
+}
+
+const styles = StyleSheet.create({
+  status: { minHeight: 40, gap: space.md, paddingHorizontal: space.xs },
+  advice: { flex: 1, alignItems: 'flex-end' },
+});
