@@ -1,6 +1,15 @@
 import type { Page } from '@playwright/test';
 import { withExposureTags } from '../apps/mobile/src/testing/exif';
-import { button, downloadFrom, field, pickWith, reading, shoot, text } from './support/actions';
+import {
+  button,
+  downloadFrom,
+  field,
+  pickWith,
+  reading,
+  shoot,
+  stat,
+  text,
+} from './support/actions';
 import { cameraFeed } from './support/cameraFeed';
 import { answer, choose, expectSound, openMeter, tapPicture, view } from './support/lightMeter';
 import { pdfText } from './support/pdf';
@@ -147,8 +156,8 @@ test('the flicker check measures bands, and gives a frequency once calibrated', 
   await button(page, 'Plain paper covers the lens').click();
   await expect(reading(page)).toHaveText('Strong');
   await expect(text(page, /^At least (29|30|31)%/)).toBeVisible();
-  await expect(text(page, /About \d+ Hz/)).toBeHidden();
-  await choose(page, /^Calibrate$/, /^50 Hz/);
-  await expect(text(page, 'About 100 Hz')).toBeVisible();
+  await expect(stat(page, 'Frequency')).toHaveText('–');
+  await choose(page, /^Calibrate/, /^50 Hz/);
+  await expect(stat(page, 'Frequency')).toHaveText('100 Hz');
   await expectSound(page, 'flicker');
 });

@@ -5,6 +5,7 @@ const first = (query) => searchTools([CONNECT_ENTRY, ...tools], query)[0]?.id;
 
 test.each([
   ['lux', 'light-meter'],
+  ['flicker', 'light-meter'],
   ['flashlight', 'torch'],
   ['FLASHLIHGT', 'torch'],
   ['compas', 'compass'],

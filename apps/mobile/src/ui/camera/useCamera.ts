@@ -66,7 +66,8 @@ export function useCamera({
       faultHandlers.set(opened, onFault);
       setCamera(opened);
     }
-    const release = holdCamera({ facing, preview, photos, frameSide }, { onOpen, onFault });
+    const setup = { facing, preview, photos, frameSide, metering, frameRate };
+    const release = holdCamera(setup, { onOpen, onFault });
     return () => {
       release();
       setCamera(null);

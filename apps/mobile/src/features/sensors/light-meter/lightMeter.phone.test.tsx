@@ -106,7 +106,7 @@ onAndroid(
 
 onIos('the camera estimates from its exposure, and a switch shows waiting', async () => {
   await renderApp('/tool/light-meter', { lacks: ['light'] });
-  await screen.findByText('Back camera estimate');
+  await screen.findByLabelText('Use the front camera');
   expect(screen.getByText(/grey card/)).toBeTruthy();
   nativeCamera.exposure = { iso: 100, exposureDuration: 1 / 50, lensAperture: 2 };
   await film(0.4);
@@ -136,7 +136,7 @@ onAndroid(
     nativeCamera.exposure = { iso: 100, exposureDuration: 1 / 50, lensAperture: 2 };
     nativeCamera.color = [118, 118, 118];
     await renderApp('/tool/light-meter', { lacks: ['light'] });
-    await screen.findByText('Back camera estimate');
+    await screen.findByLabelText('Use the front camera');
     await film(2);
     expect(shown()).toBe('503');
     nativeCamera.tagsStills = false;

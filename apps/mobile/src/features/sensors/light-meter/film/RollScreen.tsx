@@ -11,7 +11,7 @@ import { Section } from '@/ui/layout';
 import { List } from '@/ui/layout/List';
 import { Row, SwitchRow } from '@/ui/layout/Row';
 import { ToolScreen } from '@/widgets/ToolScreen';
-import { askForNumber } from '../../kit/askForNumber';
+import { askForNumber } from '@/ui/dialogs/askForNumber';
 import { RecordMenu, RecordScreen } from '../parts/RecordScreen';
 import { loadedRollId } from '../preferences';
 import { filmCameras, rolls, type Frame, type Roll } from './film.records';

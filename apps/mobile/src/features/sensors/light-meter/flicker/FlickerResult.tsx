@@ -6,11 +6,12 @@ import type { Facing } from '@/device/camera/types';
 import { usePreferenceValue } from '@/records/preferences';
 import { Button } from '@/ui/controls/Button';
 import { askToChoose } from '@/ui/dialogs';
-import { Reading } from '@/ui/display/Reading';
+import { Reading, StatStrip } from '@/ui/display/Reading';
 import { Hint } from '@/ui/display/states';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/layout/Row';
 import { space } from '@/ui/theme';
+import { NO_VALUE } from '../../kit/shownUnit';
 import { cameraTimings } from '../preferences';
 import type { Bands } from './bands';
 import { gradeBands, timingFrom, type Doubt, type Flicker } from './flicker';
@@ -49,14 +50,21 @@ function Measured({ bands, facing }: { bands: Bands; facing: Facing }): ReactEle
 
   return (
     <>
+      <StatStrip
+        stats={[
+          { label: 'Depth', value: `At least ${Math.floor(100 * bands.depth)}%` },
+          {
+            label: 'Frequency',
+            value: readoutS ? `${formatSignificant(bands.count / readoutS, 2)} Hz` : NO_VALUE,
+          },
+        ]}
+      />
       <Waveform cycle={bands.waveform} caption="Three cycles of the light, from darkness up" />
-      <Section note="Depth is (max − min) ÷ (max + min). The exposure and other light can only hide some of it.">
-        <Row title="Depth" value={`At least ${Math.floor(100 * bands.depth)}%`} />
+      <Section note="Depth is (max − min) ÷ (max + min).">
         <Row
-          title="Frequency"
-          subtitle={readoutS ? undefined : 'Calibrate once on a mains lamp'}
-          value={readoutS ? `About ${formatSignificant(bands.count / readoutS, 2)} Hz` : undefined}
-          trailing={<Button small label="Calibrate" onPress={calibrate} />}
+          title="Calibrate"
+          subtitle="A mains lamp gives this camera its frequencies"
+          onPress={calibrate}
         />
       </Section>
     </>

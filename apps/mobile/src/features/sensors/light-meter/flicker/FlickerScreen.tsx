@@ -26,15 +26,10 @@ function Check(): ReactElement {
   const checking = progress !== undefined;
 
   useCameraLoop(checking ? live.camera : null, 1, async (camera, signal) => {
-    const show = (state: Parameters<typeof setState>[0]): unknown =>
-      signal.aborted || setState(state);
-    try {
-      const onProgress = (fraction: number): unknown => show({ progress: fraction });
-      show({ result: await checkFlicker(camera, { signal, onProgress }) });
-    } catch (error) {
-      show({});
-      throw error;
-    }
+    const onProgress = (fraction: number): void => setState({ progress: fraction });
+    const found = await checkFlicker(camera, { signal, onProgress });
+    if (signal.aborted) return;
+    setState({ result: found });
     // The screen may be facing the lamp.
     beep({ hz: 1320 });
     haptic('succeed');

@@ -16,12 +16,12 @@ export async function checkFlicker(camera: Camera, { signal, onProgress }: Job):
   const frames: FrameLines[] = [];
   while (frames.length < FRAMES) {
     const lines = frameLines(await camera.grabPixels({ side: FLICKER_CAMERA.frameSide }));
+    throwIfCancelled(signal);
     // The screen has turned, and the frames with it.
     if (lines[0].whole.length !== frames[0]?.[0].whole.length) frames.length = 0;
     frames.push(lines);
     onProgress?.(frames.length / FRAMES);
     await sleep(PAUSES_MS[frames.length % PAUSES_MS.length] ?? 0);
-    throwIfCancelled(signal);
   }
   const { exposure } = await camera.meterPixels({ side: 8 });
   return judgeFlicker(frames, {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Facing } from '@/device/camera/types';
 import { Button } from '@/ui/controls/Button';
+import { useActive } from '@/ui/hooks/useActive';
 import { useObserved } from '@/ui/hooks/useObserved';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/layout/Row';
@@ -18,9 +19,11 @@ export const AIMS = {
 
 export function CameraThumbnail(): ReactElement {
   const camera = useObserved(meteringCamera);
+  // A camera has one preview, which a screen lower in the stack must not take.
+  const active = useActive();
   return (
     <View aria-hidden style={[styles.picture, { backgroundColor: useColors().field }]}>
-      {camera && <camera.Preview fit="cover" />}
+      {active && camera && <camera.Preview fit="cover" />}
     </View>
   );
 }

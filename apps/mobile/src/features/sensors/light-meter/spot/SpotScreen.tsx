@@ -24,6 +24,8 @@ import { useSpots, type SpotMeter } from './useSpots';
 import { Viewfinder } from './Viewfinder';
 
 const TITLE = 'Spot meter';
+const NO_TAGS =
+  'That photo does not say its shutter speed, aperture and ISO. Pick one as the camera saved it.';
 
 const NO_CAMERA = (
   <EmptyState
@@ -77,7 +79,9 @@ function Meter({ withoutCamera }: { withoutCamera?: ReactElement }): ReactElemen
   async function pickPhoto(): Promise<void> {
     const [photo] = await pick.photos();
     if (!photo) return;
-    meter.show(await sceneFromPhoto(photo));
+    const picked = await sceneFromPhoto(photo);
+    if (!picked) return meter.refuse(NO_TAGS);
+    meter.show(picked);
     meter.clear();
   }
 
@@ -91,6 +95,7 @@ function Meter({ withoutCamera }: { withoutCamera?: ReactElement }): ReactElemen
     );
   }
 
+  const refused = refusal ? <Hint tone="danger">{refusal}</Hint> : null;
   if (withoutCamera && !scene) {
     const button = (
       <Button kind="primary" icon="image-outline" label="Pick a photo" onPress={pickPhoto} />
@@ -98,6 +103,7 @@ function Meter({ withoutCamera }: { withoutCamera?: ReactElement }): ReactElemen
     return (
       <ToolScreen title={TITLE} footer={button}>
         {withoutCamera}
+        {refused}
       </ToolScreen>
     );
   }
@@ -125,11 +131,11 @@ function Meter({ withoutCamera }: { withoutCamera?: ReactElement }): ReactElemen
       }
     >
       <Viewfinder meter={meter} live={live} freeze={freeze} />
-      {refusal ? <Hint tone="caution">{refusal}</Hint> : null}
+      {refused}
       <ExposureHeadline metering={metering} caption={caption} />
       {summary && <ZoneScale meter={meter} summary={summary} />}
-      <NearPairs metering={metering} />
       {summary && <SpotList meter={meter} summary={summary} />}
+      <NearPairs metering={metering} />
       <PhotoSettingsRows />
     </ToolScreen>
   );

@@ -1,4 +1,3 @@
-import { UserError } from '@/core/errors';
 import { readExposureTags, type ExposureSettings } from '@/core/images/exposureTags';
 import type { Camera } from '@/device/camera/types';
 import type { LocalFile } from '@/device/files/types';
@@ -35,12 +34,10 @@ export async function sceneFromCamera(camera: Camera, gain: number): Promise<Sho
   return sceneOf(jpeg, exposure, gain, 'cover');
 }
 
-export async function sceneFromPhoto(photo: LocalFile): Promise<ShownScene> {
+/** Null for a photo without exposure tags. */
+export async function sceneFromPhoto(photo: LocalFile): Promise<ShownScene | null> {
   const jpeg = await images.uprightJpeg(photo, SCENE_PICTURE);
   const opening = await photo.read(0, Math.min(photo.size, TAGS_WITHIN_BYTES));
   const exposure = await readExposureTags(opening);
-  if (exposure) return sceneOf(jpeg, exposure, 1, 'contain');
-  throw new UserError(
-    `“${photo.name}” does not say its shutter speed, aperture and ISO. Pick a photo as the camera saved it.`,
-  );
+  return exposure && sceneOf(jpeg, exposure, 1, 'contain');
 }

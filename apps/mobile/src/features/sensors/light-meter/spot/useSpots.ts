@@ -9,7 +9,7 @@ interface Spots {
   scene?: ShownScene;
   spots: Spot[];
   placing?: Placing;
-  /** Why the last tap gave no spot. */
+  /** Why the last tap or photo gave no reading. */
   refusal?: string;
 }
 
@@ -20,6 +20,7 @@ export interface SpotMeter extends Spots {
   remove: (spot: Spot) => void;
   place: (placing?: Placing) => void;
   clear: () => void;
+  refuse: (refusal: string) => void;
 }
 
 function withSpot(state: Spots, aim: Aim): Spots {
@@ -55,6 +56,7 @@ export function useSpots(): SpotMeter {
         placing: placing?.number === number ? undefined : placing,
       })),
     place: (placing) => setState((current) => ({ ...current, placing, refusal: undefined })),
+    refuse: (refusal) => setState((current) => ({ ...current, refusal })),
     clear: () => setState(({ scene }) => ({ scene, spots: [] })),
   };
 }

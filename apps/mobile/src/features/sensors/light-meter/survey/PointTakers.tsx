@@ -9,15 +9,16 @@ import { Across } from '@/ui/layout';
 import { attempt } from '@/ui/notices';
 import { space } from '@/ui/theme';
 import { NO_VALUE, type ShownUnit } from '../../kit/shownUnit';
+import { useMeter } from '../../kit/useMeter';
 import { useTick } from '../../kit/useSamples';
-import { gainOf } from '../calibration/calibration';
+import { calibrated, gainOf } from '../calibration/calibration';
 import { useProfiles } from '../calibration/useProfiles';
 import { holdDelayS } from '../preferences';
 import { lightRules } from '../reading/askForLight';
 import { AIMS, CameraThumbnail } from '../reading/CameraAim';
 import { isSteady, type LiveSourceId } from '../reading/lux';
+import { lightSources } from '../reading/sources';
 import { TiltWarning } from '../reading/TiltWarning';
-import { useLight } from '../reading/useLight';
 import type { Task } from '../room/tasks';
 import { formatLevel } from './summary';
 import type { Measurement } from './survey.records';
@@ -56,14 +57,15 @@ export function LiveTaker({
 }: Props & { task: Task; source: LiveSourceId }): ReactElement {
   useAwake();
   const { active: profile, loaded } = useProfiles(source);
-  const { reading, error } = useLight(source, profile, loaded);
+  const { sample, error } = useMeter(loaded ? lightSources[source] : null);
+  const reading = sample && { lux: calibrated(profile, sample.raw), saturated: sample.saturated };
   const calibration = profile ? { name: profile.name, gain: gainOf(profile) } : null;
   const advice = source === 'sensor' ? 'Lay the phone face up where you stand.' : AIMS[source];
 
   function take(): void {
     if (!reading) return;
     beep({ hz: 1320 });
-    attempt(() => onTake({ ...reading, calibration }));
+    attempt(() => onTake({ ...reading, source, calibration }));
   }
 
   return (
