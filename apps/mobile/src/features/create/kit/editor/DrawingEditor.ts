@@ -1,6 +1,6 @@
 import { ObservableValue, Signal, type Observable } from '@toolkit/link/observable';
 import type { Size } from '@/core/images/pixels';
-import { boxOf, overlap, UNIT, type Box, type Point } from '../ink/geometry';
+import { boxOf, contains, overlap, UNIT, type Box, type Point } from '../ink/geometry';
 import type { Mark } from '../ink/mark';
 import type { Sample } from '../ink/StrokeBuilder';
 import type { Symmetry } from '../ink/symmetry';
@@ -162,12 +162,7 @@ export class DrawingEditor extends EditorState {
   moveTo(wanted: Camera): void {
     const camera = onPages(wanted, this.pages());
     this.camera.set(camera);
-    const [drawn, seen] = [inView(this.restingCamera.get(), OVERSCAN), inView(camera)];
-    const bare =
-      seen.left < drawn.left ||
-      seen.top < drawn.top ||
-      seen.right > drawn.right ||
-      seen.bottom > drawn.bottom;
+    const bare = !contains(inView(this.restingCamera.get(), OVERSCAN), inView(camera));
     if (bare && this.marks().length <= QUICK_TO_DRAW) return this.rest();
     clearTimeout(this.restTimer);
     this.restTimer = setTimeout(() => this.rest(), REST_MS);

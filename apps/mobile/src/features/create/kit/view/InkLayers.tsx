@@ -1,10 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { ClipPath, Defs, Path } from 'react-native-svg';
-import { useObserved } from '@/ui/hooks/useObserved';
-import type { Observable } from '@toolkit/link/observable';
 import { inView, OVERSCAN, type Camera } from '../editor/camera';
-import type { WetInk, WetPiece } from '../editor/wetInk';
 import { batchesOf, inkPaths, type Batch } from '../ink/batches';
 import { boxAround, overlap } from '../ink/geometry';
 import { HIGHLIGHT_OPACITY, type Mark } from '../ink/mark';
@@ -71,67 +67,3 @@ export function DryInk({
     </>
   );
 }
-
-interface PiecesProps {
-  camera: Camera;
-  pieces: readonly WetPiece[];
-  color: string;
-}
-
-/** A component of its own, so that a piece already laid is not rendered again. */
-function Piece({ d, color }: { d: string; color: string }): ReactElement {
-  return <Path d={d} fill={color} />;
-}
-
-function Pieces({ camera, pieces, color }: PiecesProps): ReactElement {
-  return (
-    <Layer camera={camera} box={boxAround(pieces)}>
-      {pieces.map(({ d }, index) => (
-        <Piece key={index} d={d} color={color} />
-      ))}
-    </Layer>
-  );
-}
-
-const FRESH_PIECES = 8;
-
-/** The newest few have a layer to themselves, so that laying one does not redraw a long stroke. */
-function LaidPieces({ pieces, ...rest }: PiecesProps): ReactElement {
-  const settled = pieces.length - (pieces.length % FRESH_PIECES);
-  return (
-    <>
-      <Pieces pieces={pieces.slice(0, settled)} {...rest} />
-      <Pieces pieces={pieces.slice(settled)} {...rest} />
-    </>
-  );
-}
-
-interface WetProps extends Surroundings {
-  wet: Observable<WetInk | null>;
-  highlight: boolean;
-}
-
-/** A highlight's pieces are drawn solid and faded together, so that it does not darken itself. */
-export function Wet({ wet, highlight, camera, paper }: WetProps): ReactElement | null {
-  const ink = useObserved(wet);
-  if (ink?.highlight !== highlight) return null;
-  const color = inkOn(paper, ink.color);
-  return (
-    <View
-      needsOffscreenAlphaCompositing={highlight}
-      style={[
-        styles.wet,
-        { width: camera.width, height: camera.height },
-        highlight && styles.faded,
-      ]}
-    >
-      <LaidPieces camera={camera} pieces={ink.laid} color={color} />
-      <Pieces camera={camera} pieces={[ink.tip]} color={color} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  wet: { position: 'absolute' },
-  faded: { opacity: HIGHLIGHT_OPACITY },
-});

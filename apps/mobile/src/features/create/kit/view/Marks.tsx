@@ -10,9 +10,10 @@ import { LINE_HEIGHT, TEXT_FONT, topOf, type TextLine } from '../ink/text';
 import { picturesAmong } from '../sketch/content';
 import type { OpenDrawing } from '../sketch/OpenDrawing';
 import { textOn, type Paper } from '../sketch/paper';
-import { DryInk, Wet } from './InkLayers';
+import { DryInk } from './InkLayers';
 import { Clipped } from './Layer';
 import { Photo } from './PaperLayers';
+import { Wet } from './Wet';
 
 interface InkProps {
   marks: readonly Mark[];
