@@ -8,7 +8,13 @@ export const holdPage: typeof onPhones = (onBack) => {
   (window.navigation as Navigation | undefined)?.addEventListener(
     'navigate',
     (event) => {
-      if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable) return;
+      if (
+        !onBack ||
+        event.navigationType !== 'traverse' ||
+        !event.userInitiated ||
+        !event.cancelable
+      )
+        return;
       event.preventDefault();
       onBack();
     },

@@ -53,6 +53,9 @@ export function pdfJobs(read: ReadRange): PdfJobs {
         open = { key, task: await openDocument(file, read, asset) };
       }
       return await work(await open.task.promise);
+    } catch (error) {
+      close();
+      throw error;
     } finally {
       closing = setTimeout(close, IDLE_MS);
     }

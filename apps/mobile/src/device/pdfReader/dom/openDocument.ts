@@ -1,3 +1,4 @@
+import { unzipSync } from 'fflate';
 import type { PDFDocumentLoadingTask } from 'pdfjs-dist';
 import type { JobTools } from '../../hiddenPage/types';
 import type { PdfFile, ReadRange } from '../types';
@@ -7,8 +8,7 @@ type Asset = JobTools['asset'];
 
 const RANGE_BYTES = 256 * 1024;
 
-async function unzipped(zip: Uint8Array, name: string): Promise<Uint8Array<ArrayBuffer>> {
-  const { unzipSync } = await import('fflate');
+function unzipped(zip: Uint8Array, name: string): Uint8Array<ArrayBuffer> {
   const bytes = unzipSync(zip, { filter: (entry) => entry.name === name })[name];
   if (!bytes) throw new Error(`PDF.js has no file ${name}.`);
   return bytes as Uint8Array<ArrayBuffer>;
@@ -18,11 +18,11 @@ let library: PdfJs | undefined;
 
 async function loadLibrary(asset: Asset): Promise<PdfJs> {
   const engine = await asset('engine');
-  const addressOf = async (name: string): Promise<string> =>
-    URL.createObjectURL(new Blob([await unzipped(engine, name)], { type: 'text/javascript' }));
-  const address = await addressOf('pdf.min.mjs');
+  const addressOf = (name: string): string =>
+    URL.createObjectURL(new Blob([unzipped(engine, name)], { type: 'text/javascript' }));
+  const address = addressOf('pdf.min.mjs');
   const loaded = (await import(/* @metro-ignore */ address)) as PdfJs;
-  loaded.GlobalWorkerOptions.workerSrc = await addressOf('pdf.worker.min.mjs');
+  loaded.GlobalWorkerOptions.workerSrc = addressOf('pdf.worker.min.mjs');
   return loaded;
 }
 

@@ -6,7 +6,8 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { watchKeys } from '@/device/keys';
 import { fakeHardware } from '@/testing/hardware';
 import { renderApp } from '@/testing/renderApp';
-import { currentDrawing } from './sketch/library';
+import { makeBlock } from './ink/mark';
+import { currentDrawing, startDrawing } from './sketch/library';
 
 jest.mock('@/device/files', () => require('@/testing/memory/files'));
 
@@ -91,6 +92,37 @@ test('an ordinary touch of the stylus gives the set width; keys undo it, and the
   app.unmount();
   expect(drawing.record().camera).toEqual({ x: 0, y: 0, zoom: 2 });
   expect(results.at(-1).value).toHaveBeenCalled();
+});
+
+test("a notebook shows its text, takes every sample of an event, and a pen's other end erases", async () => {
+  const box = { left: 1000, top: 1000, right: 9000, bottom: 3000 };
+  const add = [
+    makeBlock({ kind: 'text', text: 'Agenda', lines: ['Agenda'] }, box, {
+      order: 0,
+      frame: 7,
+      color: '#16171b',
+    }),
+  ];
+  const { sketch } = await startDrawing('scribble', {
+    pages: [{ id: 7, order: 0, width: 60_000, height: 80_000 }],
+    add,
+  });
+  await renderApp('/tool/scribbler');
+  await screen.findByTestId('canvas');
+  layOut('canvas');
+  expect(screen.getByText('Agenda', { includeHiddenElements: true })).toBeTruthy();
+
+  const pen = { id: 0, stylus: true, pressure: 0.5 };
+  const changedTouches = [
+    { ...pen, x: 150, y: 400, time: 4 },
+    { ...pen, x: 200, y: 300, time: 8 },
+  ];
+  await send('Down', { ...pen, x: 100, time: 0 });
+  getByGestureTestId('paper').handlers.onTouchesMove({ changedTouches });
+  await send('Up', { ...pen, x: 200, time: 9 }, 0);
+  await send('Down', { ...pen, eraser: true, x: 150, y: 400, time: 900 });
+  await send('Up', { ...pen, eraser: true, x: 150, y: 400, time: 950 }, 0);
+  expect(sketch.content.get().marks.get(7)).toHaveLength(3);
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { files } from '@/device/files';
 import { report } from '@/device/report';
-import { warnBeforeUnload } from '@/device/unload';
+import { holdPage } from '@/device/holdPage';
 import { ObservableValue } from '@toolkit/link/observable';
 import { drawings, folderOf, journalOf, type Drawing } from './drawings.records';
 import { journalEntry, type JournalReading } from './journal';
@@ -78,7 +78,7 @@ export class OpenDrawing {
 
   private setFailure(failure: Error | null): void {
     this.stopWarning?.();
-    this.stopWarning = failure ? warnBeforeUnload() : undefined;
+    this.stopWarning = failure ? holdPage() : undefined;
     this.failure.set(failure);
   }
 

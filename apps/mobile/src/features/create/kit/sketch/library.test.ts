@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { files } from '@/device/files';
-import { warnBeforeUnload } from '@/device/unload';
+import { holdPage } from '@/device/holdPage';
 import { deletedItems } from '@/records/deleted/deleted.records';
 import { eraseDeleted, restoreDeleted } from '@/records/deleted/recentlyDeleted';
 import { notices } from '@/testing/memory/notices';
 import { dataPath, describeWithData } from '@/testing/sharedData';
-import { samplePath } from '@/testing/storedSamples';
+import { restoreFile, samplePath } from '@/testing/storedSamples';
 import { testEditor, line } from '../testing/testEditor';
 import { everyRealStroke } from '../testing/realStrokes';
 import { allMarks } from './content';
@@ -25,7 +25,7 @@ import {
 import { Replica } from './Replica';
 
 jest.mock('@/ui/notices', () => require('@/testing/memory/notices'));
-jest.mock('@/device/unload', () => ({ warnBeforeUnload: jest.fn() }));
+jest.mock('@/device/holdPage', () => ({ holdPage: jest.fn() }));
 
 const current = () => currentDrawing.scribble.get();
 const journal = () => journalOf(current().record().id);
@@ -93,7 +93,7 @@ test('a kill in mid-write costs only that stroke, and spoils none after it', asy
 test('a full disk is shown, holds the drawing open, and Retry loses nothing', async () => {
   const { draw } = await newDesk();
   const stopWarning = jest.fn();
-  jest.mocked(warnBeforeUnload).mockReturnValue(stopWarning);
+  jest.mocked(holdPage).mockReturnValue(stopWarning);
   const { append } = files;
   const full = jest.spyOn(files, 'append').mockImplementation(async (file, text) => {
     await append(file, text.slice(0, 30));
@@ -103,8 +103,7 @@ test('a full disk is shown, holds the drawing open, and Retry loses nothing', as
   draw(line(50, 90, 150, 90));
   await expect(startDrawing('scribble')).rejects.toThrow('ENOSPC');
   expect(current().failure.get()).not.toBeNull();
-  const warnings = () =>
-    jest.mocked(warnBeforeUnload).mock.calls.length - stopWarning.mock.calls.length;
+  const warnings = () => jest.mocked(holdPage).mock.calls.length - stopWarning.mock.calls.length;
   expect(warnings()).toBe(1);
   full.mockRestore();
   await current().save();
@@ -208,6 +207,25 @@ test('a mandala keeps its centre through a pan, a pause and a kill, until it is 
   editor.drag({ x: 0, y: 0 }, { x: 330, y: 0 }, 1);
   editor.setSymmetry(radial);
   expect(editor.symmetry.get().centre).toEqual({ x: -40_000, y: -3000 });
+});
+
+test('a drawing of format 2 opens with its pages, blocks and cut ink, whatever the order of its lines', async () => {
+  await restoreFile('drawings/d4/marks.jsonl', 'v2');
+  const [{ data }] = JSON.parse(readFileSync(samplePath('records/drawing.json', 'v2'), 'utf8'));
+  await drawings.put(data);
+  const { sketch, damaged } = await openDrawing(data);
+  const { pages, setup } = sketch.content.get();
+  expect([damaged, pages.map(({ source }) => source), setup.pdf.file]).toEqual([
+    0,
+    [0, undefined],
+    'document-1.pdf',
+  ]);
+  expect(allMarks(sketch.content.get()).map(({ block, runs }) => block?.kind ?? runs)).toEqual([
+    [[0, 1]],
+    'text',
+    'picture',
+    'redaction',
+  ]);
 });
 
 test('a journal of format 1 opens', () => {

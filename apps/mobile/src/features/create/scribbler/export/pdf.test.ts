@@ -24,6 +24,10 @@ jest.mock('@/device/raster', () => ({}));
 jest.mock('@/device/images', () => ({}));
 jest.mock('@/ui/dialogs', () => ({ askForText: jest.fn() }));
 jest.mock('@/ui/notices', () => require('@/testing/memory/notices'));
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+
+// As on a phone.
+delete globalThis.crypto;
 
 const BOX = { left: 12_000, top: 14_000, right: 15_000, bottom: 16_000 };
 const exported = (drawing) => pdfOf(drawing.record(), drawing.sketch.content.get());

@@ -1,5 +1,6 @@
 import type { PDFDict, PDFDocument, PDFObject, PDFPageLeaf, PDFRef } from '@cantoo/pdf-lib';
 import type { PdfLibrary } from '@/device/pdf/library';
+import { ensureRandomValues } from '@/device/pdf/randomValues';
 
 /** A document, with the library that was loaded for it. */
 export interface OpenPdf {
@@ -83,6 +84,7 @@ export async function savePdf(open: OpenPdf, password?: string): Promise<Uint8Ar
   dropUnreachable(open);
   if (password) {
     for (const [, object] of pdf.context.enumerateIndirectObjects()) moveStringsOut(open, object);
+    await ensureRandomValues();
     pdf.encrypt({ userPassword: password, ownerPassword: password });
   }
   return pdf.save({

@@ -1,2 +1,0 @@
-/** Makes a browser ask before it reloads or closes the page. Returns the way to stop. */
-export const warnBeforeUnload: () => () => void = () => () => undefined;
