@@ -11,7 +11,7 @@ const RANGE_BYTES = 256 * 1024;
 function unzipped(zip: Uint8Array, name: string): Uint8Array<ArrayBuffer> {
   const bytes = unzipSync(zip, { filter: (entry) => entry.name === name })[name];
   if (!bytes) throw new Error(`PDF.js has no file ${name}.`);
-  return bytes as Uint8Array<ArrayBuffer>;
+  return bytes;
 }
 
 let library: PdfJs | undefined;
@@ -51,7 +51,7 @@ export async function openDocument(
     CMapReaderFactory: class {
       async fetch({ name }: { name: string }): Promise<object> {
         return {
-          cMapData: await unzipped(await asset('cmaps'), `${name}.bcmap`),
+          cMapData: unzipped(await asset('cmaps'), `${name}.bcmap`),
           isCompressed: true,
         };
       }

@@ -14,6 +14,7 @@ const LONGEST_TEXT = 100e6;
 /** The changes that go to one peer and come from it: any number, of any size, through any outage. */
 export class ChangeStream {
   readonly close: () => void;
+  hasDelivered = false;
   private waiting: Change[] = [];
   private unsent = '';
   private received = '';
@@ -34,6 +35,7 @@ export class ChangeStream {
     if (!last) return this.received.length > LONGEST_TEXT ? null : [];
     const { changes, damaged } = readJournal(this.received);
     this.received = '';
+    this.hasDelivered = true;
     return damaged > 0 ? null : changes;
   }
 

@@ -2,11 +2,12 @@ import type { Peer } from '@toolkit/link';
 import type { PayloadOf } from '@toolkit/link/events';
 import { ObservableValue } from '@toolkit/link/observable';
 import { oneAtATime } from '@/core/async';
-import { messageOf } from '@/core/errors';
+import { messageOf, UserError } from '@/core/errors';
 import { files } from '@/device/files';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { editorOf } from '../../kit/editor/DrawingEditor';
 import type { OpenDrawing } from '../../kit/sketch/OpenDrawing';
+import type { Change, Replica } from '../../kit/sketch/Replica';
 import { ChangeStream } from './ChangeStream';
 import * as events from './events';
 import { Presence } from './Presence';
@@ -14,10 +15,26 @@ import { SharedFiles } from './SharedFiles';
 
 export type Offer = PayloadOf<typeof events.offer>;
 
+export interface Copies {
+  /** This device's copy of a drawing that is offered. */
+  open: (offer: Offer) => Promise<OpenDrawing>;
+  /** Keeps the drawing as it is now, since undo cannot reverse what `name` is about to erase. */
+  keep: (drawing: OpenDrawing, name: string) => Promise<void>;
+}
+
+/** So many marks gone at once are a clearing. */
+const MANY_MARKS = 25;
+
 const offerOf = (drawing: OpenDrawing): Offer => {
   const { sharedId = '', name } = drawing.record();
   return { sharedId, name };
 };
+
+function marksLost(replica: Replica, changes: readonly Change[]): number {
+  const gone = changes.flatMap(({ remove = [] }) => remove).filter(({ id }) => replica.mark(id));
+  const pieces = changes.flatMap(({ remove, add = [] }) => (remove ? add : []));
+  return gone.length - pieces.filter(({ id }) => !replica.mark(id)).length;
+}
 
 /**
  * Keeps one drawing the same on every device in a meeting. Two devices send each other all that
@@ -33,7 +50,7 @@ export class SharedDrawing {
   constructor(
     private readonly meeting: Meeting,
     private drawing: OpenDrawing | undefined,
-    private readonly openCopy: (offer: Offer) => Promise<OpenDrawing>,
+    private readonly copies: Copies,
   ) {
     const inTurn = oneAtATime();
     const fail = (error: unknown): void => meeting.end('failed', messageOf(error));
@@ -62,7 +79,7 @@ export class SharedDrawing {
     const { meeting } = this;
     const isOther = this.drawing?.record().sharedId !== offer.sharedId;
     if (isOther && (this.files || !meeting.isMember(peer.id))) return;
-    const drawing = isOther || !this.drawing ? await this.openCopy(offer) : this.drawing;
+    const drawing = isOther || !this.drawing ? await this.copies.open(offer) : this.drawing;
     if (!this.files) await this.attach(drawing);
     if (isOther) meeting.send(events.offer, offerOf(drawing));
     if (!meeting.isMember(peer.id) || this.streams.has(peer.id)) return;
@@ -95,12 +112,16 @@ export class SharedDrawing {
     this.streams.delete(peerId);
   }
 
-  private receive(slice: PayloadOf<typeof events.changes>, peer: Peer): void {
-    const changes = this.streams.get(peer.id)?.receive(slice);
-    if (changes) this.drawing?.sketch.merge(changes, peer.id);
-    if (changes === null) {
-      const { name } = peer.status.get();
-      this.meeting.end('failed', `${name} sent what this Toolkit cannot read. Update both phones.`);
-    }
+  private async receive(slice: PayloadOf<typeof events.changes>, peer: Peer): Promise<void> {
+    const [{ drawing }, stream, { name }] = [this, this.streams.get(peer.id), peer.status.get()];
+    if (!drawing || !stream) return;
+    // The first changes were made while apart, and so unseen.
+    const notable = stream.hasDelivered ? MANY_MARKS : 1;
+    const changes = stream.receive(slice);
+    if (!changes)
+      throw new UserError(`${name} sent what this Toolkit cannot read. Update both phones.`);
+    if (marksLost(drawing.sketch.replica, changes) >= notable)
+      await this.copies.keep(drawing, name);
+    drawing.sketch.merge(changes, peer.id);
   }
 }

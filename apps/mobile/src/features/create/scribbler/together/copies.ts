@@ -1,9 +1,17 @@
 import { newId } from '@/device/ids';
-import { addDrawing, contentOf, listOf, openDrawing, startDrawing } from '../../kit/sketch/library';
+import { report } from '@/device/report';
+import {
+  addDrawing,
+  contentOf,
+  keepDeleted,
+  listOf,
+  openDrawing,
+  startDrawing,
+} from '../../kit/sketch/library';
 import { stemOf } from '../../kit/sketch/names';
 import type { OpenDrawing } from '../../kit/sketch/OpenDrawing';
 import { cleanCopyOf, hasRedactions, hidesSomething, writeCopy } from '../export/cleanCopy';
-import type { Offer } from './SharedDrawing';
+import type { Copies, Offer } from './SharedDrawing';
 
 /** The drawing, ready to share. One that hides something gives way to a copy without it. */
 export async function drawingToShare(open: OpenDrawing): Promise<OpenDrawing> {
@@ -19,7 +27,7 @@ export async function drawingToShare(open: OpenDrawing): Promise<OpenDrawing> {
 }
 
 /** The copy kept from an earlier meeting, or a new one. One that has been redacted since stays apart. */
-export async function openCopy({ sharedId, name }: Offer): Promise<OpenDrawing> {
+async function openCopy({ sharedId, name }: Offer): Promise<OpenDrawing> {
   for (const kept of await listOf('scribble')) {
     if (kept.sharedId === sharedId && !hasRedactions(await contentOf(kept)))
       return openDrawing(kept);
@@ -28,3 +36,8 @@ export async function openCopy({ sharedId, name }: Offer): Promise<OpenDrawing> 
   open.note({ sharedId });
   return open;
 }
+
+export const copies: Copies = {
+  open: openCopy,
+  keep: (drawing, name) => keepDeleted(drawing, `before ${name} erased`).catch(report),
+};

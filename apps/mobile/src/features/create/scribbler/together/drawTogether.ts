@@ -6,7 +6,7 @@ import { notify } from '@/ui/notices';
 import type { DrawingEditor } from '../../kit/editor/DrawingEditor';
 import { currentDrawing } from '../../kit/sketch/library';
 import type { OpenDrawing } from '../../kit/sketch/OpenDrawing';
-import { openCopy } from './copies';
+import { copies } from './copies';
 import { drawTogetherMode } from './mode';
 import type { Presence } from './Presence';
 import { SharedDrawing } from './SharedDrawing';
@@ -24,7 +24,7 @@ function showNotes(meeting: Meeting): void {
 export const drawTogether = defineLiveMode(
   drawTogetherMode,
   (meeting, drawing: OpenDrawing | undefined) => {
-    const shared = new SharedDrawing(meeting, drawing, openCopy);
+    const shared = new SharedDrawing(meeting, drawing, copies);
     showNotes(meeting);
     meeting.onEnd(
       currentDrawing.scribble.subscribe(() => {

@@ -12,13 +12,17 @@ function join(phone, hands = testEditor(), sharedId?: string) {
   const { drawing } = hands.editor;
   drawing.note({ sharedId });
   const copy = sharedId ? blank('scribble') : drawing;
-  const openCopy = async (offer) => (copy.note({ sharedId: offer.sharedId }), copy);
+  const copies = {
+    open: async (offer) => (copy.note({ sharedId: offer.sharedId }), copy),
+    keep: jest.fn(),
+  };
   return phone.open(drawTogetherMode, 'member', (meeting) => {
-    const shared = new SharedDrawing(meeting, sharedId ? drawing : undefined, openCopy);
+    const shared = new SharedDrawing(meeting, sharedId ? drawing : undefined, copies);
     return {
       ...hands,
       meeting,
       copy,
+      kept: copies.keep,
       presence: shared.presence.get,
       text: () => textOf(drawing.sketch.content.get()),
     };
@@ -145,6 +149,27 @@ test('a late joiner gets a large drawing with its photo, and nobody gets any oth
     host.meeting.send(want, { file, offset: 0 });
   await clock.pass(500);
   expect(read).not.toHaveBeenCalled();
+});
+
+test('copies that were changed apart merge another day, and one about to lose ink is kept first', async () => {
+  const before = await threeTogether();
+  before.ann.draw(line(50, 50, 150, 50));
+  await before.settle();
+  before.host.meeting.end();
+  await before.settle();
+  before.ann.editor.clear();
+  before.host.draw(line(50, 200, 150, 200));
+
+  const { host: phone, guests, clock } = await pairDevices(...'ABCDEFGH');
+  const host = join(phone, before.host, 'one');
+  const [ann, ...others] = guests.map((guest, at) =>
+    join(guest, at === 0 ? before.ann : undefined),
+  );
+  await clock.pass(2000);
+  for (const each of [host, ann, ...others])
+    expect([each.inkAt(99, 50), each.inkAt(99, 200)]).toEqual([false, true]);
+  expect([host, ann].map(({ kept }) => kept.mock.calls.length)).toEqual([1, 0]);
+  expect(ann.presence().people.get()).toHaveLength(8);
 });
 
 test("when two invite each other at once, the guest's own drawing stays private", async () => {
