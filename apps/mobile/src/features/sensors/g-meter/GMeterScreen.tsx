@@ -1,51 +1,64 @@
 import type { ReactElement } from 'react';
-import { sensors } from '@/device/sensors';
+import type { VectorSample } from '@/core/signal/source';
 import { usePreferenceValue } from '@/records/preferences';
 import { usePreference } from '@/runtime/usePreference';
 import { Segments } from '@/ui/controls/Segments';
+import type { RecordingPlan } from '../kit/recordings/store/running';
 import { RecordButton } from '../kit/recordings/view/RecordControls';
-import { useCalibration } from '../kit/useCalibration';
-import { correctionOf } from './calibration/correction';
+import { SourceBar } from '../kit/remote/sourceControls';
 import { lapFixes, trackFixes } from './gps/fixSource';
 import { useLaps } from './laps/useLaps';
 import { GaugeView } from './live/GaugeView';
-import { useGauges } from './live/useGauges';
+import { useAccelerometers } from './live/useAccelerometers';
+import { useGauges, type MeterSetup } from './live/useGauges';
 import { recordingPlan, type RecordedSetup } from './recording/recordingPlan';
 import { RunsView } from './runs/RunsView';
 import * as settings from './settings';
 
 export default function GMeterScreen(): ReactElement {
-  const [view, setView] = usePreference(settings.shownView);
-  const source = sensors.accelerometer;
-  const stored = useCalibration(settings.SENSOR);
-  const correction = correctionOf(stored);
-  const mount = usePreferenceValue(settings.carMount);
-  const up = usePreferenceValue(settings.flightUp);
+  const [chosen, choose] = usePreference(settings.shownView);
+  const { shown: meter, all } = useAccelerometers();
+  // Runs and laps need this phone's own GPS.
+  const isOwn = !meter.source?.remote;
+  const options = settings.VIEWS.filter(({ value }) => isOwn || value !== 'runs');
+  const view = options.some(({ value }) => value === chosen) ? chosen : 'total';
   const lapsOn = usePreferenceValue(settings.lapsOn);
-  const setup = { source: stored === undefined ? null : source, correction, mount, up };
-  const gauges = useGauges(view === 'runs' ? null : view, setup);
-  const laps = useLaps(lapsOn && view === 'drive', correction);
+  const gauges = useGauges(view === 'runs' ? null : view, meter);
+  const laps = useLaps(isOwn && lapsOn && view === 'drive', meter.correction);
 
-  const recorded: Record<typeof view, RecordedSetup> = {
-    total: {},
-    drive: { mount, fixes: lapFixes, line: lapsOn ? laps.line : null },
-    runs: { mount, fixes: trackFixes },
-    flight: { mount: up && { up } },
-  };
+  function plansOf({ source, correction, mount, up }: MeterSetup): RecordingPlan<VectorSample>[] {
+    const recorded: Record<typeof view, RecordedSetup> = {
+      total: {},
+      drive: isOwn ? { mount, fixes: lapFixes, line: lapsOn ? laps.line : null } : { mount },
+      runs: { mount, fixes: trackFixes },
+      flight: { mount: up && { up } },
+    };
+    return source ? [recordingPlan(source, correction, recorded[view])] : [];
+  }
+
   const recordButton = (
-    <RecordButton plan={() => recordingPlan(source, correction, recorded[view])} />
+    <RecordButton plan={() => plansOf(meter)} allPhones={() => all.flatMap(plansOf)} />
   );
-  const header = <Segments label="View" options={settings.VIEWS} value={view} onChange={setView} />;
+  const header = <Segments label="View" options={options} value={view} onChange={choose} />;
   return view === 'runs' ? (
-    <RunsView header={header} recordButton={recordButton} correction={correction} />
+    <RunsView
+      header={
+        <>
+          <SourceBar />
+          {header}
+        </>
+      }
+      recordButton={recordButton}
+      correction={meter.correction}
+    />
   ) : (
     <GaugeView
-      header={header}
-      recordButton={recordButton}
       view={view}
-      setup={setup}
+      setup={meter}
       gauges={gauges}
       laps={laps}
+      header={header}
+      recordButton={recordButton}
     />
   );
 }

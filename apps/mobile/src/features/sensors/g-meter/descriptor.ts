@@ -1,7 +1,7 @@
-import type { ToolDescriptor } from '@/runtime/descriptor';
+import { remoteMeter } from '../kit/remote/mode';
 import { storedCalibrations, storedRecordings } from '../kit/stores';
 
-export default {
+export default remoteMeter('accelerometer', {
   id: 'g-meter',
   title: 'G-meter',
   group: 'Sensors',
@@ -50,4 +50,4 @@ export default {
       preferences: ['gMeter.carMount', 'gMeter.flightUp', 'gMeter.laps', 'gMeter.startLine'],
     },
   ],
-} satisfies ToolDescriptor;
+});

@@ -44,18 +44,15 @@ export const alarms = definePreference(
   v.object({ total: level, drive: level, flight: v.boolean() }),
   { total: null, drive: null, flight: true },
 );
-export const carMount = definePreference(
-  'gMeter.carMount',
-  v.nullable(
-    v.object({
-      up: VectorSchema,
-      forward: VectorSchema,
-      restG: v.optional(v.number()),
-      guessed: v.optional(v.boolean()),
-    }),
-  ),
-  null,
+export const CarMountSchema = v.nullable(
+  v.object({
+    up: VectorSchema,
+    forward: VectorSchema,
+    restG: v.optional(v.number()),
+    guessed: v.optional(v.boolean()),
+  }),
 );
+export const carMount = definePreference('gMeter.carMount', CarMountSchema, null);
 export const flightUp = definePreference('gMeter.flightUp', v.nullable(VectorSchema), null);
 export const flightLimits = definePreference(
   'gMeter.flightLimits',

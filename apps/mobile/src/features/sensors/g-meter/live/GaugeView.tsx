@@ -1,12 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { usePreferenceValue } from '@/records/preferences';
-import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
 import type { MenuItem } from '@/ui/dialogs';
-import { EmptyState } from '@/ui/display/states';
 import { CalibrateButton, HoldButton } from '../../kit/controls';
 import { RecordingBar, RecordingsButton } from '../../kit/recordings/view/RecordControls';
-import { SensorLayout } from '../../kit/SensorLayout';
+import { MeterLayout } from '../../kit/remote/MeterLayout';
+import { useOtherPhone } from '../../kit/remote/useMeterSource';
 import { formatIn, type ShownUnit } from '../../kit/shownUnit';
 import { useUnit } from '../../kit/useUnit';
 import { useCalibrating } from '../calibration/useCalibrating';
@@ -16,6 +15,7 @@ import { LapPanel } from '../laps/LapPanel';
 import type { Laps } from '../laps/useLaps';
 import { MountPrompt } from '../mount/MountPrompt';
 import { MountSheet } from '../mount/MountSheet';
+import { NoMount } from '../mount/NoMount';
 import * as settings from '../settings';
 import { UNITS } from '../units';
 import { AxisBars } from './AxisBars';
@@ -23,6 +23,7 @@ import { driveFigures, flightFigures, totalFigures } from './figures';
 import { limitsText } from './flightGauge';
 import { LoadDial } from './LoadDial';
 import { Headline, History, Peaks } from './panels';
+import { SourceOptions } from './SourceOptions';
 import { Tuning } from './Tuning';
 import type { Gauges, MeterSetup } from './useGauges';
 
@@ -46,7 +47,7 @@ interface ViewParts {
 function useViewParts(
   { view, setup: { mount, up }, gauges, laps }: Props,
   unit: ShownUnit,
-  level: () => void,
+  level?: () => void,
 ): ViewParts {
   const withGravity = usePreferenceValue(settings.gravityShown);
   const limits = usePreferenceValue(settings.flightLimits);
@@ -61,34 +62,18 @@ function useViewParts(
       dial: <FrictionCircle feed={gauges.drive} />,
       peaks: (
         <>
-          {mount?.guessed && <MountPrompt mount={mount} />}
+          {level && mount?.guessed && <MountPrompt mount={mount} />}
           {laps.on && <LapPanel {...laps} />}
           <Peaks key={view} feed={gauges.drive} unit={unit} figures={driveFigures} />
         </>
       ),
-      setUp: !mount && (
-        <EmptyState
-          icon="car-sport-outline"
-          title="Any mount will do"
-          message="Level the phone once at rest and show it which way is forward. Do this before you drive."
-        >
-          <Button kind="primary" label="Set the mount" onPress={level} />
-        </EmptyState>
-      ),
+      setUp: !mount && <NoMount vehicle="drive" onLevel={level} />,
     },
     flight: {
       caption: `${limits.name} limits ${limitsText(limits)} g`,
       dial: <LoadDial feed={gauges.flight} limits={limits} />,
       peaks: <Peaks key={view} feed={gauges.flight} unit={unit} figures={flightFigures} />,
-      setUp: !up && (
-        <EmptyState
-          icon="airplane-outline"
-          title="Any mount will do"
-          message="Level the phone once, so that it knows which way is up. It works in lifts and on rides too."
-        >
-          <Button kind="primary" label="Level the phone" onPress={level} />
-        </EmptyState>
-      ),
+      setUp: !up && <NoMount vehicle="flight" onLevel={level} />,
     },
   };
   return views[view];
@@ -99,7 +84,9 @@ export function GaugeView(props: Props): ReactElement {
   const { view, setup, gauges, laps, header, recordButton } = props;
   const [unit, nextUnit] = useUnit(UNITS);
   const [levelling, setLevelling] = useState(false);
-  const level = (): void => setLevelling(true);
+  const startLevelling = (): void => setLevelling(true);
+  // Another phone is levelled and calibrated on that phone.
+  const level = useOtherPhone() ? undefined : startLevelling;
   const { caption, dial, peaks, setUp } = useViewParts(props, unit, level);
   const calibrating = useCalibrating();
   const corner = usePreferenceValue(settings.corners)[view];
@@ -110,13 +97,13 @@ export function GaugeView(props: Props): ReactElement {
       label: view === 'drive' ? 'Set the mount' : 'Level',
       detail: 'After the phone or its mount has been moved',
       icon: 'navigate-outline',
-      run: level,
+      run: startLevelling,
     },
   ];
 
   return (
     <>
-      <SensorLayout
+      <MeterLayout
         actions={
           <>
             {!setUp && <IconButton icon="refresh" label="Reset peaks" onPress={gauges.reset} />}
@@ -159,7 +146,9 @@ export function GaugeView(props: Props): ReactElement {
         controls={
           <>
             <HoldButton held={gauges.held} onChange={gauges.setHeld} />
-            <CalibrateButton onPress={() => calibrating.offer(view === 'total' ? [] : relevel)} />
+            {level && (
+              <CalibrateButton onPress={() => calibrating.offer(view === 'total' ? [] : relevel)} />
+            )}
             {recordButton}
           </>
         }
@@ -170,7 +159,8 @@ export function GaugeView(props: Props): ReactElement {
             <History key={`${view} chart`} feed={gauges[view]} corner={corner} unit={unit} />
           </>
         )}
-      </SensorLayout>
+        <SourceOptions {...setup} unit={unit} />
+      </MeterLayout>
       {calibrating.sheet}
       {levelling && view !== 'total' && (
         <MountSheet

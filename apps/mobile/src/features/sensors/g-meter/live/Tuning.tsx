@@ -86,8 +86,9 @@ function chooseLimits(): Promise<void> {
 interface Props {
   view: settings.ViewName;
   unit: ShownUnit;
-  onMount: () => void;
-  onLaps: () => Promise<void>;
+  /** These two are left out for another phone's sensor. */
+  onMount?: () => void;
+  onLaps?: () => Promise<void>;
 }
 
 /** The settings of one view, as pills. */
@@ -113,12 +114,12 @@ export function Tuning({ view, unit, onMount, onLaps }: Props): ReactElement {
           onPress={() => settings.gravityShown.set(!withGravity)}
         />
       )}
-      {view === 'drive' && <Button small grow label="Mount" onPress={onMount} />}
-      {view === 'drive' && (
+      {view === 'drive' && onMount && <Button small grow label="Mount" onPress={onMount} />}
+      {view === 'drive' && onLaps && (
         <Button small grow kind={lapsOn ? 'primary' : 'plain'} label="Laps" onPress={onLaps} />
       )}
       {view === 'flight' && <Button small grow label="Limits" onPress={chooseLimits} />}
-      {view === 'flight' && <Button small grow label="Level" onPress={onMount} />}
+      {view === 'flight' && onMount && <Button small grow label="Level" onPress={onMount} />}
     </Across>
   );
 }

@@ -25,7 +25,7 @@ interface HeadlineProps {
   caption: string;
   /** Shown while the alarm sounds. */
   warning: string;
-  onLevel: () => void;
+  onLevel?: () => void;
 }
 
 export function Headline({
@@ -59,7 +59,7 @@ export function Headline({
           ) : moved ? (
             <Across style={styles.offer}>
               <Hint tone="caution">The phone has moved</Hint>
-              <Button small label="Level again" onPress={onLevel} />
+              {onLevel && <Button small label="Level again" onPress={onLevel} />}
             </Across>
           ) : (
             <Text variant="helper" tone="faint" center>

@@ -65,21 +65,22 @@ export function useGauges(
   const alarms = usePreferenceValue(settings.alarms);
   const limits = usePreferenceValue(settings.flightLimits);
 
+  const phone = source?.remote?.phone;
   const range = source?.range?.() ?? null;
   const setup = (corner: number): ChannelSetup => ({
     cornerHz: corner || Infinity,
     range,
   });
   const total = useRenewed(
-    [correction, range, corners.total, withGravity],
+    [phone, correction, range, corners.total, withGravity],
     () => new TotalGauge(setup(corners.total), withGravity),
   );
   const drive = useRenewed(
-    [correction, range, corners.drive, mount?.up, mount?.forward],
+    [phone, correction, range, corners.drive, mount?.up, mount?.forward],
     () => new DriveGauge(setup(corners.drive), mount),
   );
   const flight = useRenewed(
-    [correction, range, corners.flight, up],
+    [phone, correction, range, corners.flight, up],
     () => new FlightGauge(setup(corners.flight), up),
   );
   const [alarm] = useState(() => new Alarm(sound));
@@ -106,7 +107,7 @@ export function useGauges(
   );
   // A phone without a gyroscope stays silent here, and gravity is then found by smoothing alone.
   useSamples(
-    withGravity ? null : sensors.gyroscope,
+    withGravity || phone ? null : sensors.gyroscope,
     (spin) => total.gravity?.turn(spin),
     () => total.gravity?.stopTurning(),
   );

@@ -1,26 +1,19 @@
 import { atom, useAtomValue } from 'jotai';
 import { AppState } from 'react-native';
-import type { SensorSource, Timed } from '@/core/signal/source';
+import { Cancelled } from '@/core/async';
+import { secondsNow, type Timed } from '@/core/signal/source';
 import { store } from '@/core/store';
 import { haptic } from '@/device/haptics';
 import { keepAwake } from '@/device/keepAwake';
 import { attempt, notify, notifyError } from '@/ui/notices';
 import { beginActivity } from '@/runtime/activities';
+import { deviceName } from '@/runtime/deviceName';
 import { openTool } from '@/runtime/navigation';
 import { recoverRecordings } from './library';
-import type { Recording, RecordingFormat } from './recording.records';
-import { RecordingWriter, type Amendment } from './writer';
+import { Recorder, type RecordingPlan } from './recorder';
+import type { Amendment, RecordingWriter, Zero } from './writer';
 
-export interface RecordingPlan<S extends Timed> {
-  format: RecordingFormat;
-  /** Calibrated and unfiltered. The recording subscribes for itself, and outlives the screen. */
-  source: SensorSource<S>;
-  /** A value for each channel, in the channel's unit. */
-  values: (sample: S) => number[];
-  /** Timed by `secondsNow`, with a value for each of `FIX_CHANNELS`. The recording outlives their failure. */
-  fixes?: SensorSource<Timed & { values: number[] }>;
-  notes?: Recording['notes'];
-}
+export type { RecordingPlan };
 
 export interface StartOptions {
   /** For the bar that shows on other screens. */
@@ -60,45 +53,44 @@ export function recoverAbandoned(): Promise<void> {
   return recoverRecordings((id) => unfinished.has(id));
 }
 
-/** Records until stopped, on whatever screen. A pause or an interval in the background leaves a gap. */
+/** Records until stopped, on whatever screen. Several phones get a recording each, on one clock. */
 export function startRecording<S extends Timed>(
-  { format, source, values, fixes, notes }: RecordingPlan<S>,
+  planned: RecordingPlan<S> | RecordingPlan<S>[],
   { label, delayS = 0, locked = false }: StartOptions,
 ): void {
-  const { tool } = format;
-  if (store.get(runningAtom)[tool]) return;
-  const writer = new RecordingWriter({ ...format, notes, onChange: source.onChange }, fail);
-  const { id } = writer;
+  const plans = [planned].flat();
+  const tool = plans[0]?.format.tool ?? '';
+  if (!tool || store.get(runningAtom)[tool]) return;
+  const isShared = plans.length > 1;
+  const recorders = plans.map(
+    (plan) => new Recorder(plan, onFailure, isShared ? deviceName() : undefined),
+  );
+  const writers = recorders.map(({ writer }) => writer);
+  const id = writers[0]?.id ?? '';
   let state = { countdownS: delayS, elapsedS: 0, paused: false, locked };
+  let zero: Zero | undefined;
   let stopped = false;
   let failed = false;
-  let unsubscribe: (() => void) | undefined;
 
-  function fail(error: unknown): void {
-    failed = true;
-    notifyError(error);
+  function onFailure(error: unknown): void {
+    // The user stopped reading another phone, which is no fault.
+    const isFault = !(error instanceof Cancelled);
+    if (isFault) notifyError(error);
+    if (!recorders.every(({ hasFailed }) => hasFailed)) return;
+    failed = isFault;
     // A source may fail while it is still being subscribed to.
     attempt(() => Promise.resolve().then(stop));
   }
 
-  function listen(): () => void {
-    const stops = [
-      source.subscribe((sample) => writer.add(sample.t, values(sample)), fail),
-      fixes?.subscribe((fix) => writer.addFix(fix.t, fix.values), notifyError),
-    ];
-    return () => stops.forEach((release) => release?.());
-  }
-
   function change(changes: Partial<typeof state> = {}): void {
+    if (stopped) return;
     state = { ...state, ...changes };
-    const running = stopped ? undefined : { ...state, id, change, stop };
-    store.set(runningAtom, (all) => ({ ...all, [tool]: running }));
-    if (running?.countdownS === 0 && !state.paused && AppState.currentState !== 'background') {
-      unsubscribe ??= listen();
-    } else if (unsubscribe) {
-      unsubscribe();
-      unsubscribe = undefined;
-      if (!stopped) writer.markGap();
+    store.set(runningAtom, (all) => ({ ...all, [tool]: { ...state, id, change, stop } }));
+    const wanted = state.countdownS === 0 && !state.paused;
+    if (wanted && isShared) zero ??= { seconds: secondsNow(), epochMs: Date.now() };
+    for (const recorder of recorders) {
+      recorder.writer.zero = zero;
+      recorder.follow(wanted, AppState.currentState === 'background');
     }
   }
 
@@ -107,19 +99,28 @@ export function startRecording<S extends Timed>(
     stopped = true;
     clearInterval(ticker);
     for (const release of held) release();
-    change();
-    const saved = await writer.finish().finally(() => unfinished.delete(id));
-    if (!saved && !failed) notify('Nothing was recorded');
-    if (!saved) return recoverAbandoned();
-    const open = (): void => openTool(tool, { view: 'recording', item: id });
+    store.set(runningAtom, (all) => ({ ...all, [tool]: undefined }));
+    const results = await Promise.all(
+      recorders.map((recorder) =>
+        recorder.finish().finally(() => unfinished.delete(recorder.writer.id)),
+      ),
+    );
+    const item = results.find(Boolean)?.id;
     // A notice would replace the one that says why it stopped.
-    if (!failed) notify('Recording saved', { label: 'Open', run: open });
+    if (!failed && !item) notify('Nothing was recorded');
+    if (!failed && item)
+      notify('Recording saved', {
+        label: 'Open',
+        run: () => openTool(tool, { view: 'recording', item }),
+      });
+    if (results.includes(null)) await recoverAbandoned();
   }
 
   const ticker = setInterval(() => {
-    writer.flush();
+    for (const writer of writers) writer.flush();
     if (state.countdownS === 1) haptic('succeed');
-    change({ countdownS: Math.max(0, state.countdownS - 1), elapsedS: writer.durationS });
+    const elapsedS = Math.max(...writers.map(({ durationS }) => durationS));
+    change({ countdownS: Math.max(0, state.countdownS - 1), elapsedS });
   }, TICK_MS);
   const appState = AppState.addEventListener('change', () => change());
   const held = [
@@ -127,10 +128,6 @@ export function startRecording<S extends Timed>(
     keepAwake(),
     beginActivity({ label, icon: 'radio-button-on', tool, stop }),
   ];
-  unfinished.set(id, writer);
-  try {
-    change();
-  } catch (error) {
-    fail(error);
-  }
+  for (const writer of writers) unfinished.set(writer.id, writer);
+  change();
 }

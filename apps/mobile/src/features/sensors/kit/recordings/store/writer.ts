@@ -10,6 +10,14 @@ export interface WriterSettings extends RecordingFormat {
   notes?: Recording['notes'];
   /** The source reports only changes, so its last value stands for as long as it is listened to. */
   onChange?: boolean;
+  /** Whose sensor it is, where that needs saying. */
+  phone?: string;
+}
+
+/** A moment by `secondsNow`, and by the wall clock. */
+export interface Zero {
+  seconds: number;
+  epochMs: number;
 }
 
 /** Gives a recording's notes after something changed `atS` into it. */
@@ -22,6 +30,8 @@ const SILENCE_S = 3;
 /** Writes one recording as it grows. Its first sample creates it. */
 export class RecordingWriter {
   readonly id = newId();
+  /** Set it before the first sample, for recordings that share a clock: their times are of `secondsNow`. */
+  zero?: Zero;
   private readonly stride: number;
   private readonly buffer: Float64Array;
   private notes: Recording['notes'];
@@ -40,7 +50,7 @@ export class RecordingWriter {
     private readonly settings: WriterSettings,
     private readonly onFailure: (error: unknown) => void,
   ) {
-    this.notes = settings.notes ?? {};
+    this.notes = { ...settings.notes, ...(settings.phone && { phone: settings.phone }) };
     this.stride = strideOf(settings);
     this.buffer = new Float64Array((BUFFER_ROWS + 1) * this.stride);
   }
@@ -52,6 +62,7 @@ export class RecordingWriter {
   }
 
   add(t: number, values: readonly number[]): void {
+    if (this.zero && t < this.zero.seconds) return;
     const silent = this.offsets && t + this.offsets.sample - this.lastS > SILENCE_S;
     if (silent && !this.settings.onChange) this.push(this.lastS);
     this.offsets ??= this.beginStretch(t);
@@ -113,15 +124,16 @@ export class RecordingWriter {
 
   /** The wall clock spans a gap, since the sensor's own may restart or stand still in sleep. */
   private beginStretch(t: number): { sample: number; now: number } {
-    const now = Date.now();
+    const now = this.zero?.epochMs ?? Date.now();
     if (this.startedAt === undefined) this.create(now);
     this.startedAt ??= now;
+    if (this.zero) return { sample: -this.zero.seconds, now: -this.zero.seconds };
     const elapsed = Math.max(this.lastS, (now - this.startedAt) / 1000);
     return { sample: elapsed - t, now: elapsed - secondsNow() };
   }
 
   private create(now: number): void {
-    const { tool, channels, holds } = this.settings;
+    const { tool, channels, holds, phone } = this.settings;
     this.inTurn(() =>
       recordings.put({
         id: this.id,
@@ -129,7 +141,7 @@ export class RecordingWriter {
         channels,
         holds,
         notes: this.notes,
-        name: formatMoment(now),
+        name: [phone, formatMoment(now)].filter(Boolean).join(', '),
         createdAt: now,
         start: { epochMs: now, written: false },
         durationS: 0,

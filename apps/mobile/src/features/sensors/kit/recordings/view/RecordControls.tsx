@@ -28,19 +28,32 @@ function statusOf({ countdownS, paused, elapsedS }: RunningRecording): string {
 
 interface Props<S extends Timed> {
   /** Called as the recording is asked for, so that it takes the settings of that moment. */
-  plan: () => RecordingPlan<S>;
+  plan: () => RecordingPlan<S> | RecordingPlan<S>[];
+  /** A plan for each of several phones that could be recorded together. */
+  allPhones?: () => RecordingPlan<S>[];
   disabled?: boolean;
 }
 
 /** Record, or Stop. Put `RecordingBar` above its row. */
-export function RecordButton<S extends Timed>({ plan, disabled }: Props<S>): ReactElement {
+export function RecordButton<S extends Timed>({
+  plan,
+  allPhones,
+  disabled,
+}: Props<S>): ReactElement {
   const { id, title } = useTool();
   const running = useRunningRecording(id);
-  const start = (delayS: number): void =>
-    startRecording(plan(), { label: `${title} is recording`, delayS, locked: delayS > 0 });
+  const start = (delayS: number, planned = plan()): void =>
+    startRecording(planned, { label: `${title} is recording`, delayS, locked: delayS > 0 });
 
   function askWhen(): void {
+    const together = allPhones?.() ?? [];
     void showMenu('Record', [
+      together.length > 1 && {
+        label: 'Start on all phones',
+        detail: `${together.length} recordings, charted on one clock`,
+        icon: 'git-compare-outline',
+        run: () => start(0, together),
+      },
       { label: 'Start now', icon: 'radio-button-on', run: () => start(0) },
       ...DELAYS_S.map((delayS) => ({
         label: `Start in ${delayS} s`,

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Unit } from '@/core/units';
-import { useRecord } from '@/records/useRecords';
+import { useRecord, useRecords } from '@/records/useRecords';
 import { backToTool } from '@/runtime/navigation';
 import { recordingCsv, type ExtraColumns } from '../store/exportCsv';
 import { deleteWithUndo } from '@/runtime/deleteWithUndo';
@@ -77,7 +77,8 @@ export function RecordingDetail<Result>(props: Props<Result>): ReactElement {
   const recording = useRecord(recordings, props.item ?? '');
   useEffect(() => attempt(recoverAbandoned), []);
   if (recording && recording.state !== 'growing') {
-    return <OpenRecording key={recording.id} {...props} recording={recording} />;
+    const Opened = recording.notes.phone ? WithOtherPhones : OpenRecording;
+    return <Opened key={recording.id} {...props} recording={recording} />;
   }
   return (
     <ToolScreen title="Recording">
@@ -108,7 +109,17 @@ function TraceChoice({
   );
 }
 
+/** Recordings of several phones that began at one moment share a clock, and open on one chart. */
+function WithOtherPhones<Result>(props: Props<Result> & { recording: Recording }): ReactElement {
+  const { id, createdAt } = props.recording;
+  const others = useRecords(recordings).records.filter(
+    (other) => other.id !== id && other.createdAt === createdAt && other.state !== 'growing',
+  );
+  return <OpenRecording key={others.length} {...props} others={others} />;
+}
+
 function OpenRecording<Result>({
+  others,
   kind,
   recording,
   unit,
@@ -119,9 +130,9 @@ function OpenRecording<Result>({
   rangeStats,
   exportColumns,
   settings,
-}: Props<Result> & { recording: Recording }): ReactElement {
+}: Props<Result> & { recording: Recording; others?: Recording[] }): ReactElement {
   const [shown, setShown] = useState<string>();
-  const [overlay, setOverlay] = useState<Overlay>({});
+  const [overlay, setOverlay] = useState<Overlay>({ recordings: others });
   const [jump, setJump] = useState<Jump>({ span: wholeSpan(recording) });
   const { charted, fraction, failure } = useCharted(kind, { recording, shown, overlay, settings });
   const scroller = useRef<ScrollView>(null);
