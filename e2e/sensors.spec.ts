@@ -143,6 +143,10 @@ test('the leveler, pendulum, RPM meter and vibrometer follow motion', async ({ p
   await page.goto('/tool/leveler');
   await expectNear(page, 5, 0.4);
   await shoot(page, 'leveler');
+  await sensors.set({ accelerometer: xyz(posed(0, 84).up) });
+  await expect(text(page, /^Leans back from plumb/)).toBeVisible();
+  await expectNear(page, 6, 0.6);
+  await shoot(page, 'leveler-wall');
   await sensors.set({ accelerometer: [-0.5, Math.sqrt(0.75), 0] });
   await expect(text(page, 'On edge · left end is high')).toBeVisible();
   await expectNear(page, 30, 0.4);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
@@ -29,6 +30,8 @@ export async function pickFiles(page: Page, label: string, files: string[]): Pro
 /** What Code scanner, which must be showing, reads in an image. */
 export async function scanImage(page: Page, file: string): Promise<string[]> {
   await pickFiles(page, 'Pick image', [file]);
+  // The result before stays when there is no code.
+  if (await page.getByText(/^No code was found/).isVisible()) await page.reload();
   return page.getByTestId('code-text').allTextContents();
 }
 
@@ -37,4 +40,13 @@ export async function recogniseImage(page: Page, file: string): Promise<string> 
   await pickFiles(page, 'Pick image', [file]);
   await page.getByRole('progressbar').waitFor({ state: 'detached', timeout: 120_000 });
   return (await page.getByTestId('recognised-text').allTextContents()).join('');
+}
+
+/** Starts a scan in Document scanner with these photos, and waits until they are all in. */
+export async function importPages(page: Page, files: string[]): Promise<void> {
+  await page.goto(`/tool/document-scanner/scan?item=${randomUUID()}`);
+  await pickFiles(page, 'Import', files);
+  await page
+    .getByRole('button', { name: 'Export PDF', disabled: false })
+    .waitFor({ timeout: 180_000 });
 }

@@ -30,6 +30,8 @@ export async function decodePixels(
   const context = blankCanvas({ width, height });
   context.fillStyle = ground;
   context.fillRect(0, 0, width, height);
+  // Shrunk far by the quick method, a picture keeps all its grain.
+  if (scale < 0.5) context.imageSmoothingQuality = 'high';
   context.translate(width / 2, height / 2);
   context.rotate(radians);
   context.drawImage(bitmap, -across / 2, -down / 2, across, down);

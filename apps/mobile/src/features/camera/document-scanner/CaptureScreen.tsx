@@ -29,7 +29,9 @@ function PageCamera({ scanId }: { scanId: string }): ReactElement {
   return (
     <>
       <CameraView {...state} fit="contain" />
-      <Hint>{count ? `${counted(count, 'page')} so far` : 'Fill the picture with the page'}</Hint>
+      <Hint>
+        {count ? `${counted(count, 'page')} so far` : 'Keep all four corners of the page in view'}
+      </Hint>
       <ShutterBar
         {...shutter}
         label="Capture page"
@@ -38,6 +40,7 @@ function PageCamera({ scanId }: { scanId: string }): ReactElement {
           <Button
             small
             label="Done"
+            disabled={shutter.disabled && state.camera !== null}
             onPress={() => backToTool('document-scanner', { view: 'scan', item: scanId })}
           />
         }

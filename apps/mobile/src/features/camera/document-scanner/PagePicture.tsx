@@ -1,9 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
-import { files } from '@/device/files';
-import type { LocalFile } from '@/device/files/types';
 import { Icon } from '@/ui/display/Icon';
 import { pagePath, type ScanPage } from './scans.records';
+import { useStoredFile } from './useStoredFile';
 
 /** The small picture of a page is enough up to this many points across. */
 const SMALL_UP_TO = 80;
@@ -16,19 +15,8 @@ interface Props {
 }
 
 export function PagePicture({ scanId, page, size }: Props): ReactElement {
-  const path = pagePath(scanId, page.id, size > SMALL_UP_TO ? 'full' : 'small');
-  const [opened, setOpened] = useState<{ path: string; file: LocalFile | null }>();
-
-  useEffect(() => {
-    let current = true;
-    void files
-      .open(path)
-      .catch(() => null)
-      .then((file) => current && setOpened({ path, file }));
-    return () => void (current = false);
-  }, [path]);
-
-  const file = opened?.path === path ? opened.file : undefined;
+  const path = pagePath(scanId, page, size > SMALL_UP_TO ? 'page' : 'thumbnail');
+  const file = useStoredFile(path);
   const square = { width: size, height: size };
   return (
     <View aria-hidden style={[square, { alignSelf: 'center', justifyContent: 'center' }]}>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { openTool } from '@/runtime/navigation';
 import { Button } from '@/ui/controls/Button';
 import { Across } from '@/ui/layout';
 import { Sheet } from '@/ui/dialogs/Sheet';
@@ -19,12 +20,18 @@ export function PageSheet({ scan, pageId, onClose }: Props): ReactElement | null
 
   async function remove(id: string): Promise<void> {
     onClose();
-    await deletePage(scan, id);
+    await deletePage(scan.id, id);
+  }
+
+  function adjust(id: string): void {
+    onClose();
+    openTool('document-scanner', { view: 'corners', item: `${scan.id}/${id}` });
   }
 
   return (
     <Sheet open title={`Page ${index + 1} of ${scan.pages.length}`} onClose={onClose}>
       <PagePicture scanId={scan.id} page={page} size={288} />
+      <Button kind="primary" icon="crop" label="Adjust corners" onPress={() => adjust(page.id)} />
       <Across>
         <Button
           grow

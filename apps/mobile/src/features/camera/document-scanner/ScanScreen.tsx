@@ -1,38 +1,50 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import * as v from 'valibot';
+import { checkpoint, unlessCancelled, type Job } from '@/core/async';
 import { UserError } from '@/core/errors';
 import { files } from '@/device/files';
 import type { LocalFile } from '@/device/files/types';
 import { pick } from '@/device/pickers';
+import { definePreference } from '@/records/preferences';
 import { useRecord } from '@/records/useRecords';
 import { useCapabilities } from '@/runtime/capabilities';
 import type { ToolScreenProps } from '@/runtime/descriptor';
 import { openTool } from '@/runtime/navigation';
 import { shareFile, temporaryPath } from '@/runtime/share';
+import { usePreference } from '@/runtime/usePreference';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
-import { Across } from '@/ui/layout';
+import { Segments } from '@/ui/controls/Segments';
+import type { Option } from '@/ui/dialogs';
+import { Across, Section } from '@/ui/layout';
 import { List } from '@/ui/layout/List';
 import { ProgressBar } from '@/ui/display/ProgressBar';
-import { Row } from '@/ui/layout/Row';
-import { EmptyState } from '@/ui/display/states';
+import { Row, SwitchRow } from '@/ui/layout/Row';
+import { EmptyState, Hint } from '@/ui/display/states';
+import { useAwake } from '@/ui/hooks/useActive';
 import { useJob } from '@/ui/hooks/useJob';
 import { space } from '@/ui/theme';
-import { addPage, rotatePage } from './editScan';
+import { addPage, afterEdits, changeLook, rotatePage } from './editScan';
 import { PagePicture } from './PagePicture';
 import { PageSheet } from './PageSheet';
-import { scans, type Scan } from './scans.records';
+import { isWholePhoto } from './pixels/corners';
+import { lookOf, scans, type Look, type Scan } from './scans.records';
 import { writePdf } from './writePdf';
 
-/** Shows how far the work is, and answers whether to go on. */
-type Progress = (fraction: number) => boolean;
+const searchableText = definePreference('documentScanner.searchable', v.boolean(), true);
 
-/** An unreadable picture is named at the end, and the rest still come in. */
-async function importPages(scanId: string, photos: LocalFile[], goOn: Progress): Promise<void> {
+const LOOKS: Option<Look>[] = [
+  { value: 'color', label: 'Color' },
+  { value: 'blackAndWhite', label: 'Black and white' },
+];
+
+/** A refused picture is named at the end, and the rest still come in. */
+async function importPages(scanId: string, photos: LocalFile[], job: Job): Promise<void> {
   const refused: UserError[] = [];
   for (const [done, photo] of photos.entries()) {
-    if (!goOn(done / photos.length)) break;
+    await checkpoint(job, done / photos.length);
     await addPage(scanId, photo).catch((error: unknown) => {
       if (!(error instanceof UserError)) throw error;
       refused.push(error);
@@ -40,14 +52,50 @@ async function importPages(scanId: string, photos: LocalFile[], goOn: Progress):
   }
   const [first, ...more] = refused;
   if (!first) return;
-  throw more.length ? new UserError(`${first.message} Nor could ${more.length} more.`) : first;
+  throw more.length ? new UserError(`${first.message} Also refused: ${more.length} more.`) : first;
 }
 
-async function exportPdf(scan: Scan, goOn: Progress): Promise<void> {
+async function exportPdf(scanId: string, job: Job): Promise<void> {
+  const scan = await afterEdits(scanId);
+  if (!scan) return;
   const name = `${scan.name}.pdf`;
   const path = temporaryPath(name);
-  if (await writePdf(scan, path, goOn)) await shareFile(await files.open(path, name));
-  else await files.remove(path);
+  await writePdf(scan, path, { ...job, searchable: searchableText.get() }).catch(
+    async (error: unknown) => {
+      await files.remove(path);
+      throw error;
+    },
+  );
+  await shareFile(await files.open(path, name));
+}
+
+function ScanOptions({
+  scan,
+  onLook,
+}: {
+  scan: Scan;
+  onLook: (look: Look) => unknown;
+}): ReactElement {
+  const [searchable, setSearchable] = usePreference(searchableText);
+  const shared = LOOKS.find(({ value }) => scan.pages.every((page) => lookOf(page) === value));
+  return (
+    <>
+      <Segments
+        label="Look"
+        options={LOOKS}
+        value={shared?.value}
+        onChange={(look) => look && onLook(look)}
+      />
+      <Section>
+        <SwitchRow
+          title="Searchable text"
+          subtitle="Printed English. A few seconds a page"
+          value={searchable}
+          onChange={setSearchable}
+        />
+      </Section>
+    </>
+  );
 }
 
 export default function ScanScreen({ item = 'unnamed' }: ToolScreenProps): ReactElement {
@@ -55,20 +103,18 @@ export default function ScanScreen({ item = 'unnamed' }: ToolScreenProps): React
   const { camera } = useCapabilities();
   const [openPage, setOpenPage] = useState<string | null>(null);
   const { running, run, cancel } = useJob();
+  useAwake(running !== undefined);
   const pages = (scan?.pages ?? []).map((page, index) => ({ ...page, number: index + 1 }));
 
-  function withProgress(work: (goOn: Progress) => Promise<void>): Promise<void> {
-    return run('Working on the pages', ({ signal, onProgress }) =>
-      work((fraction) => {
-        onProgress(fraction);
-        return !signal.aborted;
-      }),
-    );
+  async function withProgress(label: string, work: (job: Job) => Promise<void>): Promise<void> {
+    if (running) throw new UserError('Wait for the work on the pages to end, or cancel it.');
+    await run(label, (job) => unlessCancelled(job.signal, work(job)));
   }
 
   async function pickPages(): Promise<void> {
     const photos = await pick.photos({ multiple: true });
-    if (photos.length > 0) await withProgress((goOn) => importPages(item, photos, goOn));
+    if (photos.length > 0)
+      await withProgress('Adding the pages', (job) => importPages(item, photos, job));
   }
 
   return (
@@ -81,27 +127,22 @@ export default function ScanScreen({ item = 'unnamed' }: ToolScreenProps): React
             {camera && (
               <Button
                 grow
-
                 label="Capture"
                 onPress={() => openTool('document-scanner', { view: 'capture', item })}
               />
             )}
-            <Button
-              grow
-
-              label="Import"
-              onPress={pickPages}
-            />
+            <Button grow label="Import" onPress={pickPages} />
             <Button
               grow
               kind="primary"
               label="Export PDF"
               disabled={pages.length === 0}
-              onPress={() => scan && withProgress((goOn) => exportPdf(scan, goOn))}
+              onPress={() => withProgress('Making the PDF', (job) => exportPdf(item, job))}
             />
           </Across>
         ) : (
           <View style={{ gap: space.md }}>
+            <Hint icon="hourglass-outline">{running.label}</Hint>
             <ProgressBar {...running} />
             <Button label="Cancel" onPress={cancel} />
           </View>
@@ -111,6 +152,17 @@ export default function ScanScreen({ item = 'unnamed' }: ToolScreenProps): React
       <List
         records={pages}
         status={scan === undefined ? 'loading' : 'ready'}
+        header={
+          scan &&
+          pages.length > 0 && (
+            <ScanOptions
+              scan={scan}
+              onLook={(look) =>
+                withProgress('Changing the look', (job) => changeLook(scan, look, job))
+              }
+            />
+          )
+        }
         empty={
           <EmptyState
             icon="documents-outline"
@@ -122,10 +174,11 @@ export default function ScanScreen({ item = 'unnamed' }: ToolScreenProps): React
           <Row
             leading={<PagePicture scanId={item} page={page} size={72} />}
             title={`Page ${page.number}`}
-            subtitle="Tap to move or delete"
+            subtitle={`${isWholePhoto(page.crop?.corners) ? 'Whole photo' : 'Straightened'} · tap to adjust`}
             onPress={() => setOpenPage(page.id)}
             trailing={
               <IconButton
+                repeats
                 look="bare"
                 icon="mc:rotate-right"
                 label={`Rotate page ${page.number}`}

@@ -1,21 +1,23 @@
-import { sleep } from '@/core/async';
+import { checkpoint, type Job } from '@/core/async';
 import { files } from '@/device/files';
+import { movedWord } from '../kit/text/words';
 import { pagePath, type Scan } from './scans.records';
+import { invisibleText, TEXT_FONT, wordsOn } from './textLayer';
 
-/** A page keeps its photo's shape, with A4's longer edge, in points. */
+/** A page keeps its own shape, with A4's longer edge, in points. */
 const LONGER_EDGE = 842;
 /** The catalogue and the page tree are objects 1 and 2. Each page then takes three. */
 const pageObject = (index: number): number => 3 + 3 * index;
 
 /**
  * Writes a scan to `path` as a PDF, a page at a time, with each JPEG as it is stored. pdf-lib would
- * hold every page and the whole file in memory at once. False if `goOn` stopped it.
+ * hold every page and the whole file in memory at once.
  */
 export async function writePdf(
   { id, pages }: Scan,
   path: string,
-  goOn: (fraction: number) => boolean,
-): Promise<boolean> {
+  { searchable, ...job }: Job & { searchable: boolean },
+): Promise<void> {
   const offsets: number[] = [];
   let written = 0;
 
@@ -40,19 +42,24 @@ export async function writePdf(
   const kids = pages.map((_page, index) => `${pageObject(index)} 0 R`).join(' ');
   await putObject(`/Type /Pages /Count ${pages.length} /Kids [${kids}]`);
 
-  for (const [index, { id: pageId, width, height, turns }] of pages.entries()) {
-    // A phone's file calls are synchronous, so the screen needs a turn to draw and take a tap.
-    await sleep(0);
-    if (!goOn(index / pages.length)) return false;
+  for (const [index, page] of pages.entries()) {
+    await checkpoint(job, index / pages.length);
+    const onProgress = (part: number): void => job.onProgress?.((index + part) / pages.length);
+    const words = searchable ? await wordsOn(id, page, { ...job, onProgress }) : [];
+    const { width, height } = page.crop ?? page;
     const scale = LONGER_EDGE / Math.max(width, height);
     const [across, down] = [(width * scale).toFixed(2), (height * scale).toFixed(2)];
+    const placed = words.map((word) =>
+      movedWord(word, ({ x, y }) => ({ x: x * scale, y: (height - y) * scale })),
+    );
     const own = pageObject(index);
     await putObject(
-      `/Type /Page /Parent 2 0 R /MediaBox [0 0 ${across} ${down}] /Rotate ${turns * 90} ` +
-        `/Contents ${own + 1} 0 R /Resources << /XObject << /Photo ${own + 2} 0 R >> >>`,
+      `/Type /Page /Parent 2 0 R /MediaBox [0 0 ${across} ${down}] /Rotate ${page.turns * 90} ` +
+        `/Contents ${own + 1} 0 R /Resources << /XObject << /Photo ${own + 2} 0 R >> ` +
+        `/Font << /Text << ${TEXT_FONT} >> >> >>`,
     );
-    await putObject('', `q ${across} 0 0 ${down} 0 0 cm /Photo Do Q`);
-    const jpeg = await files.read(pagePath(id, pageId));
+    await putObject('', `q ${across} 0 0 ${down} 0 0 cm /Photo Do Q\n${invisibleText(placed)}`);
+    const jpeg = await files.read(pagePath(id, page, 'page'));
     await putObject(
       `/Type /XObject /Subtype /Image /Width ${width} /Height ${height} ` +
         `/ColorSpace /${colorSpaceOf(jpeg)} /BitsPerComponent 8 /Filter /DCTDecode`,
@@ -66,7 +73,6 @@ export async function writePdf(
     `xref\n0 ${size}\n0000000000 65535 f \n${rows}` +
       `trailer\n<< /Size ${size} /Root 1 0 R >>\nstartxref\n${written}\n%%EOF\n`,
   );
-  return true;
 }
 
 /** iOS stores a colourless picture with one channel, which the JPEG's frame header tells. */

@@ -2,10 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Brightness from 'expo-brightness';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
+import { files } from '@/device/files';
 import { sharing } from '@/device/sharing';
 import { codeItems } from '@/runtime/codes/codes.records';
 import { nativeCamera } from '@/testing/camera';
 import { renderApp } from '@/testing/renderApp';
+import { TARGET } from '@/ui/theme';
+import { scans } from '../document-scanner/scans.records';
 
 jest.mock('expo-brightness', () => ({
   getBrightnessAsync: async () => 0.3,
@@ -98,11 +101,33 @@ test('the scanner sends frames to a hidden page, which goes when the work does',
   expect(pages()).toEqual([]);
 });
 
+test('the camera cannot be switched while a night shot gathers its frames', async () => {
+  await renderApp('/tool/night-cam');
+  await press('Take photo');
+  expect(screen.getByRole('button', { name: 'Switch camera', disabled: true })).toBeTruthy();
+});
+
+test('a page’s corner moves by a drag, and by a screen reader’s action', async () => {
+  await files.write('scans/s/p.jpg', 'photo');
+  await scans.put({
+    id: 's',
+    name: 'Lease',
+    pages: [{ id: 'p', width: 9, height: 9, turns: 0 }],
+    updatedAt: 0,
+  });
+  await renderApp('/tool/document-scanner/corners?item=s%2Fp');
+  const corner = await screen.findByLabelText('Top left corner');
+  fireEvent(corner, 'layout', { nativeEvent: { layout: { width: 200 + TARGET, height: 900 } } });
+  fireEvent(corner, 'responderGrant', { nativeEvent: { pageX: 5, pageY: 5 } });
+  fireEvent(corner, 'responderMove', { nativeEvent: { pageX: 45, pageY: 25 } });
+  fireEvent(corner, 'accessibilityAction', { nativeEvent: { actionName: 'Down' } });
+  expect(corner).toHaveAccessibilityValue({ text: '20% across, 11% down' });
+});
+
 test.each([
   ['text-recognition', 'Pick image'],
   ['document-scanner', 'Create scan'],
   ['motion-cam', 'Start'],
-  ['night-cam', 'Take photo'],
   ['blank-cam', 'Take photo'],
   ['height', 'Mark base'],
   ['code-generator', 'Save image'],

@@ -5,7 +5,7 @@ import { ProgressBar } from '@/ui/display/ProgressBar';
 import { TorchButton } from '@/ui/camera/TorchButton';
 import { useAwake } from '@/ui/hooks/useActive';
 import { useCamera, useCameraLoop } from '@/ui/camera/useCamera';
-import { runJob } from './page';
+import { runJob } from '../kit/text/page';
 
 const FRAME = { side: 1600, quality: 0.9 };
 
@@ -18,7 +18,7 @@ export function LiveReader({ onText }: { onText: (text: string) => void }): Reac
 
   useCameraLoop(state.camera, 1, async (camera, signal) => {
     const { bytes } = await camera.grabJpeg(FRAME);
-    const text = await runJob('read', { image: bytes }, { signal, onProgress: setProgress });
+    const { text } = await runJob('read', { image: bytes }, { signal, onProgress: setProgress });
     setProgress(0);
     if (text) onText(text);
   });

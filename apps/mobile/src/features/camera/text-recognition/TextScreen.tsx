@@ -15,8 +15,8 @@ import { Hint } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
 import { radius } from '@/ui/theme';
 import { CameraGate } from '../kit/CameraGate';
+import { runJob } from '../kit/text/page';
 import { LiveReader } from './LiveReader';
-import { runJob } from './page';
 
 /** About 220 dots an inch on an A4 page. Clear parts turn a grey on which black and white both show. */
 const PICKED = { side: 2600, quality: 0.95, ground: 0.75 };
@@ -39,7 +39,7 @@ export default function TextScreen(): ReactElement {
     const stopper = new AbortController();
     const { signal } = stopper;
     runJob('read', { image: source.bytes }, { signal, onProgress: setProgress }).then(
-      setText,
+      (read) => setText(read.text),
       (error: unknown) => {
         if (signal.aborted) return;
         notifyError(error);

@@ -6,14 +6,14 @@ const NOISE = ['|| ~ ee aq 3 wi oo', 30];
 /** Each attempt gets the next answer. */
 function readWith(answers, picture = frameOf(() => 255)) {
   const [views, layouts, told] = [[], [], []];
-  const text = readPage(
+  const { text } = readPage(
     picture,
     (ink, layout, progress) => {
       const [found, confidence] = answers[views.length] ?? NOISE;
       views.push(ink);
       layouts.push(layout);
       [0.3, 1].forEach(progress);
-      return { text: found, confidence };
+      return { text: found, words: [], confidence };
     },
     (fraction) => told.push(fraction),
   );
@@ -26,6 +26,25 @@ test('it stops at the first clear reading, else takes the best, and never gives 
   expect([text, views.length]).toEqual(['A clear line', 2]);
   expect(readWith([['I', 80], NOISE, ['A dim photograph', 62]]).text).toBe('A dim photograph');
   expect(readWith([['rl', 60]]).text).toBe('');
+});
+
+test('a word that is read upside down is placed where it lies in the picture', () => {
+  const word = {
+    text: 'Agreement',
+    start: { x: 10, y: 30 },
+    end: { x: 50, y: 30 },
+    top: { x: 10, y: 20 },
+  };
+  const confidences = [30, 93];
+  const recognise = () => ({ text: word.text, words: [word], confidence: confidences.shift() });
+  const [{ start, end, top }] = readPage(
+    frameOf(() => 255, 100, 60),
+    recognise,
+    jest.fn(),
+  ).words;
+  expect([start, end, top].flatMap(({ x, y }) => [x, y].map(Math.round))).toEqual([
+    90, 30, 50, 30, 90, 40,
+  ]);
 });
 
 test('a table that was cut into columns is read again in rows', () => {

@@ -1,4 +1,4 @@
-import { turnedSize } from '@/core/images/pixels';
+import { turnedSize, type Point, type Size } from '@/core/images/pixels';
 import { clamp } from '@/core/numbers/format';
 import { planeOf, type Plane } from './ink';
 
@@ -48,7 +48,7 @@ export function tiltOf(ink: Plane): number {
 }
 
 /** The level between pixels, by straight lines. Beyond an edge it is the edge's. */
-function levelAt({ levels, width, height }: Plane, across: number, down: number): number {
+export function levelAt({ levels, width, height }: Plane, across: number, down: number): number {
   const x = clamp(across, 0, width - 1);
   const y = clamp(down, 0, height - 1);
   const right = x % 1;
@@ -72,4 +72,15 @@ export function levelled(ink: Plane, degrees: number): Plane {
     if (2 * Math.abs(fromX) > ink.width || 2 * Math.abs(fromY) > ink.height) return 0;
     return levelAt(ink, fromX + (ink.width - 1) / 2, fromY + (ink.height - 1) / 2);
   });
+}
+
+/** Where a point of what `levelled` gave lay before. */
+export function unlevelled({ x, y }: Point, before: Size, degrees: number): Point {
+  const [sin, cos] = [Math.sin(radiansOf(degrees)), Math.cos(radiansOf(degrees))];
+  const { width, height } = turnedSize(before, radiansOf(degrees));
+  const [across, down] = [x - width / 2, y - height / 2];
+  return {
+    x: across * cos - down * sin + before.width / 2,
+    y: across * sin + down * cos + before.height / 2,
+  };
 }

@@ -7,6 +7,7 @@ declare module 'tesseract.js-core/tesseract-core-simd-lstm.js' {
     SetVariable(name: string, value: string): boolean;
     Recognize(monitor: null): number;
     GetUTF8Text(): string;
+    GetTSVText(page: number): string;
     /** From 0 to 100. */
     MeanTextConf(): number;
   }

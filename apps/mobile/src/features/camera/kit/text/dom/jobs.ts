@@ -6,7 +6,8 @@ import type { Bytes } from '@/device/files/types';
 import type { JobTools } from '@/device/hiddenPage/types';
 import { decodePixels } from '@/device/images/dom/canvas';
 import type { Plane } from '../ink';
-import { readPage, type Recognise } from '../readPage';
+import { readPage, type PageText, type Recognise } from '../readPage';
+import { wordsIn } from '../words';
 
 const NEURAL_ENGINE = 1;
 const SEGMENTATION_MODES = { columns: '3', rows: '6' };
@@ -50,7 +51,7 @@ function asPgm({ levels, width, height }: Plane): Uint8Array {
 }
 
 export const jobs = {
-  async read({ image }: { image: Bytes }, { asset, progress }: JobTools): Promise<string> {
+  async read({ image }: { image: Bytes }, { asset, progress }: JobTools): Promise<PageText> {
     const { core, tesseract } = (engine ??= await startEngine(asset));
     const recognise: Recognise = (ink, layout, onProgress) => {
       // Finding the lines counts as its first 30%, and is not reported.
@@ -60,7 +61,11 @@ export const jobs = {
       if (tesseract.SetImageFile(EXIF_UPRIGHT, 0) !== 0)
         throw new Error('The picture could not be read.');
       tesseract.Recognize(null);
-      return { text: tesseract.GetUTF8Text(), confidence: tesseract.MeanTextConf() };
+      return {
+        text: tesseract.GetUTF8Text(),
+        words: wordsIn(tesseract.GetTSVText(0)),
+        confidence: tesseract.MeanTextConf(),
+      };
     };
     return readPage(await decodePixels(image), recognise, progress);
   },

@@ -1,9 +1,14 @@
-import { cellMeans, greyLevels, type Pixels } from '@/core/images/pixels';
+import { cellMeans, greyLevels, type Pixels, type Point } from '@/core/images/pixels';
 import { inkOf, type Plane } from './ink';
-import { levelled, tiltOf } from './tilt';
+import { levelled, tiltOf, unlevelled } from './tilt';
+import { movedWord, type Word } from './words';
 
-export interface Attempt {
+export interface PageText {
   text: string;
+  words: Word[];
+}
+
+export interface Attempt extends PageText {
   /** From 0 to 100. */
   confidence: number;
 }
@@ -38,20 +43,33 @@ function isTable(text: string): boolean {
   );
 }
 
-function* eachWayUp(grey: Plane): Generator<Plane> {
-  const ink = inkOf(grey);
-  const tilt = tiltOf(ink);
-  for (const turn of tilt < 45 ? TURNS.level : TURNS.sideways) yield levelled(ink, tilt + turn);
+interface View {
+  ink: Plane;
+  toPicture: (point: Point) => Point;
 }
 
-function* viewsOf(picture: Pixels): Generator<Plane> {
+function* eachWayUp(grey: Plane, shrink = 1): Generator<View> {
+  const ink = inkOf(grey);
+  const tilt = tiltOf(ink);
+  for (const turn of tilt < 45 ? TURNS.level : TURNS.sideways) {
+    yield {
+      ink: levelled(ink, tilt + turn),
+      toPicture(point) {
+        const { x, y } = unlevelled(point, ink, tilt + turn);
+        return { x: x * shrink, y: y * shrink };
+      },
+    };
+  }
+}
+
+function* viewsOf(picture: Pixels): Generator<View> {
   const { width, height } = picture;
   const levels = greyLevels(picture);
   yield* eachWayUp({ levels, width, height });
   const shrink = Math.min(Math.round(Math.max(width, height) / SIGN_SIDE), width, height);
   if (shrink < 2) return;
   const { means, across, down } = cellMeans(levels, picture, shrink);
-  yield* eachWayUp({ levels: Uint8ClampedArray.from(means), width: across, height: down });
+  yield* eachWayUp({ levels: Uint8ClampedArray.from(means), width: across, height: down }, shrink);
 }
 
 /** Reads a picture each way up until one is clearly right. Empty if none gives text. */
@@ -59,15 +77,15 @@ export function readPage(
   picture: Pixels,
   recognise: Recognise,
   progress: (fraction: number) => void,
-): string {
-  let best = { text: '', score: 0 };
+): PageText {
+  let best: { found: PageText; score: number } = { found: { text: '', words: [] }, score: 0 };
   let done = 0;
   let told = 0;
 
-  function read(view: Plane, layout: 'columns' | 'rows'): Attempt {
+  function read(view: View, layout: 'columns' | 'rows'): Attempt {
     const [from, span] = [done, (1 - done) * SHARE];
     done += span;
-    return recognise(view, layout, (fraction) => {
+    return recognise(view.ink, layout, (fraction) => {
       const now = from + span * fraction;
       if (now - told >= 0.01) progress((told = now));
     });
@@ -76,11 +94,15 @@ export function readPage(
   for (const view of viewsOf(picture)) {
     const first = read(view, 'columns');
     const rows = first.confidence > PLAUSIBLE && isTable(first.text) ? read(view, 'rows') : first;
-    const { text, confidence } = rows.confidence >= SURE ? rows : first;
+    const { text, words, confidence } = rows.confidence >= SURE ? rows : first;
+    const found = {
+      text: text.trim(),
+      words: words.map((word) => movedWord(word, view.toPicture)),
+    };
     const count = characters(text);
-    if (confidence >= SURE && count >= ENOUGH_CHARACTERS) return text.trim();
+    if (confidence >= SURE && count >= ENOUGH_CHARACTERS) return found;
     const score = (confidence - (count < ENOUGH_CHARACTERS ? SURE : PLAUSIBLE)) * count;
-    if (score > best.score) best = { text, score };
+    if (score > best.score) best = { found, score };
   }
-  return best.text.trim();
+  return best.found;
 }

@@ -1,0 +1,4 @@
+import { serveJobs } from '@/device/hiddenPage/dom/serveJobs';
+import { jobs } from './jobs';
+
+serveJobs(jobs);
