@@ -52,6 +52,20 @@ export const atBitrate = (header: number, index: number): number =>
 
 const ofOneStream = (header: number, other: number): boolean => ((header ^ other) & STREAM) === 0;
 
+const isId3Tag = (header: number): boolean => header >>> 8 === ID3 && (header & 0xff) <= 4;
+
+/** Any bytes may look like a header, so the first of a run must be followed by another. */
+function startsFrame(view: DataView, at: number, stream: number, isInSync: boolean): boolean {
+  const header = view.getInt32(at);
+  const next = at + frameBytes(header);
+  return (
+    next > at &&
+    next + (isInSync ? 0 : HEADER_BYTES) <= view.byteLength &&
+    ofOneStream(header, stream) &&
+    (isInSync || ofOneStream(header, view.getInt32(next)))
+  );
+}
+
 export interface Frame {
   header: number;
   /** The side information, then the room for sound. */
@@ -81,19 +95,14 @@ export async function readFrames(
     let at = 0;
     while (at < end && junk < MOST_JUNK) {
       const header = view.getInt32(at);
-      const next = at + frameBytes(header);
-      // Any bytes may look like a header, so the first of a run must be followed by another.
-      isInSync =
-        next > at &&
-        next + (isInSync ? 0 : HEADER_BYTES) <= bytes.length &&
-        ofOneStream(header, first || header) &&
-        (isInSync || ofOneStream(header, view.getInt32(next)));
+      isInSync = startsFrame(view, at, first || header, isInSync);
       if (isInSync) {
+        const next = at + frameBytes(header);
         first ||= header;
         const bodyAt = at + HEADER_BYTES + (header & NO_CHECKSUM ? 0 : 2);
         frames.push({ header, body: bytes.subarray(bodyAt, next) });
         at = next;
-      } else if (header >>> 8 === ID3 && (header & 0xff) <= 4) {
+      } else if (isId3Tag(header)) {
         at += 10 + bytes.subarray(at + 6, at + 10).reduce((size, byte) => size * 128 + byte, 0);
       } else {
         at++;

@@ -39,6 +39,26 @@ async function speechFile(utterance: Utterance, job: Required<Job>): Promise<Loc
   return (await speakIntoFile(utterance, path, job)) ? files.open(path, name) : null;
 }
 
+interface VoiceChoiceProps {
+  voices: Voice[];
+  voice?: Voice;
+  onChange: (id: string) => void;
+}
+
+function VoiceChoice({ voices, voice, onChange }: VoiceChoiceProps): ReactElement {
+  if (!voice) return <Hint tone="caution">{NO_VOICE}</Hint>;
+  const options = voices.map(({ id, name, language }) => ({
+    value: id,
+    label: name,
+    detail: language,
+  }));
+  return (
+    <Section>
+      <ChoiceRow title="Voice" options={options} value={voice.id} onChange={onChange} />
+    </Section>
+  );
+}
+
 export default function TextToSpeechScreen(): ReactElement {
   const [text, setText] = useAtom(textAtom);
   const [voices, setVoices] = useState<Voice[]>();
@@ -103,21 +123,7 @@ export default function TextToSpeechScreen(): ReactElement {
         error={tooLong ? 'That is over 100,000 characters. Take it in parts.' : undefined}
         onChangeText={setText}
       />
-      {voices?.length === 0 && <Hint tone="caution">{NO_VOICE}</Hint>}
-      {voices && voice && (
-        <Section>
-          <ChoiceRow
-            title="Voice"
-            options={voices.map(({ id, name, language }) => ({
-              value: id,
-              label: name,
-              detail: language,
-            }))}
-            value={voice.id}
-            onChange={setVoiceId}
-          />
-        </Section>
-      )}
+      {voices && <VoiceChoice voices={voices} voice={voice} onChange={setVoiceId} />}
       <Card>
         <Slider
           label="Rate"

@@ -53,6 +53,29 @@ function PulseTrace({ wave }: { wave: number[] }): ReactElement {
   );
 }
 
+function PulseCard({
+  progress,
+  wave = [],
+}: {
+  progress?: Progress;
+  wave?: number[];
+}): ReactElement {
+  return (
+    <Card>
+      <Text variant="helper" tone="faint">
+        Last 5 s
+      </Text>
+      <PulseTrace wave={wave} />
+      <ProgressBar
+        label="Measuring"
+        fraction={
+          progress?.phase === 'measuring' ? progress.fraction : progress?.phase === 'done' ? 1 : 0
+        }
+      />
+    </Card>
+  );
+}
+
 export default function HeartRateScreen(): ReactElement {
   const colors = useColors();
   const [measurement, setMeasurement] = useState<Measurement | null>(null);
@@ -107,18 +130,7 @@ export default function HeartRateScreen(): ReactElement {
         <Reading value={progress?.phase === 'done' ? progress.bpm.toFixed(0) : '–'} unit="bpm" />
         <Hint tone={tone}>{message}</Hint>
       </View>
-      <Card>
-        <Text variant="helper" tone="faint">
-          Last 5 s
-        </Text>
-        <PulseTrace wave={shown?.wave ?? []} />
-        <ProgressBar
-          label="Measuring"
-          fraction={
-            progress?.phase === 'measuring' ? progress.fraction : progress?.phase === 'done' ? 1 : 0
-          }
-        />
-      </Card>
+      <PulseCard {...shown} />
     </ToolScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { drawCode } from '@/core/codes/drawCode';
 import { readCodes } from '@/device/codes';
 import { svgToPng } from '@/device/raster';
-import { runJob } from '@/features/camera/text-recognition/page';
+import { runJob } from '@/features/camera/kit/text/page';
 import { expectSame } from '../runChecks';
 
 const TEXT = 'The phone reads this line';
@@ -19,6 +19,6 @@ export async function checkTextReader(): Promise<string> {
     <text x="60" y="115" font-family="sans-serif" font-size="48">${TEXT}</text>
   </svg>`;
   const image = await svgToPng({ svg, width: 800, height: 200 });
-  expectSame('Reading', (await runJob('read', { image })).trim() || 'nothing', TEXT);
+  expectSame('Reading', (await runJob('read', { image })).text || 'nothing', TEXT);
   return 'Drew a line of text and read it';
 }
