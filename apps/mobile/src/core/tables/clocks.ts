@@ -42,6 +42,7 @@ const SECONDS_IN: [RegExp, number][] = [
 const EPOCH = { from: 946_684_800, to: 4_102_444_800 };
 /** Spreadsheets count days from the end of 1899. */
 const SHEET_DAYS_TO_1970 = 25_569;
+const LOGGING_MINUTES = [2, 5, 10, 15, 20, 30, 60];
 
 /** Lengths of time, which do not time the rows. */
 const DURATION_NAME = /exposure|integration|interval|step/;
@@ -65,18 +66,19 @@ function ticksEvenly(column: Column): boolean {
   return usual < 1 && even.length > Math.max(8, 0.8 * steps.length);
 }
 
+/** Days look like an uptime in seconds, but for steps finer than a phone's sensor makes, or a logger's. */
+function isSheetDays({ name, numbers }: Column): boolean {
+  if (!isEpoch(((numbers[0] ?? 0) - SHEET_DAYS_TO_1970) * DAY_S)) return false;
+  const stepS = Math.abs(median(stepsOf(numbers).filter(Boolean))) * DAY_S;
+  const isLoggers = LOGGING_MINUTES.some((minutes) => Math.abs(stepS - 60 * minutes) < 0.1);
+  return stepS < 70 || isLoggers || /\b(date|datetime|local)\b/.test(name);
+}
+
 function numberClock(table: Table, column: Column): Clock {
-  const values = column.numbers;
-  const [first = 0] = values;
+  const [first = 0] = column.numbers;
   const stated = statedSeconds(column) ?? answerTo(table, TIME_UNIT)?.seconds;
   const scale = stated ?? [1, 1e-3, 1e-6, 1e-9].find((each) => isEpoch(first * each)) ?? 1;
-  // Days look like an uptime in seconds, but for steps finer than any phone's sensor makes.
-  const step = ((values.at(-1) ?? 0) - first) / (values.length - 1);
-  const isDays =
-    !stated &&
-    isEpoch((first - SHEET_DAYS_TO_1970) * DAY_S) &&
-    (step < 0.0008 || /\b(date|datetime|local)\b/.test(column.name));
-  if (!isDays) {
+  if (stated || !isSheetDays(column)) {
     const epoch = isEpoch(first * scale) && { dating: { written: false }, epochUnitS: scale };
     return { field: numberField(column, scale), columns: [column], isBare: !stated, ...epoch };
   }

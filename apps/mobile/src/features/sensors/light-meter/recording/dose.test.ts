@@ -62,6 +62,17 @@ test('a missing day is a gap, but a steady light in the app’s own export is no
   expect((await imported(`Time (s),Illuminance (lx),Mark\n${rows}`)).luxHours).toBe(144_100);
 });
 
+test.each([1, 15])(
+  'a spreadsheet’s days, %d min apart and with a gap, are days',
+  async (minutes) => {
+    const days = [0, 1, 2, 3, 4, 1000].map((step) =>
+      (45_444.5 + (step * minutes) / 1440).toFixed(8),
+    );
+    const { durationS } = await imported(`Time,Lux\n${days.join(',600\n')},600`);
+    expect(durationS).toBeCloseTo(60_000 * minutes);
+  },
+);
+
 test('a live recording’s days end at local midnight', () => {
   const start = { epochMs: new Date(2026, 5, 1, 18).getTime(), written: false };
   const dose = doseOf([0, 100, 86_400, NaN], start);
