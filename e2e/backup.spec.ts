@@ -35,7 +35,7 @@ test('an encrypted backup restores on another device, and ends the reminder', as
 }) => {
   await restoreSample(page);
   await shoot(page, 'settings');
-  await press(page, 'Back', 'BMI', 'Back');
+  await press(page, 'Back', 'Days counter', 'Back');
   await expect(text(page, 'This browser may clear your data')).toBeVisible();
   await shoot(page, 'home-reminder');
   await press(page, 'Back up');

@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { createSwitchableNetwork } from '../../apps/desktop/src/testing/outage';
 import { launchBrowser, openPhone, serveApp, type Feeds } from './browser';
+import { undeclaredFolders } from './declaredFolders';
 
 export { expect };
 
@@ -43,10 +44,12 @@ export const test = base.extend<
   page: async ({ page, faults }, provide) => {
     await watch(page, faults);
     await provide(page);
+    faults.push(...(await undeclaredFolders(page)));
   },
   /** Another device. One with a camera or microphone gets a browser of its own, and is granted both. */
   newDevice: async ({ browser, server, faults }, provide) => {
     const opened: { close: () => Promise<void> }[] = [];
+    const pages: Page[] = [];
     await provide(async ({ camera, microphone, args, second, ...options } = {}) => {
       const own =
         camera || microphone || args
@@ -58,9 +61,11 @@ export const test = base.extend<
         ...options,
       });
       opened.push(own ?? page.context());
+      pages.push(page);
       await watch(page, faults);
       return page;
     });
+    for (const page of pages) faults.push(...(await undeclaredFolders(page)));
     await Promise.all(opened.map((each) => each.close()));
   },
 });

@@ -37,6 +37,14 @@ test('older versions migrate step by step', async () => {
   expect(await open({ version: 3, migrations }).get('a')).toEqual({ id: 'a', size: 21 });
 });
 
+test('with storage full, a change that can be worked out again holds until a relaunch', async () => {
+  const things = open();
+  await things.put({ id: 'a', size: 1 });
+  jest.spyOn(keyValue, 'put').mockRejectedValueOnce(new Error('ENOSPC'));
+  await things.putEvenIfFull({ id: 'a', size: 2 });
+  expect([(await things.get('a')).size, (await open().get('a')).size]).toEqual([2, 1]);
+});
+
 test('a failed or unreadable save changes nothing', async () => {
   const things = open();
   await things.put({ id: 'a', size: 1 });

@@ -4,6 +4,8 @@ import { RecordSet, type AnyRecordSet } from './recordSet';
 export interface KindRules<T> {
   /** Drops or renews what made sense only on the device that a record comes from. */
   arriving?: (record: T) => T;
+  /** What counts when two versions are compared, where the app changes the rest by itself. */
+  compared?: (record: T) => unknown;
   /** Makes one record of two versions, where keeping both would be wrong, as for a counter. */
   combine?: (here: T, arriving: T) => T;
   /** Sets a second version apart, once it has its own id and files, and a marked name. */

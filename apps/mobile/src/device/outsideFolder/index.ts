@@ -5,15 +5,19 @@ import { hardware } from '../hardware';
 import { folderName, pickDirectory } from '../pickers/directories';
 import type { ChooseFolder } from './types';
 
+function discard(file: File): void {
+  if (file.exists) file.delete();
+}
+
 async function copyTo(folder: Directory, { name, uri }: LocalFile): Promise<string> {
   if (folder.uri.startsWith('content:')) return hardware().saveDocument(folder.uri, name, uri());
   const copy = new File(uriUnder(folder, `${name}.part`));
   try {
     await new File(uri()).copy(copy);
-    copy.rename(name);
+    copy.moveSync(new File(uriUnder(folder, name)));
     return copy.uri;
   } catch (error) {
-    if (copy.exists) copy.delete();
+    discard(copy);
     throw error;
   }
 }
@@ -25,7 +29,7 @@ export const chooseOutsideFolder: ChooseFolder = async () => {
       name: folderName(folder),
       async save(file) {
         const uri = await copyTo(folder, file);
-        return { file: sourceAt(uri, { name: file.name }), remove: () => new File(uri).delete() };
+        return { file: sourceAt(uri, { name: file.name }), remove: () => discard(new File(uri)) };
       },
     }
   );

@@ -34,16 +34,23 @@ interface Arriving {
   own: DataFile[][];
 }
 
+interface DeletedRecord {
+  item: DeletedItem;
+  text: string;
+}
+
 function mapTexts<T>(value: T, change: (text: string) => string): T {
   return JSON.parse(JSON.stringify(value), (_, each: unknown) =>
     typeof each === 'string' ? change(each) : each,
   ) as T;
 }
 
-function areSame({ format }: AnyRecordSet, here: StoredRecord, arriving: StoredRecord): boolean {
-  const text = JSON.stringify(arriving);
+function areSame({ set, rules }: KindData, here: StoredRecord, arriving: StoredRecord): boolean {
+  const textOf = (record: StoredRecord): string =>
+    JSON.stringify(rules.compared?.(record) ?? record);
+  const text = textOf(arriving);
   // Parsing puts a record's fields in the schema's order, as those of one that was read are.
-  return JSON.stringify(here) === text || JSON.stringify(v.parse(format.schema, here)) === text;
+  return textOf(here) === text || textOf(v.parse(set.format.schema, here)) === text;
 }
 
 /** Decides what a restore adds, and changes nothing. No decision replaces what is here. */
@@ -53,7 +60,7 @@ export class MergePlan {
   readonly additions: Addition[] = [];
   /** Items in Recently deleted that come back, since the backup holds them too. */
   readonly undeleted = new Set<DeletedItem>();
-  private readonly deleted = new Map<string, { item: DeletedItem; text: string }>();
+  private readonly deleted = new Map<string, DeletedRecord>();
   /** Of arriving records with files that are kept beside another version. */
   private readonly newIds = new Map<string, string>();
 
@@ -75,7 +82,9 @@ export class MergePlan {
     // Those with files go first, as others may refer to them.
     const hasFiles = ({ kind }: Arriving): number => Number(kind.set.format.files !== undefined);
     for (const item of arriving.flat().sort((a, b) => hasFiles(b) - hasFiles(a))) {
-      this.tally.count(item.title, await this.merge(item));
+      const outcome = await this.merge(item);
+      const comesBack = outcome === 'same' && this.deletedAs(item.kind.set, item.record.id);
+      this.tally.count(item.title, comesBack ? 'added' : outcome);
       await step(RECORD_WEIGHT);
     }
   }
@@ -104,11 +113,16 @@ export class MergePlan {
     return ranks.size > 0 ? items.sort((a, b) => rankOf(a) - rankOf(b)) : items;
   }
 
+  private deletedAs(set: AnyRecordSet, id: string): DeletedRecord | undefined {
+    return set.peek(id) ? undefined : this.deleted.get(`${set.format.kind}/${id}`);
+  }
+
+  /** A record in Recently deleted counts as here, and will be brought back. */
   private hereOf(set: AnyRecordSet, id: string): StoredRecord | undefined {
-    const live = set.peek(id);
-    const deleted = live ? undefined : this.deleted.get(`${set.format.kind}/${id}`);
-    if (deleted) this.undeleted.add(deleted.item);
-    return live ?? (deleted && decodeRecord(set.format, deleted.text));
+    const deleted = this.deletedAs(set, id);
+    if (!deleted) return set.peek(id) ?? undefined;
+    this.undeleted.add(deleted.item);
+    return decodeRecord(set.format, deleted.text);
   }
 
   private async merge(item: Arriving): Promise<Outcome> {
@@ -126,7 +140,7 @@ export class MergePlan {
       return 'same';
     }
     if (here && this.restoredBefore.has(version)) return 'same';
-    if ((here && !areSame(set, here, record)) || (await this.anyClashes(own))) {
+    if ((here && !areSame(item.kind, here, record)) || (await this.anyClashes(own))) {
       await this.addCopy(
         { ...item, record: here ? withNameEnding(record, '(restored)') : record },
         version,
@@ -152,14 +166,14 @@ export class MergePlan {
     return 'added';
   }
 
-  /** Without a version the record is here, or comes back from Recently deleted, and only files that were lost are added. */
+  /** Without a version the record is here already, and only files that were lost are added. */
   private async addMissing(
     { title, kind, record, own }: Arriving,
     version?: string,
   ): Promise<Outcome> {
     const made: NewFile[] = [];
     for (const file of own.flat()) made.push(...(await this.places.place(file)).made);
-    if (!version && made.length === 0) return kind.set.peek(record.id) ? 'same' : 'added';
+    if (!version && made.length === 0) return 'same';
     this.additions.push({
       title,
       files: made,

@@ -6,7 +6,7 @@ interface Password {
   value: string;
   field: ReactElement;
   /** Says so beside the field if it is not. */
-  isFilled: () => boolean;
+  isFilled: (message?: string) => boolean;
   /** Empties the field, and brings it into view with the message. */
   refuse: (message: string) => void;
 }
@@ -26,9 +26,9 @@ export function usePassword(label: string, onSubmit?: () => void): Password {
   return {
     value,
     refuse,
-    isFilled() {
+    isFilled(message = 'Enter the password') {
       if (value) setError(undefined);
-      else refuse('Enter the password');
+      else refuse(message);
       return value !== '';
     },
     field: (

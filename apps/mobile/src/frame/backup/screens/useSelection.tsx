@@ -19,7 +19,7 @@ interface SelectionForm {
 export function useSelection(disabled = false): SelectionForm {
   const [tools, setTools] = useState<ToolSummary[]>();
   const [leftOut, setLeftOut] = useState<ReadonlySet<string>>(new Set());
-  const password = usePassword('Vault password, to include the Vault');
+  const password = usePassword('Vault password');
   useEffect(() => attempt(async () => setTools((await dataHere()).map(summaryOf))), []);
   const chosen = (tools ?? []).filter(({ title }) => !leftOut.has(title));
   const withVault = chosen.some(({ isVault }) => isVault);
@@ -34,7 +34,8 @@ export function useSelection(disabled = false): SelectionForm {
       </>
     ),
     async take() {
-      if (withVault && !password.isFilled()) return undefined;
+      if (withVault && !password.isFilled('Enter it, or switch the Vault off under Include'))
+        return undefined;
       return takeSnapshot({ leftOut, vaultPassword: password.value }).catch((error: unknown) => {
         if (!(error instanceof Refused)) throw error;
         return void password.refuse(error.message);
