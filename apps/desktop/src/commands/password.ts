@@ -1,6 +1,8 @@
 import { createInterface, type Interface } from 'node:readline';
 
-let piped: AsyncIterator<string, undefined> | undefined;
+type Lines = AsyncIterator<string, undefined>;
+
+let piped: Lines | undefined;
 
 /** With no output, a terminal's reader shows nothing of what is typed. */
 function hiddenReader(): Interface {
@@ -11,7 +13,8 @@ function hiddenReader(): Interface {
 async function typedLine(label: string): Promise<string | undefined> {
   const reader = hiddenReader();
   process.stderr.write(`${label}: `);
-  const { value } = await reader[Symbol.asyncIterator]().next();
+  const lines: Lines = reader[Symbol.asyncIterator]();
+  const { value } = await lines.next();
   reader.close();
   process.stderr.write('\n');
   return value;

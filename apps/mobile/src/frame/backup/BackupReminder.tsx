@@ -24,8 +24,8 @@ export function BackupReminder(): ReactElement | null {
     if (backupDates.get().firstLaunch === undefined) noteDate('firstLaunch');
   }, []);
   useEffect(() => {
-    if (worthLooking) hasSomethingToLose().then(setHasData, report);
-  }, [worthLooking]);
+    if (worthLooking && !hasData) hasSomethingToLose().then(setHasData, report);
+  }, [worthLooking, hasData]);
 
   if (!words || !hasData) return null;
   return (

@@ -5,7 +5,9 @@ import { bytesSource } from '@toolkit/backup/chunks';
 import {
   addToVault,
   dataOf,
+  expectEachWholeOrAbsent,
   fillDevice,
+  fillDiskAfter,
   launch,
   makeBackup,
   restoreFrom,
@@ -15,13 +17,11 @@ import {
   vaultContents,
 } from './testing/device';
 import { files } from '@/device/files';
-import { keyValue } from '@/device/keyValue';
 import { createKey } from '@/features/office/vault/keyring';
 import { notes } from '@/runtime/notes/notes.records';
-import { memorySource, storedBytes } from '@/testing/memory/files';
+import { memorySource } from '@/testing/memory/files';
 import { sourceFiles } from '@/testing/sourceFiles';
 import { samplePath } from '@/testing/storedSamples';
-import { declaredRecordSets } from '../storedData';
 import { hasSomethingToLose, reminderFor } from './reminder';
 import { fromEntries } from './restore/fromEntries';
 import { takeSnapshot } from './snapshot';
@@ -111,31 +111,6 @@ describe('a device with every declared kind and folder', () => {
     expect(await files.list('tmp')).toEqual([]);
   });
 
-  /** Calls `before` ahead of each write. */
-  function beforeEachWrite(before: () => void) {
-    for (const [store, name] of [
-      [files, 'append'],
-      [files, 'write'],
-      [files, 'move'],
-      [keyValue, 'put'],
-    ] as any[]) {
-      const real = store[name];
-      jest.spyOn(store, name).mockImplementation(async (...args) => (before(), real(...args)));
-    }
-  }
-
-  async function expectEachWholeOrAbsent(whole: Map<string, unknown>) {
-    const now = await dataOf('user');
-    expect([...now]).toEqual([...now.keys()].map((key) => [key, whole.get(key)]));
-    for (const set of await declaredRecordSets()) {
-      for (const owned of (await set.all()).flatMap((record) => set.format.files?.(record) ?? [])) {
-        expect(
-          [...whole.keys()].filter((key) => `${key}/`.startsWith(`${owned}/`) && !now.has(key)),
-        ).toEqual([]);
-      }
-    }
-  }
-
   test('loses nothing to a kill or a full disk at any write of a backup or a restore', async () => {
     await fillDevice();
     const [whole, old, file] = [await dataOf('user'), storage(), await makeBackup()];
@@ -145,26 +120,14 @@ describe('a device with every declared kind and folder', () => {
     ] as const) {
       for (let allowed = 0, finished = false; !finished; allowed++) {
         await launch(start);
-        let [writes, killed] = [0, undefined];
-        beforeEachWrite(() => {
-          // The count of the vault's tries has a test of its own.
-          if (
-            start &&
-            storedBytes.size === old.bytes.size &&
-            !jest.mocked(files.append).mock.calls.length
-          )
-            return;
-          if (writes++ < allowed) return;
-          killed ??= storage();
-          throw new Error('ENOSPC');
-        });
+        const disk = fillDiskAfter(allowed);
         finished = await work().then(
           () => true,
           (error) => error.message !== 'ENOSPC' && Promise.reject(error),
         );
         jest.restoreAllMocks();
         if (!finished) expect(await files.list('tmp')).toEqual([]);
-        for (const left of killed ? [storage(), killed] : []) {
+        for (const left of finished ? [] : [storage(), disk.atThatMoment]) {
           await launch(left);
           await expectEachWholeOrAbsent(whole);
           if (!start) await restoreFrom(file);

@@ -105,7 +105,7 @@ export class OpenVault {
         step,
       );
       await copy.verify(secrets.cipher, source, step);
-      step(0);
+      await step(0);
       await files.move(draft, path);
       await files.flush(path);
     });
@@ -130,7 +130,7 @@ export class OpenVault {
     const file = await this.inScratch(folder, size, job, async (step) => {
       await sealed.decrypt((bytes) => files.append(path, bytes), step);
       const opened = await files.open(path);
-      step(0);
+      await step(0);
       return opened;
     });
     return { file, wipe: () => files.remove(folder) };

@@ -1,8 +1,12 @@
 import { bytesSource } from '@toolkit/backup/chunks';
+import fc from 'fast-check';
 import {
   addToVault,
   dataOf,
+  expectEachWholeOrAbsent,
   fillDevice,
+  fillDiskAfter,
+  storage,
   launch,
   useQuickCryptography,
   VAULT_PASSWORD,
@@ -21,7 +25,7 @@ let contents, whole, vault, bytesRead;
 // The two phones share one stand-in for storage, so the old one's files are taken out of it first.
 beforeAll(async () => {
   // Long work would otherwise pause on a real timer.
-  jest.spyOn(Date, 'now').mockReturnValue(1.8e12);
+  Date.now = () => 1.8e12;
   useQuickCryptography();
   await fillDevice(2.5 * 2 ** 20);
   [whole, vault] = [await dataOf('user'), await vaultContents(VAULT_PASSWORD)];
@@ -77,6 +81,21 @@ test('a move that is cut short is completed by the next', async () => {
   const second = await startMove();
   await second.clock.settle(second.copying);
   expect(await dataOf('user')).toEqual(whole);
+});
+
+test('a kill or a full disk on the new phone leaves each item whole or absent', async () => {
+  for (const writes of fc.sample(fc.nat(40), { seed: 20, numRuns: 5 })) {
+    await launch();
+    const disk = fillDiskAfter(writes);
+    const { clock, copying, old } = await startMove();
+    expect(await clock.settle(copying)).toBe('ENOSPC');
+    await clock.until(() => old.state.get().fraction === null);
+    jest.restoreAllMocks();
+    for (const left of [storage(), disk.atThatMoment]) {
+      await launch(left);
+      await expectEachWholeOrAbsent(whole);
+    }
+  }
 });
 
 test('a vault moves into one with another password', async () => {

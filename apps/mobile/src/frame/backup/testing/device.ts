@@ -2,6 +2,7 @@ import { randomBytes, scryptSync } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { testCipher } from '@toolkit/link/testing/cipher';
 import { files } from '@/device/files';
+import { keyValue } from '@/device/keyValue';
 import { secrets } from '@/device/secrets';
 import { createKey, keyFromPassword } from '@/features/office/vault/keyring';
 import { OpenVault } from '@/features/office/vault/OpenVault';
@@ -127,4 +128,36 @@ export async function restoreFrom(file, { password = undefined, ...choices } = {
   const counts = await restore(await openBackup(file, password), choices);
   const total = (outcome) => counts.reduce((sum, tool) => sum + tool[outcome], 0);
   return { added: total('added'), both: total('both'), damaged: total('damaged') };
+}
+
+/** Lets that many writes through. What is stored at the first to fail is what a kill there would leave. */
+export function fillDiskAfter(writes: number) {
+  const disk = { atThatMoment: undefined };
+  for (const [store, name] of [
+    [files, 'append'],
+    [files, 'write'],
+    [files, 'move'],
+    [keyValue, 'put'],
+  ] as any[]) {
+    const real = store[name];
+    jest.spyOn(store, name).mockImplementation(async (...args) => {
+      // The count of the vault's tries has a test of its own.
+      if (args[0] === 'secret' || writes-- > 0) return real(...args);
+      disk.atThatMoment ??= storage();
+      throw new Error('ENOSPC');
+    });
+  }
+  return disk;
+}
+
+export async function expectEachWholeOrAbsent(whole: Map<string, unknown>) {
+  const now = await dataOf('user');
+  expect([...now]).toEqual([...now.keys()].map((key) => [key, whole.get(key)]));
+  for (const set of await declaredRecordSets()) {
+    for (const owned of (await set.all()).flatMap((record) => set.format.files?.(record) ?? [])) {
+      expect(
+        [...whole.keys()].filter((key) => `${key}/`.startsWith(`${owned}/`) && !now.has(key)),
+      ).toEqual([]);
+    }
+  }
 }
