@@ -7,7 +7,7 @@ export const CHUNK_BYTES = 2 ** 20;
 /** Reading, the cipher and writing each wait on another thread, so a few steps overlap. */
 export const AT_ONCE = 3;
 /** Enough for a few files that are read at once, each across the edges of chunks. */
-const CHUNKS_KEPT = AT_ONCE * (AT_ONCE + 1);
+const CHUNKS_KEPT = 2 * AT_ONCE;
 
 export type ByteSource = Pick<FileSource, 'size' | 'read'>;
 export type Append = (bytes: Uint8Array) => Promise<void>;
@@ -115,6 +115,8 @@ export function fromChunks(size: number, load: (index: number) => Promise<Uint8A
       for (let start = offset - (offset % CHUNK_BYTES); start < end; start += CHUNK_BYTES) {
         const [from, to] = [Math.max(0, offset - start), end - start];
         loading.push(chunkAt(start / CHUNK_BYTES).then((chunk) => chunk.subarray(from, to)));
+        // Reads mostly run forwards, and a chunk that is let go early is collected cheaply.
+        if (to >= CHUNK_BYTES) kept.delete(start / CHUNK_BYTES);
       }
       const pieces = await Promise.all(loading);
       return pieces.length === 1 ? pieces[0]! : concatBytes(...pieces);
