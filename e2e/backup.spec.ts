@@ -35,7 +35,9 @@ test('an encrypted backup restores on another device, and ends the reminder', as
 }) => {
   await restoreSample(page);
   await shoot(page, 'settings');
-  await press(page, 'Back', 'Days counter', 'Back');
+  await press(page, 'Back');
+  await button(page, 'BMI').first().click();
+  await press(page, 'Back');
   await expect(text(page, 'This browser may clear your data')).toBeVisible();
   await shoot(page, 'home-reminder');
   await press(page, 'Back up');

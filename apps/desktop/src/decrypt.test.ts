@@ -2,10 +2,10 @@ import { execFileSync } from 'node:child_process';
 import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { buildCommand } from '../testing/command';
+import { buildCommand } from './testing/command';
 
 const root = fs.mkdtempSync(join(tmpdir(), 'phone-toolkit-'));
-const sample = (name) => join(__dirname, '../../../../contracts/stored/v2/backups', name);
+const sample = (name) => join(__dirname, '../../../contracts/stored/v2/backups', name);
 let command: ReturnType<typeof buildCommand>;
 let folder: string;
 
