@@ -7,6 +7,7 @@ import { Segments } from '@/ui/controls/Segments';
 import { Hint } from '@/ui/display/states';
 import { PermissionGate } from '@/widgets/PermissionGate';
 import { ToolScreen } from '@/widgets/ToolScreen';
+import { AlertHint } from '../kit/alert/AlertRow';
 import { CalibrateButton, ResetStatsButton } from '../kit/controls';
 import { useRunningRecording, type RecordingPlan } from '../kit/recordings/store/running';
 import {
@@ -14,43 +15,49 @@ import {
   RecordingBar,
   RecordingsButton,
 } from '../kit/recordings/view/RecordControls';
-import { SensorLayout } from '../kit/SensorLayout';
+import { MeterLayout } from '../kit/remote/MeterLayout';
 import type { ShownUnit } from '../kit/shownUnit';
 import { useUnit } from '../kit/useUnit';
 import { calibrated } from './calibration/calibration';
 import { CalibrationSheet } from './calibration/CalibrationSheet';
-import type { Profile } from './calibration/profile.records';
-import { useProfiles } from './calibration/useProfiles';
 import { LuxFan } from './gauges/LuxFan';
 import { PhotoButtons, PhotoHeadline, PhotoView } from './photo/PhotoView';
 import { MeasureDayButton } from './plants/MeasureDayButton';
 import { PlantsHeadline, PlantsView } from './plants/PlantsView';
-import { alertLevel, chosenTask, chosenView } from './preferences';
+import { chosenTask, chosenView } from './preferences';
 import { CameraAim } from './reading/CameraAim';
 import { DelayedHoldButton } from './reading/DelayedHoldButton';
 import { LIGHT_UNITS, SOURCE_NAMES, type LightSample, type LiveSourceId } from './reading/lux';
 import { LightHistory, LuxReading, NoReading, Steadiness } from './reading/LuxReading';
-import { describeAlert, MeterOptions } from './reading/MeterOptions';
-import { lightSources, sensorLimit } from './reading/sources';
+import { MeterOptions } from './reading/MeterOptions';
 import { TiltWarning } from './reading/TiltWarning';
 import { useLight, type LiveLight } from './reading/useLight';
+import { useLightSource, type LightSource } from './reading/useLightSource';
 import { chooseSource, useSource } from './reading/useSource';
 import { LIGHT_FORMAT } from './recording/importLux';
 import { RoomVerdict, RoomView, SurveyButton } from './room/RoomView';
 import { ALL_VIEWS, type ViewId } from './views';
 
-function recordingPlan(source: LiveSourceId, profile?: Profile): RecordingPlan<LightSample> {
-  const limitLux = source === 'sensor' ? calibrated(profile, sensorLimit()) : Infinity;
-  return {
-    format: LIGHT_FORMAT,
-    source: lightSources[source],
-    values: ({ raw }) => [calibrated(profile, raw)],
-    notes: {
-      source,
-      ...(profile && { profile: profile.name }),
-      ...(limitLux < Infinity && { limitLux }),
-    },
+function recordingPlans({
+  id,
+  samples,
+  profile,
+  limit,
+}: LightSource): RecordingPlan<LightSample>[] {
+  if (!samples) return [];
+  const notes = {
+    source: id,
+    ...(profile && { profile: profile.name }),
+    ...(limit !== undefined && { limitLux: calibrated(profile, limit) }),
   };
+  return [
+    {
+      format: LIGHT_FORMAT,
+      source: samples,
+      values: ({ raw }) => [calibrated(profile, raw)],
+      notes,
+    },
+  ];
 }
 
 interface ViewProps {
@@ -61,11 +68,11 @@ interface ViewProps {
 
 /** Each view leads with its own answer. */
 function Headline({ view, light, unit }: ViewProps): ReactElement {
-  const { reading, min, max } = light;
-  const alert = usePreferenceValue(alertLevel);
+  const { reading, min, max, alert } = light;
   const task = usePreferenceValue(chosenTask);
   if (view === 'meter') {
-    const alertLux = alert.when === 'off' ? undefined : alert.lux;
+    const alertLux =
+      alert.rule.when === 'off' || alert.rule.when === 'still' ? undefined : alert.rule.level;
     return (
       <>
         <LuxFan unit={unit} lux={reading?.lux} minLux={min} maxLux={max} alertLux={alertLux} />
@@ -99,7 +106,7 @@ function Details({ view, light, unit, from }: ViewProps & { from: string }): Rea
     <>
       {view === 'room' && <RoomView unit={unit} reading={reading} />}
       <LightHistory light={light} unit={unit} from={from} />
-      {view === 'meter' && <MeterOptions unit={unit} />}
+      {view === 'meter' && <MeterOptions alert={light.alert} />}
     </>
   );
 }
@@ -108,12 +115,14 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
   const [unit] = useUnit(LIGHT_UNITS);
   const [view, setView] = usePreference(chosenView);
   const [calibrating, setCalibrating] = useState(false);
-  const alert = usePreferenceValue(alertLevel);
   const recording = useRunningRecording('light-meter');
-  const { active: profile, loaded } = useProfiles(source);
-  const light = useLight(source, profile, loaded);
-  const recordable = { plan: () => recordingPlan(source, profile), disabled: !loaded };
-  const from = [SOURCE_NAMES[source].toLowerCase(), profile?.name].filter(Boolean).join(' · ');
+  const measured = useLightSource(source);
+  const light = useLight(measured, unit);
+  const liesFaceUp = !measured.phone && source !== 'back' && view !== 'photo';
+  const recordable = { plan: () => recordingPlans(measured), disabled: !measured.samples };
+  const from = [SOURCE_NAMES[measured.id].toLowerCase(), measured.profile?.name]
+    .filter(Boolean)
+    .join(' · ');
 
   const withCalibrate = (main: ReactElement): ReactElement => (
     <>
@@ -130,7 +139,7 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
 
   return (
     <>
-      <SensorLayout
+      <MeterLayout
         actions={
           <>
             {(view === 'meter' || view === 'room') && (
@@ -143,12 +152,8 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
         reading={
           <>
             <Headline view={view} light={light} unit={unit} />
-            {light.alerting && (
-              <Hint tone="danger" icon="notifications">
-                {describeAlert(unit, alert)}
-              </Hint>
-            )}
-            {source !== 'back' && view !== 'photo' && !light.held && <TiltWarning />}
+            <AlertHint alert={light.alert} />
+            {liesFaceUp && !light.held && <TiltWarning />}
           </>
         }
         aboveControls={<RecordingBar />}
@@ -162,7 +167,7 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
       >
         {source !== 'sensor' && <CameraAim facing={source} />}
         <Details view={view} light={light} unit={unit} from={from} />
-      </SensorLayout>
+      </MeterLayout>
       {calibrating && (
         <CalibrationSheet
           source={source}

@@ -1,7 +1,7 @@
-import type { ToolDescriptor } from '@/runtime/descriptor';
+import { remoteMeter } from '../kit/remote/mode';
 import { storedRecordings } from '../kit/stores';
 
-export default {
+export default remoteMeter('light meter', {
   id: 'light-meter',
   title: 'Light meter',
   group: 'Sensors',
@@ -64,4 +64,4 @@ export default {
       preferences: ['lightProfiles', 'lightCamera', 'lightPrefersCamera', 'lightCameraTimings'],
     },
   ],
-} satisfies ToolDescriptor;
+});

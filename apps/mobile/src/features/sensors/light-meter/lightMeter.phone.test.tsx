@@ -10,7 +10,7 @@ import { pass, press, shown } from '@/testing/driving';
 import { fakeHardware } from '@/testing/hardware';
 import { renderApp } from '@/testing/renderApp';
 import { nativeSensors } from '@/testing/sensors';
-import { alertLevel } from './preferences';
+import { lightAlert } from './preferences';
 
 jest.mock('@/device/audio/tones', () => ({ beep: jest.fn() }));
 jest.mock('@/device/brightness', () => ({ holdBrightness: () => () => undefined }));
@@ -54,7 +54,7 @@ onAndroid(
     fakeHardware.sensorRange.mockReturnValue(32_767);
     await renderApp('/tool/light-meter');
     await screen.findByText('Waiting for the sensor');
-    await act(() => alertLevel.set({ when: 'above', lux: 5000 }));
+    await act(() => lightAlert.set({ when: 'above', level: 5000, minutes: 5 }));
     await shine(100, 9000, 250, 731);
     expect([shown(), shown('stat-Max')]).toEqual(['731', '9000']);
     expect(beep).toHaveBeenCalledTimes(1);
@@ -63,7 +63,7 @@ onAndroid(
     await shine(32_767);
     await shine(50);
     expect([shown('stat-Min'), shown('stat-Max')]).toEqual(['50.0', '≥32767']);
-    await act(() => alertLevel.set({ when: 'off', lux: 5000 }));
+    await act(() => lightAlert.set({ when: 'off', level: 5000, minutes: 5 }));
   },
 );
 

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { definePreference } from '@/records/preferences';
+import { AlertRuleSchema, NO_ALERT, type AlertRule } from '../kit/alert/alertRule';
 import { LAMP_IDS } from './plants/plants';
 import { DESK_WORK, TaskSchema } from './room/tasks';
 
@@ -24,10 +25,15 @@ export const chosenProfiles = definePreference(
   {},
 );
 export const holdDelayS = definePreference('lightHoldDelay', v.number(), 0);
-export const alertLevel = definePreference(
+/** Format 1 called the level `lux`. */
+const FirstAlertSchema = v.pipe(
+  v.object({ when: AlertRuleSchema.entries.when, lux: v.number() }),
+  v.transform(({ when, lux }) => ({ ...NO_ALERT, when, level: lux })),
+);
+export const lightAlert = definePreference<AlertRule>(
   'lightAlert',
-  v.object({ when: v.picklist(['off', 'above', 'below']), lux: v.number() }),
-  { when: 'off', lux: 500 },
+  v.union([FirstAlertSchema, AlertRuleSchema]),
+  { ...NO_ALERT, level: 500 },
 );
 export const chosenTask = definePreference('lightTask', TaskSchema, DESK_WORK);
 /** The survey under way. Every other is finished. */

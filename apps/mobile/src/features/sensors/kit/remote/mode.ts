@@ -1,12 +1,21 @@
+import type { Capability } from '@/device/capabilities/types';
 import type { Mode } from '@/runtime/connection/meetings/modes';
 import type { ToolDescriptor } from '@/runtime/descriptor';
 
-export type MeterRole = 'reader' | 'sensor';
+type MeterRole = 'reader' | 'sensor';
+
+/** What else an owner should know before sharing a meter that needs this. */
+const CAVEATS: Partial<Record<Capability, string>> = {
+  cameraExposure: 'That may turn on the camera, but sends no picture.',
+  microphone: 'That turns on the microphone, but sends no sound.',
+  location: 'That uses your position, but does not send it.',
+};
 
 function meterMode(
   { id, title, icon, needs = [], permissions }: ToolDescriptor,
   sensor: string,
 ): Mode<MeterRole> {
+  const caveats = needs.flat().flatMap((need) => CAVEATS[need] ?? []);
   return {
     id,
     title,
@@ -18,7 +27,7 @@ function meterMode(
         meets: 'reader',
         invitation: (name) => ({
           title: `${name} asks to read your ${sensor}`,
-          message: `It will get the readings of ${title}, and nothing else, until you stop.`,
+          message: [`It will get the readings of ${title} until you stop.`, ...caveats].join(' '),
         }),
         activity: `Sharing the ${sensor}`,
         uses: permissions?.find((kind) => kind === 'microphone' || kind === 'location'),

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { defineRecords } from '@/records/recordSet';
 
-const ProfileSchema = v.pipe(
+export const ProfileSchema = v.pipe(
   v.object({
     id: v.string(),
     name: v.string(),

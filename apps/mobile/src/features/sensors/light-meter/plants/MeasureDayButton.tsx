@@ -8,7 +8,7 @@ const TITLE = 'Measure a day';
 const DELAY_S = 5;
 
 interface Props {
-  plan: () => RecordingPlan<LightSample>;
+  plan: () => RecordingPlan<LightSample>[];
   disabled: boolean;
 }
 

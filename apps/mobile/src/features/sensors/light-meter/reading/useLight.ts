@@ -1,15 +1,11 @@
-import { useRef, useState } from 'react';
-import { beep } from '@/device/audio/tones';
-import { haptic } from '@/device/haptics';
-import { usePreferenceValue } from '@/records/preferences';
+import { useState } from 'react';
+import { useAlert, type MeterAlert } from '../../kit/alert/useAlert';
+import type { ShownUnit } from '../../kit/shownUnit';
 import { useMeter, type LiveMeter } from '../../kit/useMeter';
-import { useTick } from '../../kit/useSamples';
 import { calibrated } from '../calibration/calibration';
-import { isAlerting } from './levelAlert';
-import type { LightReading, LightSample, LiveSourceId } from './lux';
-import { alertLevel } from '../preferences';
-import type { Profile } from '../calibration/profile.records';
-import { lightSources } from './sources';
+import { lightAlert } from '../preferences';
+import type { LightReading, LightSample } from './lux';
+import type { LightSource } from './useLightSource';
 
 export interface LiveLight extends LiveMeter<LightSample> {
   reading: LightReading | null;
@@ -17,46 +13,35 @@ export interface LiveLight extends LiveMeter<LightSample> {
   waiting: string;
   /** The lowest value at which the source was saturated since the statistics began. */
   ceilingLux: number;
-  alerting: boolean;
+  alert: MeterAlert;
 }
 
 const WINDOW_S = 60;
-const ALERT_HZ = 4;
+const NOISE_SHARE = 0.05;
 
-/** The calibrated reading, with its alert. Nothing is measured until `ready`. */
+/** The calibrated reading, with its alert. */
 export function useLight(
-  source: LiveSourceId,
-  profile: Profile | undefined,
-  ready: boolean,
+  { id: source, samples, profile }: LightSource,
+  unit: ShownUnit,
 ): LiveLight {
-  const level = usePreferenceValue(alertLevel);
   const restartOn = profile && `${profile.id} ${profile.darkLux}`;
   const [ceiling, setCeiling] = useState<{ restartOn?: string; lux: number }>({ lux: Infinity });
   const ceilingLux = ceiling.restartOn === restartOn ? ceiling.lux : Infinity;
-  const [alerting, setAlerting] = useState(false);
-  const crossed = useRef(false);
 
-  const meter = useMeter(ready ? lightSources[source] : null, {
+  const meter = useMeter(samples, {
     windowS: WINDOW_S,
     restartOn,
     adjust: (sample) => ({ ...sample, value: calibrated(profile, sample.raw) }),
     onSample({ value, saturated }) {
       if (saturated && value < ceilingLux) setCeiling({ restartOn, lux: value });
-      if (isAlerting(level, value, false)) crossed.current = true;
     },
   });
 
-  // By the clock, since a new level must be judged against a sensor that has nothing new to say.
-  useTick(level.when === 'off' && !alerting ? 0 : ALERT_HZ, () => {
-    const raw = meter.rawNow()?.raw;
-    const standing = raw !== undefined && isAlerting(level, calibrated(profile, raw), alerting);
-    const on = standing || crossed.current;
-    crossed.current = false;
-    if (on && !alerting) {
-      haptic('warn');
-      beep({ hz: level.when === 'above' ? 1320 : 660, ms: 400 });
-    }
-    setAlerting(on);
+  const alert = useAlert(samples, {
+    preference: lightAlert,
+    unit,
+    restartOn,
+    scale: { read: ({ raw }) => calibrated(profile, raw), noise: (lux) => lux * NOISE_SHARE },
   });
 
   const { sample } = meter;
@@ -65,7 +50,7 @@ export function useLight(
     reading: sample && { lux: sample.value, saturated: sample.saturated, source },
     waiting: `Waiting for the ${source === 'sensor' ? 'sensor' : 'camera'}`,
     ceilingLux,
-    alerting,
+    alert,
     resetStats() {
       meter.resetStats();
       const now = meter.rawNow();

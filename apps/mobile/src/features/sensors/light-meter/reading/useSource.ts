@@ -1,5 +1,6 @@
 import { usePreferenceValue } from '@/records/preferences';
 import { useCapabilities } from '@/runtime/capabilities';
+import { useOtherPhone } from '../../kit/remote/useMeterSource';
 import { chosenCamera, prefersCamera } from '../preferences';
 import type { LiveSourceId } from './lux';
 
@@ -11,6 +12,8 @@ export function useSource(): { source?: LiveSourceId; sources: LiveSourceId[] } 
   const sources = (['sensor', 'back', 'front'] as const).filter((id) =>
     id === 'sensor' ? light : cameraExposure && light !== undefined,
   );
+  // Another phone's meter needs nothing of this one, just as a sensor needs no permission.
+  if (useOtherPhone()) return { source: 'sensor', sources: [] };
   return { source: sources.includes(wanted) ? wanted : sources[0], sources };
 }
 

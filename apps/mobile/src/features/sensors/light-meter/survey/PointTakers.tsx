@@ -8,16 +8,16 @@ import { useAwake } from '@/ui/hooks/useActive';
 import { Across } from '@/ui/layout';
 import { attempt } from '@/ui/notices';
 import { space } from '@/ui/theme';
+import { SourceBar, useStaleReason } from '../../kit/remote/sourceControls';
 import { NO_VALUE, type ShownUnit } from '../../kit/shownUnit';
 import { useMeter } from '../../kit/useMeter';
 import { useTick } from '../../kit/useSamples';
 import { calibrated, gainOf } from '../calibration/calibration';
-import { useProfiles } from '../calibration/useProfiles';
 import { holdDelayS } from '../preferences';
 import { lightRules } from '../reading/askForLight';
 import { AIMS, CameraThumbnail } from '../reading/CameraAim';
 import { isSteady, type LiveSourceId } from '../reading/lux';
-import { lightSources } from '../reading/sources';
+import { useLightSource } from '../reading/useLightSource';
 import { TiltWarning } from '../reading/TiltWarning';
 import type { Task } from '../room/tasks';
 import { formatLevel } from './summary';
@@ -56,22 +56,26 @@ export function LiveTaker({
   children,
 }: Props & { task: Task; source: LiveSourceId }): ReactElement {
   useAwake();
-  const { active: profile, loaded } = useProfiles(source);
-  const { sample, error } = useMeter(loaded ? lightSources[source] : null);
-  const reading = sample && { lux: calibrated(profile, sample.raw), saturated: sample.saturated };
+  const { id, samples, profile, phone } = useLightSource(source);
+  const isStale = useStaleReason() !== null;
+  const { sample, error } = useMeter(samples);
+  const reading = sample &&
+    !isStale && { lux: calibrated(profile, sample.raw), saturated: sample.saturated };
   const calibration = profile ? { name: profile.name, gain: gainOf(profile) } : null;
-  const advice = source === 'sensor' ? 'Lay the phone face up where you stand.' : AIMS[source];
+  const advice =
+    id === 'sensor' ? `Lay ${phone ?? 'the phone'} face up where you stand.` : AIMS[id];
 
   function take(): void {
     if (!reading) return;
     beep({ hz: 1320 });
-    attempt(() => onTake({ ...reading, source, calibration }));
+    attempt(() => onTake({ ...reading, source: id, calibration }));
   }
 
   return (
     <>
       {wanted && reading && <SteadyWatch key={wanted} lux={reading.lux} onSteady={take} />}
-      {wanted && source !== 'back' && <TiltWarning />}
+      <SourceBar />
+      {wanted && !phone && source !== 'back' && <TiltWarning />}
       <Across style={styles.status}>
         {source !== 'sensor' && <CameraThumbnail />}
         <Text testID="survey-reading" variant="title" tabular maxFontSizeMultiplier={1.3}>
