@@ -4,7 +4,7 @@ import { median, stepsOf } from '@/core/signal/stats';
 import type { TimeSpan } from '../../kit/recordings/store/rows';
 import type { AccelerationLog } from '../gps/accelerationLog';
 import { isSharp, STILL_SPEED, thinned, type TrackFix } from '../gps/track';
-import { agreesWithPositions, isUnbroken, readsSlow } from './reception';
+import { isBorneOut, isUnbroken, readsSlow } from './reception';
 import { slopeOf } from './slope';
 import { isBraking, type Goal } from './goal';
 import { fitSpeed, type SpeedFit } from './speedFit';
@@ -150,7 +150,7 @@ export function timeRun(
   if (!isUnbroken(sharp, seen) || readsSlow(track, to)) return null;
   const fixes = thinned(sharp, (to - from) / MOST_FIXES);
   const { best, later } = fitSpeed(fixes, log, isBraking(goal) ? seen.from : seen.to);
-  if (!agreesWithPositions(fixes, best.tuning)) return null;
+  if (!isBorneOut(fixes, best.tuning)) return null;
   const run = locate(best, goal, seen);
   const other = locate(later, goal, seen);
   const timeS = run.to - run.from;
