@@ -43,6 +43,7 @@ const count = <T>(items: readonly T[], test: (item: T) => boolean): number =>
 function separatorOf(lines: readonly string[]): string {
   const bare = lines.map((line) =>
     line
+      .replace(/ {2,}/g, ' ')
       .slice(0, JUDGED_LETTERS)
       .replace(/"[^"]*"/g, '')
       .replace(/^\t+(?=.*[,;])/, ''),

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
+import { secondsNow } from '@/core/signal/source';
 import { readSeries, valueColumns } from '@/core/tables/series';
 import { numberField } from '@/core/tables/table';
 import { files } from '@/device/files';
@@ -7,6 +8,7 @@ import { memorySource, storedBytes } from '@/testing/memory/files';
 import { samplePath } from '@/testing/storedSamples';
 import { Envelope } from './envelope';
 import { recordingCsv } from './exportCsv';
+import { hasFixes, readFixRows } from './fixes';
 import { deleteRecording, importRecording, recoverRecordings } from './library';
 import { traceRecording } from './open';
 import { recordings } from './recording.records';
@@ -36,6 +38,23 @@ test('a recording made at 100 ms steps reads back at those times', async () => {
   const saved = await writer.finish();
   expect(await rowsOf(saved)).toEqual(steps.flatMap((step) => [step / 10, step]));
   expect(saved).toMatchObject({ durationS: 499.9, state: 'saved' });
+});
+
+test('fixes and amended notes are on the recording’s clock, and survive a crash', async () => {
+  const writer = newWriter(false);
+  const values = [9, 4, 1, 2, 90, NaN];
+  writer.addFix(secondsNow(), values);
+  writer.add(500, [1]);
+  await pass(2);
+  writer.add(502, [1]);
+  writer.addFix(secondsNow() - 0.5, values);
+  writer.amend((notes, atS) => ({ ...notes, atS }));
+  await pass(1);
+  const growing = await recordings.get(writer.id);
+  expect([hasFixes(growing), growing.notes.atS]).toEqual([true, 2]);
+  expect([...(await readFixRows(growing))]).toEqual([1.5, ...values]);
+  await deleteRecording(growing);
+  expect(await readFixRows(growing)).toHaveLength(0);
 });
 
 test('a pause is a gap, though the sensor’s clock restarts, and survives the CSV', async () => {
