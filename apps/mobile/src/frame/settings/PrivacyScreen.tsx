@@ -18,8 +18,8 @@ export default function PrivacyScreen(): ReactElement {
         />
         <Row
           icon="cloud-offline-outline"
-          title="No backup"
-          subtitle="The app’s own data is left out of cloud backups, and goes when the app is removed. Export what you want to keep."
+          title="No cloud backup"
+          subtitle="The app’s own data is left out of cloud backups, and goes when the app is removed. Use Back up in Settings to keep a copy."
         />
         <Row
           icon="eye-outline"

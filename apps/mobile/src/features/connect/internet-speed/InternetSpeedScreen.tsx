@@ -42,7 +42,11 @@ function ResultRow({ result }: { result: SpeedTestResult }): ReactElement {
           look="bare"
           icon="trash-outline"
           label="Delete"
-          onPress={() => deleteWithUndo(speedTestResults, result, 'Result')}
+          onPress={() =>
+            deleteWithUndo(speedTestResults, result, 'Result', {
+              name: `Speed test of ${formatMoment(result.at)}`,
+            })
+          }
         />
       }
     />

@@ -103,7 +103,11 @@ export default function BmiScreen(): ReactElement {
                 look="bare"
                 icon="trash-outline"
                 label="Delete"
-                onPress={() => deleteWithUndo(bmiEntries, entry, 'Result')}
+                onPress={() =>
+                  deleteWithUndo(bmiEntries, entry, 'Result', {
+                    name: `BMI of ${formatMoment(entry.at)}`,
+                  })
+                }
               />
             }
           />

@@ -18,6 +18,8 @@ import { deleteWithUndo } from '@/runtime/deleteWithUndo';
 import { tracks } from '@/runtime/music/tracks.records';
 import { notes } from '@/runtime/notes/notes.records';
 import { appearance, unitSystem } from '@/runtime/settings';
+import { pathsOf } from '../contents';
+import { dataHere } from '../snapshot';
 
 const NOTHING = { added: 0, both: 0, damaged: 0 };
 const change = async (set, id, changes) => set.put({ ...(await set.get(id)), ...changes });
@@ -55,6 +57,31 @@ test('where an item or its files differ, both versions are kept, once', async ()
   expect(after.get(`drawings/${drawing.id}/é 1/two.bin`)).toBe(old.get('drawings/d1/é 1/two.bin'));
 
   await files.remove('restored');
+  expect(await restoreFrom(file)).toEqual(NOTHING);
+});
+
+test('a second version of any kind of item has all of its files, at paths of its own', async () => {
+  const [old, file] = [await dataOf('user'), await makeBackup()];
+  const filesOf = (data, set, record) =>
+    pathsOf(set, record).flatMap((path) =>
+      [...data].filter(([key]) => `${key}/`.startsWith(`${path}/`)).sort(),
+    );
+  const digestsOf = (data, set, record) => filesOf(data, set, record).map(([, digest]) => digest);
+  const changed = [];
+  for (const { set, rules, records } of (await dataHere()).flatMap(({ kinds }) => kinds)) {
+    for (const record of rules.combine ? [] : records) {
+      const [first] = filesOf(old, set, record);
+      if (first) await files.write(first[0], 'changed').then(() => changed.push({ set, record }));
+    }
+  }
+  await restoreFrom(file);
+  const now = await dataOf('user');
+  expect(changed.length).toBeGreaterThan(6);
+  for (const { set, record } of changed) {
+    expect((await set.all()).map((each) => digestsOf(now, set, each))).toContainEqual(
+      digestsOf(old, set, record),
+    );
+  }
   expect(await restoreFrom(file)).toEqual(NOTHING);
 });
 
