@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -8,7 +8,7 @@ import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Across } from '../layout';
 import { GUTTER, READABLE_WIDTH, space, useColors } from '../theme';
-import { urgentAtom } from './urgent';
+import { urgentAtom, type OpenUrgentQuestion } from './urgent';
 
 /** iOS shows one modal at a time, and a dimmed or locked screen may already be one. */
 function OverEverything({ children }: { children: ReactNode }): ReactElement {
@@ -22,12 +22,43 @@ function OverEverything({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+/** A finger that was already on its way to something else makes no choice. */
+const UNPRESSABLE_MS = 500;
+
+function Answers({ confirm, cancel, answer }: OpenUrgentQuestion): ReactElement {
+  const [disabled, setDisabled] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setDisabled(false), UNPRESSABLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Across style={styles.buttons}>
+      {cancel ? (
+        <Button
+          grow
+          kind="danger"
+          label={cancel}
+          disabled={disabled}
+          onPress={() => answer(false)}
+        />
+      ) : null}
+      <Button
+        grow
+        kind="primary"
+        label={confirm}
+        disabled={disabled}
+        onPress={() => answer(true)}
+      />
+    </Across>
+  );
+}
+
 export function UrgentHost(): ReactElement | null {
   const [question] = useAtomValue(urgentAtom);
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   if (!question) return null;
-  const { icon, title, message, confirm, cancel, danger, answer } = question;
+  const { icon, title, message, danger } = question;
   const ground = { backgroundColor: colors.page, paddingTop: top, paddingBottom: bottom + GUTTER };
   return (
     <OverEverything>
@@ -43,12 +74,7 @@ export function UrgentHost(): ReactElement | null {
             {message}
           </Text>
         </ScrollView>
-        <Across style={styles.buttons}>
-          {cancel ? (
-            <Button grow kind="danger" label={cancel} onPress={() => answer(false)} />
-          ) : null}
-          <Button grow kind="primary" label={confirm} onPress={() => answer(true)} />
-        </Across>
+        <Answers key={title} {...question} />
       </View>
     </OverEverything>
   );

@@ -7,8 +7,10 @@ export interface UrgentQuestion extends ConfirmQuestion {
   icon: IconName;
 }
 
+export type OpenUrgentQuestion = UrgentQuestion & { answer: (confirmed: boolean) => void };
+
 /** The first is on screen; the rest wait their turn. */
-export const urgentAtom = atom<(UrgentQuestion & { answer: (confirmed: boolean) => void })[]>([]);
+export const urgentAtom = atom<OpenUrgentQuestion[]>([]);
 
 /** Fills the screen, over any sheet, until one of its buttons is pressed or it is withdrawn. */
 export function askUrgently(question: UrgentQuestion): Promise<boolean> {

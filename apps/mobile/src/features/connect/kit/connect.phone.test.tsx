@@ -95,6 +95,8 @@ test('a phone hosts, receives a file, watches a camera and takes a call', async 
   expect(shown).toHaveBeenCalled();
 
   const call = coordinator.open({ mode: wifiCall, role: 'member' }, [hostId], (meeting) => meeting);
+  await shows('Ann is calling');
+  await pass(500);
   await press('Accept');
   await press('Speaker');
   await press('Hang up');

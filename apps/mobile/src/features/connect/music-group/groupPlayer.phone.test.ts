@@ -53,6 +53,28 @@ test('the track stops going to a guest who leaves, and goes to one who came back
   expect(phone.outcomes()).toEqual(['cancelled', 'done', 'done']);
 });
 
+test('a track does not crawl when a busy guest lengthens the round trips', async () => {
+  const {
+    world,
+    host: phone,
+    guests: [ann],
+    clock,
+    settle,
+  } = await pairDevices('Ann');
+  const host = phone.open(musicGroup, 'member', (meeting) => new MusicHost(meeting, clock));
+  ann.open(musicGroup, 'member', (meeting) => new MusicGuest(meeting, clock));
+  await settle();
+  const secondsFor = async (bytes) => {
+    const from = clock.now();
+    await host.choose(memorySource('song.wav', new Uint8Array(bytes)), 'Song');
+    await clock.until(() => Object.values(host.guests.get())[0] === 'ready');
+    return (clock.now() - from) / 1000;
+  };
+  await secondsFor(50e3);
+  world.wifi.options.roundTripMs = 200;
+  expect(await secondsFor(720e3)).toBeLessThan(3);
+});
+
 test('after a good track, a damaged one leaves nobody "in step" with the old', async () => {
   const { host, guest, clock, inStep } = await sendingTrack();
   await inStep();

@@ -27,6 +27,8 @@ export class MusicGuest {
         meeting.send(events.trackState, { fileName: this.fileName, state });
     };
 
+    // So that files which this phone sends do not delay the clock's probes.
+    meeting.onJoin((host) => meeting.onEnd(host.holdLive()));
     meeting.on(events.track, ({ fileName, title }) => {
       if (fileName === this.fileName) return tellHost();
       this.fileName = fileName;

@@ -1,4 +1,4 @@
-import type { Clock, Peer } from '@toolkit/link';
+import type { Clock, Peer, Unsubscribe } from '@toolkit/link';
 import type { LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
@@ -41,6 +41,16 @@ export class MusicHost {
       if (state === 'loading') this.sendTrack(peer);
     });
     meeting.onEnd(() => this.dropTrack());
+    // Files must not delay the clock's probes, but at that pace the track itself can crawl.
+    let holds: Unsubscribe[] = [];
+    const pace = (): void => {
+      for (const release of holds) release();
+      const settled = meeting.members().filter(({ id }) => this.guests.get()[id] !== 'loading');
+      holds = settled.map((peer) => peer.holdLive());
+    };
+    this.guests.subscribe(pace);
+    meeting.onJoin(pace);
+    meeting.onEnd(pace);
     const tellOwnState = (): void => {
       const state = this.player.state.get().trackState;
       meeting.send(events.trackState, { fileName: this.track?.fileName ?? '', state });

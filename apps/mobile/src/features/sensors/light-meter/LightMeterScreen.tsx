@@ -4,7 +4,6 @@ import { openTool } from '@/runtime/navigation';
 import { usePreference } from '@/runtime/usePreference';
 import { Button } from '@/ui/controls/Button';
 import { Segments } from '@/ui/controls/Segments';
-import { Hint } from '@/ui/display/states';
 import { PermissionGate } from '@/widgets/PermissionGate';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { AlertHint } from '../kit/alert/AlertRow';

@@ -11,6 +11,9 @@ const CAVEATS: Partial<Record<Capability, string>> = {
   location: 'That uses your position, but does not send it.',
 };
 
+const HELP =
+  '“Measure on” reads a connected phone instead, with that phone’s calibration, once its owner agrees.';
+
 function meterMode(
   { id, title, icon, needs = [], permissions }: ToolDescriptor,
   sensor: string,
@@ -51,5 +54,10 @@ function meterMode(
 /** Lets a meter read another phone's sensor, and share its own. `sensor` is what to call that. */
 export function remoteMeter(sensor: string, tool: ToolDescriptor): ToolDescriptor {
   const remote = { screen: () => import('./MeterLobby'), offer: 'Use another phone’s sensor' };
-  return { ...tool, liveMode: meterMode(tool, sensor), views: { remote, ...tool.views } };
+  return {
+    ...tool,
+    help: [...tool.help, HELP],
+    liveMode: meterMode(tool, sensor),
+    views: { remote, ...tool.views },
+  };
 }

@@ -45,6 +45,9 @@ function SteadyWatch({ lux, onSteady }: { lux: number; onSteady: () => void }): 
   return null;
 }
 
+const adviceFor = (id: LiveSourceId, phone = 'the phone'): string =>
+  id === 'sensor' ? `Lay ${phone} face up where you stand.` : AIMS[id];
+
 /** Takes the point by itself once the reading is steady, and beeps, as the user has stepped away. */
 export function LiveTaker({
   unit,
@@ -62,8 +65,6 @@ export function LiveTaker({
   const reading = sample &&
     !isStale && { lux: calibrated(profile, sample.raw), saturated: sample.saturated };
   const calibration = profile ? { name: profile.name, gain: gainOf(profile) } : null;
-  const advice =
-    id === 'sensor' ? `Lay ${phone ?? 'the phone'} face up where you stand.` : AIMS[id];
 
   function take(): void {
     if (!reading) return;
@@ -83,7 +84,8 @@ export function LiveTaker({
         </Text>
         <View aria-live="polite" style={styles.advice}>
           <Text variant="helper" tone={error ? 'danger' : 'faint'} maxFontSizeMultiplier={1.3}>
-            {error ?? (wanted ? 'Keep your shadow off. It beeps once steady.' : advice)}
+            {error ??
+              (wanted ? 'Keep your shadow off. It beeps once steady.' : adviceFor(id, phone))}
           </Text>
         </View>
       </Across>
