@@ -25,7 +25,7 @@ function pictured({ bytes, type, box }: Picture): string {
 
 /** Scaled from an ordinary size, since viewers limit a font's. */
 function written({ text, x, y, size, color }: TextLine): string {
-  return `<text transform="translate(${x} ${y}) scale(${size / 16})" font-size="16" font-family="${TEXT_FONT}" fill="${color}">${escapeMarkup(text.replace(/\p{Cc}/gu, ''))}</text>`;
+  return `<text transform="translate(${x} ${y}) scale(${size / 16})" style="unicode-bidi:plaintext" font-size="16" font-family="${TEXT_FONT}" fill="${color}">${escapeMarkup(text.replace(/\p{Cc}/gu, ''))}</text>`;
 }
 
 export function svgOf(scene: Scene, size: Size = pointsOf(scene.frame)): string {

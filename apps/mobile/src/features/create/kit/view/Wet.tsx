@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import type { Observable } from '@toolkit/link/observable';
 import { useObserved } from '@/ui/hooks/useObserved';
@@ -83,7 +83,9 @@ export function Wet({ wet, highlight, camera, paper }: WetProps): ReactElement |
     () =>
       wet.subscribe(() => {
         const d = wet.get()?.tip.d;
-        if (d) tip.current?.setNativeProps({ d });
+        // In a browser, react-native-svg looks for them under `style`.
+        const props: object = Platform.OS === 'web' ? { style: { d } } : { d };
+        if (d) tip.current?.setNativeProps(props);
       }),
     [wet],
   );
