@@ -65,6 +65,7 @@ test('remembered devices connect with a tap, take files unasked, and trade text'
   await expect(button(guest, /^Connect to Browser/)).toBeVisible();
   await shoot(guest, 'home-near');
   await button(page, /^Connect to Browser/).click();
+  await expect(text(page, /^Connected to/)).toBeVisible();
   await button(page, 'File transfer').click();
   await send(page, [smallFile('menu.txt')]);
   await expect(text(guest, '1 file saved in File transfer’s history')).toBeVisible();

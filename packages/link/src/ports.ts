@@ -73,6 +73,8 @@ export interface Cipher {
   /** In lower-case hex. */
   sha256(bytes: Uint8Array): Promise<string>;
   importKey(key: Uint8Array): Promise<CipherKey>;
+  /** Where there is a native one. In JavaScript it is a fifth of a command's start-up. */
+  x25519?: (secretKey: Uint8Array, publicKey: Uint8Array) => Uint8Array;
 }
 
 export interface Clock {

@@ -1,7 +1,10 @@
 import {
   createCipheriv,
   createDecipheriv,
+  createPrivateKey,
+  createPublicKey,
   createSecretKey,
+  diffieHellman,
   hash,
   randomBytes,
   webcrypto,
@@ -10,6 +13,9 @@ import type { Cipher } from '@toolkit/link';
 
 // Below this, handing bytes to another thread costs more than hashing them here.
 const THREADED_HASH_BYTES = 128 * 1024;
+
+// What precedes the key's 32 bytes (RFC 8410, section 7).
+const PKCS8_X25519 = Buffer.from('302e020100300506032b656e04220420', 'hex');
 
 let scratch = Buffer.alloc(0);
 
@@ -30,6 +36,17 @@ export const nodeCipher: Cipher = {
   async sha256(bytes) {
     if (bytes.length < THREADED_HASH_BYTES) return hash('sha256', bytes);
     return Buffer.from(await webcrypto.subtle.digest('SHA-256', bytes)).toString('hex');
+  },
+  x25519(secret, point) {
+    const key = { kty: 'OKP', crv: 'X25519', x: Buffer.from(point).toString('base64url') };
+    return diffieHellman({
+      privateKey: createPrivateKey({
+        key: Buffer.concat([PKCS8_X25519, secret]),
+        format: 'der',
+        type: 'pkcs8',
+      }),
+      publicKey: createPublicKey({ key, format: 'jwk' }),
+    });
   },
   async importKey(bytes) {
     const key = createSecretKey(bytes);

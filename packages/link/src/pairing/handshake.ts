@@ -79,7 +79,11 @@ async function openChannel(
   channel.send(packMessage('identity', { publicKey: identity.publicKey }));
   const [theirs] = await Promise.all([channel.next(), channel.flushed()]);
   if (theirs.event !== 'identity') throw new LinkError('protocol');
-  const pairing = bindIdentities(keys.sessionSecret, identity, theirs.payload.publicKey);
+  const pairing = bindIdentities(
+    keys.sessionSecret,
+    { cipher, identity },
+    theirs.payload.publicKey,
+  );
   return { pairing, channel: await under(connectionKeys(pairing.secret, nonces)) };
 }
 

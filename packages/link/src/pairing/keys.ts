@@ -28,9 +28,15 @@ export interface Identity {
   publicKey: string;
 }
 
+// The library's `getPublicKey` first builds a table, which costs far more than this one use.
+const BASE_POINT = '09'.padEnd(64, '0');
+
+const multiply = (cipher: Cipher, secretKey: string, point: string): Uint8Array =>
+  (cipher.x25519 ?? x25519.getSharedSecret)(hexToBytes(secretKey), hexToBytes(point));
+
 export function newIdentity(cipher: Cipher): Identity {
   const secretKey = randomId(cipher, 32);
-  return { secretKey, publicKey: bytesToHex(x25519.getPublicKey(hexToBytes(secretKey))) };
+  return { secretKey, publicKey: bytesToHex(multiply(cipher, secretKey, BASE_POINT)) };
 }
 
 export const deviceIdOf = (publicKey: string): string =>
@@ -43,8 +49,12 @@ export interface Pairing {
 }
 
 /** Only a device that holds the key that it named arrives at the same secret. */
-export function bindIdentities(secret: string, own: Identity, theirKey: string): Pairing {
-  const shared = x25519.getSharedSecret(hexToBytes(own.secretKey), hexToBytes(theirKey));
+export function bindIdentities(
+  secret: string,
+  { cipher, identity }: { cipher: Cipher; identity: Identity },
+  theirKey: string,
+): Pairing {
+  const shared = multiply(cipher, identity.secretKey, theirKey);
   return {
     peerId: deviceIdOf(theirKey),
     secret: bytesToHex(derive(shared, hexToBytes(secret), 'identity')),

@@ -38,7 +38,7 @@ async function droppedIn(data: DataTransfer): Promise<Handed> {
 
 export const onDropped: OnDropped = (listener) => {
   function take(event: DragEvent): void {
-    if (event.defaultPrevented || !event.dataTransfer?.types.includes('Files')) return;
+    if (!event.dataTransfer?.types.includes('Files')) return;
     // Otherwise the browser leaves the app to show the file.
     event.preventDefault();
     if (event.type === 'drop') listener(droppedIn(event.dataTransfer));

@@ -7,18 +7,18 @@ import { Section } from '@/ui/layout';
 import { Row } from '@/ui/layout/Row';
 
 interface Props {
-  onConnected?: () => void;
+  onConnecting?: () => void;
 }
 
 export function ConnectButton({
   device,
-  onConnected,
+  onConnecting,
 }: Props & { device: RememberedDevice }): ReactElement {
   const link = useLink();
   async function connect(): Promise<void> {
+    onConnecting?.();
     await link?.connect(device.id);
     haptic('succeed');
-    onConnected?.();
   }
   return (
     <Button
@@ -37,7 +37,7 @@ export function useConnectableDevices(): RememberedDevice[] {
   return useRememberedDevices().filter(({ isNear }) => isNear && isFree);
 }
 
-export function NearDevices({ onConnected }: Props): ReactElement | null {
+export function NearDevices({ onConnecting }: Props): ReactElement | null {
   const near = useConnectableDevices();
   if (near.length === 0) return null;
   return (
@@ -49,7 +49,7 @@ export function NearDevices({ onConnected }: Props): ReactElement | null {
           iconTone="good"
           title={device.name}
           subtitle="Nearby"
-          trailing={<ConnectButton device={device} onConnected={onConnected} />}
+          trailing={<ConnectButton device={device} onConnecting={onConnecting} />}
         />
       ))}
     </Section>

@@ -84,7 +84,7 @@ export class IncomingFiles {
   agreeTo(files: readonly Incoming[]): void {
     for (const file of files) {
       this.setAgreed(file, true);
-      this.context.list.update(file.id, { state: 'queued' });
+      this.context.list.update(file.id, { state: 'queued', sent: 0 });
     }
   }
 
@@ -127,9 +127,9 @@ export class IncomingFiles {
     };
     file.arrival = arrival;
     const sent = checksums.length * CHUNK_BYTES;
+    if (sent === 0) return;
     list.update(file.id, { sent });
-    if (sent)
-      peer.post('file-stored', { offerId: file.offerId, transferId: file.transferId, sent });
+    peer.post('file-stored', { offerId: file.offerId, transferId: file.transferId, sent });
   }
 
   /** The bytes that a file which has begun still needs room for. */

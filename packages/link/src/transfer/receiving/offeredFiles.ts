@@ -8,6 +8,20 @@ type OfferHead = Omit<Payload<'file-meta'>, 'files' | 'more'>;
 const keyOf = ({ purpose, size, names }: Pick<Incoming, 'purpose' | 'size' | 'names'>): string =>
   `${purpose}/${size}/${names.join('/')}`;
 
+/** Written out in full, since objects made by spreading are slow to read by the thousand. */
+const incoming = (id: string, names: string[], meta: FileMeta, head: OfferHead): Incoming => ({
+  id,
+  names,
+  transferId: meta.transferId,
+  size: meta.bytes,
+  modifiedAt: meta.modifiedAt,
+  mode: meta.mode,
+  isFolder: meta.isFolder,
+  offerId: head.offerId,
+  purpose: head.purpose,
+  isAgreed: false,
+});
+
 /**
  * Which file an offer's entry is. The sender's numbers last as long as its app runs. After that,
  * a file is known by its path and size, and keeps its row and the user's answer.
@@ -21,27 +35,29 @@ export class OfferedFiles {
     private readonly context: TransferContext,
     private readonly files: IncomingFiles,
   ) {
-    const blank = { transferId: -1, offerId: 0, purpose: null, modifiedAt: null, isAgreed: true };
     for (const { id, path, bytes } of context.journal.files()) {
-      this.unnumber({ ...blank, id, names: path.split('/'), size: bytes });
+      const meta = { transferId: -1, path, bytes, modifiedAt: null };
+      const file = incoming(id, path.split('/'), meta, { offerId: 0, purpose: null });
+      file.isAgreed = true;
+      this.unnumber(file);
     }
   }
 
   /** Records an offered file, new or not. Returns nothing for one that needs no answer. */
-  note(meta: FileMeta, { offerId, purpose, isAutomatic }: OfferHead): Incoming | undefined {
-    const { transferId, path, bytes: size, modifiedAt, mode, isFolder } = meta;
+  note(meta: FileMeta, head: OfferHead): Incoming | undefined {
+    const { offerId, purpose, isAutomatic } = head;
+    const { transferId, path, bytes: size } = meta;
     const names = safeRelativePath(path) ?? [];
-    const described = { transferId, offerId, purpose, names, size, modifiedAt, mode, isFolder };
     const numbered = this.byNumber.get(transferId);
     // The verdict on a verified file is on its way, and a repeated entry is the same file.
     if (numbered && (numbered.isVerified || numbered.offerId === offerId)) {
       numbered.offerId = offerId;
       return undefined;
     }
-    const earlier = numbered ?? this.takeUnnumbered(described);
+    const earlier = numbered ?? this.takeUnnumbered({ purpose, size, names });
     if (meta.failure && (!earlier || earlier.isVerified)) return undefined;
     const id = this.rowFor(earlier, purpose, meta, shownPath(path, names));
-    const file: Incoming = { ...described, id, isAgreed: false };
+    const file = incoming(id, names, meta, head);
     if (earlier) this.carryOver(earlier, file, isAutomatic);
     this.byNumber.set(transferId, file);
     this.byId.set(id, file);

@@ -54,7 +54,7 @@ export function ConnectCard(): ReactElement {
   return (
     <>
       <SessionCard />
-      <NearDevices onConnected={openConnect} />
+      <NearDevices onConnecting={openConnect} />
     </>
   );
 }
