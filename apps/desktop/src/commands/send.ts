@@ -33,6 +33,7 @@ const connectTo = (link: Link, name: string, lan: boolean): Promise<Peer> =>
 async function remember({ devices }: Link, peer: Peer): Promise<void> {
   const { name } = peer.status.get();
   if (!peer.can(CAN_REMEMBER)) throw new Error(`${name} remembers devices only with --remember.`);
+  if (process.stderr.isTTY) console.error(`Asking ${name} to remember this computer…`);
   if (!(await devices.remember(peer.id)))
     throw new Error(`${name} did not agree to be remembered.`);
   printLine(`${name} is remembered. From now on, give its name to --to, and no code.`);
@@ -43,10 +44,18 @@ async function sendText({ texts }: Link, peer: Peer, text: string): Promise<void
   printLine(`${peer.status.get().name} has the text.`);
 }
 
+/** The link itself would go on looking for the host for a day. */
+const hostLost = ({ session }: Link): Promise<void> =>
+  new Promise((resolve) =>
+    session.subscribe(
+      () => session.get().state === 'closed' && !session.get().redialling && resolve(),
+    ),
+  );
+
 /** Returns whether all of it worked. */
 async function finish(link: Link, sending: Sending, others: Promise<void>[]): Promise<boolean> {
   const outcomes = Promise.allSettled([sending.run(), ...others]);
-  await Promise.race([outcomes, interruption()]);
+  await Promise.race([outcomes, interruption(), hostLost(link)]);
   // Leaving, unlike cancelling, lets the receiver keep its part for another try.
   await link.leave();
   const failures = (await outcomes).filter((outcome) => outcome.status === 'rejected');

@@ -138,7 +138,11 @@ export class FolderInbox implements Inbox {
 
   /** Leaves no hidden folder behind unless it holds something to resume. */
   tidy(): void {
-    if (fs.existsSync(this.parts) && entriesOf(this.parts).length === 0) fs.rmdirSync(this.parts);
+    try {
+      fs.rmdirSync(this.parts);
+    } catch {
+      // It holds a part, is not there, or may not be removed.
+    }
   }
 
   /** Leaves little to wait for at the end of a large file. */

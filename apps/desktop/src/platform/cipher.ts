@@ -10,26 +10,13 @@ import {
   webcrypto,
 } from 'node:crypto';
 import type { Cipher } from '@toolkit/link';
+import { joinInScratch } from '@toolkit/link/scratchJoin';
 
 // Below this, handing bytes to another thread costs more than hashing them here.
 const THREADED_HASH_BYTES = 128 * 1024;
 
 // What precedes the key's 32 bytes (RFC 8410, section 7).
 const PKCS8_X25519 = Buffer.from('302e020100300506032b656e04220420', 'hex');
-
-let scratch = Buffer.alloc(0);
-
-/** Sealing is synchronous, so one buffer serves every message and stays in the CPU's cache. */
-function joined(pieces: readonly Uint8Array[]): Uint8Array {
-  const length = pieces.reduce((sum, piece) => sum + piece.length, 0);
-  if (scratch.length < length) scratch = Buffer.allocUnsafeSlow(2 * length);
-  let offset = 0;
-  for (const piece of pieces) {
-    scratch.set(piece, offset);
-    offset += piece.length;
-  }
-  return scratch.subarray(0, length);
-}
 
 export const nodeCipher: Cipher = {
   randomBytes,
@@ -53,7 +40,7 @@ export const nodeCipher: Cipher = {
     return {
       async seal(nonce, associated, plain) {
         const cipher = createCipheriv('aes-256-gcm', key, nonce).setAAD(associated);
-        const ciphertext = cipher.update(joined(plain));
+        const ciphertext = cipher.update(joinInScratch(plain));
         cipher.final();
         return { ciphertext, tag: cipher.getAuthTag() };
       },

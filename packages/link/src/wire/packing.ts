@@ -1,4 +1,4 @@
-/** A message before it is sealed: its bytes, so that samples stay aligned; its JSON; that's length. */
+/** A message before it is sealed: its bytes, so that samples stay aligned; its JSON; the JSON's length. */
 import * as v from 'valibot';
 import { count, sealedEvents, type Message, type SealedEvent } from './messages';
 

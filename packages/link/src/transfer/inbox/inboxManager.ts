@@ -106,7 +106,10 @@ export class InboxManager {
 
   private inTurn<T>(work: () => Promise<T>): Promise<T> {
     const result = this.naming.then(work);
-    this.naming = result.catch(() => this.names.forgetListings());
+    this.naming = result.then(
+      () => {},
+      () => this.names.forgetListings(),
+    );
     return result;
   }
 

@@ -10,6 +10,7 @@ import { answerQuery, metaOf, type Outgoing } from './outgoing';
 import { OutgoingFiles, type SenderContext } from './outgoingFiles';
 
 const CHARACTERS_PER_FILE = 100;
+const MAX_UNCONFIRMED_BYTES = 128 * CHUNK_BYTES;
 
 const hasSize = ({ bytes }: { bytes: number }): boolean =>
   Number.isSafeInteger(bytes) && bytes >= 0;
@@ -20,6 +21,7 @@ export class Sender implements TransferActions {
   private readonly unanswered = new Map<number, Outgoing[]>();
   private answering: Promise<unknown> = Promise.resolve();
   private offerCount = 0;
+  private openQueries = 0;
   private restarts = 0;
 
   constructor(private readonly context: SenderContext) {
@@ -176,12 +178,16 @@ export class Sender implements TransferActions {
   private onQuery(query: Payload<'file-query'>): void {
     const { cipher, peer } = this.context;
     const { restarts } = this;
+    // An honest receiver has one query open for each offer, and takes the answers.
+    if (++this.openQueries > this.offerCount || peer.unconfirmed.get() > MAX_UNCONFIRMED_BYTES)
+      return void peer.dismiss('protocol');
     const asked = this.known(query.starts.map(([transferId]) => transferId));
     const unsent = asked.filter(({ offerId }) => this.unanswered.has(offerId));
     const runs = new Map(unsent.map((file) => [file.transferId, this.files.runOf(file)]));
     for (const { id } of unsent) this.context.list.update(id, { state: 'queued' });
     this.answering = this.answering.then(async () => {
       const answer = await answerQuery(cipher, query, (transferId) => runs.get(transferId));
+      this.openQueries--;
       if (restarts === this.restarts) peer.post('file-checksums', {}, [answer]);
     });
   }

@@ -17,8 +17,12 @@ export function blobSource(blob: Blob, name: string, folders?: string[]): LocalF
     folders,
     size: blob.size,
     modifiedAt: blob instanceof File ? blob.lastModified : undefined,
-    read: async (offset, length) =>
-      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+    async read(offset, length) {
+      // Slicing waits for the browser's own process, which costs more than reading a small file.
+      const part =
+        offset === 0 && length >= source.size ? blob : blob.slice(offset, offset + length);
+      return new Uint8Array(await part.arrayBuffer());
+    },
     uri() {
       if (!url) {
         url = URL.createObjectURL(blob.slice(0, blob.size, mimeType));

@@ -1,5 +1,6 @@
-import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import type { Cipher } from '@toolkit/link';
+import { joinInScratch } from '@toolkit/link/scratchJoin';
 
 const TAG_BYTES = 16;
 
@@ -11,7 +12,7 @@ function joined(pieces: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
   const [first] = pieces;
   let end = first?.byteOffset ?? 0;
   for (const { buffer, byteOffset, length } of pieces) {
-    if (buffer !== first?.buffer || byteOffset !== end) return unshared(concatBytes(...pieces));
+    if (buffer !== first?.buffer || byteOffset !== end) return joinInScratch(pieces);
     end += length;
   }
   return first

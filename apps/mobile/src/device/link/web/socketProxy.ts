@@ -1,6 +1,6 @@
 /** Sockets and discovery, proxied by the `phone-toolkit serve` that served this page. */
-import { concatBytes } from '@noble/hashes/utils.js';
 import type { Discovery, Network, RawSocket, Unsubscribe } from '@toolkit/link';
+import { joinInScratch } from '@toolkit/link/scratchJoin';
 import { PROXY_PATH, proxyInfo, proxyNotice } from '@toolkit/link/socketProxy';
 import type { ProxyNotice, ProxyRequest } from '@toolkit/link/socketProxy';
 import * as v from 'valibot';
@@ -45,7 +45,7 @@ function openProxy(proxied: ProxyRequest, handlers: ProxyHandlers): Unsubscribe 
 function rawSocket(webSocket: WebSocket): RawSocket {
   return {
     write(pieces) {
-      if (webSocket.readyState === webSocket.OPEN) webSocket.send(concatBytes(...pieces));
+      if (webSocket.readyState === webSocket.OPEN) webSocket.send(joinInScratch(pieces));
     },
     read(onData, onClose) {
       webSocket.onmessage = ({ data }: MessageEvent<ArrayBuffer>) => onData(new Uint8Array(data));
