@@ -52,7 +52,7 @@ export class Liveness {
     this.beatAt = this.clock.now();
     this.state = 'connected';
     this.heardMessage();
-    this.await();
+    this.awaitReturn();
   }
 
   disconnected(): void {
@@ -76,7 +76,7 @@ export class Liveness {
   }
 
   /** Waits two minutes from now. */
-  await(): void {
+  awaitReturn(): void {
     this.patience = this.clock.now() - this.heardAt + GIVE_UP_MS;
     if (!this.isAwaited) {
       this.isAwaited = true;

@@ -139,7 +139,7 @@ export class PairedPeer implements Peer {
 
   /** Waits two more minutes for a peer that is away. */
   awaitReturn(): void {
-    if (!this.hasEnded && this.state !== 'connected') this.liveness.await();
+    if (!this.hasEnded && this.state !== 'connected') this.liveness.awaitReturn();
   }
 
   /** Ends it for good, and tells it why. */

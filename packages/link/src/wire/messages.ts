@@ -16,7 +16,7 @@ export const shortName = (name: string): string =>
     .join('') || 'Unnamed device';
 
 export const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-export const hex = (bytes: number) =>
+export const hex = (bytes: number): v.GenericSchema<string> =>
   v.pipe(v.string(), v.regex(new RegExp(`^[0-9a-f]{${bytes * 2}}$`)));
 const digest = hex(32);
 const id = hex(16);

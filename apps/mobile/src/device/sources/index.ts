@@ -15,11 +15,11 @@ function privatePathOf(uri: string): string | null {
   return uri.startsWith(root) ? decodeURIComponent(uri.slice(root.length)) : null;
 }
 
-/** Any other address is text, so that another app cannot name one of this app's private files. */
-const isSharedFile = ({ value }: Sharing.SharePayload): boolean =>
+/** A `file:` address that another app wrote is only text: it could name one of this app's files. */
+const isSharedFile = ({ value, shareType }: Sharing.SharePayload): boolean =>
   Platform.OS === 'android'
     ? value.startsWith('content://')
-    : /^file:\/\/[^.]*\/Caches\/expo-sharing\/[\w-]+\/[^/]+$/.test(value);
+    : shareType !== 'text' && shareType !== 'url';
 
 function takeCopy(uri: string | null, name?: string | null): LocalFile {
   // Android writes the address with one slash.

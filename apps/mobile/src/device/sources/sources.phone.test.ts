@@ -24,12 +24,12 @@ test('a shared link is text, and is never fetched', async () => {
 
 test('a share that names one of the app’s own files gives no file', async () => {
   await files.write('notes/private.txt', 'mine');
-  shares(nativeFile('notes/private.txt').uri, 'file');
+  shares(nativeFile('notes/private.txt').uri, Platform.OS === 'ios' ? 'text' : 'file');
   expect((await sources.takeShared()).files).toEqual([]);
 });
 
 test('a shared file that is kept opens again after a launch has swept the temporary files', async () => {
-  const copy = new File(Paths.cache, 'Caches', 'expo-sharing', '1F-2A', 'plan.pdf');
+  const copy = new File(Paths.cache, 'expo-sharing', '1F-2A', 'plan.pdf');
   copy.create({ intermediates: true });
   copy.write('pages');
   const value = Platform.OS === 'ios' ? copy.uri : 'content://mail/attachment/7';

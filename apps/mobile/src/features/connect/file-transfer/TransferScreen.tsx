@@ -6,7 +6,7 @@ import { onDropped } from '@/device/sources/dropped';
 import { useLink, useSession } from '@/runtime/connection/state';
 import { send } from '@/runtime/connection/transfers/sending';
 import {
-  isTransferScreenShownAtom,
+  shownTransferScreensAtom,
   listedTransfersAtom,
   TRANSFER_TOOL,
   type ListedText,
@@ -80,10 +80,10 @@ function useHandedFiles(share: string | undefined): void {
   useEffect(() => void (share && attempt(takeShared)), [share]);
   useEffect(() => {
     if (!isActive) return;
-    store.set(isTransferScreenShownAtom, true);
+    store.set(shownTransferScreensAtom, (count) => count + 1);
     const stopListening = onDropped((dropped) => attempt(() => dropped.then(send)));
     return () => {
-      store.set(isTransferScreenShownAtom, false);
+      store.set(shownTransferScreensAtom, (count) => count - 1);
       stopListening();
     };
   }, [isActive]);

@@ -2,7 +2,7 @@ import { store } from '@/core/store';
 import type { Handed } from '@/device/sources/types';
 import {
   addToOutbox,
-  isTransferScreenShownAtom,
+  shownTransferScreensAtom,
   TRANSFER_TOOL,
 } from '@/runtime/connection/transfers/state';
 import { openTool } from '@/runtime/navigation';
@@ -12,7 +12,7 @@ export { discardSentCopies } from '@/runtime/connection/transfers/journal';
 
 /** File transfer's own screen sends what is dropped on it. */
 export function takeDropped(dropped: Promise<Handed>): void {
-  if (store.get(isTransferScreenShownAtom)) return;
+  if (store.get(shownTransferScreensAtom) > 0) return;
   openTool(TRANSFER_TOOL);
   attempt(() => dropped.then(addToOutbox));
 }

@@ -4,7 +4,7 @@ import { store } from '@/core/store';
 import { notify } from '@/ui/notices';
 import { openTool } from '../../navigation';
 import { receivingFolder } from '../transfers.records';
-import { isTransferScreenShownAtom, TRANSFER_TOOL } from './state';
+import { shownTransferScreensAtom, TRANSFER_TOOL } from './state';
 
 const PLACES: Record<string, string | undefined> = {
   gallery: 'your photos',
@@ -17,7 +17,7 @@ const placeOf = (location: string): string =>
 
 /** File transfer's own screen shows it all, so there it says nothing. */
 export function notifyElsewhere(message: string): void {
-  if (store.get(isTransferScreenShownAtom)) return;
+  if (store.get(shownTransferScreensAtom) > 0) return;
   notify(message, { label: 'View', run: () => openTool(TRANSFER_TOOL) });
 }
 

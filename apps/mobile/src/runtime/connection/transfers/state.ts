@@ -13,7 +13,8 @@ export interface ListedText extends Pick<PastTransfer, 'id' | 'direction' | 'pee
 /** What users sent each other since launch: the newest batch first, each in its own order. */
 export const listedTransfersAtom = atom<readonly ({ id: string } | ListedText)[]>([]);
 
-export const isTransferScreenShownAtom = atom(false);
+/** A count, since a second screen may show before the first has heard that it is covered. */
+export const shownTransferScreensAtom = atom(0);
 
 export const EMPTY_OUTBOX: Handed = { files: [], texts: [] };
 
