@@ -79,7 +79,7 @@ export function keysOf({ add = [], remove = [], pages = [], setup = {} }: Edit):
   return [...ids, ...(Object.keys(setup) as Key[])];
 }
 
-/** The part of an edit that concerns the keys which pass the test. */
+/** The part of an edit that concerns the keys which pass the test. Additions are tested first. */
 export function partOf(edit: Edit, test: (key: Key) => boolean): Edit {
   function passing<T extends { id: number }>(items: readonly T[] = []): T[] | undefined {
     const passed = items.filter(({ id }) => test(id));

@@ -78,6 +78,27 @@ async function dossier() {
   return opened('Dossier.pdf', await pdf.save({ updateFieldAppearances: false }));
 }
 
+/** Marks every page, exports, and checks where Poppler draws each mark. */
+async function markedInPlace(name, original, password?) {
+  const { drawing, sketch, content } = await opened(name, original);
+  const ink = {
+    order: 0,
+    color: '#c10fd7',
+    highlight: false,
+    spine: [],
+    rings: [cornersOf(BOX)],
+  };
+  sketch.edit({ add: content().pages.map(({ id }) => makeMark({ ...ink, frame: id })) });
+  const marked = await exported(drawing);
+
+  for (let page = 1; page <= content().pages.length; page++) {
+    const found = boxOfColor(drawnPage(marked, page, 1.5, password), [0xc1, 0x0f, 0xd7]);
+    for (const edge of Object.keys(BOX))
+      expect(Math.abs(found[edge] / 1.5 - BOX[edge] / 100)).toBeLessThan(1);
+  }
+  return marked;
+}
+
 describeWithData('real PDFs', () => {
   const truth = existsSync(dataPath())
     ? JSON.parse(readFileSync(dataPath('pdfs/truth.json'), 'utf8'))
@@ -93,22 +114,7 @@ describeWithData('real PDFs', () => {
         .mockResolvedValueOnce('wrong')
         .mockResolvedValue(password);
       const original = readFileSync(dataPath('pdfs', name));
-      const { drawing, sketch, content } = await opened(name, original);
-      const ink = {
-        order: 0,
-        color: '#c10fd7',
-        highlight: false,
-        spine: [],
-        rings: [cornersOf(BOX)],
-      };
-      sketch.edit({ add: content().pages.map(({ id }) => makeMark({ ...ink, frame: id })) });
-      const marked = await exported(drawing);
-
-      for (let page = 1; page <= pages.length; page++) {
-        const found = boxOfColor(drawnPage(marked, page, 1.5, password), [0xc1, 0x0f, 0xd7]);
-        for (const edge of Object.keys(BOX))
-          expect(Math.abs(found[edge] / 1.5 - BOX[edge] / 100)).toBeLessThan(1);
-      }
+      const marked = await markedInPlace(name, original, password);
       const facts = (pdf) =>
         poppler('pdfinfo', pdf, ['-box', '-l', 99], password)
           .toString()
@@ -140,6 +146,37 @@ describeWithData('real PDFs', () => {
       );
     },
   );
+});
+
+test.each([
+  ['only an owner password', (pdf) => pdf.encrypt({ ownerPassword: 'owner' })],
+  [
+    'an inherited, negative rotation',
+    (pdf) => pdf.catalog.Pages().set(PDFName.of('Rotate'), pdf.context.obj(-90)),
+  ],
+  [
+    'its corners swapped',
+    (pdf, node) => node.set(PDFName.MediaBox, pdf.context.obj([400, 300, -20, 10])),
+  ],
+  [
+    'a scale that it never undoes',
+    (pdf, node) =>
+      node.set(PDFName.Contents, pdf.context.register(pdf.context.stream('2 0 0 2 0 0 cm'))),
+  ],
+  [
+    'states that it never restores',
+    (pdf, node) =>
+      node.set(PDFName.Contents, pdf.context.register(pdf.context.stream('2 0 0 2 0 0 cm q q'))),
+  ],
+  [
+    'a state restored too often',
+    (pdf, node) =>
+      node.set(PDFName.Contents, pdf.context.register(pdf.context.stream('q Q Q 2 0 0 2 0 0 cm'))),
+  ],
+])('a PDF with %s takes its mark in place', async (_name, change) => {
+  const pdf = await PDFDocument.create();
+  change(pdf, pdf.addPage([400, 300]).node);
+  await markedInPlace('scan', Buffer.concat([Buffer.from('\r\n'), await pdf.save()]));
 });
 
 test('a notebook exports as its pages, and typed text as text', async () => {

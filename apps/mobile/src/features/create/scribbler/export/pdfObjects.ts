@@ -41,6 +41,21 @@ export function subtypeOf(open: OpenPdf, object: PDFObject): string {
 export const annotationsOf = (open: OpenPdf, page: PDFPageLeaf): PDFObject[] =>
   itemsOf(open, entryOf(open, page, 'Annots'));
 
+/** Content streams as one text, a character to a byte. Undefined if one cannot be read. */
+export function contentOf({ lib, pdf }: OpenPdf, streams: PDFObject[]): string | undefined {
+  try {
+    const texts = streams.map((ref) => {
+      const stream = pdf.context.lookup(ref);
+      return stream instanceof lib.PDFRawStream
+        ? lib.arrayAsString(lib.decodePDFRawStream(stream).decode())
+        : '';
+    });
+    return texts.join(' ');
+  } catch {
+    return undefined;
+  }
+}
+
 function childrenOf({ lib }: OpenPdf, object: PDFObject): PDFObject[] {
   if (object instanceof lib.PDFStream) return [object.dict];
   if (object instanceof lib.PDFDict) return object.values();

@@ -1,6 +1,14 @@
 import type { PDFObject, PDFPageLeaf, PDFRef } from '@cantoo/pdf-lib';
 import { boxOf, common, cornersOf, overlap, sizeOf, type Box } from '../../kit/ink/geometry';
-import { annotationsOf, entryOf, numbersOf, subtypeOf, type OpenPdf } from './pdfObjects';
+import {
+  annotationsOf,
+  contentOf,
+  entryOf,
+  itemsOf,
+  numbersOf,
+  subtypeOf,
+  type OpenPdf,
+} from './pdfObjects';
 
 type Matrix = [a: number, b: number, c: number, d: number, x: number, y: number];
 
@@ -38,6 +46,19 @@ function placementOn(open: OpenPdf, node: PDFPageLeaf, frame: Box): { shown: Box
   return { shown, matrix: [a, b, c, d, x - a * left - c * top, y - b * left - d * top] };
 }
 
+/** Whether a page's content restores each state that it saves. If not, what follows it may be displaced. */
+function isBalanced(open: OpenPdf, node: PDFPageLeaf): boolean {
+  const text = contentOf(open, itemsOf(open, entryOf(open, node, 'Contents')));
+  if (text === undefined) return false;
+  let depth = 0;
+  // Strings and names are matched so that the letters in them are passed over.
+  for (const token of text.match(/\((?:\\.|[^\\()])*\)|\/\w+|\b[qQ]\b/g) ?? []) {
+    if (token === 'q') depth++;
+    if (token === 'Q' && --depth < 0) return false;
+  }
+  return depth === 0;
+}
+
 /**
  * Lays a form, drawn within `frame`, over a page. Readers paint fields and annotations above a
  * page's content, so marks that cross one go on top as an annotation of their own.
@@ -61,7 +82,7 @@ export function overlay(
     const isPainted = !['Link', 'Popup'].includes(subtypeOf(open, annotation));
     return rectangle && isPainted && marks.some(({ box }) => overlap(rectangle, onPage(box)));
   });
-  if (crosses) {
+  if (crosses || !isBalanced(open, node)) {
     const Rect = [shown.left, shown.top, shown.right, shown.bottom];
     const stamp = { Type: 'Annot', Subtype: 'Stamp', Rect, F: PRINTED_AND_LOCKED, AP: { N: form } };
     node.addAnnot(context.register(context.obj(stamp)));

@@ -1,6 +1,7 @@
 import type { PDFObject, PDFPageLeaf } from '@cantoo/pdf-lib';
 import {
   annotationsOf,
+  contentOf,
   dictOf,
   entryOf,
   itemsOf,
@@ -23,19 +24,11 @@ const KEPT_AFTER_REDACTION = [
 ];
 
 /** The names that content streams mention. Undefined if one cannot be read. */
-function namesIn({ lib, pdf }: OpenPdf, streams: PDFObject[]): Set<PDFObject> | undefined {
-  try {
-    const texts = streams.map((ref) => {
-      const stream = pdf.context.lookup(ref);
-      return stream instanceof lib.PDFRawStream
-        ? lib.arrayAsString(lib.decodePDFRawStream(stream).decode())
-        : '';
-    });
-    const names = texts.join(' ').match(/\/[^\0\t\n\f\r /[\]()<>{}%]+/g) ?? [];
-    return new Set(names.map((name) => lib.PDFName.of(name.slice(1))));
-  } catch {
-    return undefined;
-  }
+function namesIn(open: OpenPdf, streams: PDFObject[]): Set<PDFObject> | undefined {
+  const text = contentOf(open, streams);
+  if (text === undefined) return undefined;
+  const names = text.match(/\/[^\0\t\n\f\r /[\]()<>{}%]+/g) ?? [];
+  return new Set(names.map((name) => open.lib.PDFName.of(name.slice(1))));
 }
 
 /** The streams that a page really draws. Its list of resources is often the whole document's. */
