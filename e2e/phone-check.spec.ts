@@ -5,6 +5,8 @@ import { sine, wavFeed } from './support/sound';
 import { everythingStored } from './support/storage';
 import { expect, test } from './support/test';
 
+const swaying = (t: number): [number, number, number] => [0.1 * Math.sin(40 * t), 0, 1];
+
 async function reportOf(page: Page) {
   await expect(button(page, 'Share report')).toBeVisible({ timeout: 75_000 });
   const stored = await everythingStored(page);
@@ -24,9 +26,9 @@ test('Check this phone passes what works, names what is absent, and leaves nothi
     camera: true,
     microphone: wavFeed(sine(440)),
     geolocation: { latitude: 51.4779, longitude: -0.0015, accuracy: 8 },
-    permissions: ['camera', 'microphone', 'geolocation'],
+    permissions: ['camera', 'microphone', 'geolocation', 'accelerometer', 'ambient-light-sensor'],
   });
-  await emulateSensors(page, { accelerometer: (t) => [0.1 * Math.sin(40 * t), 0, 1], light: 300 });
+  await emulateSensors(page, { accelerometer: swaying, light: 300 });
   await page.goto('/settings');
   await button(page, 'Check this phone').click();
   await expect(text(page, 'See what works here')).toBeVisible();
@@ -41,7 +43,7 @@ test('Check this phone passes what works, names what is absent, and leaves nothi
 
   const { report, stored } = await reportOf(page);
   await shoot(page, 'check-passed');
-  expect(report).toContain('16 passed, 1 skipped, 5 absent');
+  expect(report).toContain('17 passed, 1 skipped, 5 absent');
   expect(titles(report, 'SKIPPED')).toEqual(['Alert']);
   expect(titles(report, 'ABSENT')).toContain('Barometer');
   expect(report).toMatch(/PASSED +Accelerometer \(.+\): \d+ Hz/);
@@ -49,14 +51,21 @@ test('Check this phone passes what works, names what is absent, and leaves nothi
   expect(stored).toBe(before);
 });
 
-test('a broken adapter is reported as failed, with its error, and the rest still run', async ({
+test('it can be stopped; a broken adapter is reported as failed, with its error, and the rest still run', async ({
   page,
 }) => {
   await page.addInitScript(
     `crypto.subtle.decrypt = async () => { throw new Error('No AES here'); }`,
   );
+  const sensors = await emulateSensors(page, { accelerometer: null });
   await page.goto('/settings/check');
   await button(page, 'Start').click();
+  await text(page, 'Skip those checks').click();
+  await button(page, 'Stop').click();
+  await expect(text(page, 'Stopped early')).toBeVisible();
+
+  await sensors.set({ accelerometer: swaying });
+  await button(page, 'Run again').click();
   await text(page, 'Skip those checks').click();
   const { report } = await reportOf(page);
   await expect(text(page, 'Something does not work')).toBeVisible();

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { SERVICE_TYPE } from '@toolkit/link/invitation';
 import { XML } from 'expo/config-plugins';
@@ -54,6 +54,17 @@ describe("each linked library's Gradle script", () => {
     const named = having(/ndkVersion|expo-module-gradle-plugin/);
     expect(having(/externalNativeBuild/).filter((file) => !named.includes(file))).toEqual([]);
   });
+});
+
+test('an Expo module whose Android source is patched is built from that source', () => {
+  const patches = path.join(app, '../../patches');
+  const patched = readdirSync(patches).flatMap(
+    (file) =>
+      /^\+\+\+ b\/node_modules\/(.+?)\/android\//m.exec(read(path.join(patches, file)))?.[1] ?? [],
+  );
+  const compiled = projects.filter(({ publication }) => publication).map(({ name }) => name);
+  const { buildFromSource } = require('../package.json').expo.autolinking.android;
+  expect(patched.filter((name) => compiled.includes(name)).sort()).toEqual(buildFromSource.sort());
 });
 
 describe('the Android manifest, with every linked library merged in', () => {

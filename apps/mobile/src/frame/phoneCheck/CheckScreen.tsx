@@ -14,11 +14,12 @@ import { useJob } from '@/ui/hooks/useJob';
 import { Across, Card, Section } from '@/ui/layout';
 import { Row } from '@/ui/layout/Row';
 import { Screen } from '@/ui/layout/Screen';
+import { attempt } from '@/ui/notices';
 import type { Tone } from '@/ui/theme/palette';
 import { askForPermissions } from './askForPermissions';
 import { CHECKS } from './checks';
 import { formatDuration, reportText, tally, wasRun, type Results } from './reportText';
-import { runChecks, type CheckResult } from './runChecks';
+import { runChecks, type Check, type CheckResult } from './runChecks';
 
 const TITLE = 'Check this phone';
 
@@ -69,17 +70,16 @@ export default function CheckScreen(): ReactElement {
   const { running, run, cancel } = useJob({ cancelOnLeave: true });
   useAwake(Boolean(running));
 
+  const add = (check: Check, result: CheckResult): void =>
+    setResults((before) => new Map(before).set(check, result));
+
   async function start(): Promise<void> {
     const allowed = await askForPermissions(CHECKS);
     if (!allowed) return;
     setResults(new Map());
-    await run(TITLE, ({ signal }) =>
-      unlessCancelled(
-        signal,
-        runChecks(CHECKS, allowed, signal, (check, result) =>
-          setResults((before) => new Map(before).set(check, result)),
-        ),
-      ),
+    // Not awaited: the button would stay busy, and it becomes Stop.
+    attempt(() =>
+      run(TITLE, ({ signal }) => unlessCancelled(signal, runChecks(CHECKS, allowed, signal, add))),
     );
   }
 
@@ -89,7 +89,7 @@ export default function CheckScreen(): ReactElement {
         <EmptyState
           icon="pulse-outline"
           title="See what works here"
-          message="In about a minute, Toolkit tries this phone’s storage, network, sensors, camera and microphone. It keeps nothing, and any music stops."
+          message="In about a minute, Toolkit tries this phone’s storage, network, sensors, camera and microphone. It keeps nothing."
         />
       </Screen>
     );
