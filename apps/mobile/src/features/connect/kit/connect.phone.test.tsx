@@ -8,6 +8,7 @@ import { NativeModules, Platform } from 'react-native';
 import { store } from '@/core/store';
 import { MeetingCoordinator } from '@/runtime/connection/meetings/coordinator';
 import { linkAtom } from '@/runtime/connection/state';
+import { recordingNotice } from '@/testing/audio';
 import { fakeHardware } from '@/testing/hardware';
 import { renderApp } from '@/testing/renderApp';
 import { keychain } from '@/testing/secrets';
@@ -53,12 +54,13 @@ test('a phone hosts, receives a file, watches a camera and takes a call', async 
   await renderApp('/');
   await press('Host');
   await shows('Waiting for a guest');
+  expect(NativeModules.RNBackgroundActions.start).toHaveBeenCalled();
   const other = createLink({
     platform: mockPlatform(),
     inbox: new MemoryInbox(),
     deviceName: () => 'Ann',
   });
-  const coordinator = new MeetingCoordinator(other, systemClock, () => []);
+  const coordinator = new MeetingCoordinator(other, systemClock, () => [wifiCall]);
   const joining = other.join(store.get(linkAtom).session.get().invitation);
   await shows('Connected to Ann');
   await until(() => other.session.get().peers.length > 0);
@@ -69,7 +71,6 @@ test('a phone hosts, receives a file, watches a camera and takes a call', async 
   if (Platform.OS === 'android') await press('Not now');
   await press('File transfer');
   await shows('1 file verified');
-  expect(NativeModules.RNBackgroundActions.start).toHaveBeenCalled();
 
   expect(fakeHardware.flushToDisk).toHaveBeenCalledTimes(2);
 
@@ -102,4 +103,16 @@ test('a phone hosts, receives a file, watches a camera and takes a call', async 
   await press('Hang up');
   await until(() => call.state.get().ended);
   expect(call.state.get().note).toMatch(/hung up/);
+
+  // The caller may lock the phone while it rings, and Android then starts no microphone service.
+  expect(recordingNotice.shown).toBeNull();
+  await press(/^Call( again)?$/);
+  await until(() => coordinator.invites.get().length > 0 || recordingNotice.shown);
+  expect(recordingNotice.shown !== null).toBe(Platform.OS === 'android');
 }, 90_000);
+
+test('with Local Network refused, Join names it and offers Settings', async () => {
+  await renderApp('/join', { denies: ['localNetwork'] });
+  expect(await shows('Local Network access is off')).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeTruthy();
+});
