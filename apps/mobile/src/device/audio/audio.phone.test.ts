@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import { audioApi, phoneAudio } from '@/testing/audio';
 import { memorySource } from '@/testing/memory/files';
 import { nativeVoice } from '@/testing/speech';

@@ -1,6 +1,7 @@
+import { DeviceEventEmitter } from 'react-native';
 import { files } from '@/device/files';
 import { keyValue } from '@/device/keyValue';
-import { nativeAlerts } from '@/testing/alerts';
+import { deliverAlert, pendingAlerts, shownAlerts } from '@/testing/alerts';
 import { phoneAudio } from '@/testing/audio';
 import { nativeSensors } from '@/testing/sensors';
 import { CHECKS } from '.';
@@ -41,4 +42,14 @@ test('a microphone that gives only silence fails, and is closed either way', asy
   expect(await outcomeOf('Microphone', () => phoneAudio.hear(() => 0, 2))).toMatch(/^failed/);
   expect(await outcomeOf('Microphone', () => phoneAudio.hear(Math.sin, 2))).toMatch(/^passed/);
   expect(phoneAudio.recorders.filter(({ running }) => running)).toEqual([]);
+});
+
+test('the alert arrives and is cleared, and a reminder stays set', async () => {
+  pendingAlerts.set('alert:dentist', {});
+  function deliver() {
+    deliverAlert('trial');
+    DeviceEventEmitter.emit('onDidReceiveNotification', shownAlerts.get('trial'));
+  }
+  expect(await outcomeOf('Alert', deliver)).toBe('passed: Arrived');
+  expect([...pendingAlerts.keys(), ...shownAlerts.keys()]).toEqual(['alert:dentist']);
 });
