@@ -1,3 +1,4 @@
+import { clamp } from '@/core/numbers/format';
 import { indexAtOrBefore, interpolate } from '@/core/signal/interpolate';
 import { scale, subtract, type Vector } from '@/core/signal/vector';
 
@@ -48,7 +49,13 @@ export class AccelerationLog {
 
   /** In g·s. With no samples it is zero, which leaves GPS to work alone. */
   integralAt(t: number): Vector {
-    const along = (axis: keyof Vector): number => interpolate(this.times, this.sums[axis], t) || 0;
+    const { times, sums } = this;
+    // Past either end the log is mirrored, since its last step alone may be mostly vibration.
+    const edge = clamp(t, times[0] ?? t, times.at(-1) ?? t);
+    const at = (axis: keyof Vector, time: number): number =>
+      interpolate(times, sums[axis], time) || 0;
+    const along = (axis: keyof Vector): number =>
+      t === edge ? at(axis, t) : 2 * at(axis, edge) - at(axis, 2 * edge - t);
     return { x: along('x'), y: along('y'), z: along('z') };
   }
 

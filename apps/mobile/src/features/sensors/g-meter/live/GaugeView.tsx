@@ -38,6 +38,8 @@ interface Props {
 
 interface ViewParts {
   caption: string;
+  /** Above the dial, where a small screen shows it without scrolling. */
+  lead?: ReactNode;
   dial: ReactNode;
   peaks: ReactNode;
   /** In place of the gauge, until the mount is known. */
@@ -60,13 +62,13 @@ function useViewParts(
     drive: {
       caption: 'Horizontal',
       dial: <FrictionCircle feed={gauges.drive} />,
-      peaks: (
+      lead: (
         <>
           {level && mount?.guessed && <MountPrompt mount={mount} />}
           {laps.on && <LapPanel {...laps} />}
-          <Peaks key={view} feed={gauges.drive} unit={unit} figures={driveFigures} />
         </>
       ),
+      peaks: <Peaks key={view} feed={gauges.drive} unit={unit} figures={driveFigures} />,
       setUp: !mount && <NoMount vehicle="drive" onLevel={level} />,
     },
     flight: {
@@ -87,7 +89,7 @@ export function GaugeView(props: Props): ReactElement {
   const startLevelling = (): void => setLevelling(true);
   // Another phone is levelled and calibrated on that phone.
   const level = useOtherPhone() ? undefined : startLevelling;
-  const { caption, dial, peaks, setUp } = useViewParts(props, unit, level);
+  const { caption, lead, dial, peaks, setUp } = useViewParts(props, unit, level);
   const calibrating = useCalibrating();
   const corner = usePreferenceValue(settings.corners)[view];
   const alarm = usePreferenceValue(settings.alarms)[view];
@@ -113,20 +115,23 @@ export function GaugeView(props: Props): ReactElement {
         header={header}
         reading={
           setUp || (
-            <Headline
-              key={view}
-              feed={gauges[view]}
-              gauges={gauges}
-              unit={unit}
-              onPressUnit={nextUnit}
-              onLevel={level}
-              caption={`${caption} · ${settings.filterName(corner)}`}
-              warning={
-                typeof alarm === 'number'
-                  ? `Over ${formatIn(unit, alarm)} ${unit.symbol}`
-                  : `Beyond the limits of ${limitsText(limits)} g`
-              }
-            />
+            <>
+              <Headline
+                key={view}
+                feed={gauges[view]}
+                gauges={gauges}
+                unit={unit}
+                onPressUnit={nextUnit}
+                onLevel={level}
+                caption={`${caption} · ${settings.filterName(corner)}`}
+                warning={
+                  typeof alarm === 'number'
+                    ? `Over ${formatIn(unit, alarm)} ${unit.symbol}`
+                    : `Beyond the limits of ${limitsText(limits)} g`
+                }
+              />
+              {lead}
+            </>
           )
         }
         dial={!setUp && dial}

@@ -125,5 +125,5 @@ export function Tuning({ view, unit, onMount, onLaps }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pills: { flexWrap: 'wrap', columnGap: 6, rowGap: 0, marginVertical: -space.xs },
+  pills: { flexWrap: 'wrap', columnGap: space.xs, rowGap: 0, marginVertical: -space.xs },
 });

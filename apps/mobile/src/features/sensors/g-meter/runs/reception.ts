@@ -57,12 +57,13 @@ export function readsSlow(track: readonly TrackFix[], untilS: number): boolean {
   return excessM > noiseM + share * travelM + lagS * Math.abs(gained);
 }
 
+export const fitsWell = ({ usesAccelerometer, noise, wander }: Tuning): boolean =>
+  usesAccelerometer && noise < 0.2 && wander < 1;
+
 /** A receiver may claim more accuracy than it has, so the accelerometer or its own positions must bear out its speeds. */
-export function isBorneOut(
-  fixes: readonly TrackFix[],
-  { noise, wander, usesAccelerometer }: Tuning,
-): boolean {
-  if (usesAccelerometer && noise < 0.2 && wander < 1) return true;
+export function isBorneOut(fixes: readonly TrackFix[], tuning: Tuning): boolean {
+  const { noise, usesAccelerometer } = tuning;
+  if (fitsWell(tuning)) return true;
   if (usesAccelerometer && noise > 0.4) return false;
   const steps = pairsOf(fixes.filter(hasPlace));
   if (steps.length === 0) return usesAccelerometer;

@@ -51,6 +51,12 @@ test.each([
   expect(await runsIn(TO_100, { ...drive, track })).toEqual({ runs: [], untimed: 1 });
 });
 
+test('a phone that was mounted just before still gives the time', async () => {
+  const late = simulateDrive(24, (t, v) => push(t - 5, v), { delayS: 0.7 });
+  const rows = late.rows.map((value, at) => (at < 4 * 600 ? [value, 0.7, 0, 0.7][at % 4] : value));
+  expect((await runsIn(TO_100, { ...late, rows })).runs[0].timeS).toBeCloseTo(7.86, 1);
+});
+
 test('a run that was given up is none', async () => {
   const lifted = simulateDrive(30, (t) => (t < 3 ? 0 : t > 7 && t < 10 ? -2 : 3));
   expect(await runsIn(TO_100, lifted)).toEqual({ runs: [], untimed: 0 });

@@ -4,7 +4,7 @@ import { median, stepsOf } from '@/core/signal/stats';
 import type { TimeSpan } from '../../kit/recordings/store/rows';
 import type { AccelerationLog } from '../gps/accelerationLog';
 import { isSharp, STILL_SPEED, thinned, type TrackFix } from '../gps/track';
-import { isBorneOut, isUnbroken, readsSlow } from './reception';
+import { fitsWell, isBorneOut, isUnbroken, readsSlow } from './reception';
 import { slopeOf } from './slope';
 import { isBraking, type Goal } from './goal';
 import { fitSpeed, type SpeedFit } from './speedFit';
@@ -26,6 +26,7 @@ export type Run = v.InferOutput<typeof RunSchema> & { atS: number };
 /** The fixes around a run settle the mount and the delay. A live result waits for those after it. */
 export const contextOf = ({ from, to }: TimeSpan): TimeSpan => ({ from: from - 15, to: to + 2.5 });
 
+const SHORT_LEAD_S = 2.5;
 const MOST_FIXES = 48;
 const STEP_S = 0.04;
 /** Gentler than this, in m/s², is not yet moving off or no longer stopping. */
@@ -148,8 +149,17 @@ export function timeRun(
   const { from, to } = contextOf(seen);
   const sharp = track.filter((fix) => fix.t >= from && fix.t <= to && isSharp(fix));
   if (!isUnbroken(sharp, seen) || readsSlow(track, to)) return null;
-  const fixes = thinned(sharp, (to - from) / MOST_FIXES);
-  const { best, later } = fitSpeed(fixes, log, isBraking(goal) ? seen.from : seen.to);
+  const fitFrom = (fromS: number): ReturnType<typeof fitSpeed> & { fixes: TrackFix[] } => {
+    const fixes = thinned(
+      sharp.filter(({ t }) => t >= fromS),
+      (to - fromS) / MOST_FIXES,
+    );
+    return { fixes, ...fitSpeed(fixes, log, isBraking(goal) ? seen.from : seen.to) };
+  };
+  const whole = fitFrom(from);
+  // The phone may have gone into its mount only just before a standing start.
+  const { fixes, best, later } =
+    goal.from > 0 || fitsWell(whole.best.tuning) ? whole : fitFrom(seen.from - SHORT_LEAD_S);
   if (!isBorneOut(fixes, best.tuning)) return null;
   const run = locate(best, goal, seen);
   const other = locate(later, goal, seen);
