@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { pause } from '../clock';
 import { fileOf, MIB } from '../testing/files';
 import { World, type Device } from '../testing/world';
 
@@ -49,6 +50,7 @@ const ACTIONS: Record<string, Action> = {
   retry: (_, end, _at, pick) => end.transfers.retry(some(end, pick)),
   clear: (_, end, _at, pick) => end.transfers.forget(some(end, pick)),
   restart: ({ world, ends }, end, at) => (ends[at] = world.restart(end)),
+  rejoin: ({ world, ends }) => world.connect(ends[0]!, ends[1]!).catch(() => {}),
   cut: ({ world }) => world.wifi.switchOff(),
   mend: ({ world }) => world.wifi.switchOn(),
   wait: ({ world }, _end, _at, pick) => world.clock.pass([5000, 12_000, 130_000][pick % 3]!),
@@ -124,6 +126,8 @@ test('whatever users and the network do, both ends agree, and what is on offer w
       const scene = new Scene();
       const { world, ends } = scene;
       ends[first]!.journal.canReopen = canReopen;
+      // So that other things happen while files are being given their names.
+      Object.assign(ends[1]!.inbox, { flushNames: () => pause(world.clock, 15) });
       await world.connect(ends[0]!, ends[1]!);
       scene.send(first, 31);
       await world.clock.pass(20);

@@ -48,7 +48,7 @@ export function Lobby({
     return (
       <LobbyScreen title={mode.title} footer={<PairingButtons />}>
         {note}
-        {peers.some(({ state }) => state !== 'closed') && (
+        {peers.some(({ state }) => state === 'connected') && (
           <Hint tone="caution">The connected device can only exchange files and text.</Hint>
         )}
         <PairingPrompt {...mode} />
