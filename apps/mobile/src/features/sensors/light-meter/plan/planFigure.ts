@@ -6,7 +6,7 @@ import { figureOf, resultOf } from '../survey/summary';
 import type { Place, Plan, Survey, SurveyPoint, Wall } from '../survey/survey.records';
 import { cutAtLevel, hatching, patchesBetween, type Corner, type Patch } from './heatMap';
 
-export const PLAN_WIDTH = 360;
+const PLAN_WIDTH = 360;
 export const GRID_CELLS = 12;
 const KEY_HEIGHT = 30;
 const HATCH_SPACING = 10;
@@ -14,6 +14,8 @@ const LABEL_SIZE = 11;
 /** In label sizes. */
 const LETTER_WIDTH = 0.58;
 const LONGEST_NAME = 14;
+/** More would hide the map. */
+const MOST_LABELS_ON_SCREEN = 40;
 
 /** Each runs up to a share of the target. Hatching tells those that fall short without colour. */
 const SHADES = [
@@ -104,7 +106,7 @@ function keyLabels(unit: ShownUnit, targetLux: number, keyTop: number): FigureLa
   return [`< ${half}`, `${half}–${target}`, `${target}–${high}`, `> ${high} ${unit.symbol}`].map(
     (text, index) => ({
       text,
-      x: keyLeft(index) + 18 + halfWidth(text, LABEL_SIZE),
+      x: keyLeft(index) + 20 + halfWidth(text, LABEL_SIZE),
       y: keyTop + 19,
       size: LABEL_SIZE,
     }),
@@ -163,6 +165,8 @@ export function planFigure(
     [...name.replace(/^Point (?=\d+$)/, '')].slice(0, LONGEST_NAME).join('');
   const textOf = (point: SurveyPoint): string =>
     (named ? `${nameOf(point)}: ` : '') + figureOf(unit, point, task);
+  const labelled = named || markers.length <= MOST_LABELS_ON_SCREEN ? markers : [];
+  const size = named ? clamp(60 / Math.sqrt(markers.length), 4, 8) : LABEL_SIZE;
   const paths = [
     ground(plan, colors),
     ...shading(patchesBetween(known, wallsOf(plan)), task.lux, height, colors.main),
@@ -173,14 +177,7 @@ export function planFigure(
     width: PLAN_WIDTH,
     height: height + KEY_HEIGHT,
     paths: paths.filter(({ d }) => d),
-    labels: [
-      ...markerLabels(
-        markers,
-        named ? clamp(60 / Math.sqrt(markers.length), 4, 8) : LABEL_SIZE,
-        textOf,
-      ),
-      ...keyLabels(unit, task.lux, height),
-    ],
+    labels: [...markerLabels(labelled, size, textOf), ...keyLabels(unit, task.lux, height)],
   };
 }
 

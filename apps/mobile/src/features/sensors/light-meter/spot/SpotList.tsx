@@ -19,6 +19,20 @@ interface Props {
   summary: SpotSummary;
 }
 
+const MARKER_STOPS = 0.8;
+
+/** From the top row down, so that no marker hides another. */
+function inRows(spots: Spot[]): Spot[][] {
+  const rows: Spot[][] = [];
+  for (const spot of spots) {
+    const isApart = ({ ev100 }: Spot): boolean => Math.abs(ev100 - spot.ev100) >= MARKER_STOPS;
+    const row = rows.find((others) => others.every(isApart));
+    if (row) row.push(spot);
+    else rows.push([spot]);
+  }
+  return rows.reverse();
+}
+
 /** Eleven zones a stop apart, with each spot over the tone that this exposure gives it. */
 export function ZoneScale({ meter: { spots }, summary }: Props): ReactElement {
   const { hairline } = useColors();
@@ -27,18 +41,20 @@ export function ZoneScale({ meter: { spots }, summary }: Props): ReactElement {
       <Text testID="spot-range" variant="helper" tone="faint" tabular>
         Range {countStops(summary.rangeStops)} · mean EV {formatFixed(summary.meanEv, 1)}
       </Text>
-      <View style={styles.markers}>
-        {spots.map((spot) => (
-          <SpotMarker
-            key={spot.number}
-            number={spot.number}
-            style={[
-              styles.marker,
-              { left: percent((zoneOf(spot, summary.exposeEv) + 0.5) / ZONES.length) },
-            ]}
-          />
-        ))}
-      </View>
+      {inRows(spots).map((row) => (
+        <View key={row[0]?.number} style={styles.markers}>
+          {row.map((spot) => (
+            <SpotMarker
+              key={spot.number}
+              number={spot.number}
+              style={[
+                styles.marker,
+                { left: percent((zoneOf(spot, summary.exposeEv) + 0.5) / ZONES.length) },
+              ]}
+            />
+          ))}
+        </View>
+      ))}
       <View aria-hidden style={styles.zones}>
         {ZONES.map(([numeral], zone) => (
           <View key={numeral} style={styles.zone}>

@@ -5,7 +5,7 @@ import { useCapabilities } from '@/runtime/capabilities';
 import { useCamera } from '@/ui/camera/useCamera';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
-import { EmptyState, Hint } from '@/ui/display/states';
+import { EmptyState, EstimateLabel, Hint } from '@/ui/display/states';
 import { useAwake } from '@/ui/hooks/useActive';
 import { Across } from '@/ui/layout';
 import { PermissionGate } from '@/widgets/PermissionGate';
@@ -91,7 +91,13 @@ function Meter({ withoutCamera }: { withoutCamera?: ReactElement }): ReactElemen
     return scene ? (
       <Button grow icon="camera-outline" label="Aim again" onPress={() => meter.show()} />
     ) : (
-      <Button grow icon="expand" label="Whole view" disabled={!live.camera} onPress={freeze} />
+      <Button
+        grow
+        icon="expand"
+        label="Whole view"
+        disabled={!live.camera || spots.length > 0}
+        onPress={freeze}
+      />
     );
   }
 
@@ -124,10 +130,13 @@ function Meter({ withoutCamera }: { withoutCamera?: ReactElement }): ReactElemen
         </>
       }
       footer={
-        <Across>
-          {firstButton()}
-          <LogFrameButton metering={metering} />
-        </Across>
+        <>
+          <Across>
+            {firstButton()}
+            <LogFrameButton metering={metering} />
+          </Across>
+          <EstimateLabel />
+        </>
       }
     >
       <Viewfinder meter={meter} live={live} freeze={freeze} />

@@ -48,7 +48,7 @@ export const ZONES = [
   ['IX', 'Near white, with no texture'],
   ['X', 'Pure white'],
 ] as const;
-export const MIDDLE_ZONE = 5;
+const MIDDLE_ZONE = 5;
 
 /** Of the picture's longer edge, which is about 2° through a phone's main lens. */
 const SPOT_WIDTH = 0.025;

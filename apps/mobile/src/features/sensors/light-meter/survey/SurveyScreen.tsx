@@ -47,7 +47,7 @@ function OpenSurvey({ survey }: { survey: Survey }): ReactElement {
   const underWay = usePreferenceValue(openSurveyId) === id;
   const { source } = useSource();
   const [typing, setTyping] = useState(false);
-  const editing = usePointEditing(survey, underWay);
+  const editing = usePointEditing(survey, underWay, unit);
   const fullLux = Math.max(1.25 * task.lux, ...points.map(({ lux }) => lux));
 
   function footer(): ReactElement {

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { haptic } from '@/device/haptics';
 import { newId } from '@/device/ids';
 import { showMenu } from '@/ui/dialogs';
+import type { ShownUnit } from '../../kit/shownUnit';
+import { formatLevel } from './summary';
 import type { Measurement, Place, Survey, SurveyPoint } from './survey.records';
 import { addPoint, changePoint, deletePoint, renamePoint } from './surveyActions';
 
@@ -25,7 +27,7 @@ export interface PointEditing {
 }
 
 /** What taps on a survey's plan and points do. Only a survey under way takes readings. */
-export function usePointEditing(survey: Survey, underWay: boolean): PointEditing {
+export function usePointEditing(survey: Survey, underWay: boolean, unit: ShownUnit): PointEditing {
   const [{ wanted, moving }, setStep] = useState<Pick<PointEditing, 'wanted' | 'moving'>>({});
   const cancel = (): void => setStep({});
 
@@ -43,7 +45,7 @@ export function usePointEditing(survey: Survey, underWay: boolean): PointEditing
   }
 
   const showPoint = (point: SurveyPoint): Promise<void> =>
-    showMenu(point.name, [
+    showMenu(`${point.name} · ${formatLevel(unit, point, survey.task)}`, [
       underWay && { label: 'Measure again', icon: 'refresh', run: () => want(point.place, point) },
       survey.plan && {
         label: point.place ? 'Move' : 'Place on the plan',
@@ -64,8 +66,7 @@ export function usePointEditing(survey: Survey, underWay: boolean): PointEditing
 
   function tapPlan(place: Place, near?: SurveyPoint): unknown {
     if (!moving) return near ? showPoint(near) : underWay && want(place);
-    cancel();
-    return changePoint(survey.id, moving, { place });
+    return changePoint(survey.id, moving, { place }).then(cancel);
   }
 
   return { wanted, moving, want, take, cancel, tapPlan, showPoint };
