@@ -3,6 +3,9 @@ import { pair } from './support/pairing';
 import { emulateSensors } from './support/sensors';
 import { expect, test } from './support/test';
 
+/** A list of permissions, even an empty one, would deny the sensors. */
+const WITH_SENSORS = { second: true, permissions: undefined };
+
 const leaning = (degrees: number): [number, number, number] => [
   Math.sin((degrees * Math.PI) / 180),
   Math.cos((degrees * Math.PI) / 180),
@@ -10,7 +13,7 @@ const leaning = (degrees: number): [number, number, number] => [
 ];
 
 test('the Light meter surveys and records on another phone', async ({ page, newDevice }) => {
-  const phone = await newDevice({ second: true });
+  const phone = await newDevice(WITH_SENSORS);
   await emulateSensors(phone, { light: 350 });
   await pair('/tool/file-transfer', phone, page);
   await button(page, 'Back').click();
@@ -41,7 +44,7 @@ test('a device with no sensor reads another’s, with that one’s calibration, 
   newDevice,
   wifi,
 }) => {
-  const phone = await newDevice({ second: true });
+  const phone = await newDevice(WITH_SENSORS);
   const sensors = await emulateSensors(phone, { accelerometer: leaning(3) });
   await pair('/tool/file-transfer', page, phone);
   await button(page, 'Back').click();

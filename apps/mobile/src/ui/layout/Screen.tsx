@@ -21,6 +21,8 @@ export interface ScreenProps {
   onPressTitle?: () => unknown;
   /** Round buttons at the end of the bar. */
   actions?: ReactNode;
+  /** Fixed beneath the bar, for what must stay in view. */
+  banner?: ReactNode;
   /** The main actions, fixed under the thumb. */
   footer?: ReactNode;
   /** False when the content fills the screen or scrolls by itself, as a `List` does. */
@@ -42,6 +44,7 @@ export function Screen({
   title,
   onPressTitle,
   actions,
+  banner,
   footer,
   scroll = true,
   root,
@@ -96,6 +99,7 @@ export function Screen({
         )}
         <View style={[styles.side, styles.end]}>{actions}</View>
       </View>
+      {banner ? <View style={[column, styles.banner]}>{banner}</View> : null}
       {scroll ? (
         <ScrollView
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
@@ -139,6 +143,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     minHeight: TARGET,
   },
+  banner: { paddingBottom: space.sm },
   content: { flexGrow: 1, gap: space.md },
   aboveFooter: { paddingBottom: space.xs },
   footer: { gap: space.sm, paddingTop: space.sm },

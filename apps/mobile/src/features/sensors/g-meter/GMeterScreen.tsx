@@ -5,7 +5,6 @@ import { usePreference } from '@/runtime/usePreference';
 import { Segments } from '@/ui/controls/Segments';
 import type { RecordingPlan } from '../kit/recordings/store/running';
 import { RecordButton } from '../kit/recordings/view/RecordControls';
-import { SourceBar } from '../kit/remote/sourceControls';
 import { lapFixes, trackFixes } from './gps/fixSource';
 import { useLaps } from './laps/useLaps';
 import { GaugeView } from './live/GaugeView';
@@ -41,16 +40,7 @@ export default function GMeterScreen(): ReactElement {
   );
   const header = <Segments label="View" options={options} value={view} onChange={choose} />;
   return view === 'runs' ? (
-    <RunsView
-      header={
-        <>
-          <SourceBar />
-          {header}
-        </>
-      }
-      recordButton={recordButton}
-      correction={meter.correction}
-    />
+    <RunsView header={header} recordButton={recordButton} correction={meter.correction} />
   ) : (
     <GaugeView
       view={view}

@@ -10,6 +10,8 @@ import { space } from '@/ui/theme';
 interface Props {
   /** Round buttons at the end of the bar. */
   actions?: ReactNode;
+  /** It never scrolls away. */
+  banner?: ReactNode;
   /** Above everything, such as a choice of view. */
   header?: ReactNode;
   reading: ReactNode;
@@ -44,6 +46,7 @@ export function useDialSize(): number {
 /** The frame of every sensor tool. It keeps the screen awake. */
 export function SensorLayout({
   actions,
+  banner,
   header,
   reading,
   dial,
@@ -62,7 +65,7 @@ export function SensorLayout({
   );
   if (!landscape) {
     return (
-      <ToolScreen actions={actions} footer={footer}>
+      <ToolScreen actions={actions} banner={banner} footer={footer}>
         {header}
         <View style={[styles.stage, !dial && styles.roomy]}>
           <View style={styles.centred}>{reading}</View>
@@ -73,7 +76,7 @@ export function SensorLayout({
     );
   }
   return (
-    <ToolScreen actions={actions} scroll={false} wide>
+    <ToolScreen actions={actions} banner={banner} scroll={false} wide>
       <View style={styles.columns}>
         <View style={[styles.centred, styles.left]}>
           {dial ? <View style={styles.dial}>{dial}</View> : reading}

@@ -7,7 +7,7 @@ import { Section } from '@/ui/layout';
 import { Row } from '@/ui/layout/Row';
 import { PermissionGate } from '@/widgets/PermissionGate';
 import { RecordingBar, RecordingsButton } from '../../kit/recordings/view/RecordControls';
-import { SensorLayout } from '../../kit/SensorLayout';
+import { MeterLayout } from '../../kit/remote/MeterLayout';
 import type { AxisCorrection } from '../calibration/correction';
 import { TOOL } from '../settings';
 import { KeptRunRow } from './KeptRunRow';
@@ -30,7 +30,7 @@ export function RunsView({ header, recordButton, correction }: Props): ReactElem
   const runs = records.filter((run) => run.goal.name === goal.name);
   const best = bestRun(goal, runs);
   return (
-    <SensorLayout
+    <MeterLayout
       actions={<RecordingsButton />}
       header={header}
       reading={
@@ -62,6 +62,6 @@ export function RunsView({ header, recordButton, correction }: Props): ReactElem
           />
         </Section>
       )}
-    </SensorLayout>
+    </MeterLayout>
   );
 }

@@ -12,6 +12,7 @@ import { memberNames } from '@/widgets/live/Lobby';
 import { useTool } from '@/widgets/ToolScreen';
 import { useRunningRecording } from '../recordings/store/running';
 import { meterLinkOf } from './meterLink';
+import { useOtherPhone } from './useMeterSource';
 
 const THIS_PHONE = 'This phone';
 const never = (): (() => void) => () => undefined;
@@ -39,6 +40,12 @@ function Notice({ action, ...row }: RowProps & { action: string }): ReactElement
       />
     </Section>
   );
+}
+
+export function useHasSourceBar(): boolean {
+  const state = useObserved(meterLinkOf(useTool()).liveMode.live)?.state;
+  const isReading = useOtherPhone() !== undefined;
+  return isReading || (state !== undefined && (!state.ended || state.note !== null));
 }
 
 /** Above a reading: whose it is, or who else sees it. Nothing while no other phone takes part. */
