@@ -55,7 +55,9 @@ export async function backUp(
     });
     const written = await files.open(path);
     saved = await folder?.save(written);
-    await readBack(saved?.file ?? written, password, job);
+    // In a browser, the store reads on another thread, and an opened file does not.
+    const read: ByteSource['read'] = (offset, length) => files.read(path, offset, length);
+    await readBack(saved?.file ?? { size: written.size, read }, password, job);
     if (saved) await files.remove(SCRATCH);
     return saved?.file ?? written;
   } catch (error) {

@@ -7,6 +7,13 @@ import type { Contents, KindData } from './contents';
 
 const textEntry = (name: string, text: string): Entry => ({ name, ...bytesSource(toBytes(text)) });
 
+/** Encoded again when it is read, so that thousands of these hold no bytes. */
+const smallTextEntry = (name: string, text: string): Entry => ({
+  name,
+  size: toBytes(text).length,
+  read: (offset, length) => textEntry(name, text).read(offset, length),
+});
+
 function recordEntries({ set, records }: KindData): Entry[] {
   const { kind, version } = set.format;
   const lines = records.map((data) => `${JSON.stringify({ v: version, data })}\n`);
@@ -34,7 +41,7 @@ async function readableEntries(
   for (const record of records) {
     const file = rules.readable?.(record);
     if (!file) break;
-    entries.push(textEntry(`${folder}/${unique(file.name)}`, file.text));
+    entries.push(smallTextEntry(`${folder}/${unique(file.name)}`, file.text));
     await checkpoint(job, 0);
   }
   return entries;

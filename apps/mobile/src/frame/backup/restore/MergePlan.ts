@@ -61,8 +61,6 @@ export class MergePlan {
   /** Items in Recently deleted that come back, since the backup holds them too. */
   readonly undeleted = new Set<DeletedItem>();
   private readonly deleted = new Map<string, DeletedRecord>();
-  /** Of arriving records with files that are kept beside another version. */
-  private readonly newIds = new Map<string, string>();
 
   constructor(
     private readonly places: FilePlaces,
@@ -77,15 +75,13 @@ export class MergePlan {
   }
 
   async add(tools: readonly ToolData[], step: Step): Promise<void> {
-    const arriving: Arriving[][] = [];
-    for (const tool of tools) arriving.push(await this.itemsOf(tool));
-    // Those with files go first, as others may refer to them.
-    const hasFiles = ({ kind }: Arriving): number => Number(kind.set.format.files !== undefined);
-    for (const item of arriving.flat().sort((a, b) => hasFiles(b) - hasFiles(a))) {
-      const outcome = await this.merge(item);
-      const comesBack = outcome === 'same' && this.deletedAs(item.kind.set, item.record.id);
-      this.tally.count(item.title, comesBack ? 'added' : outcome);
-      await step(RECORD_WEIGHT);
+    for (const tool of tools) {
+      for (const item of await this.itemsOf(tool)) {
+        const outcome = await this.merge(item);
+        const comesBack = outcome === 'same' && this.deletedAs(item.kind.set, item.record.id);
+        this.tally.count(item.title, comesBack ? 'added' : outcome);
+        await step(RECORD_WEIGHT);
+      }
     }
   }
 
@@ -126,33 +122,21 @@ export class MergePlan {
   }
 
   private async merge(item: Arriving): Promise<Outcome> {
-    const { set, rules } = item.kind;
-    const { id } = item.record;
-    const record = this.withNewIds(item.record);
-    const here = this.hereOf(set, id);
-    if (rules.combine && (here || !set.format.files))
-      return this.combine({ ...item, record }, here);
+    const { kind, record } = item;
+    const { set, rules } = kind;
+    const here = this.hereOf(set, record.id);
+    if (rules.combine && (here || !set.format.files)) return this.combine(item, here);
 
     const own = item.own.flat();
-    const version = await versionOf(set.format.kind, item.record, own);
-    if (set.peek(version)) {
-      if (set.format.files) this.newIds.set(id, version);
-      return 'same';
-    }
-    if (here && this.restoredBefore.has(version)) return 'same';
-    if ((here && !areSame(item.kind, here, record)) || (await this.anyClashes(own))) {
-      await this.addCopy(
-        { ...item, record: here ? withNameEnding(record, '(restored)') : record },
-        version,
-      );
-      return here ? 'both' : 'added';
-    }
-    return this.addMissing({ ...item, record }, here ? undefined : version);
-  }
-
-  private withNewIds(record: StoredRecord): StoredRecord {
-    if (this.newIds.size === 0) return record;
-    return { ...mapTexts(record, (text) => this.newIds.get(text) ?? text), id: record.id };
+    const version = await versionOf(set.format.kind, record, own);
+    if (set.peek(version) || (here && this.restoredBefore.has(version))) return 'same';
+    const differs = (here && !areSame(kind, here, record)) || (await this.anyClashes(own));
+    if (!differs) return this.addMissing(item, here ? undefined : version);
+    await this.addCopy(
+      here ? { ...item, record: withNameEnding(record, '(restored)') } : item,
+      version,
+    );
+    return here ? 'both' : 'added';
   }
 
   private async anyClashes(own: DataFile[]): Promise<boolean> {
@@ -203,7 +187,6 @@ export class MergePlan {
         );
       }
     }
-    if (set.format.files) this.newIds.set(record.id, version);
     this.additions.push({
       title,
       files: made,
