@@ -4,6 +4,7 @@ import { secondsNow } from '@/core/signal/source';
 import { readSeries, valueColumns } from '@/core/tables/series';
 import { numberField } from '@/core/tables/table';
 import { files } from '@/device/files';
+import { keyValue } from '@/device/keyValue';
 import { memorySource, storedBytes } from '@/testing/memory/files';
 import { samplePath } from '@/testing/storedSamples';
 import { Envelope } from './envelope';
@@ -113,7 +114,9 @@ test('a full disk is told once, and what was written is kept', async () => {
   }
   expect(await writer.finish()).toBeNull();
   expect(onFailure).toHaveBeenCalledTimes(1);
+  jest.spyOn(keyValue, 'put').mockRejectedValueOnce(new Error('ENOSPC'));
   await recoverRecordings(() => false);
+  expect((await recordings.get(writer.id)).state).toBe('recovered');
   expect(await rowsOf(await recordings.get(writer.id))).toEqual([0, 7, 1, 7]);
 });
 

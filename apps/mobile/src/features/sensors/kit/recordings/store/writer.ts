@@ -118,7 +118,7 @@ export class RecordingWriter {
     const growing = await recordings.get(this.id);
     if (!growing || this.failed) return null;
     const saved: Recording = { ...growing, durationS: this.lastS, state: 'saved' };
-    await recordings.put(saved);
+    await recordings.putEvenIfFull(saved);
     return saved;
   }
 
