@@ -24,6 +24,7 @@ describe('offers', () => {
     host.transfers.decline(host.transfers.offers.get()[0]!.id);
     await world.settled(host, guest);
     expect(guest.outcomes()).toEqual(['declined', 'declined']);
+    expect(guest.transfers.summary.get()).toMatchObject({ failed: 2, retryable: 0 });
 
     guest.transfers.retry([id!]);
     await asked(host);

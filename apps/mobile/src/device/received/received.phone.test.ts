@@ -45,9 +45,12 @@ test('a replacement that a kill cut short is finished at the next read', async (
 });
 
 test('a photo goes to the gallery under its name, with its old date', async () => {
-  const create = jest.spyOn(Asset, 'create').mockResolvedValueOnce({ id: 'asset-1' } as Asset);
+  const asset = { id: 'asset-1', getUri: async () => 'file:///DCIM/1.jpg' } as Asset;
+  const create = jest.spyOn(Asset, 'create').mockResolvedValueOnce(asset);
   expect(await arrive('IMG 1.jpg')).toBe('gallery:asset-1');
   expect(create.mock.calls[0][0]).toMatch(/\/IMG%201\.jpg$/);
+  if (Platform.OS === 'android')
+    expect(fakeHardware.flushToDisk).toHaveBeenCalledWith(['file:///DCIM/1.jpg']);
   expect(fakeHardware.setModifiedTime).toHaveBeenCalledWith(
     nativeFile('parts/key').uri,
     1_086_048_000_000,

@@ -66,11 +66,14 @@ test('a phone hosts, receives a file, watches a camera and takes a call', async 
   await until(() => other.session.get().peers.length > 0);
   const { id: hostId } = await joining;
 
-  other.transfers.send(hostId, [fileOf('plan.pdf', 5000)]);
+  const ids = other.transfers.send(hostId, [fileOf('plan.pdf', 5000), fileOf('slip.pdf', 1000)]);
+  await shows(/^Ann offers 2 files/);
+  other.transfers.cancel(ids.slice(1));
+  await shows(/^Ann offers 1 file/);
   await press('Accept');
   if (Platform.OS === 'android') await press('Not now');
   await press('File transfer');
-  await shows('1 file verified');
+  await shows('1 file verified · 1 unfinished');
 
   expect(fakeHardware.flushToDisk).toHaveBeenCalledTimes(2);
 
