@@ -1,3 +1,4 @@
+import { oneAtATime } from '@/core/async';
 import { counted } from '@/core/numbers/format';
 import { receivedFiles } from '@/device/received';
 import { privatePathOf } from '@/device/received/privateTarget';
@@ -27,5 +28,11 @@ async function moveToFolder(entries: readonly PastTransfer[]): Promise<void> {
   notify(`${counted(entries.length, 'file')} saved`);
 }
 
+const inTurn = oneAtATime();
+
+/** Each entry is read afresh, since an earlier run may have moved its file. */
 export const saveAll = (entries: readonly PastTransfer[]): Promise<void> =>
-  (receivedFiles.downloadAll ?? moveToFolder)(entries.filter(isUnsaved));
+  inTurn(async () => {
+    const unsaved = entries.flatMap(({ id }) => transferHistory.peek(id) ?? []).filter(isUnsaved);
+    if (unsaved.length > 0) await (receivedFiles.downloadAll ?? moveToFolder)(unsaved);
+  });
