@@ -12,6 +12,9 @@ interface Phone {
   denies?: string[];
 }
 
+// With a cold cache, transforming the app would otherwise count against the first test's time.
+beforeAll(() => void [require('../app/_layout'), require('../app')], 180_000);
+
 /** Opens the whole app at a URL, such as `/tool/bmi`. Jest's timers are fake from here on. */
 export async function renderApp(url: string, { lacks = [], denies = [] }: Phone = {}) {
   for (const name of Object.keys(probes)) probes[name] = () => !lacks.includes(name);

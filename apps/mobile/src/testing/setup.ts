@@ -123,3 +123,6 @@ jest.mock(
 );
 jest.mock('react-native-quick-crypto', () => require('./secrets').quickCrypto);
 jest.mock('expo-video/build/NativeVideoModule', () => require('./video').nativeVideo);
+
+// A screen's libraries are transformed as a test first opens it.
+jest.setTimeout(45_000);
