@@ -26,7 +26,9 @@ function Check(): ReactElement {
   const checking = progress !== undefined;
 
   useCameraLoop(checking ? live.camera : null, 1, async (camera, signal) => {
-    const onProgress = (fraction: number): void => setState({ progress: fraction });
+    // The loop may begin again before the result is drawn, and must not replace it.
+    const onProgress = (fraction: number): void =>
+      setState((state) => (state.progress === undefined ? state : { progress: fraction }));
     const found = await checkFlicker(camera, { signal, onProgress });
     if (signal.aborted) return;
     setState({ result: found });

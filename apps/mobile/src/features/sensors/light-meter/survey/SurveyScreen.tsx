@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { usePreferenceValue } from '@/records/preferences';
 import type { ToolScreenProps } from '@/runtime/descriptor';
 import { Button } from '@/ui/controls/Button';
@@ -19,9 +19,10 @@ import { openSurveyId } from '../preferences';
 import { LIGHT_UNITS, SOURCE_NAMES } from '../reading/lux';
 import { useSource } from '../reading/useSource';
 import { TaskRow } from '../room/TaskRow';
+import type { Task } from '../room/tasks';
 import { ExportButtons } from './ExportButtons';
 import { formatLevel, resultOf, summarise } from './summary';
-import { surveys, type Survey } from './survey.records';
+import { surveys, type Survey, type SurveyPoint } from './survey.records';
 import { SurveyControls } from './SurveyControls';
 import { usePointEditing } from './usePointEditing';
 
@@ -41,13 +42,47 @@ function Findings({ unit, survey }: { unit: ShownUnit; survey: Survey }): ReactE
   );
 }
 
+interface PointProps {
+  unit: ShownUnit;
+  point: SurveyPoint;
+  task: Task;
+  /** The level that fills the bar. */
+  fullLux: number;
+  onPress: (point: SurveyPoint) => unknown;
+}
+
+/** A new point draws the map again, and none of the other rows. */
+const PointRow = memo(function PointRow({
+  unit,
+  point,
+  task,
+  fullLux,
+  onPress,
+}: PointProps): ReactElement {
+  const fails = resultOf(point, task) === 'Fail';
+  return (
+    <BarRow
+      title={point.name}
+      subtitle={SOURCE_NAMES[point.source] + (fails ? ' · below target' : '')}
+      value={formatLevel(unit, point, task)}
+      mark="ellipsis-horizontal"
+      bar={{
+        share: point.lux / fullLux,
+        mark: task.lux / fullLux,
+        tone: fails ? 'caution' : 'accent',
+      }}
+      onPress={() => onPress(point)}
+    />
+  );
+});
+
 function OpenSurvey({ survey }: { survey: Survey }): ReactElement {
   const { id, name, task, plan, points } = survey;
   const [unit] = useUnit(LIGHT_UNITS);
   const underWay = usePreferenceValue(openSurveyId) === id;
   const { source } = useSource();
   const [typing, setTyping] = useState(false);
-  const editing = usePointEditing(survey, underWay, unit);
+  const editing = usePointEditing(id, underWay, unit);
   const fullLux = Math.max(1.25 * task.lux, ...points.map(({ lux }) => lux));
 
   function footer(): ReactElement {
@@ -116,23 +151,9 @@ function OpenSurvey({ survey }: { survey: Survey }): ReactElement {
       <List
         records={points}
         header={header}
-        row={(point) => {
-          const fails = resultOf(point, task) === 'Fail';
-          return (
-            <BarRow
-              title={point.name}
-              subtitle={SOURCE_NAMES[point.source] + (fails ? ' · below target' : '')}
-              value={formatLevel(unit, point, task)}
-              mark="ellipsis-horizontal"
-              bar={{
-                share: point.lux / fullLux,
-                mark: task.lux / fullLux,
-                tone: fails ? 'caution' : 'accent',
-              }}
-              onPress={() => editing.showPoint(point)}
-            />
-          );
-        }}
+        row={(point) => (
+          <PointRow {...{ unit, point, task, fullLux }} onPress={editing.showPoint} />
+        )}
       />
     </ToolScreen>
   );

@@ -30,8 +30,8 @@ export function surveyDocument(unit: ShownUnit, survey: Survey, plan?: Figure): 
     figure: plan,
     table: {
       columns: [
-        { heading: 'Point', width: 1.5 },
-        { heading: 'Source', width: 1.6 },
+        { heading: 'Point', width: 1.3 },
+        { heading: 'Source', width: 2 },
         { heading: 'Calibration', width: 1.4 },
         { heading: 'Result', width: 0.8 },
         { heading: 'Illuminance', align: 'right', width: 1.2 },
