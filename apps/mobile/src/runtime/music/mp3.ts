@@ -51,12 +51,14 @@ function firstValue(tag = ''): string | undefined {
 export async function readMp3(file: LocalFile): Promise<Mp3Facts | null> {
   // Named by extension: the parser's look-up by MIME type breaks once Metro has transformed it.
   const tokenizer = fromBlob(asBlob(file), { fileInfo: { path: '.mp3' } });
-  const { common, format } = await parseFromTokenizer(tokenizer, { skipCovers: true });
+  const { common, format } = await parseFromTokenizer(tokenizer, {
+    skipCovers: true,
+    duration: true,
+  });
   if (!format.codec?.includes('Layer 3')) return null;
-  // The parser counts samples only when it guesses the length from the first frames' bit rate. A
-  // quiet start makes that guess far too long.
-  const stated = format.numberOfSamples === undefined ? format.duration : undefined;
-  const seconds = stated ?? (await countedSeconds(file)) ?? format.duration ?? 0;
+  // The parser takes four equal frames for a constant bit rate, but a quiet start has them too.
+  const counted = format.codecProfile === 'CBR' ? await countedSeconds(file) : undefined;
+  const seconds = counted ?? format.duration ?? 0;
   if (!(seconds > 0)) return null;
   if (file.size < seconds * MIN_BYTES_PER_SECOND * 0.9) return null;
   return {
