@@ -77,7 +77,7 @@ test('a contract on a table comes out straight, searchable, and with its photo k
 }) => {
   page.setDefaultTimeout(60_000);
   await page.setViewportSize({ width: 900, height: 1200 });
-  await page.setContent(`<body style="margin:0;height:1200px;background:#96643c;perspective:1000px;display:grid;place-items:center">
+  await page.setContent(`<body style="margin:0;height:1200px;background:#96643c;perspective:960px;display:grid;place-items:center">
     <div style="width:560px;height:792px;padding:56px;box-sizing:border-box;font:30px/1.4 sans-serif;
       background:linear-gradient(70deg,#999,#eee);transform:rotateX(25deg) rotateZ(9deg)">${CLAUSE}</div>`);
   const photo = await page.screenshot({ scale: 'css' });

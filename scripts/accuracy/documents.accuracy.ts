@@ -2,7 +2,6 @@ import { existsSync, readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import * as v from 'valibot';
 import type { Point } from '@/core/images/pixels';
-import { median } from '@/core/signal/stats';
 import { areaOf, type Corners } from '@/features/camera/document-scanner/pixels/corners';
 import { pageSize } from '@/features/camera/document-scanner/pixels/straighten';
 import { importPages, withApp } from '../lib/cameraTools';
@@ -79,8 +78,7 @@ async function corners(page: Page): Promise<void> {
     good >= 16,
   );
   judge('Pages cropped wrongly', `${overlaps.length - good}`, 'none', good === overlaps.length);
-  atMost('Median error in A4’s shape', median(shapeErrors), 3, '%', 1);
-  console.log(`     The worst: ${Math.max(...shapeErrors).toFixed(1)} %`);
+  atMost('Worst error in A4’s shape', Math.max(...shapeErrors), 5, '%', 1);
 }
 
 if (existsSync(dataPath())) void withApp(corners);

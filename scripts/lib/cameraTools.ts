@@ -10,7 +10,11 @@ export async function withApp(work: (page: Page) => Promise<void>, feeds?: Feeds
   if (!existsSync(path.join(APP, 'dist/index.html'))) run('npm', ['run', 'build:web']);
   const [server, browser] = await Promise.all([serveApp(), launchBrowser(feeds)]);
   try {
-    await work(await openPhone(browser, server.addresses[0], { permissions: ['camera'] }));
+    await work(
+      await openPhone(browser, server.addresses[0], {
+        permissions: ['camera', 'clipboard-read', 'clipboard-write'],
+      }),
+    );
   } finally {
     await browser.close();
     await server.close();
@@ -32,7 +36,12 @@ export async function scanImage(page: Page, file: string): Promise<string[]> {
   await pickFiles(page, 'Pick image', [file]);
   // The result before stays when there is no code.
   if (await page.getByText(/^No code was found/).isVisible()) await page.reload();
-  return page.getByTestId('code-text').allTextContents();
+  if (!(await page.getByText(/^(Contact|Wi-Fi) · /).isVisible())) {
+    return page.getByTestId('code-text').allTextContents();
+  }
+  await page.getByRole('button', { name: 'Copy', exact: true }).click();
+  await page.locator('[aria-busy=true]').waitFor({ state: 'detached' });
+  return [await page.evaluate(() => navigator.clipboard.readText())];
 }
 
 /** What Text recognition, which must be showing, reads in an image. */

@@ -59,13 +59,12 @@ function isFragment({ format, position }: ReadResult): boolean {
   return format.startsWith('ITF') && reach(bottomLeft) < LEAST_ITF_BAND * reach(topRight);
 }
 
-function inverted(pixels: ImageData): ImageData {
-  const colors = new Uint32Array(pixels.data.buffer);
-  for (let at = 0; at < colors.length; at++) colors[at]! ^= 0xff_ff_ff;
-  return pixels;
+function inverted({ data, width }: ImageData): ImageData {
+  const colors = new Uint32Array(data.buffer).map((color) => color ^ 0xff_ff_ff);
+  return new ImageData(new Uint8ClampedArray(colors.buffer), width);
 }
 
-/** `pixels` are the picture at `scale`, and may be changed. */
+/** `pixels` are the picture at `scale`. */
 async function codesIn(pixels: ImageData, scale = 1, formats = ALL): Promise<FoundCode[]> {
   const read = async (from: ImageData, wanted: Formats): Promise<ReadResult[]> =>
     (await readBarcodes(from, { textMode: 'Plain', formats: wanted })).filter(

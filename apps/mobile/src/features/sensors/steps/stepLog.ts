@@ -16,11 +16,16 @@ const DAYS_KEPT_BY_IOS = 7;
 /** Each change reads the days and writes them back, so they go one at a time. */
 const inTurn = oneAtATime();
 
-async function addReadings(log: CounterReading[], live?: CounterReading): Promise<void> {
+async function lastCounted(): Promise<StepDay['counted']> {
   let counted: StepDay['counted'];
   for (const day of await stepDays.all()) {
     if ((day.counted?.serial ?? 0) > (counted?.serial ?? 0)) counted = day.counted;
   }
+  return counted;
+}
+
+async function addReadings(log: CounterReading[], live?: CounterReading): Promise<void> {
+  let counted = await lastCounted();
   const changed = new Map<string, StepDay>();
   for (const reading of live ? [...log, live] : log) {
     if (reading !== live && !isUncounted(reading, counted)) continue;

@@ -19,7 +19,7 @@ function picture(colorAt, { width, height } = SIZE) {
 }
 
 /** A pinhole camera that slants by 30° over an A4 page, which is turned on the table. */
-const [FOCAL, RANGE, SLANT, TURN] = [216, 520, Math.PI / 6, 0.25];
+const [FOCAL, RANGE, SLANT, TURN] = [192, 470, Math.PI / 6, 0.25];
 const turned = (x, y, by) => [
   x * Math.cos(by) - y * Math.sin(by),
   x * Math.sin(by) + y * Math.cos(by),

@@ -1,13 +1,13 @@
 import type { Pixels, Size } from '@/core/images/pixels';
 import { clamp } from '@/core/numbers/format';
-import { degreesBetween, magnitude, type Vector } from '@/core/signal/vector';
+import { magnitude, type Vector } from '@/core/signal/vector';
 import { scaledCorners, type Corners } from './corners';
 
-/** A phone's main camera has about this focal length, as a share of its picture's longer edge. */
-const USUAL_FOCAL = 0.8;
-const FOCALS = Array.from({ length: 40 }, (_, step) => 0.5 + step * 0.04);
-/** A focal length e times the usual one must make the page's corner this many degrees squarer. */
-const DOUBT_DEGREES = 1;
+/**
+ * That of a phone's main camera, as a share of the picture's longer edge. Working it out from the
+ * corners does worse: a pixel's error in one can change the page's shape by a tenth.
+ */
+const FOCAL_LENGTH = 0.8;
 
 /** The point of the page at shares `u` and `v` is `across u + down v + origin`, divided by its `z`. */
 interface Perspective {
@@ -32,18 +32,12 @@ function perspectiveOf([a, b, c, d]: Corners): Perspective {
 export function pageSize(corners: Corners, photo: Size): Size {
   const inPixels = scaledCorners(corners, photo);
   const { across, down } = perspectiveOf(inPixels);
-  const inSpace = ({ x, y, z }: Vector, focal: number): Vector => ({
+  const inSpace = ({ x, y, z }: Vector): Vector => ({
     x: x - (z * photo.width) / 2,
     y: y - (z * photo.height) / 2,
-    z: z * focal * Math.max(photo.width, photo.height),
+    z: z * FOCAL_LENGTH * Math.max(photo.width, photo.height),
   });
-  const misfit = (focal: number): number =>
-    Math.hypot(
-      degreesBetween(inSpace(across, focal), inSpace(down, focal)) - 90,
-      DOUBT_DEGREES * Math.log(focal / USUAL_FOCAL),
-    );
-  const focal = FOCALS.reduce((best, each) => (misfit(each) < misfit(best) ? each : best));
-  const shape = magnitude(inSpace(across, focal)) / magnitude(inSpace(down, focal));
+  const shape = magnitude(inSpace(across)) / magnitude(inSpace(down));
   const width = Math.max(
     ...inPixels.map(({ x, y }, at) => {
       const next = inPixels[(at + 1) % 4]!;

@@ -1,5 +1,6 @@
 import { frameOf } from '@/testing/scenes';
 import { readPage } from './readPage';
+import { wordsIn } from './words';
 
 const NOISE = ['|| ~ ee aq 3 wi oo', 30];
 
@@ -45,6 +46,28 @@ test('a word that is read upside down is placed where it lies in the picture', (
   expect([start, end, top].flatMap(({ x, y }) => [x, y].map(Math.round))).toEqual([
     90, 30, 50, 30, 90, 40,
   ]);
+});
+
+test('a blurred page keeps its clear words, also in a line that runs upwards', () => {
+  const rows = [
+    [4, 10, 5, 8, 50, -1, ''],
+    [5, 10, 30, 6, 25, 91, 'Lease'],
+    [5, 10, 5, 8, 20, 12, 'rnvv'],
+  ];
+  const words = wordsIn(
+    rows.map(([level, ...rest]) => [level, 1, 1, 1, 1, 1, ...rest].join('\t')).join('\n'),
+  );
+  expect(words[0]).toMatchObject({
+    start: { x: 18, y: 55 },
+    end: { x: 18, y: 30 },
+    top: { x: 10, y: 55 },
+  });
+  const found = readPage(
+    frameOf(() => 255),
+    () => ({ text: 'Lease rnvv', words, confidence: 40 }),
+    jest.fn(),
+  );
+  expect(found).toMatchObject({ text: '', words: [{ text: 'Lease' }] });
 });
 
 test('a table that was cut into columns is read again in rows', () => {

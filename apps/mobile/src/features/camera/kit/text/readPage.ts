@@ -1,7 +1,7 @@
 import { cellMeans, greyLevels, type Pixels, type Point } from '@/core/images/pixels';
 import { inkOf, type Plane } from './ink';
 import { levelled, tiltOf, unlevelled } from './tilt';
-import { movedWord, type Word } from './words';
+import { movedWord, type ReadWord, type Word } from './words';
 
 export interface PageText {
   text: string;
@@ -9,6 +9,7 @@ export interface PageText {
 }
 
 export interface Attempt extends PageText {
+  words: ReadWord[];
   /** From 0 to 100. */
   confidence: number;
 }
@@ -31,9 +32,13 @@ const SIGN_SIDE = 200;
 const SHARE = 0.75;
 /** Fewer characters than this can score well by chance. */
 const ENOUGH_CHARACTERS = 8;
+const SHORTEST_CLEAR_WORD = 3;
 const TABLE = { leastCells: 6, mostWordsEach: 3.5 };
 
 const characters = (text: string): number => text.match(/[\p{L}\p{N}]/gu)?.length ?? 0;
+
+const isClear = ({ text, confidence }: ReadWord): boolean =>
+  confidence >= SURE && characters(text) >= SHORTEST_CLEAR_WORD;
 
 /** Many lines of few words are a receipt or a table, whose rows have been cut apart. */
 function isTable(text: string): boolean {
@@ -72,13 +77,17 @@ function* viewsOf(picture: Pixels): Generator<View> {
   yield* eachWayUp({ levels: Uint8ClampedArray.from(means), width: across, height: down }, shrink);
 }
 
-/** Reads a picture each way up until one is clearly right. Empty if none gives text. */
+/**
+ * Reads a picture each way up until one is clearly right. If none is plausible as a whole, the text is
+ * empty and the words are the few clear ones, such as a heading's above blurred print.
+ */
 export function readPage(
   picture: Pixels,
   recognise: Recognise,
   progress: (fraction: number) => void,
 ): PageText {
-  let best: { found: PageText; score: number } = { found: { text: '', words: [] }, score: 0 };
+  let best: { found?: PageText; score: number } = { score: 0 };
+  let clearest: Word[] = [];
   let done = 0;
   let told = 0;
 
@@ -95,14 +104,14 @@ export function readPage(
     const first = read(view, 'columns');
     const rows = first.confidence > PLAUSIBLE && isTable(first.text) ? read(view, 'rows') : first;
     const { text, words, confidence } = rows.confidence >= SURE ? rows : first;
-    const found = {
-      text: text.trim(),
-      words: words.map((word) => movedWord(word, view.toPicture)),
-    };
+    const inPicture = (word: Word): Word => movedWord(word, view.toPicture);
+    const found = { text: text.trim(), words: words.map(inPicture) };
     const count = characters(text);
     if (confidence >= SURE && count >= ENOUGH_CHARACTERS) return found;
     const score = (confidence - (count < ENOUGH_CHARACTERS ? SURE : PLAUSIBLE)) * count;
     if (score > best.score) best = { found, score };
+    const clear = words.filter(isClear);
+    if (clear.length > clearest.length) clearest = clear.map(inPicture);
   }
-  return best.found;
+  return best.found ?? { text: '', words: clearest };
 }

@@ -13,19 +13,42 @@ export const WordSchema = v.object({
 
 export type Word = v.InferOutput<typeof WordSchema>;
 
+export interface ReadWord extends Word {
+  /** From 0 to 100. */
+  confidence: number;
+}
+
+interface Box {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
 const [LINE_LEVEL, WORD_LEVEL] = ['4', '5'];
 
+/** Tesseract also reads lines that run up the picture, and tells of that only by their boxes. */
+function placeOf(word: Box, line: Box): Omit<Word, 'text'> {
+  if (line.bottom - line.top > 2 * (line.right - line.left)) {
+    const start = { x: line.right, y: word.bottom };
+    return { start, end: { ...start, y: word.top }, top: { ...start, x: line.left } };
+  }
+  const start = { x: word.left, y: line.bottom };
+  return { start, end: { ...start, x: word.right }, top: { ...start, y: line.top } };
+}
+
 /** The words in Tesseract's tab-separated table, in which each line comes before its words. */
-export function wordsIn(table: string): Word[] {
-  let line = { head: 0, foot: 0 };
+export function wordsIn(table: string): ReadWord[] {
+  let line: Box | undefined;
   return table.split('\n').flatMap((row) => {
     const cells = row.split('\t');
-    const [x = 0, y = 0, width = 0, height = 0] = cells.slice(6, 10).map(Number);
+    const [left = 0, top = 0, width = 0, height = 0, confidence = 0] = cells.slice(6).map(Number);
+    const box = { left, top, right: left + width, bottom: top + height };
     const text = cells[11]?.trim();
-    if (cells[0] === LINE_LEVEL) line = { head: y, foot: y + height };
-    if (cells[0] !== WORD_LEVEL || !text) return [];
-    const { head, foot } = line;
-    return { text, start: { x, y: foot }, end: { x: x + width, y: foot }, top: { x, y: head } };
+    if (cells[0] === LINE_LEVEL) line = box;
+    return cells[0] === WORD_LEVEL && text && line
+      ? { text, confidence, ...placeOf(box, line) }
+      : [];
   });
 }
 
