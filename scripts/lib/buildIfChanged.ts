@@ -3,7 +3,8 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync
 import path from 'node:path';
 import { ROOT } from './run';
 
-const NOT_BUNDLED = /^(\..*|node_modules|dist|generated|android|ios|testing)$|\.test\.tsx?$/;
+const NOT_BUNDLED =
+  /^(\..*|node_modules|dist|generated|generated|android|ios|testing)$|\.test\.tsx?$/;
 
 function inputsIn(folder: string): string[] {
   return readdirSync(folder, { withFileTypes: true })

@@ -30,8 +30,13 @@ export default function PrivacyScreen(): ReactElement {
       <Section title="What leaves">
         <Row
           icon="lock-closed-outline"
-          title="To a paired phone"
+          title="To a paired phone or an invited browser"
           subtitle="What you choose to share goes straight to it, encrypted. While you host, others on the Wi-Fi can see this device’s name."
+        />
+        <Row
+          icon="radio-outline"
+          title="To find remembered devices"
+          subtitle="While the app is open, it announces random values on the Wi-Fi that only they can recognise."
         />
         <Row
           icon="speedometer-outline"
