@@ -5,7 +5,13 @@ import * as v from 'valibot';
 import { APP, ROOT, run } from './lib/run';
 
 const EXPORT = path.join(APP, '.cache/notices');
-const WORKSPACES = ['apps/mobile', 'apps/desktop', 'packages/link'];
+const WORKSPACES = [
+  'apps/mobile',
+  'apps/desktop',
+  'apps/browser-guest',
+  'packages/backup',
+  'packages/link',
+];
 const Manifest = v.object({
   license: v.fallback(v.string(), 'See its text'),
   dependencies: v.optional(v.record(v.string(), v.string()), {}),

@@ -18,7 +18,7 @@ const config: ExpoConfig = {
   name: 'Toolkit',
   slug: 'phone-toolkit',
   scheme: 'phonetoolkit',
-  version: '1.0.0',
+  version: '2.0.0',
   platforms: ['android', 'ios', 'web'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
