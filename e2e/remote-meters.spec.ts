@@ -23,6 +23,7 @@ test('the Light meter surveys and records on another phone', async ({ page, newD
   await button(page, 'Use another phone’s sensor').click();
   await button(phone, 'Accept').click();
   await expect(reading(page)).toHaveText('350');
+  await expect(button(page, 'Calibrate')).toBeHidden();
   await button(page, 'Record').click();
   await button(page, 'Start now').click();
   await expect(text(page, /^Recording 0:(?!00)/)).toBeVisible();

@@ -125,7 +125,7 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
 
   const withCalibrate = (main: ReactElement): ReactElement => (
     <>
-      <CalibrateButton onPress={() => setCalibrating(true)} />
+      {!measured.phone && <CalibrateButton onPress={() => setCalibrating(true)} />}
       {main}
     </>
   );

@@ -58,7 +58,7 @@ export function useAlert<S extends Timed>(
 
   useEffect(() => {
     if (!active || !source) return;
-    const settings = [source, JSON.stringify(rule), restartOn];
+    const settings = [source, rule.when, rule.level, rule.minutes, restartOn];
     if (!watches.get(tool.id)?.settings.every((setting, at) => setting === settings[at])) {
       stopWatch(tool.id);
       if (rule.when !== 'off') watches.set(tool.id, { settings, stop: watch(source) });

@@ -83,6 +83,9 @@ export function watchAlert<S extends Timed>({
   releases.push(
     () => clearInterval(checking),
     () => onChange(false),
+  );
+  // A source that has already ended says so during this call.
+  releases.push(
     source.subscribe(
       (sample) => {
         const now = secondsNow();
