@@ -8,15 +8,25 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 let listener: AlertListener | undefined;
 const showing = new Map<string, Notification>();
 
-function fire({ id, title, body }: Alert): void {
-  if (Notification.permission !== 'granted') return;
-  const shown = new Notification(title, { body, tag: id, requireInteraction: true });
+/** Null where a page may show none: iOS has no such class, and on Android its constructor throws. */
+function notificationOf({ id, title, body }: Alert): Notification | null {
+  try {
+    if (Notification.permission !== 'granted') return null;
+    return new Notification(title, { body, tag: id, requireInteraction: true });
+  } catch {
+    return null;
+  }
+}
+
+function fire(alert: Alert): void {
+  const shown = notificationOf(alert);
+  if (!shown) return;
   shown.onclick = () => {
     window.focus();
     shown.close();
-    listener?.responded(id, 'open');
+    listener?.responded(alert.id, 'open');
   };
-  showing.set(id, shown);
+  showing.set(alert.id, shown);
 }
 
 function fireAndWait(): void {

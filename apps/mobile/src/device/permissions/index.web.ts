@@ -30,7 +30,9 @@ const askers: Partial<
   },
   notifications: {
     name: 'notifications',
-    ask: async () => (await Notification.requestPermission()) === 'granted',
+    // A tab on iOS has no such class.
+    ask: async () =>
+      'Notification' in globalThis && (await Notification.requestPermission()) === 'granted',
   },
 };
 
