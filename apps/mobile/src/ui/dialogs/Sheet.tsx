@@ -11,18 +11,12 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  Keyboard,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewProps,
-} from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { takeBackKey } from '@/device/backKey';
 import { IconButton } from '../controls/IconButton';
+import { Tap } from '../controls/Tap';
 import { Across } from '../layout';
 import { Text } from '../display/Text';
 import { GUTTER, radius, READABLE_WIDTH, space, timing, useColors } from '../theme';
@@ -51,7 +45,8 @@ function Backdrop({
   }));
   return (
     <Animated.View style={[styles.backdrop, fade]}>
-      <Pressable
+      <Tap
+        role="none"
         aria-hidden
         accessible={false}
         tabIndex={-1}

@@ -35,6 +35,7 @@ export function PageSheet({ scan, pageId, onClose }: Props): ReactElement | null
       <Across>
         <Button
           grow
+          repeats
           icon="arrow-up"
           label="Move up"
           disabled={index === 0}
@@ -42,6 +43,7 @@ export function PageSheet({ scan, pageId, onClose }: Props): ReactElement | null
         />
         <Button
           grow
+          repeats
           icon="arrow-down"
           label="Move down"
           disabled={index === scan.pages.length - 1}

@@ -1,7 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
 import { holdBrightness } from '@/device/brightness';
+import { Tap } from '@/ui/controls/Tap';
 import { palettes } from '@/ui/theme/palette';
 import { Text } from '@/ui/display/Text';
 import { useActive, useAwake } from '@/ui/hooks/useActive';
@@ -20,16 +21,11 @@ export function ScreenLight({ onClose }: { onClose: () => void }): ReactElement 
       onRequestClose={onClose}
     >
       <StatusBar hidden />
-      <Pressable
-        role="button"
-        aria-label="Turn off the screen light"
-        onPress={onClose}
-        style={styles.white}
-      >
+      <Tap aria-label="Turn off the screen light" onPress={onClose} style={styles.white}>
         <Text variant="helper" center style={styles.hint}>
           Tap anywhere to turn off
         </Text>
-      </Pressable>
+      </Tap>
     </Modal>
   );
 }

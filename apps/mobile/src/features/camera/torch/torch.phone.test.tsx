@@ -43,3 +43,16 @@ test('the screen light needs no torch, and gives the brightness back', async () 
   if (Platform.OS === 'ios') expect(Brightness.setBrightnessAsync).toHaveBeenLastCalledWith(0.3);
   else expect(Brightness.restoreSystemBrightnessAsync).toHaveBeenCalled();
 });
+
+test('a double tap leaves the screen light on', async () => {
+  await renderApp('/tool/torch', { lacks: ['torch'] });
+  const tap = async (name, timestamp) =>
+    fireEvent.press(await screen.findByRole('button', { name }), {
+      nativeEvent: { pageX: 190, pageY: 780, timestamp },
+    });
+  await tap('Screen light', 1000);
+  await tap('Turn off the screen light', 1180);
+  await pass(1000);
+  await tap('Turn off the screen light', 2180);
+  expect(screen.queryByText('Tap anywhere to turn off')).toBeNull();
+});
