@@ -27,3 +27,8 @@ test.each([png, jpeg])('a %p that is too large is refused from its header', asyn
 test('what has no known header is left to the decoder', async () => {
   await expect(checkImageSize(memorySource('a.raw', ''))).resolves.toBeUndefined();
 });
+
+test('the refusal ends with its caller’s advice', () =>
+  expect(checkImageSize(memorySource('a.png', png(20_000, 20_000)), 'Export it.')).rejects.toThrow(
+    /the limit is 120\. Export it\.$/,
+  ));

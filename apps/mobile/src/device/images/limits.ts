@@ -17,11 +17,14 @@ function statedSize(header: Uint8Array): Size | null {
 }
 
 /** Refuses a picture that would fill the memory. One whose header is unknown is left to the decoder. */
-export async function checkImageSize(photo: LocalFile): Promise<void> {
+export async function checkImageSize(
+  photo: LocalFile,
+  advice = 'Use a smaller copy.',
+): Promise<void> {
   const size = statedSize(await photo.read(0, Math.min(photo.size, HEADER_BYTES)));
   const megapixels = size ? (size.width * size.height) / 1e6 : 0;
   if (megapixels <= MOST_MEGAPIXELS) return;
   throw new UserError(
-    `“${photo.name}” has ${Math.ceil(megapixels)} megapixels, and the limit is ${MOST_MEGAPIXELS}. Use a smaller copy.`,
+    `“${photo.name}” has ${Math.ceil(megapixels)} megapixels, and the limit is ${MOST_MEGAPIXELS}. ${advice}`,
   );
 }

@@ -22,18 +22,22 @@ import { type OpenVault, type PlainFile } from './OpenVault';
 import { useJobRow } from '@/widgets/useJobRow';
 import type { VaultSession } from './useVault';
 
-const UNSUPPORTED = (
-  <EmptyState
-    icon="eye-off-outline"
-    title="This device cannot show this file"
-    message="It is whole. Export it to open it elsewhere."
-  />
-);
+const ADVICE = 'It is whole. Export it to open it elsewhere.';
+
+function NotShown({ message }: { message: string }): ReactElement {
+  return (
+    <EmptyState
+      icon="eye-off-outline"
+      title="This device cannot show this file"
+      message={message}
+    />
+  );
+}
 
 function Player({ uri, music }: { uri: string; music: boolean }): ReactElement {
   const player = useVideoPlayer(uri);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
-  if (status === 'error') return UNSUPPORTED;
+  if (status === 'error') return <NotShown message={ADVICE} />;
   // Full screen and picture-in-picture are windows of their own, which screenshots would reach.
   return (
     <>
@@ -58,22 +62,23 @@ function Player({ uri, music }: { uri: string; music: boolean }): ReactElement {
 }
 
 function Picture({ file, name }: { file: LocalFile; name: string }): ReactElement | null {
-  /** Null if it cannot be shown. */
-  const [uri, setUri] = useState<string | null>();
+  const [uri, setUri] = useState<string>();
+  const [refusal, setRefusal] = useState<string>();
   useEffect(() => {
-    checkImageSize(file).then(
+    checkImageSize(file, ADVICE).then(
       () => setUri(file.uri()),
-      () => setUri(null),
+      (error: unknown) => setRefusal(messageOf(error)),
     );
   }, [file]);
-  if (!uri) return uri === null ? UNSUPPORTED : null;
+  if (refusal) return <NotShown message={refusal} />;
+  if (!uri) return null;
   return (
     <Image
       aria-label={name}
       source={{ uri }}
       resizeMode="contain"
       resizeMethod="resize"
-      onError={() => setUri(null)}
+      onError={() => setRefusal(ADVICE)}
       style={styles.fill}
     />
   );
