@@ -55,7 +55,7 @@ export function searchTools<T extends Searchable>(tools: readonly T[], query: st
   const answered = (words: string[]): number =>
     readings.filter((reading) => reading.some((word) => words.includes(word))).length;
   const rank = ({ title, words }: Searchable): number =>
-    100 * Number(title.toLowerCase().replace(/[ -]/g, '').startsWith(terms.join(''))) +
+    100 * Number(foldText(title).replace(/[ -]/g, '').startsWith(terms.join(''))) +
     10 * answered(wordsIn(title)) +
     answered(wordsIn(words.join(' ')));
   const most = Math.max(1, ...entries.map(({ words }) => answered(words)));

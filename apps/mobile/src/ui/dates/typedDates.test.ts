@@ -25,6 +25,7 @@ test.each([
   ['12/25/2027', /no such date.*day, month, year, such as 25\/12\/2027/],
   ['380/1/2027', /no such date/],
   ['25/12/202', /1800 to 2200/],
+  ['1 Feb 10:30', /^Type the day/],
   ['25/12', /^Type the day/],
   ['', /^Type the day/],
 ])('%j is refused, with the cause', (text, cause) =>

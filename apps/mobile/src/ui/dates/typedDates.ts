@@ -50,10 +50,10 @@ function splitDate(text: string, locale: string): Record<DatePart, string> | nul
     order[0] === 'year' ? /^(\d{4}|\d\d)(\d\d)(\d\d)$/ : /^(\d\d)(\d\d)(\d{4}|\d\d)$/;
   const numbers = runTogether.exec(plain)?.slice(1) ?? plain.match(/\d+/g) ?? [];
   const [first = '', second = ''] = numbers;
-  if (numbers.length === 2) {
-    const month = monthNamed(/[^\d\s.,/-]{3,}/.exec(plain)?.[0] ?? '', locale);
+  const month = monthNamed(/[^\d\s.,/-]{3,}/.exec(plain)?.[0] ?? '', locale);
+  if (month) {
     const [year, day] = first.length > 2 ? [first, second] : [second, first];
-    return month ? { year, day, month: String(month) } : null;
+    return numbers.length === 2 ? { year, day, month: String(month) } : null;
   }
   if (numbers.length !== 3) return null;
   const at = (part: DatePart): string =>

@@ -9,6 +9,7 @@ jest.mock('@/device/files', () => require('@/testing/memory/files'));
 jest.mock('@/device/files/native', () => ({
   sourceAt: (uri) => require('@/testing/memory/files').memorySource(uri, mockOutside.get(uri)),
 }));
+jest.mock('@/device/files/reserve', () => ({ fillReserve: async () => {} }));
 jest.mock('@/device/pickers', () => ({ pick: { discardCopies: jest.fn() } }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'cache', appleSharedContainers: {} },
