@@ -47,6 +47,12 @@ export class BrowserAccess {
     this.lapseIfIdle();
   }
 
+  /** Inviting again takes codes again, and starts the idle minutes afresh. */
+  renew(): void {
+    this.usedAt = this.context.clock.now();
+    this.codes.resume();
+  }
+
   visitors(): Visitor[] {
     return [...this.waiting.values()].map(({ id, name }) => ({ id, name }));
   }
@@ -79,7 +85,10 @@ export class BrowserAccess {
       if (!isAnswered()) visitor.cancelExpiry = clock.after(RETURN_MS, () => this.stopWaiting(id));
     }
     if (!isAnswered()) return 'waiting';
-    return this.answers.get()[id] ? 'admitted' : 'not-admitted';
+    if (this.answers.get()[id]) return 'admitted';
+    // A refusal may be a slip, so it answers one request only.
+    this.answers.update({ [id]: undefined });
+    return 'not-admitted';
   }
 
   stop(): void {

@@ -73,6 +73,21 @@ test('nobody gets in without the owner’s yes, and one who gives up is no longe
   expect(host.session().peers).toEqual([]);
 });
 
+test('a refused visitor can ask again', async () => {
+  const { host, knock } = await inviting();
+  await expect(knock(false)).rejects.toMatchObject({ code: 'not-admitted' });
+  await knock(true);
+  expect(host.session().peers).toHaveLength(1);
+});
+
+test('inviting again gives ten more minutes', async () => {
+  const { browsers, wait } = await inviting();
+  await wait(9 * MINUTE);
+  browsers.invite(TEST_PAGE);
+  await wait(9 * MINUTE);
+  expect(browsers.invitation.get()).not.toBeNull();
+});
+
 test('removing a browser replaces its code alone, and it must be admitted again', async () => {
   const { host, browsers, forApps, invitation, visitor, knock, wait } = await inviting();
   await knock(true);

@@ -71,7 +71,7 @@ export class Host {
   inviteBrowsers(page: GuestPage): void {
     const owner = { onChange: this.owner.onChange, onLapse: () => this.stopBrowsers() };
     this.browsers ??= new BrowserAccess(page, this.context, owner);
-    this.browsers.codes.resume();
+    this.browsers.renew();
   }
 
   stopBrowsers(): void {
