@@ -8,7 +8,7 @@ export const storedCalibrations: StoredData = {
 
 export const storedRecordings: StoredData[] = [
   {
-    title: 'Sensor recordings, with any GPS positions',
+    title: 'Sensor recordings',
     owner: 'user',
     records: () => import('./recordings/store/recording.records'),
     folders: ['recordings'],

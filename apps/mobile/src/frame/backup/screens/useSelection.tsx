@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Refused } from '@/features/office/vault/keyring';
+import { Hint } from '@/ui/display/states';
 import { attempt } from '@/ui/notices';
 import { summaryOf, type Contents, type ToolSummary } from '../contents';
 import { dataHere, takeSnapshot } from '../snapshot';
@@ -30,6 +31,7 @@ export function useSelection(disabled = false): SelectionForm {
     fields: (
       <>
         <ToolChoices folded tools={tools ?? []} onChange={setLeftOut} {...{ leftOut, disabled }} />
+        <Hint>Sensor recordings take any GPS positions with them.</Hint>
         {withVault && password.field}
       </>
     ),

@@ -33,7 +33,7 @@ export function CalibrationSheet({
       <Section note={`Made ${formatMoment(at)}. Each axis reads (raw − bias) × gain.`}>
         <Row
           title="Residual"
-          subtitle="How far its still poses are from 1 g"
+          subtitle="The error left at rest"
           value={residual === undefined ? 'Not kept' : `${residual.toFixed(4)} g`}
         />
       </Section>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { usePreferenceValue } from '@/records/preferences';
 import { Button } from '@/ui/controls/Button';
 import { askToChoose, showMenu } from '@/ui/dialogs';
@@ -16,6 +16,8 @@ const FILTER_USES = {
   5: 'Flight and rides',
   10: 'Quick movements',
 };
+/** On narrower screens, four pills need the room to stay in one row. */
+const ROOM_FOR_GAPS = 350;
 const HIGHEST_G = 32;
 
 async function chooseFilter(view: settings.ViewName): Promise<void> {
@@ -95,10 +97,11 @@ interface Props {
 export function Tuning({ view, unit, onMount, onLaps }: Props): ReactElement {
   const alarm = usePreferenceValue(settings.alarms)[view];
   const withGravity = usePreferenceValue(settings.gravityShown);
+  const columnGap = useWindowDimensions().width < ROOM_FOR_GAPS ? space.hair : space.sm;
   const lapsOn = usePreferenceValue(settings.lapsOn);
   const level = typeof alarm === 'number' ? `${formatIn(unit, alarm)} ${unit.symbol}` : 'on';
   return (
-    <Across style={styles.pills}>
+    <Across style={[styles.pills, { columnGap }]}>
       <Button small grow label="Filter" onPress={() => chooseFilter(view)} />
       <Button
         small
@@ -125,5 +128,5 @@ export function Tuning({ view, unit, onMount, onLaps }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pills: { flexWrap: 'wrap', columnGap: space.xs, rowGap: 0, marginVertical: -space.xs },
+  pills: { flexWrap: 'wrap', rowGap: 0, marginVertical: -space.xs },
 });
