@@ -68,6 +68,15 @@ test('Delete now frees the files, but for those that another record uses', async
   expect([...storedBytes.keys()]).toEqual(['books/b/1', 'books/b/2', 'books/b/3']);
 });
 
+test('files that two deleted items share go only with the last of them', async () => {
+  for (const id of ['a', 'again'])
+    await deleteWithUndo(books, await addBook(id, 'a'), 'Book', { name: id });
+  await eraseDeleted([await deleted('a')], sets);
+  expect(storedBytes.size).toBe(3);
+  await eraseDeleted([await deleted('again')], sets);
+  expect(storedBytes.size).toBe(0);
+});
+
 test('an item that a kill left both in its tool and deleted keeps its files', async () => {
   jest.spyOn(keyValue, 'remove').mockRejectedValueOnce(new Error('Killed'));
   await expect(deleteWithUndo(books, await addBook('a'), 'Book')).rejects.toThrow('Killed');

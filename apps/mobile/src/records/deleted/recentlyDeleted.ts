@@ -99,6 +99,9 @@ export async function deletedPaths(sets: readonly AnyRecordSet[]): Promise<Set<s
 
 async function erase(item: DeletedItem, sets: readonly AnyRecordSet[]): Promise<void> {
   const used = await pathsInUse(item, sets);
+  // A file that came again and was deleted again has its own 30 days.
+  for (const other of await deletedItems.all())
+    if (other.id !== item.id) for (const path of other.paths) used.add(path);
   for (const path of item.paths) if (!used.has(path)) await files.remove(path);
   const [own] = item.records;
   const isGone = !(await sets.find(({ format }) => format.kind === own?.kind)?.get(own?.id ?? ''));
