@@ -1,7 +1,9 @@
+import { numberedFileName, safeFileName } from '@toolkit/link/fileNames';
 import { oneAtATime } from '@/core/async';
 import { counted } from '@/core/numbers/format';
 import { receivedFiles } from '@/device/received';
 import { privatePathOf } from '@/device/received/privateTarget';
+import type { Location, SaveTarget } from '@/device/received/types';
 import { chooseReceivingFolder, receivingTarget } from '@/runtime/connection/transfers/receiving';
 import {
   receivingFolder,
@@ -14,17 +16,40 @@ import { notify } from '@/ui/notices';
 export const isUnsaved = ({ direction, location, isFolder }: PastTransfer): boolean =>
   direction === 'incoming' && (location === null ? !!isFolder : privatePathOf(location) !== null);
 
+/** iOS has its folder in the Files app, and nothing to choose. */
+async function obtainFolder(): Promise<boolean> {
+  const folder = receivingFolder.get();
+  if (!receivedFiles.chooseFolder || (folder && receivedFiles.canUseFolder(folder.uri)))
+    return true;
+  return chooseReceivingFolder();
+}
+
+async function placeUnderFreeName(
+  target: SaveTarget,
+  path: string,
+  names: string[],
+): Promise<Location> {
+  const [folders, wanted] = [names.slice(0, -1), names.at(-1) ?? ''];
+  for (let number = 0; ; number++) {
+    const name = numberedFileName(wanted, number);
+    const location = await target.place(path, { folders, name, modifiedAt: null });
+    if (location) return location;
+  }
+}
+
 async function moveToFolder(entries: readonly PastTransfer[]): Promise<void> {
-  const isUsable = (): boolean => receivedFiles.canUseFolder(receivingFolder.get()?.uri ?? '');
-  if (!(receivingFolder.get() && isUsable()) && !(await chooseReceivingFolder())) return;
+  if (!(await obtainFolder())) return;
   const target = receivingTarget();
+  // An entry that was restored shares its file with the one for the same file sent again.
+  const moved = new Map<string, Location>();
   for (const entry of entries) {
-    const names = entry.fileName.split('/');
+    const names = entry.fileName.split('/').map((name) => safeFileName(name));
     const path = privatePathOf(entry.location ?? '');
-    const destination = { folders: names.slice(0, -1), name: names.at(-1) ?? '', modifiedAt: null };
-    const location = await (path ? target.place(path, destination) : target.makeFolder?.(names));
+    if (path && !moved.has(path)) moved.set(path, await placeUnderFreeName(target, path, names));
+    const location = path ? moved.get(path) : await target.makeFolder?.(names);
     if (location) await transferHistory.put({ ...entry, location });
   }
+  await target.flush?.();
   notify(`${counted(entries.length, 'file')} saved`);
 }
 
