@@ -7,6 +7,7 @@ export const storedDrawings: StoredData[] = [
     records: () => import('./sketch/drawings.records'),
     folders: ['drawings'],
     caches: /\/thumbnail-[^/]*$/,
+    rules: () => import('./backupRules'),
   },
   {
     title: 'Open drawings',

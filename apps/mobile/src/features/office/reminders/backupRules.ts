@@ -1,5 +1,19 @@
+import { deletedItems } from '@/records/deleted/deleted.records';
+import { restoreDeleted } from '@/records/deleted/recentlyDeleted';
+import type { AnyRecordSet } from '@/records/recordSet';
 import { rulesFor, type BackupRules } from '@/records/storedData';
 import { reminderItems, reminderLists } from './reminders.records';
+
+/** An item shows only in its list, which may have been deleted after it, or even for good. */
+async function restoreMissingLists(): Promise<void> {
+  for (const { listId } of await reminderItems.all()) {
+    if (await reminderLists.get(listId)) continue;
+    const deleted = (await deletedItems.all()).find(({ records }) => records[0]?.id === listId);
+    await (deleted
+      ? restoreDeleted(deleted, [reminderLists, reminderItems] as unknown as AnyRecordSet[])
+      : reminderLists.put({ id: listId, name: 'Restored', createdAt: Date.now() }));
+  }
+}
 
 export default {
   kinds: [
@@ -18,5 +32,7 @@ export default {
       copy: (item) => ({ ...item, notificationId: item.notificationId && item.id }),
     }),
   ],
-  afterRestore: async () => (await import('./alertSchedule')).updateAlerts(),
+  async afterRestore() {
+    await restoreMissingLists().finally((await import('./alertSchedule')).updateAlerts);
+  },
 } satisfies BackupRules;

@@ -10,7 +10,8 @@ import { files } from '@/device/files';
 import { drawings } from '@/features/create/kit/sketch/drawings.records';
 import { billCounter, bills } from '@/features/office/billing/billing.records';
 import { updateAlerts } from '@/features/office/reminders/alertSchedule';
-import { reminderItems } from '@/features/office/reminders/reminders.records';
+import { deleteItem, deleteList } from '@/features/office/reminders/changes';
+import { reminderItems, reminderLists } from '@/features/office/reminders/reminders.records';
 import { stepDays } from '@/features/sensors/steps/steps.records';
 import { deletedItems } from '@/records/deleted/deleted.records';
 import { transferHistory } from '@/runtime/connection/transfers.records';
@@ -18,6 +19,7 @@ import { deleteWithUndo } from '@/runtime/deleteWithUndo';
 import { tracks } from '@/runtime/music/tracks.records';
 import { notes } from '@/runtime/notes/notes.records';
 import { appearance, unitSystem } from '@/runtime/settings';
+import { deleteForGood, restoreToTool } from '../../settings/deleted';
 import { pathsOf } from '../contents';
 import { dataHere } from '../snapshot';
 
@@ -33,6 +35,12 @@ test('a backup restored where it was made adds nothing', async () => {
   const before = await dataOf('user');
   expect(await restoreFrom(await makeBackup())).toEqual(NOTHING);
   expect(await dataOf('user')).toEqual(before);
+});
+
+test('a drawing that was only panned since is not doubled', async () => {
+  const file = await makeBackup();
+  await change(drawings, 'd1', { camera: { x: 71, y: 72, zoom: 3 } });
+  expect(await restoreFrom(file)).toEqual(NOTHING);
 });
 
 test('where an item or its files differ, both versions are kept, once', async () => {
@@ -155,6 +163,23 @@ test('reminders are set again, and two versions of one have an alert each', asyn
     (item) => item.notificationId,
   );
   expect(new Set(alerts.filter(Boolean)).size).toBe(2);
+});
+
+test.each([
+  ['deleted', 'Home'],
+  ['erased', 'Restored'],
+])('a reminder that comes back after its list was %s is in the list %s', async (fate, name) => {
+  const deletedAs = async (id) =>
+    (await deletedItems.all()).find(({ records }) => records[0].id === id);
+  const [item] = await reminderItems.all();
+  await deleteItem(item);
+  await deleteList(await reminderLists.get(item.listId));
+  if (fate === 'erased') await deleteForGood([await deletedAs(item.listId)]);
+  await restoreToTool(await deletedAs(item.id));
+  expect([reminderItems.peek(item.id), reminderLists.peek(item.listId)?.name]).toEqual([
+    item,
+    name,
+  ]);
 });
 
 test('settings made here stand, others show at once, and a day keeps its higher count', async () => {
