@@ -10,8 +10,10 @@ import { showMenu, type MenuItem } from '@/ui/dialogs';
 import { notify } from '@/ui/notices';
 import { ensurePermission } from './permissions';
 
-/** Set by the connection while another phone is connected. */
-export const sendToPhoneAtom = atom<{ send: (files: LocalFile[]) => Promise<void> } | null>(null);
+/** Set by the connection while another phone is connected. `send` is false if no phone was chosen. */
+export const sendToPhoneAtom = atom<{ send: (files: LocalFile[]) => Promise<boolean> } | null>(
+  null,
+);
 
 /** A fresh path that is swept at the next launch. Its name keeps only the extension. */
 export function temporaryPath(name: string): string {
@@ -69,7 +71,7 @@ export async function shareFile(
     ways.push({
       label: 'Send to connected phone',
       icon: 'phone-portrait-outline',
-      run: () => phone.send([file]).then(onShared),
+      run: () => phone.send([file]).then((isOffered) => isOffered && onShared?.()),
     });
   }
   await (ways.length > 1 ? showMenu(file.name, ways, signal) : share());

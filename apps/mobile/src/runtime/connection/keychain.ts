@@ -29,11 +29,14 @@ export async function openKeychain(): Promise<Keychain> {
 
   async function saveAll(): Promise<void> {
     for (const [name, text] of [...unsaved]) {
-      await store(name, text);
-      if (unsaved.get(name) === text) unsaved.delete(name);
+      // A write that a full disk refuses must not hold up Forget.
+      await store(name, text).then(
+        () => unsaved.get(name) === text && unsaved.delete(name),
+        report,
+      );
     }
   }
-  const save = (): void => void inTurn(saveAll).catch(report);
+  const save = (): void => void inTurn(saveAll);
 
   function change(name: string, text: string | null = null): void {
     unsaved.set(name, text);

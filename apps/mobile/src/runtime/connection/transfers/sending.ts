@@ -70,8 +70,10 @@ export function sendOutboxOnPairing(link: Link): void {
 
 export function offerInShareMenu({ session }: Link): void {
   const phone = {
-    async send(files: LocalFile[]): Promise<void> {
-      if (!(await sendToChosen({ files, texts: [] }))) notify('Nothing was sent');
+    async send(files: LocalFile[]): Promise<boolean> {
+      const isOffered = await sendToChosen({ files, texts: [] });
+      if (!isOffered) notify('Nothing was sent');
+      return isOffered;
     },
   };
   session.subscribe(() =>
