@@ -1,13 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
+import { store } from '@/core/store';
 import { alerts } from '@/device/alerts';
+import { sendToPhoneAtom } from '@/runtime/share';
 import { deliverAlert, nativeAlerts, pendingAlerts, shownAlerts, tapAlert } from '@/testing/alerts';
 import { pass, press } from '@/testing/driving';
 import { fakeHardware } from '@/testing/hardware';
 import { renderApp } from '@/testing/renderApp';
 // Loaded here, so that a cold transform does not count against a test's time.
 import '@/ui/dates/DateSheet';
-import { draftLines, products } from './billing/billing.records';
+import { bills, draftLines, products } from './billing/billing.records';
 import { deleteList, saveItem } from './reminders/changes';
 import { updateAlerts } from './reminders/alertSchedule';
 import { reminderItems, reminderLists } from './reminders/reminders.records';
@@ -176,4 +178,26 @@ test('a bill prints and is shared as a PDF, with its names as text', async () =>
     'Bill 1.pdf',
     'application/pdf',
   ]);
+});
+
+test('a share that is cancelled, in our menu or the system’s, sends nothing and can be made again', async () => {
+  const { shareAsync } = require('expo-sharing/build/SharingNativeModule');
+  const send = jest.fn();
+  shareAsync.mockClear();
+  await products.put({ id: 'tea', name: 'Tea', price: '10', taxRatePct: '5' });
+  await draftLines.put({ id: 'tea', qty: 1, addedAt: 0 });
+  const before = (await bills.all()).length;
+  await renderApp('/tool/billing');
+  store.set(sendToPhoneAtom, { send });
+  await press('Share PDF');
+  await press('Close');
+  expect([shareAsync.mock.calls, send.mock.calls]).toEqual([[], []]);
+
+  // Both systems answer a dismissed sheet as they do a finished one.
+  store.set(sendToPhoneAtom, null);
+  await press('Share PDF');
+  await press('Share PDF');
+  expect(shareAsync).toHaveBeenCalledTimes(2);
+  expect(screen.queryByRole('alert')).toBeNull();
+  expect(await bills.all()).toHaveLength(before + 1);
 });
