@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { Envelope } from '../store/envelope';
-import { readFixRows } from '../store/fixes';
+import { hasFixes, readFixRows } from '../store/fixes';
 import { createRecording } from '../store/library';
 import { countRows, readRowsAt } from '../store/rows';
 import { frequenciesOf } from './frequencies';
@@ -88,4 +88,9 @@ test('a kept range starts at zero, with its fixes and any value that was standin
   });
   expect((await kept(true, { from: 2, to: 8 })).rows).toEqual([0, 5, 6, NaN]);
   await expect(kept(true, { from: 22, to: 28 })).rejects.toThrow(/Nothing was recorded/);
+});
+
+test('a kept range claims fixes only if some fall within it', async () => {
+  expect(hasFixes(await kept(false, { from: 5, to: 15 }))).toBe(true);
+  expect(hasFixes(await kept(false, { from: 25, to: 35 }))).toBe(false);
 });

@@ -59,8 +59,11 @@ export async function createRecording(
     await write();
     await writing;
     const recording: Recording = { id, tool, channels, holds, createdAt: Date.now(), ...contents };
+    // Notes copied from another recording may tell of fixes that this one lacks.
+    recording.notes = { ...recording.notes };
+    delete recording.notes.fixes;
     if (fixRows?.length) {
-      recording.notes = { ...recording.notes, ...WITH_FIXES };
+      Object.assign(recording.notes, WITH_FIXES);
       await files.write(rowsPath(fixesId(id)), bytesOf(fixRows));
     }
     await files.move(draft, rowsPath(id));

@@ -31,6 +31,7 @@ export function useCharted<Result>(
       },
       (error: unknown) => {
         report(error);
+        setFraction(undefined);
         setFailure(messageOf(error));
       },
     );
