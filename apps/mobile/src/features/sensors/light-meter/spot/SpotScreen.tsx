@@ -80,9 +80,8 @@ function Meter({ withoutCamera }: { withoutCamera?: ReactElement }): ReactElemen
     const [photo] = await pick.photos();
     if (!photo) return;
     const picked = await sceneFromPhoto(photo);
-    if (!picked) return meter.refuse(NO_TAGS);
-    meter.show(picked);
-    meter.clear();
+    if (picked) meter.show(picked);
+    else meter.refuse(NO_TAGS);
   }
 
   function firstButton(): ReactElement {

@@ -14,13 +14,18 @@ interface Spots {
 }
 
 export interface SpotMeter extends Spots {
-  /** The spots keep their readings, since the light is the same, but lose their markers. */
   show: (scene?: ShownScene) => void;
   add: (aim: Aim) => void;
   remove: (spot: Spot) => void;
   place: (placing?: Placing) => void;
   clear: () => void;
   refuse: (refusal: string) => void;
+}
+
+/** Between the camera's pictures the light is the same, so spots keep their readings. A photo has its own light. */
+export function withScene({ scene: before, spots, placing }: Spots, scene?: ShownScene): Spots {
+  if (before?.fit === 'contain' || scene?.fit === 'contain') return { scene, spots: [] };
+  return { scene, placing, spots: spots.map(({ number, ev100 }) => ({ number, ev100 })) };
 }
 
 function withSpot(state: Spots, aim: Aim): Spots {
@@ -42,12 +47,7 @@ export function useSpots(): SpotMeter {
   const [state, setState] = useState<Spots>({ spots: [] });
   return {
     ...state,
-    show: (scene) =>
-      setState(({ spots, placing }) => ({
-        scene,
-        placing,
-        spots: spots.map(({ number, ev100 }) => ({ number, ev100 })),
-      })),
+    show: (scene) => setState((current) => withScene(current, scene)),
     add: (aim) => setState((current) => withSpot(current, aim)),
     remove: ({ number }) =>
       setState(({ scene, spots, placing }) => ({
