@@ -2,16 +2,10 @@ import type { ReactElement } from 'react';
 import { pick } from '@/device/pickers';
 import { useCapabilities } from '@/runtime/capabilities';
 import { openTool } from '@/runtime/navigation';
-import { askToConfirm, showMenu } from '@/ui/dialogs';
+import { showMenu } from '@/ui/dialogs';
 import { Row } from '@/ui/layout/Row';
-import { PLAIN_GRID, type Plan, type Survey } from '../survey/survey.records';
-import { savePlan, savePlanPicture } from './savePlan';
-
-function kindOf(plan?: Plan): 'None' | 'Picture' | 'Sketch' | 'Plain grid' {
-  if (!plan) return 'None';
-  if (plan.picture) return 'Picture';
-  return plan.walls.length > 0 ? 'Sketch' : 'Plain grid';
-}
+import { PLAIN_GRID, type Survey } from '../survey/survey.records';
+import { kindOf, mayDiscard, savePlan, savePlanPicture } from './savePlan';
 
 export function PlanRow({ survey }: { survey: Survey }): ReactElement {
   const { camera } = useCapabilities();
@@ -24,9 +18,7 @@ export function PlanRow({ survey }: { survey: Survey }): ReactElement {
   }
 
   async function takeGrid(): Promise<boolean> {
-    const question = { title: `Remove the ${kind.toLowerCase()}?`, message: 'The points stay.' };
-    const agreed =
-      kind === 'None' || (await askToConfirm({ ...question, confirm: 'Remove', danger: true }));
+    const agreed = await mayDiscard(survey.plan, 'Remove');
     if (agreed) await savePlan(survey, PLAIN_GRID);
     return agreed;
   }
