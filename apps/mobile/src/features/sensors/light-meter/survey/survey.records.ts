@@ -49,11 +49,18 @@ const folderOf = (id: string): string => `light-plans/${id}`;
 export const picturePath = (surveyId: string, picture: string): string =>
   `${folderOf(surveyId)}/${picture}.jpg`;
 
+/** Version 1 kept no count, so its points' names tell which numbers are used. */
+function withPointsTaken(survey: unknown): unknown {
+  const { points } = v.parse(v.pick(SurveySchema, ['points']), survey);
+  const numbers = points.map(({ name }) => Number(/^Point (\d{1,4})$/.exec(name)?.[1] ?? 0));
+  return { ...(survey as object), pointsTaken: Math.max(0, ...numbers) };
+}
+
 export const surveys = defineRecords<Survey>({
   kind: 'lightSurvey',
   version: 2,
   schema: SurveySchema,
-  migrations: { 1: (survey) => ({ ...(survey as object), pointsTaken: 0 }) },
+  migrations: { 1: withPointsTaken },
   order: (a, b) => b.createdAt - a.createdAt,
   files: ({ id }) => [folderOf(id)],
 });

@@ -1,3 +1,4 @@
+import { decodeRecord } from '@/records/versionedRecord';
 import { restoreRecords } from '@/testing/storedSamples';
 import { changeRecord } from '../parts/changeRecord';
 import { LIGHT_UNITS } from '../reading/lux';
@@ -68,4 +69,13 @@ test('points added at once are all kept, and a deleted one’s name is not used 
   await changeRecord(surveys, 'a', ({ points }) => ({ points: [points[1]] }));
   await addPoint('a', measured(4));
   expect((await surveys.get('a')).points.map(({ name }) => name)).toEqual(['Point 2', 'Point 4']);
+});
+
+test('a format 1 survey does not use a deleted point’s name again', async () => {
+  const data = survey(1, 2);
+  data.points.forEach((point, at) => (point.name = `Point ${2 * at + 1}`));
+  const opened = decodeRecord(surveys.format, JSON.stringify({ v: 1, data }));
+  await surveys.put({ ...opened, points: opened.points.slice(0, 1) });
+  await addPoint('a', measured(4));
+  expect((await surveys.get('a')).points.map(({ name }) => name)).toEqual(['Point 1', 'Point 4']);
 });
