@@ -71,7 +71,7 @@ function Check(): ReactElement {
       {result && (
         <FlickerResult
           result={result}
-          facing={facing}
+          facing={live.camera?.facing ?? facing}
           onChange={(next) => setState({ result: next })}
         />
       )}
