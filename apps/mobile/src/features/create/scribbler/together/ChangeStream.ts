@@ -18,15 +18,15 @@ export class ChangeStream {
   private waiting: Change[] = [];
   private unsent = '';
   private received = '';
-  private pumping = false;
+  private isSending = false;
 
   constructor(readonly peer: Peer) {
-    this.close = peer.unconfirmed.subscribe(() => this.pump());
+    this.close = peer.unconfirmed.subscribe(() => this.sendWaiting());
   }
 
   send(changes: readonly Change[]): void {
     this.waiting = this.waiting.concat(changes);
-    this.pump();
+    this.sendWaiting();
   }
 
   /** Gives the changes that this slice completes, or null if they cannot be read. */
@@ -39,16 +39,16 @@ export class ChangeStream {
     return damaged > 0 ? null : changes;
   }
 
-  private pump(): void {
+  private sendWaiting(): void {
     // Sending changes `unconfirmed`, which calls this again.
-    if (this.pumping) return;
-    this.pumping = true;
+    if (this.isSending) return;
+    this.isSending = true;
     while (this.peer.unconfirmed.get() < WINDOW_BYTES && this.refill()) {
       const text = this.unsent.slice(0, SLICE);
       this.unsent = this.unsent.slice(SLICE);
       this.peer.send(events.changes, { text, last: !this.unsent });
     }
-    this.pumping = false;
+    this.isSending = false;
   }
 
   /** Whether there is text to send. */
