@@ -1,14 +1,16 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { mayBeCleared } from '@/device/keyValue/eviction';
 import { report } from '@/device/report';
 import { openSettings } from '@/runtime/navigation';
 import { lastTool } from '@/runtime/settings';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
+import { Text } from '@/ui/display/Text';
 import { useActive } from '@/ui/hooks/useActive';
 import { useObserved } from '@/ui/hooks/useObserved';
-import { Section } from '@/ui/layout';
-import { Row } from '@/ui/layout/Row';
+import { Card } from '@/ui/layout';
+import { space } from '@/ui/theme';
 import { backupDates, hasSomethingToLose, noteDate, reminderFor } from './reminder';
 
 /** Home's one line about a backup that is due. */
@@ -29,22 +31,27 @@ export function BackupReminder(): ReactElement | null {
 
   if (!words || !hasData) return null;
   return (
-    <Section>
-      <Row
-        title={words}
-        trailing={
-          <>
-            <Button small label="Back up" onPress={() => openSettings('backup')} />
-            <IconButton
-              look="bare"
-              icon="close"
-              tone="faint"
-              label="Dismiss"
-              onPress={() => noteDate('dismissed')}
-            />
-          </>
-        }
+    <Card style={styles.line}>
+      <Text style={styles.words}>{words}</Text>
+      <Button small label="Back up" onPress={() => openSettings('backup')} />
+      <IconButton
+        look="bare"
+        icon="close"
+        tone="faint"
+        label="Dismiss"
+        onPress={() => noteDate('dismissed')}
       />
-    </Section>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.xs,
+    paddingRight: space.xs,
+  },
+  words: { flex: 1 },
+});

@@ -21,6 +21,11 @@ jest.mock(
   'expo-crypto/build/aes/ExpoCryptoAES',
   () => require('@/device/link/testing/nativeModules').expoCryptoAes,
 );
+// The real cost has a test of its own.
+jest.mock('react-native-quick-crypto', () => ({
+  scrypt: (password, salt, length, _cost, done) =>
+    require('@/testing/secrets').quickCrypto.scrypt(password, salt, length, { N: 2 }, done),
+}));
 const mockPicker = jest.fn();
 jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({
   getDocumentAsync: () => mockPicker(),
