@@ -40,7 +40,7 @@ export class Presence {
     });
     const subscriptions = [
       meeting.state.subscribe(() => this.listPeople()),
-      editor.wet.subscribe(() => this.tell(events.pen, { stroke: this.penNews() })),
+      editor.wet.subscribe(() => this.tell(events.pen, { stroke: this.unsentStroke() })),
       editor.restingCamera.subscribe(() => this.cameraRested()),
       editor.handled.subscribe(() => this.followed.set(null)),
     ];
@@ -110,7 +110,7 @@ export class Presence {
     this.editor.othersWet.set(this.people.get().map(({ frame, wet }) => ({ frame, wet })));
   }
 
-  private penNews(): PenStroke {
+  private unsentStroke(): PenStroke {
     const wet = this.editor.wet.get();
     if (!wet?.path) return null;
     const { spine, ahead, symmetry } = wet.path;

@@ -3,9 +3,9 @@ import { ObservableValue, Signal } from '@toolkit/link/observable';
 import type { SensorSource, Subscribe, Timed } from '@/core/signal/source';
 import { noReading } from './batches';
 
-/** News older than this is not live. */
+/** An update older than this is not live. */
 const STALE_S = 1.5;
-const NO_NEWS = 'Reconnecting…';
+const RECONNECTING = 'Reconnecting…';
 
 /** Another phone's sensor, as a source like any other. Its times are those of `secondsNow`. */
 export class RemoteSource implements SensorSource<Timed> {
@@ -66,10 +66,10 @@ export class RemoteSource implements SensorSource<Timed> {
     this.knownUntil = Math.max(this.knownUntil, at);
     if (fault) this.dropStanding();
     const freshMs = (this.knownUntil + STALE_S) * 1000 - this.clock.now();
-    this.staleBecause.set(fault ?? (freshMs > 0 ? null : NO_NEWS));
+    this.staleBecause.set(fault ?? (freshMs > 0 ? null : RECONNECTING));
     this.cancelAgeing?.();
     this.cancelAgeing = this.clock.after(Math.max(0, freshMs), () =>
-      this.staleBecause.set(fault ?? NO_NEWS),
+      this.staleBecause.set(fault ?? RECONNECTING),
     );
     this.progress.emit();
   }
