@@ -34,8 +34,8 @@ export class OpenDrawing {
     this.damaged = damaged;
     this.initial = drawings.peek(opened.id) ? [] : [...changes];
     this.sketch = new Sketch(new Replica(KINDS[opened.kind].setup, changes));
-    this.sketch.changed.subscribe((news) => {
-      for (const change of [...this.initial.splice(0), ...news]) this.unsaved.push(change);
+    this.sketch.changed.subscribe((newChanges) => {
+      for (const change of [...this.initial.splice(0), ...newChanges]) this.unsaved.push(change);
       void this.save();
     });
   }

@@ -57,20 +57,20 @@ export class Replica {
     return typeof key === 'number' ? (this.mark(key) ?? this.page(key)) : this.content.setup[key];
   }
 
-  /** Gives the parts of the changes that were news. */
+  /** Gives the parts of the changes that were new. */
   merge(changes: readonly Change[]): Change[] {
-    const news = changes
+    const newChanges = changes
       .map((change) => this.newerPart(change))
       .filter((each) => keysOf(each).length > 0);
-    if (news.length === 0) return news;
-    const marks = this.marksAfter(news);
+    if (newChanges.length === 0) return newChanges;
+    const marks = this.marksAfter(newChanges);
     let { setup } = this.content;
-    for (const change of news) {
+    for (const change of newChanges) {
       for (const page of change.pages ?? []) this.pages.set(page.id, page);
       if (change.setup) setup = { ...setup, ...change.setup };
     }
     this.content = { marks, pages: this.pagesShown(marks), setup };
-    return news;
+    return newChanges;
   }
 
   /** The fewest changes that bring any other copy up to this one. */
@@ -100,9 +100,9 @@ export class Replica {
   }
 
   /** Only the pages that changed get new lists, so an edit costs the same however many others there are. */
-  private marksAfter(news: readonly Change[]): Content['marks'] {
+  private marksAfter(newChanges: readonly Change[]): Content['marks'] {
     const before = new Map<number, Mark | undefined>();
-    for (const { add = [], remove = [] } of news) {
+    for (const { add = [], remove = [] } of newChanges) {
       for (const { id } of [...remove, ...add]) if (!before.has(id)) before.set(id, this.mark(id));
       for (const { id } of remove) this.marks.delete(id);
       for (const mark of add) this.marks.set(mark.id, mark);

@@ -41,9 +41,9 @@ export class Sketch {
 
   /** Takes in another device's work, which is no part of this one's history. */
   merge(changes: readonly Change[], from: string): void {
-    const news = this.replica.merge(changes);
+    const newChanges = this.replica.merge(changes);
     this.content.set(this.replica.content);
-    if (news.length > 0) this.changed.emit(news, from);
+    if (newChanges.length > 0) this.changed.emit(newChanges, from);
   }
 
   /** Gives the page or frame on which a mark changed, if one did. */
@@ -82,11 +82,11 @@ export class Sketch {
   private apply(edit: Edit, steps: Step[]): Edit {
     const { replica } = this;
     const reversal = this.reversalOf(edit);
-    const news = replica.merge([{ ...edit, stamp: replica.nextStamp() }]);
+    const newChanges = replica.merge([{ ...edit, stamp: replica.nextStamp() }]);
     steps.push({ reversal, left: new Map(keysOf(edit).map((key) => [key, replica.valueAt(key)])) });
     this.content.set(replica.content);
     this.showHistory();
-    this.changed.emit(news);
+    this.changed.emit(newChanges);
     return reversal;
   }
 
