@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import * as v from 'valibot';
-import { sharedSource, type SensorSource, type Timed } from '@/core/signal/source';
+import type { SensorSource, Timed } from '@/core/signal/source';
 import { CalibrationSchema, type Calibration } from './calibration.records';
 import { useMeterSource, type MeterSource } from './remote/useMeterSource';
+import { streamOf } from './streamOf';
 import { useCalibration } from './useCalibration';
 
 const SetupSchema = v.nullable(CalibrationSchema);
@@ -13,9 +14,8 @@ export function useCalibratedSource<S extends Timed>(
   sensor: string,
 ): MeterSource<S, Calibration | null> {
   const stored = useCalibration(sensor);
-  // The reading, the alert and another phone share one stream, which a calibration starts afresh.
   const source = useMemo(
-    () => (own && stored !== undefined ? sharedSource(own.subscribe, own) : null),
+    () => (own && stored !== undefined ? streamOf(own, stored) : null),
     [own, stored],
   );
   return useMeterSource({ source, setup: stored ?? null }, SetupSchema);

@@ -47,8 +47,11 @@ function listening(): SensorSource<BothWeightings> {
   };
 }
 
+/** The same each time the screen opens, since another phone may be reading it. */
+const firstTry = listening();
+
 export default function SoundLevelScreen(): ReactElement {
-  const [source, setSource] = useState(listening);
+  const [source, setSource] = useState(firstTry);
   const [unit] = useUnit(UNITS);
   const isOwn = useOtherPhone() === undefined;
 

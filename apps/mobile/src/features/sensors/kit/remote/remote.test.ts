@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { pairDevices } from '@/testing/meetings';
 import vibrometer from '../../vibrometer/descriptor';
+import { streamOf } from '../streamOf';
 import { packSamples, unpackSamples } from './batches';
 import { SensorReader } from './sensorReader';
 import { SharedSensor } from './sharedSensor';
@@ -123,4 +124,18 @@ test('when its owner stops, the sensor is off, and the reader stays on that phon
   meeting.end();
   await clock.pass(100);
   expect([isOn(), errors, reader.shown.name]).toEqual([false, ['Ann left.'], 'Ann']);
+});
+
+test('a reading goes on when the sharing phone opens its meter again', async () => {
+  const { clock, reader, shared } = await reading();
+  const sensor = { subscribe: () => () => undefined };
+  const openMeter = async (calibration) => {
+    shared.offer(streamOf(sensor, calibration), calibration);
+    await clock.pass(500);
+    return reader.shown.source;
+  };
+  const first = await openMeter({ at: 1 });
+  expect(await openMeter({ at: 1 })).toBe(first);
+  expect(first.hasFailed).toBe(false);
+  expect(await openMeter({ at: 2 })).not.toBe(first);
 });
