@@ -154,9 +154,13 @@ export async function addDrawing(
   return record;
 }
 
+/** A file may be missing, if whoever added it to a shared drawing left before it arrived. */
 async function copyFiles(edit: Edit, from: string, to: string): Promise<Edit> {
-  for (const file of filesIn(edit))
-    await files.copyIn(await files.open(`${from}/${file}`), `${to}/${file}`);
+  for (const file of filesIn(edit)) {
+    const path = `${from}/${file}`;
+    if ((await files.size(path)) !== null)
+      await files.copyIn(await files.open(path), `${to}/${file}`);
+  }
   return edit;
 }
 
