@@ -59,7 +59,7 @@ export function showMore(context: MenuContext): Promise<void> {
       icon: 'add-circle-outline',
       run: () => showInsert(context),
     },
-    canPaste() && { label: 'Paste', icon: 'clipboard-outline', run: () => paste(editor) },
+    canPaste() && { label: 'Paste', icon: 'clipboard-outline', run: () => paste(editor, shared) },
     !shared && {
       label: 'Draw together',
       icon: 'people-outline',

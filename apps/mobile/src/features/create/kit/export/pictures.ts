@@ -2,12 +2,18 @@ import { mimeTypeOf } from '@/device/files/names';
 import { drawPdfPage } from '@/device/pdfReader';
 import { pixelsFor } from '@/device/raster/limits';
 import type { Box } from '../ink/geometry';
-import { marksOn, picturesAmong, type Content, type Page } from '../sketch/content';
+import {
+  marksOn,
+  picturesAmong,
+  redactionsAmong,
+  type Content,
+  type Page,
+} from '../sketch/content';
 import { folderOf } from '../sketch/drawings.records';
 import { pageBox, placeOf } from '../sketch/layout';
 import { paperOf } from '../sketch/paper';
 import { pdfFileOf } from '../sketch/pdfFile';
-import { redactedPage, redactionsAmong } from './redaction';
+import { redactedPage } from './redaction';
 import { inkScene, onPaper, pointsOf, type Picture, type Scene } from './scene';
 
 interface SceneOptions {

@@ -7,7 +7,13 @@ import { outside } from '../ink/cutting';
 import { boxOf, grown, overlap, type Box } from '../ink/geometry';
 import { makeBlock, type Mark } from '../ink/mark';
 import { fontSizeOf } from '../ink/text';
-import { marksOn, type Content, type Setup } from '../sketch/content';
+import {
+  marksOn,
+  picturesAmong,
+  redactionsAmong,
+  type Content,
+  type Setup,
+} from '../sketch/content';
 import { placeOf } from '../sketch/layout';
 import { paperOf } from '../sketch/paper';
 import { pngOf } from './png';
@@ -23,10 +29,6 @@ export interface RedactedPage {
 
 /** Pixels to a point, for text that becomes a picture. */
 const TEXT_SCALE = 4;
-
-export function redactionsAmong(marks: readonly Mark[]): Box[] {
-  return marks.flatMap(({ block, box }) => (block?.kind === 'redaction' ? box : []));
-}
 
 /** Cuts the ink from under each redaction. An erased stretch of a pen's path counts as ink here. */
 export function withoutCoveredInk(marks: readonly Mark[]): readonly Mark[] {
@@ -49,6 +51,8 @@ export async function redactedPage(
 ): Promise<RedactedPage> {
   const boxes = redactionsAmong(marksOn(content, frame));
   const paper = paperOf(content.setup, placeOf(content.pages, frame)?.page);
+  const { photo } = content.setup;
+  const pictures = [photo ?? [], picturesAmong(marksOn(content, frame))].flat();
   const made = new Map<string, Bytes>();
   const read = async (file: string): Promise<Bytes> =>
     made.get(file) ?? files.read(`${folder}/${file}`);
@@ -79,7 +83,7 @@ export async function redactedPage(
     // Letters can reach a little beyond their box.
     const box = block?.kind === 'text' && grown(mark.box, fontSizeOf(mark, block) / 2);
     if (!box || !isCovered(box)) return mark;
-    const png = await pngOf(inkScene(box, [mark], paper), TEXT_SCALE);
+    const png = await pngOf(inkScene(box, [mark], paper, pictures), TEXT_SCALE);
     return makeBlock({ kind: 'picture', file: await blackened(png, '.png', box) }, box, mark);
   }
 
@@ -87,7 +91,6 @@ export async function redactedPage(
   for (const mark of withoutCoveredInk(marksOn(content, frame))) {
     marks.push(mark.block ? await redactedBlock(mark) : mark);
   }
-  const { photo } = content.setup;
   return {
     marks,
     photo: photo && { ...photo, file: await redactedFile(photo.file, photo.box) },

@@ -68,6 +68,19 @@ export function picturesAmong(marks: readonly Mark[]): { id: number; file: strin
   );
 }
 
+export function redactionsAmong(marks: readonly Mark[]): Box[] {
+  return marks.flatMap(({ block, box }) => (block?.kind === 'redaction' ? box : []));
+}
+
+export const hasRedactions = (content: Content): boolean =>
+  redactionsAmong(allMarks(content)).length > 0;
+
+/** Whether the drawing's files hold more than it shows: what is redacted, or a deleted page of its PDF. */
+export function hidesSomething(content: Content): boolean {
+  const shown = new Set(content.pages.flatMap(({ source }) => source ?? []));
+  return hasRedactions(content) || shown.size < (content.setup.pdf?.pageCount ?? 0);
+}
+
 /** The files in the drawing's folder that an edit refers to. */
 export function filesIn({ add = [], setup }: Edit): string[] {
   const pictures = picturesAmong(add).map(({ file }) => file);

@@ -2,9 +2,9 @@ import type { Job } from '@/core/async';
 import { files } from '@/device/files';
 import { newId } from '@/device/ids';
 import { frameIds } from '../../kit/editor/EditorState';
-import { redactedPage, redactionsAmong } from '../../kit/export/redaction';
+import { redactedPage } from '../../kit/export/redaction';
 import type { Mark } from '../../kit/ink/mark';
-import { allMarks, filesIn, type Content, type Edit } from '../../kit/sketch/content';
+import { filesIn, hidesSomething, type Content, type Edit } from '../../kit/sketch/content';
 import { folderOf, type Drawing } from '../../kit/sketch/drawings.records';
 import { pdfPasswords } from '../../kit/sketch/pdfFile';
 import { pdfOf } from './pdf';
@@ -13,15 +13,6 @@ import { pdfOf } from './pdf';
 export interface CleanCopy {
   edit: Edit;
   files: Map<string, Uint8Array>;
-}
-
-export const hasRedactions = (content: Content): boolean =>
-  redactionsAmong(allMarks(content)).length > 0;
-
-/** Whether the drawing's files hold more than it shows: what is redacted, or a deleted page of its PDF. */
-export function hidesSomething(content: Content): boolean {
-  const shown = new Set(content.pages.flatMap(({ source }) => source ?? []));
-  return hasRedactions(content) || shown.size < (content.setup.pdf?.pageCount ?? 0);
 }
 
 /** The drawing without anything that it hides. */

@@ -1,8 +1,9 @@
+import { UserError } from '@/core/errors';
 import { files } from '@/device/files';
 import { notify } from '@/ui/notices';
 import type { DrawingEditor } from '../../kit/editor/DrawingEditor';
 import type { Mark } from '../../kit/ink/mark';
-import { filesIn } from '../../kit/sketch/content';
+import { filesIn, redactionsAmong } from '../../kit/sketch/content';
 import { placeCopies } from './placing';
 
 /** The pictures are held too, since their drawing may be deleted before they are pasted. */
@@ -19,9 +20,12 @@ export async function copySelection({ selection, drawing }: DrawingEditor): Prom
   notify('Copied. Paste it from More, in any drawing.');
 }
 
-export async function paste(editor: DrawingEditor): Promise<void> {
+/** `shared`: others are drawing on it now. */
+export async function paste(editor: DrawingEditor, shared: boolean): Promise<void> {
   if (!copied) return;
   const { marks, pictures } = copied;
+  if (shared && redactionsAmong(marks).length > 0)
+    throw new UserError('A redaction cannot be pasted while you draw together.');
   for (const [file, bytes] of pictures)
     await files.write(`${editor.drawing.folder}/${file}`, bytes);
   // A page would cut off what is wider than it.

@@ -6,6 +6,7 @@ import { messageOf, UserError } from '@/core/errors';
 import { files } from '@/device/files';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { editorOf } from '../../kit/editor/DrawingEditor';
+import { hidesSomething, redactionsAmong } from '../../kit/sketch/content';
 import type { OpenDrawing } from '../../kit/sketch/OpenDrawing';
 import type { Change, Replica } from '../../kit/sketch/Replica';
 import { ChangeStream } from './ChangeStream';
@@ -96,15 +97,25 @@ export class SharedDrawing {
     const { meeting, streams } = this;
     const present = (await files.list(drawing.folder)).map(({ name }) => name);
     if (meeting.state.get().ended) return;
+    // A guest that invites can go on editing while it waits for the answer.
+    if (drawing === this.drawing && hidesSomething(drawing.sketch.content.get()))
+      return this.leaveToHide();
     this.drawing = drawing;
     this.files = new SharedFiles(meeting, drawing, present);
     meeting.onEnd(
       drawing.sketch.changed.subscribe((changes, from) => {
+        // As when Undo brings back a box together with what it covers.
+        if (!from && changes.some(({ add = [] }) => redactionsAmong(add).length > 0))
+          return this.leaveToHide();
         for (const [id, stream] of streams) if (id !== from) stream.send(changes);
       }),
     );
     const peers = (): Peer[] => [...streams.values()].map(({ peer }) => peer);
     this.presence.set(new Presence(meeting, editorOf(drawing), peers));
+  }
+
+  private leaveToHide(): void {
+    this.meeting.end('left', 'Sharing has stopped, so that what you hid stays here. Invite again.');
   }
 
   private closeStream(peerId: string): void {

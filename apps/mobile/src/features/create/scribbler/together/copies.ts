@@ -1,5 +1,6 @@
 import { newId } from '@/device/ids';
 import { report } from '@/device/report';
+import { hasRedactions, hidesSomething } from '../../kit/sketch/content';
 import {
   addDrawing,
   contentOf,
@@ -10,7 +11,7 @@ import {
 } from '../../kit/sketch/library';
 import { stemOf } from '../../kit/sketch/names';
 import type { OpenDrawing } from '../../kit/sketch/OpenDrawing';
-import { cleanCopyOf, hasRedactions, hidesSomething, writeCopy } from '../export/cleanCopy';
+import { cleanCopyOf, writeCopy } from '../export/cleanCopy';
 import type { Copies, Offer } from './SharedDrawing';
 
 /** The drawing, ready to share. One that hides something gives way to a copy without it. */
@@ -18,6 +19,8 @@ export async function drawingToShare(open: OpenDrawing): Promise<OpenDrawing> {
   const [record, content] = [open.record(), open.sketch.content.get()];
   if (hidesSomething(content)) {
     const clean = await cleanCopyOf(record, content);
+    // Its boxes cover nothing now, and would keep the copies from ever merging again.
+    clean.edit.add = clean.edit.add?.filter(({ block }) => block?.kind !== 'redaction');
     const named = { ...record, name: `${stemOf(record.name)} shared` };
     open = await openDrawing(await addDrawing(named, (folder) => writeCopy(clean, folder)));
   }

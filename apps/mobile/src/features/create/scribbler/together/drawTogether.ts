@@ -28,7 +28,9 @@ export const drawTogether = defineLiveMode(
     showNotes(meeting);
     meeting.onEnd(
       currentDrawing.scribble.subscribe(() => {
-        if (shared.presence.get()) meeting.end('left', 'You left the shared drawing.');
+        const isUnanswered = drawing !== undefined && meeting.members().length === 0;
+        if (shared.presence.get() || isUnanswered)
+          meeting.end('left', 'You left the shared drawing.');
       }),
     );
     return shared;
