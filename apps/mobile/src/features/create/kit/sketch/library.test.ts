@@ -30,7 +30,7 @@ jest.mock('@/device/holdPage', () => ({ holdPage: jest.fn() }));
 const current = () => currentDrawing.scribble.get();
 const journal = () => journalOf(current().record().id);
 
-async function newDesk() {
+async function newEditor() {
   await startDrawing('scribble');
   return testEditor(current());
 }
@@ -47,7 +47,7 @@ afterEach(() => jest.restoreAllMocks());
 
 describeWithData('recorded strokes', () => {
   test('all draw to both their ends, save and reload unchanged', async () => {
-    const { draw, marks, inkAt, editor } = await newDesk();
+    const { draw, marks, inkAt, editor } = await newEditor();
     const strokes = everyRealStroke(dataPath());
     for (const stroke of strokes) draw(stroke, { kind: 'stylus' });
     expect(marks()).toHaveLength(794);
@@ -62,7 +62,7 @@ describeWithData('recorded strokes', () => {
 
 test('blank paper is not kept, and a stroke is appended without rewriting the rest', async () => {
   const before = (await listOf('scribble')).length;
-  const { draw } = await newDesk();
+  const { draw } = await newEditor();
   expect(await listOf('scribble')).toHaveLength(before);
   const [append, write] = [jest.spyOn(files, 'append'), jest.spyOn(files, 'write')];
   for (let stroke = 0; stroke < 30; stroke++) {
@@ -75,7 +75,7 @@ test('blank paper is not kept, and a stroke is appended without rewriting the re
 });
 
 test('a kill in mid-write costs only that stroke, and spoils none after it', async () => {
-  const { draw } = await newDesk();
+  const { draw } = await newEditor();
   draw(line(50, 50, 150, 50));
   draw(line(50, 90, 150, 90));
   await current().save();
@@ -91,7 +91,7 @@ test('a kill in mid-write costs only that stroke, and spoils none after it', asy
 });
 
 test('a full disk is shown, holds the drawing open, and Retry loses nothing', async () => {
-  const { draw } = await newDesk();
+  const { draw } = await newEditor();
   const stopWarning = jest.fn();
   jest.mocked(holdPage).mockReturnValue(stopWarning);
   const { append } = files;
@@ -112,7 +112,7 @@ test('a full disk is shown, holds the drawing open, and Retry loses nothing', as
 });
 
 test('a journal of mostly erased ink is shortened, unless some of it cannot be read', async () => {
-  const { editor, draw } = await newDesk();
+  const { editor, draw } = await newEditor();
   for (let stroke = 0; stroke < 250; stroke++) draw([{ x: stroke, y: 9 }]);
   editor.clear();
   draw(line(50, 50, 150, 50));
@@ -131,7 +131,7 @@ test('a journal of mostly erased ink is shortened, unless some of it cannot be r
 });
 
 test('a copy is its own drawing, and outlives the original', async () => {
-  (await newDesk()).draw(line(50, 50, 150, 50));
+  (await newEditor()).draw(line(50, 50, 150, 50));
   await current().save();
   const original = await drawings.get(current().record().id);
   await duplicateDrawing(original);
@@ -146,7 +146,7 @@ test('a copy is its own drawing, and outlives the original', async () => {
 });
 
 test('copies, and copies of copies, have names of their own that fit', async () => {
-  (await newDesk()).draw(line(50, 50, 150, 50));
+  (await newEditor()).draw(line(50, 50, 150, 50));
   const original = { ...current().record(), name: 'Plan'.repeat(20) };
   const first = await duplicateDrawing(original);
   const copies = [first, await duplicateDrawing(original), await duplicateDrawing(first)];
@@ -158,7 +158,7 @@ test('copies, and copies of copies, have names of their own that fit', async () 
 });
 
 test('deleting the drawing in hand, then Undo, puts it back in hand, and its name stays its own', async () => {
-  (await newDesk()).draw(line(50, 50, 150, 50));
+  (await newEditor()).draw(line(50, 50, 150, 50));
   const open = current();
   await deleteDrawing(open.record());
   await resume('scribble');
@@ -169,7 +169,7 @@ test('deleting the drawing in hand, then Undo, puts it back in hand, and its nam
 });
 
 test('what was cleared comes back from Recently deleted after a restart', async () => {
-  const { draw, editor } = await newDesk();
+  const { draw, editor } = await newEditor();
   draw(line(50, 50, 150, 50));
   await keepDeleted(current(), 'before clearing');
   editor.clear();
@@ -195,7 +195,7 @@ test('symmetry turned off stays off, and paper that began dark stays dark', asyn
 
 test('a mandala keeps its centre through a pan, a pause and a kill, until it is out of view', async () => {
   const radial = { spokes: 6, mirror: false };
-  const before = await newDesk();
+  const before = await newEditor();
   before.editor.setSymmetry(radial);
   before.editor.drag({ x: 0, y: 0 }, { x: 70, y: 30 }, 1);
   before.editor.setSymmetry({ spokes: 1, mirror: false });
