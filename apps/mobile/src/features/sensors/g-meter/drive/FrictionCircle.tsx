@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { useColors } from '@/ui/theme';
+import { Sliding } from '../../kit/dials/motion';
+import { CHART_HZ, NEEDLE_HZ } from '../../kit/paces';
 import { useDialSize } from '../../kit/SensorLayout';
 import { placeOf, reachOf, taperThrough } from './circleGeometry';
 import type { DriveView } from './driveGauge';
 import { GripCircle, scaleOf } from './GripCircle';
 import { useFeed, type Feed } from '../live/useGauges';
 
-const DRAW_HZ = 25;
+const DOT = 18;
 const FRESH_POINTS = 18;
 
 interface TrailProps {
@@ -17,30 +19,36 @@ interface TrailProps {
   reach: number;
 }
 
-/** The only part that is drawn at a high rate. Older stretches are thinner and fainter. */
+/** Older stretches are thinner and fainter. The dot glides along the newest. */
 function Trail({ feed, size, reach }: TrailProps): ReactElement | null {
   const { accent } = useColors();
-  const { trail, sample } = useFeed(feed, DRAW_HZ);
+  const { trail, sample } = useFeed(feed, NEEDLE_HZ);
   const present = trail.at(-1);
   if (!sample || !present) return null;
   const scale = scaleOf(size, reach);
-  const [cx, cy] = placeOf(present, scale);
+  const [x, y] = placeOf(present, scale);
   return (
-    <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
-      <Path d={taperThrough(trail, scale, 11)} fill={accent} fillOpacity={0.35} />
-      <Path
-        d={taperThrough(trail.slice(-FRESH_POINTS), scale, 8)}
-        fill={accent}
-        fillOpacity={0.7}
-      />
-      <Circle testID="drive-dot" cx={cx} cy={cy} r={9} fill={accent} />
-    </Svg>
+    <>
+      <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
+        <Path d={taperThrough(trail, scale, 11)} fill={accent} fillOpacity={0.35} />
+        <Path
+          d={taperThrough(trail.slice(-FRESH_POINTS), scale, 8)}
+          fill={accent}
+          fillOpacity={0.7}
+        />
+      </Svg>
+      <View style={styles.dotArea}>
+        <Sliding x={() => x - DOT / 2} y={() => y - DOT / 2}>
+          <View testID="drive-dot" style={[styles.dot, { backgroundColor: accent }]} />
+        </Sliding>
+      </View>
+    </>
   );
 }
 
 export function FrictionCircle({ feed }: { feed: Feed<DriveView> }): ReactElement {
   const size = useDialSize();
-  const { envelope } = useFeed(feed, 2);
+  const { envelope } = useFeed(feed, CHART_HZ);
   return (
     <View>
       <GripCircle size={size} envelope={envelope} />
@@ -48,3 +56,9 @@ export function FrictionCircle({ feed }: { feed: Feed<DriveView> }): ReactElemen
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The sliding layer sticks out, and would make the page scroll.
+  dotArea: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  dot: { width: DOT, height: DOT, borderRadius: DOT / 2 },
+});

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { clamp } from '@/core/numbers/format';
 import { useColors } from '@/ui/theme';
+import { Turning } from '../../kit/dials/motion';
+import { READING_HZ } from '../../kit/paces';
 import { useDialSize } from '../../kit/SensorLayout';
 import type { ChannelView } from './channel';
 import { DialLabel } from './DialLabel';
@@ -12,7 +14,6 @@ import { useFeed, type Feed } from './useGauges';
 /** Degrees clockwise from 3 o'clock. As on a panel, a pull swings the needle up and over. */
 const SWEEP = { from: 30, to: 330 };
 const BAND = 8;
-const DRAW_HZ = 30;
 
 interface Face {
   size: number;
@@ -87,19 +88,17 @@ function Scale({ size, limits }: Face): ReactElement {
 
 interface HandProps {
   size: number;
-  angle: number;
+  angle: () => number;
   color: string;
   /** A tell-tale is thin, and has no tail. */
   thin?: boolean;
 }
 
-/** Turned by a transform, which redraws nothing. */
-function Hand({ size, angle, color, thin }: HandProps): ReactElement | null {
-  if (Number.isNaN(angle)) return null;
+function Hand({ size, angle, color, thin }: HandProps): ReactElement {
   const width = thin ? 2 : 5;
   const tail = thin ? 0 : size * 0.08;
   return (
-    <View style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${angle.toFixed(1)}deg` }] }]}>
+    <Turning degrees={angle}>
       <View
         style={{
           position: 'absolute',
@@ -111,18 +110,27 @@ function Hand({ size, angle, color, thin }: HandProps): ReactElement | null {
           backgroundColor: color,
         }}
       />
-    </View>
+    </Turning>
   );
 }
 
 function Hands({ feed, size, limits }: Face & { feed: Feed<ChannelView> }): ReactElement {
   const { accent, caution } = useColors();
-  const { sample, min, max } = useFeed(feed, DRAW_HZ);
+  const shown = useFeed(feed, READING_HZ);
+  const hand = (loadOf: (view: ChannelView) => number, thin: boolean): ReactElement | null =>
+    Number.isNaN(loadOf(shown)) ? null : (
+      <Hand
+        thin={thin}
+        size={size}
+        color={thin ? caution : accent}
+        angle={() => angleOf(loadOf(feed.held ?? feed.read()), limits)}
+      />
+    );
   return (
     <>
-      <Hand thin size={size} angle={angleOf(min, limits)} color={caution} />
-      <Hand thin size={size} angle={angleOf(max, limits)} color={caution} />
-      <Hand size={size} angle={angleOf(sample?.value ?? NaN, limits)} color={accent} />
+      {hand(({ min }) => min, true)}
+      {hand(({ max }) => max, true)}
+      {hand(({ sample }) => sample?.value ?? NaN, false)}
       <View style={[styles.hub, { backgroundColor: accent }]} />
     </>
   );
