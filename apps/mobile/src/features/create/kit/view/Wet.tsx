@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import type { Observable } from '@toolkit/link/observable';
 import { useObserved } from '@/ui/hooks/useObserved';
@@ -45,7 +45,7 @@ function LaidPieces({ pieces, ...rest }: PiecesProps): ReactElement {
   );
 }
 
-interface WetProps extends Surroundings {
+export interface WetProps extends Surroundings {
   wet: Observable<WetInk | null>;
   highlight: boolean;
 }
@@ -83,9 +83,7 @@ export function Wet({ wet, highlight, camera, paper }: WetProps): ReactElement |
     () =>
       wet.subscribe(() => {
         const d = wet.get()?.tip.d;
-        // In a browser, react-native-svg looks for them under `style`.
-        const props: object = Platform.OS === 'web' ? { style: { d } } : { d };
-        if (d) tip.current?.setNativeProps(props);
+        if (d) tip.current?.setNativeProps({ d });
       }),
     [wet],
   );

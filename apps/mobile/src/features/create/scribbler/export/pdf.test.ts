@@ -92,7 +92,7 @@ async function markedInPlace(name, original, password?) {
   const marked = await exported(drawing);
 
   for (let page = 1; page <= content().pages.length; page++) {
-    const found = boxOfColor(drawnPage(marked, page, 1.5, password), [0xc1, 0x0f, 0xd7]);
+    const found = boxOfColor(drawnPage(marked, page, 1.5, password, 180), [0xc1, 0x0f, 0xd7]);
     for (const edge of Object.keys(BOX))
       expect(Math.abs(found[edge] / 1.5 - BOX[edge] / 100)).toBeLessThan(1);
   }

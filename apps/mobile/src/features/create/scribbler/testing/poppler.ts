@@ -22,9 +22,26 @@ export function poppler(
   });
 }
 
-/** A page, from 1, as a reader shows it, with `scale` pixels to a point. */
-export function drawnPage(pdf: Uint8Array, page: number, scale: number, password?: string) {
-  const options = ['-png', '-cropbox', '-r', 72 * scale, '-f', page, '-l', page];
+/** A page, from 1, as a reader shows it, with `scale` pixels to a point. `side` keeps only its top left corner. */
+export function drawnPage(
+  pdf: Uint8Array,
+  page: number,
+  scale: number,
+  password?: string,
+  side = 0,
+) {
+  const options = [
+    '-png',
+    '-cropbox',
+    '-r',
+    72 * scale,
+    '-f',
+    page,
+    '-l',
+    page,
+    '-sz',
+    side * scale,
+  ];
   return PNG.sync.read(poppler('pdftoppm', pdf, options, password));
 }
 
