@@ -1,3 +1,4 @@
+import { UserError } from '@/core/errors';
 import { files } from '@/device/files';
 import { mimeTypeOf } from '@/device/files/names';
 import type { Bytes } from '@/device/files/types';
@@ -30,6 +31,11 @@ export interface RedactedPage {
 /** Pixels to a point, for text that becomes a picture. */
 const TEXT_SCALE = 4;
 
+async function readPicture(path: string): Promise<Bytes> {
+  if ((await files.size(path)) !== null) return files.read(path);
+  throw new UserError('A picture has not arrived. Draw together again to get it, or delete it.');
+}
+
 /** Cuts the ink from under each redaction. An erased stretch of a pen's path counts as ink here. */
 export function withoutCoveredInk(marks: readonly Mark[]): readonly Mark[] {
   for (const box of redactionsAmong(marks)) {
@@ -55,7 +61,7 @@ export async function redactedPage(
   const pictures = [photo ?? [], picturesAmong(marksOn(content, frame))].flat();
   const made = new Map<string, Bytes>();
   const read = async (file: string): Promise<Bytes> =>
-    made.get(file) ?? files.read(`${folder}/${file}`);
+    made.get(file) ?? readPicture(`${folder}/${file}`);
   const isCovered = (box: Box): boolean => boxes.some((each) => overlap(each, box));
 
   /** Gives the new picture's file. */

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { PixelRatio } from 'react-native';
 import { oneAtATime } from '@/core/async';
 import type { Size } from '@/core/images/pixels';
-import { images } from '@/device/images';
 import { drawPdfPage } from '@/device/pdfReader';
+import { shownJpeg, type ShownJpeg } from '@/device/pdfReader/shownJpeg';
 import { pixelsFor } from '@/device/raster/limits';
 import { attempt } from '@/ui/notices';
 import { inView, type Camera } from '../editor/camera';
@@ -28,12 +28,15 @@ const STRETCH = 1.1;
 const PICTURES_KEPT = 16;
 
 const inTurn = oneAtATime();
-const recent = new Map<string, string>();
+const recent = new Map<string, ShownJpeg>();
 
-function remember(key: string, uri: string): void {
+function remember(key: string, picture: ShownJpeg): void {
   recent.delete(key);
-  recent.set(key, uri);
-  if (recent.size > PICTURES_KEPT) recent.delete(recent.keys().next().value!);
+  recent.set(key, picture);
+  for (const [oldest, { release }] of [...recent].slice(0, -PICTURES_KEPT)) {
+    recent.delete(oldest);
+    release?.();
+  }
 }
 
 /** The last picture stays until the next is ready. One that is no longer wanted by its turn is not drawn. */
@@ -48,14 +51,14 @@ function Part({
   const [shown, setShown] = useState<{ uri: string; box: Box }>();
   const key = JSON.stringify([pdf.file, source, box, pixels]);
   const load = useEffectEvent(async (signal: AbortSignal) => {
-    const draw = async (): Promise<string> => {
+    const draw = async (): Promise<ShownJpeg> => {
       const file = await pdfFileOf(folder, pdf);
-      return images.jpegUri(await drawPdfPage({ file, page: source, area: pointsOf(box), pixels }));
+      return shownJpeg(await drawPdfPage({ file, page: source, area: pointsOf(box), pixels }));
     };
-    const uri = recent.get(key) ?? (await inTurn(() => (signal.aborted ? undefined : draw())));
-    if (!uri) return;
-    remember(key, uri);
-    if (!signal.aborted) setShown({ uri, box });
+    const picture = recent.get(key) ?? (await inTurn(() => (signal.aborted ? undefined : draw())));
+    if (!picture) return;
+    remember(key, picture);
+    if (!signal.aborted) setShown({ uri: picture.uri, box });
   });
   useEffect(() => {
     const wanted = new AbortController();

@@ -23,7 +23,7 @@ import { sceneOf } from '../../kit/export/pictures';
 import { pngOf } from '../../kit/export/png';
 import { frameOf, pointsOf, type Scene } from '../../kit/export/scene';
 import { svgOf } from '../../kit/export/svg';
-import { hasRedactions, type Content } from '../../kit/sketch/content';
+import { hidesSomething, type Content } from '../../kit/sketch/content';
 import { placeOf } from '../../kit/sketch/layout';
 import { cleanCopyOf } from './cleanCopy';
 import { DRAWING_ENDING, packDrawing } from './drawingFile';
@@ -45,8 +45,8 @@ function describe(content: Content, on: number, format: Format, scale: number): 
   if (format === DRAWING_ENDING) return 'Opens again as strokes, in Toolkit on any device.';
   const { length } = content.pages;
   if (format === 'pdf' && length > 0) {
-    const flattens = content.setup.pdf && hasRedactions(content);
-    return `${counted(length, 'page')}.${flattens ? ' A redacted page becomes a picture, and bookmarks are left out.' : ''}`;
+    const hides = content.setup.pdf && hidesSomething(content);
+    return `${counted(length, 'page')}.${hides ? ' Bookmarks and attachments are left out, and any redacted page becomes a picture.' : ''}`;
   }
   const place = placeOf(content.pages, on);
   const part = place && length > 1 ? `Only page ${place.index + 1} of ${length}. ` : '';

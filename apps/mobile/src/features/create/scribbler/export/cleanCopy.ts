@@ -6,7 +6,7 @@ import { redactedPage } from '../../kit/export/redaction';
 import type { Mark } from '../../kit/ink/mark';
 import { filesIn, hidesSomething, type Content, type Edit } from '../../kit/sketch/content';
 import { folderOf, type Drawing } from '../../kit/sketch/drawings.records';
-import { pdfPasswords } from '../../kit/sketch/pdfFile';
+import { pdfFileOf, pdfPasswords } from '../../kit/sketch/pdfFile';
 import { pdfOf } from './pdf';
 
 /** A drawing that can still be edited, and the files that it refers to. */
@@ -42,7 +42,8 @@ export async function cleanCopyOf(
       page.source === undefined ? page : { ...page, source: pageCount++ },
     );
     setup.pdf = { ...setup.pdf, file, pageCount };
-  } else if (setup.pdf) copied.set(setup.pdf.file, await files.read(`${folder}/${setup.pdf.file}`));
+  } else if (setup.pdf)
+    copied.set(setup.pdf.file, await files.read((await pdfFileOf(folder, setup.pdf)).path));
   return { edit: { add: marks.flat(), pages, setup }, files: copied };
 }
 

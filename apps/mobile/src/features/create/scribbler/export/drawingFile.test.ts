@@ -90,6 +90,12 @@ test('Transparent drops only the paper, and black ink on dark paper stays black 
   expect(svg).toContain('fill="#16171b">SECRET &#60;b&#62;</text>');
 });
 
+test('an export says so when a picture never arrived', async () => {
+  const { drawing } = await collage();
+  await files.remove(`${drawing.folder}/photo-b.jpg`);
+  await expect(fileOf(drawing)).rejects.toThrow('A picture has not arrived');
+});
+
 const journal = (text) => zipSync({ 'marks.jsonl': strToU8(text) });
 const entry = (data, v = 2) => JSON.stringify({ v, data });
 

@@ -203,7 +203,7 @@ test("a PDF's pages are moved, copied and deleted, and a deleted one is nowhere 
   movePage(sketch, three, 0);
   const pdf = await exported(drawing);
   expect(pagesOf(pdf)).toEqual(['Three', 'One', '', 'One']);
-  expect(await everythingIn(pdf)).not.toContain('SECRET');
+  expect(await everythingIn(pdf)).not.toMatch(/SECRET|HEADING/);
 });
 
 test('nothing that a redacted page said is in the PDF or the drawing file, and other pages keep their text', async () => {

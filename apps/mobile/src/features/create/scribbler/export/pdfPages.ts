@@ -48,7 +48,6 @@ function redact(open: OpenPdf, arranged: ArrangedPage[], redacted: ArrangedPage[
     each.emptied =
       redacted.includes(each) || [...drawnBy(open, each.node)].some((ref) => risky.has(ref));
   }
-  dropDescriptions(open);
 }
 
 /** Gives a document the notebook's pages in their order. What it no longer shows is taken out of it. */
@@ -78,6 +77,7 @@ export function arrangePages(
 
   const redacted = arranged.filter(({ page }) => page.source !== undefined && isRedacted(page));
   if (redacted.length > 0) redact(open, arranged, redacted);
+  if (redacted.length > 0 || unused.size > 0) dropDescriptions(open);
   emptyPages(
     open,
     [...unused, ...arranged.filter(({ emptied }) => emptied)].map(({ node }) => node),

@@ -13,7 +13,7 @@ import {
 /** A shared picture with fewer pixels is a logo, which another page shows whole anyway. */
 const LOGO_PIXELS = 500_000;
 /** Bookmarks, tags, attachments, scripts and metadata can all repeat what a page says. */
-const KEPT_AFTER_REDACTION = [
+const KEPT_AFTER_REMOVAL = [
   'Type',
   'Version',
   'Pages',
@@ -99,6 +99,6 @@ export function emptyPages(open: OpenPdf, pages: PDFPageLeaf[], others: PDFPageL
 
 export function dropDescriptions({ pdf: { catalog, context } }: OpenPdf): void {
   for (const key of catalog.keys())
-    if (!KEPT_AFTER_REDACTION.includes(key.decodeText())) catalog.delete(key);
+    if (!KEPT_AFTER_REMOVAL.includes(key.decodeText())) catalog.delete(key);
   delete context.trailerInfo.Info;
 }
