@@ -27,6 +27,7 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: '2',
     supportsTablet: true,
     infoPlist: {
       NSCameraUsageDescription: reasons.camera,
@@ -43,6 +44,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: 2,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

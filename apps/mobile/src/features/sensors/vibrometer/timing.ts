@@ -33,8 +33,8 @@ export function bestTimed(
   samples: readonly VectorSample[],
   lowestHz: number,
 ): [UnevenSignal, Spectrum] {
-  function timed(times: Float64Array, rateHz: number): [UnevenSignal, Spectrum] {
-    const signal = new UnevenSignal(samples, times, rateHz / 2);
+  function timed(times: Float64Array, rateHz: number, isEven: boolean): [UnevenSignal, Spectrum] {
+    const signal = new UnevenSignal(samples, times, rateHz / 2, isEven ? 1 : 2);
     return [signal, signal.spectrum()];
   }
   function strength(signal: UnevenSignal, spectrum: Spectrum): number {
@@ -43,10 +43,11 @@ export function bestTimed(
   }
 
   const times = new Float64Array(samples.map(({ t }) => t - (samples[0]?.t ?? NaN)));
-  const stamped = timed(times, stampedRate(times));
   const step = evenStep(times);
-  if (times.every((t, index) => Math.abs(t / step - index) < EVEN_WITHIN)) return stamped;
+  const isEven = times.every((t, index) => Math.abs(t / step - index) < EVEN_WITHIN);
+  const stamped = timed(times, stampedRate(times), isEven);
+  if (isEven) return stamped;
   const ticks = times.map((_, index) => index * step);
-  const even = timed(ticks, 1 / step);
+  const even = timed(ticks, 1 / step, true);
   return strength(...even) > CLEARLY * strength(...stamped) ? even : stamped;
 }

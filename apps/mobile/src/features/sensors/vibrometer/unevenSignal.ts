@@ -1,9 +1,6 @@
 import type { VectorSample } from '@/core/signal/source';
 import { spectrumOf, type Spectrum } from '@/core/signal/spectrum';
 
-/** Grid points for each sample. */
-const OVERSAMPLING = 2;
-
 /** How much of each of two shapes an axis holds. */
 interface Mix {
   values: Float64Array;
@@ -30,6 +27,8 @@ export class UnevenSignal {
     private readonly times: Float64Array,
     /** Half the sample rate. */
     readonly highestHz: number,
+    /** Grid points for each sample. Even samples need only one, which halves the transforms. */
+    private readonly oversampling: 1 | 2,
   ) {
     const count = times.length;
     const column = (): Float64Array => new Float64Array(count);
@@ -51,7 +50,7 @@ export class UnevenSignal {
   /** Of the three axes together, up to `highestHz`. */
   spectrum(): Spectrum {
     const { times } = this;
-    const gridHz = 2 * this.highestHz * OVERSAMPLING;
+    const gridHz = 2 * this.highestHz * this.oversampling;
     const [x, y, z] = this.axes.map((values) =>
       spectrumOf(this.onGrid(values, gridHz), gridHz),
     ) as [Spectrum, Spectrum, Spectrum];
