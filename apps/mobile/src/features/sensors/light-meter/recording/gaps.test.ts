@@ -33,6 +33,7 @@ test.each([
   ['before the last row', [...every(60, 0, HOUR), [2 * HOUR, 5]], HOUR],
   ['where the pace changes', [...every(10, 0, HOUR), ...every(60, 2 * HOUR, 9 * HOUR)], HOUR + 50],
   ['at five rows a second', [...every(0.2, 0, 20), ...every(0.2, 50, 70)], 30],
+  ['fast, with no value repeated', [0, 500].flatMap((t) => every(0.1, t, t + 90, rising)), 410],
   ['not for one lost row', [...every(60, 0, HOUR), ...every(60, HOUR + 60, 2 * HOUR)], 0],
 ])('a gap: %s', (_, log, seconds) => {
   expect(uncoveredS(log)).toBe(seconds);

@@ -11,8 +11,9 @@ const SHORT_SILENCE = 6;
 const LEAST_PACED_STEPS = 3;
 const MOSTLY = 0.6;
 const RARELY = 0.02;
-/** A phone's sensor reports its changes at a faster pace than this. */
+/** A phone's sensor reports its changes in bursts, faster than this pace and shorter than this. */
 const SLOW_PACE_S = 0.9;
+const LONGEST_BURST_S = 60;
 /** Enough rows to judge a log by, before any of it is passed on. */
 const BLOCK_ROWS = 8192;
 
@@ -28,6 +29,8 @@ class Pace {
   private paced = 0;
   private repeats = 0;
   private shortSilences = 0;
+  private runS = 0;
+  private longestRunS = 0;
 
   add(stepS: number, repeated: boolean): void {
     const { stepS: paceS } = this;
@@ -37,6 +40,8 @@ class Pace {
       if (repeated) this.repeats++;
       this.stepS = stepS;
     } else if (stepS <= paceS * SHORT_SILENCE) this.shortSilences++;
+    this.runS = isSamePace(stepS, paceS) ? this.runS + stepS : 0;
+    if (this.runS > this.longestRunS) this.longestRunS = this.runS;
     this.lastStepS = stepS;
   }
 
@@ -45,7 +50,8 @@ class Pace {
     const { steps, paced } = this;
     if (paced < LEAST_PACED_STEPS || paced < MOSTLY * (steps - 1)) return false;
     if (this.repeats > RARELY * paced) return true;
-    return this.stepS >= SLOW_PACE_S && this.shortSilences <= RARELY * steps;
+    const inBursts = this.stepS < SLOW_PACE_S && this.longestRunS < LONGEST_BURST_S;
+    return !inBursts && this.shortSilences <= RARELY * steps;
   }
 }
 
