@@ -1,4 +1,4 @@
-import { button, field, reading, shoot, text } from './support/actions';
+import { button, downloadFrom, field, reading, shoot, text } from './support/actions';
 import { pair } from './support/pairing';
 import { emulateSensors } from './support/sensors';
 import { expect, test } from './support/test';
@@ -38,6 +38,9 @@ test('the Light meter surveys and records on another phone', async ({ page, newD
   await expect(page.getByRole('img', { name: 'Plan with 1 point' })).toBeVisible();
   await expect(page.getByTestId('survey-reading')).toHaveText('350 lx');
   await shoot(page, 'light-survey');
+  await button(page, 'Finish').click();
+  const { bytes } = await downloadFrom(page, () => button(page, 'Export CSV').click());
+  expect(bytes.toString()).toMatch(/Point 1,350,no,"?Light sensor on Browser.*,Uncalibrated/);
 });
 
 test('a device with no sensor reads another’s, with that one’s calibration, and is alerted', async ({

@@ -69,7 +69,7 @@ export function LiveTaker({
   function take(): void {
     if (!reading) return;
     beep({ hz: 1320 });
-    attempt(() => onTake({ ...reading, source: id, calibration }));
+    attempt(() => onTake({ ...reading, source: id, phone, calibration }));
   }
 
   return (
@@ -108,7 +108,7 @@ function TypedLevel({ unit, onTake, onCancel }: Props): ReactElement {
     const typed = input.check();
     if (typed === null) return;
     const lux = unit.toBase(typed);
-    await onTake({ lux, saturated: false, source: 'typed', calibration: undefined });
+    await onTake({ lux, saturated: false, source: 'typed' });
   }
 
   return (

@@ -16,12 +16,12 @@ import { RecordMenu, RecordScreen } from '../parts/RecordScreen';
 import { PlanRow } from '../plan/PlanRow';
 import { PlanView } from '../plan/PlanView';
 import { openSurveyId } from '../preferences';
-import { LIGHT_UNITS, SOURCE_NAMES } from '../reading/lux';
+import { LIGHT_UNITS } from '../reading/lux';
 import { useSource } from '../reading/useSource';
 import { TaskRow } from '../room/TaskRow';
 import type { Task } from '../room/tasks';
 import { ExportButtons } from './ExportButtons';
-import { formatLevel, resultOf, summarise } from './summary';
+import { describeCalibration, describeSource, formatLevel, resultOf, summarise } from './summary';
 import { surveys, type Survey, type SurveyPoint } from './survey.records';
 import { SurveyControls } from './SurveyControls';
 import { usePointEditing } from './usePointEditing';
@@ -60,10 +60,15 @@ const PointRow = memo(function PointRow({
   onPress,
 }: PointProps): ReactElement {
   const fails = resultOf(point, task) === 'Fail';
+  const notes = [
+    describeSource(point),
+    point.phone && describeCalibration(point),
+    fails && 'below target',
+  ];
   return (
     <BarRow
       title={point.name}
-      subtitle={SOURCE_NAMES[point.source] + (fails ? ' · below target' : '')}
+      subtitle={notes.filter(Boolean).join(' · ')}
       value={formatLevel(unit, point, task)}
       mark="ellipsis-horizontal"
       bar={{

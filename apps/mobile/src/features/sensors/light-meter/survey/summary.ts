@@ -1,7 +1,7 @@
 import { counted } from '@/core/numbers/format';
 import { statsOf } from '@/core/signal/stats';
 import { NO_VALUE, type ShownUnit } from '../../kit/shownUnit';
-import { atLeast, figureAgainst, formatLight, reaches } from '../reading/lux';
+import { atLeast, figureAgainst, formatLight, reaches, SOURCE_NAMES } from '../reading/lux';
 import { advice, type Task, type Verdict } from '../room/tasks';
 import type { Survey, SurveyPoint } from './survey.records';
 
@@ -18,6 +18,14 @@ export const figureOf = (unit: ShownUnit, { lux, saturated }: Level, task: Task)
 
 export const formatLevel = (unit: ShownUnit, level: Level, task: Task): string =>
   `${figureOf(unit, level, task)} ${unit.symbol}`;
+
+export const describeSource = ({ source, phone }: SurveyPoint): string =>
+  phone ? `${SOURCE_NAMES[source]} on ${phone}` : SOURCE_NAMES[source];
+
+export function describeCalibration({ calibration }: SurveyPoint): string {
+  if (calibration) return `${calibration.name}, ×${calibration.gain.toFixed(2)}`;
+  return calibration === null ? 'Uncalibrated' : 'Not recorded';
+}
 
 export interface SurveySummary {
   /** Both are NaN with no points. */

@@ -11,6 +11,8 @@ const PointSchema = v.object({
   lux: v.number(),
   saturated: v.boolean(),
   source: v.picklist(['sensor', 'back', 'front', 'typed']),
+  /** The name of the connected phone that measured it. The source and calibration are then that phone's. */
+  phone: v.optional(v.string()),
   /** Null when uncalibrated. Typed points and those of version 1 have none. */
   calibration: v.nullish(v.object({ name: v.string(), gain: v.number() })),
   place: v.optional(PlaceSchema),
@@ -41,7 +43,10 @@ export type Plan = v.InferOutput<typeof PlanSchema>;
 export type Wall = Plan['walls'][number];
 export type SurveyPoint = v.InferOutput<typeof PointSchema>;
 export type Survey = v.InferOutput<typeof SurveySchema>;
-export type Measurement = Pick<SurveyPoint, 'lux' | 'saturated' | 'source' | 'calibration'>;
+export type Measurement = Pick<
+  SurveyPoint,
+  'lux' | 'saturated' | 'source' | 'phone' | 'calibration'
+>;
 
 export const PLAIN_GRID: Plan = { shape: 1, walls: [] };
 

@@ -5,7 +5,7 @@ import { LIGHT_UNITS } from '../reading/lux';
 import { DESK_WORK } from '../room/tasks';
 import { summarise } from './summary';
 import { surveys } from './survey.records';
-import { addPoint } from './surveyActions';
+import { addPoint, retakePoint } from './surveyActions';
 import { surveyCsv, surveyDocument } from './surveyReport';
 
 jest.mock('@/ui/notices', () => require('@/testing/memory/notices'));
@@ -61,6 +61,22 @@ test('both exports mark the figures that are only lower bounds', () => {
   expect(surveyCsv(LX, survey(30_000, 10_000))).toMatch(/Mean,20000,yes\s+Minimum,10000,no/);
   const { totals } = surveyDocument(LX, survey(30_000, 30_000));
   expect(totals.map(({ value }) => value)).toEqual(['≥30000 lx', '≥30000 lx', '≤1.00', '0 of 2']);
+});
+
+test('both exports name the phone that took a point, until another meter retakes it', async () => {
+  await surveys.put(survey());
+  const calibration = { name: 'LED', gain: 1.25 };
+  await addPoint('a', { ...measured(600), phone: 'Ann', calibration });
+  const taken = await surveys.get('a');
+  expect(surveyDocument(LX, taken).table.rows).toEqual([
+    ['Point 1', 'Light sensor on Ann', 'LED, ×1.25', 'Pass', '600 lx'],
+  ]);
+  expect(surveyCsv(LX, taken)).toMatch(/Point 1,600,no,Light sensor on Ann,.*,"LED, ×1\.25"/);
+
+  await retakePoint('a', taken.points[0], { lux: 700, saturated: false, source: 'typed' });
+  expect(surveyDocument(LX, await surveys.get('a')).table.rows).toEqual([
+    ['Point 1', 'Typed value', 'Not recorded', 'Pass', '700 lx'],
+  ]);
 });
 
 test('points added at once are all kept, and a deleted one’s name is not used again', async () => {

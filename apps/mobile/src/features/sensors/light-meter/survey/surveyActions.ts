@@ -58,6 +58,16 @@ export function changePoint(
   }));
 }
 
+/** Keeps its name and place, and nothing of the earlier reading. */
+export function retakePoint(
+  surveyId: string,
+  point: SurveyPoint,
+  measured: Measurement,
+): Promise<void> {
+  const { phone, calibration } = measured;
+  return changePoint(surveyId, point, { ...measured, phone, calibration, at: Date.now() });
+}
+
 export async function renamePoint({ id, points }: Survey, point: SurveyPoint): Promise<void> {
   const name = await askForText({
     title: 'Rename',

@@ -3,19 +3,14 @@ import type { Figure } from '@/core/images/figure';
 import { csvFile } from '@/core/tables/writeCsv';
 import type { TextDocument } from '@/device/pdf/types';
 import type { ShownUnit } from '../../kit/shownUnit';
-import { figureAgainst, SOURCE_NAMES } from '../reading/lux';
+import { figureAgainst } from '../reading/lux';
 import { describeTask, GUIDANCE } from '../room/tasks';
-import { formatLevel, resultOf, summarise } from './summary';
-import type { Survey, SurveyPoint } from './survey.records';
+import { describeCalibration, describeSource, formatLevel, resultOf, summarise } from './summary';
+import type { Survey } from './survey.records';
 
 const ABOUT_PLAN =
   'On the plan a dot passes and a triangle fails. Between points the light is interpolated, not measured.';
 const NOT_CERTIFIED = 'These readings are estimates from a phone, not a certified measurement.';
-
-function describeCalibration({ calibration }: SurveyPoint): string {
-  if (calibration) return `${calibration.name}, ×${calibration.gain.toFixed(2)}`;
-  return calibration === null ? 'Uncalibrated' : 'Not recorded';
-}
 
 export function surveyDocument(unit: ShownUnit, survey: Survey, plan?: Figure): TextDocument {
   const { points, task } = survey;
@@ -38,7 +33,7 @@ export function surveyDocument(unit: ShownUnit, survey: Survey, plan?: Figure): 
       ],
       rows: points.map((point) => [
         point.name,
-        SOURCE_NAMES[point.source],
+        describeSource(point),
         describeCalibration(point),
         resultOf(point, task),
         formatLevel(unit, point, task),
@@ -71,7 +66,7 @@ export function surveyCsv(unit: ShownUnit, survey: Survey): string {
     ...points.map((point) => [
       point.name,
       ...cells(point),
-      SOURCE_NAMES[point.source],
+      describeSource(point),
       fileStamp(point.at).replaceAll('.', ':'),
       resultOf(point, task),
       describeCalibration(point),

@@ -5,7 +5,7 @@ import { showMenu } from '@/ui/dialogs';
 import type { ShownUnit } from '../../kit/shownUnit';
 import { formatLevel } from './summary';
 import { surveys, type Measurement, type Place, type SurveyPoint } from './survey.records';
-import { addPoint, changePoint, deletePoint, renamePoint } from './surveyActions';
+import { addPoint, changePoint, deletePoint, renamePoint, retakePoint } from './surveyActions';
 
 /** A point that waits for its reading: a new one, or one that is measured again. */
 interface Wanted {
@@ -39,7 +39,7 @@ export function usePointEditing(id: string, underWay: boolean, unit: ShownUnit):
   async function take(measured: Measurement): Promise<void> {
     cancel();
     await (wanted?.again
-      ? changePoint(id, wanted.again, { ...measured, at: Date.now() })
+      ? retakePoint(id, wanted.again, measured)
       : addPoint(id, measured, wanted?.place));
     haptic('succeed');
   }
