@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { button, downloadFrom, pickWith, shoot, text } from './support/actions';
 import { cameraFeed } from './support/cameraFeed';
+import { touch } from './support/drawing';
 import { joinByCode, pair } from './support/pairing';
 import { amplitudeAt, listenTo, makeSound, rms, sine, wavBytes, wavFeed } from './support/sound';
 import { expect, test } from './support/test';
@@ -58,7 +59,7 @@ const flip = (page: Page, name: string) => page.getByRole('switch', { name }).cl
 test('CCTV: nothing until accepted; then picture, sound, alerts and a snapshot; an alarm when it is lost', async ({
   newDevice,
 }) => {
-  const page = await newDevice({ microphone: syllables(1240) });
+  const page = await newDevice({ microphone: syllables(1240), hasTouch: true });
   const camera = await newDevice({
     second: true,
     camera: redAndBlue(),
@@ -102,6 +103,16 @@ test('CCTV: nothing until accepted; then picture, sound, alerts and a snapshot; 
   await button(page, 'Zoom in').click();
   await expect.poll(picture).toMatchObject({ height: 975 });
   await shoot(page, 'cctv-sideways');
+  // Far more than undoes the zoom, since a pinch counts only from where it is recognised.
+  const closing = Array.from({ length: 14 }, (_, step) => 300 - 20 * step);
+  await touch(
+    page,
+    closing.map((reach) => [
+      [422 - reach, 195],
+      [422 + reach, 195],
+    ]),
+  );
+  await expect.poll(picture).toMatchObject({ width: 844, height: 390 });
   await page.setViewportSize({ width: 390, height: 844 });
   await expect(button(page, 'Full screen')).toBeVisible();
   await expectFullSizePhoto(page, 'Snapshot');
@@ -138,6 +149,19 @@ test('Control device: the preview and the photo come back, and a missing torch i
   await expect(text(camera, /asked for the torch/)).toBeVisible();
   await shoot(page, 'control');
   await expectFullSizePhoto(page, 'Shutter');
+});
+
+test('Internet speed measures the Wi-Fi to the other phone, with no server', async ({
+  page,
+  newDevice,
+}) => {
+  await pair(TRANSFER, page, await newDevice({ second: true }));
+  await button(page, 'Back').click();
+  await button(page, 'Internet speed').last().click();
+  await page.getByRole('radio', { name: 'Wi-Fi to a phone' }).click();
+  await button(page, 'Start').click();
+  await expect(text(page, /\d down · .*\d up/)).toBeVisible({ timeout: 45_000 });
+  await expect(text(page, /\d ms\s+Wi-Fi to /)).toBeVisible();
 });
 
 async function twoVoices(newDevice) {

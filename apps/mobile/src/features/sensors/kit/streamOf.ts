@@ -5,7 +5,7 @@ const streams = new WeakMap<object, { calibratedAt?: number; stream: unknown }>(
 
 /**
  * The one stream that the reading, the alert and another phone share. It is new only after a
- * calibration or a failure, since a new one ends the other phone's recording and alert.
+ * calibration or a failure, which both need the sensor opened again.
  */
 export function streamOf<S extends Timed>(
   own: SensorSource<S>,

@@ -10,8 +10,10 @@ import { notify } from '@/ui/notices';
 import { SwitchRow } from '@/ui/layout/Row';
 import { Segments } from '@/ui/controls/Segments';
 import { Hint } from '@/ui/display/states';
+import { useTool } from '@/widgets/ToolScreen';
 import { LiveGauge } from '../kit/dials/Gauge';
 import { ambientField, FIELD_UNITS } from '../kit/magnetic/field';
+import { meterLinkOf } from '../kit/remote/meterLink';
 import { SensorScreen } from '../kit/SensorScreen';
 import { Baseline, beepFor, FULL_SCALE, THRESHOLDS, type Sensitivity } from './detection';
 
@@ -31,7 +33,11 @@ function changesFromHere(): SensorSource {
 }
 
 export default function MetalDetectorScreen(): ReactElement {
-  const [source, setSource] = useState(changesFromHere);
+  const link = meterLinkOf(useTool());
+  // Opened again while another phone reads it, it keeps the baseline of that reading.
+  const [source, setSource] = useState(
+    () => (link.offered as SensorSource | undefined) ?? changesFromHere(),
+  );
   const [sensitivity, setSensitivity] = usePreference(metalSensitivity);
   const [beeping, setBeeping] = usePreference(metalBeep);
   const beepedAt = useRef(-Infinity);

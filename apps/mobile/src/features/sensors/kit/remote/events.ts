@@ -4,7 +4,7 @@ import { finiteNumber, shortText } from '@/runtime/connection/meetings/events';
 
 const MOST_FIELDS = 32;
 
-/** `stream` changes with the source. `setup` is the meter's own, such as its calibration. */
+/** `stream` changes with the sensor. `setup` is the meter's own, such as its calibration. */
 export const offer = reliableEvent(
   'meter-offer',
   v.object({

@@ -1,6 +1,7 @@
 import { systemClock } from '@toolkit/link/clock';
 import { Derived } from '@toolkit/link/observable';
 import { AppState } from 'react-native';
+import type { SensorSource, Timed } from '@/core/signal/source';
 import { store } from '@/core/store';
 import { readsElsewhereAtom } from '@/runtime/capabilities';
 import { defineLiveMode, type LiveMode } from '@/runtime/connection/meetings/liveMode';
@@ -41,6 +42,12 @@ export class MeterLink {
       return reader;
     });
     this.liveMode.live.subscribe(changed);
+  }
+
+  /** This phone's source, while another phone reads it. */
+  get offered(): SensorSource<Timed> | undefined {
+    const engine = this.liveMode.live.get()?.engine;
+    return engine instanceof SharedSensor ? engine.offered : undefined;
   }
 
   private get reader(): SensorReader | undefined {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { derivedSource } from '@/core/signal/source';
 import { pairDevices } from '@/testing/meetings';
 import vibrometer from '../../vibrometer/descriptor';
 import { streamOf } from '../streamOf';
@@ -126,16 +127,30 @@ test('when its owner stops, the sensor is off, and the reader stays on that phon
   expect([isOn(), errors, reader.shown.name]).toEqual([false, ['Ann left.'], 'Ann']);
 });
 
-test('a reading goes on when the sharing phone opens its meter again', async () => {
-  const { clock, reader, shared } = await reading();
-  const sensor = { subscribe: () => () => undefined };
-  const openMeter = async (calibration) => {
-    shared.offer(streamOf(sensor, calibration), calibration);
-    await clock.pass(500);
-    return reader.shown.source;
-  };
-  const first = await openMeter({ at: 1 });
-  expect(await openMeter({ at: 1 })).toBe(first);
-  expect(first.hasFailed).toBe(false);
-  expect(await openMeter({ at: 2 })).not.toBe(first);
+test.each([false, true])(
+  'a reading goes on through a calibration and a new source of its sensor (onChange: %s)',
+  async (onChange) => {
+    const { clock, reader, shared, give, got, errors, source } = await reading({ onChange });
+    const sensor = shared.offered;
+    const calibration = { at: 1, offset: 5 };
+    const reopened = derivedSource(sensor, () => ({ t, value }) => ({ t, value: -value }));
+    for (const own of [sensor, sensor, reopened]) {
+      shared.offer(streamOf(own, calibration), calibration);
+      give(got.length + 1);
+      await clock.pass(500);
+      expect(source.remote.isLive()).toBe(true);
+    }
+    expect(reader.shown.source).toBe(source);
+    expect(reader.shown.setup).toEqual(calibration);
+    expect([got.map(({ value }) => value), errors]).toEqual([[1, 2, -3], []]);
+  },
+);
+
+test('another sensor is another reading, and none is offered after the end', async () => {
+  const { clock, reader, shared, meeting, errors } = await reading();
+  shared.offer({ subscribe: () => () => undefined }, null, 'front');
+  await clock.pass(500);
+  expect([errors, reader.shown.source.hasFailed]).toEqual([['Ann changed its sensor.'], false]);
+  meeting.end();
+  expect(shared.offered).toBeUndefined();
 });

@@ -19,6 +19,7 @@ const OUT_OF_VIEW = 'The app is not open on its screen.';
 export class SharedSensor {
   private readonly readerNow: () => number | null;
   private source?: SensorSource<Timed>;
+  private sensor?: string;
   private stream = 0;
   private retimer = new Retimer();
   private pending: Timed[] = [];
@@ -41,14 +42,23 @@ export class SharedSensor {
     this.beat();
   }
 
-  /** Shares this source until the meeting ends, or another is offered. */
-  offer(source: SensorSource<Timed>, setup: unknown): void {
+  get offered(): SensorSource<Timed> | undefined {
+    return this.meeting.state.get().ended ? undefined : this.source;
+  }
+
+  /**
+   * Shares this source until the meeting ends, or another is offered. A new source of the same
+   * `sensor` continues the stream, since a new stream ends the reader's recording and alert.
+   */
+  offer(source: SensorSource<Timed>, setup: unknown, sensor = ''): void {
     if (this.meeting.state.get().ended) return;
     const isNew = source !== this.source;
+    if (sensor !== this.sensor) this.stream++;
     this.source = source;
+    this.sensor = sensor;
     this.flush();
     this.meeting.send(events.offer, {
-      stream: isNew ? ++this.stream : this.stream,
+      stream: this.stream,
       onChange: source.onChange ?? false,
       range: source.range?.() ?? null,
       setup,

@@ -18,11 +18,13 @@ export interface MeterSource<S extends Timed, Setup> {
 
 /**
  * Gives a meter its source: `own`, or the same of the phone that the user chose. While another phone
- * reads this one, it is sent `own`. `sharing` lists every other phone that is being read.
+ * reads this one, it is sent `own`. `sharing` lists every other phone that is being read. A meter
+ * whose sensors give unlike samples names the one behind `own` as `sensor`.
  */
 export function useMeterSource<S extends Timed, Setup>(
   own: MeterSource<S, NoInfer<Setup>>,
   schema: v.GenericSchema<unknown, Setup>,
+  sensor?: string,
 ): MeterSource<S, Setup> & { sharing: MeterSource<S, Setup>[] } {
   const link = meterLinkOf(useTool());
   const { live } = useLiveMode(link.liveMode);
@@ -32,8 +34,8 @@ export function useMeterSource<S extends Timed, Setup>(
 
   useEffect(() => {
     if (active && engine instanceof SharedSensor && own.source)
-      engine.offer(own.source, JSON.parse(ownSetup));
-  }, [active, engine, own.source, ownSetup]);
+      engine.offer(own.source, JSON.parse(ownSetup), sensor);
+  }, [active, engine, own.source, ownSetup, sensor]);
 
   const { shown, sharing } = useMemo(() => {
     function checked({ source, setup }: RemotePhone): MeterSource<S, Setup>[] {

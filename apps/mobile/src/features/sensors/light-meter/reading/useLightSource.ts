@@ -31,6 +31,7 @@ export function useLightSource(own: LiveSourceId): LightSource {
       setup: { id: own, profile, limit: limit < Infinity ? limit : undefined },
     },
     SetupSchema,
+    own,
   );
   return { ...setup, samples: source, phone: source?.remote?.phone };
 }
