@@ -1,12 +1,21 @@
 import type { Cipher } from '@toolkit/link';
 import { AT_ONCE, CHUNK_BYTES, type Append } from './chunks';
-import type { Encryption } from './encryption';
+import { BLOCK_BYTES, type Encryption } from './encryption';
+
+function joinInto(buffer: Uint8Array, parts: Uint8Array[]): Uint8Array {
+  let length = 0;
+  for (const part of parts) {
+    buffer.set(part, length);
+    length += part.length;
+  }
+  return buffer.subarray(0, length);
+}
 
 /** Cuts a stream into chunks, and hashes, seals and appends each, with a few under way at once. */
 export class ChunkWriter {
   /** How many bytes it has been given. */
   position = 0;
-  private chunk = new Uint8Array(CHUNK_BYTES);
+  private chunk = new Uint8Array(BLOCK_BYTES);
   private filled = 0;
   private readonly digests: Promise<string>[] = [];
   /** Each resolves, in order, to a buffer that is free again. */
@@ -48,15 +57,16 @@ export class ChunkWriter {
   private async send(isLast: boolean): Promise<void> {
     const { chunk: buffer, underWay, digests } = this;
     const chunk = buffer.subarray(0, this.filled);
-    const block = this.seal?.(chunk, digests.length, isLast) ?? Promise.resolve(chunk);
+    const block = this.seal?.(chunk, digests.length, isLast);
     digests.push(this.cipher.sha256(chunk));
     const written = Promise.all([block, digests.at(-1), underWay.at(-1)])
-      .then(([bytes]) => this.append(bytes))
+      // Once a chunk is hashed and sealed, its buffer can hold its block.
+      .then(([parts]) => this.append(parts ? joinInto(buffer, parts) : chunk))
       .then(() => buffer);
     // Its failure is thrown when its buffer is next needed.
     written.catch(() => {});
     underWay.push(written);
-    this.chunk = underWay.length > AT_ONCE ? await underWay.shift()! : new Uint8Array(CHUNK_BYTES);
+    this.chunk = underWay.length > AT_ONCE ? await underWay.shift()! : new Uint8Array(BLOCK_BYTES);
     this.filled = 0;
   }
 }

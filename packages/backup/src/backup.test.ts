@@ -1,7 +1,7 @@
 import { randomBytes, scryptSync } from 'node:crypto';
 import { testCipher } from '@toolkit/link/testing/cipher';
 import fc from 'fast-check';
-import { bytesSource, CHUNK_BYTES, readWhole } from './chunks';
+import { bytesSource, CHUNK_BYTES, copyChunks, readWhole } from './chunks';
 import { decrypted } from './encryption';
 import { readBackup } from './readBackup';
 import { writeBackup } from './writeBackup';
@@ -39,6 +39,26 @@ describe.each([undefined, 'pass word'])('with the password %s', (password) => {
     expect(back.map((bytes, index) => bytes.equals(contents[index]))).toEqual(
       contents.map(() => true),
     );
+  });
+
+  test('an entry is copied in pieces that end where the backup’s chunks do', async () => {
+    const content = randomBytes(3 * CHUNK_BYTES);
+    const file = bytesSource(await written([content], password));
+    const { entries } = await readBackup(cryptography, file, password);
+    const pieces = [];
+    await copyChunks(
+      entries[1],
+      async (piece) => void pieces.push(piece),
+      () => {},
+    );
+    const headers = 5 * 512;
+    expect(pieces.map(({ length }) => length)).toEqual([
+      CHUNK_BYTES - headers,
+      CHUNK_BYTES,
+      CHUNK_BYTES,
+      headers,
+    ]);
+    expect(Buffer.concat(pieces).equals(content)).toBe(true);
   });
 
   test('a tar or its entries may end exactly where a chunk does', async () => {

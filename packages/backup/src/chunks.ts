@@ -9,7 +9,11 @@ export const AT_ONCE = 3;
 /** Enough for a few files that are read at once, each across the edges of chunks. */
 const CHUNKS_KEPT = 2 * AT_ONCE;
 
-export type ByteSource = Pick<FileSource, 'size' | 'read'>;
+export interface ByteSource extends Pick<FileSource, 'size' | 'read'> {
+  /** For a part of a backup: how many of its bytes come before the backup's next chunk begins. */
+  untilChunk?: number;
+}
+
 export type Append = (bytes: Uint8Array) => Promise<void>;
 /** Told the bytes done after each chunk. It stops the work by throwing. */
 export type Step = (bytes: number) => Promise<void> | void;
@@ -51,11 +55,15 @@ export function eachChunk(source: ByteSource, take: (chunk: Uint8Array) => unkno
   return inOrder(chunkCount(source.size), (index) => readChunk(source, index), take);
 }
 
-export function copyChunks(source: ByteSource, append: Append, step: Step): Promise<void> {
-  return eachChunk(source, async (chunk) => {
+export async function copyChunks(source: ByteSource, append: Append, step: Step): Promise<void> {
+  async function take(chunk: Uint8Array): Promise<void> {
     await step(chunk.length);
     await append(chunk);
-  });
+  }
+  // A read across two chunks would have to join them in a new buffer.
+  const first = Math.min(source.size, source.untilChunk ?? 0);
+  if (first > 0) await eachChunk(sliceOf(source, 0, first), take);
+  await eachChunk(sliceOf(source, first, source.size - first), take);
 }
 
 /** Refuses more than `limit` bytes as damage. */

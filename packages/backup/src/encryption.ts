@@ -5,7 +5,7 @@ import {
   BLOCK_OVERHEAD,
   KEY_BYTES,
   openBlock,
-  sealBlock,
+  sealInParts,
   unwrapKey,
   wrapKey,
   WrappingSchema,
@@ -17,7 +17,7 @@ import { decodeText, encodeText, padded, parseJson } from './text';
 // An encrypted backup is a head with the wrapped key, then a sealed block for each chunk of the tar.
 const SIGNATURE = 'PTB1';
 const HEAD_BYTES = 512;
-const BLOCK_BYTES = CHUNK_BYTES + BLOCK_OVERHEAD;
+export const BLOCK_BYTES = CHUNK_BYTES + BLOCK_OVERHEAD;
 
 /** The last block says that it is, so a file that was cut between two blocks does not open. */
 const placeOf = (index: number, isLast: boolean): string => `${index}${isLast ? '/last' : ''}`;
@@ -30,7 +30,7 @@ async function headOf(cipher: Cipher, wrapping: Wrapping): Promise<Uint8Array> {
 
 export interface Encryption {
   head: Uint8Array;
-  seal: (chunk: Uint8Array, index: number, isLast: boolean) => Promise<Uint8Array>;
+  seal: (chunk: Uint8Array, index: number, isLast: boolean) => Promise<Uint8Array[]>;
 }
 
 export async function startEncryption(
@@ -42,7 +42,7 @@ export async function startEncryption(
   const key = await cipher.importKey(rawKey);
   return {
     head: await headOf(cipher, await wrapKey(cryptography, rawKey, password)),
-    seal: (chunk, index, isLast) => sealBlock(cipher, key, placeOf(index, isLast), chunk),
+    seal: (chunk, index, isLast) => sealInParts(cipher, key, placeOf(index, isLast), chunk),
   };
 }
 

@@ -91,7 +91,11 @@ export async function readBackup(
       });
 
   return {
-    entries: entries.map(([name, offset, size]) => ({ name, ...sliceOf(checked, offset, size) })),
+    entries: entries.map(([name, offset, size]) => ({
+      name,
+      ...sliceOf(checked, offset, size),
+      untilChunk: CHUNK_BYTES - (offset % CHUNK_BYTES),
+    })),
     check(onProgress, unwanted) {
       const wanted = new Set(Array.from({ length: chunkCount(end) }, (_, index) => index));
       for (const [, offset, size] of entries.filter(([name]) => unwanted?.has(name))) {

@@ -48,15 +48,19 @@ export const WrappingSchema = v.object({
 export type Wrapping = v.InferOutput<typeof WrappingSchema>;
 
 /** Nonce, ciphertext and tag. The block opens only under the same `place`, so it cannot be moved. */
-export async function sealBlock(
+export async function sealInParts(
   cipher: Cipher,
   key: CipherKey,
   place: string,
   plain: Uint8Array,
-): Promise<Uint8Array> {
+): Promise<Uint8Array[]> {
   const nonce = cipher.randomBytes(NONCE_BYTES);
   const { ciphertext, tag } = await key.seal(nonce, encodeText(place), [plain]);
-  return concatBytes(nonce, ciphertext, tag);
+  return [nonce, ciphertext, tag];
+}
+
+export async function sealBlock(...what: Parameters<typeof sealInParts>): Promise<Uint8Array> {
+  return concatBytes(...(await sealInParts(...what)));
 }
 
 /** Null for a wrong key, and for a block that was altered, cut short or moved. */
@@ -70,7 +74,7 @@ export async function openBlock(
     ciphertext: block.subarray(NONCE_BYTES, -TAG_BYTES),
     tag: block.subarray(-TAG_BYTES),
   };
-  return key.open(block.slice(0, NONCE_BYTES), encodeText(place), sealed).catch(() => null);
+  return key.open(block.subarray(0, NONCE_BYTES), encodeText(place), sealed).catch(() => null);
 }
 
 async function passwordKey(

@@ -10,10 +10,8 @@ import { showMenu, type MenuItem } from '@/ui/dialogs';
 import { notify } from '@/ui/notices';
 import { ensurePermission } from './permissions';
 
-/** Set by the connection while another phone is connected. `send` is false if no phone was chosen. */
-export const sendToPhoneAtom = atom<{ send: (files: LocalFile[]) => Promise<boolean> } | null>(
-  null,
-);
+/** Set by the connection while another phone is connected. */
+export const sendToPhoneAtom = atom<{ send: (files: LocalFile[]) => Promise<void> } | null>(null);
 
 /** A fresh path that is swept at the next launch. Its name keeps only the extension. */
 export function temporaryPath(name: string): string {
@@ -42,19 +40,20 @@ interface ShareOptions {
   signal?: AbortSignal;
   /** Runs the step that may put one of the system's screens in front of the app. */
   outside?: <T>(step: () => Promise<T>) => Promise<T>;
-  /** Not called if the user closes the menu. No system says whether its share sheet was used. */
-  onShared?: () => void;
+  /** Only in a browser. A share sheet may be dismissed, and another phone may decline, unseen. */
+  onDownloaded?: () => void;
 }
 
 /** The one way out for every export. It asks only when there is more than one place to go. */
 export async function shareFile(
   source: LocalFile,
-  { signal, outside = (step) => step(), onShared }: ShareOptions = {},
+  { signal, outside = (step) => step(), onDownloaded }: ShareOptions = {},
 ): Promise<void> {
   const file = { ...source, name: safeFileName(source.name) };
   const phone = store.get(sendToPhoneAtom);
   const { hasShareSheet } = sharing;
-  const share = (): Promise<void> => outside(() => sharing.share(file)).then(onShared);
+  const share = (): Promise<void> =>
+    outside(() => sharing.share(file)).then(hasShareSheet ? undefined : onDownloaded);
   const ways: MenuItem[] = [
     {
       label: hasShareSheet ? 'Share or save…' : 'Download',
@@ -71,7 +70,7 @@ export async function shareFile(
     ways.push({
       label: 'Send to connected phone',
       icon: 'phone-portrait-outline',
-      run: () => phone.send([file]).then((isOffered) => isOffered && onShared?.()),
+      run: () => phone.send([file]),
     });
   }
   await (ways.length > 1 ? showMenu(file.name, ways, signal) : share());

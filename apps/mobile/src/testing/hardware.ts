@@ -38,6 +38,7 @@ export const fakeHardware = {
   keepAccessTo: jest.fn(async (_documentUris) => undefined),
   listDocuments: jest.fn(async () => []),
   saveDocument: jest.fn(async (folderUri, name) => `${folderUri}/${encodeURIComponent(name)}`),
+  renameDocument: jest.fn(async (documentUri, _name) => documentUri),
   makeSeekable: jest.fn(async (uri, _copyUri) => uri),
   setModifiedTime: jest.fn(() => true),
 };

@@ -12,8 +12,8 @@ export function reservedBytes(): number {
   return file.exists ? file.size : 0;
 }
 
-/** Gives up the reserve if a temporary file would not fit otherwise. */
-export function makeRoom(path: string, bytes: number): void {
+/** Gives up the reserve if a temporary file would not fit otherwise, or might not. */
+export function makeRoom(path: string, bytes = RESERVE_BYTES): void {
   const isShort = path.startsWith('tmp/') && Paths.availableDiskSpace < bytes + STEP_BYTES;
   if (isShort && reservedBytes() > 0) nativeFile(PATH).delete();
 }

@@ -75,6 +75,8 @@ export interface HardwareModule {
   listDocuments: (folderUri: string) => Promise<(FileEntry & { uri: string })[]>;
   /** Android only: copies a file into such a folder, naming it once whole. Resolves to its URI. */
   saveDocument: (folderUri: string, name: string, fileUri: string) => Promise<string>;
+  /** Android only: renames a document in such a folder, and flushes it. Resolves to its new URI. */
+  renameDocument: (documentUri: string, name: string) => Promise<string>;
   /**
    * Resolves to a URI from which a document can be read in ranges. Android copies one that arrives
    * as a stream to `copyUri`; iOS downloads one that is only in the cloud.

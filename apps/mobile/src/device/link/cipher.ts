@@ -12,6 +12,18 @@ import {
 
 const TAG_BYTES = 16;
 
+/** Copies only pieces that do not already lie end to end. The native side copies a view during the call. */
+function joined(pieces: readonly Uint8Array[]): Uint8Array {
+  const { buffer, byteOffset } = pieces[0] ?? new Uint8Array();
+  let length = 0;
+  for (const piece of pieces) {
+    if (piece.buffer !== buffer || piece.byteOffset !== byteOffset + length)
+      return concatBytes(...pieces);
+    length += piece.length;
+  }
+  return new Uint8Array(buffer, byteOffset, length);
+}
+
 export const cipher: Cipher = {
   // getRandomBytes may fall back to Math.random in development.
   randomBytes: (length) => getRandomValues(new Uint8Array(length)),
@@ -24,7 +36,7 @@ export const cipher: Cipher = {
     return {
       async seal(nonce, additionalData, plain) {
         const options = { nonce: { bytes: nonce }, additionalData };
-        const sealed = await aesEncryptAsync(concatBytes(...plain), key, options);
+        const sealed = await aesEncryptAsync(joined(plain), key, options);
         const combined = await sealed.combined();
         return {
           ciphertext: combined.subarray(nonce.length, -TAG_BYTES),
@@ -32,7 +44,7 @@ export const cipher: Cipher = {
         };
       },
       async open(nonce, additionalData, { ciphertext, tag }) {
-        const sealed = AESSealedData.fromCombined(concatBytes(nonce, ciphertext, tag));
+        const sealed = AESSealedData.fromCombined(joined([nonce, ciphertext, tag]));
         const plain = await aesDecryptAsync(sealed, key, { additionalData });
         // Android returns its whole output buffer, which a provider may size generously.
         return plain.subarray(0, ciphertext.length);

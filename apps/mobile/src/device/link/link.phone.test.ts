@@ -155,6 +155,19 @@ test('iOS publishes and searches again after each suspension, and only then', ()
   },
 );
 
+test('the cipher opens a message that lies in one buffer without copying it', async () => {
+  const [key, nonce] = [await cipher.importKey(cipher.randomBytes(32)), new Uint8Array(12)];
+  const { ciphertext, tag } = await key.seal(nonce, nonce, [Uint8Array.of(0, 1, 2).subarray(1)]);
+  const block = Uint8Array.of(9, ...nonce, ...ciphertext, ...tag, 9);
+  const given = jest.spyOn(
+    require('./testing/nativeModules').expoCryptoAes.SealedData,
+    'fromCombined',
+  );
+  const sealed = { ciphertext: block.subarray(13, 15), tag: block.subarray(15, -1) };
+  expect([...(await key.open(block.subarray(1, 13), nonce, sealed))]).toEqual([1, 2]);
+  expect((given.mock.lastCall[0] as Uint8Array).buffer).toBe(block.buffer);
+});
+
 test('the cipher agrees with Node’s, and rejects another event’s name', async () => {
   const [secret, nonce, event] = [cipher.randomBytes(32), new Uint8Array(12), Uint8Array.of(7)];
   const [phone, node] = await Promise.all([cipher.importKey(secret), testCipher.importKey(secret)]);

@@ -2,7 +2,8 @@ import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { Platform } from 'react-native';
 import { files } from '../files';
-import { sourceAt } from '../files/native';
+import { nativeFile } from '../files/native';
+import { makeRoom } from '../files/reserve';
 import { newId } from '../ids';
 import { documentHtml, layOutForHtml } from './html';
 import type { Pdf, TextDocument } from './types';
@@ -26,10 +27,11 @@ const wasDismissed = (error: unknown): boolean =>
 
 export const pdf: Pdf = {
   async make(document, name) {
+    const path = `tmp/${newId()}.pdf`;
+    makeRoom(path);
     const { uri } = await printToFileAsync(printOptions(document));
     // The library leaves its file in a cache that nothing sweeps.
-    const path = `tmp/${newId()}.pdf`;
-    await files.copyIn(sourceAt(uri), path).finally(() => new File(uri).delete());
+    new File(uri).moveSync(nativeFile(path));
     return files.open(path, name);
   },
   async print(document) {

@@ -1,11 +1,13 @@
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { files } from '../files';
+import { extensionOf } from '../files/names';
 import { nativeFile } from '../files/native';
 import type { LocalFile } from '../files/types';
 import { newId } from '../ids';
 import type { Sharing } from './types';
 
-/** Other apps see the name on disk, and the system shares only `file:` URIs. */
+/** The gallery and iOS's share sheet take the name on disk. On iOS a copy is a clone, and takes no room. */
 async function underItsName(
   file: LocalFile,
 ): Promise<{ uri: string; discard: () => Promise<void> }> {
@@ -18,14 +20,21 @@ async function underItsName(
   return { uri: nativeFile(`${folder}/${file.name}`).uri, discard };
 }
 
+/**
+ * Android forbids hard links, so the patched library passes a document on as it is, and gives a
+ * file the dialog's title for a name. A file's type still comes from its ending on disk.
+ */
+function isSharedInPlace({ uri, name }: LocalFile): boolean {
+  if (Platform.OS !== 'android') return false;
+  return uri().startsWith('content:') || extensionOf(uri()) === extensionOf(name);
+}
+
 export const sharing: Sharing = {
   hasShareSheet: true,
   async share(file) {
-    // The copy stays until the next launch: the other app may read it after the sheet has closed.
-    await shareAsync((await underItsName(file)).uri, {
-      mimeType: file.mimeType,
-      dialogTitle: file.name,
-    });
+    // A copy stays until the next launch: the other app may read it after the sheet has closed.
+    const uri = isSharedInPlace(file) ? file.uri() : (await underItsName(file)).uri;
+    await shareAsync(uri, { mimeType: file.mimeType, dialogTitle: file.name });
   },
   async saveToGallery(file) {
     const { Asset } = require('expo-media-library') as typeof import('expo-media-library');

@@ -8,7 +8,7 @@ import { fileStamp } from '@/core/dates';
 import { UserError } from '@/core/errors';
 import { files } from '@/device/files';
 import type { LocalFile } from '@/device/files/types';
-import type { OutsideFolder } from '@/device/outsideFolder/types';
+import type { Draft, OutsideFolder } from '@/device/outsideFolder/types';
 import { secrets } from '@/device/secrets';
 import { needRoom, totalSize } from '@/records/storedFiles';
 import { stepsOf, type Contents } from './contents';
@@ -35,6 +35,29 @@ async function readBack(file: ByteSource, password: string | undefined, job: Job
   }
 }
 
+/** A temporary file, which is then copied to the folder if there is one. */
+async function draftInApp(name: string, bytes: number, folder?: OutsideFolder): Promise<Draft> {
+  needRoom(bytes, await files.roomToExport());
+  const path = `${SCRATCH}/${name}`;
+  let saved: Awaited<ReturnType<OutsideFolder['save']>> | undefined;
+  return {
+    append: (piece) => files.append(path, piece),
+    // In a browser, the store reads on another thread, and an opened file does not.
+    read: folder ? undefined : (offset, length) => files.read(path, offset, length),
+    async finish() {
+      const written = await files.open(path);
+      if (!folder) return written;
+      saved = await folder.save(written);
+      await files.remove(SCRATCH);
+      return saved.file;
+    },
+    async discard() {
+      await files.remove(SCRATCH);
+      saved?.remove();
+    },
+  };
+}
+
 /** Gives the backup only once it has been read back. A failure leaves no file. */
 export async function backUp(
   contents: Contents,
@@ -42,27 +65,23 @@ export async function backUp(
   job: Job = {},
 ): Promise<LocalFile> {
   const ending = password === undefined ? 'tar' : 'ptbackup';
-  const path = `${SCRATCH}/Toolkit ${fileStamp(contents.createdAt)}.${ending}`;
+  const name = `Toolkit ${fileStamp(contents.createdAt)}.${ending}`;
   const entries = toEntries(contents).concat(await plainCopies(contents, job));
+  const size = totalSize(entries);
   await files.remove(SCRATCH);
-  needRoom(totalSize(entries) + entries.length * 2 * TAR_BLOCK, await files.roomToExport());
-  let saved: Awaited<ReturnType<OutsideFolder['save']>> | undefined;
+  const draft =
+    folder?.create(name) ?? (await draftInApp(name, size + entries.length * 2 * TAR_BLOCK, folder));
   try {
     await writeBackup(secrets, entries, {
       password,
-      append: (bytes) => files.append(path, bytes),
-      step: stepsOf(job, totalSize(entries), 0, WRITING_SHARE),
+      append: draft.append,
+      step: stepsOf(job, size, 0, WRITING_SHARE),
     });
-    const written = await files.open(path);
-    saved = await folder?.save(written);
-    // In a browser, the store reads on another thread, and an opened file does not.
-    const read: ByteSource['read'] = (offset, length) => files.read(path, offset, length);
-    await readBack(saved?.file ?? { size: written.size, read }, password, job);
-    if (saved) await files.remove(SCRATCH);
-    return saved?.file ?? written;
+    const file = await draft.finish();
+    await readBack({ size: file.size, read: draft.read ?? file.read }, password, job);
+    return file;
   } catch (error) {
-    await files.remove(SCRATCH);
-    saved?.remove();
+    await draft.discard();
     throw error;
   }
 }

@@ -18,18 +18,37 @@ jest.mock(
   () => require('@/device/link/testing/nativeModules').expoCryptoAes,
 );
 
-test('a backup goes into a chosen folder, and is restored from there', async () => {
-  const chosen =
-    Platform.OS === 'ios'
-      ? new Directory(Paths.cache, 'Card')
-      : new Directory('content://com.android.externalstorage.documents/tree/primary%3ACard');
-  if (Platform.OS === 'ios') chosen.create();
+const android = Platform.OS === 'android';
+const CARD = android
+  ? 'content://com.android.externalstorage.documents/tree/primary%3ACard'
+  : `${Paths.cache.uri}Card`;
+
+async function choose(uri: string) {
+  const chosen = new Directory(uri);
+  chosen.create({ intermediates: true, idempotent: true });
+  // Android escapes a new document's name in its URI, and the library's mock does not.
+  const createFile = chosen.createFile.bind(chosen);
+  chosen.createFile = (name, type) => createFile(encodeURIComponent(name), type);
   jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(chosen);
-  fakeHardware.saveDocument.mockImplementation(async (...[, name, uri]: string[]) => {
-    const copy = new File(Paths.cache, encodeURIComponent(name));
-    await new File(uri).copy(copy);
-    return copy.uri;
-  });
+  return chooseOutsideFolder();
+}
+
+async function keep(uri: string, name: string) {
+  const copy = new File(Paths.cache, encodeURIComponent(name));
+  await new File(uri).move(copy, { overwrite: true });
+  return copy.uri;
+}
+
+fakeHardware.renameDocument.mockImplementation(keep);
+fakeHardware.saveDocument.mockImplementation((...[, name, uri]: string[]) => keep(uri, name));
+
+test.each([
+  { where: 'straight to a card, with storage full', uri: CARD, room: 0 },
+  ...(android
+    ? [{ where: 'whole to a cloud drive', uri: 'content://drive/tree/a%3ACard', room: 1e9 }]
+    : []),
+])('a backup goes $where, and is restored from there', async ({ uri, room }) => {
+  jest.spyOn(files, 'roomToExport').mockResolvedValue(room);
   const note = {
     id: 'n',
     title: 'Чай',
@@ -41,7 +60,7 @@ test('a backup goes into a chosen folder, and is restored from there', async () 
   await notes.put(note);
   await files.write('received/50% #1?.txt', 'half');
 
-  const folder = await chooseOutsideFolder();
+  const folder = await choose(uri);
   const file = await backUp(await takeSnapshot({}), { password: 'a password', folder });
   expect([folder.name, file.uri(), await files.list('tmp')]).toEqual([
     'Card',
@@ -55,6 +74,15 @@ test('a backup goes into a chosen folder, and is restored from there', async () 
     [note],
     'half',
   ]);
+});
+
+test('a backup that fails half-way leaves nothing in the folder', async () => {
+  const folder = await choose(`${CARD}2`);
+  await files.write('received/gone.txt', 'soon');
+  const contents = await takeSnapshot({});
+  await files.remove('received/gone.txt');
+  await expect(backUp(contents, { folder })).rejects.toThrow('missing');
+  expect(new Directory(`${CARD}2`).list().map(({ uri }) => uri)).toEqual([]);
 });
 
 test('room is held back, and given up only for an export that would not fit', async () => {

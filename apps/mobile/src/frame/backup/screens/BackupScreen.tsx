@@ -26,28 +26,53 @@ interface Made {
   folderName?: string;
 }
 
-/** A backup counts only once it has been handed out of the app. */
-const share = (file: LocalFile): Promise<void> =>
-  shareFile(file, { onShared: () => noteDate('lastBackup') });
+interface FinishedProps extends Made {
+  isSaved: boolean;
+  onShare: () => Promise<void>;
+}
 
-function Finished({ file, folderName }: Made): ReactElement {
+function confirmSaved(): void {
+  noteDate('lastBackup');
+  goBack();
+}
+
+function Finished({ file, folderName, isSaved, onShare }: FinishedProps): ReactElement {
   const what = `“${file.name}”, ${formatBytes(file.size)}, was read back and is whole.`;
-  const again = sharing.hasShareSheet ? 'Share or save' : 'Download again';
+  const download = isSaved ? 'Download again' : 'Download';
   return (
     <Screen
       title="Back up"
       footer={
         <Across>
-          {!folderName && <Button grow label={again} onPress={() => share(file)} />}
-          <Button grow kind="primary" label="Done" onPress={goBack} />
+          {!folderName && (
+            <Button
+              grow
+              label={sharing.hasShareSheet ? 'Share or save' : download}
+              onPress={onShare}
+            />
+          )}
+          <Button
+            grow
+            kind="primary"
+            label={isSaved ? 'Done' : 'I saved it'}
+            onPress={isSaved ? goBack : confirmSaved}
+          />
         </Across>
       }
     >
-      <EmptyState
-        icon="checkmark-circle-outline"
-        title={folderName ? `Saved in ${folderName}` : 'The backup is ready'}
-        message={`${what} Keep a copy somewhere other than this device.`}
-      />
+      {isSaved ? (
+        <EmptyState
+          icon="checkmark-circle-outline"
+          title={folderName ? `Saved in ${folderName}` : 'The backup is ready'}
+          message={`${what} Keep a copy somewhere other than this device.`}
+        />
+      ) : (
+        <EmptyState
+          icon="share-outline"
+          title="Have you saved the backup?"
+          message={`${what} Toolkit does not keep it, so save it somewhere other than this device.`}
+        />
+      )}
     </Screen>
   );
 }
@@ -70,8 +95,6 @@ function Form({ onMade }: { onMade: (made: Made) => void }): ReactElement {
       backUp(contents, { password, folder }, job),
     );
     onMade({ file, folderName: folder?.name });
-    if (folder) noteDate('lastBackup');
-    else attempt(() => share(file));
   }
 
   if (!tools?.length) {
@@ -147,5 +170,24 @@ function Form({ onMade }: { onMade: (made: Made) => void }): ReactElement {
 
 export function BackupScreen(): ReactElement {
   const [made, setMade] = useState<Made>();
-  return made ? <Finished {...made} /> : <Form onMade={setMade} />;
+  const [isSaved, setSaved] = useState(false);
+
+  function noteSaved(): void {
+    noteDate('lastBackup');
+    setSaved(true);
+  }
+
+  const share = ({ file }: Made): Promise<void> => shareFile(file, { onDownloaded: noteSaved });
+
+  function handOver(backup: Made): void {
+    setMade(backup);
+    if (backup.folderName === undefined) attempt(() => share(backup));
+    else noteSaved();
+  }
+
+  return made ? (
+    <Finished {...made} isSaved={isSaved} onShare={() => share(made)} />
+  ) : (
+    <Form onMade={handOver} />
+  );
 }

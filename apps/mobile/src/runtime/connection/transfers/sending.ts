@@ -70,10 +70,9 @@ export function sendOutboxOnPairing(link: Link): void {
 
 export function offerInShareMenu({ session }: Link): void {
   const phone = {
-    async send(files: LocalFile[]): Promise<boolean> {
+    async send(files: LocalFile[]): Promise<void> {
       const isOffered = await sendToChosen({ files, texts: [] });
       if (!isOffered) notify('Nothing was sent');
-      return isOffered;
     },
   };
   session.subscribe(() =>
