@@ -74,6 +74,7 @@ test('a survey takes steady points on a plan, keeps its task, and exports', asyn
   await button(page, /Кабинет · 3 points.*1 below target/).click();
   await button(page, 'Finish').click();
   await pickWith(page, () => choose(page, /^Plan/, /Import/), await wedge(page, false));
+  await button(page, 'Replace').click();
   await expect(button(page, /^Plan/)).toContainText('Picture');
   await tapPicture(page, /^Plan with/, 0.2, 0.19);
   await button(page, /Rename/).click();

@@ -39,7 +39,8 @@ test('the Light meter surveys and records on another phone', async ({ page, newD
   await expect(page.getByTestId('survey-reading')).toHaveText('350 lx');
   await shoot(page, 'light-survey');
   await button(page, 'Finish').click();
-  const { bytes } = await downloadFrom(page, () => button(page, 'Export CSV').click());
+  await button(page, 'Export CSV').click();
+  const { bytes } = await downloadFrom(page, () => button(page, 'Download').click());
   expect(bytes.toString()).toMatch(/Point 1,350,no,"?Light sensor on Browser.*,Uncalibrated/);
 });
 

@@ -37,6 +37,8 @@ export class MeetingCoordinator {
   private readonly waiting = new Map<string, Invite>();
   private known = new Map<string, PeerStatus>();
   private current?: Meeting;
+  /** Those who left or declined the present meeting. Only the owner invites them again. */
+  private readonly optedOut = new Set<string>();
 
   constructor(
     private readonly link: Link,
@@ -65,6 +67,7 @@ export class MeetingCoordinator {
     this.current?.end();
     const meeting = new Meeting(this.link, plan);
     this.current = meeting;
+    this.optedOut.clear();
     meeting.onEnd(() => (this.current = undefined));
     const attached = attach(meeting);
     for (const id of peerIds) this.invite(meeting, id);
@@ -92,6 +95,7 @@ export class MeetingCoordinator {
 
   private meet(meeting: Meeting, peer: Peer, answer: boolean): void {
     this.withdraw(peer.id);
+    this.optedOut.delete(peer.id);
     meeting.admit(peer, answer);
   }
 
@@ -146,6 +150,7 @@ export class MeetingCoordinator {
     if (!meeting?.includes(peerId)) return;
     const note = endWords(reason, meeting.mode, meeting.rules.meets, name ?? 'The other phone');
     const wasMember = meeting.isMember(peerId);
+    if (reason === 'left' || reason === 'declined') this.optedOut.add(peerId);
     meeting.drop(peerId, reason, note);
     const { members, awaited } = meeting.state.get();
     const isDeserted = members.length === 0 && (wasMember || awaited.length === 0);
@@ -183,6 +188,7 @@ export class MeetingCoordinator {
     const [meeting, peer] = [this.current, this.link.peer(peerId)];
     if (!meeting || !peer) return;
     if (meeting.isMember(peerId)) meeting.resync(peer);
-    else if (isNew && meeting.isHost && meeting.mode.group) this.invite(meeting, peerId);
+    else if (isNew && meeting.isHost && meeting.mode.group && !this.optedOut.has(peerId))
+      this.invite(meeting, peerId);
   }
 }

@@ -96,6 +96,17 @@ test.each([0, 1])(
   },
 );
 
+test('a guest that chose to leave is not invited again when it restarts', async () => {
+  const { host, guests, restart, clock, settle } = await pairDevices('Ann');
+  const [, theirs] = [host, ...guests].map((phone) => phone.open(musicGroup));
+  await settle();
+  theirs.end();
+  await settle();
+  const again = restart(guests[0]);
+  await clock.pass(20_000);
+  expect([again.session().state, again.coordinator.invites.get()]).toEqual(['connected', []]);
+});
+
 test('a phone that slept through a lost connection is told on its return', async () => {
   const {
     world,
