@@ -225,7 +225,7 @@ const styles = StyleSheet.create({
   oneRow: { flexDirection: 'row', maxWidth: ONE_ROW_WIDTH, gap: GUTTER },
   settings: { gap: 0 },
   beside: { flex: 1 },
-  erasers: { width: 190 },
+  erasers: { minWidth: 190 },
   slider: { flex: 1, paddingHorizontal: 6 },
   preview: {
     position: 'absolute',
