@@ -168,6 +168,20 @@ test('fingers draw from the edge, pinch and tap to undo; so do keys', async ({ n
   await expectInk(page, [[195, 422]], [true]);
 });
 
+test('a long stroke shows whole before the pen lifts, on a dense screen', async ({ newDevice }) => {
+  const page = await newDevice({ deviceScaleFactor: 2.625 });
+  await open(page);
+  await radio(page, 'Marker').click();
+  const spots = line([40, 120], [340, 660], 30);
+  await draw(page, spots, () =>
+    expectInk(
+      page,
+      spots,
+      spots.map(() => true),
+    ),
+  );
+});
+
 test('symmetry, shapes, the lasso and replay', async ({ page }) => {
   await open(page);
   await button(page, 'Symmetry').click();

@@ -1,8 +1,7 @@
 import { Signal, type Observable } from '@toolkit/link/observable';
 
 /** A little under a sixtieth of a second, so that events at 60 Hz are never held back. */
-const SOONEST_MS = 13;
-const FRAME_MS = 17;
+const FRAME_MS = 16;
 
 /**
  * A value that follows the pen. However fast samples come, it is worked out and announced at most
@@ -14,9 +13,13 @@ export class Paced<T> implements Observable<T> {
   private compute?: () => T;
   private waiting = false;
   private timer?: ReturnType<typeof setTimeout>;
-  private announcedAt = -Infinity;
+  private dueAt = -Infinity;
 
-  constructor(private value: T) {}
+  /** A sample that comes early by up to `jitterMs` is not held back, but counts against the next. */
+  constructor(
+    private value: T,
+    private readonly jitterMs = 3,
+  ) {}
 
   readonly get = (): T => {
     if (this.compute) this.value = this.compute();
@@ -28,6 +31,7 @@ export class Paced<T> implements Observable<T> {
   set(value: T): void {
     this.compute = undefined;
     this.value = value;
+    this.dueAt = -Infinity;
     this.announce();
   }
 
@@ -35,15 +39,15 @@ export class Paced<T> implements Observable<T> {
     this.compute = compute;
     if (this.waiting) return;
     this.waiting = true;
-    const since = performance.now() - this.announcedAt;
-    if (since < SOONEST_MS) this.timer = setTimeout(() => this.announce(), FRAME_MS - since);
+    const early = this.dueAt - this.jitterMs - performance.now();
+    if (early > 0) this.timer = setTimeout(() => this.announce(), early);
     else void Promise.resolve().then(() => this.waiting && this.announce());
   }
 
   private announce(): void {
     clearTimeout(this.timer);
     this.waiting = false;
-    this.announcedAt = performance.now();
+    this.dueAt = Math.max(this.dueAt, performance.now()) + FRAME_MS;
     this.signal.emit();
   }
 }

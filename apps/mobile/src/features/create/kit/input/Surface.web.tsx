@@ -25,6 +25,7 @@ export function Surface({ active, onContact, onWheel, onKey }: SurfaceProps): Re
     let corner = surface.getBoundingClientRect();
 
     function point(event: PointerEvent): void {
+      if (event.target !== surface) return;
       const phase = PHASES[event.type as keyof typeof PHASES];
       // Spares each sample a mouse event of its own, and a pass through React's listeners.
       event.preventDefault();
@@ -73,8 +74,9 @@ export function Surface({ active, onContact, onWheel, onKey }: SurfaceProps): Re
       onKey(key === 'y' || event.shiftKey ? 'redo' : 'undo');
     }
 
+    // The window hears an event first, before the listeners on the document and on React's root.
     for (const type of Object.keys(PHASES) as (keyof typeof PHASES)[]) {
-      surface.addEventListener(type, point, { signal });
+      window.addEventListener(type, point, { signal, capture: true });
     }
     surface.addEventListener('wheel', wheel, { signal, passive: false });
     surface.addEventListener('contextmenu', (event) => event.preventDefault(), { signal });

@@ -8,6 +8,12 @@ import { sizeOf, type Box } from '../ink/geometry';
 /** A layer's edges move in steps, so that a growing stroke seldom resizes it. */
 const STEP = 48;
 
+/** A browser then keeps the view's pixels, as a phone does. */
+export const OWN_LAYER = {
+  position: 'absolute',
+  ...Platform.select({ web: { willChange: 'transform' } }),
+} as const;
+
 interface Props {
   camera: Camera;
   /** All that the children cover, in paper units. */
@@ -86,9 +92,5 @@ export function Layer({ camera, box, children }: Props): ReactElement | null {
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
   origin: { position: 'absolute' },
-  layer: {
-    position: 'absolute',
-    // A browser then keeps each layer's pixels, as a phone does.
-    ...Platform.select({ web: { willChange: 'transform' } }),
-  },
+  layer: OWN_LAYER,
 });

@@ -6,6 +6,7 @@ import { radius, space, useColors } from '@/ui/theme';
 import { seenFrom, toScreen } from '../../kit/editor/camera';
 import type { DrawingEditor } from '../../kit/editor/DrawingEditor';
 import { placeOf } from '../../kit/sketch/layout';
+import { OWN_LAYER } from '../../kit/view/Layer';
 import type { Person } from './Person';
 import type { Presence } from './Presence';
 
@@ -49,7 +50,7 @@ export function NameTags({ presence }: { presence: Presence }): ReactElement[] {
 }
 
 const styles = StyleSheet.create({
-  room: { position: 'absolute', width: WIDEST, padding: space.sm },
+  room: { ...OWN_LAYER, width: WIDEST, padding: space.sm },
   tag: {
     maxWidth: '100%',
     paddingHorizontal: space.sm,

@@ -11,10 +11,12 @@ export type PenStroke = PayloadOf<typeof events.pen>['stroke'];
 /** How long a name stays after its last ink, and a stroke after its device has fallen silent. */
 const LINGER_MS = 2000;
 const MOST_POINTS = 100_000;
+/** Wi-Fi bunches what was sent a frame apart, and it is already late. */
+const JITTER_MS = 50;
 
 /** Someone else on the drawing: where they look, and the stroke that they are making. */
 export class Person {
-  readonly wet = new Paced<WetInk | null>(null);
+  readonly wet = new Paced<WetInk | null>(null, JITTER_MS);
   /** Where their name shows. */
   readonly pen = new Paced<(Point & { frame: number }) | null>(null);
   frame = 0;
