@@ -6,13 +6,14 @@ import type { JobTools } from '../../hiddenPage/types';
 import { blankCanvas, encodeJpeg } from '../../images/dom/canvas';
 import { paintBlack } from '../../raster/dom/paintBlack';
 import { IDLE_MS, MOST_PAGES, type PageOrder, type PdfFile, type ReadRange } from '../types';
-import { openDocument } from './openDocument';
+import { openDocument, startReader, type Reader } from './openDocument';
 
 const QUALITY = 0.92;
 /** PDF.js keeps every font and shared picture that it has met until it is told to let go. */
 const DRAWS_BETWEEN_CLEANUPS = 24;
 
 export type PdfJobs = {
+  start: (nothing: null, tools: JobTools) => Promise<void>;
   sizes: (file: PdfFile, tools: JobTools) => Promise<Size[] | null>;
   draw: (order: PageOrder, tools: JobTools) => Promise<Bytes>;
 };
@@ -30,13 +31,21 @@ function sizesOf(pdf: PDFDocumentProxy): Promise<Size[]> {
 }
 
 export function pdfJobs(read: ReadRange): PdfJobs {
+  /** Each reads one document, so that a file that hangs it holds up no other. */
+  let reader: Reader | undefined;
   let open: { key: string; task: PDFDocumentLoadingTask } | undefined;
   let closing: ReturnType<typeof setTimeout> | undefined;
   let draws = 0;
 
   function close(): void {
-    void open?.task.destroy();
-    open = undefined;
+    const worker = reader?.worker;
+    void Promise.resolve(open?.task.destroy()).finally(() => worker?.destroy());
+    open = reader = undefined;
+  }
+
+  function closeWhenIdle(): void {
+    clearTimeout(closing);
+    closing = setTimeout(close, IDLE_MS);
   }
 
   /** The last document stays open for a while, since the next job is likely to want it. */
@@ -48,20 +57,24 @@ export function pdfJobs(read: ReadRange): PdfJobs {
     clearTimeout(closing);
     const key = `${file.path} ${file.password ?? ''}`;
     try {
-      if (open?.key !== key) {
-        close();
-        open = { key, task: await openDocument(file, read, asset) };
-      }
+      if (open && open.key !== key) close();
+      reader ??= await startReader(asset);
+      open ??= { key, task: openDocument(reader, file, read, asset) };
       return await work(await open.task.promise);
     } catch (error) {
       close();
       throw error;
     } finally {
-      closing = setTimeout(close, IDLE_MS);
+      closeWhenIdle();
     }
   }
 
   return {
+    async start(_, { asset }) {
+      reader ??= await startReader(asset);
+      closeWhenIdle();
+    },
+
     sizes: (file, tools) =>
       using(file, tools, sizesOf).catch((error: Error) => {
         if (error.name === 'PasswordException') return null;
@@ -83,7 +96,10 @@ export function pdfJobs(read: ReadRange): PdfJobs {
         page.cleanup();
         if (++draws % DRAWS_BETWEEN_CLEANUPS === 0) await pdf.cleanup();
         paintBlack(surface, area, blackOut);
-        return (await encodeJpeg(surface, QUALITY)).bytes;
+        const { bytes } = await encodeJpeg(surface, QUALITY);
+        // Frees its megabytes now: the collector falls behind in a long scroll.
+        surface.canvas.width = 0;
+        return bytes;
       }),
   };
 }

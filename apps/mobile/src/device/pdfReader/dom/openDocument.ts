@@ -1,5 +1,5 @@
 import { unzipSync } from 'fflate';
-import type { PDFDocumentLoadingTask } from 'pdfjs-dist';
+import type { PDFDocumentLoadingTask, PDFWorker } from 'pdfjs-dist';
 import type { JobTools } from '../../hiddenPage/types';
 import type { PdfFile, ReadRange } from '../types';
 
@@ -14,7 +14,12 @@ function unzipped(zip: Uint8Array, name: string): Uint8Array<ArrayBuffer> {
   return bytes;
 }
 
-let library: PdfJs | undefined;
+export interface Reader {
+  library: PdfJs;
+  worker: PDFWorker;
+}
+
+let pdfJs: PdfJs | undefined;
 
 async function loadLibrary(asset: Asset): Promise<PdfJs> {
   const engine = await asset('engine');
@@ -26,13 +31,19 @@ async function loadLibrary(asset: Asset): Promise<PdfJs> {
   return loaded;
 }
 
+export async function startReader(asset: Asset): Promise<Reader> {
+  const library = (pdfJs ??= await loadLibrary(asset));
+  const worker = new library.PDFWorker({ verbosity: library.VerbosityLevel.ERRORS });
+  return { library, worker };
+}
+
 /** Reads only the parts that are wanted. No script in the file runs, and nothing is fetched for it. */
-export async function openDocument(
+export function openDocument(
+  { library, worker }: Reader,
   { path, size, password }: PdfFile,
   read: ReadRange,
   asset: Asset,
-): Promise<PDFDocumentLoadingTask> {
-  library ??= await loadLibrary(asset);
+): PDFDocumentLoadingTask {
   const range = new library.PDFDataRangeTransport(size, null);
   range.requestDataRange = (begin, end) =>
     void read(path, begin, end - begin).then(
@@ -40,6 +51,7 @@ export async function openDocument(
       () => task.destroy(),
     );
   const task = library.getDocument({
+    worker,
     range,
     password,
     rangeChunkSize: RANGE_BYTES,

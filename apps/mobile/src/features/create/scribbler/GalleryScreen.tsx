@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { LocalFile } from '@/device/files/types';
+import { preparePdfReader } from '@/device/pdfReader';
 import { pick } from '@/device/pickers';
 import { backToTool } from '@/runtime/navigation';
 import { Button } from '@/ui/controls/Button';
@@ -13,16 +14,16 @@ async function markUp(picking: Promise<LocalFile[]>): Promise<void> {
   if (file && (await openFile(file))) backToTool('scribbler');
 }
 
+function markUpFile(): Promise<void> {
+  preparePdfReader();
+  return markUp(pick.files());
+}
+
 export default function GalleryScreen(): ReactElement {
   return (
     <Gallery kind="scribble">
       <Across>
-        <Button
-          grow
-          icon="document-outline"
-          label="PDF or file"
-          onPress={() => markUp(pick.files())}
-        />
+        <Button grow icon="document-outline" label="PDF or file" onPress={markUpFile} />
         <Button grow icon="image-outline" label="Photo" onPress={() => markUp(pick.photos())} />
         <Button
           grow
