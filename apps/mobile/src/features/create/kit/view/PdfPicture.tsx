@@ -2,15 +2,15 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { PixelRatio } from 'react-native';
 import { oneAtATime } from '@/core/async';
 import type { Size } from '@/core/images/pixels';
+import type { Bytes } from '@/device/files/types';
 import { drawPdfPage } from '@/device/pdfReader';
-import { shownJpeg, type ShownJpeg } from '@/device/pdfReader/shownJpeg';
 import { pixelsFor } from '@/device/raster/limits';
 import { attempt } from '@/ui/notices';
 import { inView, type Camera } from '../editor/camera';
 import { pointsOf } from '../export/scene';
 import { common, overlap, type Box } from '../ink/geometry';
 import { pdfFileOf, type Pdf } from '../sketch/pdfFile';
-import { PlacedImage } from './Layer';
+import { PlacedJpeg } from './PlacedJpeg';
 
 interface Props {
   folder: string;
@@ -28,15 +28,12 @@ const STRETCH = 1.1;
 const PICTURES_KEPT = 16;
 
 const inTurn = oneAtATime();
-const recent = new Map<string, ShownJpeg>();
+const recent = new Map<string, Bytes>();
 
-function remember(key: string, picture: ShownJpeg): void {
+function remember(key: string, picture: Bytes): void {
   recent.delete(key);
   recent.set(key, picture);
-  for (const [oldest, { release }] of [...recent].slice(0, -PICTURES_KEPT)) {
-    recent.delete(oldest);
-    release?.();
-  }
+  for (const oldest of [...recent.keys()].slice(0, -PICTURES_KEPT)) recent.delete(oldest);
 }
 
 /** The last picture stays until the next is ready. One that is no longer wanted by its turn is not drawn. */
@@ -48,26 +45,24 @@ function Part({
   camera,
   pixels,
 }: Props & { pixels: Size }): ReactElement | null {
-  const [shown, setShown] = useState<{ uri: string; box: Box }>();
+  const [shown, setShown] = useState<{ bytes: Bytes; box: Box }>();
   const key = JSON.stringify([pdf.file, source, box, pixels]);
   const load = useEffectEvent(async (signal: AbortSignal) => {
-    const draw = async (): Promise<ShownJpeg> => {
+    const draw = async (): Promise<Bytes> => {
       const file = await pdfFileOf(folder, pdf);
-      return shownJpeg(await drawPdfPage({ file, page: source, area: pointsOf(box), pixels }));
+      return drawPdfPage({ file, page: source, area: pointsOf(box), pixels });
     };
     const picture = recent.get(key) ?? (await inTurn(() => (signal.aborted ? undefined : draw())));
     if (!picture) return;
     remember(key, picture);
-    if (!signal.aborted) setShown({ uri: picture.uri, box });
+    if (!signal.aborted) setShown({ bytes: picture, box });
   });
   useEffect(() => {
     const wanted = new AbortController();
     attempt(() => load(wanted.signal));
     return () => wanted.abort();
   }, [key]);
-  return shown ? (
-    <PlacedImage testID={`pdf-page-${source + 1}`} camera={camera} {...shown} />
-  ) : null;
+  return shown ? <PlacedJpeg testID={`pdf-page-${source + 1}`} camera={camera} {...shown} /> : null;
 }
 
 /** A page of a PDF, as sharp as the screen at any zoom. */
