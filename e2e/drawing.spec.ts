@@ -1,6 +1,5 @@
 import { button, downloadFrom, field, pickWith, shoot, text } from './support/actions';
 import {
-  canvas,
   choose,
   decodeGif,
   decodePng,
