@@ -23,7 +23,7 @@ const tell = (page: WebSocket, notice: ProxyNotice): void => page.send(JSON.stri
 
 /** Decides what may pass between a page and its socket. */
 interface Guard {
-  fromPage(bytes: Buffer): boolean;
+  fromPage(pieces: Buffer[]): boolean;
   fromSocket(bytes: Uint8Array): boolean;
 }
 
@@ -33,9 +33,9 @@ function handshakeGuard(): Guard {
   let response = '';
   let isOpen = false;
   return {
-    fromPage(bytes) {
+    fromPage(pieces) {
       if (request !== null) return isOpen;
-      request = bytes.toString('latin1', 0, MAX_HEAD_BYTES);
+      request = Buffer.concat(pieces).toString('latin1', 0, MAX_HEAD_BYTES);
       return isOwnUpgradeRequest(request);
     },
     fromSocket(bytes) {
@@ -52,9 +52,12 @@ function splice(page: WebSocket, socket: RawSocket, guard?: Guard): void {
   if (page.readyState !== page.OPEN) return socket.close();
   tell(page, { notice: 'connected' });
   page.on('close', () => socket.close());
-  page.on('message', (bytes: Buffer) => {
-    if (guard?.fromPage(bytes) === false) socket.close();
-    else socket.write([bytes]);
+  // A browser splits each large message, and joining it again would copy every byte.
+  page.binaryType = 'fragments';
+  page.on('message', (message: Buffer | Buffer[]) => {
+    const pieces = [message].flat();
+    if (guard?.fromPage(pieces) === false) socket.close();
+    else socket.write(pieces);
   });
   socket.read(
     (bytes) => {
