@@ -10,6 +10,8 @@ export interface RawSocket {
   read(onData: (bytes: Uint8Array) => void, onClose: () => void): void;
   /** Closes at once; unsent bytes may be lost. */
   close(): void;
+  /** Unmasks a browser's frames in native code, where JavaScript has no JIT. */
+  xorWords?: (words: Int32Array, key: number) => void;
 }
 
 export interface Endpoint {

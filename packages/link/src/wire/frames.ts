@@ -22,20 +22,8 @@ export function frameHeader(opcode: number, length: number, masked: boolean): Ui
   return header;
 }
 
-/**
- * The payload starts its buffer, which is padded to 16 bytes. With no JIT, four words a turn and no
- * reading of `length` make this five times as fast.
- */
-function unmask(payload: Uint8Array, key: Uint8Array): void {
-  const word = new Int32Array(key.slice().buffer)[0] ?? 0;
-  if (word === 0) return;
-  const words = new Int32Array(payload.buffer);
-  for (let at = words.length - 4; at >= 0; at -= 4) {
-    words[at]! ^= word;
-    words[at + 1]! ^= word;
-    words[at + 2]! ^= word;
-    words[at + 3]! ^= word;
-  }
+function xorInJavaScript(words: Int32Array, key: number): void {
+  for (let index = 0; index < words.length; index++) words[index] = (words[index] ?? 0) ^ key;
 }
 
 /** Gives whole messages, and the control frames that may come between their fragments. */
@@ -50,6 +38,7 @@ export class FrameReader {
   constructor(
     public maxPayload: number,
     private readonly onFrame: (opcode: number, payload: Uint8Array) => void,
+    private readonly xorWords = xorInJavaScript,
   ) {}
 
   /** Throws on a malformed or oversized frame, before any room is set aside for it. */
@@ -81,7 +70,7 @@ export class FrameReader {
     if (length === 126) length = fields.getUint16(2);
     else if (length === 127) length = fields.getUint32(2) * 2 ** 32 + fields.getUint32(6);
     if (length > this.roomFor(fields.getUint8(0))) throw new Error('Oversized frame');
-    this.payload = new Uint8Array(new ArrayBuffer((length + 15) & ~15), 0, length);
+    this.payload = new Uint8Array(new ArrayBuffer((length + 3) & ~3), 0, length);
     this.filled = 0;
   }
 
@@ -99,7 +88,11 @@ export class FrameReader {
 
   private end(payload: Uint8Array): void {
     if (this.fields.getUint8(1) & MASKED) {
-      unmask(payload, this.header.subarray(this.headerLength - 4, this.headerLength));
+      const [key] = new Int32Array(
+        this.header.slice(this.headerLength - 4, this.headerLength).buffer,
+      );
+      // The payload starts its buffer, which is padded to whole words.
+      if (key && payload.length > 0) this.xorWords(new Int32Array(payload.buffer), key);
     }
     this.payload = null;
     this.headerLength = 0;

@@ -25,15 +25,18 @@ export class RawWebSocket {
   private unsent: Uint8Array[] = [];
   private isClosed = false;
   private isAnswered = false;
-  private readonly reader = new FrameReader(MAX_UNPAIRED_BYTES, (opcode, payload) =>
-    this.onFrame(opcode, payload),
-  );
+  private readonly reader: FrameReader;
 
   /** A client passes the request to open with; a server, how it answers one. */
   constructor(
     private readonly socket: RawSocket,
     private readonly opening: string | ((request: string) => Answer | null),
   ) {
+    this.reader = new FrameReader(
+      MAX_UNPAIRED_BYTES,
+      (opcode, payload) => this.onFrame(opcode, payload),
+      socket.xorWords,
+    );
     if (typeof opening === 'string') this.write(encoder.encode(opening));
     socket.read(
       (bytes) => this.onData(bytes),

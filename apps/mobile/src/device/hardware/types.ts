@@ -31,6 +31,8 @@ export interface RawSensorEvent {
 /** The native functions of `modules/hardware`, name for name. */
 export interface HardwareModule {
   features: () => HardwareFeatures;
+  /** XORs each word with the key, in place. */
+  xorWords: (words: Int32Array, key: number) => void;
   /** Every interface that is up, but for loopback. */
   networkAddresses: () => NetworkAddress[];
   /** The first call raises iOS's question, and it gives false until that is answered with Allow. */

@@ -31,6 +31,7 @@ function rawSocket(socket: Socket): RawSocket {
       socket.on('error', onClose).on('close', onClose);
     },
     close: () => socket.destroy(),
+    xorWords: (words, key) => hardware().xorWords(words, key),
   };
 }
 

@@ -3,7 +3,14 @@ import { EventEmitter } from 'node:events';
 import { join } from 'node:path';
 import { createContext, Script } from 'node:vm';
 import type { Link, LinkOptions } from '@toolkit/link';
-import { expoCrypto, expoCryptoAes, quickBase64, tcpSockets, zeroconf } from './nativeModules';
+import {
+  expoCrypto,
+  expoCryptoAes,
+  quickBase64,
+  tcpSockets,
+  xorWords,
+  zeroconf,
+} from './nativeModules';
 
 export function buildPhoneBundle(): string {
   return execFileSync(process.execPath, [join(__dirname, 'buildBundle.js')], {
@@ -25,6 +32,7 @@ function nativeBridge(platform: LinkOptions['platform'], addresses: () => string
     ExpoCrypto: expoCrypto,
     ExpoCryptoAES: expoCryptoAes,
     ToolkitHardware: {
+      xorWords,
       networkAddresses: () => addresses().map((address) => ({ name: 'wlan0', address })),
     },
   };

@@ -22,6 +22,10 @@ function offThread<T>(work: () => T): T {
   return result;
 }
 
+/** Native here too, and on the calling thread, as on a phone. */
+export const xorWords = (words: Int32Array, key: number) =>
+  require('bufferutil').unmask(Buffer.from(words.buffer), Buffer.from(Int32Array.of(key).buffer));
+
 export function tcpSockets({ network }: Pick<LinkPlatform, 'network'>, emit: Emit) {
   const sockets = new Map<number, RawSocket>();
   const servers = new Map<number, Listener>();
