@@ -130,32 +130,69 @@ test('wrong codes fail, and the fifth has the host print a new one', async () =>
   expect(JSON.parse(await line('advertising', 2)).code).not.toBe(code);
 });
 
-test('a killed host leaves only a part, and the next one carries on from it', async () => {
+/** A guest that has sent a host half of a file, and stalls there until `carryOn`. */
+async function sendHalf(host) {
   const file = fileOf('film.mp4', 8 * MIB);
   const { read } = file;
   const link = createLink({ platform: await nodePlatform(false), deviceName: () => 'Test' });
+  const { transfers } = link;
   const until = (holds: () => unknown) =>
-    new Promise<void>((resolve) => link.transfers.summary.subscribe(() => holds() && resolve()));
+    new Promise<void>((resolve) => transfers.summary.subscribe(() => holds() && resolve()));
   const sendTo = async ({ code, address, port }) =>
-    link.transfers.send((await link.join({ code, port, addresses: [address] })).id, [file]);
+    transfers.send((await link.join({ code, port, addresses: [address] })).id, [file])[0]!;
+  let unstall;
+  const stall = new Promise((resolve) => (unstall = resolve));
+  file.read = async (offset, length) => (offset < 4 * MIB || (await stall), read(offset, length));
+  const id = await sendTo(host);
+  await until(() => transfers.summary.get().sent === 4 * MIB);
 
+  /** Resolves to the least progress that the row showed on its way to done. */
+  async function carryOn(rowId = id) {
+    const shown: number[] = [];
+    transfers.watch(rowId, () => shown.push(transfers.get(rowId)!.sent));
+    unstall();
+    await until(() => transfers.summary.get().done);
+    await link.leave();
+    expect(fs.readFileSync(join(inbox, 'film.mp4')).equals(file.content!)).toBe(true);
+    return Math.min(...shown.filter(Boolean));
+  }
+  return { sendTo, carryOn };
+}
+
+const sessionSecrets = () =>
+  fs
+    .readdirSync(join(root, 'apps/desktop'), { recursive: true })
+    .filter((name) => name.includes('-peer.'));
+
+test('a killed host leaves a part and no secret, and the next one carries on from the part', async () => {
   const first = await command.host(inbox);
-  file.read = (offset, length) => (offset < 4 * MIB ? read(offset, length) : new Promise(() => {}));
-  await sendTo(first);
-  await until(() => link.transfers.summary.get().sent === 4 * MIB);
+  const guest = await sendHalf(first);
   first.child.kill('SIGKILL');
   await first.exited;
-  expect(fs.readdirSync(inbox)).toEqual(['.phone-toolkit-parts']);
-
-  file.read = read;
-  const [id] = await sendTo(await command.host(inbox));
-  const starts: number[] = [];
-  link.transfers.watch(id!, () => starts.push(link.transfers.get(id!)!.sent));
-  await until(() => link.transfers.summary.get().done);
-  await link.leave();
-  expect(starts.find((sent) => sent > 0)).toBeGreaterThanOrEqual(4 * MIB);
-  expect(fs.readFileSync(join(inbox, 'film.mp4')).equals(file.content!)).toBe(true);
+  expect([fs.readdirSync(inbox), sessionSecrets()]).toEqual([['.phone-toolkit-parts'], []]);
+  const id = await guest.sendTo(await command.host(inbox));
+  expect(await guest.carryOn(id)).toBeGreaterThanOrEqual(4 * MIB);
 });
+
+test.each([
+  ['SIGKILL', false],
+  ['SIGINT', true],
+] as const)(
+  'after %s, host --remember gets its guest back and the file carries on',
+  async (signal, namesPort) => {
+    const first = await command.host(inbox, '--remember');
+    const guest = await sendHalf(first);
+    first.child.kill(signal);
+    await first.exited;
+    const host = await command.host(inbox, '--remember', '--port', `${namesPort ? first.port : 0}`);
+    expect(await guest.carryOn()).toBeGreaterThanOrEqual(4 * MIB);
+    await host.line('left');
+    host.child.kill('SIGINT');
+    const events = (await host.exited).lines.map((line) => JSON.parse(line).event);
+    expect(events).toEqual(['advertising', 'joined', 'received', 'left']);
+    expect(sessionSecrets()).toEqual([]);
+  },
+);
 
 test('the stock Socket.IO client can talk to a host', async () => {
   const { port } = await command.host(inbox);

@@ -1,5 +1,5 @@
 import { hostname } from 'node:os';
-import { createLink, LinkError, type Link } from '@toolkit/link';
+import { createLink, LinkError, type Keychain, type Link } from '@toolkit/link';
 import { CAN_REMEMBER } from '@toolkit/link/events';
 import { FolderInbox } from '../files/folderInbox';
 import { nodePlatform } from '../platform';
@@ -32,6 +32,32 @@ function rememberGuests(link: Link, report: (event: HostEvent) => void): void {
   });
 }
 
+/** With no port given, it prefers its last one: a guest with no mDNS looks only there. */
+async function startHosting(link: Link, given: number, keychain?: Keychain): Promise<void> {
+  const last = Number(new Map(keychain?.entries).get('port'));
+  link.restore();
+  const hosting =
+    given === 0 && last
+      ? link.host({ port: last }).catch(() => link.host())
+      : link.host({ port: given });
+  const { port } = await hosting.catch((error: unknown) => {
+    const reason = error instanceof LinkError && error.cause instanceof Error ? error.cause : null;
+    throw reason ? new Error(`Could not start hosting: ${reason.message}`) : error;
+  });
+  if (port !== last) keychain?.write('port', String(port));
+}
+
+/** Those that are away may have files left too, and cannot be told that the host has stopped. */
+function unfinishedGuests(link: Link): string[] {
+  const files = link.transfers.ids.get().flatMap((id) => link.transfers.get(id) ?? []);
+  const unfinished = files.filter(({ state }) => state !== 'done' && state !== 'failed');
+  const busy = new Set(unfinished.map(({ peerId }) => peerId));
+  return link.session
+    .get()
+    .peers.filter(({ id, state }) => state !== 'connected' || busy.has(id))
+    .flatMap(({ id }) => (link.peer(id)?.isLimited ? [] : [id]));
+}
+
 export async function run(args: string[]): Promise<number> {
   const { values, positionals } = readArguments({
     args,
@@ -54,7 +80,7 @@ export async function run(args: string[]): Promise<number> {
   const port = readPort(values.port);
   const inbox = new FolderInbox(values.inbox);
   const platform = await nodePlatform(values.lan);
-  const keychain = values.remember ? fileKeychain() : undefined;
+  const keychain = values.remember ? fileKeychain(values.inbox) : undefined;
   const link = createLink({ platform, inbox, keychain, deviceName: hostname, acceptAll: true });
   const resumePairing = (): void => link.resumePairing();
   const report = (event: HostEvent): void => {
@@ -65,15 +91,15 @@ export async function run(args: string[]): Promise<number> {
   const allReported = watchHost(link, report, { withChecksums: values.json });
   if (values.remember) rememberGuests(link, report);
   const stopped = interruption();
-  await link.host({ port }).catch((error: unknown) => {
-    const reason = error instanceof LinkError && error.cause instanceof Error ? error.cause : null;
-    throw reason ? new Error(`Could not start hosting: ${reason.message}`) : error;
-  });
+  await startHosting(link, port, keychain);
   if (values.browser) {
     (await import('./visitors')).inviteBrowsers(link, { sources, text: values.text }, report);
   }
   await stopped;
-  await link.leave();
+  const except = keychain ? unfinishedGuests(link) : [];
+  await link.leave({ except });
+  if (except.length > 0)
+    console.error('Run this again within a day, and unfinished files carry on.');
   await allReported();
   inbox.tidy();
   return 0;

@@ -1,13 +1,7 @@
 import { createHash } from 'node:crypto';
 import { createReadStream, openSync } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
-import {
-  sentenceFor,
-  type Link,
-  type PeerStatus,
-  type Session,
-  type Transfer,
-} from '@toolkit/link';
+import { sentenceFor, type Link, type Session, type Transfer } from '@toolkit/link';
 
 /** What `host` reports: a line of JSON each with `--json`, and otherwise a sentence. */
 export type HostEvent =
@@ -23,9 +17,7 @@ export type HostEvent =
 const FORGET_AFTER_MS = 1000;
 const MIB = 2 ** 20;
 
-const isIn = (peer?: PeerStatus): boolean => peer !== undefined && peer.state !== 'closed';
-
-function* changesBetween(before: Session, now: Session): Generator<HostEvent> {
+function* invitationChanges(before: Session, now: Session): Generator<HostEvent> {
   const shown = ({ invitation, pairingPaused }: Session): string =>
     JSON.stringify(pairingPaused ? null : invitation);
   if (shown(now) !== shown(before)) {
@@ -35,12 +27,20 @@ function* changesBetween(before: Session, now: Session): Generator<HostEvent> {
       yield { event: 'advertising', code, address: addresses[0] ?? '', port };
     }
   }
-  for (const peer of now.peers) {
-    const wasIn = isIn(before.peers.find(({ id }) => id === peer.id));
-    if (wasIn !== isIn(peer)) yield { event: wasIn ? 'lost' : 'joined', peerName: peer.name };
+}
+
+/** It keeps `joined` up to date. A guest of the last run has not joined until it is back. */
+function* guestChanges(before: Session, now: Session, joined: Set<string>): Generator<HostEvent> {
+  for (const { id, name: peerName, state } of now.peers) {
+    if (state === 'closed' && joined.delete(id)) yield { event: 'lost', peerName };
+    if (state !== 'connected' || joined.has(id)) continue;
+    joined.add(id);
+    yield { event: 'joined', peerName };
   }
-  for (const { id, name } of before.peers) {
-    if (!now.peers.some((peer) => peer.id === id)) yield { event: 'left', peerName: name };
+  for (const { id, name: peerName } of before.peers) {
+    if (now.peers.some((peer) => peer.id === id)) continue;
+    joined.delete(id);
+    yield { event: 'left', peerName };
   }
 }
 
@@ -76,11 +76,12 @@ export function watchHost(
   report: (event: HostEvent) => void,
   { withChecksums }: { withChecksums: boolean },
 ): () => Promise<unknown> {
+  const joined = new Set<string>();
   let before = link.session.get();
   let hashing: Promise<unknown> = Promise.resolve();
   link.session.subscribe(() => {
     const now = link.session.get();
-    const events = [...changesBetween(before, now)];
+    const events = [...invitationChanges(before, now), ...guestChanges(before, now, joined)];
     before = now;
     // A guest's files are reported before its leaving.
     void hashing.then(() => events.forEach(report));

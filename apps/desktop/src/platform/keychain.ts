@@ -1,24 +1,46 @@
+import { hash } from 'node:crypto';
 import * as fs from 'node:fs';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
 import type { Keychain } from '@toolkit/link';
 
-// A session ends with its command, so its secrets are not kept.
-const LASTING = /^(identity|device\.\w+)$/;
+const SHARED = /^(identity|device\.\w+)$/;
+const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** A file for each secret, in a folder that only this user can open. */
-export function fileKeychain(): Keychain {
+/** The link does this too, but only for an inbox that is hosted again. */
+function removeExpiredGuests(folder: string): void {
+  for (const name of fs.readdirSync(folder).filter((each) => each.includes('-peer.'))) {
+    const stats = fs.statSync(join(folder, name), { throwIfNoEntry: false });
+    if (stats && Date.now() - stats.mtimeMs > DAY_MS)
+      fs.rmSync(join(folder, name), { force: true });
+  }
+}
+
+/**
+ * A file for each secret, in a folder that only this user can open. All commands share the identity
+ * and the remembered devices. A session is kept only for a host, by its inbox, since several may run.
+ */
+export function fileKeychain(inbox?: string): Keychain {
   const folder = join(process.env.XDG_CONFIG_HOME || join(homedir(), '.config'), 'phone-toolkit');
+  const prefix = inbox && `host-${hash('sha256', fs.realpathSync(inbox)).slice(0, 16)}-`;
+  const fileOf = (name: string): string | undefined =>
+    SHARED.test(name) ? name : prefix && prefix + name;
   fs.mkdirSync(folder, { recursive: true, mode: 0o700 });
-  const names = fs.readdirSync(folder).filter((name) => LASTING.test(name));
+  removeExpiredGuests(folder);
   return {
-    entries: names.map((name) => [name, fs.readFileSync(join(folder, name), 'utf8')]),
+    entries: fs.readdirSync(folder).flatMap((file) => {
+      const name = file.slice(file.lastIndexOf('-') + 1);
+      return fileOf(name) === file ? [[name, fs.readFileSync(join(folder, file), 'utf8')]] : [];
+    }),
     write(name, text) {
-      if (!LASTING.test(name)) return;
-      const draft = join(folder, `draft-${process.pid}`);
+      const [file, draft] = [fileOf(name), join(folder, `draft-${process.pid}`)];
+      if (!file) return;
       fs.writeFileSync(draft, text, { mode: 0o600, flush: true });
-      fs.renameSync(draft, join(folder, name));
+      fs.renameSync(draft, join(folder, file));
     },
-    remove: (name) => fs.rmSync(join(folder, name), { force: true }),
+    remove(name) {
+      const file = fileOf(name);
+      if (file) fs.rmSync(join(folder, file), { force: true });
+    },
   };
 }

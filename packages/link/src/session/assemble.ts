@@ -89,7 +89,7 @@ export function assembleLink(options: LinkOptions, carrier: Carrier): Link {
     join: (invitation) => sessions.join(invitation),
     connect: (id) => sessions.connect(id),
     standBy: () => sessions.standBy(),
-    leave: () => sessions.leave(),
+    leave: ({ except } = {}) => sessions.leave(except),
     findHosts: (onHosts) =>
       discovery.browse((hosts) =>
         onHosts(hosts.filter(({ id, name }) => name && id !== sessions.host?.port.advertId)),

@@ -43,8 +43,8 @@ export class Peers {
     );
   }
 
-  async dismissAll(exceptId?: string): Promise<void> {
-    const leaving = this.all().filter(({ id }) => id !== exceptId);
+  async dismissAll(exceptIds: readonly string[] = []): Promise<void> {
+    const leaving = this.all().filter(({ id }) => !exceptIds.includes(id));
     await Promise.all(leaving.map((peer) => peer.dismiss('left')));
   }
 

@@ -57,9 +57,10 @@ export class SessionManager {
 
   async invite(port: number): Promise<Invitation> {
     this.stopJoining();
-    const isUsable = this.host?.port.port && (port === 0 || port === this.host.port.port);
-    if (this.guest || (this.host && !isUsable && !this.host.isInSession())) void this.endSession();
-    const host = this.host ?? this.startHost({ port }, true);
+    if (this.guest) void this.endSession();
+    // A restored host may still be opening this very port.
+    if (port !== 0) await this.hostOpened.catch(() => {});
+    const host = this.hostAt(port);
     host.isInviting = true;
     this.failure = null;
     this.changed();
@@ -100,10 +101,10 @@ export class SessionManager {
     }
   }
 
-  async leave(): Promise<void> {
+  async leave(exceptIds?: readonly string[]): Promise<void> {
     this.stopJoining();
     this.failure = null;
-    const ending = this.endSession();
+    const ending = this.endSession(exceptIds);
     this.changed();
     await ending;
   }
@@ -124,8 +125,8 @@ export class SessionManager {
     if (guest)
       secrets.write('joined', { advertKey: guest.advertKey, endpoints: guest.peer.endpoints });
     else secrets.remove('joined');
-    if (!host || guest || peers.all().length === 0) secrets.remove('hosting');
-    else if (host.port.port)
+    if (guest || peers.all().length === 0) secrets.remove('hosting');
+    else if (host?.port.port)
       secrets.write('hosting', { advertKey: host.advertKey, port: host.port.port });
     this.session.changed();
   }
@@ -174,7 +175,7 @@ export class SessionManager {
     const peer = peers.introduced(introduction);
     peer.endpoints = endpoints;
     this.guest = new Guest(this.context, peer, introduction.greeting.advertKey);
-    void peers.dismissAll(peer.id);
+    void peers.dismissAll([peer.id]);
     peer.attach(introduction, introduction.greeting.sessionId);
     return peer;
   }
@@ -203,6 +204,14 @@ export class SessionManager {
     this.host?.port.announce();
   }
 
+  /** Port 0 is any. Guests stay if the host has to move to another. */
+  private hostAt(port: number): Host {
+    const { host } = this;
+    const fits = port === 0 ? host?.port.port || host?.isInSession() : port === host?.port.port;
+    if (host && fits) return host;
+    return this.startHost({ port, advertKey: host?.advertKey }, true);
+  }
+
   private startHost(at: { port?: number; advertKey?: string } = {}, isRequired = false): Host {
     const owner = { onChange: () => this.changed(), mayAdmit: (id: string) => this.mayAdmit(id) };
     this.stopHosting();
@@ -217,10 +226,10 @@ export class SessionManager {
     return error;
   }
 
-  private endSession(): Promise<void> {
+  private endSession(exceptIds?: readonly string[]): Promise<void> {
     this.stopBeingGuest();
     this.stopHosting();
-    return this.context.peers.dismissAll();
+    return this.context.peers.dismissAll(exceptIds);
   }
 
   private stopHosting(): void {

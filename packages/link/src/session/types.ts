@@ -106,8 +106,11 @@ export interface Link {
   standBy(): Unsubscribe;
   /** Tells the peers and the network of a new name. */
   announceProfile(): void;
-  /** Tells the peers, stops hosting or joining, and goes back to `idle`. */
-  leave(): Promise<void>;
+  /**
+   * Tells the peers, stops hosting or joining, and goes back to `idle`. A host that is about to
+   * exit may keep some guests, by their ids, for its next launch to restore.
+   */
+  leave(options?: { except?: readonly string[] }): Promise<void>;
   /** Lists the hosts on the network, for a typed code, until unsubscribed. */
   findHosts(onHosts: (hosts: FoundHost[]) => void): Unsubscribe;
   /** Also replaces the code, which that guest knows. */
