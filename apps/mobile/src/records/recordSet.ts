@@ -17,6 +17,8 @@ export interface RecordKind<T> extends Format<T> {
   order?: (a: T, b: T) => number;
   /** The files and folders that are deleted, backed up and restored with a record. */
   files?: (record: T) => string[];
+  /** In a browser, each save waits for the disk. For what another device is told has arrived. */
+  flush?: boolean;
 }
 
 /** All records of one kind: one key each on disk, and one copy in memory once loaded. */
@@ -94,7 +96,7 @@ export class RecordSet<T extends { id: string }> {
 
   /** For more records than a call can take arguments. */
   async putAll(records: readonly T[]): Promise<void> {
-    const { kind } = this.format;
+    const { kind, flush } = this.format;
     const entries = records.map((record): [string, string] => [
       record.id,
       encodeRecord(this.format, record),
@@ -105,7 +107,7 @@ export class RecordSet<T extends { id: string }> {
       if (text !== undefined)
         await keyValue.put(`${kind}.damaged`, [[`${id}.${Date.now()}`, text]]);
     }
-    await keyValue.put(kind, entries);
+    await keyValue.put(kind, entries, { flush });
     for (const record of records) {
       this.byId.set(record.id, record);
       this.unreadable.delete(record.id);

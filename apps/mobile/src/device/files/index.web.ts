@@ -75,8 +75,8 @@ export const files: FileStore = withOverflow({
     }
   },
   move: (from, to) => call('move', from, to),
-  // A page can delete nothing outside its own storage, so no copy here is the only one.
-  flush: async () => undefined,
+  // Of the bytes only: a page has no way to flush a file's name.
+  flush: (...paths) => call('flush', paths),
   remove: (path) => call('remove', path),
   list: (folder) => call('list', folder),
   async freeBytes() {

@@ -23,8 +23,9 @@ export const keyValue: KeyValueStore = {
     const rows = await (await database()).getAll('records', IDBKeyRange.bound([kind], [kind, []]));
     return rows.map(({ id, text }) => [id, text]);
   },
-  async put(kind, entries) {
-    const { store, done } = (await database()).transaction('records', 'readwrite');
+  async put(kind, entries, { flush } = {}) {
+    const durability = flush ? 'strict' : 'default';
+    const { store, done } = (await database()).transaction('records', 'readwrite', { durability });
     await Promise.all([...entries.map(([id, text]) => store.put({ kind, id, text })), done]);
     void askToKeepData();
   },

@@ -1,6 +1,11 @@
 /** Text by kind and id. A write resolves once it is stored, and rejects when it is not. */
 export interface KeyValueStore {
   entries: (kind: string) => Promise<[id: string, text: string][]>;
-  put: (kind: string, entries: [id: string, text: string][]) => Promise<void>;
+  /** With `flush`, a browser resolves only once the entries would outlast a power cut. */
+  put: (
+    kind: string,
+    entries: [id: string, text: string][],
+    options?: { flush?: boolean },
+  ) => Promise<void>;
   remove: (kind: string, ids: string[]) => Promise<void>;
 }

@@ -4,6 +4,7 @@ export interface SyncHandle {
   read(into: Uint8Array, options: { at: number }): number;
   getSize(): number;
   truncate(size: number): void;
+  flush(): void;
   close(): void;
 }
 interface WorkerFileHandle extends FileSystemFileHandle {

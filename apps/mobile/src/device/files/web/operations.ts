@@ -68,6 +68,9 @@ export const operations = {
     close(to);
     await file.move(...(await locate(to, true)));
   },
+  async flush(paths: string[]): Promise<void> {
+    for (const path of paths) (await handleAt(path, false)).flush();
+  },
   remove: (path: string): Promise<void> =>
     unlessMissing(
       locate(path, false).then(([folder, name]) => {
