@@ -5,7 +5,8 @@ export class UserError extends Error {
 
 export class StorageFull extends UserError {}
 
-const DISK_FULL = /ENOSPC|No space left|QuotaExceeded|enough space|out of space/i;
+const DISK_FULL = /ENOSPC|No space left|Quota ?Exceeded|enough space|out of space/i;
+const TOO_LARGE_FOR_DRIVE = /EFBIG|File too large/;
 
 export function isDiskFull(error: unknown): boolean {
   if (error instanceof StorageFull) return true;
@@ -15,5 +16,8 @@ export function isDiskFull(error: unknown): boolean {
 export function messageOf(error: unknown): string {
   if (error instanceof UserError) return error.message;
   if (isDiskFull(error)) return 'Storage is full. Free some space and try again.';
-  return error instanceof Error ? error.message : String(error);
+  const message = error instanceof Error ? error.message : String(error);
+  return TOO_LARGE_FOR_DRIVE.test(message)
+    ? 'That card or drive takes no file over 4 GB. Choose another, or format it as exFAT.'
+    : message;
 }

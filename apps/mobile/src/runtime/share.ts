@@ -1,32 +1,19 @@
 import { safeFileName } from '@toolkit/link/fileNames';
 import { atom } from 'jotai';
+import { Cancelled, type Job } from '@/core/async';
 import { store } from '@/core/store';
-import { files } from '@/device/files';
-import { extensionOf, isGalleryType } from '@/device/files/names';
+import { isGalleryType, toBytes } from '@/device/files/names';
 import type { LocalFile } from '@/device/files/types';
-import { newId } from '@/device/ids';
+import { chooseSavePlace } from '@/device/savePlace';
+import type { SavePlace } from '@/device/savePlace/types';
 import { sharing } from '@/device/sharing';
-import { showMenu, type MenuItem } from '@/ui/dialogs';
+import { askToConfirm, showMenu, type MenuItem } from '@/ui/dialogs';
 import { notify } from '@/ui/notices';
 import { ensurePermission } from './permissions';
+import { NoRoomForFile, writeFile, type FileWriter } from './writeFile';
 
 /** Set by the connection while another phone is connected. */
 export const sendToPhoneAtom = atom<{ send: (files: LocalFile[]) => Promise<void> } | null>(null);
-
-/** A fresh path that is swept at the next launch. Its name keeps only the extension. */
-export function temporaryPath(name: string): string {
-  return `tmp/${newId()}${extensionOf(name)}`;
-}
-
-/** Puts content in a temporary file. Build a large one with `files.append` on a `temporaryPath`. */
-export async function temporaryFile(
-  name: string,
-  content: Uint8Array | string,
-): Promise<LocalFile> {
-  const path = temporaryPath(name);
-  await files.write(path, content);
-  return files.open(path, safeFileName(name));
-}
 
 /** To the gallery on a phone, and a download in a browser. False if permission was denied. */
 async function saveToGallery(file: LocalFile): Promise<boolean> {
@@ -44,7 +31,7 @@ interface ShareOptions {
   onDownloaded?: () => void;
 }
 
-/** The one way out for every export. It asks only when there is more than one place to go. */
+/** The one way out for a file that exists. It asks only when there is more than one place to go. */
 export async function shareFile(
   source: LocalFile,
   { signal, outside = (step) => step(), onDownloaded }: ShareOptions = {},
@@ -74,4 +61,69 @@ export async function shareFile(
     });
   }
   await (ways.length > 1 ? showMenu(file.name, ways, signal) : share());
+}
+
+async function askForPlace(
+  lack: NoRoomForFile,
+  tried: SavePlace | undefined,
+  { signal, outside = (step) => step() }: ShareOptions,
+): Promise<SavePlace | null> {
+  const choose = chooseSavePlace;
+  if (!choose) throw lack;
+  const agreed = await askToConfirm({
+    title: tried ? 'Not enough room there' : 'Not enough room on this device',
+    message: `${lack.message} It can go straight to ${tried ? 'another' : 'a'} card, drive or cloud folder.`,
+    confirm: 'Choose a place',
+    signal,
+  });
+  return agreed ? outside(() => choose(lack.fileName)) : null;
+}
+
+export interface Written {
+  file: LocalFile;
+  /** Without one, the file is a temporary one, still to be shared. */
+  place?: SavePlace;
+}
+
+/** Runs `write` again, at a place that the user picks, for as long as it finds no room. */
+export async function writeWhereItFits(
+  write: (place?: SavePlace) => Promise<LocalFile | undefined>,
+  { place, ...options }: ShareOptions & { place?: SavePlace } = {},
+): Promise<Written | undefined> {
+  try {
+    const file = await write(place);
+    return file && { file, place };
+  } catch (error) {
+    if (error instanceof Cancelled) return undefined;
+    if (!(error instanceof NoRoomForFile)) throw error;
+    const other = await askForPlace(error, place, options);
+    return other ? writeWhereItFits(write, { ...options, place: other }) : undefined;
+  }
+}
+
+interface ExportOptions extends ShareOptions {
+  /** Shows the writing's progress and Cancel. */
+  run?: (work: (job: Job) => Promise<LocalFile>) => Promise<LocalFile | undefined>;
+}
+
+/** The one way out for a file that must first be made. It works with storage full. */
+export async function exportInPieces(
+  writer: FileWriter,
+  { run = (work) => work({}), ...options }: ExportOptions = {},
+): Promise<void> {
+  const written = await writeWhereItFits(
+    (place) => run((job) => writeFile(writer, place, job)),
+    options,
+  );
+  if (written?.place) notify(savedIn(written.place));
+  else if (written) await shareFile(written.file, options);
+}
+
+export const savedIn = ({ folderName }: SavePlace): string =>
+  folderName ? `Saved in ${folderName}` : 'Saved';
+
+/** The same for content that is already in memory. */
+export function exportFile(name: string, content: Uint8Array | string): Promise<void> {
+  const bytes = toBytes(content);
+  return exportInPieces({ name, size: bytes.length, write: (append) => append(bytes) });
 }

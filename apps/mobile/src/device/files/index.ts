@@ -12,7 +12,7 @@ import {
   uriUnder,
   writeRange,
 } from './native';
-import { makeRoom, reservedBytes } from './reserve';
+import { makeRoom } from './reserve';
 import type { FileStore } from './types';
 
 const WHOLE = '.whole';
@@ -68,25 +68,10 @@ const recordsFolder = (): Directory =>
 
 const sizeOf = (folder: Directory): number => (folder.exists ? (folder.size ?? 0) : 0);
 
-function withRoom(path: string, content: Uint8Array | string): Uint8Array {
-  const bytes = toBytes(content);
-  makeRoom(path, bytes.length);
-  return bytes;
-}
-
-function writeInPlace(path: string, offset: number | 'end', content: Uint8Array | string): void {
-  // First, as making the file's folder takes room too.
-  const bytes = withRoom(path, content);
-  writeRange(nativeFile(path), offset, bytes);
-}
-
 export const files: FileStore = {
-  async write(path, content) {
-    const bytes = withRoom(path, content);
-    return fillDraft(path, (draft) => writeRange(draft, 0, bytes));
-  },
-  writeAt: async (path, offset, bytes) => writeInPlace(path, offset, bytes),
-  append: async (path, content) => writeInPlace(path, 'end', content),
+  write: (path, content) => fillDraft(path, (draft) => writeRange(draft, 0, toBytes(content))),
+  writeAt: async (path, offset, bytes) => writeRange(nativeFile(path), offset, bytes),
+  append: async (path, content) => writeRange(nativeFile(path), 'end', toBytes(content)),
   async read(path, offset = 0, length) {
     const file = existingFile(path);
     return readRange(file, offset, length ?? Math.max(0, file.size - offset));
@@ -97,10 +82,7 @@ export const files: FileStore = {
     return file.exists ? file.size : null;
   },
   open: async (path, name = lastPart(path)) => sourceAt(existingFile(path).uri, { name }),
-  async copyIn(source, path) {
-    makeRoom(path, source.size);
-    return fillDraft(path, (draft) => copyFrom(source.uri(), draft));
-  },
+  copyIn: (source, path) => fillDraft(path, (draft) => copyFrom(source.uri(), draft)),
   move: async (from, to) => replaceWith(existingFile(from), to),
   async flush(...paths) {
     const stored = paths.map(existingFile).map(({ uri }) => uri);
@@ -128,6 +110,6 @@ export const files: FileStore = {
   },
   // `Paths.availableDiskSpace` leaves out what iOS would purge to make room.
   freeBytes: getFreeDiskStorageAsync,
-  roomToExport: async () => (await files.freeBytes()) + reservedBytes(),
+  makeRoom,
   usedBytes: async () => sizeOf(privateRoot()) + sizeOf(recordsFolder()),
 };

@@ -93,15 +93,7 @@ export function sourceAt(uri: string, known: Partial<LocalFile> = {}): LocalFile
     systemType: known.systemType,
     modifiedAt: known.modifiedAt || (dateOf(file) ?? undefined),
     folders: known.folders,
-    async read(offset, length) {
-      try {
-        return readRange(file, offset, length);
-      } catch (error) {
-        // The library drops a `content:` handle's descriptor, so a collection can close it mid-read.
-        if (uri.startsWith('content:')) return readRange(file, offset, length);
-        throw error;
-      }
-    },
+    read: async (offset, length) => readRange(file, offset, length),
     stamp: async () => (file.exists ? { size: sizeOf(file), modifiedAt: dateOf(file) } : null),
     uri: () => uri,
   };

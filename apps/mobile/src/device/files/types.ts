@@ -46,7 +46,10 @@ export interface FileStore {
   /** Empty when there is no such folder. */
   list: (folder: string) => Promise<FileEntry[]>;
   freeBytes: () => Promise<number>;
-  /** The largest file that fits under `tmp/`. With storage full, there is still some room. */
-  roomToExport: () => Promise<number>;
+  /**
+   * Gives up the room that is held back, if a temporary file of this size needs it and then fits.
+   * Resolves to the size of the largest one that fits now.
+   */
+  makeRoom: (bytes: number) => Promise<number>;
   usedBytes: () => Promise<number>;
 }

@@ -3,10 +3,12 @@ import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print'
 import { Platform } from 'react-native';
 import { files } from '../files';
 import { nativeFile } from '../files/native';
-import { makeRoom } from '../files/reserve';
 import { newId } from '../ids';
 import { documentHtml, layOutForHtml } from './html';
 import type { Pdf, TextDocument } from './types';
+
+/** More than a long document with its fonts and a picture. */
+const USUAL_BYTES = 8e6;
 
 /** Android takes its margins from the page's CSS, and iOS from the options. */
 function printOptions(document: TextDocument): FilePrintOptions {
@@ -28,7 +30,7 @@ const wasDismissed = (error: unknown): boolean =>
 export const pdf: Pdf = {
   async make(document, name) {
     const path = `tmp/${newId()}.pdf`;
-    makeRoom(path);
+    await files.makeRoom(USUAL_BYTES);
     const { uri } = await printToFileAsync(printOptions(document));
     // The library leaves its file in a cache that nothing sweeps.
     new File(uri).moveSync(nativeFile(path));

@@ -16,6 +16,8 @@ async function underItsName(
   const uri = file.uri();
   if (uri.startsWith('file:') && decodeURIComponent(uri).endsWith(`/${file.name}`))
     return { uri, discard };
+  // A clone still needs a folder.
+  await files.makeRoom(Platform.OS === 'ios' ? 0 : file.size);
   await files.copyIn(file, `${folder}/${file.name}`);
   return { uri: nativeFile(`${folder}/${file.name}`).uri, discard };
 }

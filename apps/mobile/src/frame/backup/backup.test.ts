@@ -16,6 +16,7 @@ import {
   VAULT_PASSWORD,
   vaultContents,
 } from './testing/device';
+import { isDiskFull } from '@/core/errors';
 import { files } from '@/device/files';
 import { createKey } from '@/features/office/vault/keyring';
 import { notes } from '@/runtime/notes/notes.records';
@@ -123,7 +124,7 @@ describe('a device with every declared kind and folder', () => {
         const disk = fillDiskAfter(allowed);
         finished = await work().then(
           () => true,
-          (error) => error.message !== 'ENOSPC' && Promise.reject(error),
+          (error) => !isDiskFull(error) && Promise.reject(error),
         );
         jest.restoreAllMocks();
         if (!finished) expect(await files.list('tmp')).toEqual([]);

@@ -3,7 +3,7 @@ import { modelName, osName, osVersion } from 'expo-device';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { unlessCancelled } from '@/core/async';
-import { shareFile, temporaryFile } from '@/runtime/share';
+import { exportFile } from '@/runtime/share';
 import { Button } from '@/ui/controls/Button';
 import type { IconName } from '@/ui/display/Icon';
 import { ProgressBar } from '@/ui/display/ProgressBar';
@@ -35,7 +35,7 @@ async function shareReport(results: Results): Promise<void> {
   const version = `Toolkit ${Constants.expoConfig?.version ?? ''} (${Platform.OS})`;
   const device = [modelName, osName, osVersion].filter(Boolean).join(' ');
   const text = reportText(`${version} on ${device}`, results);
-  await shareFile(await temporaryFile('Toolkit check.txt', text));
+  await exportFile('Toolkit check.txt', text);
 }
 
 function ResultSections({ results }: { results: Results }): ReactElement[] {

@@ -61,6 +61,6 @@ export const files: FileStore = {
     return [...entries.values()];
   },
   freeBytes: async () => 64e9,
-  roomToExport: () => files.freeBytes(),
+  makeRoom: () => files.freeBytes(),
   usedBytes: async () => [...storedBytes.values()].reduce((sum, { length }) => sum + length, 0),
 };

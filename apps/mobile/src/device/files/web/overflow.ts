@@ -10,7 +10,7 @@ const BLOB_ROOM = 2e9;
 const mayOverflow = (path: string): boolean => /^tmp\/(?!draft-)/.test(path);
 
 /** Holds temporary files that storage has no room for as blobs, so that exports work when it is full. */
-export function withOverflow(disk: Omit<FileStore, 'roomToExport' | 'readText'>): FileStore {
+export function withOverflow(disk: Omit<FileStore, 'makeRoom' | 'readText'>): FileStore {
   const blobs = new Map<string, Blob>();
   const writing = new Map<string, number>();
 
@@ -91,7 +91,7 @@ export function withOverflow(disk: Omit<FileStore, 'roomToExport' | 'readText'>)
       for (const held of blobs.keys()) if (`${held}/`.startsWith(`${path}/`)) blobs.delete(held);
       return disk.remove(path);
     },
-    roomToExport: async () => Math.max(BLOB_ROOM, await disk.freeBytes()),
+    makeRoom: async () => Math.max(BLOB_ROOM, await disk.freeBytes()),
   };
   return store;
 }

@@ -1,15 +1,11 @@
 import { atom, useAtom } from 'jotai';
 import { useEffect, useState, type ReactElement } from 'react';
 import * as v from 'valibot';
-import type { Job } from '@/core/async';
-import { fileStamp } from '@/core/dates';
 import { UserError } from '@/core/errors';
-import { files } from '@/device/files';
-import type { LocalFile } from '@/device/files/types';
 import { synthesizer } from '@/device/speech';
 import type { Utterance, Voice } from '@/device/speech/types';
 import { definePreference } from '@/records/preferences';
-import { shareFile, temporaryPath } from '@/runtime/share';
+import { exportInPieces } from '@/runtime/share';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { usePreference } from '@/runtime/usePreference';
 import { Button } from '@/ui/controls/Button';
@@ -24,20 +20,13 @@ import { useActive } from '@/ui/hooks/useActive';
 import { useJob } from '@/ui/hooks/useJob';
 import { RunButton } from '../kit/RunButton';
 import { useRun } from '../kit/useRun';
-import { offlineVoices, speakAloud, speakIntoFile } from './speech';
+import { offlineVoices, speakAloud, speechFile } from './speech';
 import { MAX_CHARACTERS } from './splitText';
 
 const NO_VOICE = 'No offline voice is installed. Add one in the system’s speech settings.';
 const chosenVoice = definePreference('speech.voice', v.string(), '');
 const chosenRate = definePreference('speech.rate', v.number(), 1);
 const textAtom = atom('');
-
-/** Null if the user cancels. */
-async function speechFile(utterance: Utterance, job: Required<Job>): Promise<LocalFile | null> {
-  const name = `Speech ${fileStamp(Date.now())}.wav`;
-  const path = temporaryPath(name);
-  return (await speakIntoFile(utterance, path, job)) ? files.open(path, name) : null;
-}
 
 interface VoiceChoiceProps {
   voices: Voice[];
@@ -82,9 +71,7 @@ export default function TextToSpeechScreen(): ReactElement {
   const run = useRun(async (end) => speakAloud(utterance(), end));
 
   async function save(): Promise<void> {
-    const spoken = utterance();
-    const file = await runJob('Saving', (job) => speechFile(spoken, job));
-    if (file) await shareFile(file);
+    await exportInPieces(speechFile(utterance()), { run: (write) => runJob('Saving', write) });
   }
 
   return (

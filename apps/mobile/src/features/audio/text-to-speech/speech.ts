@@ -1,4 +1,5 @@
-import type { Job } from '@/core/async';
+import { throwIfCancelled } from '@/core/async';
+import { fileStamp } from '@/core/dates';
 import { messageOf, UserError } from '@/core/errors';
 import { languageMatch } from '@/core/languages';
 import { readWavHeader, WAV_HEADER_BYTES, wavHeader } from '@/core/sound/wav';
@@ -8,7 +9,11 @@ import { newId } from '@/device/ids';
 import { languageTag } from '@/device/locale';
 import { synthesizer } from '@/device/speech';
 import { SPEECH_FAILED, type Utterance, type Voice } from '@/device/speech/types';
+import type { FileWriter } from '@/runtime/writeFile';
 import { splitText } from './splitText';
+
+/** Of slow speech at 24 kHz. */
+const BYTES_A_CHARACTER = 8000;
 
 /** Those in the user's own language come first. */
 export async function offlineVoices(): Promise<Voice[]> {
@@ -47,30 +52,30 @@ export function speakAloud(
   );
 }
 
-/** Speaks piece by piece into one WAV file at `path`. False if it was cancelled. */
-export async function speakIntoFile(
-  utterance: Utterance,
-  path: string,
-  { onProgress, signal }: Required<Job>,
-): Promise<boolean> {
-  const pieces = splitText(utterance.text);
-  let written = 0;
-  for (const [index, text] of pieces.entries()) {
-    onProgress(index / pieces.length);
-    const piecePath = `tmp/${newId()}.wav`;
-    await synthesizer.writeWav?.({ ...utterance, text }, piecePath);
-    const piece = await files.read(piecePath);
-    await files.remove(piecePath);
-    if (signal.aborted) {
-      await files.remove(path);
-      return false;
-    }
-    const header = readWavHeader(piece);
-    if (!header) throw new UserError(SPEECH_FAILED);
-    const samples = piece.subarray(header.dataOffset);
-    await files.writeAt(path, 0, wavHeader(header.format, written + samples.length));
-    await files.writeAt(path, WAV_HEADER_BYTES + written, samples);
-    written += samples.length;
-  }
-  return true;
+/** Speaks piece by piece into one WAV file. */
+export function speechFile(utterance: Utterance): FileWriter {
+  return {
+    name: `Speech ${fileStamp(Date.now())}.wav`,
+    async write(append, { onProgress, signal }) {
+      const pieces = splitText(utterance.text);
+      let start: Uint8Array = new Uint8Array(WAV_HEADER_BYTES);
+      let written = 0;
+      await append(start);
+      for (const [index, text] of pieces.entries()) {
+        onProgress?.(index / pieces.length);
+        const piecePath = `tmp/${newId()}.wav`;
+        await files.makeRoom(text.length * BYTES_A_CHARACTER);
+        await synthesizer.writeWav?.({ ...utterance, text }, piecePath);
+        const piece = await files.read(piecePath);
+        await files.remove(piecePath);
+        throwIfCancelled(signal);
+        const header = readWavHeader(piece);
+        if (!header) throw new UserError(SPEECH_FAILED);
+        const samples = piece.subarray(header.dataOffset);
+        await append(samples);
+        start = wavHeader(header.format, (written += samples.length));
+      }
+      return start;
+    },
+  };
 }

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import * as v from 'valibot';
 import { checkpoint, unlessCancelled, type Job } from '@/core/async';
 import { UserError } from '@/core/errors';
-import { files } from '@/device/files';
 import type { LocalFile } from '@/device/files/types';
 import { pick } from '@/device/pickers';
 import { definePreference } from '@/records/preferences';
@@ -11,7 +10,7 @@ import { useRecord } from '@/records/useRecords';
 import { useCapabilities } from '@/runtime/capabilities';
 import type { ToolScreenProps } from '@/runtime/descriptor';
 import { openTool } from '@/runtime/navigation';
-import { shareFile, temporaryPath } from '@/runtime/share';
+import { exportInPieces } from '@/runtime/share';
 import { usePreference } from '@/runtime/usePreference';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
@@ -58,15 +57,11 @@ async function importPages(scanId: string, photos: LocalFile[], job: Job): Promi
 async function exportPdf(scanId: string, job: Job): Promise<void> {
   const scan = await afterEdits(scanId);
   if (!scan) return;
-  const name = `${scan.name}.pdf`;
-  const path = temporaryPath(name);
-  await writePdf(scan, path, { ...job, searchable: searchableText.get() }).catch(
-    async (error: unknown) => {
-      await files.remove(path);
-      throw error;
-    },
-  );
-  await shareFile(await files.open(path, name));
+  const options = { ...job, searchable: searchableText.get() };
+  await exportInPieces({
+    name: `${scan.name}.pdf`,
+    write: (append) => writePdf(scan, append, options),
+  });
 }
 
 function ScanOptions({

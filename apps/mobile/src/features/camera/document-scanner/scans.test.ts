@@ -34,7 +34,7 @@ async function scanOf(count) {
 test('50 stored pages export with their own bytes, one in memory at a time', async () => {
   const scan = await scanOf(50);
   const [reads, appends] = [jest.spyOn(files, 'read'), jest.spyOn(files, 'append')];
-  await writePdf(scan, 'tmp/a.pdf', { searchable: false });
+  await writePdf(scan, (piece) => files.append('tmp/a.pdf', piece), { searchable: false });
   const writtenAt = appends.mock.invocationCallOrder.filter(
     (_order, call) => appends.mock.calls[call][1].length === JPEG.length,
   );
@@ -79,7 +79,7 @@ const names = async (id) => (await files.list(`scans/${id}`)).map(({ name }) => 
 
 test('a page is read once for each crop, and a new crop leaves only the photo and its own files', async () => {
   await files.remove('scans/s1');
-  const exported = async () => writePdf(await scans.get('s1'), 'tmp/b.pdf', { searchable: true });
+  const exported = async () => writePdf(await scans.get('s1'), jest.fn(), { searchable: true });
   jest.mocked(runTextJob).mockResolvedValue({ text: '', words: [] });
   const page = { bytes: JPEG, width: 24, height: 32 };
   jest.mocked(runJob).mockResolvedValue({ corners: WHOLE_PHOTO, page, thumbnail: JPEG });

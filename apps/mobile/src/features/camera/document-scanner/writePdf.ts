@@ -1,5 +1,6 @@
 import { checkpoint, type Job } from '@/core/async';
 import { files } from '@/device/files';
+import type { Append } from '@/runtime/writeFile';
 import { movedWord } from '../kit/text/words';
 import { pagePath, type Scan } from './scans.records';
 import { invisibleText, TEXT_FONT, wordsOn } from './textLayer';
@@ -10,12 +11,12 @@ const LONGER_EDGE = 842;
 const pageObject = (index: number): number => 3 + 3 * index;
 
 /**
- * Writes a scan to `path` as a PDF, a page at a time, with each JPEG as it is stored. pdf-lib would
+ * Writes a scan as a PDF, a page at a time, with each JPEG as it is stored. pdf-lib would
  * hold every page and the whole file in memory at once.
  */
 export async function writePdf(
   { id, pages }: Scan,
-  path: string,
+  append: Append,
   { searchable, ...job }: Job & { searchable: boolean },
 ): Promise<void> {
   const offsets: number[] = [];
@@ -24,7 +25,7 @@ export async function writePdf(
   // All text here is ASCII, so its length is its size in bytes.
   async function put(...parts: (string | Uint8Array)[]): Promise<void> {
     for (const part of parts) {
-      await files.append(path, part);
+      await append(part);
       written += part.length;
     }
   }

@@ -8,7 +8,7 @@ import { codeItems, rememberCode, type CodeItem } from '@/runtime/codes/codes.re
 import { useRecord } from '@/records/useRecords';
 import type { ToolScreenProps } from '@/runtime/descriptor';
 import { openTool } from '@/runtime/navigation';
-import { shareFile, temporaryFile } from '@/runtime/share';
+import { exportFile } from '@/runtime/share';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
 import { ChoiceRow } from '@/ui/layout/ChoiceRow';
@@ -38,7 +38,7 @@ async function saveImage(content: string, format: CodeTypeName): Promise<void> {
   const scale = Math.ceil(IMAGE_SIDE / Math.max(width, height));
   const png = await svgToPng({ svg, width: width * scale, height: height * scale });
   await rememberCode({ content, format, source: 'generated' });
-  await shareFile(await temporaryFile(`${format} ${fileStamp(Date.now())}.png`, png));
+  await exportFile(`${format} ${fileStamp(Date.now())}.png`, png);
 }
 
 /** A saved code opens in the form only if the form can say all that it says. */

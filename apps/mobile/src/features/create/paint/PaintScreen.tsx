@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { shareFile, temporaryFile } from '@/runtime/share';
+import { exportFile } from '@/runtime/share';
 import { IconButton } from '@/ui/controls/IconButton';
 import { defineBrush } from '../kit/controls/brush';
 import { Dock } from '../kit/controls/Dock';
@@ -18,7 +18,7 @@ const EXPORT_SCALE = 3;
 async function exportPng({ drawing, sketch }: DrawingEditor): Promise<void> {
   const { id, name } = drawing.record();
   const png = await pngOf(await sceneOf(id, sketch.content.get(), PAGES.paint), EXPORT_SCALE);
-  await shareFile(await temporaryFile(`${name}.png`, png));
+  await exportFile(`${name}.png`, png);
 }
 
 function EditorView({ editor }: { editor: DrawingEditor }): ReactElement {

@@ -5,7 +5,7 @@ import { report } from '@/device/report';
 import { notes, type Note } from '@/runtime/notes/notes.records';
 import { deleteWithUndo } from '@/runtime/deleteWithUndo';
 import type { ToolScreenProps } from '@/runtime/descriptor';
-import { shareFile, temporaryFile } from '@/runtime/share';
+import { exportFile } from '@/runtime/share';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
@@ -59,7 +59,7 @@ function Editor({ id, stored }: { id: string; stored?: Note }): ReactElement {
           <IconButton
             icon="share-outline"
             label="Export"
-            onPress={async () => shareFile(await temporaryFile(noteFileName(note), note.body))}
+            onPress={() => exportFile(noteFileName(note), note.body)}
           />
         </>
       }

@@ -3,13 +3,14 @@ import { VAULT_FOLDER } from '@toolkit/backup/layout';
 import { SealedItem, type VaultItem } from '@toolkit/backup/vaultItem';
 import type { CipherKey } from '@toolkit/link';
 import { safeFileName } from '@toolkit/link/fileNames';
-import { Cancelled, type Job } from '@/core/async';
+import { Cancelled, throwIfCancelled, type Job } from '@/core/async';
 import { UserError } from '@/core/errors';
 import { files } from '@/device/files';
 import type { Bytes, LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
 import { secrets } from '@/device/secrets';
 import { needRoom, SPARE_BYTES } from '@/records/storedFiles';
+import { writeFile, type FileWriter } from '@/runtime/writeFile';
 import { itemFiles, pathOf } from './folder';
 import { destroyKey } from './keyring';
 
@@ -118,22 +119,28 @@ export class OpenVault {
     return jpeg ? new Uint8Array(jpeg) : null;
   }
 
-  /** Players and other apps need a plain file. It lasts until it is wiped or the vault locks. */
-  async decrypt(id: string, job: Job = {}): Promise<PlainFile> {
+  /** Writes an item as a plain file. A copy in the app lasts until it is wiped or the vault locks. */
+  plainWriter(id: string): FileWriter & { wipe: () => Promise<void> } {
     const sealed = this.sealed.get(id);
     if (!sealed) throw new Cancelled();
     const { originalName, size } = sealed.item;
-    needRoom(size, await files.roomToExport());
     const folder = `${SCRATCH}/${newId()}`;
-    // Under its own name, or sharing would make a second plain copy elsewhere.
-    const path = `${folder}/${safeFileName(originalName)}`;
-    const file = await this.inScratch(folder, size, job, async (step) => {
-      await sealed.decrypt((bytes) => files.append(path, bytes), step);
-      const opened = await files.open(path);
-      await step(0);
-      return opened;
-    });
-    return { file, wipe: () => files.remove(folder) };
+    return {
+      name: originalName,
+      size,
+      // Under its own name, or sharing would make a second plain copy elsewhere.
+      path: `${folder}/${safeFileName(originalName)}`,
+      write: (append, job) =>
+        this.inScratch(folder, size, job, (step) => sealed.decrypt(append, step)),
+      check: async () => throwIfCancelled(this.signal),
+      wipe: () => files.remove(folder),
+    };
+  }
+
+  /** Players and other apps need a plain file. */
+  async decrypt(id: string, job?: Job): Promise<PlainFile> {
+    const { wipe, ...writer } = this.plainWriter(id);
+    return { file: await writeFile(writer, undefined, job), wipe };
   }
 
   /** To the vault's own Recently deleted. */

@@ -9,7 +9,7 @@ import { formatBytes } from '@/core/numbers/format';
 import type { LocalFile } from '@/device/files/types';
 import { checkImageSize } from '@/device/images/limits';
 import { report } from '@/device/report';
-import { shareFile } from '@/runtime/share';
+import { exportInPieces, shareFile } from '@/runtime/share';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { VideoSound } from '@/widgets/VideoSound';
 import { Button } from '@/ui/controls/Button';
@@ -93,7 +93,7 @@ interface Props {
 }
 
 export function Viewer({ vault, session, item, onClose, onDelete }: Props): ReactElement {
-  const { progress, run } = useJobRow();
+  const { progress, run } = useJobRow({ cancelOnLeave: true });
   const [plain, setPlain] = useState<PlainFile>();
   const [failure, setFailure] = useState<string>();
   // Another app may still be reading an export, so that file waits for the lock.
@@ -121,8 +121,13 @@ export function Viewer({ vault, session, item, onClose, onDelete }: Props): Reac
 
   async function exportFile(): Promise<void> {
     exported.current = true;
-    if (plain)
-      await shareFile(plain.file, { signal: vault.signal, outside: session.autoLock.errand });
+    const options = { signal: vault.signal, outside: session.autoLock.errand };
+    await (plain
+      ? shareFile(plain.file, options)
+      : exportInPieces(vault.plainWriter(item.id), {
+          ...options,
+          run: (write) => run('Exporting', write),
+        }));
   }
 
   return (
@@ -137,7 +142,7 @@ export function Viewer({ vault, session, item, onClose, onDelete }: Props): Reac
             kind="primary"
             icon="share-outline"
             label="Export"
-            disabled={!plain}
+            disabled={progress !== null}
             onPress={exportFile}
           />
         </Across>

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { formatMoment } from '@/core/dates';
 import { formatBytes } from '@/core/numbers/format';
-import type { LocalFile } from '@/device/files/types';
-import { chooseOutsideFolder } from '@/device/outsideFolder';
+import { chooseSavePlace } from '@/device/savePlace';
 import { sharing } from '@/device/sharing';
 import { useNewPassword } from '@/features/office/vault/useNewPassword';
-import { shareFile } from '@/runtime/share';
+import { savedIn, shareFile, writeWhereItFits, type Written } from '@/runtime/share';
 import { goBack } from '@/ui/controls/BackButton';
 import { Button } from '@/ui/controls/Button';
 import { EmptyState, Loading } from '@/ui/display/states';
@@ -21,12 +20,7 @@ import { amountOf, Headline } from './ToolChoices';
 import { useFailure } from './useFailure';
 import { useSelection } from './useSelection';
 
-interface Made {
-  file: LocalFile;
-  folderName?: string;
-}
-
-interface FinishedProps extends Made {
+interface FinishedProps extends Written {
   isSaved: boolean;
   onShare: () => Promise<void>;
 }
@@ -36,7 +30,7 @@ function confirmSaved(): void {
   goBack();
 }
 
-function Finished({ file, folderName, isSaved, onShare }: FinishedProps): ReactElement {
+function Finished({ file, place, isSaved, onShare }: FinishedProps): ReactElement {
   const what = `“${file.name}”, ${formatBytes(file.size)}, was read back and is whole.`;
   const download = isSaved ? 'Download again' : 'Download';
   return (
@@ -44,7 +38,7 @@ function Finished({ file, folderName, isSaved, onShare }: FinishedProps): ReactE
       title="Back up"
       footer={
         <Across>
-          {!folderName && (
+          {!place && (
             <Button
               grow
               label={sharing.hasShareSheet ? 'Share or save' : download}
@@ -63,7 +57,7 @@ function Finished({ file, folderName, isSaved, onShare }: FinishedProps): ReactE
       {isSaved ? (
         <EmptyState
           icon="checkmark-circle-outline"
-          title={folderName ? `Saved in ${folderName}` : 'The backup is ready'}
+          title={place ? savedIn(place) : 'The backup is ready'}
           message={`${what} Keep a copy somewhere other than this device.`}
         />
       ) : (
@@ -77,7 +71,7 @@ function Finished({ file, folderName, isSaved, onShare }: FinishedProps): ReactE
   );
 }
 
-function Form({ onMade }: { onMade: (made: Made) => void }): ReactElement {
+function Form({ onMade }: { onMade: (made: Written) => void }): ReactElement {
   const { progress, run } = useJobRow({ cancelOnLeave: true });
   const { failure, tryTo } = useFailure();
   const { tools, chosen, fields, take } = useSelection(progress !== null);
@@ -89,12 +83,14 @@ function Form({ onMade }: { onMade: (made: Made) => void }): ReactElement {
     const password = encrypted ? newPassword.check() : undefined;
     const contents = password === null ? undefined : await take();
     if (password === null || !contents) return;
-    const folder = toFolder ? await chooseOutsideFolder?.() : undefined;
+    const folder = toFolder ? await chooseSavePlace?.() : undefined;
     if (folder === null) return;
-    const file = await run('Backing up and checking', (job) =>
-      backUp(contents, { password, folder }, job),
+    const made = await writeWhereItFits(
+      (place) =>
+        run('Backing up and checking', (job) => backUp(contents, { password, place }, job)),
+      { place: folder },
     );
-    onMade({ file, folderName: folder?.name });
+    if (made) onMade(made);
   }
 
   if (!tools?.length) {
@@ -121,7 +117,7 @@ function Form({ onMade }: { onMade: (made: Made) => void }): ReactElement {
           <>
             {failure}
             <Across>
-              {chooseOutsideFolder && (
+              {sharing.hasShareSheet && (
                 <Button
                   grow
                   icon="folder-outline"
@@ -169,7 +165,7 @@ function Form({ onMade }: { onMade: (made: Made) => void }): ReactElement {
 }
 
 export function BackupScreen(): ReactElement {
-  const [made, setMade] = useState<Made>();
+  const [made, setMade] = useState<Written>();
   const [isSaved, setSaved] = useState(false);
 
   function noteSaved(): void {
@@ -177,12 +173,12 @@ export function BackupScreen(): ReactElement {
     setSaved(true);
   }
 
-  const share = ({ file }: Made): Promise<void> => shareFile(file, { onDownloaded: noteSaved });
+  const share = ({ file }: Written): Promise<void> => shareFile(file, { onDownloaded: noteSaved });
 
-  function handOver(backup: Made): void {
+  function handOver(backup: Written): void {
     setMade(backup);
-    if (backup.folderName === undefined) attempt(() => share(backup));
-    else noteSaved();
+    if (backup.place) noteSaved();
+    else attempt(() => share(backup));
   }
 
   return made ? (

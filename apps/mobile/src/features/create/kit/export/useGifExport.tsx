@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { svgsToGif } from '@/device/raster';
 import type { GifOrder } from '@/device/raster/types';
-import { shareFile, temporaryFile } from '@/runtime/share';
+import { exportFile } from '@/runtime/share';
 import { Button } from '@/ui/controls/Button';
 import { ProgressBar } from '@/ui/display/ProgressBar';
 import { Sheet } from '@/ui/dialogs/Sheet';
@@ -17,7 +17,7 @@ export function useGifExport(): [(name: string, order: GifOrder) => Promise<void
         if (!job.signal.aborted) throw error;
       }),
     );
-    if (gif) await shareFile(await temporaryFile(`${name}.gif`, gif));
+    if (gif) await exportFile(`${name}.gif`, gif);
   }
 
   return [

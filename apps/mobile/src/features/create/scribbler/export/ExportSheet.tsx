@@ -7,7 +7,7 @@ import { counted } from '@/core/numbers/format';
 import { haptic } from '@/device/haptics';
 import { MAX_PIXELS, MAX_SIDE, pixelsFor } from '@/device/raster/limits';
 import { definePreference } from '@/records/preferences';
-import { shareFile, temporaryFile } from '@/runtime/share';
+import { exportFile } from '@/runtime/share';
 import { usePreference } from '@/runtime/usePreference';
 import { Button } from '@/ui/controls/Button';
 import { Across, Section } from '@/ui/layout';
@@ -91,9 +91,8 @@ export function ExportSheet({
   async function share(): Promise<void> {
     const made = await run('Exporting', (job) => unlessCancelled(job.signal, writers[format](job)));
     if (!made) return;
-    const file = await temporaryFile(`${drawing.name}.${format}`, made);
     onClose();
-    await shareFile(file);
+    await exportFile(`${drawing.name}.${format}`, made);
   }
 
   async function copy(): Promise<void> {

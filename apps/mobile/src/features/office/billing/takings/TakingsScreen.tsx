@@ -1,7 +1,7 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { dayOf } from '@/core/days';
 import { counted } from '@/core/numbers/format';
-import { shareFile, temporaryFile } from '@/runtime/share';
+import { exportFile } from '@/runtime/share';
 import { Button } from '@/ui/controls/Button';
 import { DateRow } from '@/ui/dates/DateRow';
 import { Reading, StatStrip } from '@/ui/display/Reading';
@@ -16,8 +16,8 @@ export default function TakingsScreen(): ReactElement {
   const [day, setDay] = useState(() => new Date());
   const { dayBills, takings } = useTakings(day);
   const voided = dayBills.filter(({ isVoid }) => isVoid).length;
-  const exportCsv = async (): Promise<void> =>
-    shareFile(await temporaryFile(`Takings ${dayOf(day)}.csv`, takingsCsv(dayBills)));
+  const exportCsv = (): Promise<void> =>
+    exportFile(`Takings ${dayOf(day)}.csv`, takingsCsv(dayBills));
 
   return (
     <ToolScreen

@@ -7,7 +7,7 @@ import type { ToolScreenProps } from '@/runtime/descriptor';
 import { traceRecording } from '../../kit/recordings/store/open';
 import type { ExtraColumns } from '../../kit/recordings/store/exportCsv';
 import { recordings, type Recording } from '../../kit/recordings/store/recording.records';
-import { shareFile, temporaryFile } from '@/runtime/share';
+import { exportFile } from '@/runtime/share';
 import { Button } from '@/ui/controls/Button';
 import { askToChoose } from '@/ui/dialogs';
 import type { IconName } from '@/ui/display/Icon';
@@ -71,7 +71,7 @@ async function sharePicture({ recording, result, unit, run }: Opened): Promise<v
     unit,
   });
   const png = await svgToPng({ svg, width: width * PICTURE_SCALE, height: height * PICTURE_SCALE });
-  await shareFile(await temporaryFile(`${recording.name}.png`, png));
+  await exportFile(`${recording.name}.png`, png);
 }
 
 async function exportColumns(recording: Recording): Promise<ExtraColumns | null> {

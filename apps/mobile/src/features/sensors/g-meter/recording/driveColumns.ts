@@ -33,7 +33,6 @@ export function driveColumns(
   const ofFix = Object.entries({ ...(track.length > 0 && SPEED), ...(withPositions && POSITION) });
   const noFix = ','.repeat(ofFix.length);
   const setup = setupCell(withCircumstances(notes, withPositions ? {} : { line: null }));
-  let ending = setup && `,${setup}`;
   let next = 0;
   return {
     headings: [
@@ -41,17 +40,16 @@ export function driveColumns(
       ...ofFix.map(([heading]) => heading),
       ...(setup ? [SETUP_HEADING] : []),
     ],
-    cells(rows, row) {
+    cells(rows, row, isFirst) {
+      if (isFirst) next = 0;
       const rowS = rows[row] as number;
       let cells = '';
       for (const { value } of loads) cells += cell(rounded(value(rows, row)));
       const before = next;
       while ((track[next]?.t ?? Infinity) <= rowS) next++;
       const fix = next > before && track[next - 1];
-      cells +=
-        (fix ? ofFix.map(([, valueOf]) => cell(valueOf(fix, rowS))).join('') : noFix) + ending;
-      ending &&= ',';
-      return cells;
+      cells += fix ? ofFix.map(([, valueOf]) => cell(valueOf(fix, rowS))).join('') : noFix;
+      return setup ? `${cells},${isFirst ? setup : ''}` : cells;
     },
   };
 }

@@ -1,5 +1,6 @@
 import { LEANING, simulateDrive } from '@/testing/drives';
 import { memorySource } from '@/testing/memory/files';
+import { writeFile } from '@/runtime/writeFile';
 import { recordingCsv } from '../../kit/recordings/store/exportCsv';
 import { createRecording, importRecording } from '../../kit/recordings/store/library';
 import { readTrack } from '../gps/readDrive';
@@ -30,7 +31,9 @@ async function exported(withPositions) {
       fixRows: rowsOf(track),
     };
   });
-  const file = await recordingCsv(recording, {}, driveColumns(notes, track, withPositions));
+  const csv = recordingCsv(recording, driveColumns(notes, track, withPositions));
+  // Twice, as when the first place has no room.
+  const file = await writeFile(csv).then(() => writeFile(csv));
   const text = new TextDecoder().decode(await file.read(0, file.size));
   return { recording, text, again: await imported(file) };
 }

@@ -3,7 +3,7 @@ import { formatMoment } from '@/core/dates';
 import { useRecord } from '@/records/useRecords';
 import { deletePartWithUndo } from '@/runtime/deleteWithUndo';
 import type { ToolScreenProps } from '@/runtime/descriptor';
-import { shareFile, temporaryFile } from '@/runtime/share';
+import { exportFile } from '@/runtime/share';
 import { Button } from '@/ui/controls/Button';
 import { askForText, showMenu } from '@/ui/dialogs';
 import { EmptyState } from '@/ui/display/states';
@@ -47,8 +47,7 @@ function showFrameMenu(roll: Roll, frame: Frame): Promise<void> {
 function OpenRoll({ roll }: { roll: Roll }): ReactElement {
   const cameraName = useRecord(filmCameras, roll.camera)?.name;
   const loaded = useLoadedRoll();
-  const shareCsv = async (): Promise<void> =>
-    shareFile(await temporaryFile(`${roll.name}.csv`, rollCsv(roll, cameraName)));
+  const shareCsv = (): Promise<void> => exportFile(`${roll.name}.csv`, rollCsv(roll, cameraName));
   return (
     <ToolScreen
       title={roll.name}

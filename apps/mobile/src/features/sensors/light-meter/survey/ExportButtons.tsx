@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { files } from '@/device/files';
 import { pdf } from '@/device/pdf';
-import { shareFile, temporaryFile } from '@/runtime/share';
+import { exportFile, shareFile } from '@/runtime/share';
 import { Button } from '@/ui/controls/Button';
 import { Across } from '@/ui/layout';
 import { palettes } from '@/ui/theme/palette';
@@ -20,8 +20,7 @@ export function ExportButtons({ unit, survey }: { unit: ShownUnit; survey: Surve
     await shareFile(await pdf.make(surveyDocument(unit, survey, figure), `${name}.pdf`));
   }
 
-  const shareCsv = async (): Promise<void> =>
-    shareFile(await temporaryFile(`${name}.csv`, surveyCsv(unit, survey)));
+  const shareCsv = (): Promise<void> => exportFile(`${name}.csv`, surveyCsv(unit, survey));
   const empty = points.length === 0;
   return (
     <Across>

@@ -1,8 +1,6 @@
-import { checkpoint, type Job } from '@/core/async';
+import { checkpoint } from '@/core/async';
 import { csvFile } from '@/core/tables/writeCsv';
-import { files } from '@/device/files';
-import type { LocalFile } from '@/device/files/types';
-import { newId } from '@/device/ids';
+import type { FileWriter } from '@/runtime/writeFile';
 import type { Recording } from './recording.records';
 import { scanRows, strideOf, type Rows } from './rows';
 import { isoMoment } from './wallClock';
@@ -11,7 +9,7 @@ import { isoMoment } from './wallClock';
 export interface ExtraColumns {
   headings: string[];
   /** The cells for the row that starts at `rows[row]`, each after a comma. Rows come in order. */
-  cells: (rows: Rows, row: number) => string;
+  cells: (rows: Rows, row: number, isFirst: boolean) => string;
 }
 
 export const rounded = (value: number): number => Math.round(value * 1e6) / 1e6;
@@ -29,43 +27,36 @@ function linesOf(
   for (let row = 0; row < rows.length; row += stride) {
     const seconds = rows[row] as number;
     const isGap = Number.isNaN(rows[row + 1]);
+    const isFirst = opensFile && row === 0;
     let line = String(rounded(seconds));
     for (let at = row + 1; at < row + stride; at++) {
       line += isGap ? ',' : `,${rounded(rows[at] as number)}`;
     }
     // A date on each of hundreds of rows a second would double the file.
-    if (start) line += holds || (opensFile && row === 0) ? `,${isoMoment(start, seconds)}` : ',';
+    if (start) line += holds || isFirst ? `,${isoMoment(start, seconds)}` : ',';
     line += isGap ? `,${seconds < durationS ? 'gap' : 'end'}` : ',';
-    lines.push(`${line}${extra?.cells(rows, row) ?? ''}\r\n`);
+    lines.push(`${line}${extra?.cells(rows, row, isFirst) ?? ''}\r\n`);
   }
   return lines.join('');
 }
 
-/** The recording as a temporary CSV file, built in flat memory. */
-export async function recordingCsv(
-  recording: Recording,
-  job?: Job,
-  extra?: ExtraColumns,
-): Promise<LocalFile> {
+export function recordingCsv(recording: Recording, extra?: ExtraColumns): FileWriter {
   const { channels, start, name } = recording;
-  const path = `tmp/${newId()}.csv`;
   const headings = channels.map((channel) => `${channel.name} (${channel.unit})`);
-  let opensFile = true;
-  try {
-    await files.write(
-      path,
-      csvFile([
-        ['Time (s)', ...headings, ...(start ? ['Date'] : []), 'Mark', ...(extra?.headings ?? [])],
-      ]),
-    );
-    await scanRows(recording, async (rows, fraction) => {
-      await files.append(path, linesOf(recording, rows, opensFile, extra));
-      opensFile = false;
-      await checkpoint(job, fraction);
-    });
-  } catch (error) {
-    await files.remove(path);
-    throw error;
-  }
-  return files.open(path, `${name}.csv`);
+  return {
+    name: `${name}.csv`,
+    async write(append, job) {
+      let opensFile = true;
+      await append(
+        csvFile([
+          ['Time (s)', ...headings, ...(start ? ['Date'] : []), 'Mark', ...(extra?.headings ?? [])],
+        ]),
+      );
+      await scanRows(recording, async (rows, fraction) => {
+        await append(linesOf(recording, rows, opensFile, extra));
+        opensFile = false;
+        await checkpoint(job, fraction);
+      });
+    },
+  };
 }

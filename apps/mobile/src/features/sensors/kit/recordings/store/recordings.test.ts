@@ -8,6 +8,7 @@ import { keyValue } from '@/device/keyValue';
 import { memorySource, storedBytes } from '@/testing/memory/files';
 import { samplePath } from '@/testing/storedSamples';
 import { Envelope } from './envelope';
+import { writeFile } from '@/runtime/writeFile';
 import { recordingCsv } from './exportCsv';
 import { hasFixes, readFixRows } from './fixes';
 import { deleteRecording, importRecording, recoverRecordings } from './library';
@@ -70,7 +71,7 @@ test('a pause is a gap, though the sensor’s clock restarts, and survives the C
   const expected = [0, 100, 10, NaN, 15, 200, 17, NaN];
   expect(await rowsOf(saved)).toEqual(expected);
 
-  const csv = await recordingCsv(saved);
+  const csv = await writeFile(recordingCsv(saved));
   const lines = new TextDecoder().decode(await csv.read(0, csv.size)).split('\r\n');
   expect(lines[0]).toBe('Time (s),Level (lx),Date,Mark');
   expect(lines[2]).toMatch(/^10,,2027-01-0\dT\d\d:\d\d:10.000[+-]\d\d:\d\d,gap$/);

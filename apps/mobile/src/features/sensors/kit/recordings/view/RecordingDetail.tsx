@@ -9,7 +9,7 @@ import { wholeSpan } from '../store/open';
 import { recordings, type Recording } from '../store/recording.records';
 import type { TimeSpan } from '../store/rows';
 import { recoverAbandoned } from '../store/running';
-import { shareFile } from '@/runtime/share';
+import { exportInPieces } from '@/runtime/share';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
 import { askForText, showMenu } from '@/ui/dialogs';
@@ -148,8 +148,9 @@ function OpenRecording<Result>({
   async function exportCsv(): Promise<void> {
     const extra = await exportColumns?.(recording);
     if (extra === null) return;
-    const file = await work.run('Writing CSV', (job) => recordingCsv(recording, job, extra));
-    if (file) await shareFile(file);
+    await exportInPieces(recordingCsv(recording, extra), {
+      run: (write) => work.run('Writing CSV', write),
+    });
   }
 
   const more = (): Promise<void> =>

@@ -1,3 +1,0 @@
-import type { ChooseFolder } from './types';
-
-export const chooseOutsideFolder: ChooseFolder = null;
