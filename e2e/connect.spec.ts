@@ -7,7 +7,7 @@ import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import type { Page } from '@playwright/test';
 import { ROOT } from '../scripts/lib/run';
-import { button, downloadFrom, field, pickWith, shoot, text } from './support/actions';
+import { button, field, pickWith, shoot, text } from './support/actions';
 import { pictureFeed } from './support/cameraFeed';
 import { joinByCode, pair, startHosting } from './support/pairing';
 import { expect, test } from './support/test';
@@ -134,12 +134,13 @@ test('offers are declined, retried and accepted, names are made safe, and the hi
   await shoot(page, 'received');
   expect(String((await saveReceived(page, /^abc-606 \(1\)\.pdf/)).bytes)).toBe('second');
 
-  await page.goto(`${TRANSFER}/history`);
+  // The two reconnect by themselves, and a file's menu differs once they have.
+  await page.reload();
+  await expect(text(page, /^Connected to/)).toBeVisible();
+  await button(page, 'More').click();
+  await button(page, 'History').click();
   await expect(button(page, /^Act1.Scene2\.txt/)).not.toContainText('Act1:');
-  await button(page, /^Trip\/Day 1\/plan\.txt/).click();
-  expect(String((await downloadFrom(page, () => button(page, 'Save or send').click())).bytes)).toBe(
-    'beach',
-  );
+  expect(String((await saveReceived(page, /^Trip\/Day 1\/plan\.txt/)).bytes)).toBe('beach');
 });
 
 test('with several guests the sender picks who gets a file', async ({ page, newDevice }) => {

@@ -12,7 +12,11 @@ async function typeTime(page: Page, hours: string, minutes: string) {
     ['Hour', hours],
     ['Minute', minutes],
   ]) {
-    await field(page, name).selectText();
+    // A field selects its text a moment after it gets the focus.
+    await field(page, name).focus();
+    await expect
+      .poll(() => page.evaluate('String(getSelection())'))
+      .toBe(await field(page, name).inputValue());
     await page.keyboard.type(digits);
   }
   await button(page, 'OK').click();

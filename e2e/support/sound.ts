@@ -2,6 +2,7 @@ import { mkdtempSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
+import { median } from '../../apps/mobile/src/core/signal/stats';
 import { encodePcm, readWavHeader, wavHeader } from '../../apps/mobile/src/core/sound/wav';
 
 export interface Sound {
@@ -50,8 +51,6 @@ export const slice = ({ samples, sampleRate }: Sound, from: number, to = Infinit
   sampleRate,
   samples: samples.subarray(Math.round(from * sampleRate), Math.round(to * sampleRate)),
 });
-
-const median = (values: number[]) => values.sort((a, b) => a - b)[values.length >> 1] ?? 0;
 
 /** The amplitude at one frequency: the median over 50 ms pieces, so that a dropout does not count. */
 export function amplitudeAt({ samples, sampleRate }: Sound, hz: number): number {
