@@ -73,10 +73,9 @@ export class RecordSet<T extends { id: string }> {
     return [...this.unreadable.values()];
   }
 
-  /** Without parsing them, which is most of the cost of loading. */
-  async isAnyStored(): Promise<boolean> {
-    if (this.status === 'ready') return this.byId.size > 0;
-    return (await keyValue.entries(this.format.kind)).length > 0;
+  /** Without loading them. */
+  isAnyStored(): Promise<boolean> {
+    return keyValue.hasAny(this.format.kind);
   }
 
   async all(): Promise<readonly T[]> {

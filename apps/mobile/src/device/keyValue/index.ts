@@ -15,14 +15,18 @@ function instanceFor(kind: string): MMKVInstance {
   return instance;
 }
 
+async function keysOf(kind: string): Promise<string[]> {
+  const keys = (await instanceFor(kind).indexer.getKeys()) ?? [];
+  return keys.filter((key) => key.startsWith(PREFIX));
+}
+
 export const keyValue: KeyValueStore = {
   async entries(kind) {
     const instance = instanceFor(kind);
-    const keys = (await instance.indexer.getKeys()) ?? [];
-    return keys
-      .filter((key) => key.startsWith(PREFIX))
-      .map((key) => [key.slice(PREFIX.length), instance.getString(key) ?? '']);
+    const keys = await keysOf(kind);
+    return keys.map((key) => [key.slice(PREFIX.length), instance.getString(key) ?? '']);
   },
+  hasAny: async (kind) => (await keysOf(kind)).length > 0,
   async put(kind, entries) {
     const instance = instanceFor(kind);
     for (const [id, text] of entries) {

@@ -18,10 +18,15 @@ function database(): Promise<IDBPDatabase<Schema>> {
   return opened;
 }
 
+const keysOf = (kind: string): IDBKeyRange => IDBKeyRange.bound([kind], [kind, []]);
+
 export const keyValue: KeyValueStore = {
   async entries(kind) {
-    const rows = await (await database()).getAll('records', IDBKeyRange.bound([kind], [kind, []]));
+    const rows = await (await database()).getAll('records', keysOf(kind));
     return rows.map(({ id, text }) => [id, text]);
+  },
+  async hasAny(kind) {
+    return (await (await database()).getKey('records', keysOf(kind))) !== undefined;
   },
   async put(kind, entries, { flush } = {}) {
     const durability = flush ? 'strict' : 'default';

@@ -2,6 +2,8 @@
 export interface KeyValueStore {
   entries: (kind: string) => Promise<[id: string, text: string][]>;
   /** With `flush`, a browser resolves only once the entries would outlast a power cut. */
+  /** Without reading any text. */
+  hasAny: (kind: string) => Promise<boolean>;
   put: (
     kind: string,
     entries: [id: string, text: string][],

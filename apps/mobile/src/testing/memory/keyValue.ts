@@ -7,6 +7,7 @@ const kindOf = (kind: string) => storedText.get(kind) ?? storedText.set(kind, ne
 
 export const keyValue: KeyValueStore = {
   entries: async (kind) => [...kindOf(kind)],
+  hasAny: async (kind) => kindOf(kind).size > 0,
   put: async (kind, entries) => entries.forEach(([id, text]) => kindOf(kind).set(id, text)),
   remove: async (kind, ids) => ids.forEach((id) => kindOf(kind).delete(id)),
 };
