@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { haptic } from '@/device/haptics';
+import { soundAlarm } from '@/runtime/alarm';
 import type { Live } from '@/runtime/connection/meetings/liveMode';
 import { hasCapability } from '@/runtime/capabilities';
 import { ensurePermission } from '@/runtime/permissions';
@@ -13,7 +14,7 @@ import { Text } from '@/ui/display/Text';
 import { useActive } from '@/ui/hooks/useActive';
 import { useObserved } from '@/ui/hooks/useObserved';
 import { Section } from '@/ui/layout';
-import { SwitchRow } from '@/ui/layout/Row';
+import { Row, SwitchRow } from '@/ui/layout/Row';
 import { attempt } from '@/ui/notices';
 import { radius, space, useColors } from '@/ui/theme';
 import { PhotoButton, ViewerEnd } from '../kit/camera/ViewerEnd';
@@ -67,6 +68,14 @@ function TalkBack({ watcher }: { watcher: Watcher }): ReactElement {
   );
 }
 
+function testAlarm(): void {
+  soundAlarm({
+    icon: 'volume-high',
+    title: 'Alarm test',
+    message: 'It plays at this phone’s media volume.',
+  });
+}
+
 function AlertSettings({ hasSound }: { hasSound: boolean }): ReactElement {
   const [wanted, setWanted] = usePreference(wantedAlerts);
   const [dragged, setDragged] = useState(wanted.sensitivity);
@@ -101,6 +110,7 @@ function AlertSettings({ hasSound }: { hasSound: boolean }): ReactElement {
           style={styles.slider}
         />
       )}
+      <Row icon="notifications-outline" title="Test the alarm" mark={null} onPress={testAlarm} />
     </Section>
   );
 }

@@ -6,14 +6,16 @@ import { LOSS_MESSAGES, type AudioLoss } from '@/device/audio/session';
 import type { OpenVoice, VoiceLine } from '@/device/audio/voice/types';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { JitterBuffer, MOST_QUEUED_MS } from '../kit/voice/jitterBuffer';
-import { asSamples } from '../kit/voice/voiceChannel';
+import { asSamples, sendVoice } from '../kit/voice/voiceChannel';
 import * as events from './events';
 
 export type IntercomUse = 'off' | 'speaker' | 'both';
 
 interface Options {
-  open: OpenVoice;
-  onFrame: (samples: Int16Array) => void;
+  /** Hears what the microphone sends. */
+  onSound?: (samples: Int16Array) => void;
+  /** How much of the link's backlog is pictures. */
+  pictureBytes?: () => number;
   /** The user stopped it from the system's notification. */
   onPaused: () => void;
   /** False while taking the sound back would interrupt another app. */
@@ -22,7 +24,7 @@ interface Options {
 
 const RETRY_MS = 3000;
 
-/** CCTV's speaker and microphone. Losing them ends nothing: they come back once they can. */
+/** CCTV's speaker and microphone, at either end. Losing them ends nothing: they come back once they can. */
 export class Intercom {
   /** Why there is no sound, though it is wanted. */
   readonly fault = new ObservableValue<string | null>(null);
@@ -33,8 +35,9 @@ export class Intercom {
   private cancelRetry?: () => void;
 
   constructor(
-    meeting: Meeting,
+    private readonly meeting: Meeting,
     private readonly clock: Clock,
+    private readonly open: OpenVoice,
     private readonly options: Options,
   ) {
     meeting.on(events.sound, (_, bytes) => this.opened?.buffer.push(asSamples(bytes)));
@@ -60,9 +63,8 @@ export class Intercom {
       return closing;
     }
     if (!this.opened) {
-      const { open, onFrame } = this.options;
-      const line = await open({
-        onFrame,
+      const line = await this.open({
+        onFrame: this.transmit,
         route: 'handsFree',
         maxQueuedMs: MOST_QUEUED_MS,
         onLost: this.onLost,
@@ -71,6 +73,13 @@ export class Intercom {
     }
     await this.opened.line.setMicrophone(this.use === 'both');
   }
+
+  /** The microphone takes a moment to close, and what it hears meanwhile must not leave. */
+  private readonly transmit = (samples: Int16Array): void => {
+    if (this.use !== 'both') return;
+    sendVoice(this.meeting, events.sound, samples, this.options.pictureBytes?.());
+    this.options.onSound?.(samples);
+  };
 
   private readonly onLost = (loss: AudioLoss): void => {
     this.opened = undefined;

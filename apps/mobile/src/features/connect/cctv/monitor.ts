@@ -8,7 +8,6 @@ import { report } from '@/device/report';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { FRAME_SIDE } from '../kit/camera/framePacer';
 import { SharedCamera } from '../kit/camera/sharedCamera';
-import { asBytes, keepsUp } from '../kit/voice/voiceChannel';
 import * as events from './events';
 import { Intercom } from './intercom';
 import { NoiseDetector } from './noise';
@@ -37,9 +36,9 @@ export class Monitor {
     open: OpenVoice,
   ) {
     this.shared = new SharedCamera(meeting, clock);
-    this.intercom = new Intercom(meeting, clock, {
-      open,
-      onFrame: (samples) => this.onSound(samples),
+    this.intercom = new Intercom(meeting, clock, open, {
+      onSound: (samples) => this.listenForNoise(samples),
+      pictureBytes: () => this.shared.bytesInFlight,
       onPaused: () => void this.shareSound(false),
       mayRetry: () => this.shared.camera !== null,
     });
@@ -80,9 +79,7 @@ export class Monitor {
     if (detector.sees(frame, this.settings.sensitivity / 100)) await this.alert('movement');
   }
 
-  private onSound(samples: Int16Array): void {
-    for (const peer of this.meeting.members())
-      if (keepsUp(peer, this.shared.bytesInFlight)) peer.send(events.sound, {}, asBytes(samples));
+  private listenForNoise(samples: Int16Array): void {
     const { noise, sensitivity } = this.settings;
     if (noise && this.noise.hears(samples, sensitivity / 100)) void this.alert('noise');
   }

@@ -8,7 +8,6 @@ import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { notify } from '@/ui/notices';
 import { RemoteCamera } from '../kit/camera/remoteCamera';
 import { frame } from '../kit/camera/events';
-import { asBytes, keepsUp } from '../kit/voice/voiceChannel';
 import { CAUSE_NAMES, logAlert } from './alertLog';
 import * as events from './events';
 import { Intercom } from './intercom';
@@ -42,9 +41,7 @@ export class Watcher {
     open: OpenVoice,
   ) {
     this.remote = new RemoteCamera(meeting, clock);
-    this.intercom = new Intercom(meeting, clock, {
-      open,
-      onFrame: (samples) => this.talkBack(samples),
+    this.intercom = new Intercom(meeting, clock, open, {
       onPaused: () => this.own.set({ listening: false, talking: false }),
       mayRetry: () => this.inView,
     });
@@ -119,11 +116,5 @@ export class Watcher {
     const { listening, talking } = this.own.get();
     const use = talking ? 'both' : listening ? 'speaker' : 'off';
     void this.intercom.set(this.status.get().sound === 'on' ? use : 'off');
-  }
-
-  private talkBack(samples: Int16Array): void {
-    if (!this.own.get().talking) return;
-    for (const peer of this.meeting.members())
-      if (keepsUp(peer)) peer.send(events.sound, {}, asBytes(samples));
   }
 }

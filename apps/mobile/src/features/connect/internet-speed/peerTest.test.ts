@@ -1,4 +1,5 @@
 import { World } from '@toolkit/link/testing/world';
+import { Cancelled } from '@/core/async';
 import { measureSpeed } from './measureSpeed';
 import { answerSpeedTests, peerClient } from './peerTest';
 
@@ -15,4 +16,13 @@ test('it reads the speed of the Wi-Fi between two phones, and names one that has
 
   world.wifi.switchOff();
   await expect(world.clock.settle(client.ping())).rejects.toThrow('Guest is not answering.');
+});
+
+test('Cancel does not wait for a phone that is not answering', async () => {
+  const world = new World();
+  const { host } = await world.pair();
+  const run = new AbortController();
+  const pinging = peerClient(host.peer(), world.clock, run.signal).ping();
+  run.abort();
+  await expect(pinging).rejects.toBeInstanceOf(Cancelled);
 });

@@ -1,7 +1,7 @@
 import type { Clock, Link, Peer } from '@toolkit/link';
 import { liveEvent } from '@toolkit/link/events';
 import * as v from 'valibot';
-import { throwIfCancelled } from '@/core/async';
+import { Cancelled, throwIfCancelled } from '@/core/async';
 import { UserError } from '@/core/errors';
 import type { SpeedClient } from './client';
 
@@ -39,20 +39,22 @@ export function peerClient(peer: Peer, clock: Clock, stop: AbortSignal): SpeedCl
       function finish(arrived: boolean): void {
         cancelTimeout();
         stopListening();
+        stop.removeEventListener('abort', giveUp);
         if (arrived) resolve();
+        else if (stop.aborted) reject(new Cancelled());
         else reject(new UserError(`${peer.status.get().name} is not answering.`));
       }
-      const cancelTimeout = clock.after(TIMEOUT_MS, () => finish(false));
+      const giveUp = (): void => finish(false);
+      throwIfCancelled(stop);
+      stop.addEventListener('abort', giveUp);
+      const cancelTimeout = clock.after(TIMEOUT_MS, giveUp);
       const stopListening = peer.on(reply, (answer) => answer.id === id && finish(true));
-      if (!peer.send(request, { id, wanted }, new Uint8Array(sent))) finish(false);
+      if (!peer.send(request, { id, wanted }, new Uint8Array(sent))) giveUp();
     });
   }
 
   async function inPieces(bytes: number, move: (piece: number) => Promise<void>): Promise<void> {
-    for (let left = bytes; left > 0; left -= PIECE_BYTES) {
-      throwIfCancelled(stop);
-      await move(Math.min(left, PIECE_BYTES));
-    }
+    for (let left = bytes; left > 0; left -= PIECE_BYTES) await move(Math.min(left, PIECE_BYTES));
   }
 
   return {

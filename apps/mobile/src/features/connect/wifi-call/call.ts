@@ -1,7 +1,7 @@
 import type { OpenVoice, VoiceLine } from '@/device/audio/voice/types';
 import type { Meeting } from '@/runtime/connection/meetings/meeting';
 import { ObservableValue } from '@toolkit/link/observable';
-import { asBytes, keepsUp, VoiceChannel } from '../kit/voice/voiceChannel';
+import { sendVoice, VoiceChannel } from '../kit/voice/voiceChannel';
 import * as events from './events';
 
 interface CallState {
@@ -54,8 +54,6 @@ export class Call {
   }
 
   private readonly transmit = (samples: Int16Array): void => {
-    if (this.state.get().muted) return;
-    for (const peer of this.meeting.members())
-      if (keepsUp(peer)) peer.send(events.callAudio, {}, asBytes(samples));
+    if (!this.state.get().muted) sendVoice(this.meeting, events.callAudio, samples);
   };
 }

@@ -15,6 +15,7 @@ import {
   RecordingsButton,
 } from '../kit/recordings/view/RecordControls';
 import { MeterLayout } from '../kit/remote/MeterLayout';
+import { useStaleReason } from '../kit/remote/sourceControls';
 import type { ShownUnit } from '../kit/shownUnit';
 import { useUnit } from '../kit/useUnit';
 import { calibrated } from './calibration/calibration';
@@ -23,7 +24,7 @@ import { LuxFan } from './gauges/LuxFan';
 import { PhotoButtons, PhotoHeadline, PhotoView } from './photo/PhotoView';
 import { MeasureDayButton } from './plants/MeasureDayButton';
 import { PlantsHeadline, PlantsView } from './plants/PlantsView';
-import { chosenTask, chosenView } from './preferences';
+import { chosenLamp, chosenTask, chosenView } from './preferences';
 import { CameraAim } from './reading/CameraAim';
 import { DelayedHoldButton } from './reading/DelayedHoldButton';
 import { LIGHT_UNITS, SOURCE_NAMES, type LightSample, type LiveSourceId } from './reading/lux';
@@ -46,6 +47,7 @@ function recordingPlans({
   if (!samples) return [];
   const notes = {
     source: id,
+    lamp: chosenLamp.get(),
     ...(profile && { profile: profile.name }),
     ...(limit !== undefined && { limitLux: calibrated(profile, limit) }),
   };
@@ -117,6 +119,8 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
   const recording = useRunningRecording('light-meter');
   const measured = useLightSource(source);
   const light = useLight(measured, unit);
+  // Only the headline is greyed when stale, so nothing else may show or take that reading.
+  const reading = useStaleReason() === null || light.held ? light.reading : null;
   const liesFaceUp = !measured.phone && source !== 'back' && view !== 'photo';
   const recordable = { plan: () => recordingPlans(measured), disabled: !measured.samples };
   const from = [SOURCE_NAMES[measured.id].toLowerCase(), measured.profile?.name]
@@ -132,8 +136,8 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
   const buttons: Record<ViewId, ReactNode> = {
     meter: withCalibrate(<RecordButton {...recordable} />),
     room: withCalibrate(<SurveyButton />),
-    photo: <PhotoButtons reading={light.reading} />,
-    plants: <MeasureDayButton {...recordable} />,
+    photo: <PhotoButtons reading={reading} />,
+    plants: <MeasureDayButton {...recordable} source={measured} />,
   };
 
   return (
@@ -165,7 +169,7 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
         }
       >
         {source !== 'sensor' && <CameraAim facing={source} />}
-        <Details view={view} light={light} unit={unit} from={from} />
+        <Details view={view} light={{ ...light, reading }} unit={unit} from={from} />
       </MeterLayout>
       {calibrating && (
         <CalibrationSheet

@@ -60,7 +60,7 @@ test('a third phone cannot slip into a meeting of two, by a reply or otherwise',
   expect(names(camera)).toEqual(['Ann']);
   host.coordinator.decline(host.coordinator.invites.get()[0]);
   await settle();
-  expect(late.state.get().note).toBe('Host is busy with another mode.');
+  expect(late.state.get().note).toBe('Host was busy with another mode.');
 });
 
 test.each([
@@ -144,7 +144,7 @@ test.each([0, 1])('both phones name a disconnection as the cause (by phone %i)',
   await settle();
   expect([ends[who], ends[1 - who]].map((end) => end.state.get().note)).toEqual([
     'You disconnected.',
-    `${['Host', 'Ann'][who]} is no longer connected.`,
+    `The connection to ${['Host', 'Ann'][who]} was closed.`,
   ]);
 });
 

@@ -1,13 +1,13 @@
 import type { EndReason } from './events';
 import { hardwareName, rulesOf, type Mode } from './modes';
 
-/** Why the phone called `name`, which had `role`, is out. */
+/** Why the phone called `name`, which had `role`, is out. It must stay true after that phone is back. */
 export function endWords(reason: EndReason, mode: Mode, role: string, name: string): string {
   const hardware = hardwareName(rulesOf(mode, role));
   const words: Record<EndReason, string> = {
     left: mode.rings ? `${name} hung up.` : `${name} left.`,
     declined: `${name} declined.`,
-    busy: `${name} is busy with another mode.`,
+    busy: `${name} was busy with another mode.`,
     'no-answer': `${name} did not answer.`,
     'no-permission': `${name} has not allowed the app to use its ${hardware ?? 'hardware'}.`,
     'no-hardware': `${name} has no ${hardware ?? 'hardware for this'}.`,
@@ -15,7 +15,7 @@ export function endWords(reason: EndReason, mode: Mode, role: string, name: stri
     interrupted: `A call or another app took over the sound on ${name}.`,
     failed: `${hardware ? `The ${hardware}` : mode.title} on ${name} stopped working.`,
     lost: `The connection to ${name} was lost.`,
-    disconnected: `${name} is no longer connected.`,
+    disconnected: `The connection to ${name} was closed.`,
   };
   return words[reason];
 }

@@ -72,7 +72,7 @@ function Picture({ remote, isLive }: { remote: RemoteCamera; isLive: boolean }):
 interface Props {
   live: Live<unknown>;
   remote: RemoteCamera;
-  /** What else to say of the camera. */
+  /** What else to say of the camera, while it is live. */
   details: (string | false | null | undefined)[];
   buttons: ReactNode;
   /** Beneath the picture, which otherwise takes all the room. */
@@ -91,7 +91,9 @@ export function ViewerEnd({ live, remote, details, buttons, children }: Props): 
 
   const title = `${isLive ? 'Live from' : 'Waiting for the camera on'} ${memberNames(live)}`;
   const detail = ready
-    ? [...details, photosDue > 0 && 'getting the photo…'].filter(Boolean).join(' · ')
+    ? [...(isLive ? details : []), photosDue > 0 && 'getting the photo…']
+        .filter(Boolean)
+        .join(' · ')
     : 'The app must be open on its screen';
   const picture = <Picture remote={remote} isLive={isLive} />;
   const orientation = fullScreen.isChosen && aspect > 1 ? 'landscape' : 'default';

@@ -1,4 +1,5 @@
 import type { Peer } from '@toolkit/link';
+import type { LinkEvent } from '@toolkit/link/events';
 import { messageOf } from '@/core/errors';
 import { LOSS_MESSAGES, type AudioLoss } from '@/device/audio/session';
 import type { OpenVoice, VoiceLine, VoiceOptions } from '@/device/audio/voice/types';
@@ -17,6 +18,17 @@ export const keepsUp = (peer: Peer, otherBytes = 0): boolean =>
 
 export const asBytes = (samples: Int16Array): Uint8Array =>
   new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength);
+
+/** To each member whose link keeps up. */
+export function sendVoice(
+  meeting: Meeting,
+  event: LinkEvent<object>,
+  samples: Int16Array,
+  otherBytes = 0,
+): void {
+  for (const peer of meeting.members())
+    if (keepsUp(peer, otherBytes)) peer.send(event, {}, asBytes(samples));
+}
 
 /** The bytes are copied, since their place in the message may not suit 16-bit samples. */
 export const asSamples = (bytes: Uint8Array): Int16Array<ArrayBuffer> =>

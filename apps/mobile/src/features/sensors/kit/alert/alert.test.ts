@@ -26,20 +26,21 @@ function watching(rule, isRemote = true) {
   };
   const scale = { read: ({ value }: any) => value, noise: () => 5 };
   const tool = { title: 'Meter', icon: 'sunny' } as const;
+  const onChange = jest.fn();
   watchAlert({
     tool,
     source,
     rule: { minutes: 2, ...rule },
     scale,
     words: 'Rule',
-    onChange: () => {},
+    onChange,
   });
   const give = (value, seconds = 1) => (
     subscriber[0]({ t: 0, value }),
     jest.advanceTimersByTime(seconds * 1000)
   );
   const alarms = () => jest.mocked(soundAlarm).mock.calls.map(([{ title }]) => title);
-  return { link, give, alarms, fail: (error) => subscriber[1](error) };
+  return { link, onChange, give, alarms, fail: (error) => subscriber[1](error) };
 }
 
 test.each([
@@ -58,6 +59,15 @@ test('a crossing of an instant counts, and no reading is not "below"', () => {
   give(10, 0);
   give(500);
   expect(alarms()).toEqual(['Rule']);
+});
+
+test('a second crossing shows at once, sounds after a minute, and replaces the first alarm', () => {
+  const { give, alarms, onChange } = watching({ when: 'below', level: 100 });
+  for (const value of [10, 500, 10]) give(value);
+  expect([onChange.mock.lastCall, alarms()]).toEqual([[true], ['Rule']]);
+  give(10, 200);
+  const silenced = jest.mocked(soundAlarm).mock.results.map(({ value }) => value.mock.calls.length);
+  expect(silenced).toEqual([1, 0]);
 });
 
 test('"still" counts from the last movement, and a slow drift is movement', () => {

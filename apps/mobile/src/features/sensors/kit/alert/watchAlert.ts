@@ -1,4 +1,5 @@
 import { Cancelled } from '@/core/async';
+import { formatTimeOfDay } from '@/core/dates';
 import { messageOf } from '@/core/errors';
 import { secondsNow, type SensorSource, type Timed } from '@/core/signal/source';
 import { beep } from '@/device/audio/tones';
@@ -39,6 +40,8 @@ export function watchAlert<S extends Timed>({
   const releases = remote ? [keepAlarmReady()] : [];
   const stop = (): void => releases.splice(0).forEach((release) => release());
   let [holds, crossed, liveAt, alarmedAt] = [false, false, secondsNow(), -Infinity];
+  let isDue = false;
+  let silence: (() => void) | undefined;
   let silenceLoss: (() => void) | undefined;
 
   function sound(now: number): void {
@@ -47,10 +50,12 @@ export function watchAlert<S extends Timed>({
       beep({ hz: rule.when === 'above' ? 1320 : 660, ms: 400 });
     } else {
       alarmedAt = now;
-      soundAlarm({
+      // One that nobody has silenced gives way, so that a night of them needs one press.
+      silence?.();
+      silence = soundAlarm({
         icon: tool.icon,
         title: words,
-        message: `${tool.title}, on ${remote?.phone ?? 'this phone'}`,
+        message: `${tool.title}, on ${remote?.phone ?? 'this phone'}, at ${formatTimeOfDay(new Date())}`,
       });
     }
   }
@@ -73,10 +78,13 @@ export function watchAlert<S extends Timed>({
     [silenceLoss, liveAt] = [undefined, now];
     const next = crossed || judge.holds(now);
     crossed = false;
-    if (next === holds || (next && now - alarmedAt < BETWEEN_ALARMS_S)) return;
-    holds = next;
-    onChange(holds);
-    if (holds) sound(now);
+    if (next !== holds) {
+      holds = isDue = next;
+      onChange(holds);
+    }
+    if (!isDue || now - alarmedAt < BETWEEN_ALARMS_S) return;
+    isDue = false;
+    sound(now);
   }
 
   const checking = setInterval(check, CHECK_MS);

@@ -10,6 +10,8 @@ test.each([
   ['acros-2', 100, 100],
   ['acros-2', 200, 282.8],
   ['velvia-50', 32, 64],
+  ['velvia-100', 240, 339.4],
+  ['fomapan-400', 10, 60],
   ['portra-400', 30, 30],
 ])('%s metered at %d s needs %d s', (id, meteredS, neededS) => {
   expect(correctedTime(filmById(id), meteredS)).toBeCloseTo(neededS, 1);

@@ -75,7 +75,6 @@ export const FILMS: Film[] = [
     60,
     plusStops(120, 1 / 3),
     plusStops(240, 1 / 2),
-    plusStops(480, 2 / 3),
   ),
   tabled('fomapan-100', 'Fomapan 100', 100, 0.5, [1, 2], [10, 80], [100, 1600]),
   tabled('fomapan-200', 'Fomapan 200', 200, 0.5, [1, 3], [10, 90], [100, 1800]),

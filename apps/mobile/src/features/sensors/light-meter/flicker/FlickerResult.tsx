@@ -33,7 +33,7 @@ const MAINS = [
 ];
 
 function Measured({ bands, facing }: { bands: Bands; facing: Facing }): ReactElement {
-  const readoutS = usePreferenceValue(cameraTimings)[facing]?.readoutS;
+  const known = usePreferenceValue(cameraTimings)[facing];
 
   async function calibrate(): Promise<void> {
     const mainsHz = await askToChoose({
@@ -55,15 +55,19 @@ function Measured({ bands, facing }: { bands: Bands; facing: Facing }): ReactEle
           { label: 'Depth', value: `At least ${Math.floor(100 * bands.depth)}%` },
           {
             label: 'Frequency',
-            value: readoutS ? `${formatSignificant(bands.count / readoutS, 2)} Hz` : NO_VALUE,
+            value: known ? `${formatSignificant(bands.count / known.readoutS, 2)} Hz` : NO_VALUE,
           },
         ]}
       />
       <Waveform cycle={bands.waveform} caption="Three cycles of the light, from darkness up" />
       <Section note="Depth is (max − min) ÷ (max + min).">
         <Row
-          title="Calibrate"
-          subtitle="A mains lamp gives this camera its frequencies"
+          title={known ? 'Calibrate again' : 'Calibrate'}
+          subtitle={
+            known
+              ? `This camera was calibrated on ${known.mainsHz} Hz mains`
+              : 'A mains lamp gives this camera its frequencies'
+          }
           onPress={calibrate}
         />
       </Section>

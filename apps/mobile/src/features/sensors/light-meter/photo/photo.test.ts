@@ -126,3 +126,11 @@ test('key to fill is a ratio and its stops', () => {
 test('stops are written as cameras write them', () => {
   expect([4 / 3, -0.5, 0, 2].map(formatStops)).toEqual(['+1⅓', '−½', '0', '+2']);
 });
+
+test('a short Bulb time says how far its whole seconds are out', () => {
+  const dials = ownDials({ apertures: [8], shutters: [1 / 25], bulb: true });
+  expect(metered(160 / 1.4, {}, dials).pair).toMatchObject({
+    shutter: 'Bulb 1 s',
+    overStops: expect.closeTo(-0.49),
+  });
+});

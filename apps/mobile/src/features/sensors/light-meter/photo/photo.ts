@@ -84,14 +84,13 @@ function pairAtAperture(mark: Mark, ev: number, dials: Dials, film?: Film): Expo
   const neededS = correctedTime(film, meteredS);
   const stops = -Math.log2(neededS);
   const pair = { aperture: mark.label, fixed: mark.stops, meteredS };
+  const overAt = (exposureS: number): number => Math.log2(meteredTime(film, exposureS) / meteredS);
   const shutter = markFor(dials.shutter, stops, dials.clicks);
-  if (shutter) {
-    const overStops = Math.log2(meteredTime(film, 2 ** -shutter.stops) / meteredS);
-    return { ...pair, shutter: shutter.label, overStops };
-  }
+  if (shutter) return { ...pair, shutter: shutter.label, overStops: overAt(2 ** -shutter.stops) };
+  const bulbS = Math.round(neededS);
   const isLong = stops < nearestMark(dials.shutter, stops).stops && neededS >= SHORTEST_BULB_S;
   return dials.bulb && isLong && neededS <= LONGEST_BULB_S
-    ? { ...pair, shutter: `Bulb ${bulbTime(neededS)}`, bulbS: Math.round(neededS), overStops: 0 }
+    ? { ...pair, shutter: `Bulb ${bulbTime(neededS)}`, bulbS, overStops: overAt(bulbS) }
     : null;
 }
 

@@ -19,6 +19,7 @@ import {
   PLANT_GROUPS,
   plantsVerdict,
   suitability,
+  type Lamp,
 } from './plants';
 import { chosenLamp, lightHours } from '../preferences';
 import { StepperRow } from '../parts/StepperRow';
@@ -30,9 +31,8 @@ const FITS = {
   'Too much': { icon: 'arrow-up-circle', iconTone: 'caution' },
 } as const;
 
-export function LampRow(): ReactElement {
-  const [lamp, setLamp] = usePreference(chosenLamp);
-  return <ChoiceRow title="Light source" options={LAMP_OPTIONS} value={lamp} onChange={setLamp} />;
+export function LampRow(props: { value: Lamp; onChange: (lamp: Lamp) => unknown }): ReactElement {
+  return <ChoiceRow title="Light source" options={LAMP_OPTIONS} {...props} />;
 }
 
 interface RangesProps {
@@ -106,11 +106,12 @@ export function PlantsHeadline({ unit, reading }: Props): ReactElement {
 }
 
 export function PlantsView({ reading }: Pick<Props, 'reading'>): ReactElement {
+  const [lamp, setLamp] = usePreference(chosenLamp);
   const [hours, setHours] = usePreference(lightHours);
   return (
     <>
       <Section>
-        <LampRow />
+        <LampRow value={lamp} onChange={setLamp} />
         <StepperRow
           title="Hours a day"
           value={`${hours} h`}

@@ -21,10 +21,10 @@ const NOISE_SHARE = 0.05;
 
 /** The calibrated reading, with its alert. */
 export function useLight(
-  { id: source, samples, profile }: LightSource,
+  { id: source, samples, profile, phone }: LightSource,
   unit: ShownUnit,
 ): LiveLight {
-  const restartOn = profile && `${profile.id} ${profile.darkLux}`;
+  const restartOn = `${phone} ${profile?.id} ${profile?.darkLux}`;
   const [ceiling, setCeiling] = useState<{ restartOn?: string; lux: number }>({ lux: Infinity });
   const ceilingLux = ceiling.restartOn === restartOn ? ceiling.lux : Infinity;
 

@@ -20,7 +20,7 @@ import { askForLight } from '../reading/askForLight';
 import { BarRow } from '../gauges/BarRow';
 import { dailyDose, percentCovered, type DayDose, type Dose } from './dose';
 import { atLeast, formatLight, LIGHT_UNITS } from '../reading/lux';
-import { CANNOT_TELL, dailyLightIntegral, LAMPS } from '../plants/plants';
+import { CANNOT_TELL, dailyLightIntegral, LAMP_IDS, LAMPS, type Lamp } from '../plants/plants';
 import { LampRow, PlantRanges, PlantsVerdict } from '../plants/PlantsView';
 import { chosenLamp, recordingLevelLux } from '../preferences';
 import { lightRecordings } from './recordingKind';
@@ -35,11 +35,17 @@ function isSaturated(recording: Recording | null | undefined, lux: number): bool
 const totalIn = (unit: ShownUnit, luxHours: number): string =>
   localNumber(formatIn(unit, luxHours), '.');
 
+/** Format 1 kept none, and follows the Plants view until one is chosen for it. */
+function useLampOf({ notes }: Recording): Lamp {
+  const usual = usePreferenceValue(chosenLamp);
+  return LAMP_IDS.find((id) => id === notes.lamp) ?? usual;
+}
+
 type Props = OpenedRecording<Dose> & { unit: ShownUnit };
 
 /** The light of a day, or the mean of a recording that is too short to give one. */
 function DailyLight({ recording, result: dose, unit }: Props): ReactElement {
-  const lamp = usePreferenceValue(chosenLamp);
+  const lamp = useLampOf(recording);
   const saturated = isSaturated(recording, dose.maxLux);
   const daily = dailyDose(dose);
   const integral = daily && dailyLightIntegral(daily.luxHours, lamp);
@@ -58,7 +64,7 @@ function DailyLight({ recording, result: dose, unit }: Props): ReactElement {
           <Text variant="strong" tone="faint" center tabular>
             {totalIn(unit, daily.luxHours)} {aDay} · {LAMPS[lamp].label}
           </Text>
-          <PlantsVerdict integral={integral} />
+          {!saturated && <PlantsVerdict integral={integral} />}
         </>
       )}
       {daily.partS ? (
@@ -68,8 +74,7 @@ function DailyLight({ recording, result: dose, unit }: Props): ReactElement {
   );
 }
 
-function ForPlants({ dose }: { dose: Dose }): ReactElement {
-  const lamp = usePreferenceValue(chosenLamp);
+function ForPlants({ dose, lamp }: { dose: Dose; lamp: Lamp }): ReactElement {
   const daily = dailyDose(dose);
   return daily ? (
     <PlantRanges integral={dailyLightIntegral(daily.luxHours, lamp)} />
@@ -80,7 +85,7 @@ function ForPlants({ dose }: { dose: Dose }): ReactElement {
 
 function DoseSummary({ recording, result: dose, show, unit }: Props): ReactElement {
   const levelLux = usePreferenceValue(recordingLevelLux);
-  const lamp = usePreferenceValue(chosenLamp);
+  const lamp = useLampOf(recording);
   const [daysShown, setDaysShown] = useState(DAYS_AT_ONCE);
   const { start, notes } = recording;
   const saturated = isSaturated(recording, dose.maxLux);
@@ -130,7 +135,10 @@ function DoseSummary({ recording, result: dose, show, unit }: Props): ReactEleme
           subtitle={`${counted(dose.samples, 'sample')} in ${formatSpan(dose.durationS)}`}
           value={`${percentCovered(dose.coveredS, dose.durationS)}%`}
         />
-        <LampRow />
+        <LampRow
+          value={lamp}
+          onChange={(id) => recordings.put({ ...recording, notes: { ...notes, lamp: id } })}
+        />
       </Section>
       {LAMPS[lamp].luxPerMicromole === null && <Hint tone="caution">{CANNOT_TELL}</Hint>}
       <Section title="Each day">
@@ -157,7 +165,7 @@ function DoseSummary({ recording, result: dose, show, unit }: Props): ReactEleme
           />
         )}
       </Section>
-      <ForPlants dose={dose} />
+      <ForPlants dose={dose} lamp={lamp} />
     </>
   );
 }

@@ -10,7 +10,7 @@ import type { Survey } from './survey.records';
 
 const ABOUT_PLAN =
   'On the plan a dot passes and a triangle fails. Between points the light is interpolated, not measured.';
-const NOT_CERTIFIED = 'These readings are estimates from a phone, not a certified measurement.';
+const NOT_CERTIFIED = 'A phone’s readings are estimates. This is not a certified measurement.';
 
 export function surveyDocument(unit: ShownUnit, survey: Survey, plan?: Figure): TextDocument {
   const { points, task } = survey;
