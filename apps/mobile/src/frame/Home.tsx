@@ -14,7 +14,7 @@ import { EmptyState } from '@/ui/display/states';
 import { SearchField } from '@/ui/fields/TextField';
 import { BackupReminder } from './backup/BackupReminder';
 import { toolById, tools } from './catalogue';
-import { CONNECT_ENTRY, searchTools } from './search';
+import { CONNECT_ENTRY, searchableViews, searchTools } from './search';
 import { ToolGrid } from './ToolTile';
 
 function Shortcuts(): ReactElement {
@@ -50,11 +50,19 @@ function Groups(): ReactElement[] {
   ));
 }
 
-const open = (id: string): void => (id === CONNECT_ENTRY.id ? openConnect() : openTool(id));
+const VIEWS = tools.flatMap(searchableViews);
+const ENTRIES = [CONNECT_ENTRY, ...tools, ...VIEWS];
+
+function open(entry: (typeof ENTRIES)[number]): void {
+  const view = VIEWS.find((each) => each === entry);
+  if (view) openTool(view.tool.id, { view: view.id });
+  else if (entry === CONNECT_ENTRY) openConnect();
+  else openTool(entry.id);
+}
 
 export function Home(): ReactElement {
   const [query, setQuery] = useState('');
-  const found = query.trim() ? searchTools([CONNECT_ENTRY, ...tools], query) : undefined;
+  const found = query.trim() ? searchTools(ENTRIES, query) : undefined;
   return (
     <Screen
       root
@@ -68,12 +76,22 @@ export function Home(): ReactElement {
         label={`Search ${tools.length} tools`}
         value={query}
         onChangeText={setQuery}
-        onSubmitEditing={() => found?.[0] && open(found[0].id)}
+        onSubmitEditing={() => found?.[0] && open(found[0])}
       />
       {found ? (
         <>
           {found.includes(CONNECT_ENTRY) && <ConnectCard />}
           <ToolGrid tools={found.flatMap(({ id }) => toolById(id) ?? [])} />
+          {VIEWS.filter((view) => found.includes(view)).map((view) => (
+            <Section key={view.title}>
+              <Row
+                icon={view.tool.icon}
+                title={view.title}
+                subtitle={`In ${view.tool.title}`}
+                onPress={() => open(view)}
+              />
+            </Section>
+          ))}
         </>
       ) : (
         <>

@@ -1,11 +1,12 @@
 import { tools } from './catalogue';
-import { CONNECT_ENTRY, searchTools } from './search';
+import { CONNECT_ENTRY, searchableViews, searchTools } from './search';
 
-const first = (query) => searchTools([CONNECT_ENTRY, ...tools], query)[0]?.id;
+const first = (query) =>
+  searchTools([CONNECT_ENTRY, ...tools, ...tools.flatMap(searchableViews)], query)[0]?.id;
 
 test.each([
   ['lux', 'light-meter'],
-  ['flicker', 'light-meter'],
+  ['flicker', 'flicker'],
   ['flashlight', 'torch'],
   ['FLASHLIHGT', 'torch'],
   ['compas', 'compass'],

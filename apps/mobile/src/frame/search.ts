@@ -12,6 +12,12 @@ export const CONNECT_ENTRY: Searchable = {
   words: ['pair', 'host', 'join', 'guest', 'link', 'nearby'],
 };
 
+/** The views that are searched for by themselves. `id` is the view's name. */
+export const searchableViews = (tool: ToolDescriptor): (Searchable & { tool: ToolDescriptor })[] =>
+  Object.entries(tool.views ?? {}).flatMap(([id, { offer, words }]) =>
+    offer && words ? { id, title: offer, words, group: tool.group, tool } : [],
+  );
+
 const TYPO_TOLERANCE = 0.4;
 const ENDING = /^(e?s|.?(ing|ed|er))$/;
 const MOST_LETTERS_OFF = 2;

@@ -20,6 +20,8 @@ export interface ToolView {
   screen: ScreenLoader;
   /** The label under which the gate offers this view when the tool itself cannot run. */
   offer?: string;
+  /** With these, Home's search lists the view itself, under that label. */
+  words?: string[];
 }
 
 export interface FileOpener {

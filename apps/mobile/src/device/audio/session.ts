@@ -36,7 +36,7 @@ const RANKED: AudioPurpose[] = [
 
 // What the user would hate to lose by opening another tool. Only a call outranks them.
 const BUSY: Partial<Record<AudioPurpose, string>> = {
-  voice: 'A call or the walkie-talkie is using the sound. End it first.',
+  voice: 'A call, the walkie-talkie or CCTV is using the sound. End it first.',
   record: 'A recording is in progress. Stop it first.',
 };
 

@@ -33,7 +33,11 @@ export default remoteMeter('light meter', {
   views: {
     typed: { screen: () => import('./reading/TypedScreen'), offer: 'Type a light level' },
     spot: { screen: () => import('./spot/SpotScreen'), offer: 'Meter a photo' },
-    flicker: { screen: () => import('./flicker/FlickerScreen'), offer: 'Flicker check' },
+    flicker: {
+      screen: () => import('./flicker/FlickerScreen'),
+      offer: 'Flicker check',
+      words: ['pwm', 'lamp', 'bulb'],
+    },
     recordings: { screen: () => import('./recording/RecordingsScreen'), offer: 'Recordings' },
     recording: { screen: () => import('./recording/RecordingScreen') },
     surveys: { screen: () => import('./survey/SurveysScreen') },

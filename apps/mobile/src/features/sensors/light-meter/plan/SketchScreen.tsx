@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp, counted } from '@/core/numbers/format';
@@ -23,6 +23,8 @@ function Sketch({ survey: { id, plan = PLAIN_GRID } }: { survey: Survey }): Reac
   const colors = useColors();
   const [side, setSide] = useState(0);
   const [drawn, setDrawn] = useState<Wall>();
+  // A quick stroke can end before its start has been drawn.
+  const start = useRef<Place>(undefined);
   const snap = (at: number): number => Math.round(clamp(at / side, 0, 1) * SNAPS) / SNAPS;
   const placeOf = ({ x, y }: Place): Place => ({ x: snap(x), y: snap(y) });
   const changeWalls = (change: (walls: Wall[]) => Wall[]): Promise<void> =>
@@ -33,10 +35,13 @@ function Sketch({ survey: { id, plan = PLAIN_GRID } }: { survey: Survey }): Reac
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
-    .onBegin((touch) => setDrawn([placeOf(touch), placeOf(touch)]))
+    .onBegin((touch) => {
+      start.current = placeOf(touch);
+      setDrawn([start.current, start.current]);
+    })
     .onUpdate((touch) => setDrawn((wall) => wall && [wall[0], placeOf(touch)]))
     .onFinalize((touch, done) => {
-      const [from, to] = [drawn?.[0], placeOf(touch)];
+      const [from, to] = [start.current, placeOf(touch)];
       setDrawn(undefined);
       if (done && from && (from.x !== to.x || from.y !== to.y))
         attempt(() => changeWalls((walls) => [...walls, [from, to]]));
