@@ -3,14 +3,17 @@ import { AppState, Platform } from 'react-native';
 import { beep } from '@/device/audio/tones';
 import { images } from '@/device/images';
 import { unitSystem } from '@/runtime/settings';
+import { importRecording } from '../kit/recordings/store/library';
 import { recordings } from '../kit/recordings/store/recording.records';
 import { scanRows } from '../kit/recordings/store/rows';
 import { nativeCamera } from '@/testing/camera';
 import { pass, press, shown } from '@/testing/driving';
 import { fakeHardware } from '@/testing/hardware';
+import { memorySource } from '@/testing/memory/files';
 import { renderApp } from '@/testing/renderApp';
 import { nativeSensors } from '@/testing/sensors';
-import { lightAlert } from './preferences';
+import { chosenLamp, chosenView, holdDelayS, lightAlert } from './preferences';
+import { lightRecordings } from './recording/recordingKind';
 
 jest.mock('@/device/audio/tones', () => ({ beep: jest.fn() }));
 jest.mock('@/device/brightness', () => ({ holdBrightness: () => () => undefined }));
@@ -103,6 +106,38 @@ onAndroid(
     ]);
   },
 );
+
+onAndroid('a recording keeps its light source when Plants is given another', async () => {
+  const log = memorySource('Sill.csv', 't,lux\n0,100\n60,200\n');
+  const { id } = await importRecording(lightRecordings, lightRecordings.importer, log);
+  await chosenLamp.set('sodium');
+  await renderApp(`/tool/light-meter/recording?item=${id}`);
+  await press('Sunlight');
+  await press('White LED');
+  expect([(await recordings.get(id)).notes.lamp, chosenLamp.get()]).toEqual(['whiteLed', 'sodium']);
+});
+
+onAndroid('a delayed Hold keeps the light at its end', async () => {
+  await holdDelayS.set(3);
+  await renderApp('/tool/light-meter');
+  await screen.findByText('Waiting for the sensor');
+  await shine(100);
+  await press('Hold');
+  await shine(600);
+  for (let second = 0; second < 3; second++) await pass(1000);
+  await shine(2000);
+  expect(shown()).toBe('600');
+});
+
+onIos('Measure a day never lays the metering camera face down', async () => {
+  await chosenView.set('plants');
+  await renderApp('/tool/light-meter', { lacks: ['light'] });
+  await screen.findByLabelText('Use the front camera');
+  await press('Measure a day');
+  expect(screen.getByText(/back camera aimed at a grey card/)).toBeTruthy();
+  await press('Cancel');
+  await act(() => chosenView.set('meter'));
+});
 
 onIos('the camera estimates from its exposure, and a switch shows waiting', async () => {
   await renderApp('/tool/light-meter', { lacks: ['light'] });

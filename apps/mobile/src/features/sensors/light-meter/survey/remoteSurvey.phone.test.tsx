@@ -7,7 +7,7 @@ import { meterLinkOf } from '../../kit/remote/meterLink';
 import { SensorReader } from '../../kit/remote/sensorReader';
 import { SharedSensor } from '../../kit/remote/sharedSensor';
 import lightMeter from '../descriptor';
-import { openSurveyId } from '../preferences';
+import { chosenView, openSurveyId } from '../preferences';
 import { DESK_WORK } from '../room/tasks';
 import { surveys } from './survey.records';
 
@@ -26,6 +26,7 @@ const LED = {
 
 /** The Light meter reads Ann's calibrated sensor, over a simulated Wi-Fi. */
 async function readAnn(raw) {
+  jest.useRealTimers();
   const { world, host, guests, clock } = await pairDevices('Ann');
   const [engine, meeting] = host.open(lightMeter.liveMode, 'reader', (opened) => [
     new SensorReader(opened, clock),
@@ -78,4 +79,18 @@ test('with no sensor, a survey takes another phone’s readings, and only live o
   expect((await surveys.get('a')).points).toMatchObject([
     { lux: 600, phone: 'Ann', calibration: { name: 'LED', gain: 2 } },
   ]);
+});
+
+test('a stale reading is neither logged as a frame nor taken as a key light', async () => {
+  const { wifi, clock } = await readAnn(300);
+  await chosenView.set('photo');
+  await renderApp('/tool/light-meter');
+  await screen.findByText('Live from Ann');
+  await pass(500);
+  const buttons = () =>
+    ['Log frame', 'Take the key light'].map((name) => screen.getByRole('button', { name }));
+  for (const button of buttons()) expect(button).toBeEnabled();
+  wifi.switchOff();
+  await act(() => Promise.all([clock.pass(2000), jest.advanceTimersByTimeAsync(2000)]));
+  for (const button of buttons()) expect(button).toBeDisabled();
 });
