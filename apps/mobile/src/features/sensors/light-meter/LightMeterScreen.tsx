@@ -119,10 +119,14 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
   const recording = useRunningRecording('light-meter');
   const measured = useLightSource(source);
   const light = useLight(measured, unit);
+  const isStale = useStaleReason() !== null;
   // Only the headline is greyed when stale, so nothing else may show or take that reading.
-  const reading = useStaleReason() === null || light.held ? light.reading : null;
+  const reading = isStale && !light.held ? null : light.reading;
   const liesFaceUp = !measured.phone && source !== 'back' && view !== 'photo';
-  const recordable = { plan: () => recordingPlans(measured), disabled: !measured.samples };
+  const recordable = {
+    plan: () => recordingPlans(measured),
+    disabled: !measured.samples || isStale,
+  };
   const from = [SOURCE_NAMES[measured.id].toLowerCase(), measured.profile?.name]
     .filter(Boolean)
     .join(' · ');

@@ -29,7 +29,7 @@ export class Recorder<S extends Timed> {
     const { format, notes, source } = plan;
     const phone = source.remote?.phone ?? ownName;
     this.writer = new RecordingWriter(
-      { ...format, notes, phone, onChange: source.onChange },
+      { ...format, notes, phone, onChange: source.onChange, isLive: source.remote?.isLive },
       this.fail,
     );
   }

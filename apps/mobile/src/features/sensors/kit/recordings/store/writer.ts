@@ -12,6 +12,8 @@ export interface WriterSettings extends RecordingFormat {
   onChange?: boolean;
   /** Whose sensor it is, where that needs saying. */
   phone?: string;
+  /** False while another phone's changes may be going unheard. */
+  isLive?: () => boolean;
 }
 
 /** A moment by `secondsNow`, and by the wall clock. */
@@ -40,6 +42,7 @@ export class RecordingWriter {
   private writtenBytes = 0;
   private startedAt: number | undefined;
   private lastS = 0;
+  private liveUntilS = 0;
   /** What turns a sample's time, and `secondsNow`, into the recording's. Null during a gap. */
   private offsets: { sample: number; now: number } | null = null;
   private writing = Promise.resolve();
@@ -100,7 +103,9 @@ export class RecordingWriter {
     let length = this.filled;
     // Says how long the last value has stood, should the app die. The next write replaces it.
     if (this.offsets && this.settings.onChange) {
-      this.buffer.fill(NaN, length, length + this.stride)[length] = this.durationS;
+      if (this.settings.isLive?.() ?? true) this.liveUntilS = this.durationS;
+      const untilS = Math.max(this.lastS, this.liveUntilS);
+      this.buffer.fill(NaN, length, length + this.stride)[length] = untilS;
       length += this.stride;
     }
     if (length === 0) return;
