@@ -2,6 +2,8 @@ import { Recorder } from './recorder';
 import { recoverRecordings } from './library';
 import { recordings } from './recording.records';
 
+jest.mock('@/ui/notices', () => ({}));
+
 afterEach(() => jest.useRealTimers());
 
 test('a crash during an outage does not hold another phone’s last value through it', async () => {
