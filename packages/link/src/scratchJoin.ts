@@ -14,3 +14,16 @@ export function joinInScratch(pieces: readonly Uint8Array[]): Uint8Array<ArrayBu
   }
   return scratch.subarray(0, length);
 }
+
+/** The same, but pieces that already lie end to end in one buffer are not copied. */
+export function joinUnlessAdjacent(pieces: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
+  const { buffer, byteOffset } = pieces[0] ?? scratch;
+  let length = 0;
+  for (const piece of pieces) {
+    if (piece.buffer !== buffer || piece.byteOffset !== byteOffset + length)
+      return joinInScratch(pieces);
+    length += piece.length;
+  }
+  // The link never uses shared memory.
+  return new Uint8Array(buffer as ArrayBuffer, byteOffset, length);
+}

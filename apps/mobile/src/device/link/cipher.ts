@@ -1,5 +1,6 @@
-import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import type { Cipher } from '@toolkit/link';
+import { joinUnlessAdjacent } from '@toolkit/link/scratchJoin';
 import {
   aesDecryptAsync,
   aesEncryptAsync,
@@ -12,18 +13,7 @@ import {
 
 const TAG_BYTES = 16;
 
-/** Copies only pieces that do not already lie end to end. The native side copies a view during the call. */
-function joined(pieces: readonly Uint8Array[]): Uint8Array {
-  const { buffer, byteOffset } = pieces[0] ?? new Uint8Array();
-  let length = 0;
-  for (const piece of pieces) {
-    if (piece.buffer !== buffer || piece.byteOffset !== byteOffset + length)
-      return concatBytes(...pieces);
-    length += piece.length;
-  }
-  return new Uint8Array(buffer, byteOffset, length);
-}
-
+/** The native side copies the bytes that it is given during the call, so scratch may hold them. */
 export const cipher: Cipher = {
   // getRandomBytes may fall back to Math.random in development.
   randomBytes: (length) => getRandomValues(new Uint8Array(length)),
@@ -36,7 +26,7 @@ export const cipher: Cipher = {
     return {
       async seal(nonce, additionalData, plain) {
         const options = { nonce: { bytes: nonce }, additionalData };
-        const sealed = await aesEncryptAsync(joined(plain), key, options);
+        const sealed = await aesEncryptAsync(joinUnlessAdjacent(plain), key, options);
         const combined = await sealed.combined();
         return {
           ciphertext: combined.subarray(nonce.length, -TAG_BYTES),
@@ -44,7 +34,7 @@ export const cipher: Cipher = {
         };
       },
       async open(nonce, additionalData, { ciphertext, tag }) {
-        const sealed = AESSealedData.fromCombined(joined([nonce, ciphertext, tag]));
+        const sealed = AESSealedData.fromCombined(joinUnlessAdjacent([nonce, ciphertext, tag]));
         const plain = await aesDecryptAsync(sealed, key, { additionalData });
         // Android returns its whole output buffer, which a provider may size generously.
         return plain.subarray(0, ciphertext.length);

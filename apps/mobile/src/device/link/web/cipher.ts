@@ -1,24 +1,11 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { Cipher } from '@toolkit/link';
-import { joinInScratch } from '@toolkit/link/scratchJoin';
+import { joinUnlessAdjacent } from '@toolkit/link/scratchJoin';
 
 const TAG_BYTES = 16;
 
 /** WebCrypto's types rule out shared memory, which the link never uses. */
 const unshared = (bytes: Uint8Array): Uint8Array<ArrayBuffer> => bytes as Uint8Array<ArrayBuffer>;
-
-/** Pieces that already lie end to end in one buffer need no copy. */
-function joined(pieces: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const [first] = pieces;
-  let end = first?.byteOffset ?? 0;
-  for (const { buffer, byteOffset, length } of pieces) {
-    if (buffer !== first?.buffer || byteOffset !== end) return joinInScratch(pieces);
-    end += length;
-  }
-  return first
-    ? unshared(new Uint8Array(first.buffer, first.byteOffset, end - first.byteOffset))
-    : new Uint8Array();
-}
 
 const gcm = (nonce: Uint8Array, associated: Uint8Array): AesGcmParams => ({
   name: 'AES-GCM',
@@ -39,12 +26,12 @@ export const cipher: Cipher = {
     return {
       async seal(nonce, associated, plain) {
         const sealed = new Uint8Array(
-          await subtle.encrypt(gcm(nonce, associated), key, joined(plain)),
+          await subtle.encrypt(gcm(nonce, associated), key, joinUnlessAdjacent(plain)),
         );
         return { ciphertext: sealed.subarray(0, -TAG_BYTES), tag: sealed.subarray(-TAG_BYTES) };
       },
       async open(nonce, associated, { ciphertext, tag }) {
-        const sealed = joined([ciphertext, tag]);
+        const sealed = joinUnlessAdjacent([ciphertext, tag]);
         return new Uint8Array(await subtle.decrypt(gcm(nonce, associated), key, sealed));
       },
     };
