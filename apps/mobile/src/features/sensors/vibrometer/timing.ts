@@ -34,19 +34,19 @@ export function bestTimed(
   lowestHz: number,
 ): [UnevenSignal, Spectrum] {
   function timed(times: Float64Array, rateHz: number, isEven: boolean): [UnevenSignal, Spectrum] {
-    const signal = new UnevenSignal(samples, times, rateHz / 2, isEven ? 1 : 2);
+    const signal = new UnevenSignal(samples, times, rateHz / 2, isEven);
     return [signal, signal.spectrum()];
   }
   function strength(signal: UnevenSignal, spectrum: Spectrum): number {
     const peak = peakOf(spectrum, lowestHz, signal.highestHz - 1 / signal.span);
-    return peak ? signal.tonePower(peak.hz) : 0;
+    return peak ? signal.toneAt(peak.hz).power : 0;
   }
 
   const times = new Float64Array(samples.map(({ t }) => t - (samples[0]?.t ?? NaN)));
   const step = evenStep(times);
   const isEven = times.every((t, index) => Math.abs(t / step - index) < EVEN_WITHIN);
-  const stamped = timed(times, stampedRate(times), isEven);
-  if (isEven) return stamped;
+  if (isEven) return timed(times, 1 / step, true);
+  const stamped = timed(times, stampedRate(times), false);
   const ticks = times.map((_, index) => index * step);
   const even = timed(ticks, 1 / step, true);
   return strength(...even) > CLEARLY * strength(...stamped) ? even : stamped;

@@ -1,5 +1,5 @@
 import type { VectorSample } from '@/core/signal/source';
-import { spectrumOf, type Spectrum } from '@/core/signal/spectrum';
+import { spectrumOfWindowed, type Spectrum } from '@/core/signal/spectrum';
 
 /** How much of each of two shapes an axis holds. */
 interface Mix {
@@ -8,16 +8,27 @@ interface Mix {
   b: number;
 }
 
-const powerOf = (tone: Mix[]): number =>
-  tone.reduce((sum, { a, b }) => sum + (a * a + b * b) / 2, 0);
+export interface Tone {
+  hz: number;
+  /** Mean square. */
+  power: number;
+  /** Takes it out of the signal. */
+  remove: () => void;
+  /** Once it is out, what it left behind places it better than a spectrum can. */
+  exactHz: () => number;
+}
+
+/** Points of the even grid for each uneven sample. */
+const OVERSAMPLING = 2;
 
 /**
  * Three axes sampled at uneven times. Nothing is interpolated between samples, which would weaken
  * a tone of a few samples a cycle and smear it across the spectrum.
  */
 export class UnevenSignal {
+  /** Multiplied by the weights. */
   private readonly axes: Float64Array[];
-  /** A Hann window, as the spectrum has. */
+  /** A Hann window. */
   private readonly weights: Float64Array;
   readonly span: number;
 
@@ -27,116 +38,119 @@ export class UnevenSignal {
     private readonly times: Float64Array,
     /** Half the sample rate. */
     readonly highestHz: number,
-    /** Grid points for each sample. Even samples need only one, which halves the transforms. */
-    private readonly oversampling: 1 | 2,
+    /** Such samples are transformed as they are, with no grid. */
+    private readonly isNearlyEven: boolean,
   ) {
     const count = times.length;
     const column = (): Float64Array => new Float64Array(count);
-    const [xs, ys, zs] = [column(), column(), column()];
+    const [xs, ys, zs, weights] = [column(), column(), column(), column()];
     this.span = times.at(-1) ?? 0;
-    this.weights = column();
+    this.weights = weights;
     this.axes = [xs, ys, zs];
+    const turn = (2 * Math.PI) / this.span;
     for (let index = 0; index < count; index++) {
       const { x, y, z } = samples[index] as VectorSample;
-      xs[index] = x;
-      ys[index] = y;
-      zs[index] = z;
-      this.weights[index] = 1 - Math.cos((2 * Math.PI * (times[index] ?? 0)) / this.span);
+      const weight = 1 - Math.cos(turn * (times[index] ?? 0));
+      weights[index] = weight;
+      xs[index] = weight * x;
+      ys[index] = weight * y;
+      zs[index] = weight * z;
     }
     // Gravity, and its drift as the phone settles.
-    this.removeFit(column().fill(1), times);
+    const level = column().fill(1);
+    this.remove(this.fit(level, times), level, times);
   }
 
   /** Of the three axes together, up to `highestHz`. */
   spectrum(): Spectrum {
-    const { times } = this;
-    const gridHz = 2 * this.highestHz * this.oversampling;
-    const [x, y, z] = this.axes.map((values) =>
-      spectrumOf(this.onGrid(values, gridHz), gridHz),
-    ) as [Spectrum, Spectrum, Spectrum];
+    const { times, axes, highestHz } = this;
+    if (this.isNearlyEven) return spectrumOfWindowed(axes, 2 * highestHz);
+
+    const gridHz = 2 * highestHz * OVERSAMPLING;
+    const lefts = new Int32Array(times.map((t) => t * gridHz));
+    const shares = times.map((t, index) => t * gridHz - (lefts[index] ?? 0));
+    const points = (lefts.at(-1) ?? 0) + 2;
+    const grids = axes.map((values) => {
+      const grid = new Float64Array(points);
+      for (let index = 0, count = values.length; index < count; index++) {
+        const left = lefts[index] ?? 0;
+        const value = values[index] ?? 0;
+        const toRight = value * (shares[index] ?? 0);
+        grid[left] = (grid[left] ?? 0) + value - toRight;
+        grid[left + 1] = (grid[left + 1] ?? 0) + toRight;
+      }
+      return grid;
+    });
+    const spectrum = spectrumOfWindowed(grids, gridHz);
+
     // Sharing a sample between two grid points blurs it, which weakens the faster bins.
-    let blur = 0;
-    for (let index = 0; index < times.length; index++) {
-      const place = (times[index] ?? 0) * gridHz;
-      const share = place - Math.floor(place);
-      blur += (share * (1 - share)) / times.length;
-    }
-    const loss = (blur * ((2 * Math.PI * x.hzPerBin) / gridHz) ** 2) / 2;
-    const amplitudes = new Float64Array(Math.floor(this.highestHz / x.hzPerBin) + 2);
-    for (let bin = 0; bin < amplitudes.length; bin++) {
-      const a = x.amplitudes[bin] ?? 0;
-      const b = y.amplitudes[bin] ?? 0;
-      const c = z.amplitudes[bin] ?? 0;
-      amplitudes[bin] = Math.sqrt(a * a + b * b + c * c) / (1 - loss * bin * bin);
-    }
-    return { ...x, amplitudes };
+    const blur = shares.reduce((sum, share) => sum + share * (1 - share), 0) / times.length;
+    const loss = (blur * ((2 * Math.PI * spectrum.hzPerBin) / gridHz) ** 2) / 2;
+    const gain = points / times.length;
+    const amplitudes = spectrum.amplitudes
+      .subarray(0, highestHz / spectrum.hzPerBin + 2)
+      .map((amplitude, bin) => (gain * amplitude) / (1 - loss * bin * bin));
+    return { ...spectrum, amplitudes };
   }
 
-  private onGrid(values: Float64Array, gridHz: number): Float64Array {
+  /** The tone of a frequency that fits best. */
+  toneAt(hz: number): Tone {
     const { times } = this;
-    const grid = new Float64Array(Math.floor(this.span * gridHz) + 2);
-    const gain = grid.length / times.length;
-    for (let index = 0; index < times.length; index++) {
-      const place = (times[index] ?? 0) * gridHz;
-      const left = Math.floor(place);
-      const value = (values[index] ?? 0) * gain;
-      grid[left] = (grid[left] ?? 0) + value * (left + 1 - place);
-      grid[left + 1] = (grid[left + 1] ?? 0) + value * (place - left);
-    }
-    return grid;
-  }
-
-  /** The mean square of the best-fitting tone of a frequency. */
-  tonePower(hz: number): number {
-    return powerOf(this.fit(...this.tone(hz)));
-  }
-
-  /** Takes that tone out of the signal, and gives its mean square. */
-  removeTone(hz: number): number {
-    return powerOf(this.removeFit(...this.tone(hz)));
-  }
-
-  private tone(hz: number): [Float64Array, Float64Array] {
-    const { times } = this;
-    const [cos, sin] = [new Float64Array(times.length), new Float64Array(times.length)];
-    for (let index = 0; index < times.length; index++) {
-      const phase = 2 * Math.PI * hz * (times[index] ?? 0);
+    const count = times.length;
+    const [cos, sin] = [new Float64Array(count), new Float64Array(count)];
+    const turn = 2 * Math.PI * hz;
+    for (let index = 0; index < count; index++) {
+      const phase = turn * (times[index] ?? 0);
       cos[index] = Math.cos(phase);
       sin[index] = Math.sin(phase);
     }
-    return [cos, sin];
+    const mixes = this.fit(cos, sin);
+    const power = mixes.reduce((sum, { a, b }) => sum + (a * a + b * b) / 2, 0);
+    const exactHz = (): number => {
+      // A wrong frequency leaves the same tone a quarter turn on, growing from the middle out.
+      const growing = (shape: Float64Array): Float64Array =>
+        shape.map((value, index) => value * ((times[index] ?? 0) - this.span / 2));
+      const drift = this.fit(growing(cos), growing(sin)).reduce((sum, left, axis) => {
+        const { a, b } = mixes[axis] as Mix;
+        return sum + left.a * b - left.b * a;
+      }, 0);
+      return hz + drift / (4 * Math.PI * power);
+    };
+    return { hz, power, exactHz, remove: () => this.remove(mixes, cos, sin) };
   }
 
   /** For each axis, the least-squares mix of two shapes. */
   private fit(first: Float64Array, second: Float64Array): Mix[] {
-    const [aa, ab, bb] = [
-      this.product(first, first),
-      this.product(first, second),
-      this.product(second, second),
-    ];
+    const { weights } = this;
+    const count = weights.length;
+    let [aa, ab, bb] = [0, 0, 0];
+    for (let index = 0; index < count; index++) {
+      const weight = weights[index] ?? 0;
+      const a = first[index] ?? 0;
+      const b = second[index] ?? 0;
+      aa += weight * a * a;
+      ab += weight * a * b;
+      bb += weight * b * b;
+    }
+    const determinant = aa * bb - ab * ab;
     return this.axes.map((values) => {
-      const [va, vb] = [this.product(values, first), this.product(values, second)];
-      const determinant = aa * bb - ab * ab;
+      let [va, vb] = [0, 0];
+      for (let index = 0; index < count; index++) {
+        const value = values[index] ?? 0;
+        va += value * (first[index] ?? 0);
+        vb += value * (second[index] ?? 0);
+      }
       return { values, a: (va * bb - vb * ab) / determinant, b: (vb * aa - va * ab) / determinant };
     });
   }
 
-  private removeFit(first: Float64Array, second: Float64Array): Mix[] {
-    const mixes = this.fit(first, second);
+  private remove(mixes: Mix[], first: Float64Array, second: Float64Array): void {
+    const { weights } = this;
     for (const { values, a, b } of mixes) {
-      for (let index = 0; index < values.length; index++) {
-        values[index] = (values[index] ?? 0) - a * (first[index] ?? 0) - b * (second[index] ?? 0);
+      for (let index = 0, count = values.length; index < count; index++) {
+        const fitted = a * (first[index] ?? 0) + b * (second[index] ?? 0);
+        values[index] = (values[index] ?? 0) - (weights[index] ?? 0) * fitted;
       }
     }
-    return mixes;
-  }
-
-  private product(a: Float64Array, b: Float64Array): number {
-    const { weights } = this;
-    let sum = 0;
-    for (let index = 0; index < weights.length; index++) {
-      sum += (weights[index] ?? 0) * (a[index] ?? 0) * (b[index] ?? 0);
-    }
-    return sum;
   }
 }

@@ -1,6 +1,7 @@
 import { readVectors, sampled, seededNoise, vibrating } from '@/testing/physics';
 import { dataPath, describeWithData } from '@/testing/sharedData';
 import { RecordingVibration } from './recordingVibration';
+import { UnevenSignal } from './unevenSignal';
 import { vibrationOf } from './vibration';
 
 function summaryOf(samples) {
@@ -28,6 +29,14 @@ describe.each([
 test('tones add as RMS, and the one with most velocity is dominant', () => {
   const found = vibrationOf(sampled(vibrating([10, 4], [60, 3]), { jitter: 0.3 }));
   expect(found).toMatchObject({ ...near(10, 5), highestHz: expect.closeTo(100, -1) });
+});
+
+test('four harmonics take two spectra, not five', () => {
+  const spectra = jest.spyOn(UnevenSignal.prototype, 'spectrum');
+  const harmonics = vibrating([12, 4], [24, 2], [36, 2], [48, 1]);
+  expect(vibrationOf(sampled(harmonics, { noise: 0.004 }))).toMatchObject(near(12, 5));
+  expect(spectra).toHaveBeenCalledTimes(2);
+  spectra.mockRestore();
 });
 
 test.each([

@@ -1,8 +1,9 @@
 import type { VectorSample } from '@/core/signal/source';
-import { peakOf, type Spectrum } from '@/core/signal/spectrum';
+import type { Spectrum } from '@/core/signal/spectrum';
 import { median } from '@/core/signal/stats';
 import { STANDARD_GRAVITY } from '@/core/units';
 import { bestTimed } from './timing';
+import { removeTones } from './tones';
 import type { UnevenSignal } from './unevenSignal';
 
 export interface Vibration {
@@ -24,9 +25,6 @@ export const FAINTEST_MM_S = 0.3;
 
 const SHORTEST_S = 0.95;
 const FEWEST_SAMPLES = 16;
-const MOST_TONES = 4;
-/** A tone stands this many times above the spectrum's median. Noise does not. */
-const PROMINENCE = 5;
 /** The worst of sensors: its noise over three axes in g², and its timestamps' error in seconds. */
 const SENSOR_NOISE = 3 * 0.025 ** 2;
 const TIMING_ERROR = 1e-3;
@@ -34,6 +32,8 @@ const TIMING_ERROR = 1e-3;
 const QUIET_BELOW_HZ = 8;
 /** By chance, a band of noise can exceed its usual power by this many times, over √(Hz × seconds). */
 const NOISE_MARGIN = 9;
+/** Under a Hann window, a mere peak of broad vibration takes this much more with it than its fit shows. */
+const UNFITTED = 2 / 9;
 
 interface Part {
   hz: number;
@@ -59,16 +59,9 @@ function broadband(
   { highestHz, span }: UnevenSignal,
 ): { top?: Part; squared: number } {
   const { amplitudes, hzPerBin, powerScale } = rest;
-  function band(lowHz: number, highHz: number): Part[] {
-    const first = Math.ceil(lowHz / hzPerBin);
-    const sizes = amplitudes.subarray(first, Math.ceil(Math.min(highHz, highestHz) / hzPerBin));
-    return Array.from(sizes, (size, index) => ({
-      hz: (first + index) * hzPerBin,
-      power: size ** 2 / powerScale,
-    }));
-  }
+  const binAt = (hz: number): number => Math.ceil(Math.min(hz, highestHz) / hzPerBin);
   const usual = (highHz: number): number =>
-    median(band(LOWEST_HZ, highHz).map(({ power }) => power));
+    median(amplitudes.subarray(binAt(LOWEST_HZ), binAt(highHz))) ** 2 / powerScale;
   const jitter = sum(tones.map(({ hz, power }) => power * (2 * Math.PI * hz * TIMING_ERROR) ** 2));
   const noise = Math.min(
     ((SENSOR_NOISE + jitter) / highestHz) * hzPerBin,
@@ -76,17 +69,28 @@ function broadband(
     2 * usual(QUIET_BELOW_HZ),
   );
 
-  let squared = 0;
-  let top: Part | undefined;
+  // These are powers over the square of the bin's number, as squared velocities are.
+  let [excess, top] = [0, { bin: 0, share: 0 }];
   for (let lowHz = LOWEST_HZ; lowHz < highestHz; lowHz *= 2) {
-    const bins = band(lowHz, 2 * lowHz);
-    const all = sum(bins.map(squaredVelocity));
-    const ofNoise = sum(bins.map(({ hz }) => squaredVelocity({ hz, power: noise })));
+    let [all, ofNoise, highest] = [0, 0, top];
+    for (let bin = binAt(lowHz), end = binAt(2 * lowHz); bin < end; bin++) {
+      const share = ((amplitudes[bin] ?? 0) / bin) ** 2 / powerScale;
+      all += share;
+      ofNoise += noise / (bin * bin);
+      if (share > highest.share) highest = { bin, share };
+    }
     if (all <= (1 + NOISE_MARGIN / Math.sqrt(lowHz * span)) * ofNoise) continue;
-    squared += all - ofNoise;
-    top = strongest(top ? [top, ...bins] : bins);
+    const peaks = tones
+      .filter(({ hz }) => hz >= lowHz && hz < 2 * lowHz)
+      .map(({ hz, power }) => power * (hzPerBin / hz) ** 2);
+    excess += all - ofNoise + UNFITTED * sum(peaks.filter((share) => share < all));
+    top = highest;
   }
-  return { top: top && { hz: top.hz, power: (top.power * powerScale) / 2 }, squared };
+  const strongestBin = { hz: top.bin * hzPerBin, power: (amplitudes[top.bin] ?? 0) ** 2 / 2 };
+  return {
+    top: excess > 0 ? strongestBin : undefined,
+    squared: squaredVelocity({ hz: hzPerBin, power: excess }),
+  };
 }
 
 /** For a few seconds of acceleration in g, at any spacing. Null if they are too few or too slow. */
@@ -97,19 +101,11 @@ export function vibrationOf(samples: readonly VectorSample[]): Vibration | null 
   const { highestHz } = signal;
   if (highestHz < 2 * LOWEST_HZ) return null;
 
-  const tones: Part[] = [];
-  let rest = whole;
-  while (tones.length < MOST_TONES) {
-    const peak = peakOf(rest, 1 / span, highestHz - 1 / span);
-    const floor = median(rest.amplitudes.subarray(0, highestHz / rest.hzPerBin));
-    if (!peak || peak.amplitude <= PROMINENCE * floor) break;
-    tones.push({ hz: peak.hz, power: signal.removeTone(peak.hz) });
-    rest = signal.spectrum();
-  }
-
+  const { tones, rest } = removeTones(signal, whole);
   const noisy = broadband(rest, tones, signal);
   const counted = tones.filter(({ hz }) => hz >= LOWEST_HZ * 0.98);
   const dominant = strongest(noisy.top ? [...counted, noisy.top] : counted);
   const velocityMmS = Math.sqrt(sum(counted.map(squaredVelocity)) + noisy.squared);
-  return { velocityMmS, hz: dominant?.hz ?? null, highestHz };
+  const hz = counted.find((tone) => tone === dominant)?.exactHz() ?? dominant?.hz ?? null;
+  return { velocityMmS, hz, highestHz };
 }
