@@ -13,3 +13,12 @@ test('tasks keep their pace, and a slower one always shares a turn with a faster
   stopSlow();
   expect(jest.getTimerCount()).toBe(0);
 });
+
+test('a late task keeps its pace between the turns of the others', () => {
+  jest.useFakeTimers();
+  const times: number[] = [];
+  const stop = alignedInterval(2.5, () => times.push(performance.now() % 400), 100);
+  jest.advanceTimersByTime(1200);
+  stop();
+  expect(times).toEqual([100, 100, 100]);
+});

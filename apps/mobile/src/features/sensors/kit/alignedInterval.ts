@@ -1,6 +1,7 @@
 interface Task {
   run: () => void;
   periodMs: number;
+  lateMs: number;
   dueAt: number;
 }
 
@@ -10,13 +11,13 @@ const SLACK_MS = 2;
 const tasks = new Set<Task>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-const nextBeat = (periodMs: number): number =>
-  (Math.floor((performance.now() + SLACK_MS) / periodMs) + 1) * periodMs;
+const nextBeat = (periodMs: number, lateMs: number): number =>
+  (Math.floor((performance.now() + SLACK_MS - lateMs) / periodMs) + 1) * periodMs + lateMs;
 
 function runDue(): void {
   const now = performance.now();
   const due = [...tasks].filter(({ dueAt }) => dueAt <= now + SLACK_MS);
-  for (const task of due) task.dueAt = nextBeat(task.periodMs);
+  for (const task of due) task.dueAt = nextBeat(task.periodMs, task.lateMs);
   planNext();
   for (const task of due) task.run();
 }
@@ -30,10 +31,11 @@ function planNext(): void {
 
 /**
  * Like `setInterval`, but all tasks keep to one beat, and those due together run in one turn. React
- * then commits once for them, and on a phone a commit costs more than what it draws.
+ * then commits once for them, and on a phone a commit costs more than what it draws. A task too long
+ * to share a frame with the others runs `lateMs` after the beat.
  */
-export function alignedInterval(hz: number, run: () => void): () => void {
-  const task = { run, periodMs: 1000 / hz, dueAt: nextBeat(1000 / hz) };
+export function alignedInterval(hz: number, run: () => void, lateMs = 0): () => void {
+  const task = { run, periodMs: 1000 / hz, lateMs, dueAt: nextBeat(1000 / hz, lateMs) };
   tasks.add(task);
   planNext();
   return () => {

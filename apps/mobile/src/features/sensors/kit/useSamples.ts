@@ -45,17 +45,17 @@ export function useSamples<S extends Timed>(
 }
 
 /** Calls `tick` at a steady pace while the screen is in view. A pace of 0 stops it. */
-export function useTick(hz: number, tick: () => void): void {
+export function useTick(hz: number, tick: () => void, lateMs = 0): void {
   const active = useActive();
   const run = useEffectEvent(tick);
   useEffect(() => {
-    return active && hz > 0 ? alignedInterval(hz, () => run()) : undefined;
-  }, [active, hz]);
+    return active && hz > 0 ? alignedInterval(hz, () => run(), lateMs) : undefined;
+  }, [active, hz, lateMs]);
 }
 
 /** What `read` gives, looked at `hz` times a second: how fast maths reaches a slower screen. */
-export function usePolled<T>(hz: number, read: () => T): T {
+export function usePolled<T>(hz: number, read: () => T, lateMs = 0): T {
   const [value, setValue] = useState(read);
-  useTick(hz, () => setValue(read()));
+  useTick(hz, () => setValue(read()), lateMs);
   return value;
 }

@@ -1,17 +1,59 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedProps,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from '@/ui/theme';
-import { Sliding } from '../../kit/dials/motion';
-import { CHART_HZ, NEEDLE_HZ } from '../../kit/paces';
+import { CHART_HZ } from '../../kit/paces';
 import { useDialSize } from '../../kit/SensorLayout';
-import { placeOf, reachOf, taperThrough } from './circleGeometry';
+import { useTick } from '../../kit/useSamples';
+import { discAt, placeOf, reachOf, taperThrough, type CircleScale } from './circleGeometry';
 import type { DriveView } from './driveGauge';
 import { GripCircle, scaleOf } from './GripCircle';
 import { useFeed, type Feed } from '../live/useGauges';
 
-const DOT = 18;
+/** A shape cannot glide as a needle does, so it is drawn this often, with no commit. */
+const TRAIL_HZ = 25;
+const DOT_RADIUS = 9;
 const FRESH_POINTS = 18;
+const NO_SHAPES = { whole: 'M0,0', fresh: 'M0,0', dot: 'M0,0' };
+
+type Shapes = typeof NO_SHAPES;
+
+function shapesOf({ sample, trail }: DriveView, scale: CircleScale): Shapes {
+  const places = trail.map((point) => placeOf(point, scale));
+  const present = places.at(-1);
+  if (!sample || !present) return NO_SHAPES;
+  return {
+    whole: taperThrough(places, 11),
+    fresh: taperThrough(places.slice(-FRESH_POINTS), 8),
+    dot: discAt(present, DOT_RADIUS),
+  };
+}
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+interface ShapeProps {
+  shapes: SharedValue<Shapes>;
+  name: keyof Shapes;
+  opacity: number;
+}
+
+function Shape({ shapes, name, opacity }: ShapeProps): ReactElement {
+  const { accent } = useColors();
+  const drawn = useAnimatedProps(() => ({ d: shapes.get()[name] }));
+  return (
+    <AnimatedPath
+      testID={`drive-${name}`}
+      animatedProps={drawn}
+      fill={accent}
+      fillOpacity={opacity}
+    />
+  );
+}
 
 interface TrailProps {
   feed: Feed<DriveView>;
@@ -19,30 +61,16 @@ interface TrailProps {
   reach: number;
 }
 
-/** Older stretches are thinner and fainter. The dot glides along the newest. */
-function Trail({ feed, size, reach }: TrailProps): ReactElement | null {
-  const { accent } = useColors();
-  const { trail, sample } = useFeed(feed, NEEDLE_HZ);
-  const present = trail.at(-1);
-  if (!sample || !present) return null;
-  const scale = scaleOf(size, reach);
-  const [x, y] = placeOf(present, scale);
+/** Older stretches are thinner and fainter. */
+function Trail({ feed, size, reach }: TrailProps): ReactElement {
+  const shapes = useSharedValue(NO_SHAPES);
+  useTick(TRAIL_HZ, () => shapes.set(shapesOf(feed.held ?? feed.read(), scaleOf(size, reach))));
   return (
-    <>
-      <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
-        <Path d={taperThrough(trail, scale, 11)} fill={accent} fillOpacity={0.35} />
-        <Path
-          d={taperThrough(trail.slice(-FRESH_POINTS), scale, 8)}
-          fill={accent}
-          fillOpacity={0.7}
-        />
-      </Svg>
-      <View style={styles.dotArea}>
-        <Sliding x={() => x - DOT / 2} y={() => y - DOT / 2}>
-          <View testID="drive-dot" style={[styles.dot, { backgroundColor: accent }]} />
-        </Sliding>
-      </View>
-    </>
+    <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
+      <Shape shapes={shapes} name="whole" opacity={0.35} />
+      <Shape shapes={shapes} name="fresh" opacity={0.7} />
+      <Shape shapes={shapes} name="dot" opacity={1} />
+    </Svg>
   );
 }
 
@@ -56,9 +84,3 @@ export function FrictionCircle({ feed }: { feed: Feed<DriveView> }): ReactElemen
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // The sliding layer sticks out, and would make the page scroll.
-  dotArea: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  dot: { width: DOT, height: DOT, borderRadius: DOT / 2 },
-});

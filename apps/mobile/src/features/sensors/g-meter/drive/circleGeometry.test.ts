@@ -1,4 +1,4 @@
-import { outlineOf, reachOf, taperThrough } from './circleGeometry';
+import { outlineOf, placeOf, reachOf, taperThrough } from './circleGeometry';
 import { GripTracker } from './grip';
 
 const SCALE = { middle: 0, radius: 90, reach: 0.9 };
@@ -13,7 +13,7 @@ test('straight braking and one corner enclose a triangle, with braking up', () =
 });
 
 test('a trail widens towards the present, and one at a standstill is a point', () => {
-  const trail = [0, 0.5].map((right) => ({ ahead: 0, right }));
-  expect(taperThrough(trail, SCALE, 8)).toBe('M0,0L50,-2L50,2L0,0Z');
-  expect(taperThrough([trail[1], trail[1]], SCALE, 8)).toBe('M50,0L50,0L50,0L50,0Z');
+  const trail = [0, 0.5].map((right) => placeOf({ ahead: 0, right }, SCALE));
+  expect(taperThrough(trail, 8)).toBe('M0,0L50,-2L50,2L0,0Z');
+  expect(taperThrough([trail[1], trail[1]], 8)).toBe('M50,0L50,0L50,0L50,0Z');
 });

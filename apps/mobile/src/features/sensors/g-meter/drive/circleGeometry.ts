@@ -5,7 +5,10 @@ const RING_STEPS = [0.2, 0.3, 0.4, 0.6, 1, 2, 4, 12];
 export const RINGS = [1, 2, 3];
 const DIRECTIONS = 48;
 
-type Place = [x: number, y: number];
+interface Place {
+  x: number;
+  y: number;
+}
 
 export interface CircleScale {
   middle: number;
@@ -27,12 +30,14 @@ export function placeOf(
   { ahead, right }: RoadPoint,
   { middle, radius, reach }: CircleScale,
 ): Place {
-  const perG = radius / Math.max(reach, Math.hypot(ahead, right));
-  return [middle + right * perG, middle + ahead * perG];
+  const perG = radius / Math.max(reach, Math.sqrt(ahead * ahead + right * right));
+  return { x: middle + right * perG, y: middle + ahead * perG };
 }
 
-const shapeThrough = (places: Place[]): string =>
-  `M${places.map(([x, y]) => `${Math.round(10 * x) / 10},${Math.round(10 * y) / 10}`).join('L')}Z`;
+const corner = (x: number, y: number): string =>
+  `${Math.round(10 * x) / 10},${Math.round(10 * y) / 10}`;
+
+const shapeThrough = (corners: string[]): string => `M${corners.join('L')}Z`;
 
 /** A string drawn tight around the envelope, so that straight braking and plain corners enclose an area too. */
 export function outlineOf(envelope: readonly RoadPoint[], scale: CircleScale): string {
@@ -42,24 +47,28 @@ export function outlineOf(envelope: readonly RoadPoint[], scale: CircleScale): s
     const along = ({ ahead, right }: RoadPoint): number => ahead * cos + right * sin;
     return envelope.reduce((best, point) => (along(point) > along(best) ? point : best), CENTRE);
   });
-  return shapeThrough([...new Set(furthest)].map((point) => placeOf(point, scale)));
+  const places = [...new Set(furthest)].map((point) => placeOf(point, scale));
+  return shapeThrough(places.map(({ x, y }) => corner(x, y)));
 }
 
-/** A ribbon that widens from nothing at the first point to `width` at the last. */
-export function taperThrough(
-  points: readonly RoadPoint[],
-  scale: CircleScale,
-  width: number,
-): string {
-  const places = points.map((point) => placeOf(point, scale));
-  const left: Place[] = [];
-  const right: Place[] = [];
+/** A ribbon that widens from nothing at the first place to `width` at the last. */
+export function taperThrough(places: readonly Place[], width: number): string {
+  const left: string[] = [];
+  const right: string[] = [];
+  const widening = width / 2 / places.length;
   places.forEach((place, index) => {
-    const [before, after] = [places[index - 1] ?? place, places[index + 1] ?? place];
-    const [dx, dy] = [after[0] - before[0], after[1] - before[1]];
-    const out = ((width / 2) * index) / places.length / (Math.hypot(dx, dy) || 1);
-    left.push([place[0] + dy * out, place[1] - dx * out]);
-    right.unshift([place[0] - dy * out, place[1] + dx * out]);
+    const before = places[index - 1] ?? place;
+    const after = places[index + 1] ?? place;
+    const dx = after.x - before.x;
+    const dy = after.y - before.y;
+    const out = (widening * index) / (Math.sqrt(dx * dx + dy * dy) || 1);
+    left.push(corner(place.x + dy * out, place.y - dx * out));
+    right.push(corner(place.x - dy * out, place.y + dx * out));
   });
-  return shapeThrough([...left, ...right]);
+  return shapeThrough(left.concat(right.reverse()));
+}
+
+export function discAt({ x, y }: Place, radius: number): string {
+  const half = `a${radius},${radius} 0 0 0 `;
+  return `M${corner(x - radius, y)}${half}${2 * radius},0${half}${-2 * radius},0Z`;
 }

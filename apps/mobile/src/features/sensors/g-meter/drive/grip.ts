@@ -30,6 +30,8 @@ export class GripTracker {
   private peaks = { ...NO_PEAKS };
   /** Each point that set a record, so that the latest can be taken back. */
   private records: { t: number; point: RoadPoint }[] = [];
+  /** The same until a record is set, so that the screen draws nothing again. */
+  private given?: Grip;
 
   add(t: number, point: RoadPoint): void {
     const { peaks, envelope } = this;
@@ -45,6 +47,7 @@ export class GripTracker {
     if (ahead * ahead + right * right > reached) envelope[sector] = point;
     else if (!isPeak) return;
     this.records.push({ t, point });
+    this.given = undefined;
     peaks.braking = Math.max(peaks.braking, -ahead);
     peaks.accelerating = Math.max(peaks.accelerating, ahead);
     peaks.left = Math.max(peaks.left, -right);
@@ -56,11 +59,12 @@ export class GripTracker {
     this.envelope.fill(CENTRE);
     this.peaks = { ...NO_PEAKS };
     this.records = [];
+    this.given = undefined;
     for (const { t, point } of kept) this.add(t, point);
   }
 
   get grip(): Grip {
-    return { envelope: [...this.envelope], peaks: { ...this.peaks } };
+    return (this.given ??= { envelope: [...this.envelope], peaks: { ...this.peaks } });
   }
 }
 

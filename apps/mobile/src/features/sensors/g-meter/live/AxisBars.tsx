@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from '@/core/numbers/format';
+import type { Vector } from '@/core/signal/vector';
 import { Across, Card } from '@/ui/layout';
 import { Text } from '@/ui/display/Text';
 import { space, useColors } from '@/ui/theme';
+import { Stretching } from '../../kit/dials/motion';
 import { READING_HZ } from '../../kit/paces';
 import { useDialSize } from '../../kit/SensorLayout';
 import type { ShownUnit } from '../../kit/shownUnit';
@@ -20,38 +22,58 @@ const AXES = [
 /** The smallest that holds every axis's extremes is used. A knock must not shrink 1 g to nothing. */
 const FULL_SCALES_G = [1.25, 2.5, 5];
 
-/** Each is a share of the full scale, from −1 to 1. */
-interface SpanProps {
-  from: number;
-  to: number;
-  color: string;
+interface TrackProps {
+  feed: Feed<TotalView>;
+  axis: keyof Vector;
+  fullScale: number;
+  /** The extremes, in percent of the full scale. */
+  low: number;
+  high: number;
 }
 
-/** Sized by a transform, which lays out nothing again. */
-function Span({ from, to, color }: SpanProps): ReactElement {
+const percentOf = (g: number, fullScale: number): number =>
+  Math.round(100 * clamp(g / fullScale, -1, 1)) || 0;
+
+/** Its bars are sized by transforms, which lay out nothing again. */
+function Track({ feed, axis, fullScale, low, high }: TrackProps): ReactElement {
+  const { field, accent, accentWash, faint } = useColors();
   const transform = [
-    { translateX: `${25 * (from + to)}%` as const },
-    { scaleX: Math.abs(to - from) / 2 || 0.001 },
+    { translateX: `${(low + high) / 4}%` as const },
+    { scaleX: (high - low) / 200 || 0.001 },
   ];
-  return <View style={[StyleSheet.absoluteFill, { backgroundColor: color, transform }]} />;
+  function percentNow(): number {
+    const { sample, axes } = feed.held ?? feed.read();
+    return sample ? percentOf(axes[axis], fullScale) : 0;
+  }
+  return (
+    <View style={[styles.track, { backgroundColor: field }]}>
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: accentWash, transform }]} />
+      <Stretching percent={percentNow}>
+        <View testID={`bar-${axis}`} style={[styles.bar, { backgroundColor: accent }]} />
+      </Stretching>
+      <View style={[styles.zero, { backgroundColor: faint }]} />
+    </View>
+  );
 }
 
-/** A value as text, and as a share of the full scale. */
-interface Mark {
-  text: string;
-  share: number;
-}
-
-interface BarProps {
+interface BarProps extends TrackProps {
   label: string;
   towards: string;
-  now: Mark;
-  low: Mark;
-  high: Mark;
+  value: string;
+  range: string;
 }
 
-function Bar({ label, towards, now, low, high }: BarProps): ReactElement {
-  const { field, accent, accentWash, faint } = useColors();
+function Bar({
+  label,
+  towards,
+  value,
+  range,
+  feed,
+  axis,
+  fullScale,
+  low,
+  high,
+}: BarProps): ReactElement {
   return (
     <Across accessible style={styles.row}>
       <View style={styles.name}>
@@ -63,23 +85,19 @@ function Bar({ label, towards, now, low, high }: BarProps): ReactElement {
         </Text>
       </View>
       <View style={styles.gauge}>
-        <View style={[styles.track, { backgroundColor: field }]}>
-          <Span from={low.share} to={high.share} color={accentWash} />
-          <Span from={0} to={now.share} color={accent} />
-          <View style={[styles.zero, { backgroundColor: faint }]} />
-        </View>
+        <Track feed={feed} axis={axis} fullScale={fullScale} low={low} high={high} />
         <Text variant="label" tone="faint" center tabular maxFontSizeMultiplier={1}>
-          {`${low.text} to ${high.text}`}
+          {range}
         </Text>
       </View>
       <Text
         testID={`axis-${label}`}
-        variant={now.text.length > 6 ? 'title' : 'display'}
+        variant={value.length > 6 ? 'title' : 'display'}
         tabular
         maxFontSizeMultiplier={1}
         style={styles.value}
       >
-        {now.text}
+        {value}
       </Text>
     </Across>
   );
@@ -90,24 +108,27 @@ export function AxisBars({ feed, unit }: { feed: Feed<TotalView>; unit: ShownUni
   const minHeight = useDialSize();
   const furthest = Math.max(largestAxis(lowest), largestAxis(highest));
   const fullScale = FULL_SCALES_G.reduce((least, next) => (furthest > least ? next : least));
-  const markOf = (g: number, isBound: boolean): Mark => ({
-    text: formatLoad(unit, g, isBound),
-    share: Math.round(100 * clamp(g / fullScale, -1, 1)) / 100 || 0,
-  });
   return (
     <Card style={[styles.card, { minHeight }]}>
-      {AXES.map(({ axis, ...names }) => (
-        <Bar
-          key={axis}
-          {...names}
-          now={markOf(
-            sample ? axes[axis] : NaN,
-            clipping && Math.abs(axes[axis]) > 0.9 * largestAxis(axes),
-          )}
-          low={markOf(lowest[axis], clipped && lowest[axis] < -0.5 * furthest)}
-          high={markOf(highest[axis], clipped && highest[axis] > 0.5 * furthest)}
-        />
-      ))}
+      {AXES.map(({ axis, label, towards }) => {
+        const [now, low, high] = [sample ? axes[axis] : NaN, lowest[axis], highest[axis]];
+        const lowText = formatLoad(unit, low, clipped && low < -0.5 * furthest);
+        const highText = formatLoad(unit, high, clipped && high > 0.5 * furthest);
+        return (
+          <Bar
+            key={axis}
+            label={label}
+            towards={towards}
+            value={formatLoad(unit, now, clipping && Math.abs(now) > 0.9 * largestAxis(axes))}
+            range={`${lowText} to ${highText}`}
+            feed={feed}
+            axis={axis}
+            fullScale={fullScale}
+            low={percentOf(low, fullScale)}
+            high={percentOf(high, fullScale)}
+          />
+        );
+      })}
     </Card>
   );
 }
@@ -118,6 +139,7 @@ const styles = StyleSheet.create({
   name: { width: 44 },
   gauge: { flex: 1, gap: space.hair },
   track: { height: 20, borderRadius: 6, overflow: 'hidden' },
+  bar: { flex: 1, marginLeft: '50%' },
   zero: { position: 'absolute', left: '50%', top: 0, bottom: 0, width: 1 },
   value: { minWidth: 94, textAlign: 'right' },
 });

@@ -7,7 +7,7 @@ import { Text } from '@/ui/display/Text';
 import { Across } from '@/ui/layout';
 import { LiveChart } from '../../kit/LiveChart';
 import { LiveReading } from '../../kit/LiveReading';
-import { CHART_HZ, READING_HZ } from '../../kit/paces';
+import { CHART_HZ, CHART_LATE_MS, READING_HZ } from '../../kit/paces';
 import type { ShownUnit } from '../../kit/shownUnit';
 import { usePolled } from '../../kit/useSamples';
 import type { ChannelView } from './channel';
@@ -94,7 +94,7 @@ export function History({
   corner: number;
   unit: ShownUnit;
 }): ReactElement {
-  const { points, windowS, rateHz } = useFeed(feed, CHART_HZ);
+  const { points, windowS, rateHz } = useFeed(feed, CHART_HZ, CHART_LATE_MS);
   const rate = rateHz > 0 ? ` · ${Math.round(rateHz)} Hz` : '';
   return (
     <LiveChart

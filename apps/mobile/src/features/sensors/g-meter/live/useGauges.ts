@@ -24,8 +24,8 @@ export interface Feed<View> {
   held?: View;
 }
 
-export function useFeed<View>({ read, held }: Feed<View>, hz: number): View {
-  const live = usePolled(held ? 0 : hz, read);
+export function useFeed<View>({ read, held }: Feed<View>, hz: number, lateMs = 0): View {
+  const live = usePolled(held ? 0 : hz, read, lateMs);
   return held ?? live;
 }
 

@@ -16,7 +16,7 @@ import { useTick } from '../useSamples';
 /** A function is followed at `NEEDLE_HZ`, with no commit. While it gives NaN, the layer stays put. */
 type Position = number | (() => number);
 
-/** In degrees or points. */
+/** In degrees, points or percent. */
 const UNSEEN_STEP = 0.05;
 
 const valueOf = (position: Position): number =>
@@ -68,4 +68,17 @@ export function Sliding({ x, y, children }: SlidingProps): ReactElement {
     transform: [{ translateX: across.get() }, { translateY: down.get() }],
   }));
   return <Animated.View style={[StyleSheet.absoluteFill, moved]}>{children}</Animated.View>;
+}
+
+interface StretchingProps {
+  /** Of its width, about its middle. Below 0 it is mirrored. */
+  percent: Position;
+  children: ReactNode;
+}
+
+export function Stretching({ percent, children }: StretchingProps): ReactElement {
+  const width = useGliding(percent);
+  // Android ignores a scale of 0.
+  const sized = useAnimatedStyle(() => ({ transform: [{ scaleX: width.get() / 100 || 0.001 }] }));
+  return <Animated.View style={[StyleSheet.absoluteFill, sized]}>{children}</Animated.View>;
 }
