@@ -38,6 +38,8 @@ test('hosting and an idle pairing hold the phone, and lapse after ten minutes un
   expect(heldAfter(9)).toEqual(BOTH);
   summary.set({});
   expect([heldAfter(9), heldAfter(2)]).toEqual([BOTH, []]);
+  session.update({ peers: [{ state: 'reconnecting' }] });
+  expect(heldAfter(0)).toEqual([]);
   become('active');
   expect(heldAfter(0)).toEqual(BOTH);
   session.set(IDLE);

@@ -26,9 +26,12 @@ function switchFor(hold: () => () => void): (on: boolean) => void {
 export function stayReachable({ session, transfers }: Link): void {
   const [setRunning, setAwake] = [switchFor(keepRunning), switchFor(keepAwake)];
   let lapse: ReturnType<typeof setTimeout> | undefined;
+  let lapsed = false;
 
   function renew(): void {
-    const inUse = isInUse(session.get());
+    // Losing the network after a lapse changes the session, which is no use of it.
+    lapsed &&= AppState.currentState !== 'active';
+    const inUse = !lapsed && isInUse(session.get());
     setRunning(inUse);
     setAwake(inUse && Platform.OS === 'ios');
     clearTimeout(lapse);
@@ -36,7 +39,8 @@ export function stayReachable({ session, transfers }: Link): void {
     lapse = setTimeout(() => {
       setAwake(false);
       // Android starts no service from the background, so in view it is kept.
-      setRunning(AppState.currentState === 'active');
+      lapsed = AppState.currentState !== 'active';
+      setRunning(!lapsed);
     }, IDLE_MS);
   }
 
