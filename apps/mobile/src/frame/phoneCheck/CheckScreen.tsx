@@ -1,15 +1,16 @@
 import Constants from 'expo-constants';
 import { modelName, osName, osVersion } from 'expo-device';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { unlessCancelled } from '@/core/async';
 import { exportFile } from '@/runtime/share';
+import { permissions } from '@/device/permissions';
 import { Button } from '@/ui/controls/Button';
 import type { IconName } from '@/ui/display/Icon';
 import { ProgressBar } from '@/ui/display/ProgressBar';
 import { EmptyState } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
-import { useAwake } from '@/ui/hooks/useActive';
+import { useActive, useAwake } from '@/ui/hooks/useActive';
 import { useJob } from '@/ui/hooks/useJob';
 import { Across, Card, Section } from '@/ui/layout';
 import { Row } from '@/ui/layout/Row';
@@ -54,6 +55,9 @@ function ResultSections({ results }: { results: Results }): ReactElement[] {
             value={wasRun(result) ? formatDuration(result.ms) : undefined}
           />
         ))}
+        {permissions.openSettings && rows.some(([, result]) => result.lacksPermission) && (
+          <Row icon="settings-outline" title="Open Settings" onPress={permissions.openSettings} />
+        )}
       </Section>
     );
   });
@@ -69,6 +73,11 @@ export default function CheckScreen(): ReactElement {
   const [results, setResults] = useState<Results>(new Map());
   const { running, run, cancel } = useJob({ cancelOnLeave: true });
   useAwake(Boolean(running));
+  // Out of view, the system withholds sensors and the camera, which would be reported as broken.
+  const active = useActive();
+  useEffect(() => {
+    if (!active) cancel();
+  }, [active, cancel]);
 
   const add = (check: Check, result: CheckResult): void =>
     setResults((before) => new Map(before).set(check, result));
@@ -108,7 +117,9 @@ export default function CheckScreen(): ReactElement {
         <Text role="heading" variant="heading" aria-live="polite">
           {running ? `Checking: ${CHECKS[results.size]?.title ?? ''}` : verdictOf(results)}
         </Text>
-        <Text tone="soft">{tally(results) || 'Keep the phone still'}</Text>
+        <Text tone="soft">
+          {running ? 'Keep the phone still, and stay on this screen' : tally(results)}
+        </Text>
         {running && <ProgressBar label="Checks done" fraction={results.size / CHECKS.length} />}
       </Card>
       <ResultSections results={results} />

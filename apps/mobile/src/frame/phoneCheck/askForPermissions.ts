@@ -1,12 +1,7 @@
 import { permissions } from '@/device/permissions';
 import type { PermissionKind } from '@/device/permissions/types';
 import { askToChoose } from '@/ui/dialogs';
-import type { Check } from './runChecks';
-
-const NAMES: Partial<Record<PermissionKind, string>> = {
-  activity: 'motion',
-  localNetwork: 'local network',
-};
+import { permissionName, type Check } from './runChecks';
 
 // Where asking itself fails, the check is let through, to fail with its own error.
 const isGranted = (kind: PermissionKind): Promise<boolean> =>
@@ -31,7 +26,7 @@ export async function askForPermissions(
 
   const asks = await askToChoose({
     title: 'Some checks need permission',
-    message: `They use: ${missing.map((kind) => NAMES[kind] ?? kind).join(', ')}. Nothing that they see or hear is kept.`,
+    message: `They use: ${missing.map(permissionName).join(', ')}. Nothing that they see or hear is kept.`,
     options: [
       { value: true, label: 'Ask for each' },
       { value: false, label: 'Skip those checks' },

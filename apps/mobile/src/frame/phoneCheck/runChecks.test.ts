@@ -32,19 +32,21 @@ test('the report gives each outcome, and no path or address', async () => {
     'FAILED  Files (0 ms): Not saved (EACCES <path>, <path> at <address> or <address>)',
     'ABSENT  Barometer',
     'FAILED  Gyroscope (0 ms): No module',
-    'SKIPPED Microphone: It needs a permission.',
+    'SKIPPED Microphone: It needs the microphone permission.',
     'SKIPPED Discovery: It needs Wi-Fi.',
     '',
   ]);
   expect(untouched).not.toHaveBeenCalled();
 });
 
-test('a check that hangs fails, the next runs, and what it opens late is closed', async () => {
+test('a check that hangs fails, the next runs, what it opens late is closed, and it goes no further', async () => {
   const closed = [];
   async function hang(defer) {
     defer(() => closed.push('early'));
+    defer(() => new Promise(() => {}));
     await new Promise((resolve) => setTimeout(resolve, 2000 * TIME_LIMIT_S));
     defer(() => closed.push('late'));
+    closed.push('went on');
     return '';
   }
   const running = run([

@@ -1,8 +1,11 @@
-import { Cancelled, throwIfCancelled } from '@/core/async';
+import { Cancelled, sleep, throwIfCancelled } from '@/core/async';
 import { messageOf } from '@/core/errors';
 import type { PermissionKind } from '@/device/permissions/types';
 
-/** Registers what to undo. The steps run last first, however the check ends. */
+/**
+ * Registers what to undo. The steps run last first, however the check ends. Once the check has been
+ * abandoned, this undoes at once and throws, so that nothing more is opened.
+ */
 export type Defer = (undo: () => unknown) => void;
 
 export interface Check {
@@ -17,6 +20,7 @@ export interface Check {
 export interface CheckResult {
   outcome: 'passed' | 'failed' | 'absent' | 'skipped';
   detail: string;
+  lacksPermission?: boolean;
   ms: number;
 }
 
@@ -24,19 +28,34 @@ export interface CheckResult {
 export class Skipped extends Error {}
 
 export const TIME_LIMIT_S = 30;
+const UNDO_LIMIT_MS = 3000;
+
+const PERMISSION_NAMES: Partial<Record<PermissionKind, string>> = {
+  activity: 'motion',
+  localNetwork: 'local network',
+};
+
+export const permissionName = (kind: PermissionKind): string => PERMISSION_NAMES[kind] ?? kind;
 
 export function expectSame(what: string, got: unknown, wanted: unknown): void {
   if (got !== wanted) throw new Error(`${what} gave ${String(got)}, not ${String(wanted)}.`);
 }
 
+/** A part that hung may not close either. */
+function undo(step: () => unknown): Promise<unknown> {
+  return Promise.race([Promise.resolve().then(step), sleep(UNDO_LIMIT_MS)]).catch(() => undefined);
+}
+
 /** A native call may never answer, so the check is abandoned, and whatever it opens later is closed. */
 async function runWithinLimit({ run }: Check, signal: AbortSignal): Promise<string> {
+  throwIfCancelled(signal);
   const steps: (() => unknown)[] = [];
-  const undo = (step: () => unknown): Promise<unknown> =>
-    Promise.resolve()
-      .then(step)
-      .catch(() => undefined);
   let ended = false;
+  const defer: Defer = (step) => {
+    if (!ended) return void steps.push(step);
+    void undo(step);
+    throw new Cancelled();
+  };
   try {
     return await new Promise<string>((resolve, reject) => {
       const stop = (): void => reject(new Cancelled());
@@ -47,7 +66,7 @@ async function runWithinLimit({ run }: Check, signal: AbortSignal): Promise<stri
         () => clearTimeout(limit),
         () => signal.removeEventListener('abort', stop),
       );
-      run((step) => void (ended ? undo(step) : steps.push(step))).then(resolve, reject);
+      run(defer).then(resolve, reject);
     });
   } finally {
     ended = true;
@@ -62,8 +81,10 @@ async function findingOf(
 ): Promise<Omit<CheckResult, 'ms'>> {
   try {
     if ((await check.exists?.()) === false) return { outcome: 'absent', detail: '' };
-    if (check.permission && !allowed.includes(check.permission))
-      throw new Skipped('It needs a permission.');
+    if (check.permission && !allowed.includes(check.permission)) {
+      const detail = `It needs the ${permissionName(check.permission)} permission.`;
+      return { outcome: 'skipped', detail, lacksPermission: true };
+    }
     return { outcome: 'passed', detail: await runWithinLimit(check, signal) };
   } catch (error) {
     const cause = error instanceof Error && error.cause ? ` (${messageOf(error.cause)})` : '';
