@@ -6,11 +6,12 @@ import { AccelerationLog } from '@/features/sensors/g-meter/gps/accelerationLog'
 import { pairsOf, type TrackFix } from '@/features/sensors/g-meter/gps/track';
 import { lapsOf } from '@/features/sensors/g-meter/laps/lapTimer';
 import { findRuns } from '@/features/sensors/g-meter/runs/findRuns';
-import { speedGoal } from '@/features/sensors/g-meter/runs/goal';
+import { GOALS, speedGoal } from '@/features/sensors/g-meter/runs/goal';
 import { analysisOf } from '../analyse/g-meter.analyse';
 import { dataPath } from '../lib/fileSource';
 import { seededNormal } from '../lib/seededNormal';
 import { atMost, judge } from '../lib/targets';
+import { judgeInside, ninetyFifth } from './g-meter/errors';
 
 const numbers = <Key extends string>(...keys: Key[]): v.GenericSchema<Record<Key, number>> =>
   v.object(v.entriesFromList(keys, v.number()));
@@ -111,36 +112,28 @@ async function trialsOf(drive: Drive): Promise<Trial[]> {
   return trials;
 }
 
-/** A run without a time counts as the worst. */
-const ninetyFifth = (trials: Trial[], key: keyof Trial): number =>
-  Float64Array.from(trials, (trial) => trial[key]).sort()[Math.ceil(0.95 * trials.length) - 1] ??
-  NaN;
-
 function judgeCars(trials: Trial[]): void {
-  const alone = ninetyFifth(trials, 'byGpsAlone').toFixed(2);
+  const alone = ninetyFifth(trials.map(({ byGpsAlone }) => byGpsAlone)).toFixed(2);
   atMost(
     `Cars, 95% of ${trials.length} runs (GPS alone ${alone} s)`,
-    ninetyFifth(trials, 'error'),
+    ninetyFifth(trials.map(({ error }) => error)),
     0.15,
     's',
     3,
   );
-  const share =
-    trials.filter(({ error, uncertainty }) => error <= uncertainty).length / trials.length;
-  judge(
-    'Cars, truth inside the stated uncertainty',
-    `${Math.round(100 * share)}%`,
-    '90% at least',
-    share >= 0.9,
+  judgeInside(
+    'Cars, truth',
+    trials.map(({ error, uncertainty }) => error <= uncertainty),
   );
 }
 
 async function judgeBadReception({ track, log }: Drive): Promise<void> {
-  const speeds = [0, 40, 60, 80, 100, 120];
-  let [timed, refused] = [0, 0];
-  for (const goal of speeds.flatMap((from) =>
+  const speeds = Array.from({ length: 33 }, (_, step) => 5 * step);
+  const pairs = speeds.flatMap((from) =>
     speeds.filter((to) => to !== from).map((to) => speedGoal(from, to, speed.kmh)),
-  )) {
+  );
+  let [timed, refused] = [0, 0];
+  for (const goal of [...GOALS, ...pairs]) {
     const { runs, untimed } = await findRuns(goal, track, () => log);
     [timed, refused] = [timed + runs.length, refused + untimed];
   }
@@ -167,10 +160,12 @@ async function main(): Promise<void> {
     's RMS',
     3,
   );
-  const ofModel = (await trialsOf(model)).map(({ error }) => error);
-  const timed = ofModel.filter(Number.isFinite);
-  console.log(
-    `     Model car’s run of 1 s: ${timed.length} of ${ofModel.length} timed, ${Math.max(...timed).toFixed(3)} s at worst`,
+  const ofModel = (await trialsOf(model)).filter(({ error }) => error >= 0);
+  atMost(
+    `Model car’s run of 1 s, timed at ${ofModel.length} offsets`,
+    ofModel.filter(({ error, uncertainty }) => error > uncertainty).length,
+    0,
+    'wrong',
   );
   await judgeBadReception(await driveIn('car-phone-gps.csv'));
 }

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import * as v from 'valibot';
 import { magnitude, subtract, type Vector } from '@/core/signal/vector';
-import { headingOf } from '@/features/sensors/compass/heading';
+import { headingOf, pointerOf } from '@/features/sensors/compass/heading';
 import { shorterTurn } from '@/features/sensors/kit/angles';
 import { HardIronSweep } from '@/features/sensors/kit/magnetic/hardIron';
 import { fitSphere } from '@/features/sensors/kit/magnetic/sphereFit';
@@ -10,6 +10,7 @@ import { weightedPower } from '@/core/sound/weighting';
 import { vibrationOf } from '@/features/sensors/vibrometer/vibration';
 import {
   A_CURVE,
+  passingMagnet,
   posed,
   readVectors,
   sampled,
@@ -20,7 +21,7 @@ import {
 } from '@/testing/physics';
 import analyse from '../analyse/vibrometer.analyse';
 import { dataPath } from '../lib/fileSource';
-import { judge } from '../lib/targets';
+import { atMost, judge } from '../lib/targets';
 
 function show(name: string, errors: number[], target: number, unit: string): void {
   const worst = Math.max(...errors.map(Math.abs));
@@ -83,6 +84,22 @@ function rotation(): void {
   }
 }
 
+/** Speeds from 1,300 to 30,000 rpm, reached from rest in `rampS`, or already there when the meter opens. */
+function pastTheRange(name: string, jitter: number, rampS: () => number): void {
+  const wrong = cases(150).filter((seed) => {
+    const [topRpm, toTopS, sharpness] = [1300 * 23 ** (seed / 149), rampS(), 3 ** (0.4 + random())];
+    const turns = (t: number): number =>
+      (topRpm / 60) * (t < toTopS ? t ** 2 / toTopS / 2 : t - toTopS / 2);
+    const sampling = { rateHz: 100, seconds: toTopS + 5, noise: 1, jitter, seed };
+    // A reading is a mean of the last 2 s.
+    const pastFromS = toTopS && (toTopS * 1200) / topRpm + 2;
+    return sampled((t) => passingMagnet(turns(t), sharpness), sampling)
+      .map(magnetTachometer())
+      .some((reading) => reading?.value && reading.t > pastFromS);
+  });
+  atMost(`Magnet past its range, ${name}, of 150 speeds`, wrong.length, 0, 'read');
+}
+
 function weighting(): void {
   const errors = A_CURVE.map(([hz, db]) => {
     const powerOf = weightedPower('A', 48_000);
@@ -92,16 +109,19 @@ function weighting(): void {
   show('A-weighting, 63 Hz to 8 kHz', errors, 0.5, 'dB');
 }
 
+/** Either set of angles reaches every pose. The first gives the back's bearing, and the second the top's. */
 function heading(): void {
-  const errors = cases(5000).map((index) => {
-    const truth = 180 + 180 * random();
-    const { up, field } =
-      index % 2
-        ? posed(truth, 45 * random(), 45 * random())
-        : posed(truth, 90 + 20 * random(), 0, 180 * random());
-    return shorterTurn(truth, headingOf(up, field));
+  const errors = cases(10_000).flatMap((index) => {
+    const [truth, isOfBack] = [180 + 180 * random(), index % 2 === 0];
+    const { up, field } = isOfBack
+      ? posed(truth, 90 + 90 * random(), 0, 180 * random())
+      : posed(truth, 90 * random(), 180 * random());
+    const pointer = pointerOf(up);
+    return isOfBack === (pointer === 'back')
+      ? shorterTurn(truth + (pointer === 'bottom' ? 180 : 0), headingOf(up, field))
+      : [];
   });
-  show('Heading, flat within 45° or upright within 20°', errors, 1, '°');
+  show('Heading at any pose', errors, 1, '°');
 }
 
 function hardIron(): void {
@@ -144,6 +164,8 @@ async function main(): Promise<void> {
   // Any slower, so weak a vibration is down in the sensor's noise.
   vibration('as weak as 1 mm/s, from 10 Hz', { jitter: 0.2 }, 10, 1);
   rotation();
+  pastTheRange('swept up in 1 to 20 s, at even steps', 0, () => 4.5 ** (1 + random()));
+  pastTheRange('steady, with samples up to 1 ms out of step', 0.1, () => 0);
   weighting();
   heading();
   if (!existsSync(dataPath())) return console.log('Recordings skipped: ../shared/data is absent');

@@ -47,6 +47,12 @@ export function vibrating(...tones: [number, number][]): (t: number) => Vector {
   };
 }
 
+/** In µT, of a dipole that passes once a turn: one lobe, between two of the other sign. */
+export function passingMagnet(turns: number, sharpness: number): Vector {
+  const off = sharpness * Math.sin(Math.PI * turns);
+  return { x: 20, y: 400 - (80 * (1 - 2 * off ** 2)) / (1 + off ** 2) ** 2.5, z: -30 };
+}
+
 /**
  * For a phone turned to a heading, then pitched up, then rolled, then leant sideways in the plane of
  * its screen, in a field that dips 65°.

@@ -1,26 +1,41 @@
-import { clamp } from '@/core/numbers/format';
 import { cross, direction, dot, type Vector } from '@/core/signal/vector';
 import { DEGREES_PER_RADIAN } from '@/core/units';
 import { EARTH_FIELD } from '../kit/magnetic/hardIron';
 import { wrapped } from '../kit/meter';
 
-/** The cosines of the screen's slope up to which the phone is flat (60°), and from which upright (70°). */
-const [FLAT, UPRIGHT] = [0.5, 0.35];
 const POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
+/** The sides of the phone whose bearing can be shown. */
+const POINTERS = {
+  top: { x: 0, y: 1, z: 0 },
+  back: { x: 0, y: 0, z: -1 },
+  bottom: { x: 0, y: -1, z: 0 },
+};
+
+export type Pointer = keyof typeof POINTERS;
+
+/** The cosines of the screen's slope under which the phone is flat (60°), and over which upright (65°). */
+const [FLAT, UPRIGHT] = [0.5, 0.423];
+
 /**
- * Degrees clockwise from magnetic north of a flat phone's top, or an upright phone's back, and a
- * blend between the two poses. NaN in free fall, or where the field is vertical.
+ * A flat phone points with its top, and an upright one with its back. Between the two it keeps the
+ * side that it had, so that a shaking hand does not swap them.
  */
-export function headingOf(gravity: Vector, field: Vector): number {
+export function pointerOf(gravity: Vector, before: Pointer = 'top'): Pointer {
+  const facing = direction(gravity)?.z;
+  if (facing === undefined) return before;
+  if (Math.abs(facing) < (before === 'back' ? FLAT : UPRIGHT)) return 'back';
+  // Raised past upright until it faces down, the phone has its bottom edge ahead.
+  return facing > 0 ? 'top' : 'bottom';
+}
+
+/** Degrees clockwise from magnetic north. NaN in free fall, or where the field is vertical. */
+export function headingOf(gravity: Vector, field: Vector, pointer = pointerOf(gravity)): number {
   const up = direction(gravity);
   const east = up && direction(cross(field, up));
   if (!up || !east) return NaN;
-  const north = cross(up, east);
-  const upright = clamp((FLAT - Math.abs(up.z)) / (FLAT - UPRIGHT), 0, 1);
-  // Raised past upright until it faces down, the phone has its bottom edge ahead.
-  const ahead = { x: 0, y: Math.sign(up.z) * (1 - upright), z: -upright };
-  const radians = Math.atan2(dot(east, ahead), dot(north, ahead));
+  const ahead = POINTERS[pointer];
+  const radians = Math.atan2(dot(east, ahead), dot(cross(up, east), ahead));
   return wrapped(radians * DEGREES_PER_RADIAN, 360);
 }
 

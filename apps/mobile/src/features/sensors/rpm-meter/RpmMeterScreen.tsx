@@ -50,6 +50,7 @@ const METHODS = {
 const BEYOND = {
   tooBrief: 'Pulses too brief: fix the magnet nearer the axle',
   tooFast: 'Too fast for this phone’s sensor',
+  lostCount: 'Lost count: stop the magnet for 10 s',
 };
 
 type Method = keyof typeof METHODS;

@@ -1,15 +1,16 @@
-import { sampled } from '@/testing/physics';
+import { clamp } from '@/core/numbers/format';
+import { passingMagnet, sampled } from '@/testing/physics';
 import { gyroTachometer, magnetTachometer } from './rotation';
 
 const lastOf = (next, samples) => samples.map(next).findLast(Boolean);
 const spin = (rpm) => (rpm * Math.PI) / 30;
 const sampling = { rateHz: 100, seconds: 10, jitter: 0.3 };
 
-/** A dipole passing once a turn: one lobe, between two of the other sign. */
-const magnet = (rpm, sharpness) => (t) => {
-  const off = sharpness * Math.sin((spin(rpm) * t) / 2);
-  return { x: 20, y: 400 - (80 * (1 - 2 * off ** 2)) / (1 + off ** 2) ** 2.5, z: -30 };
-};
+const magnet = (rpm, sharpness) => (t) => passingMagnet((rpm * t) / 60, sharpness);
+const readingsOf = (field, more) =>
+  sampled(field, { rateHz: 100, noise: 1, ...more })
+    .map(magnetTachometer())
+    .filter((reading) => reading?.value);
 
 test('the gyroscope reads 33⅓ rpm at any angle, and nothing once it saturates', () => {
   const at = (rpm) =>
@@ -54,6 +55,19 @@ test.each([
     expect(readings.filter(({ value }) => Math.abs(value / rpm - 1) > 0.02)).toEqual([]);
     expect(readings.some(({ beyond }) => beyond)).toBe(true);
   }
+});
+
+test.each([5200, 5900, 6040, 6300, 7000, 11_500, 18_200, 30_600])(
+  'at %f rpm, samples 0.1 ms out of step show that the slow pulses are not real',
+  (rpm) => expect(readingsOf(magnet(rpm, 1), { jitter: 0.02 })).toEqual([]),
+);
+
+test.each([1, 4])('after a sweep past the range, sharpness %f reads only after a stop', (sharp) => {
+  // Up to 6,300 rpm in 4 s, steady until 10 s, still until 20 s, and then at 120 rpm.
+  const turns = (t) =>
+    (105 * Math.min(t, 4) ** 2) / 8 + 105 * clamp(t - 4, 0, 6) + 2 * Math.max(0, t - 20);
+  const readings = readingsOf((t) => passingMagnet(turns(t) + 0.5, sharp), { seconds: 24 });
+  expect(new Set(readings.map(({ value }) => Math.round(value)))).toEqual(new Set([120]));
 });
 
 test.each([

@@ -1,16 +1,17 @@
 import { meanRate } from '@/core/signal/resample';
 import type { ScalarSample, VectorSample } from '@/core/signal/source';
-import { median, VectorStats } from '@/core/signal/stats';
+import { median, stepsOf, VectorStats } from '@/core/signal/stats';
 import { magnitude } from '@/core/signal/vector';
 import { RecentSamples } from '../kit/recentSamples';
+import { isAlias } from './alias';
 
 export const RPM_PER_RADIAN_S = 60 / (2 * Math.PI);
 
 export interface RpmSample extends ScalarSample {
   /** The fastest that this way of measuring can follow. */
   highest: number;
-  /** Why a magnet gives no reading: passes would fall between samples. */
-  beyond?: 'tooBrief' | 'tooFast';
+  /** Why a magnet gives no reading: passes fall between samples, or have since it last stood still. */
+  beyond?: 'tooBrief' | 'tooFast' | 'lostCount';
 }
 
 type Tachometer = (sample: VectorSample) => RpmSample | null;
@@ -46,7 +47,7 @@ const SAMPLES_A_TURN = 5;
 const LEAST_SWING = 8;
 const LATEST_S = 2;
 /** Over less than this, passes caught by luck can look steady. */
-const FIRST_READING_S = 1;
+const FIRST_READING_S = 1.5;
 const FEWEST_PULSES = 3;
 /** How far an interval may be from the usual one. */
 const IRREGULARITY = 0.3;
@@ -72,8 +73,7 @@ function pulseLevels(samples: readonly VectorSample[]): number[] {
 
 function isTooBrief(levels: number[]): boolean {
   // Where pulses fill much of each turn, the median is well above their foot.
-  const foot = Float64Array.from(levels).sort()[levels.length >> 2];
-  if (foot === undefined) return false;
+  const foot = Float64Array.from(levels).sort()[levels.length >> 2] ?? 0;
   const heightAt = (at: number): number => ((levels[at] ?? foot) - foot) / (1 - foot);
   const top = levels.indexOf(1);
   let width = 1;
@@ -83,8 +83,14 @@ function isTooBrief(levels: number[]): boolean {
   return width < LEAST_WIDTH;
 }
 
+/** How many pulses were caught by just one sample. */
+function lonePeaksIn(levels: number[]): number {
+  const isLow = (at: number): boolean => (levels[at] ?? 1) < LOW;
+  return levels.filter((level, at) => level > HIGH && isLow(at - 1) && isLow(at + 1)).length;
+}
+
 /** The times at which the level rises through its upper threshold. */
-function pulseTimes(samples: readonly VectorSample[], levels: number[]): number[] {
+function pulseTimes(sampleTimes: number[], levels: number[]): number[] {
   const times: number[] = [];
   let armed = false;
   levels.forEach((level, index) => {
@@ -92,7 +98,7 @@ function pulseTimes(samples: readonly VectorSample[], levels: number[]): number[
     if (!armed || level < HIGH) return;
     armed = false;
     const before = levels[index - 1] ?? NaN;
-    const [from = NaN, to = NaN] = [samples[index - 1]?.t, samples[index]?.t];
+    const [from = NaN, to = NaN] = [sampleTimes[index - 1], sampleTimes[index]];
     times.push(from + ((HIGH - before) / (level - before)) * (to - from));
   });
   return times;
@@ -101,7 +107,7 @@ function pulseTimes(samples: readonly VectorSample[], levels: number[]): number[
 function pulsedRpm(all: number[], now: number): number {
   const times = all.filter((t, index) => t > now - LATEST_S || index >= all.length - FEWEST_PULSES);
   if (times.length < FEWEST_PULSES) return NaN;
-  const gaps = times.slice(1).map((t, index) => t - (times[index] ?? NaN));
+  const gaps = stepsOf(times);
   const usual = median(gaps);
   const regular = gaps.every((gap) => Math.abs(gap / usual - 1) < IRREGULARITY);
   const [first = NaN, last = NaN] = [times[0], times.at(-1)];
@@ -109,29 +115,43 @@ function pulsedRpm(all: number[], now: number): number {
   return (60 * gaps.length) / (last - first);
 }
 
-function countPulses(
-  samples: readonly VectorSample[],
-  now: number,
-): Pick<RpmSample, 'value' | 'beyond'> {
+interface Count extends Pick<RpmSample, 'value' | 'beyond'> {
+  isStill?: boolean;
+  missesPasses?: boolean;
+}
+
+function countPulses(samples: readonly VectorSample[], now: number, highest: number): Count {
   const levels = pulseLevels(samples);
-  return isTooBrief(levels)
-    ? { value: NaN, beyond: 'tooBrief' }
-    : { value: pulsedRpm(pulseTimes(samples, levels), now) };
+  if (levels.length === 0) return { value: NaN, isStill: true };
+  const times = samples.map(({ t }) => t);
+  const pulses = pulseTimes(times, levels);
+  const value = pulsedRpm(pulses, now);
+  const isWithin = value <= highest * RANGE_MARGIN;
+  const missesPasses = !isWithin && lonePeaksIn(levels) >= FEWEST_PULSES;
+  if (isTooBrief(levels)) return { value: NaN, beyond: 'tooBrief', missesPasses };
+  if (!value) return { value, missesPasses };
+  return isWithin && !isAlias(value / 60, times, levels)
+    ? { value }
+    : { value: NaN, beyond: 'tooFast', missesPasses };
 }
 
 /** For a still phone that a magnet passes once a turn. NaN without steady pulses. */
 export function magnetTachometer(): Tachometer {
   const recent = new RecentSamples<VectorSample>(WINDOW_S, EVERY_S);
+  // Slowing back into the range looks the same as speeding up far past it. Only a stop tells.
+  let hasLostCount = false;
   return (sample) => {
     const samples = recent.add(sample);
     if (!samples || sample.t - samples[0]!.t < FIRST_READING_S) return null;
     const highest = (60 * meanRate(samples.map(({ t }) => t))) / SAMPLES_A_TURN;
     // The last seconds alone where they are enough, so that an earlier, closer pass is forgotten.
     const latest = samples.filter(({ t }) => t > sample.t - LATEST_S);
-    const quick = countPulses(latest, sample.t);
-    const found = quick.value || quick.beyond ? quick : countPulses(samples, sample.t);
-    return found.value > highest * RANGE_MARGIN
-      ? { t: sample.t, highest, value: NaN, beyond: 'tooFast' }
-      : { t: sample.t, highest, ...found };
+    const quick = countPulses(latest, sample.t, highest);
+    const { value, beyond, isStill, missesPasses } =
+      quick.value || quick.beyond ? quick : countPulses(samples, sample.t, highest);
+    hasLostCount = missesPasses || (hasLostCount && !isStill);
+    return hasLostCount
+      ? { t: sample.t, highest, value: NaN, beyond: quick.beyond ?? 'lostCount' }
+      : { t: sample.t, highest, value, beyond };
   };
 }

@@ -31,6 +31,7 @@ const METRES_A_DEGREE = 111_195;
 const WORST_ACCURACY_M = 15;
 
 export const isSharp = ({ accuracy }: TrackFix): boolean => !(accuracy > WORST_ACCURACY_M);
+export const isStill = ({ speed }: TrackFix): boolean => speed < STILL_SPEED;
 export const hasPlace = ({ latitude, longitude }: TrackFix): boolean =>
   !Number.isNaN(latitude + longitude);
 

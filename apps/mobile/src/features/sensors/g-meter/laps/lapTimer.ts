@@ -4,10 +4,11 @@ import {
   distanceBetween,
   hasPlace,
   isSharp,
+  isStill,
   LONGEST_STEP_S,
   offsetOf,
   RADIANS,
-  STILL_SPEED,
+  turnBetween,
   type TrackFix,
 } from '../gps/track';
 
@@ -38,6 +39,10 @@ const halfWidthFor = (sizeM: number): number => clamp(0.8 * Math.sqrt(sizeM), 5,
 const LEAST_LAP_REACH_M = 15;
 /** A course further than 70° from the line's heading only grazes it. */
 const LEAST_ALIGNMENT = Math.cos(70 * RADIANS);
+/** In degrees. A lap turns through 360, or 0 on a figure of eight. */
+const MOST_TURNING = 540;
+/** A sharper turn within a second may have gone either way. */
+const SHARPEST_TURN = 120;
 
 /** The cubic with these values and slopes at 0 and 1. */
 function hermite(
@@ -82,6 +87,13 @@ function mayHaveCrossedUnseen(from: Approach, to: Approach): boolean {
   );
 }
 
+/** NaN where the bearings cannot tell. */
+function turnOf(from: TrackFix, to: TrackFix): number {
+  if (isStill(from) || isStill(to)) return 0;
+  const turn = turnBetween(from.bearing, to.bearing);
+  return Math.abs(turn) < SHARPEST_TURN * Math.max(1, to.t - from.t) ? turn : NaN;
+}
+
 /** Times crossings of a line. Between fixes the path is the curve that their speeds and bearings give. */
 export class LapTimer {
   /** A new array after each lap, so that a screen sees the change. */
@@ -93,7 +105,10 @@ export class LapTimer {
   private sizeM = 0;
   private reachM = Infinity;
   /** A pass that was too wide for the circuit as far as it was then known. */
-  private wide: { t: number; aside: number } | undefined;
+  private wide: { t: number; aside: number; turned: number } | undefined;
+  /** Since the lap began. Together they show a second round, after a pass beside the line. */
+  private turned = 0;
+  private passedBeside = false;
 
   constructor(private readonly gate: Gate) {}
 
@@ -112,9 +127,9 @@ export class LapTimer {
     });
     const awayM = Math.hypot(east, north);
     // A start from the line itself begins a lap, on whichever side of it the fixes fall.
-    if (fix.speed < STILL_SPEED && awayM < LEAST_LAP_REACH_M / 2)
-      next.ahead = Math.min(0, next.ahead);
+    if (isStill(fix) && awayM < LEAST_LAP_REACH_M / 2) next.ahead = Math.min(0, next.ahead);
     this.sizeM = Math.max(this.sizeM, awayM);
+    if (last) this.turned += turnOf(last.fix, fix);
     // Two laps must not pass for one.
     if (last && mayHaveCrossedUnseen(last, next)) this.startLap(NaN);
     else if (last && last.ahead <= 0 && next.ahead > 0) this.cross(last, next);
@@ -126,18 +141,26 @@ export class LapTimer {
     const halfWidth = halfWidthFor(this.sizeM);
     const stepM = distanceBetween(from.fix, to.fix);
     if (this.reachM < Math.max(LEAST_LAP_REACH_M, 2 * halfWidth)) return;
-    if (to.fix.speed < STILL_SPEED || to.ahead - from.ahead < LEAST_ALIGNMENT * stepM) return;
+    if (isStill(to.fix) || to.ahead - from.ahead < LEAST_ALIGNMENT * stepM) return;
     if (!isSharp(from.fix) || !isSharp(to.fix)) {
       if (aside < halfWidth + 2 * Math.max(from.fix.accuracy, to.fix.accuracy)) this.startLap(NaN);
       return;
     }
     if (aside > halfWidth) {
+      this.passedBeside = true;
       if (this.reachM === Infinity && aside < (this.wide?.aside ?? Infinity))
-        this.wide = { t, aside };
+        this.wide = { t, aside, turned: this.turned };
       return;
     }
-    const atS = this.wide && this.wide.aside <= halfWidth ? this.wide.t : this.startedAt;
-    if (t > atS) this.laps = [...this.laps, { atS, timeS: t - atS }];
+    this.finishLap(t, halfWidth);
+  }
+
+  private finishLap(t: number, halfWidth: number): void {
+    const first = this.wide && this.wide.aside <= halfWidth ? this.wide : undefined;
+    const atS = first?.t ?? this.startedAt;
+    const turned = Math.abs(this.turned - (first?.turned ?? 0));
+    if (t > atS && !(this.passedBeside && turned > MOST_TURNING))
+      this.laps = [...this.laps, { atS, timeS: t - atS }];
     this.startLap(t);
   }
 
@@ -145,6 +168,8 @@ export class LapTimer {
     this.startedAt = t;
     this.reachM = 0;
     this.wide = undefined;
+    this.turned = 0;
+    this.passedBeside = false;
   }
 }
 

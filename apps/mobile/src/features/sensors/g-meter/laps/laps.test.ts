@@ -1,4 +1,4 @@
-import { simulateDrive } from '@/testing/drives';
+import { METRES_A_DEGREE, simulateDrive } from '@/testing/drives';
 import { compareLaps } from './compareLaps';
 import { lapsOf } from './lapTimer';
 import { LiveLaps } from './liveLaps';
@@ -32,6 +32,7 @@ test('the far side of the circuit, the other way round and a parked car make no 
 test.each([
   ['lost', () => []],
   ['vague', (fix) => [{ ...fix, accuracy: 40 }]],
+  ['stray', (fix) => [{ ...fix, longitude: fix.longitude - 20 / METRES_A_DEGREE }]],
 ])('with %s fixes at the line, two laps do not pass for one', (_, spoil) => {
   const spoilt = track.flatMap((fix) => (fix.t > 75 && fix.t < 79 ? spoil(fix) : [fix]));
   expect(times(lapsOf(spoilt, gate)).slice(1)).toEqual([25, 20]);

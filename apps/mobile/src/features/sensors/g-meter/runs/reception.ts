@@ -1,10 +1,11 @@
-import { linearFit } from '@/core/signal/leastSquares';
+import { clamp } from '@/core/numbers/format';
+import { linearFit, sumOfProducts } from '@/core/signal/leastSquares';
 import { statsOf, stepsOf } from '@/core/signal/stats';
 import type { TimeSpan } from '../../kit/recordings/store/rows';
 import {
   distanceBetween,
   hasPlace,
-  loadBetween,
+  isStill,
   LONGEST_STEP_S,
   pairsOf,
   RADIANS,
@@ -15,17 +16,17 @@ import {
 } from '../gps/track';
 import type { Tuning } from './speedFit';
 
-/** In m/s, as an RMS. */
-const LARGEST_DIFFERENCE = 0.7;
+/** In m/s, as an RMS: between speeds and positions, and between speeds and the accelerometer. */
+const DIFFERENCE = { usual: 0.5, worst: 0.7 };
+const NOISE = { usual: 0.3, worst: 0.4 };
+/** Faster fixes are thinned to this, since a short step is mostly the positions' noise. */
+const STEP_S = 0.9;
+/** How far a good receiver's speeds may lag its positions. */
+const LONGEST_LAG_S = 1;
 const LOOK_BACK_S = 120;
-/** A good speed may lag the positions by `lagS`, and their noise may add `noiseM`. */
-const SLOW_READING = {
-  stepS: 0.9,
-  fromSpeed: 5,
-  share: 0.03,
-  lagS: 0.5,
-  noiseM: 8,
-};
+const SLOW_READING = { fromSpeed: 5, share: 0.03, noiseM: 8 };
+/** Pure jitter has a correlation of −0.5 from step to step. */
+const JITTER = { fewestSteps: 6, correlation: -0.25 };
 
 /** How much further the positions moved, along an arc, than the speeds say. */
 function excessBetween(from: TrackFix, to: TrackFix): number {
@@ -45,34 +46,54 @@ export function isUnbroken(sharp: readonly TrackFix[], { from, to }: TimeSpan): 
 
 /** Whether, up to a time, the positions have lately covered more ground than the speeds allow. */
 export function readsSlow(track: readonly TrackFix[], untilS: number): boolean {
-  const { stepS, fromSpeed, share, lagS, noiseM } = SLOW_READING;
+  const { fromSpeed, share, noiseM } = SLOW_READING;
   const lately = track.filter(({ t }) => t > untilS - LOOK_BACK_S && t <= untilS);
   let [excessM, travelM, gained] = [0, 0, 0];
-  for (const [from, to] of pairsOf(thinned(lately, stepS))) {
+  for (const [from, to] of pairsOf(thinned(lately, STEP_S))) {
     if (Math.min(from.speed, to.speed) < fromSpeed || to.t - from.t > LONGEST_STEP_S) continue;
     travelM += travelBetween(from, to);
     excessM += excessBetween(from, to);
     gained += to.speed - from.speed;
   }
-  return excessM > noiseM + share * travelM + lagS * Math.abs(gained);
+  return excessM > noiseM + share * travelM + LONGEST_LAG_S * Math.abs(gained);
 }
 
 export const fitsWell = ({ usesAccelerometer, noise, wander }: Tuning): boolean =>
-  usesAccelerometer && noise < 0.2 && wander < 1;
+  usesAccelerometer && noise < NOISE.usual && wander < 1;
 
-/** A receiver may claim more accuracy than it has, so the accelerometer or its own positions must bear out its speeds. */
-export function isBorneOut(fixes: readonly TrackFix[], tuning: Tuning): boolean {
-  const { noise, usesAccelerometer } = tuning;
-  if (fitsWell(tuning)) return true;
-  if (usesAccelerometer && noise > 0.4) return false;
-  const steps = pairsOf(fixes.filter(hasPlace));
-  if (steps.length === 0) return usesAccelerometer;
+/** How much faster the positions moved than the speeds say, at each step in motion. */
+function differencesOf(fixes: readonly TrackFix[]): number[] {
+  // A parked receiver holds its position however poor the reception, so rest shows nothing.
+  const steps = pairsOf(thinned(fixes.filter(hasPlace), STEP_S)).filter(
+    (pair) => !pair.every(isStill),
+  );
+  if (steps.every(([from, to]) => distanceBetween(from, to) === 0)) return [];
   const differences = steps.map(([from, to]) => excessBetween(from, to) / (to.t - from.t));
   // A speed that only lags the positions differs in step with the acceleration.
-  const pushes = steps.map(([from, to]) => loadBetween(from, to).ahead);
-  const [lag = 0] = linearFit([pushes], differences);
+  const pushes = steps.map(([from, to]) => (to.speed - from.speed) / (to.t - from.t));
+  const lagS = clamp(linearFit([pushes], differences)[0] || 0, -LONGEST_LAG_S, LONGEST_LAG_S);
+  return differences.map((each, step) => each - lagS * (pushes[step] ?? 0));
+}
+
+/** Rounded positions or times put one step out and the next one back. Poor reception lasts longer. */
+function isJitter(differences: number[]): boolean {
+  const carried = sumOfProducts(differences.slice(1), differences);
   return (
-    statsOf(differences.map((each, step) => each - lag * (pushes[step] ?? 0))).rms <
-    LARGEST_DIFFERENCE
+    differences.length >= JITTER.fewestSteps &&
+    carried < JITTER.correlation * sumOfProducts(differences, differences)
   );
+}
+
+/**
+ * A receiver may claim more accuracy than it has. So around a run, the accelerometer or the
+ * receiver's own positions must bear out its speeds, and neither may contradict them.
+ */
+export function isBorneOut(around: readonly TrackFix[], tuning: Tuning): boolean {
+  if (tuning.usesAccelerometer && tuning.noise > NOISE.worst) return false;
+  const differences = differencesOf(around);
+  if (differences.length === 0) return tuning.usesAccelerometer;
+  const { rms } = statsOf(differences);
+  return fitsWell(tuning)
+    ? rms < DIFFERENCE.worst || isJitter(differences)
+    : rms < DIFFERENCE.usual;
 }

@@ -1,5 +1,5 @@
 import { speed } from '@/core/units';
-import { simulateDrive } from '@/testing/drives';
+import { METRES_A_DEGREE, simulateDrive } from '@/testing/drives';
 import { AccelerationLog } from '../gps/accelerationLog';
 import { RecentDrive } from '../gps/recentDrive';
 import { findRuns } from './findRuns';
@@ -11,6 +11,7 @@ const [TO_100, , , QUARTER, BRAKING] = GOALS;
 const push = (t, v) => (t < 6 || (t > 9 && t < 9.4) ? 0 : t < 26 ? 5 - v / 12 : -8);
 const drive = simulateDrive(38, push, { delayS: 0.7 });
 const first = (test) => drive.truth.find(test);
+const northBy = (metres, fix) => ({ ...fix, latitude: fix.latitude + metres / METRES_A_DEGREE });
 
 function runsIn(goal, { rows, track } = drive) {
   const log = new AccelerationLog();
@@ -35,20 +36,55 @@ test.each([
   ]);
 });
 
-test('the slope comes from altitudes, or else from the load', async () => {
+test('the slope comes from altitudes, or without them or on a short run from the load', async () => {
   const uphill = simulateDrive(20, push, { slope: 0.05 });
   expect((await runsIn(TO_100, uphill)).runs[0].slope).toBeCloseTo(0.05);
-  const track = uphill.track.map((fix) => ({ ...fix, altitude: -fix.latitude * 111_195 * 0.02 }));
+  const track = uphill.track.map((fix) => ({
+    ...fix,
+    altitude: -fix.latitude * METRES_A_DEGREE * 0.02,
+  }));
   expect((await runsIn(TO_100, { ...uphill, track })).runs[0].slope).toBeCloseTo(-0.02);
+  const short = await runsIn(speedGoal(0, 30, speed.kmh), { ...uphill, track });
+  expect(short.runs[0].slope).toBeCloseTo(0.05, 1.5);
 });
 
 test.each([
   ['vague fixes', (fix) => [{ ...fix, accuracy: 40 }]],
   ['lost fixes', (fix) => (fix.t > 8.5 && fix.t < 11.5 ? [] : [fix])],
   ['speeds that its positions belie', (fix) => [{ ...fix, speed: fix.speed * 0.8 }]],
+  [
+    'positions that stray from speeds which the accelerometer bears out',
+    (fix) => [northBy(fix.speed && 5 * Math.sin(fix.t / 2), fix)],
+  ],
 ])('gives no time from %s', async (_, spoil) => {
   const track = drive.track.flatMap(spoil);
   expect(await runsIn(TO_100, { ...drive, track })).toEqual({ runs: [], untimed: 1 });
+});
+
+let level = 0;
+const smoothedSpeeds = drive.truth.map((now) => (level += (now.speed - level) / 60));
+
+test.each([
+  [
+    'smoothed speeds that read as rest below a walk',
+    (fix, at) => ({ ...fix, speed: [smoothedSpeeds[100 * at + 30], 0].find((v) => !v || v > 1.4) }),
+  ],
+  ['noise at rest', (fix, at) => ({ ...fix, speed: fix.speed || [0.35, 0.55, 0.3][at % 3] })],
+  ['positions that only jitter', (fix, at) => northBy(at % 2, fix)],
+  ['a log whose position never changes', (fix) => ({ ...fix, latitude: 1 })],
+])('times a launch and a stop through %s', async (_, spoil) => {
+  const spoilt = { ...drive, track: drive.track.map(spoil) };
+  expect((await runsIn(TO_100, spoilt)).runs[0].timeS).toBeCloseTo(7.86, 1);
+  expect((await runsIn(BRAKING, spoilt)).runs[0].timeS).toBeCloseTo(3.47, 1);
+});
+
+test('a body that rocks back after a stop does not lengthen it', async () => {
+  let pitch = 0;
+  const rows = drive.truth.flatMap(({ t, ahead }) => {
+    pitch += (0.08 * ahead - pitch) / 20;
+    return [t, 0, ahead + pitch, 1];
+  });
+  expect((await runsIn(BRAKING, { ...drive, rows })).runs[0].timeS).toBeCloseTo(3.47, 1);
 });
 
 test('a phone that was mounted just before still gives the time', async () => {

@@ -7,7 +7,8 @@ import { isSharp, STILL_SPEED, thinned, type TrackFix } from '../gps/track';
 import { fitsWell, isBorneOut, isUnbroken, readsSlow } from './reception';
 import { slopeOf } from './slope';
 import { isBraking, type Goal } from './goal';
-import { fitSpeed, type SpeedFit } from './speedFit';
+import type { SpeedFit } from './speedFit';
+import { fitSpeed } from './tuneFit';
 
 export const RunSchema = v.object({
   timeS: v.number(),
@@ -31,6 +32,8 @@ const MOST_FIXES = 48;
 const STEP_S = 0.04;
 /** Gentler than this, in m/s², is not yet moving off or no longer stopping. */
 const LEAST_PUSH = 0.3;
+/** A body that rocks back after a stop feels like up to this share of the braking. */
+const REBOUND = 0.3;
 /** For what the model leaves out, such as the sensor's own lag. */
 const LEAST_SPREAD_S = 0.015;
 const WORST_UNCERTAINTY_S = 1;
@@ -55,10 +58,10 @@ function passing({ times, speeds }: Curve, step: number, speed: number): number 
 /** Follows a slow speed down to rest: back in time to the first movement, or on to the full stop. */
 function restFrom(curve: Curve, slow: number, way: 1 | -1): number {
   const speedAt = (step: number): number => curve.speeds[step] ?? NaN;
+  const lastPush = (speedAt(slow - 5) - speedAt(slow)) / (5 * STEP_S);
+  const least = Math.max(LEAST_PUSH, REBOUND * lastPush);
   const stillFalls = (step: number): boolean =>
-    [1, 2, 3].some(
-      (steps) => speedAt(step) - speedAt(step + way * steps) > LEAST_PUSH * steps * STEP_S,
-    );
+    [1, 2, 3].some((steps) => speedAt(step) - speedAt(step + way * steps) > least * steps * STEP_S);
   let step = slow;
   for (; stillFalls(step); step += way) {
     if (speedAt(step + way) <= 0) return passing(curve, Math.min(step, step + way), 0);
@@ -158,25 +161,32 @@ export function timeRun(
   };
   const whole = fitFrom(from);
   // The phone may have gone into its mount only just before a standing start.
-  const { fixes, best, later } =
+  const { fixes, best, rivals } =
     goal.from > 0 || fitsWell(whole.best.tuning) ? whole : fitFrom(seen.from - SHORT_LEAD_S);
-  if (!isBorneOut(fixes, best.tuning)) return null;
+  if (!isBorneOut(sharp, best.tuning)) return null;
   const run = locate(best, goal, seen);
-  const other = locate(later, goal, seen);
+  const others = rivals.map((rival) => locate(rival, goal, seen));
   const timeS = run.to - run.from;
   const spreads = spreadsOf(best, goal, run);
   // By GPS alone, each end still lies between two fixes.
   const spreadS = best.tuning.usesAccelerometer
     ? spreads.s
     : Math.min(spreads.s, median(stepsOf(fixes.map(({ t }) => t))) / Math.sqrt(6));
-  const uncertaintyS = 2 * Math.hypot(spreadS, other.to - other.from - timeS || 0, LEAST_SPREAD_S);
+  const uncertaintyS =
+    2 *
+    Math.hypot(
+      spreadS,
+      ...others.map((other) => other.to - other.from - timeS || 0),
+      LEAST_SPREAD_S,
+    );
   if (!(uncertaintyS <= WORST_UNCERTAINTY_S)) return null;
   return {
     atS: run.from,
     timeS,
     distanceM: run.distanceM,
     uncertaintyS,
-    uncertaintyM: 2 * Math.hypot(spreads.m, other.distanceM - run.distanceM || 0),
+    uncertaintyM:
+      2 * Math.hypot(spreads.m, ...others.map((other) => other.distanceM - run.distanceM || 0)),
     endSpeed: 'to' in goal ? goal.to : best.speedAt(run.to),
     slope: slopeOf(
       run,
