@@ -1,7 +1,7 @@
 import { requireNativeModule } from 'expo';
 
 interface PhotosModule {
-  /** Copies each file of an item. Empty for one that the app may not see, and for a burst. */
+  /** Copies each file of an item. Empty for one that the app may not see, a burst, or an edit with no file. */
   copyResources: (
     assetId: string,
     folderUri: string,
