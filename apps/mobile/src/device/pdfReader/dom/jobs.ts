@@ -9,14 +9,20 @@ import { IDLE_MS, MOST_PAGES, type PageOrder, type PdfFile, type ReadRange } fro
 import { openDocument, startReader, type Reader } from './openDocument';
 
 const QUALITY = 0.92;
-/** PDF.js keeps every font and shared picture that it has met until it is told to let go. */
-const DRAWS_BETWEEN_CLEANUPS = 24;
+/** Only ending its worker frees the bytes and objects that PDF.js has read: `cleanup()` leaves them. */
+const PAGES_PER_READER = 40;
 
 export type PdfJobs = {
   start: (nothing: null, tools: JobTools) => Promise<void>;
   sizes: (file: PdfFile, tools: JobTools) => Promise<Size[] | null>;
   draw: (order: PageOrder, tools: JobTools) => Promise<Bytes>;
 };
+
+interface OpenDocument {
+  key: string;
+  task: PDFDocumentLoadingTask;
+  pagesDrawn: Set<number>;
+}
 
 function sizesOf(pdf: PDFDocumentProxy): Promise<Size[]> {
   if (pdf.numPages > MOST_PAGES) {
@@ -33,9 +39,8 @@ function sizesOf(pdf: PDFDocumentProxy): Promise<Size[]> {
 export function pdfJobs(read: ReadRange): PdfJobs {
   /** Each reads one document, so that a file that hangs it holds up no other. */
   let reader: Reader | undefined;
-  let open: { key: string; task: PDFDocumentLoadingTask } | undefined;
+  let open: OpenDocument | undefined;
   let closing: ReturnType<typeof setTimeout> | undefined;
-  let draws = 0;
 
   function close(): void {
     const worker = reader?.worker;
@@ -48,19 +53,27 @@ export function pdfJobs(read: ReadRange): PdfJobs {
     closing = setTimeout(close, IDLE_MS);
   }
 
+  async function ensureOpen(file: PdfFile, { asset }: JobTools): Promise<OpenDocument> {
+    const key = `${file.path} ${file.password ?? ''}`;
+    if (open && (open.key !== key || open.pagesDrawn.size >= PAGES_PER_READER)) close();
+    if (open) return open;
+    reader ??= await startReader(asset);
+    open = { key, task: openDocument(reader, file, read, asset), pagesDrawn: new Set() };
+    // The job that waits for it reports a failure, and there may be none yet.
+    open.task.promise.catch(() => undefined);
+    return open;
+  }
+
   /** The last document stays open for a while, since the next job is likely to want it. */
   async function using<T>(
     file: PdfFile,
-    { asset }: JobTools,
+    tools: JobTools,
     work: (pdf: PDFDocumentProxy) => Promise<T>,
   ): Promise<T> {
     clearTimeout(closing);
-    const key = `${file.path} ${file.password ?? ''}`;
     try {
-      if (open && open.key !== key) close();
-      reader ??= await startReader(asset);
-      open ??= { key, task: openDocument(reader, file, read, asset) };
-      return await work(await open.task.promise);
+      const { task } = await ensureOpen(file, tools);
+      return await work(await task.promise);
     } catch (error) {
       close();
       throw error;
@@ -94,11 +107,13 @@ export function pdfJobs(read: ReadRange): PdfJobs {
           transform: [across, 0, 0, down, -area.x * across, -area.y * down],
         }).promise;
         page.cleanup();
-        if (++draws % DRAWS_BETWEEN_CLEANUPS === 0) await pdf.cleanup();
         paintBlack(surface, area, blackOut);
         const { bytes } = await encodeJpeg(surface, QUALITY);
         // Frees its megabytes now: the collector falls behind in a long scroll.
         surface.canvas.width = 0;
+        open?.pagesDrawn.add(index);
+        // If a new reader is due, it starts while this page is read.
+        await ensureOpen(file, tools);
         return bytes;
       }),
   };
