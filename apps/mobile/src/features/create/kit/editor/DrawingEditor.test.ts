@@ -161,13 +161,19 @@ test('only the tip of a long stroke is rebuilt as it grows', () => {
     x: 200 + 90 * Math.cos(share * 150),
     y: 200 + 90 * Math.sin(share * 140),
   }));
-  press(spiral.slice(0, 300));
-  const [firstPiece] = editor.wet.get().laid;
-  for (const point of spiral.slice(300)) {
+  press(spiral.slice(0, 1));
+  const pieces = new Set();
+  for (const point of spiral.slice(1)) {
     send('move', point);
-    expect(editor.wet.get().tip.d.length).toBeLessThan(2000);
+    const { settled, laid, tip } = editor.wet.get();
+    expect(tip.d.length).toBeLessThan(2000);
+    expect(laid.length).toBeLessThan(8);
+    for (const piece of settled) pieces.add(piece);
   }
-  expect(editor.wet.get().laid[0]).toBe(firstPiece);
+  const { settled, laid, path } = editor.wet.get();
+  expect(pieces.size).toBe(settled.length);
+  const outlines = [...settled, ...laid].flatMap(({ d }) => d.match(/M/g));
+  expect(path.spine.length / outlines.length).toBeCloseTo(32, -0.5);
 });
 
 test('a slow erase cuts as it goes, and leaves exactly what it did not cover', () => {

@@ -157,6 +157,7 @@ export function drawFigure(editorState: EditorState, tool: FigureTool, first: Po
     editorState.wet.follow(() => ({
       color,
       highlight,
+      settled: [],
       laid: [],
       tip: { d: figurePath(figure), box: boxOf(figure.rings?.flat() ?? figure.spine) },
     }));

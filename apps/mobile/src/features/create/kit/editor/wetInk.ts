@@ -1,4 +1,4 @@
-import { boxOf, type Box } from '../ink/geometry';
+import { boxAround, boxOf, type Box } from '../ink/geometry';
 import { figurePath, mapSpine, type Ink, type InkPoint } from '../ink/mark';
 import { copiesUnder, type Symmetry } from '../ink/symmetry';
 
@@ -18,6 +18,9 @@ export interface PenPath {
 
 /** A stroke in progress. Only `tip` changes with each sample. */
 export interface WetInk extends Ink {
+  /** The older pieces, joined several to one. */
+  settled: readonly WetPiece[];
+  /** The few pieces since. */
   laid: readonly WetPiece[];
   tip: WetPiece;
   path?: PenPath;
@@ -25,24 +28,30 @@ export interface WetInk extends Ink {
 
 /** A stroke in progress is drawn in pieces this long, so that a long one costs no more to extend. */
 const PIECE_POINTS = 32;
+const PIECES_JOINED = 8;
 
 function pieceOf(points: readonly InkPoint[], symmetry: Symmetry | null): WetPiece {
   const spines = copiesUnder(symmetry).map((copy) => mapSpine(points, copy));
   return { d: spines.map((spine) => figurePath({ spine })).join(''), box: boxOf(spines.flat()) };
 }
 
+function joined(pieces: readonly WetPiece[]): WetPiece {
+  return { d: pieces.map(({ d }) => d).join(''), box: boxAround(pieces) };
+}
+
 /** Gives what outlines a growing path, and keeps the pieces that it has already made. */
 export function wetOutliner(): (ink: Ink, path: PenPath) => WetInk {
-  let [laid, laidTo]: [WetPiece[], number] = [[], 0];
+  let [settled, laid, laidTo]: [WetPiece[], WetPiece[], number] = [[], [], 0];
   let stroke: PenPath['spine'] | undefined;
   return ({ color, highlight }, path) => {
     const { spine, ahead, symmetry } = path;
-    if (spine !== stroke) [stroke, laid, laidTo] = [spine, [], 0];
+    if (spine !== stroke) [stroke, settled, laid, laidTo] = [spine, [], [], 0];
     if (spine.length - laidTo > PIECE_POINTS) {
       laid = [...laid, pieceOf(spine.slice(laidTo), symmetry)];
       laidTo = spine.length - 1;
     }
+    if (laid.length === PIECES_JOINED) [settled, laid] = [[...settled, joined(laid)], []];
     const tip = pieceOf([...spine.slice(laidTo), ...ahead], symmetry);
-    return { color, highlight, laid, tip, path };
+    return { color, highlight, settled, laid, tip, path };
   };
 }

@@ -5,7 +5,7 @@ import { common, contains, grown, middleOf, sizeOf, UNIT, type Box } from '../in
 import { OWN_LAYER } from './Layer';
 import type { StrokeProps } from './Tip';
 
-/** The canvas grows in steps of this many points, since each new size needs new memory. */
+/** The canvas grows and shrinks in steps of this many points, since each new size needs new memory. */
 const STEP = 192;
 /** The least that it has to spare when it is placed, in points. */
 const ROOM = 32;
@@ -42,16 +42,16 @@ function painterOf(
   color: string,
 ): (tip?: WetPiece) => void {
   const screen = { left: 0, top: 0, right: camera.width, bottom: camera.height };
-  const stepped = (side: number): number => Math.ceil((side + ROOM) / STEP) * STEP;
-  let [width, height] = [STEP, STEP];
+  const stepped = (side: number): number => Math.ceil((Math.max(0, side) + ROOM) / STEP) * STEP;
   let area: Box | undefined;
+  let size = 0;
   return (tip) => {
     if (!tip) return;
     const onScreen = mapBox(tip.box, (point) => toScreen(camera, point));
     const needed = common(grown(onScreen, 1), screen);
-    if (!area || !contains(area, needed)) {
-      width = Math.max(width, stepped(sizeOf(needed).width));
-      height = Math.max(height, stepped(sizeOf(needed).height));
+    const [width, height] = [stepped(sizeOf(needed).width), stepped(sizeOf(needed).height)];
+    if (!area || !contains(area, needed) || width * height < size) {
+      size = width * height;
       const [left, top] = [middleOf(needed).x - width / 2, middleOf(needed).y - height / 2];
       area = { left, top, right: left + width, bottom: top + height };
       cover(context, camera, area);

@@ -1,8 +1,6 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
-import type { Camera } from '../editor/camera';
-import type { WetPiece } from '../editor/wetInk';
 import { boxAround } from '../ink/geometry';
 import { HIGHLIGHT_OPACITY } from '../ink/mark';
 import { inkOn } from '../sketch/paper';
@@ -10,38 +8,25 @@ import type { Surroundings } from './InkLayers';
 import { Layer } from './Layer';
 import { Tip, type StrokeProps } from './Tip';
 
-interface PiecesProps {
-  camera: Camera;
-  pieces: readonly WetPiece[];
-  color: string;
-}
-
 /** A component of its own, so that a piece already laid is not rendered again. */
 function Piece({ d, color }: { d: string; color: string }): ReactElement {
   return <Path d={d} fill={color} />;
 }
 
-function Pieces({ camera, pieces, color }: PiecesProps): ReactElement {
+/** Each list has a layer to itself, so that laying a piece does not redraw a long stroke. */
+function Pieces({
+  wet,
+  camera,
+  color,
+  list,
+}: StrokeProps & { list: 'settled' | 'laid' }): ReactElement {
+  const pieces = useSyncExternalStore(wet.subscribe, () => wet.get()?.[list]) ?? [];
   return (
     <Layer camera={camera} box={boxAround(pieces)}>
       {pieces.map(({ d }, index) => (
         <Piece key={index} d={d} color={color} />
       ))}
     </Layer>
-  );
-}
-
-const FRESH_PIECES = 8;
-
-/** The newest few have a layer to themselves, so that laying one does not redraw a long stroke. */
-function LaidPieces({ wet, ...rest }: StrokeProps): ReactElement {
-  const pieces = useSyncExternalStore(wet.subscribe, () => wet.get()?.laid) ?? [];
-  const settled = pieces.length - (pieces.length % FRESH_PIECES);
-  return (
-    <>
-      <Pieces pieces={pieces.slice(0, settled)} {...rest} />
-      <Pieces pieces={pieces.slice(settled)} {...rest} />
-    </>
   );
 }
 
@@ -65,7 +50,8 @@ export function Wet({ wet, highlight, camera, paper }: Props): ReactElement | nu
         highlight && styles.faded,
       ]}
     >
-      <LaidPieces wet={wet} camera={camera} color={color} />
+      <Pieces list="settled" wet={wet} camera={camera} color={color} />
+      <Pieces list="laid" wet={wet} camera={camera} color={color} />
       <Tip wet={wet} camera={camera} color={color} />
     </View>
   );
