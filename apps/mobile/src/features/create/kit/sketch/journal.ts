@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { MOST_PAGES } from '@/device/pdfReader/types';
 import { encodeRecord, decodeRecord } from '@/records/versionedRecord';
 import { makeMark, type Mark } from '../ink/mark';
 import type { Edit } from './content';
@@ -68,7 +69,7 @@ const StoredSetup = v.object({
   pdf: v.nullable(
     v.object({
       file: v.pipe(v.string(), v.regex(/^document-[\w-]+\.pdf$/)),
-      pageCount: CountSchema,
+      pageCount: v.pipe(CountSchema, v.maxValue(MOST_PAGES)),
       locked: v.boolean(),
     }),
   ),
@@ -133,11 +134,13 @@ export interface JournalReading {
   changes: Change[];
   /** Whole entries that could not be read. They stay in the file. */
   damaged: number;
+  /** Entries that were cut short. */
+  torn: number;
 }
 
 export function readJournal(text: string): JournalReading {
   const changes: Change[] = [];
-  let damaged = 0;
+  let [damaged, torn] = [0, 0];
   for (const line of text.split('\n').filter(Boolean)) {
     try {
       // Format 1 has no stamps, and its entries hold in the order written.
@@ -147,7 +150,8 @@ export function readJournal(text: string): JournalReading {
     } catch {
       // A line cut short was never saved, and is no loss to report.
       if (line.endsWith('}}')) damaged++;
+      else torn++;
     }
   }
-  return { changes, damaged };
+  return { changes, damaged, torn };
 }

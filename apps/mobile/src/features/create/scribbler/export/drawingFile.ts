@@ -46,12 +46,12 @@ export async function unpackDrawing(source: LocalFile): Promise<CleanCopy> {
     throw error instanceof UserError ? error : refusal('is damaged. Ask for it again');
   }
   if (!entries[JOURNAL]) throw refusal('is not a PDF, a picture or a drawing');
-  const { changes, damaged } = readJournal(new TextDecoder().decode(entries[JOURNAL]));
+  const { changes, damaged, torn } = readJournal(new TextDecoder().decode(entries[JOURNAL]));
   const { content } = new Replica(KINDS.scribble.setup, changes);
   const edit = wholeEdit(content);
   const names = filesIn(edit);
   if (
-    damaged > 0 ||
+    damaged + torn > 0 ||
     changes.length === 0 ||
     content.pages.length > MOST_PAGES ||
     names.some((name) => !entries[name])
