@@ -125,9 +125,8 @@ export class DrawingEditor extends EditorState {
     const paged = this.pages().length > 0;
     const zoom = paged && before.width ? (before.zoom * width) / before.width : before.zoom;
     const camera = { ...before, width, height, zoom };
-    const unframed = paged
-      ? !this.drawing.record().camera
-      : isOutOfSight(this.sketch.content.get(), camera);
+    const unframed =
+      !this.drawing.record().camera || isOutOfSight(this.sketch.content.get(), camera);
     this.look(this.page ? fitted(camera, this.page) : camera);
     if (!before.width && unframed) this.showFrame(this.frames[0]!);
     for (const [phase, contact] of this.early.splice(0)) this.touch(phase, contact);
@@ -301,7 +300,7 @@ export class DrawingEditor extends EditorState {
       case 'lasso':
         return lasso(this, first, this.pixel());
       default:
-        return drawFigure(this, tool, first);
+        return drawFigure(this, tool, first, this.pixel());
     }
   }
 }

@@ -5,10 +5,13 @@ import {
   distance,
   ellipseIn,
   lengthOf,
+  middleOf,
   overlap,
+  sizeOf,
   UNIT,
   whole,
   wholePoint,
+  type Box,
   type Point,
 } from '../ink/geometry';
 import {
@@ -59,6 +62,7 @@ const PAUSE_MS = 550;
 const STILL = 5;
 const RESUME = 16;
 const SMALLEST_SHAPE = 36;
+const THINNEST_BLOCK = 10;
 
 function evenSpine(path: readonly Point[], r: number, durationMs: number): InkPoint[] {
   const pace = durationMs / (lengthOf(path) || 1);
@@ -139,14 +143,26 @@ export function drawStroke(
   };
 }
 
+/** A drag straight along a line of print makes a box as thick as the line. A tap makes none. */
+function thickened(box: Box, least: number): Box {
+  const { width, height } = sizeOf(box);
+  if (Math.max(width, height) < least) return box;
+  return boxOf([...cornersOf(box), { ...middleOf(box), r: least / 2 }]);
+}
+
 /** A straight line, or a filled rectangle or ellipse, dragged out from corner to corner. */
-export function drawFigure(editorState: EditorState, tool: FigureTool, first: Point): Action {
+export function drawFigure(
+  editorState: EditorState,
+  tool: FigureTool,
+  first: Point,
+  pixel: number,
+): Action {
   const { color, highlight, block } = tool;
   const r = (tool.size * UNIT) / 2;
   let figure: Figure = { spine: [] };
 
   function move(to: Point): void {
-    const box = boxOf([first, to]);
+    const box = thickened(boxOf([first, to]), block ? THINNEST_BLOCK * pixel : 0);
     const thin = Math.min(box.right - box.left, box.bottom - box.top) < UNIT;
     if (tool.kind === 'line' || thin) {
       figure = { spine: evenSpine([first, to], tool.kind === 'line' ? r : UNIT, 0) };

@@ -172,12 +172,15 @@ export async function duplicateDrawing(drawing: Drawing): Promise<Drawing> {
 
 /** Puts a copy of a drawing, or of one page, in Recently deleted, since undo lasts only while it is open. */
 export async function keepDeleted(open: OpenDrawing, ending: string, page?: Page): Promise<void> {
-  const [{ kind, name }, content] = [open.record(), open.sketch.content.get()];
+  const [{ kind, name, camera }, content] = [open.record(), open.sketch.content.get()];
   const whole = wholeEdit(content);
   const kept = page
     ? { ...whole, pages: [{ ...page, removed: false }], add: marksOn(content, page.id) }
     : whole;
-  const copy = await freshRecord(kind, `${name}, ${ending}`);
+  const copy = {
+    ...(await freshRecord(kind, `${name}, ${ending}`)),
+    camera: page ? undefined : camera,
+  };
   await writeFiles(copy, (folder) => copyFiles(kept, open.folder, folder));
   const group = recordsOf(drawings, [copy]);
   const item = await describeDeletion({ name: copy.name, noun: titleOf(copy.kind) }, [group]);
