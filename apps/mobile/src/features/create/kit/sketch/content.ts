@@ -68,6 +68,14 @@ export function picturesAmong(marks: readonly Mark[]): { id: number; file: strin
   );
 }
 
+/** The photo and pictures that hide the paper. A PNG is mostly clear. */
+export function groundsAmong(
+  photo: Setup['photo'] | undefined,
+  marks: readonly Mark[],
+): { box: Box }[] {
+  return [photo ?? [], picturesAmong(marks)].flat().filter(({ file }) => !file.endsWith('.png'));
+}
+
 export function redactionsAmong(marks: readonly Mark[]): Box[] {
   return marks.flatMap(({ block, box }) => (block?.kind === 'redaction' ? box : []));
 }
@@ -75,10 +83,15 @@ export function redactionsAmong(marks: readonly Mark[]): Box[] {
 export const hasRedactions = (content: Content): boolean =>
   redactionsAmong(allMarks(content)).length > 0;
 
+/** The pages of the drawing's PDF, from 0, that it no longer shows. */
+export function deletedPdfPages({ pages, setup }: Content): number[] {
+  const shown = new Set(pages.map(({ source }) => source));
+  return [...Array(setup.pdf?.pageCount ?? 0).keys()].filter((source) => !shown.has(source));
+}
+
 /** Whether the drawing's files hold more than it shows: what is redacted, or a deleted page of its PDF. */
 export function hidesSomething(content: Content): boolean {
-  const shown = new Set(content.pages.flatMap(({ source }) => source ?? []));
-  return hasRedactions(content) || shown.size < (content.setup.pdf?.pageCount ?? 0);
+  return hasRedactions(content) || deletedPdfPages(content).length > 0;
 }
 
 /** The files in the drawing's folder that an edit refers to. */

@@ -1,11 +1,13 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { decodePDFRawStream, PDFDocument, PDFName, PDFRawStream, PDFString } from '@cantoo/pdf-lib';
 import { drawPdfPage } from '@/device/pdfReader';
+import { deletedItems } from '@/records/deleted/deleted.records';
 import { dataPath, describeWithData } from '@/testing/sharedData';
 import { askForText } from '@/ui/dialogs';
 import { cornersOf } from '../../kit/ink/geometry';
 import { makeBlock, makeMark } from '../../kit/ink/mark';
-import { blank } from '../../kit/testing/testEditor';
+import { blank, line } from '../../kit/testing/testEditor';
+import { deleteKeepingMarks, restorePdfPages } from '../pages/deletedPages';
 import {
   addPageAfter,
   deletePage,
@@ -204,6 +206,18 @@ test("a PDF's pages are moved, copied and deleted, and a deleted one is nowhere 
   const pdf = await exported(drawing);
   expect(pagesOf(pdf)).toEqual(['Three', 'One', '', 'One']);
   expect(await everythingIn(pdf)).not.toMatch(/SECRET|HEADING/);
+});
+
+test('a deleted page of a PDF is restored from the file, which is copied only to keep marks', async () => {
+  const { drawing, content, draw } = await dossier();
+  const [one, two] = content().pages;
+  draw(line(50, 200, 150, 200));
+  await deleteKeepingMarks(drawing, two, 1);
+  expect(await deletedItems.all()).toEqual([]);
+  await deleteKeepingMarks(drawing, one, 0);
+  expect(await deletedItems.all()).toHaveLength(1);
+  await Promise.all([restorePdfPages(drawing), restorePdfPages(drawing)]);
+  expect(pagesOf(await exported(drawing)).join()).toMatch(/^One,SECRET[^,]+,Three$/);
 });
 
 test('nothing that a redacted page said is in the PDF or the drawing file, and other pages keep their text', async () => {

@@ -4,14 +4,13 @@ import { formatBytes } from '@/core/numbers/format';
 import { files } from '@/device/files';
 import type { LocalFile } from '@/device/files/types';
 import { newId } from '@/device/ids';
-import { UNIT, whole } from '../../kit/ink/geometry';
-import { newItemId } from '../../kit/ink/mark';
 import type { Edit } from '../../kit/sketch/content';
 import { addDrawing, openDrawing } from '../../kit/sketch/library';
 import { stemOf } from '../../kit/sketch/names';
 import { LARGEST_FILE_BYTES } from '../../kit/sketch/pdfFile';
 import { writeCopy } from '../export/cleanCopy';
 import { unpackDrawing } from '../export/drawingFile';
+import { pagesOfPdf } from '../pages/pageEdits';
 import { readPdf } from './password';
 import { storePhoto } from './photo';
 
@@ -23,13 +22,7 @@ async function storePdf(source: LocalFile, folder: string): Promise<Edit> {
   await files.copyIn(source, `${folder}/${file}`);
   const read = await readPdf(folder, file);
   if (!read) throw new Cancelled();
-  const pages = read.sizes.map(({ width, height }, index) => ({
-    id: newItemId(),
-    order: index,
-    width: whole(width * UNIT),
-    height: whole(height * UNIT),
-    source: index,
-  }));
+  const pages = pagesOfPdf(read.sizes);
   return {
     pages,
     setup: { paper: 'white', pdf: { file, pageCount: pages.length, locked: read.locked } },

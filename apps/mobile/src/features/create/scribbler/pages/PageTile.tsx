@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Tap } from '@/ui/controls/Tap';
-import { askForText, showMenu } from '@/ui/dialogs';
+import { showMenu } from '@/ui/dialogs';
 import { Text } from '@/ui/display/Text';
 import { useObserved } from '@/ui/hooks/useObserved';
 import { radius, space, useColors } from '@/ui/theme';
@@ -10,12 +10,13 @@ import { fitted } from '../../kit/editor/camera';
 import type { DrawingEditor } from '../../kit/editor/DrawingEditor';
 import { marksOn, type Page } from '../../kit/sketch/content';
 import { pageBox } from '../../kit/sketch/layout';
-import { keepDeleted } from '../../kit/sketch/library';
 import { paperColor, paperOf } from '../../kit/sketch/paper';
 import { Clipped } from '../../kit/view/Layer';
 import { Marks } from '../../kit/view/Marks';
 import { Ground } from '../../kit/view/PaperLayers';
-import { addPageAfter, deletePage, duplicatePage, movePage } from './pageEdits';
+import { askForPage } from './askForPage';
+import { deleteKeepingMarks } from './deletedPages';
+import { addPageAfter, duplicatePage, movePage } from './pageEdits';
 
 interface Props {
   editor: DrawingEditor;
@@ -24,31 +25,14 @@ interface Props {
 }
 
 async function askWhereTo({ editor: { sketch }, page, index }: Props): Promise<void> {
-  const { length } = sketch.content.get().pages;
-  const answer = await askForText({
-    title: `Move page ${index + 1}`,
-    label: 'To position',
-    confirm: 'Move',
-    keyboardType: 'number-pad',
-    check: (text) =>
-      /^\d+$/.test(text) && +text >= 1 && +text <= length ? undefined : `Use 1 to ${length}`,
-  });
-  if (answer) movePage(sketch, page, Number(answer) - 1);
-}
-
-async function deleteKeepingCopy({
-  editor: { sketch, drawing },
-  page,
-  index,
-}: Props): Promise<void> {
-  const hasContent = page.source !== undefined || sketch.content.get().marks.has(page.id);
-  if (hasContent) await keepDeleted(drawing, `page ${index + 1}`, page);
-  deletePage(sketch, page);
+  const question = { title: `Move page ${index + 1}`, label: 'To position', confirm: 'Move' };
+  const to = await askForPage(question, sketch.content.get().pages.length);
+  if (to !== undefined) movePage(sketch, page, to);
 }
 
 function showActions(props: Props): Promise<void> {
   const {
-    editor: { sketch },
+    editor: { sketch, drawing },
     page,
     index,
   } = props;
@@ -71,7 +55,7 @@ function showActions(props: Props): Promise<void> {
       label: 'Delete',
       icon: 'trash-outline',
       danger: true,
-      run: () => deleteKeepingCopy(props),
+      run: () => deleteKeepingMarks(drawing, page, index),
     },
   ]);
 }

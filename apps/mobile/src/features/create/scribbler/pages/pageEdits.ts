@@ -1,6 +1,7 @@
 import { UserError } from '@/core/errors';
 import type { Size } from '@/core/images/pixels';
 import { MOST_PAGES } from '@/device/pdfReader/types';
+import { UNIT, whole } from '../../kit/ink/geometry';
 import { makeMark, newItemId } from '../../kit/ink/mark';
 import { marksOn, type Edit, type Page } from '../../kit/sketch/content';
 import type { Sketch } from '../../kit/sketch/Sketch';
@@ -15,6 +16,17 @@ export function newNotebook(size: Size): Edit {
   return { pages: [{ id: newItemId(), order: 0, ...size }], setup: { paper: 'lined' } };
 }
 
+/** A page for each of a PDF's, given their sizes in points. */
+export function pagesOfPdf(sizes: readonly Size[]): Page[] {
+  return sizes.map(({ width, height }, index) => ({
+    id: newItemId(),
+    order: index,
+    width: whole(width * UNIT),
+    height: whole(height * UNIT),
+    source: index,
+  }));
+}
+
 /** The changes that put a page at `index` among the others. They are numbered afresh only when there is no room. */
 function putAt(others: readonly Page[], page: Page, index: number): Page[] {
   const [before, after] = [others[index - 1]?.order, others[index]?.order];
@@ -26,10 +38,13 @@ function putAt(others: readonly Page[], page: Page, index: number): Page[] {
   }));
 }
 
+export function checkPageCount(count: number): void {
+  if (count > MOST_PAGES) throw new UserError(`A notebook holds up to ${MOST_PAGES} pages.`);
+}
+
 function insert(sketch: Sketch, like: Omit<Page, 'id'>, index: number, from?: Page): number {
   const content = sketch.content.get();
-  if (content.pages.length >= MOST_PAGES)
-    throw new UserError(`A notebook holds up to ${MOST_PAGES} pages.`);
+  checkPageCount(content.pages.length + 1);
   const id = newItemId();
   const add = from && marksOn(content, from.id).map((mark) => makeMark({ ...mark, frame: id }));
   sketch.edit({ pages: putAt(content.pages, { ...like, id }, index), add });

@@ -104,14 +104,18 @@ export class SharedDrawing {
     this.files = new SharedFiles(meeting, drawing, present);
     meeting.onEnd(
       drawing.sketch.changed.subscribe((changes, from) => {
-        // As when Undo brings back a box together with what it covers.
-        if (!from && changes.some(({ add = [] }) => redactionsAmong(add).length > 0))
-          return this.leaveToHide();
+        if (!from && changes.some((change) => this.hidesUnsent(change))) return this.leaveToHide();
         for (const [id, stream] of streams) if (id !== from) stream.send(changes);
       }),
     );
     const peers = (): Peer[] => [...streams.values()].map(({ peer }) => peer);
     this.presence.set(new Presence(meeting, editorOf(drawing), peers));
+  }
+
+  /** Undo can bring back a box together with what it covers, and a PDF is sent whole. */
+  private hidesUnsent({ add = [], pages = [] }: Change): boolean {
+    const cutsPdf = pages.some(({ removed, source }) => removed && source !== undefined);
+    return redactionsAmong(add).length > 0 || (cutsPdf && this.streams.size === 0);
   }
 
   private leaveToHide(): void {

@@ -6,6 +6,7 @@ import { contentOf, duplicateDrawing, startDrawing } from '../../kit/sketch/libr
 import { BLACK_INK } from '../../kit/sketch/paper';
 import { blank, line, testEditor, textOf } from '../../kit/testing/testEditor';
 import { copySelection, paste } from '../insert/clipboard';
+import { deletePage, pagesOfPdf } from '../pages/pageEdits';
 import { copies, drawingToShare } from './copies';
 import { drawTogetherMode } from './mode';
 import { SharedDrawing } from './SharedDrawing';
@@ -26,9 +27,10 @@ const coveredSecret = () => [
   block({ kind: 'redaction' }, { ...BOX, right: 1000 }),
 ];
 
-/** A guest invites the host to its drawing. */
-async function invitation(drawing) {
+/** A guest invites the host to its drawing, or the other way round. */
+async function invitation(drawing, from = 'guest') {
   const { host, guests, clock } = await pairDevices('Ann');
+  const [inviter, invited] = from === 'host' ? [host, guests[0]] : [guests[0], host];
   const copy = blank('scribble');
   for (const each of [drawing, copy]) each.note({ sharedId: 'one' });
   const join = (phone, own?) =>
@@ -36,10 +38,10 @@ async function invitation(drawing) {
       new SharedDrawing(meeting, own, { open: async () => copy, keep: jest.fn() });
       return meeting;
     });
-  const meeting = join(guests[0], drawing);
+  const meeting = join(inviter, drawing);
   await clock.pass(500);
   return {
-    accept: () => (join(host), clock.pass(500)),
+    accept: () => (join(invited), clock.pass(500)),
     async outcome() {
       await clock.pass(500);
       return { ended: meeting.state.get().ended, sent: allMarks(copy.sketch.content.get()).length };
@@ -54,6 +56,22 @@ test('what is redacted while an invitation waits is not sent', async () => {
   await accept();
   expect(await outcome()).toEqual({ ended: true, sent: 0 });
 });
+
+test.each(['guest', 'host'])(
+  'a PDF page that a %s deletes while its invitation waits is not sent',
+  async (from) => {
+    const pages = pagesOfPdf([
+      { width: 9, height: 9 },
+      { width: 9, height: 9 },
+    ]);
+    const pdf = { file: 'document-a.pdf', pageCount: 2, locked: false };
+    const drawing = blank('scribble', [{ stamp: 0, pages, setup: { pdf } }]);
+    const { accept, outcome } = await invitation(drawing, from);
+    deletePage(drawing.sketch, pages[1]);
+    await accept();
+    expect((await outcome()).ended).toBe(true);
+  },
+);
 
 test('neither Paste nor Undo sends what a redaction covers', async () => {
   const { editor, draw } = testEditor();
