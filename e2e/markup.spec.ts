@@ -1,6 +1,7 @@
 import { degrees, PDFDocument, rgb } from '@cantoo/pdf-lib';
 import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
+import { PNG } from 'pngjs';
 import {
   boxOfColor,
   drawnPage,
@@ -107,6 +108,8 @@ test('a notebook takes text, a picture and a signature, and its file opens on an
   await open(page);
   await choose(page, 'More', /^Insert/, /^Text/);
   await field(page, 'Text').fill('Minutes of the meeting on the ninth, in two lines\nΓεια 你好');
+  const reloadAsks = "!dispatchEvent(new Event('beforeunload', { cancelable: true }))";
+  await expect.poll(() => page.evaluate(reloadAsks)).toBe(true);
   await button(page, 'Done').click();
   await button(page, 'Copy').click();
   await choose(page, 'More', 'New notebook', /^A4/);
@@ -122,6 +125,7 @@ test('a notebook takes text, a picture and a signature, and its file opens on an
   await draw(page, [...line([40, 100], [90, 30]), ...line([90, 30], [300, 110])]);
   await shoot(page, 'signature');
   await button(page, 'Place').click();
+  await button(page, 'Deselect').click();
   await button(page, 'Add page').click();
   await pickWith(page, () => choose(page, 'More', /^Insert/, /^Picture/), skyPhoto());
   const before = await seen(page, SKY);
@@ -148,6 +152,28 @@ test('a notebook takes text, a picture and a signature, and its file opens on an
   await seen(other, SKY);
   await button(other, /^Page 1 of 2/).click();
   await expect(text(other, 'Γεια 你好')).toBeVisible();
+});
+
+test('on a turned phone, a stamp leaves the photo showing, and the signature pad fits', async ({
+  page,
+}) => {
+  const stamp = new PNG({ width: 90, height: 90 });
+  stamp.data.fill(Buffer.from([...GREEN, 255]), 0, stamp.data.length / 3);
+  await page.setViewportSize({ width: 740, height: 360 });
+  await open(page);
+  await openFromGallery(page, skyPhoto());
+  await seen(page, SKY);
+  await pickWith(page, () => choose(page, 'More', /^Insert/, /^Picture/), {
+    name: 'stamp.png',
+    mimeType: 'image/png',
+    buffer: PNG.sync.write(stamp),
+  });
+  await seen(page, GREEN);
+  const drawn = drawnPage((await exported(page, 'PDF')).bytes, 1, 1);
+  const band = boxOfColor(drawn, GREEN);
+  expect(pixelAt(drawn, middleOf(band)[0], band.bottom + 20)[0]).toBeCloseTo(SKY[0], -1);
+  await choose(page, 'More', /^Insert/, /^Signature/);
+  await expect(button(page, 'Place')).toBeInViewport({ ratio: 1 });
 });
 
 test('two phones draw together on a PDF, and each keeps a copy', async ({

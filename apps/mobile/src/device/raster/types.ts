@@ -36,6 +36,12 @@ export interface BlackOutOrder {
   boxes: Area[];
 }
 
+export interface CutOutOrder {
+  picture: Bytes;
+  /** The longer edge at most, in pixels. */
+  side: number;
+}
+
 export interface TextOrder {
   text: string;
   /** As CSS writes it. */

@@ -1,10 +1,18 @@
 import { applyPalette, GIFEncoder, quantize } from 'gifenc';
 import { sleep } from '@/core/async';
+import { fitWithin } from '@/core/images/pixels';
 import type { Bytes } from '../../files/types';
 import type { JobTools } from '../../hiddenPage/types';
 import { blankCanvas } from '../../images/dom/canvas';
 import { gifDelays } from '../limits';
-import type { BlackOutOrder, GifOrder, PngOrder, TextLines, TextOrder } from '../types';
+import type {
+  BlackOutOrder,
+  CutOutOrder,
+  GifOrder,
+  PngOrder,
+  TextLines,
+  TextOrder,
+} from '../types';
 import { wrap } from '../../pdf/pages';
 import { paintBlack } from './paintBlack';
 
@@ -13,6 +21,23 @@ type Surface = OffscreenCanvasRenderingContext2D;
 const INNER_IMAGE_MS = 250;
 const LEAVE_IN_PLACE = 1;
 const JPEG_QUALITY = 0.92;
+/** A screenshot's round corners and shadow come to less. */
+const CUT_OUT_CLEAR_SHARE = 1 / 3;
+
+async function decoded(picture: Bytes, side = Infinity): Promise<Surface> {
+  const bitmap = await createImageBitmap(new Blob([picture]));
+  const { width, height } = fitWithin(bitmap, side);
+  const surface = blankCanvas({ width, height });
+  surface.imageSmoothingQuality = 'high';
+  surface.drawImage(bitmap, 0, 0, width, height);
+  bitmap.close();
+  return surface;
+}
+
+async function encoded({ canvas }: Surface, type = 'image/png'): Promise<Bytes> {
+  const blob = await canvas.convertToBlob({ type, quality: JPEG_QUALITY });
+  return new Uint8Array(await blob.arrayBuffer());
+}
 
 async function draw(svg: string, surface: Surface): Promise<void> {
   const image = new Image();
@@ -50,17 +75,22 @@ export const jobs = {
   async png(order: PngOrder): Promise<Bytes> {
     const surface = blankCanvas(order);
     await draw(order.svg, surface);
-    return new Uint8Array(await (await surface.canvas.convertToBlob()).arrayBuffer());
+    return encoded(surface);
   },
 
   async blackOut({ picture, type, area, boxes }: BlackOutOrder): Promise<Bytes> {
-    const bitmap = await createImageBitmap(new Blob([picture]));
-    const surface = blankCanvas(bitmap);
-    surface.drawImage(bitmap, 0, 0);
-    bitmap.close();
+    const surface = await decoded(picture);
     paintBlack(surface, area, boxes);
-    const blob = await surface.canvas.convertToBlob({ type, quality: JPEG_QUALITY });
-    return new Uint8Array(await blob.arrayBuffer());
+    return encoded(surface, type);
+  },
+
+  async cutOut({ picture, side }: CutOutOrder): Promise<Bytes | null> {
+    const surface = await decoded(picture, side);
+    const { width, height } = surface.canvas;
+    const { data } = surface.getImageData(0, 0, width, height);
+    let clear = 0;
+    for (let at = 3; at < data.length; at += 4) if (data[at]! < 128) clear++;
+    return clear > CUT_OUT_CLEAR_SHARE * width * height ? encoded(surface) : null;
   },
 
   async wrap({ text, font, width }: TextOrder): Promise<TextLines> {

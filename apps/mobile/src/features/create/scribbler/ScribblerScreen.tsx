@@ -21,7 +21,7 @@ import { FloatingBar } from './FloatingBar';
 import { LockedPdf } from './import/LockedPdf';
 import { SignaturePad } from './insert/SignaturePad';
 import { TextSheet } from './insert/TextSheet';
-import type { Panel } from './menus';
+import { isAside, type Panel } from './menus';
 import { ReplayBar } from './replay/ReplayBar';
 import { SelectionBar } from './SelectionBar';
 import { SymmetryButton } from './SymmetryButton';
@@ -103,7 +103,7 @@ function EditorView({ editor }: { editor: DrawingEditor }): ReactElement {
         <View style={[styles.over, styles.chips]}>
           {presence && <PeopleChip presence={presence} />}
           <View style={[styles.fill, styles.over]} />
-          {panel !== 'replay' && <PlaceChip editor={editor} />}
+          {!isAside(panel) && <PlaceChip editor={editor} />}
         </View>
         <View style={[styles.fill, styles.over]} />
         <View

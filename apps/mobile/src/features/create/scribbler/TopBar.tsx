@@ -10,7 +10,7 @@ import { useLibraryItems } from '../kit/controls/menu';
 import type { DrawingEditor } from '../kit/editor/DrawingEditor';
 import { isBlank } from '../kit/sketch/content';
 import { unlock } from './import/password';
-import { showMore, type Panel } from './menus';
+import { isAside, showMore, type Panel } from './menus';
 
 interface Props {
   editor: DrawingEditor;
@@ -22,16 +22,15 @@ interface Props {
 export function TopBar({ editor, shared, panel, show }: Props): ReactElement {
   const blank = isBlank(useObserved(editor.sketch.content));
   const libraryItems = useLibraryItems(editor);
-  const isAside = panel === 'replay' || panel === 'signature';
   return (
     <View style={styles.bar}>
       <IconButton
         icon="chevron-back"
         label="Back"
         style={[styles.round, styles.first]}
-        onPress={isAside ? () => show() : goBack}
+        onPress={isAside(panel) ? () => show() : goBack}
       />
-      {!isAside && (
+      {!isAside(panel) && (
         <>
           <HistoryButton editor={editor} step="undo" style={styles.round} />
           <HistoryButton editor={editor} step="redo" style={styles.round} />

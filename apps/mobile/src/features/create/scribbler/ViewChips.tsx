@@ -43,6 +43,7 @@ export function NextChip({ editor }: { editor: DrawingEditor }): ReactElement | 
   const camera = useObserved(editor.restingCamera);
   const last = content.pages[content.pages.length - 1];
   const isAtEnd = useObserved(editor.frame) === last?.id;
+  if (useObserved(editor.selection).length > 0) return null;
   if (last && isAtEnd && last.source === undefined && content.marks.has(last.id)) {
     const add = (): void => editor.turnTo(addPageAfter(editor.sketch, last));
     return <Button small icon="add" label="Add page" style={styles.middle} onPress={add} />;

@@ -2,6 +2,7 @@ import { openTool } from '@/runtime/navigation';
 import { showMenu, type MenuItem } from '@/ui/dialogs';
 import { clearItem } from '../kit/controls/menu';
 import type { DrawingEditor } from '../kit/editor/DrawingEditor';
+import { isBlank } from '../kit/sketch/content';
 import { resume } from '../kit/sketch/library';
 import { choosePaper } from './choosePaper';
 import { canPaste, paste } from './insert/clipboard';
@@ -10,6 +11,9 @@ import { startNotebook } from './pages/startNotebook';
 
 /** What can show over the paper, one at a time. */
 export type Panel = 'export' | 'help' | 'replay' | 'text' | 'signature' | 'redact';
+
+/** Whether a panel has the screen to itself, with only Back above it. */
+export const isAside = (panel?: Panel): boolean => panel === 'replay' || panel === 'signature';
 
 interface MenuContext {
   editor: DrawingEditor;
@@ -41,7 +45,8 @@ function showInsert({ editor, shared, show }: MenuContext): Promise<void> {
 
 export function showMore(context: MenuContext): Promise<void> {
   const { editor, libraryItems, shared, show } = context;
-  const { pages } = editor.sketch.content.get();
+  const content = editor.sketch.content.get();
+  const { pages } = content;
   const paged = pages.length > 0;
   const hasPaper = !paged || pages.some(({ source }) => source === undefined);
 
@@ -66,7 +71,7 @@ export function showMore(context: MenuContext): Promise<void> {
       run: () => openTool('scribbler', { view: 'together' }),
     },
     hasPaper && { label: 'Paper', icon: 'grid-outline', run: () => choosePaper(editor) },
-    {
+    !isBlank(content) && {
       label: paged ? 'Fit to width' : 'Fit to drawing',
       icon: 'scan-outline',
       run: () => editor.fit(),

@@ -3,6 +3,7 @@ import { drawPdfPage } from '@/device/pdfReader';
 import { pixelsFor } from '@/device/raster/limits';
 import type { Box } from '../ink/geometry';
 import {
+  groundsAmong,
   marksOn,
   picturesAmong,
   redactionsAmong,
@@ -59,6 +60,6 @@ export async function sceneOf(
     pictures.push({ bytes: await read(file), type: mimeTypeOf(file), box });
   }
   const paper = paperOf(content.setup, page);
-  const scene = { ...inkScene(frame, marks, paper, pictures), pictures };
+  const scene = { ...inkScene(frame, marks, paper, groundsAmong(photo, marks)), pictures };
   return transparent || page?.source !== undefined ? scene : onPaper(scene, paper);
 }

@@ -9,8 +9,8 @@ import { boxOf, grown, overlap, type Box } from '../ink/geometry';
 import { makeBlock, type Mark } from '../ink/mark';
 import { fontSizeOf } from '../ink/text';
 import {
+  groundsAmong,
   marksOn,
-  picturesAmong,
   redactionsAmong,
   type Content,
   type Setup,
@@ -58,7 +58,7 @@ export async function redactedPage(
   const boxes = redactionsAmong(marksOn(content, frame));
   const paper = paperOf(content.setup, placeOf(content.pages, frame)?.page);
   const { photo } = content.setup;
-  const pictures = [photo ?? [], picturesAmong(marksOn(content, frame))].flat();
+  const grounds = groundsAmong(photo, marksOn(content, frame));
   const made = new Map<string, Bytes>();
   const read = async (file: string): Promise<Bytes> =>
     made.get(file) ?? readPicture(`${folder}/${file}`);
@@ -89,7 +89,7 @@ export async function redactedPage(
     // Letters can reach a little beyond their box.
     const box = block?.kind === 'text' && grown(mark.box, fontSizeOf(mark, block) / 2);
     if (!box || !isCovered(box)) return mark;
-    const png = await pngOf(inkScene(box, [mark], paper, pictures), TEXT_SCALE);
+    const png = await pngOf(inkScene(box, [mark], paper, grounds), TEXT_SCALE);
     return makeBlock({ kind: 'picture', file: await blackened(png, '.png', box) }, box, mark);
   }
 

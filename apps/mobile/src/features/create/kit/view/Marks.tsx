@@ -7,7 +7,7 @@ import { byDepth } from '../ink/batches';
 import { overlap, UNIT, type Box } from '../ink/geometry';
 import type { Mark } from '../ink/mark';
 import { LINE_HEIGHT, TEXT_FONT, topOf, type TextLine } from '../ink/text';
-import { picturesAmong } from '../sketch/content';
+import { groundsAmong, picturesAmong, type Setup } from '../sketch/content';
 import type { OpenDrawing } from '../sketch/OpenDrawing';
 import { textOn, type Paper } from '../sketch/paper';
 import { DryInk } from './InkLayers';
@@ -74,13 +74,13 @@ export function Marks({
   drawing,
   photo,
   ...props
-}: InkProps & { drawing: OpenDrawing; photo?: { box: Box } | null }): ReactElement {
+}: InkProps & { drawing: OpenDrawing; photo?: Setup['photo'] }): ReactElement {
   const { camera, paper } = props;
   const { picture, highlight, ink, text, redaction } = byDepth(props.marks);
   const view = inView(camera, OVERSCAN);
   const isSeen = ({ box }: { box: Box }): boolean => overlap(view, box);
   const pictures = picturesAmong(picture).filter(isSeen);
-  const grounds = photo ? [photo, ...pictures] : pictures;
+  const grounds = groundsAmong(photo, picture).filter(isSeen);
   return (
     <>
       {pictures.map(({ id, file, box }) => (

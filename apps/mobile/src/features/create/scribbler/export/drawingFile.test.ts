@@ -2,6 +2,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import { UserError } from '@/core/errors';
 import { files } from '@/device/files';
 import { images } from '@/device/images';
+import { mapBox, toScreen } from '../../kit/editor/camera';
 import { sceneOf } from '../../kit/export/pictures';
 import { frameOf } from '../../kit/export/scene';
 import { svgOf } from '../../kit/export/svg';
@@ -10,7 +11,7 @@ import { makeBlock } from '../../kit/ink/mark';
 import { listOf, startDrawing } from '../../kit/sketch/library';
 import { curve, line, testEditor, textOf } from '../../kit/testing/testEditor';
 import { openFile } from '../import/openFile';
-import { replayGif } from '../replay/replay';
+import { Replay, replayGif } from '../replay/replay';
 import { opened } from '../testing/opened';
 import { cleanCopyOf } from './cleanCopy';
 import { packDrawing } from './drawingFile';
@@ -90,6 +91,32 @@ test('Transparent drops only the paper, and black ink on dark paper stays black 
   expect(svg).toContain('fill="#16171b">SECRET &#60;b&#62;</text>');
 });
 
+test('black ink on dark paper turns white over a picture with no background', async () => {
+  const { drawing, content, marks } = await collage();
+  await files.write(`${drawing.folder}/photo-c.png`, 'STAMP');
+  const stamp = { ...marks()[0], block: { kind: 'picture', file: 'photo-c.png' } } as const;
+  drawing.sketch.arrange({ paper: 'dark', photo: null }, { add: [stamp] });
+  const scene = await sceneOf(drawing.record().id, content(), frameOf(content()));
+  expect(svgOf(scene)).not.toContain('#16171b');
+});
+
+test('a swipe along a line redacts a strip, which a replay shows from its start, and a tap nothing', () => {
+  const { editor, draw, marks, inkAt } = testEditor();
+  editor.redacting.set(true);
+  draw([{ x: 50, y: 50 }]);
+  draw(line(100, 200, 300, 200));
+  expect([194, 196, 204, 206].map((y) => inkAt(200, y))).toEqual([false, true, true, false]);
+  expect(new Replay(marks()).blocks).toHaveLength(1);
+});
+
+test('a picture opens at the width of the screen', async () => {
+  const jpeg = { bytes: Uint8Array.of(1), width: 4000, height: 1000 };
+  jest.mocked(images.uprightJpeg).mockResolvedValue(jpeg);
+  const { editor, content } = await opened('View.jpg', 'JPEG');
+  const onScreen = mapBox(content().setup.photo.box, (point) => toScreen(editor.view(), point));
+  expect([onScreen.left, onScreen.right]).toEqual([0, 400]);
+});
+
 test('an export says so when a picture never arrived', async () => {
   const { drawing } = await collage();
   await files.remove(`${drawing.folder}/photo-b.jpg`);
@@ -103,6 +130,7 @@ test.each([
   ['an empty file', '', /not a PDF, a picture or a drawing/],
   ['another zip', zipSync({ 'a.txt': strToU8('a') }), /not a PDF, a picture or a drawing/],
   ['half a file', journal(entry({})).slice(0, 40), /damaged/],
+  ['one with a garbled line', journal(`${entry({})}\n${entry({})},`), /damaged/],
   ["a later release's", journal(entry({}, 3)), /newer Toolkit/],
   [
     'one that lacks its photo',

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Text } from '@/ui/display/Text';
@@ -24,6 +24,9 @@ const PEN: PenTool = {
   smoothing: 0.3,
 };
 const SHARE_OF_ROOM = 0.45;
+const PAD_SHAPE = PAGES.signature.right / PAGES.signature.bottom;
+/** The height of the bars and buttons, which must still fit on a turned phone. */
+const AROUND_PAD = 220;
 
 interface Props {
   editor: DrawingEditor;
@@ -36,6 +39,7 @@ export function SignaturePad({ editor, pad, onDone }: Props): ReactElement {
   const signed = useObserved(pad.sketch.content).marks.size > 0;
   const canUndo = useObserved(pad.sketch.canUndo);
   const borderColor = useColors().hairline;
+  const maxWidth = (useWindowDimensions().height - AROUND_PAD) * PAD_SHAPE;
   useEffect(() => pad.pickUp(PEN), [pad]);
 
   function place(): void {
@@ -51,7 +55,7 @@ export function SignaturePad({ editor, pad, onDone }: Props): ReactElement {
         </Text>
         <IconButton icon="close" label="Close" look="bare" onPress={onDone} />
       </Across>
-      <Canvas editor={pad} style={[styles.pad, { borderColor }]} />
+      <Canvas editor={pad} style={[styles.pad, { borderColor, maxWidth }]} />
       <Across style={styles.actions}>
         {signed || !canUndo ? (
           <Button small label="Sign again" disabled={!signed} onPress={() => pad.clear()} />
@@ -68,7 +72,9 @@ const styles = StyleSheet.create({
   panel: { paddingTop: space.hair },
   title: { flex: 1, paddingLeft: space.sm },
   pad: {
-    aspectRatio: PAGES.signature.right / PAGES.signature.bottom,
+    width: '100%',
+    alignSelf: 'center',
+    aspectRatio: PAD_SHAPE,
     borderRadius: radius.card,
     borderWidth: 1,
   },

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/ui/controls/Button';
 import { Sheet } from '@/ui/dialogs/Sheet';
 import { TextField } from '@/ui/fields/TextField';
+import { useLeaveGuard } from '@/ui/hooks/useLeaveGuard';
 import { attempt } from '@/ui/notices';
 import type { DrawingEditor } from '../../kit/editor/DrawingEditor';
 import { replaceSelection } from '../../kit/editor/selecting';
@@ -24,10 +25,12 @@ export function TextSheet({ editor, color, onClose }: Props): ReactElement {
   const before = edited?.block?.kind === 'text' ? edited.block.text : '';
   const [text, setText] = useState(before);
   const [writing, setWriting] = useState(false);
+  useLeaveGuard(text !== before);
 
   async function finish(): Promise<void> {
     if (writing) return;
-    const typed = text.trim();
+    // Pasted accents may be letters of their own, which a PDF's font lacks.
+    const typed = text.trim().normalize();
     if (typed && typed !== before) {
       setWriting(true);
       await writeText(editor, typed, color, edited).finally(() => setWriting(false));

@@ -53,7 +53,10 @@ export async function insertPicture(editor: DrawingEditor): Promise<void> {
   const [picked] = await pick.photos();
   if (!picked) return;
   const room = roomIn(editor);
-  const { file, box } = await storePhoto(picked, editor.drawing.folder, room, room);
+  const { file, box } = await storePhoto(picked, editor.drawing.folder, room, {
+    room,
+    keepClear: true,
+  });
   replaceSelection(
     editor,
     [makeBlock({ kind: 'picture', file }, box, { ...editor.place(), color: '#ffffff' })],

@@ -30,7 +30,7 @@ export function ReplayBar({
   useClock(running, (elapsed) => setMs((before) => Math.min(durationMs, before + elapsed)));
   useEffect(() => {
     const { done, underWay } = replay.at(ms);
-    editor.playing.set([...done, ...underWay]);
+    editor.playing.set([...replay.blocks, ...done, ...underWay]);
   }, [editor, replay, ms]);
   useEffect(() => () => editor.playing.set(null), [editor]);
 

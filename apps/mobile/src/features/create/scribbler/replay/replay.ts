@@ -7,7 +7,7 @@ import { svgOf } from '../../kit/export/svg';
 import { byDepth } from '../../kit/ink/batches';
 import { between, boxOf, mix } from '../../kit/ink/geometry';
 import type { InkPoint, Mark } from '../../kit/ink/mark';
-import { marksOn, type Content } from '../../kit/sketch/content';
+import { groundsAmong, marksOn, type Content } from '../../kit/sketch/content';
 import { placeOf } from '../../kit/sketch/layout';
 import { paperOf } from '../../kit/sketch/paper';
 
@@ -29,12 +29,17 @@ function soFar(mark: Mark, t: number): Mark[] {
 /** A drawing's strokes in turn, each at its own pace. A long drawing is sped up. */
 export class Replay {
   readonly durationMs: number;
+  /** Pictures, text and redactions, which are there from the start. */
+  readonly blocks: readonly Mark[];
+  private readonly marks: readonly Mark[];
   private readonly strokes: { first: number; startMs: number }[] = [];
   private readonly speed: number;
 
-  constructor(private readonly marks: readonly Mark[]) {
+  constructor(marks: readonly Mark[]) {
+    this.blocks = marks.filter(({ block }) => block);
+    this.marks = marks.filter(({ block }) => !block);
     let [startMs, endMs] = [0, 0];
-    for (const [index, { order, spine }] of marks.entries()) {
+    for (const [index, { order, spine }] of this.marks.entries()) {
       if (order !== marks[index - 1]?.order) {
         startMs = endMs + BETWEEN_STROKES_MS;
         this.strokes.push({ first: index, startMs });
@@ -65,7 +70,7 @@ const GIF_SIDE = 640;
 const FRAME_MS = 80;
 const LAST_FRAME_MS = 2000;
 
-/** The strokes of one page in turn. Its paper, pictures, text and redactions are there from the start. */
+/** The strokes of one page in turn. */
 export async function replayGif(id: string, content: Content, on: number): Promise<GifOrder> {
   const frame = frameOf(content, on);
   const points = pointsOf(frame);
@@ -73,15 +78,16 @@ export async function replayGif(id: string, content: Content, on: number): Promi
   const { width, height } = pixelsFor(points, scale);
   const size = { width, height };
   const marks = withoutCoveredInk(marksOn(content, on));
-  const replay = new Replay(marks.filter(({ block }) => !block));
-  const blocks = new Map([[on, marks.filter(({ block }) => block)]]);
+  const replay = new Replay(marks);
+  const blocks = new Map([[on, replay.blocks]]);
   const sheet = await sceneOf(id, { ...content, marks: blocks }, frame, { on, pdfScale: scale });
   const paper = paperOf(content.setup, placeOf(content.pages, on)?.page);
+  const grounds = groundsAmong(content.setup.photo, marks);
 
   function svgsOf(some: readonly Mark[]): (string | undefined)[] {
     const { highlight, ink } = byDepth(some);
     return [highlight, ink].map((layer) =>
-      layer.length > 0 ? svgOf(inkScene(frame, layer, paper, sheet.pictures), size) : undefined,
+      layer.length > 0 ? svgOf(inkScene(frame, layer, paper, grounds), size) : undefined,
     );
   }
 
