@@ -1,4 +1,4 @@
-import type { ByteSource, Step } from '@toolkit/backup/chunks';
+import { fromChunks, type ByteSource, type Step } from '@toolkit/backup/chunks';
 import { VAULT_FOLDER } from '@toolkit/backup/layout';
 import { SealedItem, type VaultItem } from '@toolkit/backup/vaultItem';
 import type { CipherKey } from '@toolkit/link';
@@ -121,8 +121,7 @@ export class OpenVault {
 
   /** Writes an item as a plain file. A copy in the app lasts until it is wiped or the vault locks. */
   plainWriter(id: string): FileWriter & { wipe: () => Promise<void> } {
-    const sealed = this.sealed.get(id);
-    if (!sealed) throw new Cancelled();
+    const sealed = this.sealedAt(id);
     const { originalName, size } = sealed.item;
     const folder = `${SCRATCH}/${newId()}`;
     return {
@@ -135,6 +134,14 @@ export class OpenVault {
       check: async () => throwIfCancelled(this.signal),
       wipe: () => files.remove(folder),
     };
+  }
+
+  /** Decrypts what is read, for as long as the vault is open. */
+  plainSource(id: string): Pick<LocalFile, 'size' | 'read'> {
+    const { size, read } = fromChunks(this.sealedAt(id).item.size, async (index) =>
+      this.sealedAt(id).chunk(index),
+    );
+    return { size, read: read as LocalFile['read'] };
   }
 
   /** Players and other apps need a plain file. */
@@ -162,6 +169,12 @@ export class OpenVault {
     this.sealed.clear();
     this.locking.abort();
     await files.remove(SCRATCH);
+  }
+
+  private sealedAt(id: string): SealedItem {
+    const sealed = this.sealed.get(id);
+    if (!sealed) throw new Cancelled();
+    return sealed;
   }
 
   private pathNow(id: string): string {

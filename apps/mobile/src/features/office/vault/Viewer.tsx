@@ -18,9 +18,10 @@ import { EmptyState } from '@/ui/display/states';
 import { Text } from '@/ui/display/Text';
 import { radius } from '@/ui/theme';
 import type { VaultItem } from '@toolkit/backup/vaultItem';
-import { type OpenVault, type PlainFile } from './OpenVault';
+import type { OpenVault } from './OpenVault';
 import { useJobRow } from '@/widgets/useJobRow';
 import type { VaultSession } from './useVault';
+import { openToView, type Viewable } from './viewing';
 
 const ADVICE = 'It is whole. Export it to open it elsewhere.';
 
@@ -94,7 +95,7 @@ interface Props {
 
 export function Viewer({ vault, session, item, onClose, onDelete }: Props): ReactElement {
   const { progress, run } = useJobRow({ cancelOnLeave: true });
-  const [plain, setPlain] = useState<PlainFile>();
+  const [plain, setPlain] = useState<Viewable>();
   const [failure, setFailure] = useState<string>();
   // Another app may still be reading an export, so that file waits for the lock.
   const exported = useRef(false);
@@ -102,7 +103,7 @@ export function Viewer({ vault, session, item, onClose, onDelete }: Props): Reac
   const decrypt = useEffectEvent((closing: AbortSignal) =>
     run('Decrypting', ({ signal, onProgress }) => {
       signal?.addEventListener('abort', onClose);
-      return vault.decrypt(item.id, { signal: closing, onProgress });
+      return openToView(vault, item, { signal: closing, onProgress });
     }),
   );
 
@@ -112,7 +113,7 @@ export function Viewer({ vault, session, item, onClose, onDelete }: Props): Reac
     decrypting.then(setPlain, (error: unknown) => {
       if (!(error instanceof Cancelled)) setFailure(messageOf(error));
     });
-    const wipe = (file: PlainFile): unknown => exported.current || file.wipe().catch(report);
+    const wipe = ({ copy }: Viewable): unknown => exported.current || copy?.wipe().catch(report);
     return () => {
       closing.abort();
       decrypting.then(wipe, () => undefined);
@@ -122,7 +123,7 @@ export function Viewer({ vault, session, item, onClose, onDelete }: Props): Reac
   async function exportFile(): Promise<void> {
     exported.current = true;
     const options = { signal: vault.signal, outside: session.autoLock.errand };
-    await (plain
+    await (plain?.copy
       ? shareFile(plain.file, options)
       : exportInPieces(vault.plainWriter(item.id), {
           ...options,

@@ -1,0 +1,3 @@
+import type { ServeMedia } from './types';
+
+export const serveMedia: ServeMedia = null;
