@@ -113,7 +113,9 @@ test('an encrypted backup needs its password and its last block, and holds a pla
 test.each([
   ['', 'not a Toolkit backup'],
   ['%PDF-1.7', 'not a Toolkit backup'],
+  ['PK\x03\x04', 'unpack that first'],
+  ['\x1f\x8b\x08', 'unpack that first'],
   ['PTB2{}', 'later release'],
-])('a file that starts “%s” is %s', (start, cause) =>
-  expect(read(Buffer.from(start))).rejects.toThrow(cause),
+])('a file that starts %j is %s', (start, cause) =>
+  expect(read(Buffer.from(start, 'latin1'))).rejects.toThrow(cause),
 );

@@ -1,5 +1,6 @@
 const SENTENCES = {
   foreign: 'This file is not a Toolkit backup.',
+  compressed: 'This is a ZIP or gzip file. If it holds a Toolkit backup, unpack that first.',
   damaged: 'This backup is damaged or incomplete.',
   later: 'This comes from a later release of Toolkit. Update Toolkit here first.',
   password: 'Wrong password',

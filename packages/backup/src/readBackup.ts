@@ -27,6 +27,8 @@ import { decodeText, parseJson } from './text';
 
 /** A tar ends with two blocks of zeros. */
 const TAR_END = '\0'.repeat(2 * TAR_BLOCK);
+/** Of ZIP and gzip, as text. A mail or cloud service may hand a backup back inside one. */
+const COMPRESSED_STARTS = ['PK\x03\x04', '\x1f\ufffd\x08'];
 
 export interface BackupFile {
   /** In the file's order. Reading a damaged part of one throws. */
@@ -40,6 +42,7 @@ export interface BackupFile {
 
 async function checkFormat(tar: ByteSource): Promise<void> {
   const start = decodeText(await tar.read(0, Math.min(tar.size, 2 * TAR_BLOCK)));
+  if (COMPRESSED_STARTS.some((each) => start.startsWith(each))) throw new FormatError('compressed');
   if (!start.startsWith(`${MANIFEST}\0`)) throw new FormatError('foreign');
   if (Number(/"format":\s*(\d+)/.exec(start)?.[1]) > FORMAT) throw new FormatError('later');
 }

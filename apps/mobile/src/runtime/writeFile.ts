@@ -58,16 +58,17 @@ async function draftInApp({
 }
 
 async function fill(draft: Draft, writer: FileWriter, job: Job): Promise<LocalFile> {
-  let size = 0;
+  let { size } = writer;
+  let counted = 0;
   let discarding: Promise<void> | undefined;
   const discard = (): Promise<void> => (discarding ??= draft.discard().catch(report));
 
   const append: Append = async (piece) => {
     const bytes = toBytes(piece);
-    size += bytes.length;
+    counted += bytes.length;
     if (discarding) return;
     await draft.append(bytes).catch((error: unknown) => {
-      if (!isDiskFull(error) || writer.size !== undefined) throw error;
+      if (!isDiskFull(error) || size !== undefined) throw error;
       // The rest is only counted, so that the user can be told how much room it needs.
       return discard();
     });
@@ -75,6 +76,7 @@ async function fill(draft: Draft, writer: FileWriter, job: Job): Promise<LocalFi
 
   try {
     const start = await writer.write(append, job);
+    size = counted;
     if (!discarding) {
       if (start) await draft.rewriteStart(start);
       const file = await draft.finish();
@@ -83,9 +85,9 @@ async function fill(draft: Draft, writer: FileWriter, job: Job): Promise<LocalFi
     }
   } catch (error) {
     await discard();
-    if (!isDiskFull(error) || writer.size === undefined) throw error;
+    if (!isDiskFull(error) || size === undefined) throw error;
   }
-  throw new NoRoomForFile(writer.name, writer.size ?? size);
+  throw new NoRoomForFile(writer.name, size);
 }
 
 /** Writes straight to `place`, or without one to a temporary file. A failure leaves no file. */

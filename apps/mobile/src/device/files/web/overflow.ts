@@ -81,10 +81,16 @@ export function withOverflow(disk: Omit<FileStore, 'makeRoom' | 'readText'>): Fi
     size: async (path) => blobs.get(path)?.size ?? disk.size(path),
     async open(path, name = lastPart(path)) {
       const blob = blobs.get(path);
-      return blob ? blobSource(blob, name) : disk.open(path, name);
+      if (!blob) return disk.open(path, name);
+      // A blob that the browser had no room for fails only when it is read.
+      await blob
+        .slice(-1)
+        .arrayBuffer()
+        .catch(() => Promise.reject(new StorageFull()));
+      return blobSource(blob, name);
     },
     async move(from, to) {
-      if (blobs.has(from)) throw new StorageFull('Storage is full. Free some space and try again.');
+      if (blobs.has(from)) throw new StorageFull();
       return disk.move(from, to);
     },
     remove(path) {
