@@ -1,3 +1,4 @@
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import type { Cipher } from '@toolkit/link';
 import { AT_ONCE, CHUNK_BYTES, type Append } from './chunks';
 import { BLOCK_BYTES, type Encryption } from './encryption';
@@ -17,7 +18,8 @@ export class ChunkWriter {
   position = 0;
   private chunk = new Uint8Array(BLOCK_BYTES);
   private filled = 0;
-  private readonly digests: Promise<string>[] = [];
+  /** As bytes, since a text that was built by joining may be held as dozens of pieces. */
+  private readonly digests: Promise<Uint8Array>[] = [];
   /** Each resolves, in order, to a buffer that is free again. */
   private readonly underWay: Promise<Uint8Array<ArrayBuffer>>[] = [];
 
@@ -40,8 +42,9 @@ export class ChunkWriter {
   }
 
   /** Of each chunk so far, the unfinished one included. */
-  digestsSoFar(): Promise<string[]> {
-    return Promise.all([...this.digests, this.cipher.sha256(this.chunk.slice(0, this.filled))]);
+  async digestsSoFar(): Promise<string[]> {
+    const unfinished = await this.cipher.sha256(this.chunk.slice(0, this.filled));
+    return [...(await Promise.all(this.digests)).map(bytesToHex), unfinished];
   }
 
   async end(): Promise<void> {
@@ -58,7 +61,7 @@ export class ChunkWriter {
     const { chunk: buffer, underWay, digests } = this;
     const chunk = buffer.subarray(0, this.filled);
     const block = this.seal?.(chunk, digests.length, isLast);
-    digests.push(this.cipher.sha256(chunk));
+    digests.push(this.cipher.sha256(chunk).then(hexToBytes));
     const written = Promise.all([block, digests.at(-1), underWay.at(-1)])
       // Once a chunk is hashed and sealed, its buffer can hold its block.
       .then(([parts]) => this.append(parts ? joinInto(buffer, parts) : chunk))

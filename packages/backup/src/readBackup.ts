@@ -30,6 +30,8 @@ const TAR_END = '\0'.repeat(2 * TAR_BLOCK);
 /** Of ZIP and gzip, as text. A mail or cloud service may hand a backup back inside one. */
 const COMPRESSED_STARTS = ['PK\x03\x04', '\x1f\ufffd\x08'];
 
+type Index = v.InferOutput<typeof IndexSchema>;
+
 export interface BackupFile {
   /** In the file's order. Reading a damaged part of one throws. */
   entries: Entry[];
@@ -47,10 +49,7 @@ async function checkFormat(tar: ByteSource): Promise<void> {
   if (Number(/"format":\s*(\d+)/.exec(start)?.[1]) > FORMAT) throw new FormatError('later');
 }
 
-async function readIndex(
-  cipher: Cipher,
-  tar: ByteSource,
-): Promise<v.InferOutput<typeof IndexSchema> & { end: number }> {
+async function readIndex(cipher: Cipher, tar: ByteSource): Promise<Index & { end: number }> {
   const footerAt = Math.max(0, tar.size - TAR_END.length - TAR_BLOCK);
   const last = await tar.read(footerAt, tar.size - footerAt);
   const footer = parseJson(FooterSchema, last.subarray(0, TAR_BLOCK));
@@ -69,6 +68,22 @@ async function readIndex(
     reached = offset + size;
   }
   return { ...index, end };
+}
+
+function checkOf(tar: ByteSource, entries: Index['entries']): BackupFile['check'] {
+  return (onProgress, unwanted) => {
+    const wanted = new Set(Array.from({ length: chunkCount(tar.size) }, (_, index) => index));
+    for (const [, offset, size] of entries.filter(([name]) => unwanted?.has(name))) {
+      const last = Math.floor((offset + size) / CHUNK_BYTES);
+      for (let index = chunkCount(offset); index < last; index++) wanted.delete(index);
+    }
+    const indices = [...wanted];
+    return inOrder(
+      indices.length,
+      (done) => readChunk(tar, indices[done]!),
+      (_, done) => onProgress(done / indices.length),
+    );
+  };
 }
 
 /** Reads only the index, so it is quick at any size. */
@@ -99,18 +114,10 @@ export async function readBackup(
       ...sliceOf(checked, offset, size),
       untilChunk: CHUNK_BYTES - (offset % CHUNK_BYTES),
     })),
-    check(onProgress, unwanted) {
-      const wanted = new Set(Array.from({ length: chunkCount(end) }, (_, index) => index));
-      for (const [, offset, size] of entries.filter(([name]) => unwanted?.has(name))) {
-        const last = Math.floor((offset + size) / CHUNK_BYTES);
-        for (let index = chunkCount(offset); index < last; index++) wanted.delete(index);
-      }
-      const indices = [...wanted];
-      return inOrder(
-        indices.length,
-        (done) => readChunk(checked, indices[done]!),
-        (_, done) => onProgress(done / indices.length),
-      );
-    },
+    // Only an entry that fills a chunk can spare one. The rest of the index need not be held.
+    check: checkOf(
+      checked,
+      entries.filter(([, , size]) => size >= CHUNK_BYTES),
+    ),
   };
 }

@@ -47,7 +47,7 @@ class TarSteps {
 
 async function writeTar(
   cipher: Cipher,
-  entries: readonly Entry[],
+  entries: Iterable<Entry>,
   out: ChunkWriter,
   step: Step,
 ): Promise<void> {
@@ -76,7 +76,7 @@ async function writeTar(
 /** Writes the entries as a tar, in flat memory, and encrypts it if there is a password. */
 export async function writeBackup(
   cryptography: Cryptography,
-  entries: readonly Entry[],
+  entries: Iterable<Entry>,
   { append, password, step }: { append: Append; password?: string; step: Step },
 ): Promise<void> {
   const encryption =

@@ -12,8 +12,8 @@ import type { SavePlace } from '@/device/savePlace/types';
 import { secrets } from '@/device/secrets';
 import { totalSize } from '@/records/storedFiles';
 import { writeFile, type FileWriter } from '@/runtime/writeFile';
-import { stepsOf, type Contents } from './contents';
-import { plainCopies, toEntries } from './toEntries';
+import { sizeOfRecords, stepsOf, type Contents } from './contents';
+import { toEntries, withPlainCopies } from './toEntries';
 
 /** Holds one backup, until the next or a launch: the app that it is shared with may read it late. */
 const SCRATCH = 'tmp/backup';
@@ -44,15 +44,18 @@ export async function backUp(
 ): Promise<LocalFile> {
   const ending = password === undefined ? 'tar' : 'ptbackup';
   const name = `Toolkit ${fileStamp(contents.createdAt)}.${ending}`;
-  const entries = toEntries(contents).concat(await plainCopies(contents, job));
-  const size = totalSize(entries);
+  const entries = toEntries(contents);
+  const readable = contents.tools.flatMap(({ kinds }) =>
+    kinds.flatMap(({ rules, records }) => (rules.readable ? records : [])),
+  );
+  const size = totalSize(entries) + sizeOfRecords(readable);
   await files.remove(SCRATCH);
   const writer: FileWriter = {
     name,
     path: `${SCRATCH}/${name}`,
-    size: size + entries.length * 2 * TAR_BLOCK,
+    size: size + (entries.length + readable.length) * 2 * TAR_BLOCK,
     write: (append) =>
-      writeBackup(secrets, entries, {
+      writeBackup(secrets, withPlainCopies(entries, contents), {
         password,
         append,
         step: stepsOf(job, size, 0, WRITING_SHARE),

@@ -89,12 +89,16 @@ export function sortFiles({ kinds, files }: ToolData): {
   return { byPath, loose };
 }
 
+/** Roughly, and without making one text of them all. */
+export const sizeOfRecords = (records: readonly StoredRecord[]): number =>
+  records.reduce((sum, record) => sum + JSON.stringify(record).length, 0);
+
 export function summaryOf(tool: ToolData): ToolSummary {
   const records = tool.kinds.flatMap((kind) => kind.records);
   return {
     title: tool.store.title,
     items: records.length + sortFiles(tool).loose.length,
-    bytes: JSON.stringify(records).length + totalSize(tool.files),
+    bytes: sizeOfRecords(records) + totalSize(tool.files),
     isVault: isVault(tool),
   };
 }

@@ -1,18 +1,10 @@
 import { bytesSource } from '@toolkit/backup/chunks';
 import { FILES, FORMAT, MANIFEST, RECORDS, VAULT_KEY, type Entry } from '@toolkit/backup/layout';
 import { foldFileName, numberedFileName } from '@toolkit/link/fileNames';
-import { checkpoint, type Job } from '@/core/async';
 import { toBytes } from '@/device/files/names';
 import type { Contents, KindData } from './contents';
 
 const textEntry = (name: string, text: string): Entry => ({ name, ...bytesSource(toBytes(text)) });
-
-/** Encoded again when it is read, so that thousands of these hold no bytes. */
-const smallTextEntry = (name: string, text: string): Entry => ({
-  name,
-  size: toBytes(text).length,
-  read: (offset, length) => textEntry(name, text).read(offset, length),
-});
 
 function recordEntries({ set, records }: KindData): Entry[] {
   const { kind, version } = set.format;
@@ -24,12 +16,7 @@ function recordEntries({ set, records }: KindData): Entry[] {
   return entries;
 }
 
-async function readableEntries(
-  folder: string,
-  { rules, records }: KindData,
-  job: Job,
-): Promise<Entry[]> {
-  const entries: Entry[] = [];
+function* readableEntries(folder: string, { rules, records }: KindData): Generator<Entry> {
   /** How often each name has been asked for, as a file system that ignores case sees it. */
   const uses = new Map<string, number>();
   function unique(name: string): string {
@@ -40,11 +27,9 @@ async function readableEntries(
   }
   for (const record of records) {
     const file = rules.readable?.(record);
-    if (!file) break;
-    entries.push(smallTextEntry(`${folder}/${unique(file.name)}`, file.text));
-    await checkpoint(job, 0);
+    if (!file) return;
+    yield textEntry(`${folder}/${unique(file.name)}`, file.text);
   }
-  return entries;
 }
 
 /** All that a restore reads. */
@@ -57,11 +42,13 @@ export function toEntries({ tools, vaultKey, ...about }: Contents): Entry[] {
   ];
 }
 
-/** Plain copies, such as of notes, for someone who opens a backup without the app. */
-export async function plainCopies({ tools }: Contents, job: Job): Promise<Entry[]> {
-  const found: Entry[][] = [];
+/**
+ * Adds plain copies, such as of notes, for someone who opens a backup without the app. Each is made
+ * only when its turn comes, so that thousands are not held while the files are copied.
+ */
+export function* withPlainCopies(entries: Entry[], { tools }: Contents): Generator<Entry> {
+  yield* entries;
   for (const { store, kinds } of tools) {
-    for (const kind of kinds) found.push(await readableEntries(store.title, kind, job));
+    for (const kind of kinds) yield* readableEntries(store.title, kind);
   }
-  return found.flat();
 }

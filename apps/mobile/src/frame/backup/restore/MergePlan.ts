@@ -57,6 +57,8 @@ function areSame({ set, rules }: KindData, here: StoredRecord, arriving: StoredR
 export class MergePlan {
   /** Records of kinds that combine. They are stored before any other. */
   readonly combined: Addition[] = [];
+  /** Records that have no files. They come next, as they are quick and often matter most. */
+  readonly bare: Addition[] = [];
   readonly additions: Addition[] = [];
   /** Items in Recently deleted that come back, since the backup holds them too. */
   readonly undeleted = new Set<DeletedItem>();
@@ -158,7 +160,7 @@ export class MergePlan {
     const made: NewFile[] = [];
     for (const file of own.flat()) made.push(...(await this.places.place(file)).made);
     if (!version && made.length === 0) return 'same';
-    this.additions.push({
+    (own.length > 0 ? this.additions : this.bare).push({
       title,
       files: made,
       stored: version ? { kind, record, version } : undefined,
@@ -187,7 +189,7 @@ export class MergePlan {
         );
       }
     }
-    this.additions.push({
+    (own.length > 0 ? this.additions : this.bare).push({
       title,
       files: made,
       stored: { kind, record: rules.copy?.(copy) ?? copy, version },

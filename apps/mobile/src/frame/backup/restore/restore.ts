@@ -10,7 +10,7 @@ import { deletedItems } from '@/records/deleted/deleted.records';
 import { restoreDeleted } from '@/records/deleted/recentlyDeleted';
 import { needRoom, SPARE_BYTES, totalSize } from '@/records/storedFiles';
 import { declaredRecordSets } from '../../storedData';
-import { isVault, stepsOf, type Contents, type ToolData } from '../contents';
+import { isVault, sizeOfRecords, stepsOf, type Contents, type ToolData } from '../contents';
 import { FilePlaces } from './FilePlaces';
 import { fromEntries } from './fromEntries';
 import { restoredVersions } from './history';
@@ -52,10 +52,7 @@ async function needRoomFor(additions: Addition[]): Promise<void> {
   const records = additions.flatMap(({ stored }) => stored?.record ?? []);
   const made = additions.flatMap((addition) => addition.files);
   if (records.length + made.length === 0) return;
-  needRoom(
-    totalSize(made) + 2 * JSON.stringify(records).length + SPARE_BYTES,
-    await files.freeBytes(),
-  );
+  needRoom(totalSize(made) + 2 * sizeOfRecords(records) + SPARE_BYTES, await files.freeBytes());
 }
 
 async function merge(
@@ -91,13 +88,15 @@ async function merge(
     tally.count(title, 'same', vaultPlan.alreadyHere);
     tally.count(title, 'added', vault.files.length - vaultPlan.alreadyHere);
   }
-  await needRoomFor(plan.additions);
+  await needRoomFor([...plan.bare, ...plan.additions]);
 
   // Nothing has changed up to here.
   try {
     await vaultPlan?.prepare();
     for (const item of plan.undeleted) await restoreDeleted(item, await declaredRecordSets());
     await storeWithoutFiles(plan.combined, step);
+    // Taken out of the plan, so that they are not held while the files are copied.
+    await storeWithoutFiles(plan.bare.splice(0), step);
     await storeWithFiles(plan.additions, tally, step);
     await storeWithoutFiles(plan.additions, step);
   } finally {
