@@ -35,9 +35,7 @@ test('an encrypted backup restores on another device, and ends the reminder', as
 }) => {
   await restoreSample(page);
   await shoot(page, 'settings');
-  await press(page, 'Back');
-  await button(page, 'BMI').first().click();
-  await press(page, 'Back');
+  await page.goto('/');
   await expect(text(page, 'This browser may clear your data')).toBeVisible();
   await shoot(page, 'home-reminder');
   await press(page, 'Back up');
@@ -62,6 +60,7 @@ test('an encrypted backup restores on another device, and ends the reminder', as
   await expect(text(other, 'Wrong password')).toBeVisible();
   await shoot(other, 'restore-password');
   await field(other, 'Backup password').fill('for the drawer');
+  await expect(text(other, 'Wrong password')).toBeHidden();
   await press(other, 'Open');
   await other.getByRole('switch', { name: 'Music' }).click();
   await shoot(other, 'restore');

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { copyChunks, readWhole, type Append, type ByteSource } from '@toolkit/backup/chunks';
 import { decrypted, isEncrypted } from '@toolkit/backup/encryption';
 import { FormatError } from '@toolkit/backup/errors';
@@ -75,6 +75,7 @@ async function saveTar(file: ByteSource, out: string): Promise<number> {
     throw new Error('This backup has no password. Open it with tar.');
   }
   if (existsSync(out)) throw new Error(`${out} exists already. Name another file with --out.`);
+  if (!existsSync(dirname(out))) throw new Error(`There is no folder at ${dirname(out)}.`);
   const tar = await decrypted(nodeCryptography, file, await askForPassword('Backup password'));
   await writeWhole(out, (append) => copyChunks(tar, append, noProgress));
   printLine(`Saved ${printable(out)}, ${formatBytes(tar.size)}. Open it with tar.`);

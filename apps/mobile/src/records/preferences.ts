@@ -11,8 +11,8 @@ export const storedPreferences = defineRecords({
 });
 
 export interface Preference<T> extends Observable<T> {
-  /** Shows at once; resolves when stored. */
-  set: (value: T) => Promise<void>;
+  /** Shows at once; resolves when stored. With `evenIfFull`, no room means until the app closes. */
+  set: (value: T, options?: { evenIfFull?: boolean }) => Promise<void>;
 }
 
 let rereadings = 0;
@@ -47,9 +47,10 @@ export function definePreference<T>(
       current = { value: parsed?.success ? parsed.output : fallback, rereadings };
       return current.value;
     },
-    async set(value) {
+    async set(value, options) {
       show({ value, rereadings });
-      await storedPreferences.put({ id, value }).catch((error: unknown) => {
+      const put = options?.evenIfFull ? 'putEvenIfFull' : 'put';
+      await storedPreferences[put]({ id, value }).catch((error: unknown) => {
         show(undefined);
         throw error;
       });

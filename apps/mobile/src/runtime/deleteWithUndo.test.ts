@@ -111,6 +111,22 @@ test('with storage full, an item is deleted for good only if the user agrees', a
   expect([await books.all(), storedBytes.size]).toEqual([[], 0]);
 });
 
+test('with storage full, a part’s files go first, to make room for storing the rest', async () => {
+  await addBook('a');
+  const { put } = keyValue;
+  jest
+    .spyOn(keyValue, 'put')
+    .mockImplementation((...what) =>
+      storedBytes.size < 3 ? put(...what) : Promise.reject(new StorageFull()),
+    );
+  jest.mocked(askToConfirm).mockResolvedValueOnce(true);
+  await deletePage('2');
+  expect([pagesOf('a'), [...storedBytes.keys()]]).toEqual([
+    ['1', '3'],
+    ['books/a/1', 'books/a/3'],
+  ]);
+});
+
 test('an item is kept for 30 whole days', () => {
   const ago = (days) => daysLeft(Date.now() - days * 86_400_000);
   expect([-5, 0, 1.5, 29.99, 30, 400].map(ago)).toEqual([30, 30, 29, 1, 0, 0]);

@@ -18,8 +18,10 @@ export function BackupReminder(): ReactElement | null {
   const dates = useObserved(backupDates);
   const words = reminderFor(dates, useObserved(mayBeCleared));
   const active = useActive();
+  const [isReturning] = useState(dates.firstLaunch !== undefined);
   // Looking loads every tool's schemas, which a first visit has no need of.
-  const worthLooking = useObserved(lastTool) !== '' && active && words !== undefined;
+  const mayHaveData = useObserved(lastTool) !== '' || isReturning;
+  const worthLooking = mayHaveData && active && words !== undefined;
   const [hasData, setHasData] = useState(false);
 
   useEffect(() => {

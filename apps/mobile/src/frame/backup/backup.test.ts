@@ -16,6 +16,7 @@ import {
   VAULT_PASSWORD,
   vaultContents,
 } from './testing/device';
+import { sleep } from '@/core/async';
 import { isDiskFull } from '@/core/errors';
 import { files } from '@/device/files';
 import { createKey } from '@/features/office/vault/keyring';
@@ -23,7 +24,7 @@ import { notes } from '@/runtime/notes/notes.records';
 import { memorySource } from '@/testing/memory/files';
 import { sourceFiles } from '@/testing/sourceFiles';
 import { samplePath } from '@/testing/storedSamples';
-import { hasSomethingToLose, reminderFor } from './reminder';
+import { backupDates, hasSomethingToLose, noteDate, reminderFor } from './reminder';
 import { fromEntries } from './restore/fromEntries';
 import { takeSnapshot } from './snapshot';
 
@@ -58,7 +59,7 @@ describe('a device with every declared kind and folder', () => {
       await restoreFrom(file, { password });
       expect(await dataOf('user')).toEqual(before);
       expect(await vaultContents(VAULT_PASSWORD)).toEqual(vault);
-      expect([...(await dataOf('device')).keys()]).toEqual(['restored/versions.txt']);
+      expect([...(await dataOf('device')).keys()]).toEqual([expect.stringMatching(/^restored\//)]);
 
       const once = await dataOf('user');
       expect(await restoreFrom(file, { password })).toEqual(NOTHING);
@@ -231,4 +232,11 @@ test('Home speaks after 30 days with no backup, or sooner while a browser may cl
   expect(await hasSomethingToLose()).toBe(false);
   await files.write('vault/an-item', 'sealed');
   expect(await hasSomethingToLose()).toBe(true);
+});
+
+test('a backup that is made with storage full still counts', async () => {
+  fillDiskAfter(0);
+  noteDate('lastBackup');
+  await sleep(0);
+  expect(reminderFor(backupDates.get(), true)).toBeUndefined();
 });

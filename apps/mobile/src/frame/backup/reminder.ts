@@ -21,7 +21,7 @@ export const backupDates = definePreference(
 type Dates = ReturnType<typeof backupDates.get>;
 
 export function noteDate(name: keyof Dates): void {
-  backupDates.set({ ...backupDates.get(), [name]: Date.now() }).catch(report);
+  backupDates.set({ ...backupDates.get(), [name]: Date.now() }, { evenIfFull: true }).catch(report);
 }
 
 /** What Home should say, if there is something to lose. */

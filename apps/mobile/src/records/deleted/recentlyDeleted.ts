@@ -132,6 +132,16 @@ async function putBack(item: DeletedItem, sets: readonly AnyRecordSet[]): Promis
   await deletedItems.remove(item.id);
 }
 
+async function deleteWithNoRoom(item: DeletedItem, sets: readonly AnyRecordSet[]): Promise<void> {
+  if (item.part) {
+    // What remains must be stored again, so room comes first.
+    for (const path of item.paths) await files.remove(path);
+    if (item.paths.length === 0) await files.makeRoom(item.bytes);
+  }
+  await removeFromTool(item, sets);
+  await erase(item, sets);
+}
+
 /** Takes an item out of its tool. With `forGood`, which needs no free space, nothing is kept. */
 export function deleteItem(
   item: DeletedItem,
@@ -139,9 +149,9 @@ export function deleteItem(
   { forGood = false } = {},
 ): Promise<void> {
   return inTurn(async () => {
-    if (!forGood) await deletedItems.put(item);
+    if (forGood) return deleteWithNoRoom(item, sets);
+    await deletedItems.put(item);
     await removeFromTool(item, sets);
-    if (forGood) await erase(item, sets);
   });
 }
 

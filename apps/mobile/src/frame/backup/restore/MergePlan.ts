@@ -13,7 +13,7 @@ import {
   type ToolData,
 } from '../contents';
 import type { FilePlaces, NewFile } from './FilePlaces';
-import { versionOf } from './history';
+import { versionOf, type History } from './history';
 import type { Outcome, Tally } from './Tally';
 
 /** What a record counts for in the progress, once when it is compared and once when it is stored. */
@@ -66,7 +66,7 @@ export class MergePlan {
 
   constructor(
     private readonly places: FilePlaces,
-    private readonly restoredBefore: ReadonlySet<string>,
+    private readonly restoredBefore: History,
     deletedItems: readonly DeletedItem[],
     private readonly tally: Tally,
   ) {

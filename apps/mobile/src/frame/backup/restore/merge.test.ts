@@ -101,6 +101,15 @@ test('an item that only this side changed since a restore is not added again', a
   expect(await restoreFrom(file)).toEqual(NOTHING);
 });
 
+test('another backup brings back a version that was restored once, and spoilt since', async () => {
+  const first = await makeBackup();
+  await launch();
+  await restoreFrom(first);
+  const second = await makeBackup();
+  await change(notes, 'n1', { body: '' });
+  expect(await restoreFrom(second)).toEqual({ ...NOTHING, both: 1 });
+});
+
 test('a received file goes beside another of its name, and its entry follows', async () => {
   const [entry] = await transferHistory.all();
   await transferHistory.put({ ...entry, id: 'mine', location: 'store:received/Work/plan.txt' });

@@ -13,7 +13,7 @@ import { declaredRecordSets } from '../../storedData';
 import { isVault, sizeOfRecords, stepsOf, type Contents, type ToolData } from '../contents';
 import { FilePlaces } from './FilePlaces';
 import { fromEntries } from './fromEntries';
-import { restoredVersions } from './history';
+import { historyOf } from './history';
 import { MergePlan, RECORD_WEIGHT, type Addition } from './MergePlan';
 import { storeWithFiles, storeWithoutFiles } from './storeAdditions';
 import { Tally, type ToolCounts } from './Tally';
@@ -56,7 +56,7 @@ async function needRoomFor(additions: Addition[]): Promise<void> {
 }
 
 async function merge(
-  { tools: offered, vaultKey, check }: Restorable,
+  { tools: offered, vaultKey, check, createdAt }: Restorable,
   { leftOut, vaultPasswords }: RestoreChoices,
   job: Job,
 ): Promise<ToolCounts[]> {
@@ -80,7 +80,10 @@ async function merge(
     others.flatMap(({ store }) => store.folders ?? []),
     step,
   );
-  const plan = new MergePlan(places, await restoredVersions(), await deletedItems.all(), tally);
+  // A move that is started again goes on from the last one.
+  const history = await historyOf(check ? `backup-${createdAt}` : 'move');
+  const reports = { history, tally, step };
+  const plan = new MergePlan(places, history, await deletedItems.all(), tally);
   await plan.add(others, step);
   if (vaultPlan) {
     const { title } = vault.store;
@@ -94,11 +97,11 @@ async function merge(
   try {
     await vaultPlan?.prepare();
     for (const item of plan.undeleted) await restoreDeleted(item, await declaredRecordSets());
-    await storeWithoutFiles(plan.combined, step);
+    await storeWithoutFiles(plan.combined, reports);
     // Taken out of the plan, so that they are not held while the files are copied.
-    await storeWithoutFiles(plan.bare.splice(0), step);
-    await storeWithFiles(plan.additions, tally, step);
-    await storeWithoutFiles(plan.additions, step);
+    await storeWithoutFiles(plan.bare.splice(0), reports);
+    await storeWithFiles(plan.additions, reports);
+    await storeWithoutFiles(plan.additions, reports);
   } finally {
     for (const { store } of chosen)
       await (await store.rules?.())?.default.afterRestore?.().catch(report);

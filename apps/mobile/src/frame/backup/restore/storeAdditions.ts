@@ -2,16 +2,23 @@ import { inOrder, type Step } from '@toolkit/backup/chunks';
 import { FormatError } from '@toolkit/backup/errors';
 import { files } from '@/device/files';
 import { newId } from '@/device/ids';
-import { noteRestored } from './history';
+import type { History } from './history';
 import { RECORD_WEIGHT, type Addition } from './MergePlan';
 import type { Tally } from './Tally';
 
 type Stored = NonNullable<Addition['stored']>;
 
+/** What is told of the work as it goes. */
+interface Reports {
+  history: History;
+  tally: Tally;
+  step: Step;
+}
+
 const RECORDS_AT_ONCE = 250;
 
 /** Of one kind. What is here is looked at again, since the tools may have run since the plan. */
-async function storeRecords(batch: Stored[]): Promise<void> {
+async function storeRecords(batch: Stored[], history: History): Promise<void> {
   const kind = batch[0]?.kind;
   if (!kind) return;
   const { set, rules } = kind;
@@ -21,17 +28,20 @@ async function storeRecords(batch: Stored[]): Promise<void> {
       return here ? (rules.combine?.(here, arriving) ?? []) : arriving;
     }),
   );
-  await noteRestored(batch.flatMap(({ version }) => version ?? []));
+  await history.add(batch.flatMap(({ version }) => version ?? []));
 }
 
-export async function storeWithoutFiles(additions: readonly Addition[], step: Step): Promise<void> {
+export async function storeWithoutFiles(
+  additions: readonly Addition[],
+  { history, step }: Reports,
+): Promise<void> {
   const all = additions.flatMap(({ files: own, stored }) => (own.length === 0 && stored) || []);
   for (const kind of new Set(all.map((stored) => stored.kind))) {
     const ofKind = all.filter((stored) => stored.kind === kind);
     for (let first = 0; first < ofKind.length; first += RECORDS_AT_ONCE) {
       const batch = ofKind.slice(first, first + RECORDS_AT_ONCE);
       await step(batch.length * RECORD_WEIGHT);
-      await storeRecords(batch);
+      await storeRecords(batch, history);
     }
   }
 }
@@ -53,7 +63,11 @@ async function writeDrafts({ files: own }: Addition, prefix: string, step: Step)
 }
 
 /** The record comes last, so an item shows only when all of its files are in place. */
-async function putInPlace({ files: own, stored }: Addition, prefix: string): Promise<void> {
+async function putInPlace(
+  { files: own, stored }: Addition,
+  prefix: string,
+  history: History,
+): Promise<void> {
   const placed: string[] = [];
   try {
     for (const [index, { path }] of own.entries()) {
@@ -61,7 +75,7 @@ async function putInPlace({ files: own, stored }: Addition, prefix: string): Pro
       await files.move(`${prefix}-${index}`, path);
       placed.push(path);
     }
-    if (stored) await storeRecords([stored]);
+    if (stored) await storeRecords([stored], history);
   } catch (error) {
     if (stored && !stored.kind.set.peek(stored.record.id)) {
       for (const path of placed) await files.remove(path);
@@ -72,8 +86,7 @@ async function putInPlace({ files: own, stored }: Addition, prefix: string): Pro
 
 export async function storeWithFiles(
   additions: readonly Addition[],
-  tally: Tally,
-  step: Step,
+  { history, tally, step }: Reports,
 ): Promise<void> {
   const items = additions.filter(({ files: own }) => own.length > 0);
   const scratch = `tmp/draft-${newId()}`;
@@ -82,7 +95,7 @@ export async function storeWithFiles(
     (index) => writeDrafts(items[index]!, `${scratch}/${index}`, step),
     async (isWhole, index) => {
       const item = items[index]!;
-      if (isWhole) return putInPlace(item, `${scratch}/${index}`);
+      if (isWhole) return putInPlace(item, `${scratch}/${index}`, history);
       tally.count(item.title, 'added', -1);
       tally.count(item.title, 'damaged');
     },

@@ -20,6 +20,8 @@ function inWords({ added, both, same, damaged }: ToolCounts): string {
     .join(' · ');
 }
 
+const hasNews = ({ added, both, damaged }: ToolCounts): boolean => added + both + damaged > 0;
+
 interface Props {
   title: string;
   detail: string;
@@ -29,6 +31,7 @@ interface Props {
 /** How a restore or a move ended. */
 export function Counts({ title, detail, counts }: Props): ReactElement {
   const total = counts.reduce((sum, { added, both }) => sum + added + both, 0);
+  const changedFirst = [...counts].sort((a, b) => Number(hasNews(b)) - Number(hasNews(a)));
   const anyTwice = counts.some(({ both }) => both > 0);
   return (
     <Screen title={title} footer={<Button kind="primary" label="Done" onPress={goBack} />}>
@@ -37,7 +40,7 @@ export function Counts({ title, detail, counts }: Props): ReactElement {
         detail={detail}
       />
       <Section note={anyTwice ? 'A second version has “(restored)” after its name.' : undefined}>
-        {counts.map((tool) => (
+        {changedFirst.map((tool) => (
           <Row
             key={tool.title}
             icon={tool.damaged > 0 ? 'warning-outline' : 'checkmark-circle-outline'}

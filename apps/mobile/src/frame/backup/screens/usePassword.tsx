@@ -27,15 +27,17 @@ export function usePassword(label: string, onSubmit?: () => void): Password {
     value,
     refuse,
     isFilled(message = 'Enter the password') {
-      if (value) setError(undefined);
-      else refuse(message);
+      if (!value) refuse(message);
       return value !== '';
     },
     field: (
       <PasswordField
         ref={setInput}
         {...{ label, value, error }}
-        onChangeText={setValue}
+        onChangeText={(typed) => {
+          setValue(typed);
+          setError(undefined);
+        }}
         onSubmitEditing={onSubmit}
       />
     ),
