@@ -127,8 +127,9 @@ export class DrawingEditor extends EditorState {
     const camera = { ...before, width, height, zoom };
     const unframed =
       !this.drawing.record().camera || isOutOfSight(this.sketch.content.get(), camera);
-    this.look(this.page ? fitted(camera, this.page) : camera);
-    if (!before.width && unframed) this.showFrame(this.frames[0]!);
+    if (this.page) this.look(fitted(camera, this.page));
+    else if (!before.width && unframed) this.showFrame(this.frames[0]!, camera);
+    else this.look(camera);
     for (const [phase, contact] of this.early.splice(0)) this.touch(phase, contact);
   }
 
@@ -202,8 +203,8 @@ export class DrawingEditor extends EditorState {
     return placeOf(this.pages(), this.frame.get());
   }
 
-  private showFrame(id: number): void {
-    const [camera, place] = [this.camera.get(), placeOf(this.pages(), id)];
+  private showFrame(id: number, camera = this.camera.get()): void {
+    const place = placeOf(this.pages(), id);
     if (!this.page && camera.width > 0) {
       this.look(
         place ? showingPage(camera, place.box) : showingAll(camera, this.sketch.content.get()),

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { files } from '@/device/files';
 import { pairDevices } from '@/testing/meetings';
+import { editorOf } from '../../kit/editor/DrawingEditor';
 import { makeMark } from '../../kit/ink/mark';
 import { blank, curve, line, PEN, testEditor, textOf } from '../../kit/testing/testEditor';
 import { want } from './events';
@@ -124,6 +125,18 @@ test('a view is followed until the follower touches the paper', async () => {
   ben.draw([{ x: 9, y: 9 }]);
   await pan();
   expect(ben.editor.camera.get()).toBe(followed);
+});
+
+test("a view that arrives before the joiner's canvas is laid out is the one that it shows", async () => {
+  const { host, guests, clock } = await pairDevices('Ann');
+  const leader = join(host, testEditor(), 'one').editor;
+  leader.drag({ x: 0, y: 0 }, { x: 300, y: 0 }, 2);
+  leader.putDown();
+  const { editor } = join(guests[0], { editor: editorOf(blank('scribble')) } as any);
+  await clock.pass(2000);
+  editor.resize({ width: 400, height: 400 });
+  editor.putDown();
+  expect(editor.camera.get()).toEqual(leader.camera.get());
 });
 
 test('a late joiner gets a large drawing with its photo, and nobody gets any other file', async () => {
