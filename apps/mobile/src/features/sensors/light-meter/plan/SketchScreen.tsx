@@ -1,4 +1,5 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { ObservableValue } from '@toolkit/link/observable';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp, counted } from '@/core/numbers/format';
@@ -6,6 +7,7 @@ import type { ToolScreenProps } from '@/runtime/descriptor';
 import { backToTool } from '@/runtime/navigation';
 import { Button } from '@/ui/controls/Button';
 import { Hint } from '@/ui/display/states';
+import { useObserved } from '@/ui/hooks/useObserved';
 import { Across } from '@/ui/layout';
 import { attempt } from '@/ui/notices';
 import { space, useColors } from '@/ui/theme';
@@ -22,9 +24,9 @@ const SNAPS = 2 * GRID_CELLS;
 function Sketch({ survey: { id, plan = PLAIN_GRID } }: { survey: Survey }): ReactElement {
   const colors = useColors();
   const [side, setSide] = useState(0);
-  const [drawn, setDrawn] = useState<Wall>();
-  // A quick stroke can end before its start has been drawn.
-  const start = useRef<Place>(undefined);
+  // Not React's state, since a quick stroke can end before its start has been drawn.
+  const [stroke] = useState(() => new ObservableValue<Wall | null>(null));
+  const drawn = useObserved(stroke);
   const snap = (at: number): number => Math.round(clamp(at / side, 0, 1) * SNAPS) / SNAPS;
   const placeOf = ({ x, y }: Place): Place => ({ x: snap(x), y: snap(y) });
   const changeWalls = (change: (walls: Wall[]) => Wall[]): Promise<void> =>
@@ -35,14 +37,11 @@ function Sketch({ survey: { id, plan = PLAIN_GRID } }: { survey: Survey }): Reac
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
-    .onBegin((touch) => {
-      start.current = placeOf(touch);
-      setDrawn([start.current, start.current]);
-    })
-    .onUpdate((touch) => setDrawn((wall) => wall && [wall[0], placeOf(touch)]))
+    .onBegin((touch) => stroke.set([placeOf(touch), placeOf(touch)]))
+    .onUpdate((touch) => stroke.set([stroke.get()?.[0] ?? placeOf(touch), placeOf(touch)]))
     .onFinalize((touch, done) => {
-      const [from, to] = [start.current, placeOf(touch)];
-      setDrawn(undefined);
+      const [from, to] = [stroke.get()?.[0], placeOf(touch)];
+      stroke.set(null);
       if (done && from && (from.x !== to.x || from.y !== to.y))
         attempt(() => changeWalls((walls) => [...walls, [from, to]]));
     });
