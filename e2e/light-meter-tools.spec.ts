@@ -111,6 +111,9 @@ test('a photo is spot metered for a film camera, and the frame logged', async ({
 
   await choose(page, /^Camera/, /Add a camera/);
   await field(page, 'Name').fill('Folder');
+  await button(page, 'Close').click();
+  await choose(page, /^Camera/, /Add a camera/);
+  await expect(field(page, 'Name')).toHaveValue('Folder');
   await shoot(page, 'own-camera');
   await answer(page, 'Shutter speeds, with B for Bulb', 'B 1/25 1/50 1/100', 'Save camera');
   await choose(page, /^Film/, /HP5/);

@@ -95,7 +95,9 @@ test('CCTV: nothing until accepted; then picture, sound, alerts and a snapshot; 
     .toBeGreaterThan(0.01);
   await page.mouse.up();
   await button(camera, 'Dim screen').click();
-  await expect(button(camera, /sees this camera and hears this room.*Tap to wake/)).toBeVisible();
+  await expect(
+    button(camera, /camera and microphone are on Browser \d+ is watching/),
+  ).toBeVisible();
 
   const picture = () => page.getByRole('img', { name: 'Live picture' }).boundingBox();
   await page.setViewportSize({ width: 844, height: 390 });
@@ -118,7 +120,7 @@ test('CCTV: nothing until accepted; then picture, sound, alerts and a snapshot; 
   await expectFullSizePhoto(page, 'Snapshot');
 
   await button(page, 'Stop watching').click();
-  await expect(button(camera, /camera and microphone are on for/)).toBeVisible();
+  await expect(button(camera, /camera and microphone are on Nobody is watching/)).toBeVisible();
   await shoot(page, 'cctv-after');
   await button(page, 'Watch').click();
   await expect(text(page, /^Live from/)).toBeVisible();

@@ -60,7 +60,7 @@ test('a device with no sensor reads another’s, with that one’s calibration, 
   await button(page, 'Use another phone’s sensor').click();
   await expect(text(phone, /asks to read your tilt sensor/)).toBeVisible();
   await button(phone, 'Accept').click();
-  await expect(text(phone, /reads this tilt sensor/)).toBeVisible();
+  await expect(text(phone, 'Sharing the tilt sensor')).toBeVisible();
   await expect(text(page, /^Live from Browser/)).toBeVisible();
   await expect(reading(page)).toHaveText(/^-(2\.9|3\.0)$/);
 

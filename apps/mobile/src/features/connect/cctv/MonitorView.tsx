@@ -62,11 +62,8 @@ export function MonitorView({
   const hasSound = useObserved(monitor.status).sound !== 'off';
   const present = memberNames(live);
   const watcher = present || (live.state.returning ?? '');
-  const words = present
-    ? `${present} sees this camera${hasSound ? ' and hears this room' : ''}`
-    : `The camera ${hasSound ? 'and microphone are' : 'is'} on for ${watcher}`;
   return (
-    <CameraEnd meeting={live.meeting} shared={monitor.shared} words={words}>
+    <CameraEnd meeting={live.meeting} shared={monitor.shared} viewer={present} hasSound={hasSound}>
       {(camera) => <Options monitor={monitor} camera={camera} watcher={watcher} />}
     </CameraEnd>
   );

@@ -96,9 +96,10 @@ test('there is sound only once the owner allows it, and talk-back only while the
   here.say(3);
   await settle();
   expect([here.heard, there.heard, here.microphoneOn]).toEqual([[1], [2], false]);
-  await monitor.shareSound(false);
+  void monitor.shareSound(false);
+  there.say(4);
   await settle();
-  expect([there.closed, here.closed]).toEqual([true, true]);
+  expect([there.closed, here.closed, here.heard]).toEqual([true, true, [1]]);
 });
 
 test('a phone call at the camera stops only its sound, which is said, and comes back', async () => {
@@ -137,9 +138,10 @@ test('a watcher who may come and go is back after a long outage, or a Stop of it
   const { monitor, sharing, watcher, viewing, watch, outage, clock, settle } = await watching();
   monitor.letWatcherReturn(true);
   await settle();
-  await outage(200_000);
+  await outage(200_000, () => watcher.remote.askForPhoto(snapshot, {}));
   await clock.pass(15_000);
-  expect(watcher.remote.state.get().isFresh).toBe(true);
+  expect(watcher.remote.state.get()).toMatchObject({ isFresh: true, photosDue: 0 });
+  expect(notify).toHaveBeenCalledWith('Photo saved');
   expect(jest.mocked(soundAlarm).mock.results[0].value).toHaveBeenCalled();
 
   viewing.end();

@@ -66,11 +66,7 @@ export default function ControlScreen(): ReactElement {
     return engine instanceof RemoteCamera ? (
       <Controller live={live} remote={engine} />
     ) : (
-      <CameraEnd
-        meeting={meeting}
-        shared={engine}
-        words={`${memberNames(live)} sees this camera`}
-      />
+      <CameraEnd meeting={meeting} shared={engine} viewer={memberNames(live)} />
     );
   }
   return (

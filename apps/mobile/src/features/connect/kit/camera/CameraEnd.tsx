@@ -50,18 +50,22 @@ function Dimmed({ words, onWake }: { words: string; onWake: () => void }): React
 interface Props {
   meeting: Meeting;
   shared: SharedCamera;
-  /** Who sees this camera. It shows throughout, also when the screen is dimmed. */
-  words: string;
+  /** Who sees this camera. Empty while nobody does. */
+  viewer: string;
+  hasSound?: boolean;
   /** Beneath the picture. */
   children?: (camera: Camera | null) => ReactNode;
 }
 
-export function CameraEnd({ meeting, shared, words, children }: Props): ReactElement {
+export function CameraEnd({ meeting, shared, viewer, hasSound, children }: Props): ReactElement {
   const { facing, torch, fault } = useObserved(shared.state);
   const held = useCamera({ facing, photos: true, frameSide: FRAME_SIDE });
   const [dimmed, setDimmed] = useState(false);
   const active = useActive();
   const { camera, fault: cameraFault } = held;
+  // No name comes before it, since a long one would crowd it out.
+  const title = `The camera ${hasSound ? 'and microphone are' : 'is'} on`;
+  const who = viewer ? `${viewer} is watching, and can take photos` : 'Nobody is watching now';
 
   useEffect(() => shared.setCamera(camera), [shared, camera]);
   useEffect(() => void (cameraFault && meeting.end('failed', cameraFault)), [meeting, cameraFault]);
@@ -89,13 +93,13 @@ export function CameraEnd({ meeting, shared, words, children }: Props): ReactEle
         meeting={meeting}
         icon="videocam"
         warning
-        title={words}
-        detail={torch ? 'The torch is on' : 'It can take photos too'}
+        title={title}
+        detail={torch ? `${who}. The torch is on` : who}
       />
       {fault ? <Hint tone="caution">{fault}</Hint> : null}
       <CameraView {...held} fit="contain" />
       {children?.(camera)}
-      {dimmed && active && <Dimmed words={words} onWake={() => setDimmed(false)} />}
+      {dimmed && active && <Dimmed words={`${title}\n${who}`} onWake={() => setDimmed(false)} />}
     </ToolScreen>
   );
 }

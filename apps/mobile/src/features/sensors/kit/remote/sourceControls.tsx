@@ -1,6 +1,6 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { canRun, useCapabilities } from '@/runtime/capabilities';
-import { hardwareName, invitablePeers } from '@/runtime/connection/meetings/modes';
+import { invitablePeers } from '@/runtime/connection/meetings/modes';
 import { useSession } from '@/runtime/connection/state';
 import { openTool } from '@/runtime/navigation';
 import { Button } from '@/ui/controls/Button';
@@ -73,8 +73,15 @@ export function SourceBar(): ReactElement | null {
     return note ? <Notice icon="warning" iconTone="caution" title={note} action="Dismiss" /> : null;
   if (live.meeting.role === 'reader')
     return <Notice icon="hourglass-outline" title={waiting ?? 'Starting…'} action="Cancel" />;
-  const title = `${memberNames(live)} reads this ${hardwareName(live.meeting.rules)}`;
-  return <Notice icon="radio" iconTone="danger" title={title} action="Stop sharing" />;
+  return (
+    <Notice
+      icon="radio"
+      iconTone="danger"
+      title={live.meeting.rules.activity}
+      subtitle={`With ${memberNames(live)}`}
+      action="Stop sharing"
+    />
+  );
 }
 
 /** Chooses whose sensor the meter reads. */

@@ -1,3 +1,4 @@
+import { ObservableValue } from '@toolkit/link/observable';
 import { useState, type ReactElement } from 'react';
 import { newId } from '@/device/ids';
 import { useRecords } from '@/records/useRecords';
@@ -23,15 +24,35 @@ const USUAL_CAMERA = {
 const describeShutters = ({ bulb, shutters }: FilmCamera): string =>
   [...(bulb ? ['B'] : []), ...shutters.map(shutterFigure)].join(' ');
 
+interface Typed {
+  name: string;
+  speeds: string;
+  fNumbers: string;
+}
+
+/** A tap beside the sheet closes it, and must not lose a new camera's lists. */
+const unsaved = new ObservableValue<Typed | null>(null);
+
 function CameraForm({ camera, onDone }: { camera: FilmCamera; onDone: () => void }): ReactElement {
-  const [name, setName] = useState(camera.name);
-  const [speeds, setSpeeds] = useState(describeShutters(camera));
-  const [fNumbers, setFNumbers] = useState(camera.apertures.join(' '));
+  const isNew = !camera.name;
+  const [typed, setTyped] = useState<Typed>(
+    (isNew && unsaved.get()) || {
+      name: camera.name,
+      speeds: describeShutters(camera),
+      fNumbers: camera.apertures.join(' '),
+    },
+  );
+  const { name, speeds, fNumbers } = typed;
   const [checked, setChecked] = useState(false);
   const [shutters, apertures] = [parseShutters(speeds), parseApertures(fNumbers)];
   const errors = [name.trim() ? undefined : 'Enter a name', shutters.error, apertures.error];
   const shown = checked ? errors : [];
   const list = { autoCorrect: false, autoCapitalize: 'none' } as const;
+
+  function change(changes: Partial<Typed>): void {
+    setTyped({ ...typed, ...changes });
+    if (isNew) unsaved.set({ ...typed, ...changes });
+  }
 
   async function save(): Promise<void> {
     setChecked(true);
@@ -43,26 +64,32 @@ function CameraForm({ camera, onDone }: { camera: FilmCamera; onDone: () => void
       bulb: shutters.bulb,
       apertures: apertures.values,
     });
+    if (isNew) unsaved.set(null);
     await changePhotoSettings({ camera: camera.id });
     onDone();
   }
 
   return (
     <>
-      <TextField label="Name" value={name} onChangeText={setName} error={shown[0]} />
+      <TextField
+        label="Name"
+        value={name}
+        onChangeText={(text) => change({ name: text })}
+        error={shown[0]}
+      />
       <TextField
         {...list}
         multiline
         label="Shutter speeds, with B for Bulb"
         value={speeds}
-        onChangeText={setSpeeds}
+        onChangeText={(text) => change({ speeds: text })}
         error={shown[1]}
       />
       <TextField
         {...list}
         label="Apertures"
         value={fNumbers}
-        onChangeText={setFNumbers}
+        onChangeText={(text) => change({ fNumbers: text })}
         error={shown[2]}
       />
       <Across>

@@ -1,5 +1,5 @@
 import { onOwnClock } from '@/core/signal/retimer';
-import type { SensorSource, Timed } from '@/core/signal/source';
+import { secondsNow, type SensorSource, type Timed } from '@/core/signal/source';
 import { notify, notifyError } from '@/ui/notices';
 import type { Recording, RecordingFormat } from './recording.records';
 import { RecordingWriter } from './writer';
@@ -49,6 +49,7 @@ export class Recorder<S extends Timed> {
   async finish(): Promise<Recording | null> {
     const { remote } = this.plan.source;
     if (remote && this.unsubscribe && !this.hasFailed) {
+      this.writer.stoppedAt = secondsNow();
       if (!remote.isLive())
         notify(`It is saved once ${remote.phone} is back, or you stop reading it`);
       await remote.caughtUp();

@@ -34,6 +34,8 @@ export class RecordingWriter {
   readonly id = newId();
   /** Set it before the first sample, for recordings that share a clock: their times are of `secondsNow`. */
   zero?: Zero;
+  /** When it was stopped, by `secondsNow`, for another phone's samples that are still to come. */
+  stoppedAt = Infinity;
   private readonly stride: number;
   private readonly buffer: Float64Array;
   private notes: Recording['notes'];
@@ -61,11 +63,12 @@ export class RecordingWriter {
   /** Seconds from the first sample, gaps included. */
   get durationS(): number {
     const standing = this.offsets && this.settings.onChange;
-    return Math.max(this.lastS, standing ? secondsNow() + (this.offsets?.now ?? 0) : 0);
+    const now = Math.min(secondsNow(), this.stoppedAt);
+    return Math.max(this.lastS, standing ? now + (this.offsets?.now ?? 0) : 0);
   }
 
   add(t: number, values: readonly number[]): void {
-    if (this.zero && t < this.zero.seconds) return;
+    if ((this.zero && t < this.zero.seconds) || t > this.stoppedAt) return;
     const silent = this.offsets && t + this.offsets.sample - this.lastS > SILENCE_S;
     if (silent && !this.settings.onChange) this.push(this.lastS);
     this.offsets ??= this.beginStretch(t);

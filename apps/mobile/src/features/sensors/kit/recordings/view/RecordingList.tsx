@@ -10,7 +10,7 @@ import { useRecords } from '@/records/useRecords';
 import { backToTool, openTool } from '@/runtime/navigation';
 import { importRecording } from '../store/library';
 import { recordings, type Recording } from '../store/recording.records';
-import { recoverAbandoned } from '../store/running';
+import { recoverAbandoned, useRunningRecording } from '../store/running';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { Button } from '@/ui/controls/Button';
 import { List } from '@/ui/layout/List';
@@ -21,8 +21,14 @@ import type { RecordingKind } from '../kind';
 import { ImportQuestion, type AskedImport } from './ImportQuestion';
 import { useLongWork } from './useLongWork';
 
-function describeRecording({ state, name, durationS, createdAt }: Recording): string {
-  if (state === 'growing') return 'Recording now';
+function describeRecording(
+  { state, name, durationS, createdAt, notes }: Recording,
+  isRunning: boolean,
+): string {
+  if (state === 'growing')
+    return notes.phone && !isRunning
+      ? 'Waiting for the other phone’s last samples'
+      : 'Recording now';
   const made = formatMoment(createdAt);
   const origin = {
     imported: `imported ${made}`,
@@ -35,6 +41,7 @@ function describeRecording({ state, name, durationS, createdAt }: Recording): st
 /** A tool's `recordings` view. It needs no sensor. */
 export function RecordingList<Result>({ kind }: { kind: RecordingKind<Result> }): ReactElement {
   const { records, ...status } = useRecords(recordings);
+  const isRunning = useRunningRecording(kind.tool) !== undefined;
   const work = useLongWork();
   const [refusal, setRefusal] = useState<string>();
   const [asked, setAsked] = useState<AskedImport>();
@@ -99,7 +106,7 @@ export function RecordingList<Result>({ kind }: { kind: RecordingKind<Result> })
           <Row
             icon={recording.state === 'growing' ? 'radio-button-on' : 'pulse-outline'}
             title={recording.name}
-            subtitle={describeRecording(recording)}
+            subtitle={describeRecording(recording, isRunning)}
             onPress={() =>
               recording.state === 'growing' ? backToTool(kind.tool) : open(recording)
             }
