@@ -51,7 +51,7 @@ export const ZONES = [
 const MIDDLE_ZONE = 5;
 
 /** Of the picture's longer edge, which is about 2° through a phone's main lens. */
-const SPOT_WIDTH = 0.025;
+export const SPOT_WIDTH = 0.025;
 /** JPEG's noise keeps a clipped channel from being exactly 255. */
 const CLIPPED_BYTE = 250;
 const MOST_CLIPPED = 0.25;

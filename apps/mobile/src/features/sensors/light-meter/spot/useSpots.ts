@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { ShownScene } from './scenes';
-import { readSpot, type Aim, type Placing, type Spot } from './spots';
+import { readSpot, SPOT_WIDTH, type Aim, type Placing, type Spot } from './spots';
 
 const MOST_SPOTS = 9;
 
@@ -28,9 +28,13 @@ export function withScene({ scene: before, spots, placing }: Spots, scene?: Show
   return { scene, placing, spots: spots.map(({ number, ev100 }) => ({ number, ev100 })) };
 }
 
-function withSpot(state: Spots, aim: Aim): Spots {
+/** A second tap on a spot adds none, since it would count twice in the mean. */
+export function withSpot(state: Spots, aim: Aim): Spots {
   const { scene, spots } = state;
-  if (!scene) return state;
+  const isTaken = spots.some(
+    (spot) => spot.aim && Math.hypot(spot.aim.x - aim.x, spot.aim.y - aim.y) < SPOT_WIDTH,
+  );
+  if (!scene || isTaken) return state;
   if (spots.length >= MOST_SPOTS)
     return { ...state, refusal: `${MOST_SPOTS} spots are the most. Remove one first.` };
   const reading = readSpot(scene, aim);
