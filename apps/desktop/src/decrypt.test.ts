@@ -30,6 +30,8 @@ test('decrypt gives a tar beside the backup, and never replaces one', async () =
     status: 1,
     errors: expect.stringContaining('exists already'),
   });
+  const { errors } = await decrypt('format one', backup, '--out', join(folder, 'missing/a.tar'));
+  expect(errors).toContain('There is no folder at');
 });
 
 test('--vault saves the items under their own names', async () => {

@@ -43,7 +43,7 @@ test.each([
 ])('with storage full, a small export of %s size is shared as ever', async (_size, run) => {
   await run();
   expect(share.mock.calls).toEqual([[expect.objectContaining({ name: 'Drive.csv', size: 10e6 })]]);
-  expect(questions()).toEqual([]);
+  expect([questions(), reservedBytes()]).toEqual([[], 12 * 2 ** 20]);
 });
 
 test('a larger one goes straight to a place with room, and leaves nothing elsewhere', async () => {

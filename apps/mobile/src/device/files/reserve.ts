@@ -1,36 +1,44 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import { sleep } from '@/core/async';
 import { nativeFile, privateRoot, uriUnder, writeRange } from './native';
 
 // The share sheet takes a file, and a full disk has no room for one. So the app holds some room back.
-const PATH = 'reserve/room';
-const RESERVE_BYTES = 24 * 2 ** 20;
-const STEP_BYTES = 2 * 2 ** 20;
+// It is in pieces, since other apps soon take whatever is given up and not used.
+const FOLDER = 'reserve';
+const PIECE_BYTES = 2 * 2 ** 20;
+const RESERVE_BYTES = 12 * PIECE_BYTES;
 
-const reserve = (): File => new File(uriUnder(privateRoot(), PATH));
-
-export function reservedBytes(): number {
-  const file = reserve();
-  return file.exists ? file.size : 0;
+function pieces(): ReturnType<Directory['list']> {
+  const folder = new Directory(uriUnder(privateRoot(), FOLDER));
+  return folder.exists ? folder.list() : [];
 }
 
-/** The first counts what Android keeps for the system, and the second what iOS has yet to purge. */
-const freeNow = async (): Promise<number> =>
-  Math.min(Paths.availableDiskSpace, await getFreeDiskStorageAsync());
+export const reservedBytes = (): number => pieces().reduce((sum, { size }) => sum + (size ?? 0), 0);
+
+/** `free` counts what iOS has yet to purge, and the other figure what Android keeps for itself. */
+const freeNow = (free: number): number => Math.min(free, Paths.availableDiskSpace);
 
 export async function makeRoom(bytes: number): Promise<number> {
-  const [free, reserved] = [await getFreeDiskStorageAsync(), reservedBytes()];
-  const helps = reserved > 0 && bytes <= free + reserved && (await freeNow()) < bytes + STEP_BYTES;
-  if (!helps) return free;
-  if (reserve().exists) reserve().delete();
-  return free + reserved;
+  const free = await getFreeDiskStorageAsync();
+  const lacking = bytes + PIECE_BYTES / 2 - freeNow(free);
+  if (lacking <= 0 || bytes > free + reservedBytes()) return free;
+  let freed = 0;
+  for (const piece of pieces()) {
+    if (freed >= lacking) break;
+    freed += piece.size ?? 0;
+    piece.delete();
+  }
+  return free + freed;
 }
 
 export async function fillReserve(): Promise<void> {
-  while (reservedBytes() < RESERVE_BYTES && (await freeNow()) > 2 * RESERVE_BYTES) {
+  while (
+    reservedBytes() < RESERVE_BYTES &&
+    freeNow(await getFreeDiskStorageAsync()) > 2 * RESERVE_BYTES
+  ) {
     // In steps, and after the launch, since a write holds up the screen.
     await sleep(1000);
-    writeRange(nativeFile(PATH), 'end', new Uint8Array(STEP_BYTES));
+    writeRange(nativeFile(`${FOLDER}/${Date.now()}`), 'end', new Uint8Array(PIECE_BYTES));
   }
 }

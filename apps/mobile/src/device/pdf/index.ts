@@ -7,8 +7,8 @@ import { newId } from '../ids';
 import { documentHtml, layOutForHtml } from './html';
 import type { Pdf, TextDocument } from './types';
 
-/** More than a long document with its fonts and a picture. */
-const USUAL_BYTES = 8e6;
+/** Beside a document's text and pictures, for the fonts that go into its PDF. */
+const FONT_BYTES = 2e6;
 
 /** Android takes its margins from the page's CSS, and iOS from the options. */
 function printOptions(document: TextDocument): FilePrintOptions {
@@ -30,8 +30,9 @@ const wasDismissed = (error: unknown): boolean =>
 export const pdf: Pdf = {
   async make(document, name) {
     const path = `tmp/${newId()}.pdf`;
-    await files.makeRoom(USUAL_BYTES);
-    const { uri } = await printToFileAsync(printOptions(document));
+    const options = printOptions(document);
+    await files.makeRoom(2 * (options.html?.length ?? 0) + FONT_BYTES);
+    const { uri } = await printToFileAsync(options);
     // The library leaves its file in a cache that nothing sweeps.
     new File(uri).moveSync(nativeFile(path));
     return files.open(path, name);

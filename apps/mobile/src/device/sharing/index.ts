@@ -1,5 +1,6 @@
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { isDiskFull } from '@/core/errors';
 import { files } from '../files';
 import { extensionOf } from '../files/names';
 import { nativeFile } from '../files/native';
@@ -31,12 +32,22 @@ function isSharedInPlace({ uri, name }: LocalFile): boolean {
   return uri().startsWith('content:') || extensionOf(uri()) === extensionOf(name);
 }
 
+async function uriToShare(file: LocalFile): Promise<string> {
+  if (isSharedInPlace(file)) return file.uri();
+  try {
+    // A copy stays until the next launch: the other app may read it after the sheet has closed.
+    return (await underItsName(file)).uri;
+  } catch (error) {
+    // Better under its name on disk than not at all.
+    if (isDiskFull(error)) return file.uri();
+    throw error;
+  }
+}
+
 export const sharing: Sharing = {
   hasShareSheet: true,
   async share(file) {
-    // A copy stays until the next launch: the other app may read it after the sheet has closed.
-    const uri = isSharedInPlace(file) ? file.uri() : (await underItsName(file)).uri;
-    await shareAsync(uri, { mimeType: file.mimeType, dialogTitle: file.name });
+    await shareAsync(await uriToShare(file), { mimeType: file.mimeType, dialogTitle: file.name });
   },
   async saveToGallery(file) {
     const { Asset } = require('expo-media-library') as typeof import('expo-media-library');

@@ -30,3 +30,11 @@ if (android) {
     expect(shareAsync).toHaveBeenLastCalledWith('content://card/7', expect.anything());
   });
 }
+
+test('with no room for a copy, a stored file is shared as it is', async () => {
+  await files.write('sounds/d.bin', 'RIFF');
+  const file = await files.open('sounds/d.bin', 'Lecture.wav');
+  jest.spyOn(files, 'copyIn').mockRejectedValueOnce(new Error('No space left on device'));
+  await sharing.share(file);
+  expect(shareAsync).toHaveBeenLastCalledWith(file.uri(), expect.anything());
+});

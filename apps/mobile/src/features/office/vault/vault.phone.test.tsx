@@ -8,6 +8,7 @@ import { nativeGallery } from '@/testing/gallery';
 import { fakeHardware } from '@/testing/hardware';
 import { renderApp } from '@/testing/renderApp';
 import { biometricPrompt, keychain, nativeScreenCapture } from '@/testing/secrets';
+import { CARD, willPick } from '@/testing/volumes';
 import { createKey, readConfig } from './keyring';
 import { eraseVault } from './OpenVault';
 // Loaded here, so that a cold transform does not count against a test's time.
@@ -187,6 +188,24 @@ test('an original is removed through the gallery, kept on request, and named if 
   await until(/Originals removed/);
   expect(gallery.size).toBe(0);
   spy.mockRestore();
+});
+
+test('with storage full, an item opens, and is exported straight to a card', async () => {
+  await createVault();
+  await pickFromGallery('beach.jpg', 'image/jpeg');
+  await press('Keep');
+  const noRoom = jest.spyOn(files, 'makeRoom').mockResolvedValue(0);
+  await press('beach.jpg');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Export' })).toBeEnabled());
+  expect(screen.queryByText('It could not be opened')).toBeNull();
+  const card = willPick(CARD);
+  for (const name of ['Export', 'Choose a place']) await press(name);
+  await until('Saved in Card');
+  expect(card.list().map((file: File) => [file.name, file.textSync()])).toEqual([
+    ['beach.jpg', 'sand and sea'],
+  ]);
+  expect(await filesInFolders(['tmp/vault'])).toEqual([]);
+  noRoom.mockRestore();
 });
 
 test('a RAW photo goes in, by the type that the system gives it', async () => {
