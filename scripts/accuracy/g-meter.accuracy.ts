@@ -32,9 +32,9 @@ import {
 } from '@/features/sensors/g-meter/calibration/sixFaces';
 import { ON_A_TABLE, POSE, Steadiness } from '@/features/sensors/g-meter/calibration/steadiness';
 import { speedChangeIn } from '@/features/sensors/g-meter/recording/speedChange';
-import { frequenciesOf } from '@/features/sensors/kit/recordings/analysis/frequencies';
+import { Envelope } from '@/features/sensors/kit/recordings/store/envelope';
 import { readAcceleration } from '@/features/sensors/kit/acceleration/readAcceleration';
-import { analysisOf, envelopesOf } from '../analyse/g-meter.analyse';
+import { analysisOf, fillEnvelopes, linesIn } from '../analyse/g-meter.analyse';
 import { dataPath, openFileSource } from '../lib/fileSource';
 import { seededNormal } from '../lib/seededNormal';
 import { atMost, judge } from '../lib/targets';
@@ -266,9 +266,10 @@ async function lift(): Promise<void> {
 
 async function liftSpeed(): Promise<void> {
   const [file, answers] = [dataPath('lift-ride/skyscrapper_up.csv'), { 'time-unit': 'ms' }];
-  const { rest, durationS, rateHz } = await analysisOf(file, answers);
-  const [total] = await envelopesOf(file, answers, { from: 0, to: durationS }, rateHz);
-  if (!rest || !total) throw new Error('The lift is never at rest.');
+  const { rest, durationS, samples } = await analysisOf(file, answers);
+  const total = new Envelope({ from: 0, to: durationS }, samples);
+  await fillEnvelopes(file, answers, [total]);
+  if (!rest) throw new Error('The lift is never at rest.');
   const { largest } = speedChangeIn(
     { envelope: total, overview: total, range: { from: 4, to: 34.5 } },
     magnitude(rest),
@@ -283,18 +284,18 @@ async function liftSpeed(): Promise<void> {
 }
 
 /** The frequencies that the app lists for each axis of a whole file. */
-async function linesIn(name: string, column?: string): Promise<number[][]> {
+async function listedIn(name: string, column?: string): Promise<number[]> {
   const [file, answers] = [
     dataPath('oscillation', name),
     { column, unit: 'm/s2', gravity: 'removed' },
   ];
   const { durationS, rateHz } = await analysisOf(file, answers);
-  const [, ...axes] = await envelopesOf(file, answers, { from: 0, to: durationS }, rateHz);
-  return axes.map((axis) => frequenciesOf(axis).lines.map(({ hz }) => hz));
+  const lines = await linesIn(file, answers, { from: 0, to: durationS }, rateHz);
+  return lines.map(({ hz }) => hz);
 }
 
 async function oscillation(): Promise<void> {
-  const [swingHz = NaN] = (await linesIn('swing-a.csv', '2')).flat();
+  const [swingHz = NaN] = await listedIn('swing-a.csv', '2');
   atMost(
     `Swing’s period, ${(1 / swingHz).toFixed(3)} s against 2.745`,
     Math.abs(0.364276 / swingHz - 1) * 100,
@@ -304,7 +305,7 @@ async function oscillation(): Promise<void> {
   );
   const known = { 'washer-slow.csv': [5, 50], 'washer-fast.csv': [19.15, 57.45] };
   for (const [name, lines] of Object.entries(known)) {
-    const listed = (await linesIn(name)).flat();
+    const listed = await listedIn(name);
     const errors = lines.map((hz) => Math.min(...listed.map((each) => Math.abs(each - hz))));
     atMost(`${name}, lines at ${lines.join(' and ')} Hz`, Math.max(...errors), 0.1, 'Hz', 3);
   }

@@ -1,3 +1,4 @@
+import type { SpectralPeak } from '@/core/signal/spectrum';
 import type { Answers } from '@/core/tables/questions';
 import { openTable, type RowSink } from '@/core/tables/table';
 import { speed } from '@/core/units';
@@ -11,7 +12,11 @@ import { loadTraces } from '@/features/sensors/g-meter/recording/traces';
 import { findRuns } from '@/features/sensors/g-meter/runs/findRuns';
 import { speedGoal, type Goal } from '@/features/sensors/g-meter/runs/goal';
 import { ACCELERATION_IN_ZIP } from '@/features/sensors/kit/acceleration/readAcceleration';
-import { frequenciesOf, pointsFor } from '@/features/sensors/kit/recordings/analysis/frequencies';
+import {
+  detailFor,
+  frequenciesOf,
+  pointsFor,
+} from '@/features/sensors/kit/recordings/analysis/frequencies';
 import { Envelope } from '@/features/sensors/kit/recordings/store/envelope';
 import type { TimeSpan } from '@/features/sensors/kit/recordings/store/rows';
 import { openFileSource } from '../lib/fileSource';
@@ -51,21 +56,34 @@ export async function analysisOf(
   return { ...analyser.result(), track: trackOf(fixRows) };
 }
 
-/** The total and each axis over a range, sliced as the app slices it for a spectrum. */
-export async function envelopesOf(
+/** Fills an envelope of the total, and then of each axis, in one pass. */
+export async function fillEnvelopes(
+  filePath: string,
+  answers: Answers,
+  envelopes: (Envelope | undefined)[],
+): Promise<void> {
+  const shapes = loadTraces([]).map(({ value }) => ({ stride: 4, holds: false, value }));
+  if (!envelopes.some(Boolean)) return;
+  await read(filePath, answers, (rows) =>
+    shapes.forEach((shape, trace) => envelopes[trace]?.add(rows, shape)),
+  );
+}
+
+/** The lines that the app lists for each axis over a range. */
+export async function linesIn(
   filePath: string,
   answers: Answers,
   range: TimeSpan,
   rateHz: number,
-): Promise<Envelope[]> {
-  const lines = loadTraces([]).map(({ value }) => ({
-    shape: { stride: 4, holds: false, value },
-    envelope: new Envelope(range, pointsFor((range.to - range.from) * rateHz)),
-  }));
-  await read(filePath, answers, (rows) =>
-    lines.forEach(({ envelope, shape }) => envelope.add(rows, shape)),
-  );
-  return lines.map(({ envelope }) => envelope);
+): Promise<SpectralPeak[]> {
+  const samples = (range.to - range.from) * rateHz;
+  const axes = ['x', 'y', 'z'].map(() => new Envelope(range, pointsFor(samples)));
+  await fillEnvelopes(filePath, answers, [undefined, ...axes]);
+  const details = axes
+    .map((axis) => detailFor(axis, samples))
+    .map((part) => part && new Envelope(part.span, part.slices));
+  await fillEnvelopes(filePath, answers, [undefined, ...details]);
+  return axes.flatMap((axis, at) => frequenciesOf(axis, details[at]).lines);
 }
 
 /** Of the strongest line on any axis. The total would halve the period of a sideways swing. */
@@ -79,15 +97,8 @@ async function periodIn(
     throw new Error(
       `--range counts from the first sample, and this file lasts ${rounded(durationS, 3)} s.`,
     );
-  const [, ...axes] = await envelopesOf(
-    filePath,
-    answers,
-    { from, to: Math.min(to, durationS) },
-    rateHz,
-  );
-  const [strongest] = axes
-    .flatMap((axis) => frequenciesOf(axis).lines)
-    .sort((a, b) => b.amplitude - a.amplitude);
+  const lines = await linesIn(filePath, answers, { from, to: Math.min(to, durationS) }, rateHz);
+  const [strongest] = lines.sort((a, b) => b.amplitude - a.amplitude);
   return strongest ? rounded(1 / strongest.hz, 6) : null;
 }
 

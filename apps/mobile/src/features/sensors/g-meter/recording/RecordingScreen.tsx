@@ -37,7 +37,7 @@ import { circumstancesOf } from './circumstances';
 import { driveColumns } from './driveColumns';
 import { PAGE, PagedSection } from './PagedSection';
 import { gRecordings } from './recordingKind';
-import { speedStats } from './speedStats';
+import { SpeedFigures } from './SpeedFigures';
 import { totalAt } from './traces';
 import { filterName } from '../settings';
 import type { GEvent } from '../events/thresholdDetector';
@@ -191,7 +191,9 @@ export default function RecordingScreen({ item }: ToolScreenProps): ReactElement
       format={(g, within, result) =>
         `${formatLoad(unit, g, isBound(g, within, result))} ${unit.symbol}`
       }
-      rangeStats={(selected, result) => speedStats(selected, result, drive?.track)}
+      rangeFigures={(selected, opened) => (
+        <SpeedFigures {...opened} selected={selected} track={drive?.track} />
+      )}
       exportColumns={exportColumns}
       headline={() => drive && <StatStrip stats={driveStats(drive)} />}
       buttons={(opened) => (

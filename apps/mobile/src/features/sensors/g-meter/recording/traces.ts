@@ -47,5 +47,5 @@ export function loadTraces(mounts: TimedMount[]): [Trace, ...Trace[]] {
   const vertical = mounts.length > 0 ? [along('Up', mounts, ({ up }) => up)] : [];
   return isDrive(mounts)
     ? [...roadTraces(mounts), ...vertical, TOTAL]
-    : [TOTAL, ...PHONE_AXES, ...vertical];
+    : [{ ...TOTAL, axes: PHONE_AXES }, ...PHONE_AXES, ...vertical];
 }

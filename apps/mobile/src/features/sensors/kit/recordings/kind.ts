@@ -10,6 +10,8 @@ export interface Trace {
   value: TraceValue;
   /** It is one of those that "All axes" overlays. */
   isAxis?: boolean;
+  /** A size peaks twice in each swing, so its period is read from the strongest of these. */
+  axes?: Trace[];
   /** For another quantity than the recording's own: the rows that hold it, and its unit. */
   source?: Recording;
   unit?: ShownUnit;

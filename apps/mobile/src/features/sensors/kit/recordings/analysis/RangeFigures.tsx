@@ -1,16 +1,15 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { checkpoint, sleep, unlessCancelled } from '@/core/async';
+import { unlessCancelled } from '@/core/async';
 import { formatSpan } from '@/core/numbers/format';
 import type { Unit } from '@/core/units';
-import { StatStrip, type Stat } from '@/ui/display/Reading';
+import { StatStrip } from '@/ui/display/Reading';
 import { attempt } from '@/ui/notices';
 import { NO_VALUE } from '../../shownUnit';
 import type { DrawnLine } from '../chart/lines';
 import type { Envelope } from '../store/envelope';
-import { traceRecording } from '../store/open';
-import { countRowsIn, type TimeSpan } from '../store/rows';
-import { frequenciesOf, pointsFor, type Frequencies } from './frequencies';
+import type { TimeSpan } from '../store/rows';
+import { measureRange, type Measured } from './measureRange';
 import { SpectrumCard } from './SpectrumCard';
 
 interface Props {
@@ -21,13 +20,7 @@ interface Props {
   unit: Unit;
   format: (value: number, within: TimeSpan) => string;
   /** The tool's own figures, from an envelope that covers the range. */
-  stats: (envelope: Envelope) => Stat[];
-}
-
-interface Measured {
-  line: DrawnLine;
-  envelope: Envelope;
-  frequencies: Frequencies;
+  children: (envelope: Envelope) => ReactNode;
 }
 
 const SETTLE_MS = 120;
@@ -35,25 +28,18 @@ const SETTLE_MS = 120;
 const formatSeconds = (seconds: number): string =>
   seconds < 600 ? `${seconds.toPrecision(seconds < 1 ? 3 : 4)} s` : formatSpan(seconds);
 
-async function measure(line: DrawnLine, span: TimeSpan, signal: AbortSignal): Promise<Measured> {
-  const job = { signal };
-  await sleep(SETTLE_MS);
-  await checkpoint(job, 0);
-  const slices = pointsFor(await countRowsIn(line.source, span));
-  const envelope = await traceRecording(line.source, line.trace.value, { span, slices, job });
-  return { line, envelope, frequencies: frequenciesOf(envelope) };
-}
-
 /** The figures follow a drag at once. The period and spectrum come when the finger rests. */
-export function RangeFigures({ line, drawn, range, unit, format, stats }: Props): ReactElement {
+export function RangeFigures({ line, drawn, range, unit, format, children }: Props): ReactElement {
   const [measured, setMeasured] = useState<Measured>();
   useEffect(() => {
     const reading = new AbortController();
-    attempt(async () => {
-      const fresh = await unlessCancelled(reading.signal, measure(line, range, reading.signal));
-      if (fresh) setMeasured(fresh);
-    });
-    return () => reading.abort();
+    const { signal } = reading;
+    const measure = (): Promise<void> => measureRange(line, range, { signal }).then(setMeasured);
+    const timer = setTimeout(() => attempt(() => unlessCancelled(signal, measure())), SETTLE_MS);
+    return () => {
+      clearTimeout(timer);
+      reading.abort();
+    };
   }, [line, range]);
 
   const exact = measured?.line === line && measured.envelope.span === range ? measured : undefined;
@@ -63,7 +49,6 @@ export function RangeFigures({ line, drawn, range, unit, format, stats }: Props)
   const shown = (value: number): string =>
     Number.isFinite(value) ? format(value, range) : NO_VALUE;
   const periodS = exact?.frequencies.periodS;
-  const own = stats(envelope);
   return (
     <>
       <StatStrip
@@ -80,10 +65,10 @@ export function RangeFigures({ line, drawn, range, unit, format, stats }: Props)
           { label: 'Range RMS', value: shown(rms) },
         ]}
       />
-      {own.length > 0 && <StatStrip stats={own} />}
+      {children(envelope)}
       {measured && (
         <View style={!exact && styles.stale}>
-          <SpectrumCard frequencies={measured.frequencies} unit={unit} />
+          <SpectrumCard frequencies={measured.frequencies} axis={measured.axis} unit={unit} />
         </View>
       )}
     </>

@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { formatFixed, formatSignificant } from '@/core/numbers/format';
+import { formatClock, formatFixed, formatSignificant } from '@/core/numbers/format';
 import type { Unit } from '@/core/units';
 import { Text } from '@/ui/display/Text';
 import { Card } from '@/ui/layout';
@@ -16,10 +16,12 @@ const PAST_LINES = 4;
 const formatHz = (hz: number): string => (hz < 1 ? formatSignificant(hz, 3) : formatFixed(hz, 2));
 
 export const SpectrumCard = memo(function SpectrumCard({
-  frequencies: { spectrum, lines },
+  frequencies: { spectrum, lines, part },
+  axis,
   unit,
 }: {
   frequencies: Frequencies;
+  axis?: string;
   unit: Unit;
 }): ReactElement {
   const { accent } = useColors();
@@ -37,12 +39,14 @@ export const SpectrumCard = memo(function SpectrumCard({
   const points = [...columns].map(
     ([at, size]) => `${at} ${plotY(scale, HEIGHT, unit.fromBase(size)).toFixed(1)}`,
   );
+  const title = `Spectrum${axis ? ` of ${axis}` : ''} in ${unit.symbol}`;
+  const within = part ? ` from ${formatClock(part.from)} to ${formatClock(part.to)}` : '';
   return (
     <Card>
       <Text testID="spectrum-lines" variant="helper" tone="faint" tabular>
         {lines.length > 0
-          ? `Spectrum in ${unit.symbol}, strongest first: ${lines.map(({ hz }) => formatHz(hz)).join(', ')} Hz`
-          : `Spectrum in ${unit.symbol}, by Hz: nothing repeats in this range`}
+          ? `${title}${within}, strongest first: ${lines.map(({ hz }) => formatHz(hz)).join(', ')} Hz`
+          : `${title}, by Hz: nothing repeats in this range`}
       </Text>
       <Plot
         width={width}

@@ -5,6 +5,7 @@ import { createRecording } from '../store/library';
 import { countRows, readRowsAt } from '../store/rows';
 import { frequenciesOf } from './frequencies';
 import { keepRange } from './keepRange';
+import { measureRange } from './measureRange';
 
 const shape = { stride: 2, holds: false, value: (rows, row) => rows[row + 1] };
 
@@ -63,6 +64,39 @@ test.each([
   ['one push', (t) => (t > 4 && t < 6 ? 0.5 : 0)],
 ])('%s has no period', (_, valueAt) => {
   expect(frequenciesOf(envelopeOf(10, 100, valueAt)).periodS).toBeNull();
+});
+
+async function measured(seconds, valueAt, trace = shape) {
+  const format = { tool: 'test', channels: [{ name: 'Load', unit: 'g' }], holds: false };
+  const source = await createRecording(format, async (sink) => {
+    const rows = Array.from({ length: 200 * seconds }, (_, at) => [at / 200, valueAt(at / 200)]);
+    const pauseAt = rows.findIndex(([, value]) => Number.isNaN(value));
+    await sink(Float64Array.from(rows.slice(0, pauseAt + 1 || undefined).flat()), 1);
+    return { name: 'Swing', state: 'saved', start: null, durationS: seconds, notes: {} };
+  });
+  return measureRange({ source, trace }, { from: 0, to: seconds });
+}
+
+test.each([
+  ['a fast vibration', (t) => wave(40, t) + noise(), [40]],
+  ['one that starts late', (t) => (t > 230 ? wave(47, t) : 0) + noise(), [47]],
+  ['one before a long pause', (t) => (t < 20 ? wave(47, t) : NaN), [47]],
+  ['a slow swing beside one', (t) => wave(0.02, t) + 0.5 * wave(40, t), [0.02, 40]],
+])('over a long range, %s keeps its frequency', async (_, valueAt, hertz) => {
+  const { lines } = (await measured(300, valueAt)).frequencies;
+  expect(lines.map(({ hz }) => hz)).toEqual(hertz.map((hz) => expect.closeTo(hz)));
+});
+
+test('a size takes its period from its strongest axis', async () => {
+  const axes = [
+    { label: 'X', value: () => 0 },
+    { ...shape, label: 'Y' },
+  ];
+  const size = { value: (rows, row) => Math.abs(rows[row + 1]), axes };
+  expect(await measured(8, (t) => wave(1.25, t), size)).toMatchObject({
+    axis: 'Y',
+    frequencies: { periodS: expect.closeTo(0.8) },
+  });
 });
 
 async function kept(holds, range) {

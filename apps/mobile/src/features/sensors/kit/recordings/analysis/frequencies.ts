@@ -2,6 +2,7 @@ import { clamp } from '@/core/numbers/format';
 import { peakOf, spectrumOf, type SpectralPeak, type Spectrum } from '@/core/signal/spectrum';
 import { median } from '@/core/signal/stats';
 import type { Envelope } from '../store/envelope';
+import type { TimeSpan } from '../store/rows';
 
 export interface Frequencies {
   spectrum: Spectrum;
@@ -9,6 +10,8 @@ export interface Frequencies {
   lines: SpectralPeak[];
   /** Of the strongest line. Null where nothing repeats. */
   periodS: number | null;
+  /** Set where the spectrum is of only this part of a long range. */
+  part?: TimeSpan;
 }
 
 /** More would hold a phone's screen too long. A longer range is averaged down to this many. */
@@ -20,13 +23,15 @@ const FEWEST_CYCLES = 1.8;
 const STANDS_OUT = { overFloor: 5, overDrift: 4, ofStrongest: 0.05 };
 /** In cycles over the whole range: half a line's width under a Hann window, and the reach of its floor. */
 const REACH = { line: 3, floor: 24 };
+/** In cycles a slice. Averaging weakens a faster line, and from 0.5 shows it as a slower one. */
+const FASTEST_AVERAGED = 0.25;
 
 /** How many slices the envelope of a range should have, given its count of samples. */
 export const pointsFor = (samples: number): number =>
   clamp(Math.round(samples), FEWEST_POINTS, MOST_POINTS);
 
 /** The spectrum of an envelope's means. A gap counts as the mean of the rest. */
-export function frequenciesOf(envelope: Envelope): Frequencies {
+function linesOf(envelope: Envelope): Pick<Frequencies, 'spectrum' | 'lines'> {
   const { span, sums, weights, sliceS } = envelope;
   const { mean, min, max } = envelope.figuresOf(span);
   const values = sums.map((sum, slice) => (weights[slice] ? sum / weights[slice] - mean : 0));
@@ -59,5 +64,43 @@ export function frequenciesOf(envelope: Envelope): Frequencies {
     // Zeros would leave a false summit on each side.
     around(amplitudes, peak.hz, REACH.line).fill(NaN);
   }
-  return { spectrum, lines, periodS: lines[0] ? 1 / lines[0].hz : null };
+  return { spectrum, lines };
+}
+
+/** For an envelope that averages its samples: the part that vibrates most, with a slice for each sample. */
+export function detailFor(
+  { span, weights, low, high, sliceS }: Envelope,
+  samples: number,
+): { span: TimeSpan; slices: number } | undefined {
+  const perSlice = samples / weights.reduce((sum, weight) => sum + weight);
+  if (!(perSlice > 1.1 && perSlice < Infinity)) return undefined;
+  const count = clamp(Math.floor(MOST_POINTS / perSlice), 1, weights.length);
+  const swingAt = (slice: number): number => Math.max(0, (high[slice] ?? 0) - (low[slice] ?? 0));
+  let [swing, most, first] = [0, 0, 0];
+  for (let slice = 0; slice < weights.length; slice++) {
+    swing += swingAt(slice) - swingAt(slice - count);
+    if (swing > most) [most, first] = [swing, Math.max(0, slice + 1 - count)];
+  }
+  const from = span.from + first * sliceS;
+  return { span: { from, to: from + count * sliceS }, slices: pointsFor(count * perSlice) };
+}
+
+/** Slow lines come from the whole range, and fast ones from the envelope that `detailFor` asks for. */
+export function frequenciesOf(envelope: Envelope, detail?: Envelope): Frequencies {
+  const { sliceS } = envelope;
+  const [whole, part] = [linesOf(envelope), detail && linesOf(detail)];
+  const fast = part?.lines.filter(({ hz }) => hz * sliceS > FASTEST_AVERAGED) ?? [];
+  // Averaging leaves up to 1/(π · cycles a slice) of a line, and a little more with few samples.
+  const leftOver = Math.max(
+    0,
+    ...fast.map(({ hz, amplitude }) => amplitude / Math.max(1, 2 * hz * sliceS)),
+  );
+  const lines = [...fast, ...whole.lines.filter(({ amplitude }) => amplitude > leftOver)]
+    .sort((a, b) => b.amplitude - a.amplitude)
+    .slice(0, MOST_LINES);
+  const [strongest] = lines;
+  const periodS = strongest ? 1 / strongest.hz : null;
+  return part && strongest && fast.includes(strongest)
+    ? { spectrum: part.spectrum, lines, periodS, part: detail?.span }
+    : { spectrum: whole.spectrum, lines, periodS };
 }

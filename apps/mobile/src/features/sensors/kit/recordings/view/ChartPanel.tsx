@@ -1,10 +1,15 @@
-import { useState, type Dispatch, type ReactElement, type SetStateAction } from 'react';
+import {
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import type { Unit } from '@/core/units';
 import { openTool } from '@/runtime/navigation';
 import { Button } from '@/ui/controls/Button';
 import { Segments } from '@/ui/controls/Segments';
-import type { Stat } from '@/ui/display/Reading';
 import { Across } from '@/ui/layout';
 import { notify } from '@/ui/notices';
 import { space } from '@/ui/theme';
@@ -42,14 +47,14 @@ interface Props {
   jump: Jump;
   unit: Unit;
   format: (value: number, within: TimeSpan) => string;
-  rangeStats: (selected: SelectedRange) => Stat[];
+  rangeFigures: (selected: SelectedRange) => ReactNode;
   onOverlay: () => Promise<void>;
   run: LongWork['run'];
 }
 
 /** The chart with its range. It holds what a finger changes, so that a drag draws nothing else again. */
 export function ChartPanel(props: Props): ReactElement {
-  const { kind, recording, lines, jump, rangeStats, onOverlay, run } = props;
+  const { kind, recording, lines, jump, rangeFigures, onOverlay, run } = props;
   const [logarithmic, setLogarithmic] = useState(kind.logarithmic ?? false);
   const [selecting, setSelecting] = useState(false);
   const [view, setView] = useState({ ...jump, after: jump });
@@ -116,8 +121,9 @@ export function ChartPanel(props: Props): ReactElement {
             range={marked}
             unit={unit}
             format={format}
-            stats={(envelope) => rangeStats({ range: marked, trace, envelope, overview })}
-          />
+          >
+            {(envelope) => rangeFigures({ range: marked, trace, envelope, overview })}
+          </RangeFigures>
           <Button icon="cut-outline" label="Keep as a recording" onPress={() => keep(marked)} />
         </>
       )}

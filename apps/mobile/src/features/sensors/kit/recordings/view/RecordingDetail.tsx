@@ -17,7 +17,6 @@ import { IconButton } from '@/ui/controls/IconButton';
 import { Across } from '@/ui/layout';
 import { attempt } from '@/ui/notices';
 import { ProgressBar } from '@/ui/display/ProgressBar';
-import type { Stat } from '@/ui/display/Reading';
 import { Segments } from '@/ui/controls/Segments';
 import { EmptyState, EstimateLabel, Hint, Loading } from '@/ui/display/states';
 import { space } from '@/ui/theme';
@@ -55,7 +54,7 @@ interface Props<Result> {
   /** The tool's own buttons, beside Export CSV. */
   buttons?: (opened: OpenedRecording<Result>) => ReactNode;
   /** The tool's own figures for a selected range. */
-  rangeStats?: (selected: SelectedRange, result: Result) => Stat[];
+  rangeFigures?: (selected: SelectedRange, opened: OpenedRecording<Result>) => ReactNode;
   /** The tool's own columns for a CSV. It may ask the user first, and gives null to export nothing. */
   exportColumns?: (recording: Recording) => Promise<ExtraColumns | null | undefined>;
   /** When this changes, the analyser runs again: give it whatever setting the analyser reads. */
@@ -127,7 +126,7 @@ function OpenRecording<Result>({
   headline,
   children,
   buttons,
-  rangeStats,
+  rangeFigures,
   exportColumns,
   settings,
 }: Props<Result> & { recording: Recording; others?: Recording[] }): ReactElement {
@@ -192,7 +191,7 @@ function OpenRecording<Result>({
             jump={jump}
             unit={unit}
             format={(value, within) => format(value, within, charted.result)}
-            rangeStats={(selected) => rangeStats?.(selected, charted.result) ?? []}
+            rangeFigures={(selected) => rangeFigures?.(selected, opened)}
             onOverlay={async () =>
               setOverlay(
                 (await askForOverlay(kind, recording, charted.lines[0].trace, overlay)) ?? overlay,
