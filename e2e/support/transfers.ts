@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
-import { button, downloadFrom, pickWith } from './actions';
+import { button, downloadFrom, field, pickWith } from './actions';
 import { test } from './test';
 
 export const TRANSFER = '/tool/file-transfer';
@@ -14,6 +14,12 @@ export const smallFile = (name, content = name) => ({
 });
 export const send = (page: Page, files) =>
   pickWith(page, () => button(page, 'Files').click(), files);
+
+export async function sendText(page: Page, words: string) {
+  await button(page, 'Text').click();
+  await field(page, 'Text or link').fill(words);
+  await button(page, 'Send').click();
+}
 
 export function writeFile(name, content) {
   const file = test.info().outputPath(name);

@@ -9,7 +9,7 @@ import { Page } from './view/Page';
 
 function joinByFragment(): void {
   const code = parseCode(location.hash.slice(1));
-  const isFree = !joining.get().isWaiting && link.session.get().peers.length === 0;
+  const isFree = !joining.get().isWaiting && link.session.get().state !== 'connected';
   if (code && isFree) void join(code);
 }
 

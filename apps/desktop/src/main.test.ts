@@ -2,9 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { createHash, randomBytes } from 'node:crypto';
 import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { createLink } from '@toolkit/link';
-import { fileOf, MIB } from '@toolkit/link/testing/files';
+import { fileOf, MemoryInbox, MIB } from '@toolkit/link/testing/files';
+import { MemoryKeychain } from '@toolkit/link/testing/memory';
 import { io } from 'socket.io-client';
 import { progressBar } from './commands/sendFiles';
 import { nodePlatform } from './platform';
@@ -19,6 +20,7 @@ beforeAll(() => {
 });
 beforeEach(() => {
   inbox = fs.mkdtempSync(join(root, 'inbox-'));
+  Object.assign(command.homes, { host: basename(inbox), others: 'guest' });
 });
 afterEach(() => command.killAll());
 afterAll(() => fs.rmSync(root, { recursive: true }));
@@ -88,6 +90,7 @@ test('empty folders, permissions and odd names arrive, also in an inbox that was
   expect([modeOf('key') & 0o7777, modeOf('run.sh') & 0o7100]).toEqual([0o600, 0o100]);
   expect(fs.readFileSync(join(inbox, 'Odd/café.txt'), 'utf8')).toBe('noir');
   expect(fs.readdirSync(join(inbox, 'Odd/Empty/Inside'))).toEqual([]);
+  expect(await host.send(join(root, 'Odd/Empty')).line('')).toMatch(/has 1 empty folder\.$/);
 });
 
 test('with --remember at both ends, text goes by name until the device is forgotten', async () => {
@@ -107,6 +110,23 @@ test('with --remember at both ends, text goes by name until the device is forgot
   });
   await command.start('devices', '--forget', peerName).exited;
   expect((await sendByName()).status).toBe(2);
+});
+
+test('one user’s two commands remember each other, and Forget reaches the running host', async () => {
+  command.homes.others = command.homes.host;
+  const host = await command.host(inbox, '--remember');
+  await host.send('--remember').exited;
+  const { peerName } = JSON.parse(await host.line('remembered'));
+  expect((await command.start('send', '--to', peerName, '--text', 'hi').exited).status).toBe(0);
+
+  const options = { platform: await nodePlatform(false), keychain: new MemoryKeychain() };
+  const phone = createLink({ ...options, deviceName: () => 'Phone' });
+  await phone.devices.remember((await phone.join({ ...host, addresses: [host.address] })).id);
+  await host.line('remembered', 2);
+  const { list } = phone.devices;
+  command.start('devices', '--forget', 'Phone');
+  await new Promise<void>((resolve) => list.subscribe(() => list.get().length || resolve()));
+  await phone.leave();
 });
 
 test('a slow reader of standard error loses no line', async () => {
@@ -162,7 +182,7 @@ async function sendHalf(host) {
 const sessionSecrets = () =>
   fs
     .readdirSync(join(root, 'apps/desktop'), { recursive: true })
-    .filter((name) => name.includes('-peer.'));
+    .filter((name) => name.includes(basename(inbox)) && name.includes('-peer.'));
 
 test('a killed host leaves a part and no secret, and the next one carries on from the part', async () => {
   const first = await command.host(inbox);
@@ -193,6 +213,20 @@ test.each([
     expect(sessionSecrets()).toEqual([]);
   },
 );
+
+test('send prints a reply, and says why the host ended it', async () => {
+  const options = { platform: await nodePlatform(false), inbox: new MemoryInbox() };
+  const phone = createLink({ ...options, deviceName: () => 'Phone' });
+  const { code, port } = await phone.host();
+  const { exited } = command.start('send', '--to', `localhost:${port}`, '--code', code, __filename);
+  await new Promise<void>((resolve) => phone.transfers.offers.subscribe(resolve));
+  const { peerId } = phone.transfers.offers.get()[0]!;
+  await phone.texts.send(peerId, 'Not now');
+  phone.removeGuest(peerId);
+  const { lines, errors } = await exited.finally(() => phone.leave());
+  expect(lines.slice(0, 2)).toEqual(['Phone wrote:', '  Not now']);
+  expect(errors).toContain('The host removed this device.');
+});
 
 test('the stock Socket.IO client can talk to a host', async () => {
   const { port } = await command.host(inbox);
@@ -225,6 +259,7 @@ test.each([
   [['send', '--to', '127.0.0.1:1', 'a'], 2, '--code'],
   [['send', '--to', 'Nobody', '--text', 'a'], 2, 'No remembered device'],
   [['host'], 2, '--inbox'],
+  [['host', '--inbox', __filename], 1, 'A file is in the way'],
   [['serve', '--port', 'x'], 2, '--port'],
   [['send', '--to', '127.0.0.1:1', '--code', '12', 'a'], 2, 'six digits'],
   [['send', '--to', '127.0.0.1:1', '--code', '123456', join(root, 'absent')], 1, 'no file'],

@@ -8,22 +8,27 @@ import { TextForm, Texts } from './Texts';
 import { useObserved } from './useObserved';
 
 export function Page(): VNode {
-  const [host] = useObserved(link.session).peers;
+  const {
+    peers: [host],
+    state,
+    redialling,
+  } = useObserved(link.session);
+  const isConnected = state === 'connected';
   const { retryable } = useObserved(link.transfers.summary);
   return (
     <main>
       <h1>Toolkit</h1>
-      {host ? (
+      {host && (isConnected || redialling) && (
         <section class="card words padded" role="status">
           <bdi class="name">
-            {host.state === 'connected' ? 'Connected' : 'Reconnecting'} to {host.name}
+            {isConnected ? 'Connected' : 'Reconnecting'} to {host.name}
           </bdi>
           <small>Encrypted · files stay on this page until you download them</small>
         </section>
-      ) : (
-        <Join />
       )}
-      <Overview hostName={host?.name} />
+      {/* A host that has restarted, or stopped inviting meanwhile, takes only a new code. */}
+      {(!host || state === 'closed') && <Join />}
+      <Overview hostName={isConnected ? host?.name : undefined} />
       {retryable > 1 && <button onClick={() => link.transfers.retryAll()}>Retry all</button>}
       <Texts />
       <FileLists />

@@ -3,7 +3,7 @@ import { createLink, LinkError, type Keychain, type Link } from '@toolkit/link';
 import { CAN_REMEMBER } from '@toolkit/link/events';
 import { FolderInbox } from '../files/folderInbox';
 import { nodePlatform } from '../platform';
-import { fileKeychain } from '../platform/keychain';
+import { fileKeychain, watchForgotten } from '../platform/keychain';
 import { readArguments, readPort, UsageError } from './arguments';
 import { watchHost, type HostEvent } from './hostEvents';
 import { inWords } from './hostWords';
@@ -13,17 +13,16 @@ import { interruption, printLine } from './terminal';
 /** Asks each guest that can remember, and agrees with each that asks. */
 function rememberGuests(link: Link, report: (event: HostEvent) => void): void {
   const { devices } = link;
-  const known = new Set(devices.list.get().map(({ id }) => id));
+  let known = devices.list.get();
   const remember = (id: string): void =>
     void devices.remember(id).catch(({ message }: LinkError) => console.error(message));
   devices.requests.subscribe(() => devices.requests.get().forEach(remember));
   devices.list.subscribe(() => {
-    const added = devices.list.get().filter(({ id }) => !known.has(id));
-    for (const { id, name } of added) {
-      known.add(id);
-      report({ event: 'remembered', peerName: name });
-    }
+    const added = devices.list.get().filter(({ id }) => !known.some((each) => each.id === id));
+    known = devices.list.get();
+    for (const { name } of added) report({ event: 'remembered', peerName: name });
   });
+  watchForgotten((id) => known.some((each) => each.id === id) && devices.forget(id));
   link.onPeer((peer) => {
     const stop = peer.status.subscribe(() => {
       stop();

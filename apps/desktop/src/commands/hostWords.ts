@@ -2,7 +2,7 @@ import type { Link } from '@toolkit/link';
 import { invitationLink } from '@toolkit/link/invitation';
 import { renderUnicodeCompact } from 'uqr';
 import type { HostEvent } from './hostEvents';
-import { formatBytes, printable } from './terminal';
+import { formatBytes, printable, quoted } from './terminal';
 
 type PeerEvent = Extract<HostEvent, { peerName: string }>;
 
@@ -23,10 +23,7 @@ function peerWords(event: PeerEvent): string {
     case 'remembered':
       return `${event.peerName} is remembered, and needs no code from now on.`;
     case 'text':
-      return [
-        `${event.peerName} wrote:`,
-        ...event.text.replaceAll('\t', ' ').split(/\r?\n/).map(printable),
-      ].join('\n  ');
+      return quoted(event);
     case 'received':
       return `Received ${printable(event.path)} (${formatBytes(event.bytes)}).`;
     case 'failed':

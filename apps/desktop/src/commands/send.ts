@@ -10,7 +10,7 @@ import { readArguments, UsageError } from './arguments';
 import { deviceCalled } from './devices';
 import { select } from './selection';
 import { Sending } from './sendFiles';
-import { interruption, printLine } from './terminal';
+import { interruption, printLine, quoted } from './terminal';
 
 const NEEDS = 'send needs --to ADDRESS:PORT with --code CODE, or --to NAME, and a path or --text.';
 
@@ -56,11 +56,14 @@ const hostLost = ({ session }: Link): Promise<void> =>
 async function finish(link: Link, sending: Sending, others: Promise<void>[]): Promise<boolean> {
   const outcomes = Promise.allSettled([sending.run(), ...others]);
   await Promise.race([outcomes, interruption(), hostLost(link)]);
+  const { error } = link.session.get();
   // Leaving, unlike cancelling, lets the receiver keep its part for another try.
   await link.leave();
   const failures = (await outcomes).filter((outcome) => outcome.status === 'rejected');
   for (const { reason } of failures) console.error((reason as Error).message);
-  return sending.printOutcome() && failures.length === 0;
+  const hasWorked = sending.printOutcome() && failures.length === 0;
+  if (error && !hasWorked) console.error(error.message);
+  return hasWorked;
 }
 
 export async function run(args: string[]): Promise<number> {
@@ -84,6 +87,7 @@ export async function run(args: string[]): Promise<number> {
 
   const keychain = values.remember || !invitation ? fileKeychain() : undefined;
   const link = createLink({ platform: await nodePlatform(lan), deviceName: hostname, keychain });
+  link.texts.onReceived((reply) => printLine(quoted(reply)));
   const peer = await (invitation ? link.join(invitation) : connectTo(link, to, lan));
   const others = [
     ...(text ? [sendText(link, peer, text)] : []),

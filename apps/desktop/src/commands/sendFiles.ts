@@ -7,6 +7,9 @@ import { formatBytes, printable, printLine } from './terminal';
 const BAR_WIDTH = 24;
 const CLEAR_LINE = '\r\u001b[K';
 
+const counted = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
+
 export function progressBar(summary: TransferSummary): string {
   const { offered, active, reconnecting, bytes, sent, bytesPerSecond } = summary;
   if (reconnecting > 0) return 'Reconnecting…';
@@ -68,8 +71,10 @@ export class Sending {
     const files = outcomes.filter(({ isFolder }) => !isFolder);
     const verified = files.filter(({ error }) => !error).length;
     const total = files.length + unreadable.length;
-    const counts = `${verified} of ${total} ${total === 1 ? 'file' : 'files'}`;
-    if (total > 0) printLine(`${this.peer.status.get().name} verified ${counts}.`);
+    const folders = outcomes.filter(({ isFolder, error }) => isFolder && !error).length;
+    const { name } = this.peer.status.get();
+    if (total > 0) printLine(`${name} verified ${verified} of ${counted(total, 'file')}.`);
+    else if (folders > 0) printLine(`${name} has ${counted(folders, 'empty folder')}.`);
     return unreadable.length === 0 && outcomes.every(({ error }) => !error);
   }
 }

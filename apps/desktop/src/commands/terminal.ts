@@ -9,6 +9,9 @@ export function formatBytes(bytes: number): string {
 export const printable = (text: string): string =>
   text.replace(/[\p{Cc}\u2028-\u202e\u2066-\u2069]/gu, '?');
 
+export const quoted = ({ peerName, text }: { peerName: string; text: string }): string =>
+  [`${peerName} wrote:`, ...text.replaceAll('\t', ' ').split(/\r?\n/).map(printable)].join('\n  ');
+
 /** Resolves on Ctrl+C or a request to terminate. A second one ends the process at once. */
 export const interruption = (): Promise<void> =>
   new Promise((resolve) => {

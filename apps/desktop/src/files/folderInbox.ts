@@ -7,6 +7,12 @@ const PARTS = '.phone-toolkit-parts';
 const FLUSH_AHEAD_BYTES = 8 * 2 ** 20;
 const OWNER_MAY_WRITE = 0o600;
 
+const UNUSABLE: Record<string, string> = {
+  ENOTDIR: 'A file is in the way.',
+  EACCES: 'This user is not allowed to write there.',
+  EROFS: 'Its disk is read-only.',
+};
+
 const entriesOf = (path: string): fs.Dirent[] =>
   fs.existsSync(path) ? fs.readdirSync(path, { withFileTypes: true }) : [];
 
@@ -48,8 +54,14 @@ export class FolderInbox implements Inbox {
   constructor(folder: string) {
     this.root = resolve(folder);
     this.parts = join(this.root, PARTS);
-    this.create(this.root);
-    fs.accessSync(this.root, fs.constants.W_OK);
+    try {
+      this.create(this.root);
+      // The separator makes it fail for a file.
+      fs.accessSync(this.root + sep, fs.constants.W_OK);
+    } catch (cause) {
+      const reason = UNUSABLE[codeOf(cause)] ?? `It cannot be opened (${codeOf(cause)}).`;
+      throw new Error(`Files cannot be saved in ${folder}. ${reason}`, { cause });
+    }
   }
 
   async freeSpace(): Promise<number> {

@@ -7,6 +7,19 @@ import type { Keychain } from '@toolkit/link';
 const SHARED = /^(identity|device\.\w+)$/;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
+const keychainFolder = (): string =>
+  join(process.env.XDG_CONFIG_HOME || join(homedir(), '.config'), 'phone-toolkit');
+
+/** Hears of each device that another command forgets while this one runs. */
+export function watchForgotten(onForgotten: (deviceId: string) => void): void {
+  const folder = keychainFolder();
+  const watcher = fs.watch(folder, (_change, name) => {
+    const [file, id] = /^device\.(\w+)$/.exec(name ?? '') ?? [];
+    if (file && id && !fs.existsSync(join(folder, file))) onForgotten(id);
+  });
+  watcher.on('error', ({ message }) => console.error(message));
+}
+
 /** The link does this too, but only for an inbox that is hosted again. */
 function removeExpiredGuests(folder: string): void {
   for (const name of fs.readdirSync(folder).filter((each) => each.includes('-peer.'))) {
@@ -21,7 +34,7 @@ function removeExpiredGuests(folder: string): void {
  * and the remembered devices. A session is kept only for a host, by its inbox, since several may run.
  */
 export function fileKeychain(inbox?: string): Keychain {
-  const folder = join(process.env.XDG_CONFIG_HOME || join(homedir(), '.config'), 'phone-toolkit');
+  const folder = keychainFolder();
   const prefix = inbox && `host-${hash('sha256', fs.realpathSync(inbox)).slice(0, 16)}-`;
   const fileOf = (name: string): string | undefined =>
     SHARED.test(name) ? name : prefix && prefix + name;

@@ -11,10 +11,12 @@ export function buildCommand(folder: string) {
   const started: ChildProcess[] = [];
 
   /** Hosts have one home for what they remember, and the other commands another. */
+  const homes = { host: 'host', others: 'guest' };
+
   function start(...args: string[]) {
     const env = {
       ...process.env,
-      XDG_CONFIG_HOME: join(folder, args[0] === 'host' ? 'host' : 'guest'),
+      XDG_CONFIG_HOME: join(folder, args[0] === 'host' ? homes.host : homes.others),
     };
     const child = spawn(process.execPath, [join(folder, 'bin/phone-toolkit.js'), ...args], { env });
     started.push(child);
@@ -46,6 +48,7 @@ export function buildCommand(folder: string) {
   return {
     start,
     host,
+    homes,
     killAll: () => started.splice(0).forEach((child) => child.kill('SIGKILL')),
   };
 }

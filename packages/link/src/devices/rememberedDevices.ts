@@ -41,7 +41,13 @@ export class RememberedDevices implements Devices {
   private searches = 0;
   private stopBrowsing: Unsubscribe | null = null;
 
-  constructor(private readonly context: LinkPlatform & { clock: Clock; secrets: SecretStore }) {
+  constructor(
+    private readonly context: LinkPlatform & {
+      clock: Clock;
+      secrets: SecretStore;
+      deviceId: string;
+    },
+  ) {
     this.stored = new Map(context.secrets.read('device').map((device) => [device.peerId, device]));
   }
 
@@ -157,7 +163,9 @@ export class RememberedDevices implements Devices {
 
   private save(device: Stored<'device'>): void {
     this.stored.set(device.peerId, device);
-    this.context.secrets.write('device', device);
+    // One user's `host` and `send` are one device, with one entry. Only the guest knows the address.
+    const isOwnHost = device.peerId === this.context.deviceId && device.endpoints.length === 0;
+    if (!isOwnHost) this.context.secrets.write('device', device);
     this.changed();
   }
 

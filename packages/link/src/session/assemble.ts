@@ -23,6 +23,7 @@ export function assembleLink(options: LinkOptions, carrier: Carrier): Link {
     deviceName,
     keychain,
     journal,
+    whenRecorded,
     acceptAll = false,
     clock = systemClock,
   } = options;
@@ -38,15 +39,16 @@ export function assembleLink(options: LinkOptions, carrier: Carrier): Link {
   });
 
   const peers = new Peers(clock, secrets);
-  const devices = new RememberedDevices({ ...platform, clock, secrets });
+  const devices = new RememberedDevices({ ...platform, clock, secrets, deviceId });
   const transfers = new TransferManager({
     cipher,
     clock,
     inbox,
     journal,
+    whenRecorded,
     acceptsAllFrom: (id) => acceptAll || !!devices.stored.get(id)?.acceptsFiles,
   });
-  const texts = new TextManager(cipher);
+  const texts = new TextManager(cipher, whenRecorded);
   const messages = new Signal<[FeatureMessage, PairedPeer]>();
   const own = { identity, deviceId, launchId: randomId(cipher), profile };
   const sessions = new SessionManager({

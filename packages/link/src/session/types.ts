@@ -74,6 +74,11 @@ export interface LinkOptions {
   /** Without one, the device is a stranger to all at its next launch. */
   keychain?: Keychain;
   journal?: Journal;
+  /**
+   * Resolves once the listeners have stored what they heard of received files and texts. Only then
+   * is the sender told. It must not reject.
+   */
+  whenRecorded?: () => Promise<void>;
   /** Accept every offer without asking. */
   acceptAll?: boolean;
   clock?: Clock;

@@ -16,6 +16,7 @@ export interface TransferContext {
   clock: Clock;
   list: TransferList;
   journal: JournalKeeper;
+  whenRecorded?: () => Promise<void>;
 }
 
 /** What a user can do to files, at the end that sends them or the end that receives them. */

@@ -1,6 +1,6 @@
 import { LinkError } from '../errors';
 import { Derived, type Observable } from '../observable';
-import type { Cipher, Clock, FileSource, Inbox, Unsubscribe } from '../ports';
+import type { FileSource, Inbox, Unsubscribe } from '../ports';
 import { randomId } from '../pairing/keys';
 import type { PairedPeer } from '../session/pairedPeer';
 import { Receiver } from './receiving/receiver';
@@ -19,9 +19,10 @@ import type {
   TransferSummary,
 } from './types';
 
-interface TransferManagerOptions {
-  cipher: Cipher;
-  clock: Clock;
+interface TransferManagerOptions extends Pick<
+  TransferContext,
+  'cipher' | 'clock' | 'whenRecorded'
+> {
   inbox?: Inbox;
   journal?: Journal;
   acceptsAllFrom: (peerId: string) => boolean;
@@ -153,7 +154,7 @@ export class TransferManager implements Transfers {
   }
 
   private contextFor(peer: PairedPeer, direction: Transfer['direction']): TransferContext {
-    const { cipher, clock } = this.options;
+    const { cipher, clock, whenRecorded } = this.options;
     const journal = new JournalKeeper(
       peer.isLimited ? undefined : this.options.journal,
       { peerId: peer.id, direction },
@@ -161,7 +162,7 @@ export class TransferManager implements Transfers {
       this.storedPages.get(peer.id) ?? [],
     );
     peer.ended.subscribe(() => journal.clear());
-    return { peer, cipher, clock, list: this.list, journal };
+    return { peer, cipher, clock, list: this.list, journal, whenRecorded };
   }
 
   private receiverAsking(offerId: string): Receiver | undefined {

@@ -8,8 +8,8 @@ import { nativeFile, sourceAt, uriUnder } from '../files/native';
 import { permissions } from '../permissions';
 import { folderName, pickDirectory } from '../pickers/directories';
 import { sharing } from '../sharing';
-import { privatePathOf, privateTarget } from './privateTarget';
-import { chosenFolderTarget, documentsTarget, withGallery } from './targets';
+import { privatePathOf } from './privateTarget';
+import { chosenFolderTarget, documentsTarget, privateFolderTarget, withGallery } from './targets';
 import type { Location, ReceivedFiles } from './types';
 
 const GONE = 'This file has been moved or deleted.';
@@ -45,7 +45,7 @@ export const receivedFiles: ReceivedFiles = {
   canUseFolder: (uri) => new Directory(uri).exists,
   target: (folderUri) =>
     withGallery(
-      android ? (folderUri ? chosenFolderTarget(folderUri) : privateTarget) : documentsTarget,
+      android ? (folderUri ? chosenFolderTarget(folderUri) : privateFolderTarget) : documentsTarget,
     ),
   async source(location, name) {
     const uri = await uriOf(location);

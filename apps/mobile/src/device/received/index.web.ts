@@ -15,8 +15,10 @@ export const receivedFiles: ReceivedFiles = {
   sourceIfAllowed: (location, name) => receivedFiles.source(location, name).catch(() => null),
   async downloadAll(entries) {
     async function* inputs(): AsyncGenerator<{ name: string } | { name: string; input: Response }> {
-      for (const { fileName: name, location } of entries) {
-        if (location === null) yield { name: `${name}/` };
+      // An entry that was restored shares its place with the one for the same file sent again.
+      const byPlace = new Map(entries.map((entry) => [entry.location ?? entry.fileName, entry]));
+      for (const { fileName: name, location, isFolder } of byPlace.values()) {
+        if (isFolder || location === null) yield { name: `${name}/` };
         else yield { name, input: await fetch((await receivedFiles.source(location, name)).uri()) };
       }
     }

@@ -3,34 +3,29 @@ import { entryAt } from './entry';
 import type { Location, SaveTarget } from './types';
 
 const PREFIX = 'store:';
+export const RECEIVED_FOLDER = 'received';
+
+export const privateLocation = (path: string): Location => PREFIX + path;
 
 /** The private path of a file that only the app holds, which goes when its history entry goes. */
 export function privatePathOf(location: Location): string | null {
   return location.startsWith(PREFIX) ? location.slice(PREFIX.length) : null;
 }
 
-/** By folder, a file placed there since the last flush. Flushing a file flushes its folder too. */
-const unflushed = new Map<string, string>();
+export const receivedPath = (...names: readonly string[]): string =>
+  [RECEIVED_FOLDER, ...names].join('/');
 
-/** In a browser, and on Android until a folder is chosen. */
+/** In a browser. Its write-ahead log adds empty folders, and does the flushing. */
 export const privateTarget: SaveTarget = {
-  async list(folders) {
-    const folder = ['received', ...folders].join('/');
-    return (await files.list(folder)).map((entry) => {
-      const path = `${folder}/${entry.name}`;
-      return entryAt(PREFIX + path, entry, () => files.open(path));
-    });
-  },
+  list: async (folders) =>
+    (await files.list(receivedPath(...folders))).map((entry) => {
+      const path = receivedPath(...folders, entry.name);
+      return entryAt(privateLocation(path), entry, () => files.open(path));
+    }),
   async place(path, { folders, name }) {
-    const target = ['received', ...folders, name].join('/');
+    const target = receivedPath(...folders, name);
     if ((await files.size(target)) !== null) return null;
     await files.move(path, target);
-    unflushed.set(folders.join('/'), target);
-    return PREFIX + target;
-  },
-  async flush() {
-    const paths = [...unflushed.values()];
-    unflushed.clear();
-    await files.flush(...paths);
+    return privateLocation(target);
   },
 };

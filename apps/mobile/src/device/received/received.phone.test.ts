@@ -99,3 +99,15 @@ onAndroid(
     expect(await files.size('parts/key')).toBeNull();
   },
 );
+
+test('an empty folder is made and flushed, also before a folder is chosen', async () => {
+  const target = receivedFiles.target(null);
+  expect(await target.makeFolder(['Album', 'Day 2'])).toMatch(
+    /^(store:received\/|documents:)Album\/Day 2$/,
+  );
+  await target.flush();
+  expect(await target.list(['Album'])).toMatchObject([{ name: 'Day 2', isFolder: true }]);
+  expect(fakeHardware.flushToDisk).toHaveBeenLastCalledWith(
+    expect.arrayContaining([expect.stringMatching(/\/Album$/)]),
+  );
+});

@@ -4,56 +4,65 @@ import { Platform } from 'react-native';
 import { oneAtATime } from '@/core/async';
 import { files } from '../files';
 import { isGalleryType, mimeTypeOf } from '../files/names';
-import { fileUnder, nativeFile, sourceAt, uriUnder } from '../files/native';
+import { fileUnder, nativeFile, privateRoot, sourceAt, uriUnder } from '../files/native';
 import { hardware } from '../hardware';
 import { newId } from '../ids';
 import { permissions } from '../permissions';
 import { report } from '../report';
 import { entryAt } from './entry';
+import { privateLocation, RECEIVED_FOLDER } from './privateTarget';
 import type { SaveTarget } from './types';
 
-const unflushedFolders = new Set<string>();
+/** A folder of the app's own. A location is the prefix, and then the path under that folder. */
+function ownFolderTarget(root: () => Directory, prefix: string): SaveTarget {
+  const unflushed = new Set<string>();
+  const uriOf = (folders: readonly string[]): string => uriUnder(root(), folders.join('/'));
 
-function noteChangeIn(folders: readonly string[]): void {
-  unflushedFolders.add(uriUnder(Paths.document, folders.join('/')));
-  if (folders.length > 0) noteChangeIn(folders.slice(0, -1));
+  function noteChangeIn(folders: readonly string[]): void {
+    unflushed.add(uriOf(folders));
+    if (folders.length > 0) noteChangeIn(folders.slice(0, -1));
+  }
+
+  return {
+    async list(folders) {
+      const folder = new Directory(uriOf(folders));
+      return (folder.exists ? folder.list() : []).map((entry) =>
+        entryAt(
+          prefix + [...folders, entry.name].join('/'),
+          { name: entry.name, isFolder: entry instanceof Directory },
+          () => sourceAt(entry.uri),
+        ),
+      );
+    },
+    async place(path, { folders, name }) {
+      const relative = [...folders, name].join('/');
+      const target = fileUnder(root(), relative);
+      if (Paths.info(target.uri).exists) return null;
+      nativeFile(path).moveSync(target);
+      noteChangeIn(folders);
+      return prefix + relative;
+    },
+    async makeFolder(folders) {
+      new Directory(uriOf(folders)).create({ intermediates: true, idempotent: true });
+      noteChangeIn(folders);
+      return prefix + folders.join('/');
+    },
+    async flush() {
+      const uris = [...unflushed];
+      unflushed.clear();
+      await hardware().flushToDisk(uris);
+    },
+  };
 }
 
 /** The app's folder in the iOS Files app. */
-export const documentsTarget: SaveTarget = {
-  async list(folders) {
-    const folder = new Directory(uriUnder(Paths.document, folders.join('/')));
-    return (folder.exists ? folder.list() : []).map((entry) =>
-      entryAt(
-        `documents:${[...folders, entry.name].join('/')}`,
-        { name: entry.name, isFolder: entry instanceof Directory },
-        () => sourceAt(entry.uri),
-      ),
-    );
-  },
-  async place(path, { folders, name }) {
-    const relative = [...folders, name].join('/');
-    const target = fileUnder(Paths.document, relative);
-    if (Paths.info(target.uri).exists) return null;
-    nativeFile(path).moveSync(target);
-    noteChangeIn(folders);
-    return `documents:${relative}`;
-  },
-  async makeFolder(folders) {
-    const relative = folders.join('/');
-    new Directory(uriUnder(Paths.document, relative)).create({
-      intermediates: true,
-      idempotent: true,
-    });
-    noteChangeIn(folders);
-    return `documents:${relative}`;
-  },
-  async flush() {
-    const uris = [...unflushedFolders];
-    unflushedFolders.clear();
-    await hardware().flushToDisk(uris);
-  },
-};
+export const documentsTarget = ownFolderTarget(() => Paths.document, 'documents:');
+
+/** On Android, until a folder is chosen. */
+export const privateFolderTarget = ownFolderTarget(
+  () => new Directory(uriUnder(privateRoot(), RECEIVED_FOLDER)),
+  privateLocation(`${RECEIVED_FOLDER}/`),
+);
 
 /** What `saveDocument` leaves behind if the app is killed while it copies. */
 const DRAFT = /^\.toolkit-[\da-f-]{36}\.part$/;

@@ -17,6 +17,12 @@ export interface SaveTarget {
   flush?: () => Promise<void>;
 }
 
+interface ReceivedEntry {
+  fileName: string;
+  location: Location | null;
+  isFolder?: boolean;
+}
+
 export interface ReceivedFiles {
   /** Android only: asks for the folder that received files go to. Null if the user cancels. */
   chooseFolder: (() => Promise<{ uri: string; name: string } | null>) | null;
@@ -26,9 +32,8 @@ export interface ReceivedFiles {
   source: (location: Location, name: string) => Promise<LocalFile>;
   /** Null where it is gone, or where reading it would need a permission that is not yet given. */
   sourceIfAllowed: (location: Location, name: string) => Promise<LocalFile | null>;
-  /** A browser only: as one ZIP. An entry with no location is an empty folder. */
-  downloadAll:
-    ((entries: { fileName: string; location: Location | null }[]) => Promise<void>) | null;
+  /** A browser only: as one ZIP. */
+  downloadAll: ((entries: ReceivedEntry[]) => Promise<void>) | null;
   /** Shows the file in the app that the system has for it. */
   view: (location: Location, name: string) => Promise<void>;
 }

@@ -5,6 +5,7 @@ import { keepRunning } from '@/device/background';
 import { keepAwake } from '@/device/keepAwake';
 import { linkPlatform } from '@/device/link';
 import { loadLate } from '@/device/loadLate';
+import { withWriteAheadLog } from '@/device/received/writeAheadLog';
 import { report } from '@/device/report';
 import { beginActivity } from '../activities';
 import { deviceName } from '../deviceName';
@@ -19,11 +20,17 @@ import { askAboutRemembering, standByWhileOpen } from './remembering';
 import { linkAtom } from './state';
 import { stayReachable } from './stayReachable';
 import { announceArrivals } from './transfers/arrivals';
-import { findInGallery, keepHistory, keepTransferList } from './transfers/history';
+import {
+  findInGallery,
+  keepHistory,
+  keepTransferList,
+  whenHistorySaved,
+} from './transfers/history';
 import { openJournal } from './transfers/journal';
 import { askAboutOffers, receivingTarget } from './transfers/receiving';
-import { offerInShareMenu, sendOutboxOnPairing } from './transfers/sending';
-import { receiveTexts } from './transfers/texts';
+import { recoverReceivedFiles } from './transfers/recovery';
+import { noteConnectedPeers, offerInShareMenu, sendOutboxOnPairing } from './transfers/sending';
+import { receiveTexts, resumeTexts } from './transfers/texts';
 
 export { createLink, linkPlatform };
 
@@ -57,8 +64,15 @@ export async function startLink(): Promise<Link> {
     orNothing(openKeychain()),
     orNothing(openJournal()),
   ]);
-  const inbox = { ...createInbox('parts', receivingTarget), findElsewhere: findInGallery };
-  const link = createLink({ platform: linkPlatform, inbox, deviceName, keychain, journal });
+  const inbox = withWriteAheadLog(createInbox('parts', receivingTarget), recoverReceivedFiles());
+  const link = createLink({
+    platform: linkPlatform,
+    inbox: { ...inbox, findElsewhere: findInGallery },
+    whenRecorded: whenHistorySaved,
+    deviceName,
+    keychain,
+    journal,
+  });
   for (const attach of [
     keepTransferList,
     keepHistory,
@@ -66,6 +80,7 @@ export async function startLink(): Promise<Link> {
     askAboutOffers,
     askAboutRemembering,
     receiveTexts,
+    noteConnectedPeers,
     offerInShareMenu,
     stayAliveWhileBusy,
     stayReachable,
@@ -79,5 +94,6 @@ export async function startLink(): Promise<Link> {
   link.restore();
   sendOutboxOnPairing(link);
   standByWhileOpen(link);
+  await resumeTexts(link).catch(report);
   return link;
 }

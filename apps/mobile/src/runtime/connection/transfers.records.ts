@@ -28,7 +28,9 @@ export const transferHistory = defineRecords<PastTransfer>({
   version: 1,
   schema: PastTransferSchema,
   order: (a, b) => b.at - a.at,
-  files: ({ location }) => [privatePathOf(location ?? '') ?? []].flat(),
+  // A folder that came empty may hold other entries' files by now.
+  files: ({ location, isFolder }) => (isFolder ? [] : [privatePathOf(location ?? '') ?? []].flat()),
+  flush: true,
 });
 
 /** Android only. */

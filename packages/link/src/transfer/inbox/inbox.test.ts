@@ -106,3 +106,24 @@ test('data is flushed before it is named, and names before the verdict, in group
   expect(wasDurable).toEqual(Array(200).fill(true));
   expect(flushNames.mock.calls.length).toBeLessThan(10);
 });
+
+test('nothing is confirmed until the app has recorded it, and no copy crosses meanwhile', async () => {
+  const whenRecorded = () => new Promise<void>((resolve) => world.clock.after(2000, resolve));
+  const { host, guest } = await world.pair({ whenRecorded });
+  const [file, onSent] = [fileOf('film.mp4', MIB), jest.fn()];
+  guest.send(file);
+  void guest.link.texts.send(host.link.deviceId, 'Hello').then(onSent);
+  await world.clock.pass(1500);
+  expect([host.outcomes(), guest.outcomes(), onSent.mock.calls]).toEqual([
+    ['done'],
+    ['sending'],
+    [],
+  ]);
+  await world.settled(host, guest);
+  expect(onSent).toHaveBeenCalled();
+
+  const before = world.wifi.bytesCarried;
+  guest.send(file, fileOf('new.txt', 10));
+  await world.settled(host, guest);
+  expect(world.wifi.bytesCarried - before).toBeLessThan(0.02 * MIB);
+});

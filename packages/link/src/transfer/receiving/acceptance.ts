@@ -72,6 +72,8 @@ export class Acceptance {
         await this.compare(page, inboxManager, starts);
       }
       await this.makeFolders(proposal);
+      // The sender sends every file that has no verdict by the time of the acceptance.
+      await this.files.verdictsSent;
       for (const file of this.files.stillIn(proposal)) {
         await this.files.begin(file, inboxManager, starts.get(file));
       }

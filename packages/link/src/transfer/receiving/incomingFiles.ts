@@ -54,6 +54,8 @@ export class IncomingFiles {
   readonly open = new Set<Incoming>();
   readonly assembler: ChunkAssembler;
   verifiedCount = 0;
+  /** Resolves once the verdict on each file that is complete so far has been sent. */
+  verdictsSent: Promise<void> = Promise.resolve();
   private readonly meter: SpeedMeter;
   private readonly verdicts: { file: Incoming; savedAs: string }[] = [];
   private readonly unconfirmed: string[] = [];
@@ -193,7 +195,8 @@ export class IncomingFiles {
     file.isVerified = true;
     this.verifiedCount++;
     if (this.verdicts.push({ file, savedAs }) === 1) {
-      void this.assembler.afterWrites(() => this.sendVerdicts());
+      const earlier = [this.verdictsSent, this.assembler.afterWrites(() => {})];
+      this.verdictsSent = Promise.all(earlier).then(() => this.sendVerdicts());
     }
     const outcome = { sent: file.size, fileName: savedAs, checksum, location };
     this.context.list.update(file.id, { state: 'done', ...outcome });
@@ -233,8 +236,10 @@ export class IncomingFiles {
     }
   }
 
-  private sendVerdicts(): void {
-    const verdicts = this.verdicts.splice(0).filter(({ file }) => !file.isUnnumbered);
+  private async sendVerdicts(): Promise<void> {
+    const completed = this.verdicts.splice(0);
+    await this.context.whenRecorded?.();
+    const verdicts = completed.filter(({ file }) => !file.isUnnumbered);
     for (const page of inPagesOf(verdicts, PAGE_CHARACTERS, ({ savedAs }) => savedAs.length + 50)) {
       this.context.peer.post('file-done', {
         transferIds: page.map(({ file }) => file.transferId),

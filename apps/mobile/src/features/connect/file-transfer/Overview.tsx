@@ -44,8 +44,12 @@ const unsavedIn = ({ ids }: Transfers): PastTransfer[] =>
     .filter(isUnsaved);
 
 function SaveAllButton({ transfers }: { transfers: Transfers }): ReactElement | null {
-  const count = useSyncExternalStore(transferHistory.subscribe, () => unsavedIn(transfers).length);
-  if (count < 2) return null;
+  const isUseful = useSyncExternalStore(transferHistory.subscribe, () => {
+    // One file is saved from its own menu, and an empty folder has none.
+    const [first, second] = unsavedIn(transfers);
+    return Boolean(second ?? first?.isFolder);
+  });
+  if (!isUseful) return null;
   return (
     <Button
       small

@@ -9,8 +9,8 @@ import {
   shownTransferScreensAtom,
   listedTransfersAtom,
   TRANSFER_TOOL,
-  type ListedText,
 } from '@/runtime/connection/transfers/state';
+import { dropTexts } from '@/runtime/connection/transfers/texts';
 import type { ToolScreenProps } from '@/runtime/descriptor';
 import { openConnect, openTool } from '@/runtime/navigation';
 import { IconButton } from '@/ui/controls/IconButton';
@@ -18,6 +18,7 @@ import { showMenu } from '@/ui/dialogs';
 import { EmptyState } from '@/ui/display/states';
 import { useActive } from '@/ui/hooks/useActive';
 import { List } from '@/ui/layout/List';
+import { Row } from '@/ui/layout/Row';
 import { attempt } from '@/ui/notices';
 import { InvitationCard } from '@/widgets/connection/InvitationCard';
 import { NearDevices } from '@/widgets/connection/NearDevices';
@@ -26,19 +27,19 @@ import { SessionRow } from '@/widgets/connection/SessionRow';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { RememberRow, useRememberablePeers } from '../kit/RememberRow';
 import { Overview, WaitingOffers } from './Overview';
-import { TextRow } from './rows/TextRow';
+import { ListedTextRow } from './rows/ListedTextRow';
 import { TransferRow } from './rows/TransferRow';
 import { Outbox } from './sending/Outbox';
 import { takeShared } from './sending/picking';
+import { restoreTexts } from './sending/restoreTexts';
 import { SendButtons } from './sending/SendButtons';
 
 const listedIds = (): string[] => store.get(listedTransfersAtom).map(({ id }) => id);
 
 function clearFinished(link: Link | null): void {
   link?.transfers.forget(listedIds());
-  store.set(listedTransfersAtom, (rows) =>
-    rows.filter((row) => !('text' in row) || row.state === 'sending'),
-  );
+  const rows = store.get(listedTransfersAtom);
+  dropTexts(rows.flatMap((row) => ('text' in row && row.state !== 'sending' ? [row.id] : [])));
 }
 
 function showOptions(link: Link | null): Promise<void> {
@@ -69,11 +70,6 @@ function showOptions(link: Link | null): Promise<void> {
   ]);
 }
 
-function textStatus({ direction, state, peerName }: ListedText): string {
-  if (direction === 'incoming') return `From ${peerName}`;
-  return `${{ sending: 'Sending to', done: 'Sent to', failed: 'It did not reach' }[state]} ${peerName}`;
-}
-
 /** A share from another app arrives with an `item` of its own. */
 function useHandedFiles(share: string | undefined): void {
   const isActive = useActive();
@@ -92,16 +88,18 @@ function useHandedFiles(share: string | undefined): void {
 function Connection({ link }: { link: Link }): ReactElement {
   const { state, peers, invitation, redialling } = useSession();
   const [peer] = useRememberablePeers();
+  const isInviting = state === 'advertising';
   return (
     <>
       <SessionRow onPress={() => openConnect()}>
         {peer && peers.length === 1 && <RememberRow link={link} peer={peer} />}
+        {isInviting && redialling && (
+          <Row icon="qr-code-outline" title="Show the code" onPress={() => openConnect()} />
+        )}
       </SessionRow>
       <NearDevices />
       <Outbox />
-      {invitation && state === 'advertising' && !redialling && (
-        <InvitationCard invitation={invitation} />
-      )}
+      {invitation && isInviting && !redialling && <InvitationCard invitation={invitation} />}
     </>
   );
 }
@@ -110,6 +108,7 @@ export default function TransferScreen({ item }: ToolScreenProps): ReactElement 
   const link = useLink();
   const isPaired = useSession().peers.some(({ state }) => state !== 'closed');
   const listed = useAtomValue(listedTransfersAtom);
+  useEffect(() => restoreTexts(), []);
   useHandedFiles(item);
   const frame = {
     actions: (
@@ -151,7 +150,7 @@ export default function TransferScreen({ item }: ToolScreenProps): ReactElement 
         }
         row={(row) =>
           'text' in row ? (
-            <TextRow text={row.text} subtitle={textStatus(row)} />
+            <ListedTextRow link={link} row={row} />
           ) : (
             <TransferRow transfers={link.transfers} id={row.id} />
           )

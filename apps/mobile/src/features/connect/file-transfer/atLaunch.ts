@@ -1,4 +1,5 @@
 import { files } from '@/device/files';
+import { hasLoggedFiles } from '@/device/received/writeAheadLog';
 import { report } from '@/device/report';
 import { onDropped } from '@/device/sources/dropped';
 import { KEPT_FOLDER } from '@/device/sources/types';
@@ -12,4 +13,5 @@ export async function atLaunch(): Promise<void> {
   // Only a session to take up, or a remembered device to listen for, needs the link this early.
   if (linkSecretNames.get().some((name) => name !== 'identity')) await loadLink();
   if ((await files.list(KEPT_FOLDER)).length > 0) await (await loadWork()).discardSentCopies();
+  if (await hasLoggedFiles()) await (await loadWork()).recoverReceivedFiles();
 }

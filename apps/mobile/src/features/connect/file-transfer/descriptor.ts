@@ -45,7 +45,7 @@ export default {
       owner: 'device',
       records: () => import('@/runtime/connection/transfers/journal.records'),
       folders: ['parts', 'outgoing'],
-      preferences: ['receivingFolder', 'linkSecrets'],
+      preferences: ['receivingFolder', 'linkSecrets', 'outboxTexts'],
     },
   ],
 } satisfies ToolDescriptor;

@@ -9,6 +9,7 @@ import { openTool } from '@/runtime/navigation';
 import { attempt } from '@/ui/notices';
 
 export { discardSentCopies } from '@/runtime/connection/transfers/journal';
+export { recoverReceivedFiles } from '@/runtime/connection/transfers/recovery';
 
 /** File transfer's own screen sends what is dropped on it. */
 export function takeDropped(dropped: Promise<Handed>): void {

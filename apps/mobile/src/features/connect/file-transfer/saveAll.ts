@@ -44,7 +44,7 @@ async function moveToFolder(entries: readonly PastTransfer[]): Promise<void> {
   const moved = new Map<string, Location>();
   for (const entry of entries) {
     const names = entry.fileName.split('/').map((name) => safeFileName(name));
-    const path = privatePathOf(entry.location ?? '');
+    const path = !entry.isFolder && privatePathOf(entry.location ?? '');
     if (path && !moved.has(path)) moved.set(path, await placeUnderFreeName(target, path, names));
     const location = path ? moved.get(path) : await target.makeFolder?.(names);
     if (location) await transferHistory.put({ ...entry, location });

@@ -25,9 +25,9 @@ export function notifyElsewhere(message: string): void {
 export function announceArrivals({ transfers }: Link): void {
   const places = new Set<string>();
   let counts = { incoming: 0, outgoing: 0, failed: 0 };
-  transfers.onSettled(({ purpose, error, direction, location, isFolder }) => {
+  transfers.onSettled(({ purpose, error, direction, location }) => {
     const wasOwnChoice = direction === 'incoming' && error === 'declined';
-    if (purpose !== null || isFolder || wasOwnChoice) return;
+    if (purpose !== null || wasOwnChoice) return;
     counts[error ? 'failed' : direction]++;
     if (location) places.add(placeOf(location));
   });

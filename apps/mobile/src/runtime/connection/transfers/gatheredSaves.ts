@@ -1,23 +1,28 @@
+interface GatheredSaves<T> {
+  add: (record: T) => void;
+  /** Resolves once each record added so far is saved, or has failed. */
+  whenSaved: () => Promise<void>;
+}
+
 /** Saves at once, and gathers what comes during a save into the next, so that small files stay cheap. */
 export function gatheredSaves<T extends { id: string }>(
   save: (records: T[]) => Promise<void>,
   onFailure: (error: unknown) => void,
-): (record: T) => void {
+): GatheredSaves<T> {
   const waiting = new Map<string, T>();
-  let isSaving = false;
+  let saving = Promise.resolve();
 
-  async function saveAll(): Promise<void> {
-    while (waiting.size > 0) {
-      const records = [...waiting.values()];
-      waiting.clear();
-      await save(records).catch(onFailure);
-    }
-    isSaving = false;
+  function saveWaiting(): Promise<void> {
+    const records = [...waiting.values()];
+    waiting.clear();
+    return save(records).catch(onFailure);
   }
 
-  return (record) => {
-    waiting.set(record.id, record);
-    if (!isSaving) void Promise.resolve().then(saveAll);
-    isSaving = true;
+  return {
+    add(record) {
+      if (waiting.size === 0) saving = saving.then(saveWaiting);
+      waiting.set(record.id, record);
+    },
+    whenSaved: () => saving,
   };
 }

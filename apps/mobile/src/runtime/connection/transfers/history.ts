@@ -57,7 +57,7 @@ async function save(entries: PastTransfer[]): Promise<void> {
   if (replaced.length > 0) await transferHistory.removeAll(replaced);
 }
 
-export const addToHistory = gatheredSaves(save, notifyError);
+export const { add: addToHistory, whenSaved: whenHistorySaved } = gatheredSaves(save, notifyError);
 
 export function entryFor(transfer: Transfer): PastTransfer {
   const { id, direction, peerName, fileName, bytes, checksum, location, isFolder } = transfer;

@@ -23,3 +23,23 @@ export const unfinishedTransfers = defineRecords<JournalPage>({
     ),
   }),
 });
+
+const UnsentTextSchema = v.object({
+  id: v.string(),
+  peerId: v.string(),
+  peerName: v.string(),
+  text: v.string(),
+  at: v.number(),
+  /** It has been shown as not sent, so only the user may send it again. */
+  hasFailed: v.optional(v.boolean()),
+});
+
+export type UnsentText = v.InferOutput<typeof UnsentTextSchema>;
+
+/** Each is kept until its peer confirms it, or the user gives it up. */
+export const unsentTexts = defineRecords<UnsentText>({
+  kind: 'unsentText',
+  version: 1,
+  schema: UnsentTextSchema,
+  order: (a, b) => a.at - b.at,
+});

@@ -22,7 +22,7 @@ async function save(pages: JournalPage[]): Promise<void> {
 export async function openJournal(): Promise<Journal> {
   const { referenceTo, reopen } = sources;
   const pages = await unfinishedTransfers.all();
-  return { pages, write: gatheredSaves(save, report), referenceTo, reopen };
+  return { pages, write: gatheredSaves(save, report).add, referenceTo, reopen };
 }
 
 /** Deletes the copies that earlier launches kept for transfers that are over. */

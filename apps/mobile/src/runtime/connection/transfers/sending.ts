@@ -1,9 +1,9 @@
-import type { Link, PeerStatus } from '@toolkit/link';
+import type { Link, Peer, PeerStatus } from '@toolkit/link';
 import { store } from '@/core/store';
 import type { LocalFile } from '@/device/files/types';
 import type { Handed } from '@/device/sources/types';
 import { askToChoose } from '@/ui/dialogs';
-import { attempt, notify } from '@/ui/notices';
+import { notify } from '@/ui/notices';
 import { sendToPhoneAtom } from '../../share';
 import { linkAtom } from '../state';
 import { notifyElsewhere } from './arrivals';
@@ -11,10 +11,12 @@ import { addToOutbox, EMPTY_OUTBOX, outboxAtom } from './state';
 import { sendText } from './texts';
 
 function sendTo(link: Link, peer: PeerStatus, { files, texts }: Handed): void {
-  for (const text of texts) attempt(() => sendText(link, peer, text));
+  for (const text of texts) sendText(link, peer, text);
   if (files.length === 0) return;
   link.transfers.send(peer.id, files);
-  notifyElsewhere('Offered to the other phone');
+  notifyElsewhere(
+    peer.state === 'connected' ? 'Offered to the other phone' : `It goes once ${peer.name} is back`,
+  );
 }
 
 async function chooseAmong(peers: PeerStatus[]): Promise<PeerStatus[]> {
@@ -28,13 +30,29 @@ async function chooseAmong(peers: PeerStatus[]): Promise<PeerStatus[]> {
   return (await askToChoose({ title: 'Send to', options: [...each, everyone] })) ?? [];
 }
 
+/** The peers that have been connected since launch. */
+const met = new WeakSet<Peer>();
+
+export function noteConnectedPeers(link: Link): void {
+  link.onPeer((peer) =>
+    peer.status.subscribe(() => peer.status.get().state === 'connected' && met.add(peer)),
+  );
+}
+
+/** During an outage, the user means whoever was just there. A peer of an earlier launch may be long gone. */
+function receiversIn(link: Link): PeerStatus[] {
+  const { peers, redialling } = link.session.get();
+  const present = peers.filter(({ state }) => state !== 'closed');
+  if (present.length > 0 || !redialling) return present;
+  const away = peers.flatMap(({ id }) => link.peer(id) ?? []);
+  return away.filter((peer) => met.has(peer)).map(({ status }) => status.get());
+}
+
 /** With several peers, asks who gets it. False if nobody did. */
 async function sendToChosen(handed: Handed): Promise<boolean> {
   const link = store.get(linkAtom);
   if (!link) return false;
-  const chosen = await chooseAmong(
-    link.session.get().peers.filter(({ state }) => state !== 'closed'),
-  );
+  const chosen = await chooseAmong(receiversIn(link));
   const receivers = chosen.filter(({ id }) => link.peer(id));
   for (const peer of receivers) sendTo(link, peer, handed);
   return receivers.length > 0;

@@ -6,6 +6,7 @@ import type { PastTransfer } from '../transfers.records';
 export const TRANSFER_TOOL = 'file-transfer';
 
 export interface ListedText extends Pick<PastTransfer, 'id' | 'direction' | 'peerName'> {
+  peerId: string;
   text: string;
   state: 'sending' | 'done' | 'failed';
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { linkIn } from '@/core/links';
 import { IconButton } from '@/ui/controls/IconButton';
 import type { MenuItem } from '@/ui/dialogs';
@@ -10,11 +10,13 @@ export const previewOf = (text: string): string => text.trim().slice(0, 120).rep
 
 interface Props {
   text: string;
-  subtitle: string;
+  subtitle: ReactNode;
+  /** In place of Copy. */
+  action?: ReactElement;
   more?: MenuItem;
 }
 
-export function TextRow({ text, subtitle, more }: Props): ReactElement {
+export function TextRow({ text, subtitle, action, more }: Props): ReactElement {
   return (
     <Row
       icon={linkIn(text) ? 'link-outline' : 'chatbox-outline'}
@@ -22,12 +24,14 @@ export function TextRow({ text, subtitle, more }: Props): ReactElement {
       subtitle={subtitle}
       onPress={() => showTextMenu(text, more)}
       trailing={
-        <IconButton
-          look="bare"
-          icon="copy-outline"
-          label="Copy text"
-          onPress={() => copyText(text)}
-        />
+        action ?? (
+          <IconButton
+            look="bare"
+            icon="copy-outline"
+            label="Copy text"
+            onPress={() => copyText(text)}
+          />
+        )
       }
     />
   );

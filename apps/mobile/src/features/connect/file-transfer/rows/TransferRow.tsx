@@ -11,23 +11,13 @@ import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Icon } from '@/ui/display/Icon';
 import { ProgressBar } from '@/ui/display/ProgressBar';
-import { Text } from '@/ui/display/Text';
 import { Row } from '@/ui/layout/Row';
 import { TARGET } from '@/ui/theme';
-import type { Tone } from '@/ui/theme/palette';
 import { paceOf } from '../pace';
 import { pickAgain } from '../sending/picking';
 import { showFileMenu } from './fileMenu';
 import { useThumbnail } from './useThumbnail';
-
-const withVerdict = (verdict: string, tone: Tone, detail: string): ReactElement => (
-  <>
-    <Text variant="helper" tone={tone}>
-      {verdict}
-    </Text>
-    {` · ${detail}`}
-  </>
-);
+import { withVerdict } from './withVerdict';
 
 function failureOf({ error, direction, peerName }: Transfer): ReactElement {
   if (error !== 'pick-again') return withVerdict('Failed', 'danger', sentenceFor(error ?? 'other'));

@@ -1,0 +1,2 @@
+export { hasLoggedFiles, replayLog } from './web/log';
+export { withWriteAheadLog } from './web/loggedInbox';
