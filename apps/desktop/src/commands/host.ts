@@ -2,6 +2,7 @@ import { hostname } from 'node:os';
 import { createLink, LinkError, type Keychain, type Link } from '@toolkit/link';
 import { CAN_REMEMBER } from '@toolkit/link/events';
 import { FolderInbox } from '../files/folderInbox';
+import { addThreadsForFlushing } from '../files/io';
 import { nodePlatform } from '../platform';
 import { fileKeychain, watchForgotten } from '../platform/keychain';
 import { readArguments, readPort, UsageError } from './arguments';
@@ -77,6 +78,7 @@ export async function run(args: string[]): Promise<number> {
   }
   const { sources } = select(positionals);
   const port = readPort(values.port);
+  addThreadsForFlushing();
   const inbox = new FolderInbox(values.inbox);
   const platform = await nodePlatform(values.lan);
   const keychain = values.remember ? fileKeychain(values.inbox) : undefined;

@@ -6,7 +6,12 @@ import { promisify } from 'node:util';
 const THREADED_BYTES = 128 * 1024;
 
 // Flushes made side by side share the file system's commits.
-const FLUSHES_AT_ONCE = 64;
+const FLUSHES_AT_ONCE = 32;
+
+/** Each flush holds one of Node's threads, which are four unless this comes before their first use. */
+export function addThreadsForFlushing(): void {
+  process.env.UV_THREADPOOL_SIZE ??= String(FLUSHES_AT_ONCE + 4);
+}
 
 const flushInThread = promisify(fsync);
 const readInThread = promisify(read);
