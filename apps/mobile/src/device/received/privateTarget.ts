@@ -4,6 +4,7 @@ import type { Location, SaveTarget } from './types';
 
 const PREFIX = 'store:';
 export const RECEIVED_FOLDER = 'received';
+export const PARTS_FOLDER = 'parts';
 
 export const privateLocation = (path: string): Location => PREFIX + path;
 

@@ -5,6 +5,7 @@ import { keepRunning } from '@/device/background';
 import { keepAwake } from '@/device/keepAwake';
 import { linkPlatform } from '@/device/link';
 import { loadLate } from '@/device/loadLate';
+import { PARTS_FOLDER } from '@/device/received/privateTarget';
 import { withWriteAheadLog } from '@/device/received/writeAheadLog';
 import { report } from '@/device/report';
 import { beginActivity } from '../activities';
@@ -64,7 +65,10 @@ export async function startLink(): Promise<Link> {
     orNothing(openKeychain()),
     orNothing(openJournal()),
   ]);
-  const inbox = withWriteAheadLog(createInbox('parts', receivingTarget), recoverReceivedFiles());
+  const inbox = withWriteAheadLog(
+    createInbox(PARTS_FOLDER, receivingTarget),
+    recoverReceivedFiles(),
+  );
   const link = createLink({
     platform: linkPlatform,
     inbox: { ...inbox, findElsewhere: findInGallery },

@@ -13,10 +13,17 @@ import { report } from '../../../report';
 const KEPT_MS = 90_000;
 const COMPARE_STEP = 4 * 2 ** 20;
 
-/** The files' bytes lie end to end, since each Blob costs a flush of its own. */
+interface Entry {
+  path: string;
+  size: number;
+}
+
 interface Group {
-  entries: { path: string; size: number }[];
+  copies: Entry[];
+  /** The copies end to end, since each Blob costs a flush of its own. */
   content: Blob;
+  /** A file that was flushed under an earlier name. */
+  renamed?: Entry & { from: string };
   at: number;
 }
 
@@ -35,18 +42,24 @@ function removeLater(log: IDBPDatabase<Schema>, key: number, ageMs = 0): void {
   setTimeout(() => void log.delete('groups', key).catch(report), KEPT_MS - ageMs);
 }
 
+async function append(group: Omit<Group, 'at'>): Promise<void> {
+  const log = await database();
+  const { store, done } = log.transaction('groups', 'readwrite', { durability: 'strict' });
+  const [key] = await Promise.all([store.add({ ...group, at: Date.now() }), done]);
+  removeLater(log, key);
+}
+
 /** Resolves once the files, given by path, are on disk. */
-export async function appendToLog(logged: LoggedFiles): Promise<void> {
-  const entries = [...logged].map(([path, data]) => ({
+export function logCopies(logged: LoggedFiles): Promise<void> {
+  const copies = [...logged].map(([path, data]) => ({
     path,
     size: data instanceof Blob ? data.size : data.length,
   }));
-  const content = new Blob([...logged.values()]);
-  const log = await database();
-  const { store, done } = log.transaction('groups', 'readwrite', { durability: 'strict' });
-  const [key] = await Promise.all([store.add({ entries, content, at: Date.now() }), done]);
-  removeLater(log, key);
+  return append({ copies, content: new Blob([...logged.values()]) });
 }
+
+export const logRename = (renamed: Group['renamed']): Promise<void> =>
+  append({ copies: [], content: new Blob(), renamed });
 
 export const hasLoggedFiles = async (): Promise<boolean> =>
   (await (await database()).count('groups')) > 0;
@@ -77,9 +90,13 @@ export async function replayLog(isWanted: (path: string) => boolean): Promise<vo
   const log = await database();
   const [keys, groups] = await Promise.all([log.getAllKeys('groups'), log.getAll('groups')]);
   const newest = new Map<string, Blob>();
-  for (const { entries, content } of groups) {
+  for (const { copies, content, renamed } of groups) {
     let offset = 0;
-    for (const { path, size } of entries) newest.set(path, content.slice(offset, (offset += size)));
+    for (const { path, size } of copies) newest.set(path, content.slice(offset, (offset += size)));
+    if (!renamed) continue;
+    const { from, path, size } = renamed;
+    newest.delete(path);
+    if (isWanted(path) && (await files.size(from)) === size) await files.move(from, path);
   }
   let writtenAt = groups.at(-1)?.at ?? 0;
   for (const [path, copy] of newest) {

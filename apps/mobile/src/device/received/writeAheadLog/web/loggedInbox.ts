@@ -1,15 +1,19 @@
-import type { Inbox } from '@toolkit/link';
+import type { Destination, Inbox } from '@toolkit/link';
 import { files } from '../../../files';
 import type { Bytes } from '../../../files/types';
 import { fileAt, folderAt, releaseAll } from '../../../files/web/handles';
 import { report } from '../../../report';
-import { privateLocation, receivedPath } from '../../privateTarget';
-import { appendToLog, type LoggedFiles } from './log';
+import { PARTS_FOLDER, privateLocation, receivedPath } from '../../privateTarget';
+import { logCopies, logRename, type LoggedFiles } from './log';
 
 /** A first chunk that is shorter than this is its whole file. */
 const CHUNK_BYTES = 2 ** 20;
 const MOST_HELD_BYTES = 32 * CHUNK_BYTES;
 const HELD_BEFORE_WAITING = 500;
+const FLUSH_AHEAD_BYTES = 16 * CHUNK_BYTES;
+const MOST_COPIED_BEFORE_VERDICT = 64 * CHUNK_BYTES;
+/** A larger file takes so long to arrive that its part's name is on disk by then. */
+const MOST_COPIED = 4096 * CHUNK_BYTES;
 
 async function writeWhole(path: string, bytes: Bytes): Promise<void> {
   await files.writeAt(path, 0, bytes).catch(async (error: unknown) => {
@@ -19,12 +23,19 @@ async function writeWhole(path: string, bytes: Bytes): Promise<void> {
 }
 
 async function commit(group: LoggedFiles): Promise<void> {
-  const isLogged = await appendToLog(group).then(() => true, report);
+  const isLogged = await logCopies(group).then(() => true, report);
   await Promise.all(
     [...group].map(async ([path, data]) => data instanceof Blob || writeWhole(path, data)),
   );
   // With no room for a copy, this is the most that can be done.
   if (!isLogged) await files.flush(...group.keys());
+}
+
+/** Its bytes and its new name are flushed. The copy, slow to make, guards only the part's old name. */
+async function commitLarge(key: string, path: string, file: Blob): Promise<void> {
+  const renamed = { from: `${PARTS_FOLDER}/${key}`, path, size: file.size };
+  await Promise.all([files.flush(path), logRename(renamed).catch(report)]);
+  if (file.size <= MOST_COPIED) logCopies(new Map([[path, file]])).catch(report);
 }
 
 /**
@@ -42,6 +53,19 @@ export function withWriteAheadLog(inbox: Inbox, replayed: Promise<void>): Inbox 
     return held.delete(key);
   }
 
+  async function finishPart(
+    key: string,
+    destination: Destination,
+    path: string,
+  ): Promise<string | null> {
+    const location = await inbox.finish(key, destination);
+    if (location === null) return null;
+    const file = await (await fileAt(path).finally(releaseAll)).getFile();
+    if (file.size > MOST_COPIED_BEFORE_VERDICT) await commitLarge(key, path, file);
+    else group.set(path, file);
+    return location;
+  }
+
   return {
     ...inbox,
     // The link lists a folder before it gives any name in it.
@@ -49,21 +73,20 @@ export function withWriteAheadLog(inbox: Inbox, replayed: Promise<void>): Inbox 
     async writePart(key, offset, bytes) {
       // Or the progress shown would run far ahead of the disk.
       if (held.size > HELD_BEFORE_WAITING) await committing?.catch(() => undefined);
-      if (offset > 0 || bytes.length >= CHUNK_BYTES || heldBytes > MOST_HELD_BYTES)
-        return inbox.writePart(key, offset, bytes);
-      held.set(key, bytes.slice());
-      heldBytes += bytes.length;
+      if (offset === 0 && bytes.length < CHUNK_BYTES && heldBytes < MOST_HELD_BYTES) {
+        heldBytes += bytes.length;
+        return void held.set(key, bytes.slice());
+      }
+      await inbox.writePart(key, offset, bytes);
+      if (offset > 0 && offset % FLUSH_AHEAD_BYTES === 0) inbox.flushParts?.([key]).catch(report);
     },
     removePart: async (key) => (release(key) ? undefined : inbox.removePart(key)),
     async finish(key, destination) {
       const path = receivedPath(...destination.folders, destination.name);
       const bytes = held.get(key);
-      const isFree = bytes
-        ? (await files.size(path)) === null
-        : await inbox.finish(key, destination);
-      if (!isFree) return null;
-      const data = bytes ?? (await (await fileAt(path).finally(releaseAll)).getFile());
-      group.set(path, data);
+      if (!bytes) return finishPart(key, destination, path);
+      if ((await files.size(path)) !== null) return null;
+      group.set(path, bytes);
       release(key);
       return privateLocation(path);
     },
