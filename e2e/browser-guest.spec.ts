@@ -181,7 +181,7 @@ test('the app invites a browser, lets it in, swaps folders with it, and stops', 
   await expect(field(visitor, /^Type the code/)).toBeVisible();
 });
 
-test('the page works against the phone’s bundle of the link, and takes a dropped file', async ({
+test('the page works against the phone’s bundle of the link, takes a dropped file, and joins again after a Stop that it missed', async ({
   visitor,
   lan,
 }) => {
@@ -197,14 +197,18 @@ test('the page works against the phone’s bundle of the link, and takes a dropp
     acceptAll: true,
     deviceName: () => 'Pixel',
   });
-  try {
-    await link.host();
+  async function invite() {
     link.browsers.invite(guestPage());
     await visitor.goto(lan.urlOf(pageUrl(link.browsers.invitation.get())));
     await expect.poll(link.browsers.visitors.get).toHaveLength(1);
     const [{ id }] = link.browsers.visitors.get();
     link.browsers.answer(id, true);
     await text(visitor, 'Connected to Pixel').waitFor();
+    return id;
+  }
+  try {
+    await link.host();
+    const id = await invite();
     const film = fileOf('film.mp4', 5e6);
     link.transfers.send(id, [film]);
     const saved = await downloaded(visitor, 'Download all');
@@ -215,6 +219,12 @@ test('the page works against the phone’s bundle of the link, and takes a dropp
     for (const type of ['dragEnter', 'dragOver', 'drop'] as const)
       await session.send('Input.dispatchDragEvent', { type, ...drag });
     await expect.poll(() => inbox.holds(path.basename(saved), film)).toBe(true);
+
+    await lan.cutFor(0);
+    link.browsers.stop();
+    await field(visitor, /^Type the code/).waitFor(SLOW);
+    await invite();
+    await expect(button(visitor, 'Download film.mp4')).toBeVisible();
   } finally {
     await link.leave();
   }

@@ -119,7 +119,7 @@ export class Host {
   }
 
   private isFullWithout(peerId?: string): boolean {
-    const guests = this.context.peers.all();
+    const guests = this.context.peers.all().filter(({ sessionId }) => sessionId !== undefined);
     return (
       guests.filter(({ id, state }) => id !== peerId && state !== 'closed').length >= MAX_GUESTS
     );

@@ -53,6 +53,15 @@ test('a host that comes back an hour later, elsewhere, is found, and shows no co
   expect(ends.host.session().invitation).toBeNull();
 });
 
+test('guests of the last launch take no place until they are back', async () => {
+  const others = Array.from({ length: 7 }, (_, number) => world.device(`Guest ${number}`));
+  for (const guest of others) await world.connect(ends.host, guest);
+  for (const guest of [ends.guest, ...others]) guest.kill();
+  const newcomer = world.device('New');
+  await world.connect(world.restart(ends.host), newcomer);
+  expect(newcomer.session().state).toBe('connected');
+});
+
 test('joining the same host again keeps the peer, and a wrong code keeps the session', async () => {
   const peers = [ends.host.peer(), ends.guest.peer()];
   const onRestart = jest.fn();

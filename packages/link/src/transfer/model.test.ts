@@ -11,7 +11,10 @@ const POOL = Array.from({ length: 10 }, (_, number) =>
 /** Two devices, and the model: which files each owner has asked to send. */
 class Scene {
   readonly world = new World({ bytesPerSecond: 20e6, roundTripMs: 10 });
-  readonly ends = ['Ann', 'Ben'].map((name) => this.world.device(name, { acceptAll: false }));
+  readonly ends = [
+    this.world.device('Ann', { acceptAll: false, whenRecorded: () => pause(this.world.clock, 25) }),
+    this.world.device('Ben', { acceptAll: false }),
+  ];
   readonly wanted = [new Set<(typeof POOL)[0]>(), new Set<(typeof POOL)[0]>()];
 
   send(at: number, pick: number) {
