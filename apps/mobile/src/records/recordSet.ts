@@ -17,7 +17,7 @@ export interface RecordKind<T> extends Format<T> {
   order?: (a: T, b: T) => number;
   /** The files and folders that are deleted, backed up and restored with a record. */
   files?: (record: T) => string[];
-  /** In a browser, each save waits for the disk. For what another device is told has arrived. */
+  /** Each save waits for the disk. For what another device is told has arrived. */
   flush?: boolean;
 }
 

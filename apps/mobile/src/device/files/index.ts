@@ -1,12 +1,12 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
-import { Platform } from 'react-native';
 import { hardware } from '../hardware';
 import { lastPart, toBytes } from './names';
 import {
   nativeFile,
   privateRoot,
   readRange,
+  recordsFolder,
   scratchFile,
   sourceAt,
   uriUnder,
@@ -59,12 +59,6 @@ async function copyFrom(uri: string, draft: File): Promise<void> {
   const seekable = uri.startsWith('content:') ? await hardware().makeSeekable(uri, draft.uri) : uri;
   if (seekable === uri) await new File(uri).copy(draft);
 }
-
-/** Where MMKV keeps the records. */
-const recordsFolder = (): Directory =>
-  Platform.OS === 'ios'
-    ? new Directory(Paths.document.parentDirectory, 'Library', 'mmkv')
-    : new Directory(Paths.document, 'mmkv');
 
 const sizeOf = (folder: Directory): number => (folder.exists ? (folder.size ?? 0) : 0);
 

@@ -18,6 +18,12 @@ export function privateRoot(): Directory {
   return (root = folder);
 }
 
+/** Where MMKV keeps the records. */
+export const recordsFolder = (): Directory =>
+  Platform.OS === 'ios'
+    ? new Directory(Paths.document.parentDirectory, 'Library', 'mmkv')
+    : new Directory(Paths.document, 'mmkv');
+
 /** With any of `!'*~` left in a URI, Android's gallery cannot tell the file's type. */
 const escaped = (name: string): string =>
   encodeURIComponent(name).replace(

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Asset } from 'expo-media-library';
 import { Platform } from 'react-native';
+import { transferHistory } from '@/runtime/connection/transfers.records';
 import { fakeHardware } from '@/testing/hardware';
 import { files } from '../files';
 import { nativeFile } from '../files/native';
@@ -110,4 +111,13 @@ test('an empty folder is made and flushed, also before a folder is chosen', asyn
   expect(fakeHardware.flushToDisk).toHaveBeenLastCalledWith(
     expect.arrayContaining([expect.stringMatching(/\/Album$/)]),
   );
+});
+
+test('a history entry is flushed, since a file inside the app is found only by it', async () => {
+  const entry = { id: 'a', peerName: 'Ann', fileName: 'a', bytes: 1, checksum: '', at: 1 };
+  await transferHistory.put({ ...entry, direction: 'incoming', location: 'store:received/a' });
+  expect(fakeHardware.flushToDisk).toHaveBeenLastCalledWith([
+    expect.stringMatching(/\/mmkv\/records\.transfer$/),
+    expect.stringMatching(/\/mmkv\/records\.transfer\.crc$/),
+  ]);
 });

@@ -75,7 +75,8 @@ test('a phone hosts, receives a file, watches a camera and takes a call', async 
   await press('File transfer');
   await shows('1 file verified · 1 unfinished');
 
-  expect(fakeHardware.flushToDisk).toHaveBeenCalledTimes(2);
+  // Its bytes, its name and its history entry.
+  expect(fakeHardware.flushToDisk).toHaveBeenCalledTimes(3);
 
   void other.devices.remember(hostId);
   await press('Remember');
