@@ -30,7 +30,7 @@ test('the Light meter surveys and records on another phone', async ({ page, newD
   await shoot(page, 'light-remote');
   await button(page, 'Stop').click();
   await button(page, 'Recordings').click();
-  await expect(button(page, /^Browser \d+, .*\d (s|min)$/)).toBeVisible();
+  await expect(button(page, /^Browser \d+, .*\d (s|min) · /)).toBeVisible();
   await button(page, 'Back').click();
   await page.getByRole('radio', { name: 'Room' }).click();
   await button(page, 'Survey').click();
