@@ -18,8 +18,7 @@ interface Props {
 }
 
 const HEIGHT = 44;
-/** It builds a label for each point of `data`, so the signal goes in `data2`. */
-const UNSEEN = [{ value: 0 }, { value: 0 }];
+const NO_LINE: never[] = [];
 
 export function LiveChart({ caption, points, leastSpan = 0, format }: Props): ReactElement {
   const colors = useColors();
@@ -42,9 +41,9 @@ export function LiveChart({ caption, points, leastSpan = 0, format }: Props): Re
           {width > 0 && line.length > 1 && (
             <View style={styles.chart}>
               <LineChart
-                data={UNSEEN}
+                // It builds elements for each point of its first line and its last, even hidden ones.
                 data2={line}
-                color1="transparent"
+                data3={NO_LINE}
                 color2={colors.accent}
                 thickness2={1.5}
                 width={width}

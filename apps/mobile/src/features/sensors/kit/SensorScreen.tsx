@@ -4,7 +4,6 @@ import type { ScalarSample, SensorSource } from '@/core/signal/source';
 import { definePreference } from '@/records/preferences';
 import { useTool } from '@/widgets/ToolScreen';
 import type { MenuItem } from '@/ui/dialogs';
-import { StatStrip } from '@/ui/display/Reading';
 import { useObserved } from '@/ui/hooks/useObserved';
 import { Section } from '@/ui/layout';
 import { AlertHint, AlertRow } from './alert/AlertRow';
@@ -15,6 +14,7 @@ import { CalibrateButton, HoldButton, ResetStatsButton } from './controls';
 import { LiveChart } from './LiveChart';
 import { LiveReading } from './LiveReading';
 import { wrapped, type MeterRules } from './meter';
+import { RangeStrip } from './RangeStrip';
 import { MeterLayout } from './remote/MeterLayout';
 import { SourceRow } from './remote/sourceControls';
 import { formatIn, type ShownUnit, type UnitTable } from './shownUnit';
@@ -177,12 +177,11 @@ export function SensorScreen<S extends ScalarSample>(props: SensorScreenProps<S>
     >
       {fill(({ min, mean, max, windowS, points }) => (
         <>
-          <StatStrip
-            stats={[
-              { label: 'Min', value: digitsOf(min) },
-              { label: props.decibels ? 'Leq' : 'Mean', value: digitsOf(mean) },
-              { label: 'Max', value: digitsOf(max) },
-            ]}
+          <RangeStrip
+            min={digitsOf(min)}
+            mean={digitsOf(mean)}
+            max={digitsOf(max)}
+            meanLabel={props.decibels ? 'Leq' : undefined}
           />
           <LiveChart
             caption={`Last ${formatSpan(windowS)}${stored ? ' · calibrated' : ''}`}

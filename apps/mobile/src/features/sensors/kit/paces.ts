@@ -6,5 +6,3 @@ export const NEEDLE_HZ = 10;
 export const READING_HZ = 5;
 /** Also for peaks and other slow figures. */
 export const CHART_HZ = 2.5;
-/** Halfway between two readings, for a screen whose figures and chart would not fit in one frame. */
-export const CHART_LATE_MS = 500 / READING_HZ;

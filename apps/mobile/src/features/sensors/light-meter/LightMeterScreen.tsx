@@ -31,7 +31,7 @@ import { LIGHT_UNITS, SOURCE_NAMES, type LightSample, type LiveSourceId } from '
 import { LightHistory, LuxReading, NoReading, Steadiness } from './reading/LuxReading';
 import { MeterOptions } from './reading/MeterOptions';
 import { TiltWarning } from './reading/TiltWarning';
-import { useLight, type LiveLight } from './reading/useLight';
+import { useLight, useLiveLight, type LiveLight, type RunningLight } from './reading/useLight';
 import { useLightSource, type LightSource } from './reading/useLightSource';
 import { chooseSource, useSource } from './reading/useSource';
 import { LIGHT_FORMAT } from './recording/importLux';
@@ -63,12 +63,19 @@ function recordingPlans({
 
 interface ViewProps {
   view: ViewId;
-  light: LiveLight;
+  running: RunningLight;
   unit: ShownUnit;
 }
 
+/** Only the headline is greyed when stale, so nothing else may show or take that reading. */
+function useFreshLight(running: RunningLight): LiveLight {
+  const light = useLiveLight(running);
+  return useStaleReason() !== null && !light.held ? { ...light, reading: null } : light;
+}
+
 /** Each view leads with its own answer. */
-function Headline({ view, light, unit }: ViewProps): ReactElement {
+function Headline({ view, running, unit }: ViewProps): ReactElement {
+  const light = useLiveLight(running);
   const { reading, min, max, alert } = light;
   const task = usePreferenceValue(chosenTask);
   if (view === 'meter') {
@@ -99,7 +106,8 @@ function Headline({ view, light, unit }: ViewProps): ReactElement {
   );
 }
 
-function Details({ view, light, unit, from }: ViewProps & { from: string }): ReactElement {
+function Details({ view, running, unit, from }: ViewProps & { from: string }): ReactElement {
+  const light = useFreshLight(running);
   const { reading } = light;
   if (view === 'photo') return <PhotoView unit={unit} reading={reading} />;
   if (view === 'plants') return <PlantsView reading={reading} />;
@@ -112,6 +120,10 @@ function Details({ view, light, unit, from }: ViewProps & { from: string }): Rea
   );
 }
 
+function LivePhotoButtons({ running }: { running: RunningLight }): ReactElement {
+  return <PhotoButtons reading={useFreshLight(running).reading} />;
+}
+
 function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
   const [unit] = useUnit(LIGHT_UNITS);
   const [view, setView] = usePreference(chosenView);
@@ -120,8 +132,6 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
   const measured = useLightSource(source);
   const light = useLight(measured, unit);
   const isStale = useStaleReason() !== null;
-  // Only the headline is greyed when stale, so nothing else may show or take that reading.
-  const reading = isStale && !light.held ? null : light.reading;
   const liesFaceUp = !measured.phone && source !== 'back' && view !== 'photo';
   const recordable = {
     plan: () => recordingPlans(measured),
@@ -140,7 +150,7 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
   const buttons: Record<ViewId, ReactNode> = {
     meter: withCalibrate(<RecordButton {...recordable} />),
     room: withCalibrate(<SurveyButton />),
-    photo: <PhotoButtons reading={reading} />,
+    photo: <LivePhotoButtons running={light} />,
     plants: <MeasureDayButton {...recordable} source={measured} />,
   };
 
@@ -158,7 +168,7 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
         header={<Segments label="View" options={ALL_VIEWS} value={view} onChange={setView} />}
         reading={
           <>
-            <Headline view={view} light={light} unit={unit} />
+            <Headline view={view} running={light} unit={unit} />
             <AlertHint alert={light.alert} />
             {liesFaceUp && !light.held && <TiltWarning />}
           </>
@@ -173,13 +183,13 @@ function LiveScreen({ source }: { source: LiveSourceId }): ReactElement {
         }
       >
         {source !== 'sensor' && <CameraAim facing={source} />}
-        <Details view={view} light={{ ...light, reading }} unit={unit} from={from} />
+        <Details view={view} running={light} unit={unit} from={from} />
       </MeterLayout>
       {calibrating && (
         <CalibrationSheet
           source={source}
           unit={unit}
-          sample={() => light.sample}
+          sample={() => light.shown.get().sample}
           onClose={() => setCalibrating(false)}
         />
       )}

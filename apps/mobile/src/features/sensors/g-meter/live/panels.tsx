@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/controls/Button';
 import { StatStrip } from '@/ui/display/Reading';
 import { Hint } from '@/ui/display/states';
@@ -7,7 +7,7 @@ import { Text } from '@/ui/display/Text';
 import { Across } from '@/ui/layout';
 import { LiveChart } from '../../kit/LiveChart';
 import { LiveReading } from '../../kit/LiveReading';
-import { CHART_HZ, CHART_LATE_MS, READING_HZ } from '../../kit/paces';
+import { CHART_HZ, READING_HZ } from '../../kit/paces';
 import type { ShownUnit } from '../../kit/shownUnit';
 import { usePolled } from '../../kit/useSamples';
 import type { ChannelView } from './channel';
@@ -15,6 +15,9 @@ import { asStats, type Figure } from './figures';
 import { filterName } from '../settings';
 import { formatFinely, formatLoad } from '../units';
 import { useFeed, type Feed, type Gauges } from './useGauges';
+
+/** A browser draws on the script's thread, so there the chart waits for a frame between two readings. */
+const CHART_LATE_MS = Platform.OS === 'web' ? 500 / READING_HZ : 0;
 
 interface HeadlineProps {
   feed: Feed<ChannelView>;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StatStrip } from '@/ui/display/Reading';
 import { Hint } from '@/ui/display/states';
 import { LiveChart } from '../../kit/LiveChart';
 import { LiveReading } from '../../kit/LiveReading';
+import { RangeStrip } from '../../kit/RangeStrip';
 import { formatIn, type ShownUnit } from '../../kit/shownUnit';
 import { useUnit } from '../../kit/useUnit';
 import { atLeast, figureAgainst, isSteady, LIGHT_UNITS, sceneLike } from './lux';
@@ -65,13 +65,7 @@ export function LightHistory({ light, unit, from }: HistoryProps): ReactElement 
     atLeast(formatIn(unit, lux), highest >= ceilingLux);
   return (
     <>
-      <StatStrip
-        stats={[
-          { label: 'Min', value: figure(min, min) },
-          { label: 'Mean', value: figure(mean, max) },
-          { label: 'Max', value: figure(max, max) },
-        ]}
-      />
+      <RangeStrip min={figure(min, min)} mean={figure(mean, max)} max={figure(max, max)} />
       <LiveChart
         caption={`Last ${windowS} s · ${from}`}
         points={points}
