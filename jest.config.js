@@ -20,6 +20,7 @@ const inMemory = {
 const esmOnly = [
   'clipper2-ts',
   'delaunator',
+  'exifreader',
   'robust-predicates',
   '@noble',
   'modern-tar',

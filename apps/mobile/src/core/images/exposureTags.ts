@@ -5,16 +5,14 @@ export interface ExposureSettings {
   aperture: number;
 }
 
-const TAGS = ['ExposureTime', 'FNumber', 'ISOSpeedRatings', 'ShutterSpeedValue', 'ApertureValue'];
-
 const ratioOf = (tag?: { value: [number, number] }): number =>
   tag ? tag.value[0] / tag.value[1] : NaN;
 
 /** From a photo's EXIF. Null unless all three are there: a lens without contacts writes f/0. */
 export async function readExposureTags(photo: Uint8Array): Promise<ExposureSettings | null> {
-  const { load } = await import('exifreader');
+  const { exposureReader } = await import('./exposureReader.treeShaken');
   try {
-    const { exif = {} } = load(photo, { expanded: true, includeTags: { exif: TAGS } });
+    const { exif = {} } = await exposureReader.load(photo);
     const settings = {
       iso: [exif.ISOSpeedRatings?.value ?? NaN].flat()[0] ?? NaN,
       seconds: ratioOf(exif.ExposureTime) || 2 ** -ratioOf(exif.ShutterSpeedValue),
