@@ -49,6 +49,8 @@ test('Total waits, reads, converts, holds, alarms and marks a clipped peak', asy
   await expect(reading(page)).toHaveText('1.00');
   await expect(axis(page, 'X')).toHaveText('0.60');
   await expect(axis(page, 'Z')).toHaveText('-0.80');
+  const bar = async (name: string) => (await page.getByTestId(`bar-${name}`).boundingBox())?.width;
+  await expect.poll(async () => (await bar('x')) / (await bar('z'))).toBeCloseTo(0.75, 1);
   await expect(text(page, /Last 10 s · \d+ Hz · No filter/)).toBeVisible();
   await shoot(page, 'total');
   await shootSideways(page, 'total');
@@ -102,6 +104,8 @@ test('Drive finds a leaning mount from a launch, and holds a long corner', async
   await expectNear(stat(page, 'Left'), 0);
   await expect(text(page, 'Horizontal · 2 Hz filter')).toBeVisible();
   await expectNear(reading(page), 0.6);
+  const dot = page.getByTestId('drive-dot');
+  await expect.poll(async () => (await dot.boundingBox())?.x).toBeGreaterThan(240);
   if (process.env.SHOTS) {
     await feel((t) => car(0.55 * Math.sin(t * 1.3) - 0.1, 0.7 * Math.cos(t * 1.3)));
     await page.waitForTimeout(9000);

@@ -24,11 +24,11 @@ import { runChecks, type Check, type CheckResult } from './runChecks';
 
 const TITLE = 'Check this phone';
 
-/** In the order shown, so that a failure is never out of sight. */
+/** In the order shown, so that what needs the user is never out of sight. */
 const SECTIONS: { outcome: CheckResult['outcome']; title: string; icon: IconName; tone: Tone }[] = [
   { outcome: 'failed', title: 'Failed', icon: 'close-circle', tone: 'danger' },
-  { outcome: 'passed', title: 'Passed', icon: 'checkmark-circle', tone: 'good' },
   { outcome: 'skipped', title: 'Skipped', icon: 'play-skip-forward-outline', tone: 'faint' },
+  { outcome: 'passed', title: 'Passed', icon: 'checkmark-circle', tone: 'good' },
   { outcome: 'absent', title: 'Absent from this device', icon: 'remove', tone: 'faint' },
 ];
 
