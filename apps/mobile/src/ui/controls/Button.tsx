@@ -1,5 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useAtomValue } from 'jotai';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { questionsAtom } from '../dialogs';
 import { Icon, type IconName } from '../display/Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text } from '../display/Text';
@@ -17,6 +19,12 @@ interface Props extends Omit<TapProps, 'children'> {
 
 /** On narrower screens, buttons that share a row drop their icons to keep their words whole. */
 const ROOM_FOR_ICONS = 350;
+
+/** Work that waits for the user's answer is not shown as running. */
+function Busy({ color, children }: { color: string; children: ReactNode }): ReactNode {
+  const isAsking = useAtomValue(questionsAtom).length > 0;
+  return isAsking ? children : <ActivityIndicator aria-hidden size={18} color={color} />;
+}
 
 /** While an async `onPress` runs, the button shows that it is busy and takes no second press. */
 export function Button({
@@ -36,6 +44,7 @@ export function Button({
   const plainTone = small ? 'accent' : 'main';
   const tone = ({ primary: 'onAccent', danger: 'danger', plain: plainTone } as const)[kind];
   const backgroundColor = kind === 'primary' ? colors.accent : small ? colors.field : colors.card;
+  const symbol = icon && roomy && <Icon name={icon} size={18} tone={tone} />;
 
   function press(): unknown {
     const work = busy ? undefined : onPress?.();
@@ -53,11 +62,7 @@ export function Button({
       {...rest}
     >
       <View style={[styles.face, small ? styles.pill : styles.full, { backgroundColor }]}>
-        {busy ? (
-          <ActivityIndicator aria-hidden size={18} color={colors[tone]} />
-        ) : (
-          icon && roomy && <Icon name={icon} size={18} tone={tone} />
-        )}
+        {busy ? <Busy color={colors[tone]}>{symbol}</Busy> : symbol}
         <Text variant="strong" tone={tone} center maxFontSizeMultiplier={1.4} style={styles.label}>
           {label}
         </Text>

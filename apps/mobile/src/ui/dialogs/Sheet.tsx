@@ -19,6 +19,7 @@ import { IconButton } from '../controls/IconButton';
 import { Tap } from '../controls/Tap';
 import { Across } from '../layout';
 import { Text } from '../display/Text';
+import { useNoticeInsetWhile } from '../notices/noticeInset';
 import { GUTTER, radius, READABLE_WIDTH, space, timing, useColors } from '../theme';
 
 export const InsideSheet = createContext(false);
@@ -79,6 +80,7 @@ function Contents({ title, onClose, children }: Omit<Props, 'open'>): ReactEleme
       role="dialog"
       aria-modal
       aria-label={title}
+      onLayout={useNoticeInsetWhile(true)}
       style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
     >
       <Across>
@@ -122,6 +124,8 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'open'>): ReactElem
       topInset={insets.top}
       animationConfigs={{ duration: timing.layout }}
       enableContentPanningGesture={false}
+      // Otherwise it has spare room below, into which a browser scrolls when a field takes the focus.
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       backdropComponent={(props) => <Backdrop {...props} onPress={onClose} />}
       backgroundComponent={Ground}

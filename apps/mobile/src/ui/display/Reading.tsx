@@ -27,6 +27,7 @@ export function Reading({ value, unit, tone, onPressUnit }: ReadingProps): React
   const none = value === NO_READING;
   const full = typeScale.reading.fontSize;
   const fontSize = none ? DASH_SIZE : Math.min(full, room / (value.length * DIGIT_WIDTH));
+  const letterSpacing = typeScale.reading.letterSpacing * (fontSize / full);
   // Smaller digits sink to the unit's baseline.
   const transform = [{ translateY: (full - fontSize) * HALF_DIGIT_HEIGHT }];
   const unitText = (
@@ -48,7 +49,7 @@ export function Reading({ value, unit, tone, onPressUnit }: ReadingProps): React
         tabular
         allowFontScaling={false}
         numberOfLines={1}
-        style={[{ fontSize, transform }, none && styles.none]}
+        style={[{ fontSize, letterSpacing, transform }, none && styles.none]}
       >
         {value}
       </Text>

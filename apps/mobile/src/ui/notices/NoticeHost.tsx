@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Button } from '../controls/Button';
@@ -13,6 +13,8 @@ import { GUTTER, radius, space, useColors } from '../theme';
 /** Clears one row of actions, so that notices stand in the same place on most screens. */
 const ABOVE_ACTIONS = 96;
 const ABOVE_FOOTER = 4;
+/** Above a sheet that leaves less room than this, a notice overlaps its title. */
+const LEAST_ROOM = 96;
 
 function NoticeCard({
   text1,
@@ -22,8 +24,10 @@ function NoticeCard({
 }: ToastConfigParams<{ action?: NoticeAction; failed?: boolean }>): ReactElement | null {
   const colors = useColors();
   const { action, failed } = props;
-  const usual = useSafeAreaInsets().bottom + ABOVE_ACTIONS;
-  const marginBottom = Math.max(0, useAtomValue(noticeInsetAtom) + ABOVE_FOOTER - usual);
+  const { top, bottom } = useSafeAreaInsets();
+  const highest = useWindowDimensions().height - top - LEAST_ROOM;
+  const inset = Math.min(useAtomValue(noticeInsetAtom) + ABOVE_FOOTER, highest);
+  const marginBottom = Math.max(0, inset - bottom - ABOVE_ACTIONS);
   if (!isVisible) return null;
   return (
     <View
