@@ -125,6 +125,7 @@ test('an imported drive gets its line on the outline, and exports positions only
   await button(page, /Set the line/).click();
   await page.getByTestId('track-outline').click({ position: { x: 170, y: 20 } });
   await expect(text(page, 'Laps · 4')).toBeVisible();
+  await expect(page.getByTestId('track-outline')).toBeInViewport();
   await expect(page.getByTestId('lap-gap')).toHaveText(/Lap \d is \+\d\.\d\d s at 9[34]\d m/);
 
   await button(page, 'Export CSV').click();

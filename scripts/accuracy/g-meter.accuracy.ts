@@ -31,7 +31,12 @@ import {
   residualOf,
 } from '@/features/sensors/g-meter/calibration/sixFaces';
 import { ON_A_TABLE, POSE, Steadiness } from '@/features/sensors/g-meter/calibration/steadiness';
-import { speedChangeIn } from '@/features/sensors/g-meter/recording/speedChange';
+import {
+  isUpward,
+  levelExcess,
+  speedChangeIn,
+} from '@/features/sensors/g-meter/recording/speedChange';
+import { totalAt } from '@/features/sensors/g-meter/recording/traces';
 import { Envelope } from '@/features/sensors/kit/recordings/store/envelope';
 import { readAcceleration } from '@/features/sensors/kit/acceleration/readAcceleration';
 import { analysisOf, fillEnvelopes, linesIn } from '../analyse/g-meter.analyse';
@@ -267,13 +272,20 @@ async function lift(): Promise<void> {
 async function liftSpeed(): Promise<void> {
   const [file, answers] = [dataPath('lift-ride/skyscrapper_up.csv'), { 'time-unit': 'ms' }];
   const { rest, durationS, samples } = await analysisOf(file, answers);
-  const total = new Envelope({ from: 0, to: durationS }, samples);
-  await fillEnvelopes(file, answers, [total]);
   if (!rest) throw new Error('The lift is never at rest.');
-  const { largest } = speedChangeIn(
-    { envelope: total, overview: total, range: { from: 4, to: 34.5 } },
-    magnitude(rest),
+  const [whole, range] = [
+    { from: 0, to: durationS },
+    { from: 4, to: 34.5 },
+  ];
+  const [total, excess] = [new Envelope(whole, samples), new Envelope(whole, samples)];
+  await fillEnvelopes(
+    file,
+    answers,
+    [{ value: totalAt }, { value: levelExcess(rest) }],
+    [total, excess],
   );
+  const found = speedChangeIn({ envelope: total, overview: total, range }, magnitude(rest));
+  const largest = isUpward(found, excess, range) ? found.largest : NaN;
   atMost(
     `Lift’s top speed, ${largest.toFixed(2)} m/s against 4.01`,
     Math.abs(largest / 4.01 - 1) * 100,

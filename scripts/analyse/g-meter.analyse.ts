@@ -8,7 +8,7 @@ import { hasPlace, trackOf, type TrackFix } from '@/features/sensors/g-meter/gps
 import { lapsOf, type Gate } from '@/features/sensors/g-meter/laps/lapTimer';
 import { circumstancesOf } from '@/features/sensors/g-meter/recording/circumstances';
 import { importDrive } from '@/features/sensors/g-meter/recording/importDrive';
-import { loadTraces } from '@/features/sensors/g-meter/recording/traces';
+import { PHONE_AXES } from '@/features/sensors/g-meter/recording/traces';
 import { findRuns } from '@/features/sensors/g-meter/runs/findRuns';
 import { speedGoal, type Goal } from '@/features/sensors/g-meter/runs/goal';
 import { ACCELERATION_IN_ZIP } from '@/features/sensors/kit/acceleration/readAcceleration';
@@ -17,6 +17,7 @@ import {
   frequenciesOf,
   pointsFor,
 } from '@/features/sensors/kit/recordings/analysis/frequencies';
+import type { Trace } from '@/features/sensors/kit/recordings/kind';
 import { Envelope } from '@/features/sensors/kit/recordings/store/envelope';
 import type { TimeSpan } from '@/features/sensors/kit/recordings/store/rows';
 import { openFileSource } from '../lib/fileSource';
@@ -56,16 +57,16 @@ export async function analysisOf(
   return { ...analyser.result(), track: trackOf(fixRows) };
 }
 
-/** Fills an envelope of the total, and then of each axis, in one pass. */
+/** Fills each trace's envelope, where it has one, in one pass. */
 export async function fillEnvelopes(
   filePath: string,
   answers: Answers,
+  traces: Pick<Trace, 'value'>[],
   envelopes: (Envelope | undefined)[],
 ): Promise<void> {
-  const shapes = loadTraces([]).map(({ value }) => ({ stride: 4, holds: false, value }));
   if (!envelopes.some(Boolean)) return;
   await read(filePath, answers, (rows) =>
-    shapes.forEach((shape, trace) => envelopes[trace]?.add(rows, shape)),
+    traces.forEach(({ value }, at) => envelopes[at]?.add(rows, { stride: 4, holds: false, value })),
   );
 }
 
@@ -77,12 +78,12 @@ export async function linesIn(
   rateHz: number,
 ): Promise<SpectralPeak[]> {
   const samples = (range.to - range.from) * rateHz;
-  const axes = ['x', 'y', 'z'].map(() => new Envelope(range, pointsFor(samples)));
-  await fillEnvelopes(filePath, answers, [undefined, ...axes]);
+  const axes = PHONE_AXES.map(() => new Envelope(range, pointsFor(samples)));
+  await fillEnvelopes(filePath, answers, PHONE_AXES, axes);
   const details = axes
     .map((axis) => detailFor(axis, samples))
     .map((part) => part && new Envelope(part.span, part.slices));
-  await fillEnvelopes(filePath, answers, [undefined, ...details]);
+  await fillEnvelopes(filePath, answers, PHONE_AXES, details);
   return axes.flatMap((axis, at) => frequenciesOf(axis, details[at]).lines);
 }
 

@@ -29,7 +29,8 @@ export default function GMeterScreen(): ReactElement {
     const recorded: Record<typeof view, RecordedSetup> = {
       total: {},
       drive: isOwn ? { mount, fixes: lapFixes, line: lapsOn ? laps.line : null } : { mount },
-      runs: { mount, fixes: trackFixes },
+      // Runs takes any mount, so the saved one may not hold. GPS gives it afterwards.
+      runs: { fixes: trackFixes },
       flight: { mount: up && { up } },
     };
     return source ? [recordingPlan(source, correction, recorded[view])] : [];

@@ -27,3 +27,6 @@ export function formatRoad(kind: keyof RoadUnits, value: number | undefined): st
   const unit = roadUnits()[kind];
   return `${formatIn(unit, value)} ${unit.symbol}`;
 }
+
+/** Keeps a figure on one line with its unit. */
+export const unbroken = (text: string): string => text.replaceAll(' ', '\u00A0');

@@ -4,6 +4,7 @@ import { attempt } from '@/ui/notices';
 import type { Recording } from '../../kit/recordings/store/recording.records';
 import { lapsOf, type Gate, type Lap } from '../laps/lapTimer';
 import { gateOf } from '../laps/startLine';
+import { adoptMountFromGps } from '../mount/adoptMount';
 import { circumstancesOf } from '../recording/circumstances';
 import { readTrack } from './readDrive';
 import { isSharp, LONGEST_STEP_S, pairsOf, travelBetween, type TrackFix } from './track';
@@ -20,7 +21,10 @@ export interface RecordedDrive {
 export function useRecordedDrive(recording: Recording | null | undefined): RecordedDrive | null {
   const [loaded, setLoaded] = useState<{ id: string; track: TrackFix[] }>();
   const load = useEffectEvent(async () => {
-    if (recording) setLoaded({ id: recording.id, track: await readTrack(recording) });
+    if (!recording) return;
+    const track = await readTrack(recording);
+    setLoaded({ id: recording.id, track });
+    await adoptMountFromGps(recording, track);
   });
   useEffect(() => attempt(() => load()), [recording?.id, recording?.state]);
 

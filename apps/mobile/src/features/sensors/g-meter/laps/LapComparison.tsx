@@ -67,10 +67,10 @@ function DistanceChart({ distances, lines, height, cursor, onCursor }: ChartProp
   );
 }
 
-/** Needs two laps or more. It opens on the best and the latest of the others. */
+/** Needs two laps or more. It opens on the best two, since the last is often a slow one to the pits. */
 export function LapComparison({ track, laps }: { track: TrackFix[]; laps: Lap[] }): ReactElement {
   const [first, setFirst] = useState(bestOf(laps) as Lap);
-  const [second, setSecond] = useState(laps.findLast((lap) => lap !== first) as Lap);
+  const [second, setSecond] = useState(bestOf(laps.filter((lap) => lap !== first)) as Lap);
   const [cursor, setCursor] = useState(1);
   const { distances, speeds, gaps } = useMemo(
     () => compareLaps(track, first, second),

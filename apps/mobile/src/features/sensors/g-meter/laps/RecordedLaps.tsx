@@ -18,11 +18,12 @@ import { TrackOutline } from './TrackOutline';
 type Props = Pick<OpenedRecording<unknown>, 'recording' | 'show'> &
   RecordedDrive & { unit: ShownUnit };
 
-/** Give it a key that changes with the line, since it remembers which laps were chosen. */
 export function RecordedLaps({ recording, show, track, gate, laps, unit }: Props): ReactElement {
   const best = bestOf(laps);
   const [choosing, setChoosing] = useState(false);
-  const [drawn, setDrawn] = useState<Lap | 'all'>(best ?? 'all');
+  const [chosen, setDrawn] = useState<Lap | 'all'>();
+  // Moving the line makes new laps.
+  const drawn = chosen && (chosen === 'all' || laps.includes(chosen)) ? chosen : (best ?? 'all');
   const part = useMemo(
     () =>
       drawn === 'all'
@@ -94,7 +95,7 @@ export function RecordedLaps({ recording, show, track, gate, laps, unit }: Props
           empty="The line was not crossed twice with good reception"
         />
       )}
-      {laps.length > 1 && <LapComparison track={track} laps={laps} />}
+      {laps.length > 1 && <LapComparison key={JSON.stringify(gate)} track={track} laps={laps} />}
     </>
   );
 }

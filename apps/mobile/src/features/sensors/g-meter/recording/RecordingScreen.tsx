@@ -24,7 +24,7 @@ import { isBound, type Analysis } from '../events/events';
 import { EVENT_NAMES, eventFigure, formatDuration, highlightsOf } from '../events/eventText';
 import { asStats, gripFigures, peakFigures } from '../live/figures';
 import { readTrack } from '../gps/readDrive';
-import { formatRoad } from '../gps/roadUnits';
+import { formatRoad, unbroken } from '../gps/roadUnits';
 import { hasPlace } from '../gps/track';
 import { useRecordedDrive, type RecordedDrive } from '../gps/useRecordedDrive';
 import { formatLap } from '../laps/lapText';
@@ -135,7 +135,9 @@ function Findings(opened: Opened): ReactElement {
     const margin = Math.max(0.15, durationS / 2);
     const lasting = kind === 'free-fall' ? '' : ` · ${formatDuration(durationS)}`;
     const sign = SPEED_SIGNS[kind];
-    const gain = sign ? ` · ${sign}${formatRoad('speed', event.impulse * STANDARD_GRAVITY)}` : '';
+    const gain = sign
+      ? ` · ${sign}${unbroken(formatRoad('speed', event.impulse * STANDARD_GRAVITY))}`
+      : '';
     return (
       <Row
         key={`${kind} ${atS}`}
@@ -208,9 +210,7 @@ export default function RecordingScreen({ item }: ToolScreenProps): ReactElement
     >
       {(opened) => (
         <>
-          {drive?.track.some(hasPlace) && (
-            <RecordedLaps key={JSON.stringify(drive.gate)} {...opened} {...drive} unit={unit} />
-          )}
+          {drive?.track.some(hasPlace) && <RecordedLaps {...opened} {...drive} unit={unit} />}
           {drive && <RecordedRuns {...opened} track={drive.track} />}
           <Findings {...opened} unit={unit} />
         </>

@@ -19,7 +19,12 @@ interface Props extends Pick<OpenedRecording<Analysis>, 'recording' | 'result'> 
   track?: readonly TrackFix[];
 }
 
-const NEEDS_AXIS = <Hint>For the change of speed, choose the axis along the motion.</Hint>;
+const NEEDS_AXIS = (
+  <Hint>
+    Total has no direction. For a change of speed, choose an axis, or a range with no sideways
+    motion.
+  </Hint>
+);
 
 function Figures({ unit, found }: { unit: 'speed' | 'slow'; found?: SpeedChange }): ReactElement {
   return (

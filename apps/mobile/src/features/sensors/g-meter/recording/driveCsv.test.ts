@@ -3,8 +3,10 @@ import { memorySource } from '@/testing/memory/files';
 import { writeFile } from '@/runtime/writeFile';
 import { recordingCsv } from '../../kit/recordings/store/exportCsv';
 import { createRecording, importRecording } from '../../kit/recordings/store/library';
+import { recordings } from '../../kit/recordings/store/recording.records';
 import { readTrack } from '../gps/readDrive';
 import { rowsOf } from '../gps/track';
+import { adoptMountFromGps } from '../mount/adoptMount';
 import { circumstancesOf, notesFrom, withCircumstances } from './circumstances';
 import { driveColumns } from './driveColumns';
 import { gRecordings } from './recordingKind';
@@ -19,8 +21,8 @@ const line = { latitude: 0.0123, longitude: 0.5, heading: 0 };
 const notes = withCircumstances({}, { mounts, line, range: 16 });
 const imported = (file) => importRecording(gRecordings, gRecordings.importer, file);
 
-async function exported(withPositions) {
-  const recording = await createRecording(gRecordings, async (sink) => {
+const recorded = (notes) =>
+  createRecording(gRecordings, async (sink) => {
     await sink(Float64Array.from(rows), 1);
     return {
       name: 'Drive',
@@ -31,6 +33,9 @@ async function exported(withPositions) {
       fixRows: rowsOf(track),
     };
   });
+
+async function exported(withPositions) {
+  const recording = await recorded(notes);
   const csv = recordingCsv(recording, driveColumns(notes, track, withPositions));
   // Twice, as when the first place has no room.
   const file = await writeFile(csv).then(() => writeFile(csv));
@@ -90,4 +95,14 @@ test('a loggerâ€™s repeated fixes count once, and its positions show the speedâ€
 test('a kept range keeps the mounts that held in it', () => {
   expect(circumstancesOf(notesFrom(notes, 1)).mounts.map(({ fromS }) => fromS)).toEqual([0, 1]);
   expect(circumstancesOf(notesFrom(notes, 5)).mounts).toEqual([{ ...mounts[1], fromS: 0 }]);
+});
+
+test.each([
+  ['with no mount takes the one that GPS shows', {}, LEANING.forward],
+  ['with a mount keeps it', notes, FLAT.forward],
+])('a drive recorded %s', async (_, own, { y, z }) => {
+  const recording = await recorded(own);
+  await adoptMountFromGps(recording, track);
+  const [first] = circumstancesOf((await recordings.get(recording.id)).notes).mounts;
+  expect(first.forward).toMatchObject({ y: expect.closeTo(y, 1), z: expect.closeTo(z, 1) });
 });

@@ -11,7 +11,7 @@ export const totalAt: TraceValue = (rows, row) => {
 };
 
 const TOTAL: Trace = { label: 'Total', value: totalAt };
-const PHONE_AXES = ['X', 'Y', 'Z'].map((label, axis): Trace => ({
+export const PHONE_AXES = ['X', 'Y', 'Z'].map((label, axis): Trace => ({
   label,
   isAxis: true,
   value: (rows, row) => rows[row + 1 + axis] as number,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Row, type RowProps } from '@/ui/layout/Row';
+import { unbroken } from '../gps/roadUnits';
 import type { Goal } from './goal';
 import { formatRunTime, runFigures, type RunFigures } from './runText';
 
@@ -12,9 +13,7 @@ interface Props extends Pick<RowProps, 'onPress' | 'trailing'> {
 }
 
 export function RunRow({ goal, run, isBest, about, ...row }: Props): ReactElement {
-  const figures = runFigures(goal, run).map(({ label, value }) =>
-    `${label} ${value}`.replaceAll(' ', '\u00A0'),
-  );
+  const figures = runFigures(goal, run).map(({ label, value }) => unbroken(`${label} ${value}`));
   return (
     <Row
       {...row}

@@ -1,7 +1,7 @@
 import { formatSigned } from '@/core/numbers/format';
 import type { Stat } from '@/ui/display/Reading';
 import { formatIn } from '../../kit/shownUnit';
-import { formatRoad, roadUnits } from '../gps/roadUnits';
+import { formatRoad, roadUnits, unbroken } from '../gps/roadUnits';
 import { isBraking, type Goal } from './goal';
 import type { Run } from './timeRun';
 
@@ -16,7 +16,9 @@ export function runFigures(
   { distanceM, uncertaintyM, endSpeed, slope }: RunFigures,
 ): Stat[] {
   const distance = isBraking(goal)
-    ? `${formatIn(roadUnits().distance, distanceM)} ± ${formatRoad('distance', uncertaintyM)}`
+    ? unbroken(
+        `${formatIn(roadUnits().distance, distanceM)} ± ${formatRoad('distance', uncertaintyM)}`,
+      )
     : formatRoad('distance', distanceM);
   return [
     'to' in goal

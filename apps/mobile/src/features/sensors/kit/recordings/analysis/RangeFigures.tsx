@@ -1,9 +1,11 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Observable } from '@toolkit/link/observable';
 import { unlessCancelled } from '@/core/async';
 import { formatSpan } from '@/core/numbers/format';
 import type { Unit } from '@/core/units';
 import { StatStrip } from '@/ui/display/Reading';
+import { useObserved } from '@/ui/hooks/useObserved';
 import { attempt } from '@/ui/notices';
 import { NO_VALUE } from '../../shownUnit';
 import type { DrawnLine } from '../chart/lines';
@@ -16,11 +18,11 @@ interface Props {
   line: DrawnLine;
   /** What the chart is drawn from. It gives the figures until the range's own rows are read. */
   drawn: Envelope;
-  range: TimeSpan;
+  marked: Observable<TimeSpan | undefined>;
   unit: Unit;
   format: (value: number, within: TimeSpan) => string;
   /** The tool's own figures, from an envelope that covers the range. */
-  children: (envelope: Envelope) => ReactNode;
+  children: (range: TimeSpan, envelope: Envelope) => ReactNode;
 }
 
 const SETTLE_MS = 120;
@@ -29,7 +31,8 @@ const formatSeconds = (seconds: number): string =>
   seconds < 600 ? `${seconds.toPrecision(seconds < 1 ? 3 : 4)} s` : formatSpan(seconds);
 
 /** The figures follow a drag at once. The period and spectrum come when the finger rests. */
-export function RangeFigures({ line, drawn, range, unit, format, children }: Props): ReactElement {
+export function RangeFigures({ line, drawn, marked, unit, format, children }: Props): ReactElement {
+  const range = useObserved(marked) ?? line.overview.span;
   const [measured, setMeasured] = useState<Measured>();
   useEffect(() => {
     const reading = new AbortController();
@@ -65,7 +68,7 @@ export function RangeFigures({ line, drawn, range, unit, format, children }: Pro
           { label: 'Range RMS', value: shown(rms) },
         ]}
       />
-      {children(envelope)}
+      {children(range, envelope)}
       {measured && (
         <View style={!exact && styles.stale}>
           <SpectrumCard frequencies={measured.frequencies} axis={measured.axis} unit={unit} />

@@ -19,6 +19,8 @@ interface Props {
   testID?: string;
   /** SVG elements. */
   children: ReactNode;
+  /** Views, laid over those. */
+  cover?: ReactNode;
 }
 
 export const TICK_LABEL_WIDTH = 68;
@@ -30,7 +32,7 @@ export const plotY = (scale: ValueScale, height: number, value: number): number 
 
 /** A chart's grid and labels. Whatever holds it says in words what it shows. */
 export function Plot(props: Props): ReactElement {
-  const { width, height, onWidth, scale, ticks, x, gesture, testID, children } = props;
+  const { width, height, onWidth, scale, ticks, x, gesture, testID, children, cover } = props;
   const { hairline } = useColors();
   const y = (value: number): number => plotY(scale, height, value);
   const labelled = ticks.filter((tick) => x(tick.value) + tick.label.length * 3 < width + 8);
@@ -49,6 +51,7 @@ export function Plot(props: Props): ReactElement {
         <Path d={grid.join('')} stroke={hairline} strokeWidth={0.75} />
         {children}
       </Svg>
+      {cover}
     </View>
   );
   return (

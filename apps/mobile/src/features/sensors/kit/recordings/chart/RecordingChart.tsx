@@ -1,7 +1,8 @@
 import { useMemo, useState, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { G, Line, Path, Rect } from 'react-native-svg';
+import { Line, Path } from 'react-native-svg';
+import type { ObservableValue } from '@toolkit/link/observable';
 import { clamp } from '@/core/numbers/format';
 import type { Unit } from '@/core/units';
 import { IconButton } from '@/ui/controls/IconButton';
@@ -24,6 +25,7 @@ import {
 import { Legend, lineTone } from './Legend';
 import { ownSpan, type DrawnLine } from './lines';
 import { Plot, plotY, TICK_LABEL_WIDTH } from './Plot';
+import { Shading } from './Shading';
 
 interface Props {
   recording: Recording;
@@ -36,9 +38,9 @@ interface Props {
   /** A value in the stored unit from within a span, as the user reads it, with its unit. */
   format: (value: number, within: TimeSpan) => string;
   /** Shaded, such as an event. */
-  marked?: TimeSpan;
+  marked: ObservableValue<TimeSpan | undefined>;
   /** Makes a drag change what is shaded, instead of moving the chart. */
-  onMark?: (range: TimeSpan) => void;
+  selecting: boolean;
   logarithmic: boolean;
 }
 
@@ -47,12 +49,22 @@ const TALLEST = 200;
 /** What must share a screen on its side with the chart. */
 const AROUND_CHART = 210;
 const ZOOM_STEP = 3;
-const HANDLE = { reach: 24, width: 8, height: 32 };
+const HANDLE_REACH = 24;
 
 /** Pinch to zoom, drag to move, tap to read a value. Each has a button too. */
 export function RecordingChart(props: Props): ReactElement {
-  const { recording, lines, envelopes, span, onSpan, unit, format, marked, onMark, logarithmic } =
-    props;
+  const {
+    recording,
+    lines,
+    envelopes,
+    span,
+    onSpan,
+    unit,
+    format,
+    marked,
+    selecting,
+    logarithmic,
+  } = props;
   const height = clamp(useWindowDimensions().height - AROUND_CHART, 120, TALLEST);
   const colors = useColors();
   const [width, setWidth] = useState(0);
@@ -90,18 +102,17 @@ export function RecordingChart(props: Props): ReactElement {
 
   /** Near an end of the range, a drag moves that end. Anywhere else it draws a new range. */
   function takeHold(at: number): void {
-    if (!marked || !onMark) return;
-    const [near, far] =
-      timeAt(at) * 2 < marked.from + marked.to
-        ? [marked.from, marked.to]
-        : [marked.to, marked.from];
-    setAnchorS(Math.abs(x(near) - at) < HANDLE.reach ? far : timeAt(at));
+    const range = marked.get();
+    if (!range || !selecting) return;
+    const { from, to } = range;
+    const [near, far] = timeAt(at) * 2 < from + to ? [from, to] : [to, from];
+    setAnchorS(Math.abs(x(near) - at) < HANDLE_REACH ? far : timeAt(at));
   }
 
   function drag(at: number, change: number): void {
     const [from, to] = [Math.min(anchorS, timeAt(at)), Math.max(anchorS, timeAt(at))];
-    if (!onMark) move(-change / width);
-    else if (to > from) onMark({ from, to });
+    if (!selecting) move(-change / width);
+    else if (to > from) marked.set({ from, to });
   }
 
   const gesture = Gesture.Race(
@@ -112,7 +123,7 @@ export function RecordingChart(props: Props): ReactElement {
       Gesture.Pan()
         .runOnJS(true)
         .activeOffsetX([-8, 8])
-        .maxPointers(onMark ? 1 : 2)
+        .maxPointers(selecting ? 1 : 2)
         .onBegin((touch) => takeHold(touch.x))
         .onChange((touch) => drag(touch.x, touch.changeX)),
     ),
@@ -163,6 +174,7 @@ export function RecordingChart(props: Props): ReactElement {
         ticks={timeTicks(recording, span, Math.max(2, width / TICK_LABEL_WIDTH))}
         x={x}
         gesture={gesture}
+        cover={<Shading marked={marked} x={x} width={width} hasHandles={selecting} />}
       >
         {paths
           .map((path, index) => (
@@ -178,14 +190,6 @@ export function RecordingChart(props: Props): ReactElement {
             />
           ))
           .reverse()}
-        {marked && (
-          <Shading
-            ends={[x(marked.from), x(marked.to)]}
-            width={width}
-            height={height}
-            hasHandles={Boolean(onMark)}
-          />
-        )}
         {hasCursor && (
           <Line x1={x(cursorS)} x2={x(cursorS)} y1={0} y2={height} stroke={colors.main} />
         )}
@@ -233,35 +237,6 @@ export function RecordingChart(props: Props): ReactElement {
         />
       </Across>
     </Card>
-  );
-}
-
-interface ShadingProps {
-  ends: [number, number];
-  width: number;
-  height: number;
-  hasHandles: boolean;
-}
-
-function Shading({ ends, width, height, hasHandles }: ShadingProps): ReactElement {
-  const [left = 0, right = 0] = ends.map((end) => clamp(end, 0, width));
-  const handles = hasHandles ? ends.filter((end) => end > -1 && end < width + 1) : [];
-  return (
-    <G fill={useColors().accent}>
-      <Rect x={left} width={right - left} height={height} opacity={0.14} />
-      {handles.map((end, index) => (
-        <G key={index}>
-          <Rect x={clamp(end - 0.75, 0, width - 1.5)} width={1.5} height={height} />
-          <Rect
-            x={clamp(end - HANDLE.width / 2, 0, width - HANDLE.width)}
-            y={(height - HANDLE.height) / 2}
-            width={HANDLE.width}
-            height={HANDLE.height}
-            rx={HANDLE.width / 2}
-          />
-        </G>
-      ))}
-    </G>
   );
 }
 

@@ -6,6 +6,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { StyleSheet } from 'react-native';
+import { ObservableValue } from '@toolkit/link/observable';
 import type { Unit } from '@/core/units';
 import { openTool } from '@/runtime/navigation';
 import { Button } from '@/ui/controls/Button';
@@ -52,14 +53,28 @@ interface Props {
   run: LongWork['run'];
 }
 
-/** The chart with its range. It holds what a finger changes, so that a drag draws nothing else again. */
+interface ChartView {
+  jump: Jump;
+  span: TimeSpan;
+  selecting: boolean;
+  /** Only the shading and the figures watch it, so that a drag draws nothing else again. */
+  marked: ObservableValue<TimeSpan | undefined>;
+}
+
+const viewAfter = (jump: Jump, wasSelecting = false): ChartView => ({
+  jump,
+  span: jump.span,
+  selecting: wasSelecting && jump.marked !== undefined,
+  marked: new ObservableValue(jump.marked),
+});
+
+/** The chart with its range. */
 export function ChartPanel(props: Props): ReactElement {
   const { kind, recording, lines, jump, rangeFigures, onOverlay, run } = props;
   const [logarithmic, setLogarithmic] = useState(kind.logarithmic ?? false);
-  const [selecting, setSelecting] = useState(false);
-  const [view, setView] = useState({ ...jump, after: jump });
-  if (view.after !== jump) setView({ ...jump, after: jump });
-  const { span, marked } = view;
+  const [view, setView] = useState(() => viewAfter(jump));
+  if (view.jump !== jump) setView(viewAfter(jump, view.selecting));
+  const { span, marked, selecting } = view;
   const envelopes = useDetailEnvelopes(lines, span, MOST_SLICES);
   const [line] = lines;
   const { trace, overview } = line;
@@ -69,18 +84,20 @@ export function ChartPanel(props: Props): ReactElement {
     ? (value: number) => `${formatIn(ownUnit, value)} ${ownUnit.symbol}`
     : props.format;
 
-  const mark = (range?: TimeSpan): void => setView((now) => ({ ...now, marked: range }));
   const setSpan: Dispatch<SetStateAction<TimeSpan>> = (next) =>
     setView((now) => ({ ...now, span: typeof next === 'function' ? next(now.span) : next }));
 
   function toggleRange(): void {
-    const inView = marked && marked.to > Math.max(span.from, marked.from) && marked.from < span.to;
-    mark(selecting ? undefined : inView ? marked : span);
-    setSelecting(!selecting);
+    const range = marked.get();
+    const inView = range && range.to > Math.max(span.from, range.from) && range.from < span.to;
+    marked.set(selecting ? undefined : inView ? range : span);
+    setView({ ...view, selecting: !selecting });
   }
 
-  async function keep(range: TimeSpan): Promise<void> {
-    const kept = await run('Copying the range', (job) => keepRange(kind, recording, range, job));
+  async function keep(): Promise<void> {
+    const range = marked.get();
+    const kept =
+      range && (await run('Copying the range', (job) => keepRange(kind, recording, range, job)));
     if (!kept) return;
     const open = (): void => openTool(kept.tool, { view: 'recording', item: kept.id });
     notify('Kept as a new recording', { label: 'Open', run: open });
@@ -100,7 +117,7 @@ export function ChartPanel(props: Props): ReactElement {
         unit={unit}
         format={format}
         marked={marked}
-        onMark={selecting ? mark : undefined}
+        selecting={selecting}
         logarithmic={logarithmic}
       />
       <Across style={styles.pills}>
@@ -113,18 +130,18 @@ export function ChartPanel(props: Props): ReactElement {
         />
         <Button small grow icon="layers-outline" label="Overlay" onPress={onOverlay} />
       </Across>
-      {selecting && marked && (
+      {selecting && (
         <>
           <RangeFigures
             line={line}
             drawn={envelopes[0] ?? overview}
-            range={marked}
+            marked={marked}
             unit={unit}
             format={format}
           >
-            {(envelope) => rangeFigures({ range: marked, trace, envelope, overview })}
+            {(range, envelope) => rangeFigures({ range, trace, envelope, overview })}
           </RangeFigures>
-          <Button icon="cut-outline" label="Keep as a recording" onPress={() => keep(marked)} />
+          <Button icon="cut-outline" label="Keep as a recording" onPress={keep} />
         </>
       )}
     </>
