@@ -11,6 +11,7 @@ export class MountWatch {
   moved = false;
   /** Learnt at the first level rest, for a mount that was stored without it. */
   restG: number | undefined;
+  stillAt = -Infinity;
   private readonly steadiness = new Steadiness(PARKED);
 
   constructor(
@@ -23,6 +24,7 @@ export class MountWatch {
   add(t: number, { x, y, z }: Vector): void {
     const mean = this.steadiness.add({ t, x, y, z });
     if (!mean) return;
+    this.stillAt = t;
     const { up } = this.mount;
     const degrees = degreesBetween(mean, up);
     if (degrees < LEVEL_DEGREES && couldBeRest(mean)) this.restG ??= magnitude(mean);
@@ -74,17 +76,21 @@ export class HandlingWatch {
     const vertical = dot(g, this.mount.up) / restG;
     const square = dot(g, g) / (restG * restG);
     const levelSquare = square - vertical * vertical;
-    const isTilted = levelSquare > 0.1 && vertical < Math.min(0.93, 1 - levelSquare / 3);
+    const losesWeight = levelSquare > 0.1 && vertical < 1 - levelSquare / 3;
+    const isTilted = losesWeight && vertical < 0.93;
     if (t - this.watchedAt >= WATCH_STEP_S) watch.add((this.watchedAt = t), g);
-    this.followLift(t, vertical < LIFTED.vertical && Math.abs(square - 1) < LIFTED.squareOffOne);
+    this.followLift(t, vertical, square, losesWeight);
     this.followCalm(t, levelSquare < CALM.levelSquare && Math.abs(vertical - 1) < CALM.vertical);
     if (!this.isLifted && !watch.moved) return !isTilted && isUpright(vertical);
     if (!wasHandled) this.undo(Math.max(this.calmAt - CALM.seconds, t - LONGEST_UNDO_S));
     return false;
   }
 
-  private followLift(t: number, isSteep: boolean): void {
-    if (isSteep) this.liftedAt = t;
+  private followLift(t: number, vertical: number, square: number, losesWeight: boolean): void {
+    // A car that has only just moved off is too slow for a crest, so there 18° is enough.
+    const wasParked = t - this.watch.stillAt < LONGEST_UNDO_S;
+    const isSteep = vertical < LIFTED.vertical || (wasParked && losesWeight);
+    if (isSteep && Math.abs(square - 1) < LIFTED.squareOffOne) this.liftedAt = t;
     else this.uprightAt = t;
     if (!(t - this.uprightAt < LIFTED.seconds)) this.isLifted = true;
     else if (t - this.liftedAt > LIFTED.settlesS) this.isLifted = false;

@@ -64,6 +64,14 @@ test('lifting the phone to read it counts neither live nor in a recording, and d
   expect(recorded(rows, [FLAT])).toMatchObject({ peaks: near, kinds: ['braking', 'cornering'] });
 });
 
+test('nor does a slight tilt in an unsteady hand, once parked', () => {
+  const held = [20, 27, 20, 27, 20].map((degrees) => [0.7, tilted(degrees)]);
+  expect(recorded(rowsOf([[4, REST], ...held]), [FLAT])).toMatchObject({
+    peaks: { braking: expect.closeTo(0) },
+    kinds: [],
+  });
+});
+
 test.each([1, 1.05, 0.96])(
   'a phone that reads %d g and sits 18° off has moved, but not one that brakes',
   (restG) => {
