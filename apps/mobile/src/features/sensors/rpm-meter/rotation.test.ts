@@ -58,7 +58,7 @@ test.each([
 });
 
 test.each([5200, 5900, 6040, 6300, 7000, 11_500, 18_200, 30_600])(
-  'at %f rpm, samples 0.1 ms out of step show that the slow pulses are not real',
+  'at %f rpm, samples 0.2 ms out of step show that the slow pulses are not real',
   (rpm) => expect(readingsOf(magnet(rpm, 1), { jitter: 0.02 })).toEqual([]),
 );
 

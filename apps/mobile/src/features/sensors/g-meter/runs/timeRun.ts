@@ -58,8 +58,8 @@ function passing({ times, speeds }: Curve, step: number, speed: number): number 
 /** Follows a slow speed down to rest: back in time to the first movement, or on to the full stop. */
 function restFrom(curve: Curve, slow: number, way: 1 | -1): number {
   const speedAt = (step: number): number => curve.speeds[step] ?? NaN;
-  const lastPush = (speedAt(slow - 5) - speedAt(slow)) / (5 * STEP_S);
-  const least = Math.max(LEAST_PUSH, REBOUND * lastPush);
+  const braking = (speedAt(slow - 5) - speedAt(slow)) / (5 * STEP_S);
+  const least = Math.max(LEAST_PUSH, REBOUND * braking);
   const stillFalls = (step: number): boolean =>
     [1, 2, 3].some((steps) => speedAt(step) - speedAt(step + way * steps) > least * steps * STEP_S);
   let step = slow;
