@@ -11,14 +11,10 @@ export function useCalibration(sensor: string): Calibration | null | undefined {
   return useRecord(calibrations, sensor);
 }
 
-/** Call it only once a calibration has succeeded. It has no notice, for a tool that shows the result. */
-export async function storeCalibration(sensor: string, correction: Correction): Promise<void> {
+/** Call it only once a calibration has succeeded. */
+export async function saveCalibration(sensor: string, correction: Correction): Promise<void> {
   await calibrations.put({ id: sensor, offset: 0, ...correction, at: Date.now() });
   haptic('succeed');
-}
-
-export async function saveCalibration(sensor: string, correction: Correction): Promise<void> {
-  await storeCalibration(sensor, correction);
   notify('Calibrated');
 }
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { MenuItem } from '@/ui/dialogs';
 import { attempt } from '@/ui/notices';
-import { offerCalibration, storeCalibration, useCalibration } from '../../kit/useCalibration';
+import { offerCalibration, saveCalibration, useCalibration } from '../../kit/useCalibration';
 import { SENSOR } from '../settings';
 import { CalibrationSheet } from './CalibrationSheet';
 import { RestSheet, SixFaceSheet, type Fitting } from './calibrationSheets';
@@ -20,7 +20,7 @@ export function useCalibrating(): {
     onClose();
     attempt(async () => {
       const correction = fit();
-      await storeCalibration(SENSOR, { ...correction, residual: residualOf(means, correction) });
+      await saveCalibration(SENSOR, { ...correction, residual: residualOf(means, correction) });
       setOpen('result');
     });
   };

@@ -16,9 +16,7 @@ export function runFigures(
   { distanceM, uncertaintyM, endSpeed, slope }: RunFigures,
 ): Stat[] {
   const distance = isBraking(goal)
-    ? unbroken(
-        `${formatIn(roadUnits().distance, distanceM)} ± ${formatRoad('distance', uncertaintyM)}`,
-      )
+    ? `${formatIn(roadUnits().distance, distanceM)} ${unbroken(`± ${formatRoad('distance', uncertaintyM)}`)}`
     : formatRoad('distance', distanceM);
   return [
     'to' in goal

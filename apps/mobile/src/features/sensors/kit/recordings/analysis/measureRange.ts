@@ -1,6 +1,6 @@
 import { checkpoint, type Job } from '@/core/async';
 import type { DrawnLine } from '../chart/lines';
-import type { Envelope } from '../store/envelope';
+import type { Envelope, TraceValue } from '../store/envelope';
 import { traceRecording } from '../store/open';
 import { countRowsIn, type TimeSpan } from '../store/rows';
 import { detailFor, frequenciesOf, pointsFor, type Frequencies } from './frequencies';
@@ -15,7 +15,7 @@ export interface Measured {
   axis?: string;
 }
 
-const strengthOf = ({ lines }: Frequencies): number => lines[0]?.amplitude ?? 0;
+const strengthOf = (frequencies?: Frequencies): number => frequencies?.lines[0]?.amplitude ?? 0;
 
 /** Reads a range's own rows, for its exact figures and its spectrum. */
 export async function measureRange(line: Line, span: TimeSpan, job?: Job): Promise<Measured> {
@@ -23,18 +23,19 @@ export async function measureRange(line: Line, span: TimeSpan, job?: Job): Promi
   const samples = await countRowsIn(source, span);
   const whole = { span, slices: pointsFor(samples), job };
   const envelope = await traceRecording(source, trace.value, whole);
-  const found: Measured[] = [];
-  for (const { value, label } of trace.axes ?? [trace]) {
-    const outline = trace.axes ? await traceRecording(source, value, whole) : envelope;
+
+  async function frequenciesAlong(value: TraceValue, outline: Envelope): Promise<Frequencies> {
     const part = detailFor(outline, samples);
     const detail = part && (await traceRecording(source, value, { ...part, job }));
-    found.push({
-      line,
-      envelope,
-      frequencies: frequenciesOf(outline, detail),
-      axis: trace.axes && label,
-    });
     await checkpoint(job, 1);
+    return frequenciesOf(outline, detail);
   }
-  return found.reduce((a, b) => (strengthOf(b.frequencies) > strengthOf(a.frequencies) ? b : a));
+  let strongest: Pick<Measured, 'frequencies' | 'axis'> | undefined;
+  for (const { value, label } of trace.axes ?? []) {
+    const frequencies = await frequenciesAlong(value, await traceRecording(source, value, whole));
+    if (strengthOf(frequencies) > strengthOf(strongest?.frequencies))
+      strongest = { frequencies, axis: label };
+  }
+  strongest ??= { frequencies: await frequenciesAlong(trace.value, envelope) };
+  return { line, envelope, ...strongest };
 }
