@@ -44,6 +44,20 @@ test('a phone call pauses a recording, and all that was heard is kept', async ()
   expect([...samples.subarray(47_999, 48_001)]).toEqual([16_384, -8192]);
 });
 
+test('recordings open on a device with no microphone', async () => {
+  const app = await renderApp('/tool/recorder');
+  await press('Record');
+  await happen(() => phoneAudio.hear(() => 0.5, 0.1));
+  await press('Stop');
+  app.unmount();
+  const [{ name }] = await soundRecordings.all();
+
+  await renderApp('/tool/recorder', { lacks: ['microphone'] });
+  await press('Open recordings');
+  expect(screen.getAllByText(name)).not.toHaveLength(0);
+  expect(screen.queryByRole('button', { name: 'Record' })).toBeNull();
+});
+
 test('a recording being heard keeps its place behind another screen', async () => {
   await renderApp('/tool/recorder');
   await press('Record');

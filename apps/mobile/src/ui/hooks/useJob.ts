@@ -24,12 +24,17 @@ export function useJob({ cancelOnLeave = false } = {}): Jobs {
     run(label, work) {
       const { signal } = (stopper.current = new AbortController());
       function onProgress(done: number): void {
+        if (signal.aborted) return;
         const fraction = Math.floor(done * 100) / 100;
         setRunning((now) => (now?.fraction === fraction ? now : { label, fraction }));
       }
       onProgress(0);
       return work({ signal, onProgress }).finally(() => setRunning(undefined));
     },
-    cancel: () => stopper.current?.abort(),
+    cancel() {
+      stopper.current?.abort();
+      // The step under way may take a while to end.
+      setRunning((now) => now && { ...now, label: 'Stopping…' });
+    },
   };
 }

@@ -26,11 +26,8 @@ export function PairingButtons(): ReactElement | null {
   );
 }
 
-/** What a Connect tool shows until another phone is there. `PairingButtons` goes in its footer. */
-export function PairingPrompt({
-  icon,
-  title,
-}: Pick<ToolDescriptor, 'icon' | 'title'>): ReactElement {
+/** What a tool shows until another phone is there. `PairingButtons` goes in its footer. */
+export function PairingPrompt({ icon }: Pick<ToolDescriptor, 'icon'>): ReactElement {
   const { state, invitation } = useSession();
   return (
     <>
@@ -42,7 +39,7 @@ export function PairingPrompt({
         <EmptyState
           icon={icon}
           title="Connect another phone"
-          message={`${title} needs two phones on the same Wi-Fi or hotspot. One hosts, and the other joins.`}
+          message="Put both on the same Wi-Fi or hotspot. One hosts, and the other joins."
         />
       )}
     </>

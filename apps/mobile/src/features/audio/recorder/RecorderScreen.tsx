@@ -5,6 +5,7 @@ import { bytesPerSecond } from '@/core/sound/wav';
 import { definePreference } from '@/records/preferences';
 import { useRecords } from '@/records/useRecords';
 import { KeptMediaRow } from '@/widgets/KeptMediaRow';
+import { useCapabilities } from '@/runtime/capabilities';
 import { mediaFile } from '@/runtime/mediaFile';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { usePreference } from '@/runtime/usePreference';
@@ -69,6 +70,7 @@ export default function RecorderScreen(): ReactElement {
   const { item, playing } = useAtomValue(playback.stateAtom);
   const heard = saved.records.find(({ id }) => id === item?.id);
   const [mode, setMode] = usePreference(chosenMode);
+  const { microphone } = useCapabilities();
   const active = useActive();
   useAwake(playing);
   useEffect(() => (active ? playback.pause : undefined), [active]);
@@ -96,7 +98,7 @@ export default function RecorderScreen(): ReactElement {
               <Button grow kind="primary" icon="stop" label="Stop" onPress={stopRecording} />
             </Across>
           ) : (
-            <Button kind="primary" icon="ellipse" label="Record" onPress={start} />
+            microphone && <Button kind="primary" icon="ellipse" label="Record" onPress={start} />
           )}
         </>
       }
@@ -106,27 +108,29 @@ export default function RecorderScreen(): ReactElement {
         records={saved.records.filter(({ id }) => id !== current?.writer.id)}
         keepInView={heard?.id}
         header={
-          <>
-            <Segments
-              label="Mode"
-              options={
-                current
-                  ? MODE_OPTIONS.filter(({ value }) => value === current.writer.mode)
-                  : MODE_OPTIONS
-              }
-              value={current?.writer.mode ?? mode}
-              onChange={setMode}
-            />
-            <LiveWaveform />
-            {current?.paused ? (
-              <Hint tone="caution" icon="pause">
-                {current.why ?? 'Paused.'} What was recorded is saved.
-              </Hint>
-            ) : (
-              <Hint>{describe(current?.writer.mode ?? mode)}</Hint>
-            )}
-            <SectionTitle>Recordings</SectionTitle>
-          </>
+          microphone && (
+            <>
+              <Segments
+                label="Mode"
+                options={
+                  current
+                    ? MODE_OPTIONS.filter(({ value }) => value === current.writer.mode)
+                    : MODE_OPTIONS
+                }
+                value={current?.writer.mode ?? mode}
+                onChange={setMode}
+              />
+              <LiveWaveform />
+              {current?.paused ? (
+                <Hint tone="caution" icon="pause">
+                  {current.why ?? 'Paused.'} What was recorded is saved.
+                </Hint>
+              ) : (
+                <Hint>{describe(current?.writer.mode ?? mode)}</Hint>
+              )}
+              <SectionTitle>Recordings</SectionTitle>
+            </>
+          )
         }
         empty={
           <EmptyState

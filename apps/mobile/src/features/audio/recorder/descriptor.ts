@@ -1,5 +1,7 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
 
+const screen: ToolDescriptor['screen'] = () => import('./RecorderScreen');
+
 export default {
   id: 'recorder',
   title: 'Recorder',
@@ -12,7 +14,8 @@ export default {
     'It records on if you leave the screen. A call pauses it, and what was recorded is saved every second.',
   ],
   needs: ['microphone'],
-  screen: () => import('./RecorderScreen'),
+  screen,
+  views: { recordings: { screen, offer: 'Open recordings' } },
   stores: [
     {
       title: 'Sound recordings',

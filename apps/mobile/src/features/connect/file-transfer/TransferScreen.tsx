@@ -126,7 +126,7 @@ export default function TransferScreen({ item }: ToolScreenProps): ReactElement 
     return (
       <ToolScreen {...frame}>
         <Outbox />
-        <PairingPrompt icon="swap-horizontal" title="File transfer" />
+        <PairingPrompt icon="swap-horizontal" />
       </ToolScreen>
     );
   }

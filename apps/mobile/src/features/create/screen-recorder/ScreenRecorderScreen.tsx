@@ -5,6 +5,7 @@ import { screenCapture } from '@/device/screenCapture';
 import { definePreference } from '@/records/preferences';
 import { useRecords } from '@/records/useRecords';
 import { KeptMediaRow } from '@/widgets/KeptMediaRow';
+import { useCapabilities } from '@/runtime/capabilities';
 import { openTool } from '@/runtime/navigation';
 import { ToolScreen } from '@/widgets/ToolScreen';
 import { usePreference } from '@/runtime/usePreference';
@@ -29,6 +30,7 @@ export default function ScreenRecorderScreen(): ReactElement {
   const [withSound, setWithSound] = usePreference(soundWanted);
   const formats = screenCapture.formats();
   const format = formats.find(({ id }) => id === formatId) ?? formats[0];
+  const { screenRecording } = useCapabilities();
   const active = useActive();
 
   useEffect(() => {
@@ -39,45 +41,49 @@ export default function ScreenRecorderScreen(): ReactElement {
     <ToolScreen
       scroll={false}
       footer={
-        <Button
-          kind="primary"
-          icon={capture ? 'stop' : 'ellipse'}
-          label={capture ? 'Stop' : 'Start recording'}
-          disabled={!format}
-          onPress={capture?.stop ?? (() => format && startCapture(format, withSound))}
-        />
+        screenRecording && (
+          <Button
+            kind="primary"
+            icon={capture ? 'stop' : 'ellipse'}
+            label={capture ? 'Stop' : 'Start recording'}
+            disabled={!format}
+            onPress={capture?.stop ?? (() => format && startCapture(format, withSound))}
+          />
+        )
       }
     >
       <List
         {...videos}
         records={videos.records.filter(({ id }) => id !== capture?.id)}
         header={
-          <>
-            {capture ? (
-              <Card>
-                <Hint tone="caution" icon="ellipse">
-                  Recording the screen. You can leave this app.
-                </Hint>
-              </Card>
-            ) : (
-              <Section>
-                <ChoiceRow
-                  title="Format"
-                  options={formats.map(({ id, label }) => ({ value: id, label }))}
-                  value={format?.id ?? ''}
-                  onChange={setFormatId}
-                />
-                <SwitchRow title="Record audio" value={withSound} onChange={setWithSound} />
-              </Section>
-            )}
-            <SectionTitle>Recordings</SectionTitle>
-          </>
+          screenRecording && (
+            <>
+              {capture ? (
+                <Card>
+                  <Hint tone="caution" icon="ellipse">
+                    Recording the screen. You can leave this app.
+                  </Hint>
+                </Card>
+              ) : (
+                <Section>
+                  <ChoiceRow
+                    title="Format"
+                    options={formats.map(({ id, label }) => ({ value: id, label }))}
+                    value={format?.id ?? ''}
+                    onChange={setFormatId}
+                  />
+                  <SwitchRow title="Record audio" value={withSound} onChange={setWithSound} />
+                </Section>
+              )}
+              <SectionTitle>Recordings</SectionTitle>
+            </>
+          )
         }
         empty={
           <EmptyState
             icon="videocam-outline"
             title="No recordings yet"
-            message="Start recording, and the video appears here."
+            message="What you record appears here."
           />
         }
         row={(video) => (

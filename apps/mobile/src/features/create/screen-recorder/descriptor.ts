@@ -1,5 +1,7 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
 
+const screen: ToolDescriptor['screen'] = () => import('./ScreenRecorderScreen');
+
 export default {
   id: 'screen-recorder',
   title: 'Screen recorder',
@@ -12,8 +14,11 @@ export default {
     'Apps can hide their content from a recording, and then show as black.',
   ],
   needs: ['screenRecording'],
-  screen: () => import('./ScreenRecorderScreen'),
-  views: { watch: { screen: () => import('./WatchScreen') } },
+  screen,
+  views: {
+    recordings: { screen, offer: 'Open recordings' },
+    watch: { screen: () => import('./WatchScreen') },
+  },
   stores: [
     {
       title: 'Screen videos',
