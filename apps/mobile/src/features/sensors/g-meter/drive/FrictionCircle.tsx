@@ -16,7 +16,9 @@ import { GripCircle, scaleOf } from './GripCircle';
 import { useFeed, type Feed } from '../live/useGauges';
 
 /** A shape cannot glide as a needle does, so it is drawn this often, with no commit. */
-const TRAIL_HZ = 25;
+const TRAIL_HZ = 20;
+/** So that it never shares a frame with the figures. */
+const TRAIL_LATE_MS = 500 / TRAIL_HZ;
 const DOT_RADIUS = 9;
 const FRESH_POINTS = 18;
 const NO_SHAPES = { whole: 'M0,0', fresh: 'M0,0', dot: 'M0,0' };
@@ -64,7 +66,11 @@ interface TrailProps {
 /** Older stretches are thinner and fainter. */
 function Trail({ feed, size, reach }: TrailProps): ReactElement {
   const shapes = useSharedValue(NO_SHAPES);
-  useTick(TRAIL_HZ, () => shapes.set(shapesOf(feed.held ?? feed.read(), scaleOf(size, reach))));
+  useTick(
+    TRAIL_HZ,
+    () => shapes.set(shapesOf(feed.held ?? feed.read(), scaleOf(size, reach))),
+    TRAIL_LATE_MS,
+  );
   return (
     <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
       <Shape shapes={shapes} name="whole" opacity={0.35} />

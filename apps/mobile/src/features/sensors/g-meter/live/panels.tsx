@@ -16,8 +16,11 @@ import { filterName } from '../settings';
 import { formatFinely, formatLoad } from '../units';
 import { useFeed, type Feed, type Gauges } from './useGauges';
 
-/** A browser draws on the script's thread, so there the chart waits for a frame between two readings. */
-const CHART_LATE_MS = Platform.OS === 'web' ? 500 / READING_HZ : 0;
+/** A browser draws on the script's thread, so there the slow parts take frames between the readings. */
+const LATE_MS = Platform.select({
+  web: { chart: 500 / READING_HZ, peaks: 1500 / READING_HZ },
+  default: { chart: 0, peaks: 0 },
+});
 
 interface HeadlineProps {
   feed: Feed<ChannelView>;
@@ -84,7 +87,7 @@ interface PeaksProps<View> {
 }
 
 export function Peaks<View>({ feed, unit, figures }: PeaksProps<View>): ReactElement {
-  return <StatStrip stats={asStats(figures(useFeed(feed, CHART_HZ)), unit)} />;
+  return <StatStrip stats={asStats(figures(useFeed(feed, CHART_HZ, LATE_MS.peaks)), unit)} />;
 }
 
 /** Its caption names the filter, right beneath the peaks that it shaped. */
@@ -97,7 +100,7 @@ export function History({
   corner: number;
   unit: ShownUnit;
 }): ReactElement {
-  const { points, windowS, rateHz } = useFeed(feed, CHART_HZ, CHART_LATE_MS);
+  const { points, windowS, rateHz } = useFeed(feed, CHART_HZ, LATE_MS.chart);
   const rate = rateHz > 0 ? ` · ${Math.round(rateHz)} Hz` : '';
   return (
     <LiveChart
