@@ -2,7 +2,10 @@ const STEPS = 6;
 const NUDGE = 1e-6;
 
 export function sumOfProducts(a: readonly number[], b: readonly number[]): number {
-  return a.reduce((sum, value, index) => sum + value * (b[index] ?? NaN), 0);
+  let sum = 0;
+  for (let index = 0, count = a.length; index < count; index++)
+    sum += (a[index] ?? NaN) * (b[index] ?? NaN);
+  return sum;
 }
 
 /** Gauss-Jordan on rows that end with their right-hand side. Normal equations need no pivoting. */

@@ -52,11 +52,12 @@ export class AccelerationLog {
     const { times, sums } = this;
     // Past either end the log is mirrored, since its last step alone may be mostly vibration.
     const edge = clamp(t, times[0] ?? t, times.at(-1) ?? t);
-    const at = (axis: keyof Vector, time: number): number =>
-      interpolate(times, sums[axis], time) || 0;
-    const along = (axis: keyof Vector): number =>
-      t === edge ? at(axis, t) : 2 * at(axis, edge) - at(axis, 2 * edge - t);
-    return { x: along('x'), y: along('y'), z: along('z') };
+    const at = (time: number): Vector => {
+      const before = indexAtOrBefore(times, time);
+      const along = (values: number[]): number => interpolate(times, values, time, before) || 0;
+      return { x: along(sums.x), y: along(sums.y), z: along(sums.z) };
+    };
+    return t === edge ? at(t) : subtract(scale(at(edge), 2), at(2 * edge - t));
   }
 
   meanBetween(from: number, to: number): Vector {

@@ -1,3 +1,4 @@
+import { sleep } from '@/core/async';
 import type { SeriesFacts } from '@/core/tables/series';
 import type { RowSink, Table } from '@/core/tables/table';
 import { readAcceleration } from '../../kit/acceleration/readAcceleration';
@@ -38,6 +39,8 @@ export async function importDrive(
     },
   );
   const fixRows = await fixes.finish(facts.originS, isPlain ? 1 : undefined);
+  // The fit takes a whole turn.
+  if (hasGps) await sleep(0);
   const byGps = exported.mounts.length === 0 && mountFromGps(fixes.sparse, log);
   const found = {
     hasGravity: facts.hasGravity && exported.hasGravity,
