@@ -15,10 +15,16 @@ export function createInbox(partsFolder: string, target: () => SaveTarget): Inbo
       })),
     readPart: (key, offset, length) => files.read(pathOf(key), offset, length),
     async writePart(key, offset, bytes) {
-      // Making a deleted part afresh would leave a hole where its first chunks were.
-      if (offset > 0 && ((await files.size(pathOf(key))) ?? 0) < offset)
-        throw new Error('The part was cut short.');
-      await files.writeAt(pathOf(key), offset, bytes);
+      const path = pathOf(key);
+      // Asked together, since in a browser each answer is a trip to a worker.
+      const [before] = await Promise.all([
+        offset && files.size(path),
+        files.writeAt(path, offset, bytes),
+      ]);
+      if ((before ?? 0) >= offset) return;
+      // It was deleted, and now has a hole where its first chunks were.
+      await files.remove(path);
+      throw new Error('The part was cut short.');
     },
     removePart: (key) => files.remove(pathOf(key)),
     list: (folders) => target().list(folders),

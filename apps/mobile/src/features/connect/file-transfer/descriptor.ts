@@ -1,5 +1,5 @@
 import type { ToolDescriptor } from '@/runtime/descriptor';
-import { atLaunch } from './atLaunch';
+import { atLaunch, whenRecovered } from './atLaunch';
 
 export default {
   id: 'file-transfer',
@@ -29,7 +29,7 @@ export default {
   atLaunch,
   screen: () => import('./TransferScreen'),
   views: {
-    history: { screen: () => import('./HistoryScreen') },
+    history: { screen: () => whenRecovered().then(() => import('./HistoryScreen')) },
     browser: { screen: () => import('./browser/BrowserScreen') },
   },
   stores: [
