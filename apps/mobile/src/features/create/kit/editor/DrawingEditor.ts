@@ -60,6 +60,8 @@ export class DrawingEditor extends EditorState {
   private restTimer?: ReturnType<typeof setTimeout>;
   /** Touches that came before the canvas knew its size, and so where they were. */
   private readonly early: [Phase, Contact][] = [];
+  /** A page may be chosen in the overview before the canvas knows its size. */
+  private turnedTo?: number;
   private stopGliding?: () => void;
   /** When the last pointer landed, which tells a pinch from a pan. */
   private zoomAtTouch = 1;
@@ -125,11 +127,9 @@ export class DrawingEditor extends EditorState {
     const paged = this.pages().length > 0;
     const zoom = paged && before.width ? (before.zoom * width) / before.width : before.zoom;
     const camera = { ...before, width, height, zoom };
-    const unframed =
-      !this.drawing.record().camera || isOutOfSight(this.sketch.content.get(), camera);
     if (this.page) this.look(fitted(camera, this.page));
-    else if (!before.width && unframed) this.showFrame(this.frames[0]!, camera);
-    else this.look(camera);
+    else if (before.width) this.look(camera);
+    else this.showFirstView(camera);
     for (const [phase, contact] of this.early.splice(0)) this.touch(phase, contact);
   }
 
@@ -144,6 +144,7 @@ export class DrawingEditor extends EditorState {
   turnTo(pageId: number): void {
     this.handled.emit();
     this.selection.set([]);
+    this.turnedTo = pageId;
     this.showFrame(pageId);
   }
 
@@ -201,6 +202,13 @@ export class DrawingEditor extends EditorState {
 
   private pageInUse(): PlacedPage | undefined {
     return placeOf(this.pages(), this.frame.get());
+  }
+
+  private showFirstView(camera: Camera): void {
+    const isFramed =
+      this.drawing.record().camera && !isOutOfSight(this.sketch.content.get(), camera);
+    if (isFramed && this.turnedTo === undefined) this.look(camera);
+    else this.showFrame(this.turnedTo ?? this.frames[0]!, camera);
   }
 
   private showFrame(id: number, camera = this.camera.get()): void {

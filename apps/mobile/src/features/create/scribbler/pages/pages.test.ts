@@ -1,4 +1,5 @@
 import { toScreen } from '../../kit/editor/camera';
+import { editorOf } from '../../kit/editor/DrawingEditor';
 import { middleOf } from '../../kit/ink/geometry';
 import { marksOn } from '../../kit/sketch/content';
 import { blank, line, testEditor } from '../../kit/testing/testEditor';
@@ -74,6 +75,14 @@ test('pages are added, copied, moved and deleted with their ink, and undo turns 
   editor.undo();
   expect([counts(), editor.frame.get()]).toEqual([[2, 1, 1], pages()[0].id]);
   expect(toScreen(editor.view(), { x: 0, y: 0 }).y).toBeCloseTo(112);
+});
+
+test('a page chosen after a restart, before the canvas is laid out, is the one shown', () => {
+  const drawing = blank('scribble', [{ ...newNotebook(PAGE_SIZES.A4), stamp: 0 }]);
+  drawing.note({ camera: { x: 0, y: 0, zoom: 1 } });
+  const second = addPageAfter(drawing.sketch, drawing.sketch.content.get().pages[0]);
+  editorOf(drawing).turnTo(second);
+  expect(testEditor(drawing).editor.frame.get()).toBe(second);
 });
 
 test('a hundred pages put in one place keep their order', () => {
