@@ -57,6 +57,8 @@ test('a run arms, starts and is kept with no touch, and only then is GPS used', 
   await showView(page, 'Runs');
   await expect(text(page, /Ready/)).toBeVisible();
   await shoot(page, 'run-ready');
+  // On a busy machine the first fixes all come late, so the car stands for a few more.
+  await page.waitForFunction(`car.t > ${await page.evaluate('car.t + 2000')}`);
   await drive({ push: 9, top: 31 });
   await expect(text(page, /^3\.(0[5-9]|1[0-4]) ± 0\.\d\d s · Best$/)).toBeVisible({
     timeout: 20_000,

@@ -16,7 +16,9 @@ export class RecentDrive {
   private trimmedAt = 0;
 
   addSample(t: number, now: number, { x, y, z }: Vector): void {
-    if (Math.abs(now - t - this.offset) > LATEST_S) this.offset = now - t;
+    // The first samples wait for the screen to open, so the promptest one sets the clock.
+    const lag = now - t;
+    if (lag < this.offset || lag > this.offset + LATEST_S) this.offset = lag;
     this.log.add(t + this.offset, x, y, z);
     if (now - this.trimmedAt < KEPT_S / 10) return;
     this.trimmedAt = now;

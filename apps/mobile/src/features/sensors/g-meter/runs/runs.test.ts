@@ -103,7 +103,8 @@ test('live, it arms at rest, starts before GPS knows, gives one result and arms 
   const [phases, results, fixes] = [[], [], [...drive.track]];
   for (let at = 0; at < drive.rows.length; at += 4) {
     const [now, x, y, z] = drive.rows.slice(at, at + 4);
-    recent.addSample(now + 500, now, { x, y, z });
+    // The first samples are delivered late, as while the screen opens.
+    recent.addSample(now + 500, Math.max(now, 1.8), { x, y, z });
     if (fixes[0]?.t <= now) {
       recent.addFix(fixes[0]);
       run.addFix(fixes.shift());
