@@ -1,14 +1,16 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import type { Cipher } from '@toolkit/link';
-import { AT_ONCE, CHUNK_BYTES, type Append } from './chunks';
+import { AT_ONCE, CHUNK_BYTES, release, type Append } from './chunks';
 import { BLOCK_BYTES, type Encryption } from './encryption';
 
-function joinInto(buffer: Uint8Array, parts: Uint8Array[]): Uint8Array {
+function moveInto(buffer: Uint8Array, parts: Uint8Array[]): Uint8Array {
   let length = 0;
   for (const part of parts) {
     buffer.set(part, length);
     length += part.length;
   }
+  // Only now, since the parts may share one buffer.
+  parts.forEach(release);
   return buffer.subarray(0, length);
 }
 
@@ -64,7 +66,7 @@ export class ChunkWriter {
     digests.push(this.cipher.sha256(chunk).then(hexToBytes));
     const written = Promise.all([block, digests.at(-1), underWay.at(-1)])
       // Once a chunk is hashed and sealed, its buffer can hold its block.
-      .then(([parts]) => this.append(parts ? joinInto(buffer, parts) : chunk))
+      .then(([parts]) => this.append(parts ? moveInto(buffer, parts) : chunk))
       .then(() => buffer);
     // Its failure is thrown when its buffer is next needed.
     written.catch(() => {});

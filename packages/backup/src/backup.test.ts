@@ -3,13 +3,30 @@ import { testCipher } from '@toolkit/link/testing/cipher';
 import fc from 'fast-check';
 import { bytesSource, CHUNK_BYTES, copyChunks, readWhole } from './chunks';
 import { decrypted } from './encryption';
+import { freeBuffer } from './freeBuffer';
 import { readBackup } from './readBackup';
 import { writeBackup } from './writeBackup';
 
+/** As a phone's and a browser's do, it gives the tag in the ciphertext's buffer. */
+async function importKey(bytes: Uint8Array) {
+  const key = await testCipher.importKey(bytes);
+  async function seal(...what: Parameters<typeof key.seal>) {
+    const { ciphertext, tag } = await key.seal(...what);
+    const both = new Uint8Array(Buffer.concat([ciphertext, tag]));
+    return { ciphertext: both.subarray(0, -16), tag: both.subarray(-16) };
+  }
+  return { ...key, seal };
+}
+
 const cryptography = {
-  cipher: testCipher,
+  cipher: { ...testCipher, importKey },
   deriveKey: async (password, salt) => scryptSync(password, salt, 32, { N: 2 }),
 };
+
+// As in a browser, any use of a freed chunk fails.
+jest.mock('./freeBuffer', () => ({
+  freeBuffer: jest.fn(jest.requireActual('./freeBuffer.web').freeBuffer),
+}));
 
 async function written(contents: Buffer[], password?: string, format = 1) {
   const entries = [Buffer.from(`{"format":${format}}`), ...contents].map((bytes, index) => ({
@@ -48,7 +65,7 @@ describe.each([undefined, 'pass word'])('with the password %s', (password) => {
     const pieces = [];
     await copyChunks(
       entries[1],
-      async (piece) => void pieces.push(piece),
+      async (piece) => void pieces.push(Buffer.from(piece)),
       () => {},
     );
     const headers = 5 * 512;
@@ -59,6 +76,13 @@ describe.each([undefined, 'pass word'])('with the password %s', (password) => {
       headers,
     ]);
     expect(Buffer.concat(pieces).equals(content)).toBe(true);
+  });
+
+  test('each whole chunk is freed once it has been written, or checked', async () => {
+    jest.mocked(freeBuffer).mockClear();
+    const file = bytesSource(await written([randomBytes(4 * CHUNK_BYTES)], password));
+    await (await readBackup(cryptography, file, password)).check(() => {});
+    expect(freeBuffer).toHaveBeenCalledTimes(password ? 16 : 8);
   });
 
   test('a tar or its entries may end exactly where a chunk does', async () => {

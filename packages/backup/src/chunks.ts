@@ -1,6 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { Cipher, FileSource } from '@toolkit/link';
 import { FormatError } from './errors';
+import { freeBuffer } from './freeBuffer';
 import { encodeText } from './text';
 
 export const CHUNK_BYTES = 2 ** 20;
@@ -8,7 +9,10 @@ export const CHUNK_BYTES = 2 ** 20;
 export const AT_ONCE = 3;
 /** Enough for a few files that are read at once, each across the edges of chunks. */
 const CHUNKS_KEPT = 2 * AT_ONCE;
+/** A cipher may keep its nonce and tag in a chunk's buffer. */
+const CIPHER_EXTRA_BYTES = 28;
 
+/** A whole chunk that `read` gives is the reader's own, to `release`. */
 export interface ByteSource extends Pick<FileSource, 'size' | 'read'> {
   /** For a part of a backup: how many of its bytes come before the backup's next chunk begins. */
   untilChunk?: number;
@@ -21,6 +25,15 @@ export type Step = (bytes: number) => Promise<void> | void;
 export const chunkCount = (size: number): number => Math.ceil(size / CHUNK_BYTES);
 export const chunkLength = (size: number, index: number): number =>
   Math.min(CHUNK_BYTES, size - index * CHUNK_BYTES);
+
+/**
+ * Frees a spent chunk at once, since a busy browser's collector falls hundreds of
+ * megabytes behind. A part of a larger buffer is left, since the rest may be in use.
+ */
+export function release({ length, buffer }: Uint8Array): void {
+  if (length >= CHUNK_BYTES && buffer.byteLength - length <= CIPHER_EXTRA_BYTES)
+    freeBuffer(buffer as ArrayBuffer);
+}
 
 /** Prepares a few steps ahead, and takes them in order. Nothing is left running when it ends. */
 export async function inOrder<T>(
@@ -59,6 +72,7 @@ export async function copyChunks(source: ByteSource, append: Append, step: Step)
   async function take(chunk: Uint8Array): Promise<void> {
     await step(chunk.length);
     await append(chunk);
+    release(chunk);
   }
   // A read across two chunks would have to join them in a new buffer.
   const first = Math.min(source.size, source.untilChunk ?? 0);
@@ -79,7 +93,10 @@ export async function digestOf(cipher: Cipher, source: ByteSource, step: Step): 
   let digests = '';
   await inOrder(
     chunkCount(source.size),
-    async (index) => cipher.sha256(await readChunk(source, index)),
+    async (index) => {
+      const chunk = await readChunk(source, index);
+      return cipher.sha256(chunk).finally(() => release(chunk));
+    },
     (digest, index) => {
       digests += digest;
       return step(chunkLength(source.size, index));
@@ -91,7 +108,7 @@ export async function digestOf(cipher: Cipher, source: ByteSource, step: Step): 
 export function bytesSource(bytes: Uint8Array): ByteSource {
   return {
     size: bytes.length,
-    read: async (offset, length) => bytes.subarray(offset, offset + length),
+    read: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
   };
 }
 

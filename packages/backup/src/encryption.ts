@@ -1,5 +1,5 @@
 import type { Cipher } from '@toolkit/link';
-import { CHUNK_BYTES, fromChunks, type ByteSource } from './chunks';
+import { CHUNK_BYTES, fromChunks, release, type ByteSource } from './chunks';
 import { FormatError } from './errors';
 import {
   BLOCK_OVERHEAD,
@@ -73,6 +73,7 @@ export async function decrypted(
     const offset = HEAD_BYTES + index * BLOCK_BYTES;
     const block = await file.read(offset, Math.min(BLOCK_BYTES, file.size - offset));
     const chunk = await openBlock(key, placeOf(index, index === count - 1), block);
+    release(block);
     if (!chunk) throw new FormatError('damaged');
     return chunk;
   }

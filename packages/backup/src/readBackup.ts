@@ -7,6 +7,7 @@ import {
   inOrder,
   readChunk,
   readWhole,
+  release,
   sliceOf,
   type ByteSource,
 } from './chunks';
@@ -80,7 +81,7 @@ function checkOf(tar: ByteSource, entries: Index['entries']): BackupFile['check'
     const indices = [...wanted];
     return inOrder(
       indices.length,
-      (done) => readChunk(tar, indices[done]!),
+      (done) => readChunk(tar, indices[done]!).then(release),
       (_, done) => onProgress(done / indices.length),
     );
   };

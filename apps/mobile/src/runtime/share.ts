@@ -72,7 +72,7 @@ async function askForPlace(
   if (!choose) throw lack;
   const agreed = await askToConfirm({
     title: tried ? 'Not enough room there' : 'Not enough room on this device',
-    message: `${lack.message} It can go straight to ${tried ? 'another' : 'a'} card, drive or cloud folder.`,
+    message: `${lack.message} It can go straight to another place, such as a memory card or a USB drive.`,
     confirm: 'Choose a place',
     signal,
   });
