@@ -43,7 +43,7 @@ test('Check this phone passes what works, names what is absent, and leaves nothi
 
   const { report, stored } = await reportOf(page);
   await shoot(page, 'check-passed');
-  expect(report).toContain('17 passed, 1 skipped, 5 absent');
+  expect(report).toContain('17 passed, 1 skipped, 6 absent');
   expect(titles(report, 'SKIPPED')).toEqual(['Alert']);
   expect(titles(report, 'ABSENT')).toContain('Barometer');
   expect(report).toMatch(/PASSED +Accelerometer \(.+\): \d+ Hz/);

@@ -3,6 +3,7 @@ import { sharing } from '@/device/sharing';
 import { memorySource } from '@/testing/memory/files';
 import { sendToPhoneAtom, shareFile } from './share';
 
+jest.mock('@/device/savePlace', () => ({}));
 jest.mock('@/device/sharing', () => ({ sharing: { share: async () => {} } }));
 jest.mock('@/ui/dialogs', () => ({ showMenu: (_, ways) => ways.at(-1).run() }));
 jest.mock('@/ui/notices', () => require('@/testing/memory/notices'));

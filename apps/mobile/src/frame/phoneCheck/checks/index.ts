@@ -16,6 +16,7 @@ const lazily =
 
 const ciphers = lazily(() => import('./ciphers'));
 const link = lazily(() => import('./link'));
+const media = lazily(() => import('./mediaServer'));
 const sensors = lazily(() => import('./sensors'));
 const place = lazily(() => import('./location'));
 const camera = lazily(() => import('./camera'));
@@ -42,6 +43,11 @@ export const CHECKS: Check[] = [
     title: 'Discovery',
     permission: 'localNetwork',
     run: link(({ checkDiscovery }, defer) => checkDiscovery(defer)),
+  },
+  {
+    title: 'Vault playback',
+    exists: () => Platform.OS !== 'web',
+    run: media(({ checkMediaServer }, defer) => checkMediaServer(defer)),
   },
   sensor('Accelerometer', 'accelerometer'),
   sensor('Gyroscope', 'gyroscope'),
