@@ -56,6 +56,8 @@ export class HandlingWatch {
   private stirredAt = -Infinity;
   private uprightAt = NaN;
   private liftedAt = -Infinity;
+  /** Since the phone was last still: how much more weight its level loads have lost than a car's could. */
+  private excessLoss = 0;
 
   constructor(
     private readonly mount: Levelled,
@@ -78,12 +80,22 @@ export class HandlingWatch {
     const levelSquare = square - vertical * vertical;
     const losesWeight = levelSquare > 0.1 && vertical < 1 - levelSquare / 3;
     const isTilted = losesWeight && vertical < 0.93;
-    if (t - this.watchedAt >= WATCH_STEP_S) watch.add((this.watchedAt = t), g);
+    if (levelSquare > CALM.levelSquare) this.excessLoss += 1 - levelSquare / 3 - vertical;
+    if (t - this.watchedAt >= WATCH_STEP_S) this.followRest(t, g);
     this.followLift(t, vertical, square, losesWeight);
     this.followCalm(t, levelSquare < CALM.levelSquare && Math.abs(vertical - 1) < CALM.vertical);
     if (!this.isLifted && !watch.moved) return !isTilted && isUpright(vertical);
     if (!wasHandled) this.undo(Math.max(this.calmAt - CALM.seconds, t - LONGEST_UNDO_S));
     return false;
+  }
+
+  /** A slighter tilt is told from a push only when the phone stands still just before and after it. */
+  private followRest(t: number, g: Vector): void {
+    const { stillAt } = this.watch;
+    this.watch.add((this.watchedAt = t), g);
+    if (this.watch.stillAt === stillAt) return;
+    if (this.excessLoss > 0 && t - stillAt < LONGEST_UNDO_S) this.undo(stillAt);
+    this.excessLoss = 0;
   }
 
   private followLift(t: number, vertical: number, square: number, losesWeight: boolean): void {

@@ -72,6 +72,20 @@ test('nor does a slight tilt in an unsteady hand, once parked', () => {
   });
 });
 
+test.each([9, 13, 17])('nor does a brief tilt of %d°, though as small a push does', (degrees) => {
+  const [, ahead] = tilted(degrees);
+  const peaksOf = (pose) => {
+    const rows = rowsOf([
+      [4, REST],
+      [1.5, pose],
+      [4, REST],
+    ]);
+    return [live(rows, FLAT).peaks.braking, recorded(rows, [FLAT]).peaks.braking];
+  };
+  expect(Math.max(...peaksOf(tilted(degrees)))).toBeLessThan(0.05);
+  expect(Math.min(...peaksOf([0, ahead, 1]))).toBeCloseTo(-ahead, 1);
+});
+
 test.each([1, 1.05, 0.96])(
   'a phone that reads %d g and sits 18° off has moved, but not one that brakes',
   (restG) => {

@@ -37,9 +37,7 @@ export function RecordedRuns({ recording, show, track }: Props): ReactElement {
   return (
     <PagedSection
       title="Runs"
-      note={
-        untimed > 0 ? `${counted(untimed, 'run')} had too poor a reception to be timed.` : undefined
-      }
+      note={untimed > 0 ? `GPS was too uncertain to time ${counted(untimed, 'run')}.` : undefined}
       items={runs}
       empty={found?.goal === goal ? 'None in this recording' : 'Looking…'}
       row={(run) => (

@@ -120,7 +120,7 @@ function Stopwatch({
     <View>
       <Reading value={result?.timeS.toFixed(2) ?? elapsedS?.toFixed(1) ?? NO_VALUE} unit="s" />
       <Text variant="strong" tone="soft" center tabular aria-live="polite">
-        {result === null ? 'No time: reception was too poor during that run' : name + outcome}
+        {result === null ? 'No time: GPS was too uncertain during that run' : name + outcome}
       </Text>
     </View>
   );
