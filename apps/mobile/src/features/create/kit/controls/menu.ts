@@ -6,7 +6,7 @@ import { useTool } from '@/widgets/ToolScreen';
 import type { DrawingEditor } from '../editor/DrawingEditor';
 import { drawings, type Drawing } from '../sketch/drawings.records';
 import { KINDS, newPaper } from '../sketch/kinds';
-import { keepDeleted, startDrawing } from '../sketch/library';
+import { keepBeforeDeleting, startDrawing } from '../sketch/library';
 import { LONGEST_NAME } from '../sketch/names';
 
 export async function renameDrawing(drawing: Drawing): Promise<void> {
@@ -36,7 +36,7 @@ export function useLibraryItems(editor: DrawingEditor): MenuItem[] {
 }
 
 async function clearKeepingCopy(editor: DrawingEditor): Promise<void> {
-  await keepDeleted(
+  await keepBeforeDeleting(
     editor.drawing,
     'before clearing',
     editor.sketch.replica.page(editor.frame.get()),

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { StorageFull } from '@/core/errors';
 import { files } from '@/device/files';
 import { holdPage } from '@/device/holdPage';
 import { deletedItems } from '@/records/deleted/deleted.records';
@@ -6,6 +7,7 @@ import { eraseDeleted, restoreDeleted } from '@/records/deleted/recentlyDeleted'
 import { notices } from '@/testing/memory/notices';
 import { dataPath, describeWithData } from '@/testing/sharedData';
 import { restoreFile, samplePath } from '@/testing/storedSamples';
+import { askToConfirm } from '@/ui/dialogs';
 import { testEditor, line } from '../testing/testEditor';
 import { everyRealStroke } from '../testing/realStrokes';
 import { allMarks } from './content';
@@ -15,7 +17,7 @@ import { KINDS, newPaper } from './kinds';
 import {
   deleteDrawing,
   duplicateDrawing,
-  keepDeleted,
+  keepBeforeDeleting,
   listOf,
   openDrawing,
   currentDrawing,
@@ -25,6 +27,7 @@ import {
 import { Replica } from './Replica';
 
 jest.mock('@/ui/notices', () => require('@/testing/memory/notices'));
+jest.mock('@/ui/dialogs', () => ({ askToConfirm: jest.fn() }));
 jest.mock('@/device/holdPage', () => ({ holdPage: jest.fn() }));
 
 const current = () => currentDrawing.scribble.get();
@@ -171,13 +174,23 @@ test('deleting the drawing in hand, then Undo, puts it back in hand, and its nam
 test('what was cleared comes back from Recently deleted after a restart', async () => {
   const { draw, editor } = await newEditor();
   draw(line(50, 50, 150, 50));
-  await keepDeleted(current(), 'before clearing');
+  await keepBeforeDeleting(current(), 'before clearing');
   editor.clear();
   expect((await relaunch()).marks()).toEqual([]);
   const item = (await deletedItems.all()).find(({ name }) => name.endsWith('before clearing'));
   await restoreDeleted(item, [drawings as any]);
   await openDrawing(await drawings.get(item.records[0].id));
   expect((await relaunch()).inkAt(100, 50)).toBe(true);
+});
+
+test('with storage full, marks go without a copy only if the user agrees', async () => {
+  (await newEditor()).draw(line(50, 50, 150, 50));
+  await current().save();
+  const write = jest.spyOn(files, 'write').mockRejectedValue(new StorageFull('Full'));
+  jest.mocked(askToConfirm).mockResolvedValueOnce(false).mockResolvedValueOnce(true);
+  await expect(keepBeforeDeleting(current(), 'page 1')).rejects.toThrow('Full');
+  await expect(keepBeforeDeleting(current(), 'page 1')).resolves.toBeUndefined();
+  write.mockRestore();
 });
 
 test('symmetry turned off stays off, and paper that began dark stays dark', async () => {

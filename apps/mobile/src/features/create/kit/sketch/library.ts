@@ -5,7 +5,7 @@ import { report } from '@/device/report';
 import { deletedItems } from '@/records/deleted/deleted.records';
 import { deleteItem, describeDeletion } from '@/records/deleted/recentlyDeleted';
 import { definePreference, type Preference } from '@/records/preferences';
-import { deleteWithUndo, recordsOf } from '@/runtime/deleteWithUndo';
+import { confirmDeleteForGood, deleteWithUndo, recordsOf } from '@/runtime/deleteWithUndo';
 import { ObservableValue } from '@toolkit/link/observable';
 import { filesIn, marksOn, wholeEdit, type Content, type Edit, type Page } from './content';
 import { drawings, folderOf, journalOf, type Drawing, type DrawingKind } from './drawings.records';
@@ -185,6 +185,13 @@ export async function keepDeleted(open: OpenDrawing, ending: string, page?: Page
   const group = recordsOf(drawings, [copy]);
   const item = await describeDeletion({ name: copy.name, noun: titleOf(copy.kind) }, [group]);
   await deleteItem(item, [group.set]);
+}
+
+/** With storage full, it asks whether to go on with no copy, and rejects if not. */
+export function keepBeforeDeleting(open: OpenDrawing, ending: string, page?: Page): Promise<void> {
+  return keepDeleted(open, ending, page).catch((error: unknown) =>
+    confirmDeleteForGood(error, `${open.record().name}, ${ending}`),
+  );
 }
 
 /** If it was in hand, Undo puts it back there, unless another drawing has been taken up since. */

@@ -14,6 +14,7 @@ import { paperColor, paperOf } from '../../kit/sketch/paper';
 import { Clipped } from '../../kit/view/Layer';
 import { Marks } from '../../kit/view/Marks';
 import { Ground } from '../../kit/view/PaperLayers';
+import { usePresence } from '../together/drawTogether';
 import { askForPage } from './askForPage';
 import { deleteKeepingMarks } from './deletedPages';
 import { addPageAfter, duplicatePage, movePage } from './pageEdits';
@@ -30,7 +31,7 @@ async function askWhereTo({ editor: { sketch }, page, index }: Props): Promise<v
   if (to !== undefined) movePage(sketch, page, to);
 }
 
-function showActions(props: Props): Promise<void> {
+function showActions(props: Props, isShared: boolean): Promise<void> {
   const {
     editor: { sketch, drawing },
     page,
@@ -53,6 +54,7 @@ function showActions(props: Props): Promise<void> {
     length > 3 && { label: 'Move to…', icon: 'swap-vertical', run: () => askWhereTo(props) },
     length > 1 && {
       label: 'Delete',
+      detail: isShared && page.source !== undefined ? 'This stops the sharing' : undefined,
       icon: 'trash-outline',
       danger: true,
       run: () => deleteKeepingMarks(drawing, page, index),
@@ -70,12 +72,17 @@ export function PageTile({
   const { card, accent } = useColors();
   const content = useObserved(editor.sketch.content);
   const inUse = useObserved(editor.frame) === page.id;
+  const isShared = usePresence(editor) !== null;
   const room = { width, height: width * 1.3 };
   const camera = fitted(room, pageBox(page));
   const paper = paperOf(content.setup, page);
   return (
     <View style={[styles.tile, { backgroundColor: card, borderColor: inUse ? accent : card }]}>
-      <Tap aria-label={`Page ${index + 1}`} onPress={onOpen} onLongPress={() => showActions(props)}>
+      <Tap
+        aria-label={`Page ${index + 1}`}
+        onPress={onOpen}
+        onLongPress={() => showActions(props, isShared)}
+      >
         <View key={page.id} aria-hidden style={[room, styles.picture]}>
           <Clipped camera={camera} box={pageBox(page)} color={paperColor(paper)}>
             <Ground drawing={drawing} camera={camera} setup={content.setup} page={page} />
@@ -96,7 +103,7 @@ export function PageTile({
           icon="ellipsis-horizontal"
           label={`More for page ${index + 1}`}
           look="bare"
-          onPress={() => showActions(props)}
+          onPress={() => showActions(props, isShared)}
         />
       </View>
     </View>

@@ -1,6 +1,6 @@
 import { pdfPageSizes } from '@/device/pdfReader';
 import { deletedPdfPages, type Page } from '../../kit/sketch/content';
-import { keepDeleted } from '../../kit/sketch/library';
+import { keepBeforeDeleting } from '../../kit/sketch/library';
 import type { OpenDrawing } from '../../kit/sketch/OpenDrawing';
 import { pdfFileOf } from '../../kit/sketch/pdfFile';
 import { unlock } from '../import/password';
@@ -14,7 +14,7 @@ export async function deleteKeepingMarks(
 ): Promise<void> {
   const { sketch } = drawing;
   if (sketch.content.get().marks.has(page.id))
-    await keepDeleted(drawing, `page ${index + 1}`, page);
+    await keepBeforeDeleting(drawing, `page ${index + 1}`, page);
   deletePage(sketch, page);
 }
 

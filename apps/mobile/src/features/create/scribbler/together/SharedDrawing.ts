@@ -37,6 +37,12 @@ function marksLost(replica: Replica, changes: readonly Change[]): number {
   return gone.length - pieces.filter(({ id }) => !replica.mark(id)).length;
 }
 
+/** Undo can bring back a box together with what it covers, and a late joiner gets a PDF whole. */
+function hides({ add = [], pages = [] }: Change): boolean {
+  const cutsPdf = pages.some(({ removed, source }) => removed && source !== undefined);
+  return cutsPdf || redactionsAmong(add).length > 0;
+}
+
 /**
  * Keeps one drawing the same on every device in a meeting. Two devices send each other all that
  * they have once they agree on the drawing, and then each change. The host passes changes on.
@@ -104,18 +110,12 @@ export class SharedDrawing {
     this.files = new SharedFiles(meeting, drawing, present);
     meeting.onEnd(
       drawing.sketch.changed.subscribe((changes, from) => {
-        if (!from && changes.some((change) => this.hidesUnsent(change))) return this.leaveToHide();
+        if (!from && changes.some(hides)) return this.leaveToHide();
         for (const [id, stream] of streams) if (id !== from) stream.send(changes);
       }),
     );
     const peers = (): Peer[] => [...streams.values()].map(({ peer }) => peer);
     this.presence.set(new Presence(meeting, editorOf(drawing), peers));
-  }
-
-  /** Undo can bring back a box together with what it covers, and a PDF is sent whole. */
-  private hidesUnsent({ add = [], pages = [] }: Change): boolean {
-    const cutsPdf = pages.some(({ removed, source }) => removed && source !== undefined);
-    return redactionsAmong(add).length > 0 || (cutsPdf && this.streams.size === 0);
   }
 
   private leaveToHide(): void {

@@ -57,21 +57,23 @@ test('what is redacted while an invitation waits is not sent', async () => {
   expect(await outcome()).toEqual({ ended: true, sent: 0 });
 });
 
-test.each(['guest', 'host'])(
-  'a PDF page that a %s deletes while its invitation waits is not sent',
-  async (from) => {
-    const pages = pagesOfPdf([
-      { width: 9, height: 9 },
-      { width: 9, height: 9 },
-    ]);
-    const pdf = { file: 'document-a.pdf', pageCount: 2, locked: false };
-    const drawing = blank('scribble', [{ stamp: 0, pages, setup: { pdf } }]);
-    const { accept, outcome } = await invitation(drawing, from);
-    deletePage(drawing.sketch, pages[1]);
-    await accept();
-    expect((await outcome()).ended).toBe(true);
-  },
-);
+test.each([
+  ['guest', 'before'],
+  ['host', 'before'],
+  ['host', 'after'],
+])('a %s that deletes a PDF page %s the other joins stops sharing', async (from, when) => {
+  const pages = pagesOfPdf([
+    { width: 9, height: 9 },
+    { width: 9, height: 9 },
+  ]);
+  const pdf = { file: 'document-a.pdf', pageCount: 2, locked: false };
+  const drawing = blank('scribble', [{ stamp: 0, pages, setup: { pdf } }]);
+  const { accept, outcome } = await invitation(drawing, from);
+  if (when === 'after') await accept();
+  deletePage(drawing.sketch, pages[1]);
+  if (when === 'before') await accept();
+  expect((await outcome()).ended).toBe(true);
+});
 
 test('neither Paste nor Undo sends what a redaction covers', async () => {
   const { editor, draw } = testEditor();
