@@ -1,6 +1,7 @@
 import { checkMediaServer } from './mediaServer';
 
 jest.mock('react-native-tcp-socket', () => require('node:net'));
+jest.mock('@/device/loadLate', () => require('@/device/loadLate.web'));
 
 test('the media server is checked, and then closed', async () => {
   const [defer, asked] = [jest.fn(), jest.spyOn(globalThis, 'fetch')];

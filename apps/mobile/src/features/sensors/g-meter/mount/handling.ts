@@ -41,6 +41,8 @@ const CALM = { levelSquare: 0.12 ** 2, vertical: 0.04, seconds: 0.4 };
 const LIFTED = { vertical: 0.85, squareOffOne: 0.25, seconds: 0.4, settlesS: 3 };
 /** Enough for the phone to be moved and then found still. */
 const LONGEST_UNDO_S = 6;
+/** A load begins up to this long before it is large enough to notice. */
+const ONSET_S = 0.8;
 
 /**
  * Tells a car's loads from a phone that is picked up or knocked askew. A tilt reads as a level load
@@ -56,8 +58,8 @@ export class HandlingWatch {
   private stirredAt = -Infinity;
   private uprightAt = NaN;
   private liftedAt = -Infinity;
-  /** Since the phone was last still: how much more weight its level loads have lost than a car's could. */
-  private excessLoss = 0;
+  /** The level loads since the phone was last still, and how much more weight they lost than a car's could. */
+  private loads?: { fromS: number; excessLoss: number };
 
   constructor(
     private readonly mount: Levelled,
@@ -80,7 +82,10 @@ export class HandlingWatch {
     const levelSquare = square - vertical * vertical;
     const losesWeight = levelSquare > 0.1 && vertical < 1 - levelSquare / 3;
     const isTilted = losesWeight && vertical < 0.93;
-    if (levelSquare > CALM.levelSquare) this.excessLoss += 1 - levelSquare / 3 - vertical;
+    if (levelSquare > CALM.levelSquare) {
+      this.loads ??= { fromS: t - ONSET_S, excessLoss: 0 };
+      this.loads.excessLoss += 1 - levelSquare / 3 - vertical;
+    }
     if (t - this.watchedAt >= WATCH_STEP_S) this.followRest(t, g);
     this.followLift(t, vertical, square, losesWeight);
     this.followCalm(t, levelSquare < CALM.levelSquare && Math.abs(vertical - 1) < CALM.vertical);
@@ -93,9 +98,11 @@ export class HandlingWatch {
   private followRest(t: number, g: Vector): void {
     const { stillAt } = this.watch;
     this.watch.add((this.watchedAt = t), g);
-    if (this.watch.stillAt === stillAt) return;
-    if (this.excessLoss > 0 && t - stillAt < LONGEST_UNDO_S) this.undo(stillAt);
-    this.excessLoss = 0;
+    if (this.watch.stillAt === stillAt || !this.loads) return;
+    const { fromS, excessLoss } = this.loads;
+    const isBetweenRests = fromS - stillAt < PARKED.seconds && t - fromS < LONGEST_UNDO_S;
+    if (isBetweenRests && excessLoss > 0) this.undo(fromS);
+    this.loads = undefined;
   }
 
   private followLift(t: number, vertical: number, square: number, losesWeight: boolean): void {
