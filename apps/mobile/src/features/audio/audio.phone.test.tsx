@@ -15,7 +15,10 @@ import { nativeRecognizer, nativeSpeech } from '@/testing/speech';
 import { soundRecordings } from './recorder/recordings.records';
 
 jest.mock('@/device/files', () => require('@/testing/memory/files'));
-jest.mock('@/device/files/native', () => ({ nativeFile: (uri) => ({ uri }) }));
+jest.mock('@/device/files/native', () => ({
+  ...jest.requireActual('@/device/files/native'),
+  nativeFile: (uri) => ({ uri }),
+}));
 
 const android = Platform.OS === 'android';
 const pass = (ms = 20) => act(() => jest.advanceTimersByTimeAsync(ms));

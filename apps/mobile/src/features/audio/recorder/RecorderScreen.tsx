@@ -64,6 +64,28 @@ function PlaybackBar({
   );
 }
 
+function RecordButtons({ mode }: Pick<Recording, 'mode'>): ReactElement {
+  const current = useAtomValue(writerAtom);
+
+  function start(): Promise<void> {
+    playback.stop();
+    return record(mode);
+  }
+
+  if (!current) return <Button kind="primary" icon="ellipse" label="Record" onPress={start} />;
+  return (
+    <Across>
+      <Button
+        grow
+        icon={current.paused ? 'mic' : 'pause'}
+        label={current.paused ? 'Resume' : 'Pause'}
+        onPress={current.paused ? start : () => pauseRecording()}
+      />
+      <Button grow kind="primary" icon="stop" label="Stop" onPress={stopRecording} />
+    </Across>
+  );
+}
+
 export default function RecorderScreen(): ReactElement {
   const saved = useRecords(soundRecordings);
   const current = useAtomValue(writerAtom);
@@ -76,30 +98,13 @@ export default function RecorderScreen(): ReactElement {
   useEffect(() => (active ? playback.pause : undefined), [active]);
   useEffect(() => playback.stop, []);
 
-  function start(): Promise<void> {
-    playback.stop();
-    return record(mode);
-  }
-
   return (
     <ToolScreen
       scroll={false}
       footer={
         <>
           {heard && <PlaybackBar recording={heard} playing={playing} />}
-          {current ? (
-            <Across>
-              <Button
-                grow
-                icon={current.paused ? 'mic' : 'pause'}
-                label={current.paused ? 'Resume' : 'Pause'}
-                onPress={current.paused ? start : () => pauseRecording()}
-              />
-              <Button grow kind="primary" icon="stop" label="Stop" onPress={stopRecording} />
-            </Across>
-          ) : (
-            microphone && <Button kind="primary" icon="ellipse" label="Record" onPress={start} />
-          )}
+          {microphone && <RecordButtons mode={mode} />}
         </>
       }
     >
