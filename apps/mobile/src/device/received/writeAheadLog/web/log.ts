@@ -10,7 +10,7 @@ import { blobSource } from '../../../files/web/blobSource';
 import { report } from '../../../report';
 
 /** Linux, the slowest, writes within 35 s. */
-const KEPT_MS = 90_000;
+export const KEPT_MS = 90_000;
 const COMPARE_STEP = 4 * 2 ** 20;
 
 interface Entry {

@@ -4,16 +4,13 @@ import type { Bytes } from '../../../files/types';
 import { fileAt, folderAt, releaseAll } from '../../../files/web/handles';
 import { report } from '../../../report';
 import { PARTS_FOLDER, privateLocation, receivedPath } from '../../privateTarget';
-import { logCopies, logRename, type LoggedFiles } from './log';
+import { KEPT_MS, logCopies, logRename, type LoggedFiles } from './log';
 
 /** A first chunk that is shorter than this is its whole file. */
 const CHUNK_BYTES = 2 ** 20;
 const MOST_HELD_BYTES = 32 * CHUNK_BYTES;
 const HELD_BEFORE_WAITING = 500;
 const FLUSH_AHEAD_BYTES = 16 * CHUNK_BYTES;
-const MOST_COPIED_BEFORE_VERDICT = 64 * CHUNK_BYTES;
-/** A larger file takes so long to arrive that its part's name is on disk by then. */
-const MOST_COPIED = 4096 * CHUNK_BYTES;
 
 async function writeWhole(path: string, bytes: Bytes): Promise<void> {
   await files.writeAt(path, 0, bytes).catch(async (error: unknown) => {
@@ -31,11 +28,9 @@ async function commit(group: LoggedFiles): Promise<void> {
   if (!isLogged) await files.flush(...group.keys());
 }
 
-/** Its bytes and its new name are flushed. The copy, slow to make, guards only the part's old name. */
-async function commitLarge(key: string, path: string, file: Blob): Promise<void> {
-  const renamed = { from: `${PARTS_FOLDER}/${key}`, path, size: file.size };
+async function commitRename(key: string, path: string, size: number): Promise<void> {
+  const renamed = { from: `${PARTS_FOLDER}/${key}`, path, size };
   await Promise.all([files.flush(path), logRename(renamed).catch(report)]);
-  if (file.size <= MOST_COPIED) logCopies(new Map([[path, file]])).catch(report);
 }
 
 /**
@@ -44,14 +39,20 @@ async function commitLarge(key: string, path: string, file: Blob): Promise<void>
  */
 export function withWriteAheadLog(inbox: Inbox, replayed: Promise<void>): Inbox {
   const held = new Map<string, Bytes>();
+  const begunAt = new Map<string, number>();
   let heldBytes = 0;
   let group = new Map<string, Blob | Bytes>();
   let committing: Promise<void> | undefined;
 
   function release(key: string): boolean {
     heldBytes -= held.get(key)?.length ?? 0;
+    begunAt.delete(key);
     return held.delete(key);
   }
+
+  /** Its name is on disk by now, so it needs a flush and no copy. */
+  const isOld = (key: string): boolean =>
+    performance.now() - (begunAt.get(key) ?? Infinity) > KEPT_MS;
 
   async function finishPart(
     key: string,
@@ -61,8 +62,9 @@ export function withWriteAheadLog(inbox: Inbox, replayed: Promise<void>): Inbox 
     const location = await inbox.finish(key, destination);
     if (location === null) return null;
     const file = await (await fileAt(path).finally(releaseAll)).getFile();
-    if (file.size > MOST_COPIED_BEFORE_VERDICT) await commitLarge(key, path, file);
+    if (isOld(key)) await commitRename(key, path, file.size);
     else group.set(path, file);
+    release(key);
     return location;
   }
 
@@ -78,7 +80,8 @@ export function withWriteAheadLog(inbox: Inbox, replayed: Promise<void>): Inbox 
         return void held.set(key, bytes.slice());
       }
       await inbox.writePart(key, offset, bytes);
-      if (offset > 0 && offset % FLUSH_AHEAD_BYTES === 0) inbox.flushParts?.([key]).catch(report);
+      if (!begunAt.has(key)) begunAt.set(key, performance.now());
+      if (isOld(key) && offset % FLUSH_AHEAD_BYTES === 0) inbox.flushParts?.([key]).catch(report);
     },
     removePart: async (key) => (release(key) ? undefined : inbox.removePart(key)),
     async finish(key, destination) {
