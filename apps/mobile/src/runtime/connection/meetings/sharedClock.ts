@@ -21,9 +21,9 @@ const QUEUED_MS = 3;
 const PROBES_PER_FIT = 4;
 const MOST_DRIFT = 200e-6;
 const JUMP_MS = 20;
+const PROBE_EVERY_MS = 160;
 const FIRST_PROBES = 16;
-const SHORTEST_PAUSE_MS = 20;
-const LONGEST_PAUSE_MS = 160;
+const FIRST_PROBES_EVERY_MS = 20;
 /** An idle phone is slow to hear, which would lengthen only the trip out. So an untimed probe goes first. */
 const WAKE_UP = 0;
 
@@ -60,11 +60,6 @@ export class ClockFit {
 
   leaderAt(now: number): number | null {
     return this.offset === null ? null : now * (1 + this.drift) + this.offset;
-  }
-
-  /** The error falls with the number of probes, not with time, so the early ones come faster. */
-  get pauseMs(): number {
-    return clamp(this.probes.length / 3, SHORTEST_PAUSE_MS, LONGEST_PAUSE_MS);
   }
 
   add(probe: Probe): void {
@@ -104,11 +99,15 @@ export function shareClock(meeting: Meeting, clock: Clock, leads: boolean): () =
     return () => clock.now();
   }
   const fit = new ClockFit();
+  const leaderNow = (): number | null => fit.leaderAt(clock.now());
   let cancel: () => void;
 
   function probe(): void {
     meeting.send(clockProbe, { sentAt: WAKE_UP });
-    cancel = clock.after(meeting.members().length > 0 ? fit.pauseMs : LONGEST_PAUSE_MS, probe);
+    cancel = clock.after(
+      leaderNow() === null && meeting.members().length > 0 ? FIRST_PROBES_EVERY_MS : PROBE_EVERY_MS,
+      probe,
+    );
   }
 
   meeting.on(clockReply, (reply) => {
@@ -117,5 +116,5 @@ export function shareClock(meeting: Meeting, clock: Clock, leads: boolean): () =
   });
   probe();
   meeting.onEnd(() => cancel());
-  return () => fit.leaderAt(clock.now());
+  return leaderNow;
 }
