@@ -1,9 +1,9 @@
 /** Text by kind and id. A write resolves once it is stored, and rejects when it is not. */
 export interface KeyValueStore {
   entries: (kind: string) => Promise<[id: string, text: string][]>;
-  /** With `flush`, it resolves only once the entries would outlast a power cut. */
   /** Without reading any text. */
   hasAny: (kind: string) => Promise<boolean>;
+  /** With `flush`, it resolves only once the entries would outlast a power cut. */
   put: (
     kind: string,
     entries: [id: string, text: string][],
